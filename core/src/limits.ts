@@ -1,0 +1,33 @@
+/** Every stated limit, for forms and the server alike. Lengths count code points. */
+export const LIMITS = {
+  displayName: 40,
+  title: 80,
+  description: 2000,
+  address: 200,
+  organiser: 120,
+  link: 500,
+  placeName: 120,
+  placeNote: 300,
+  groupName: 40,
+  availabilityNote: 80,
+  message: 2000,
+  search: 100,
+  jsonBytes: 64 * 1024,
+  avatarBytes: 10 * 1024 * 1024,
+  avatarPixels: 50_000_000,
+  importBytes: 10 * 1024 * 1024,
+  importEvents: 20_000,
+  page: 100,
+  calendarDays: 100,
+  invitees: 500,
+  groupMembers: 200,
+} as const;
+
+/** How often something may happen within so many seconds. */
+export const RATES = {
+  signInMails: { points: 5, seconds: 900 },
+  wrongPasswords: { points: 10, seconds: 900 },
+  signInRequests: { points: 300, seconds: 900 },
+  messages: { points: 60, seconds: 10 },
+  writes: { points: 300, seconds: 60 },
+} as const;

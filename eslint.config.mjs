@@ -1,0 +1,66 @@
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tests = ['test/**', '**/*.test.{ts,tsx}', 'mobile/__tests__/**'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'mobile/{ios,android,public}', '**/test-results']),
+  {
+    files: ['mobile/**'],
+    extends: [expo],
+    // The compiler checks imports already, and far more quickly.
+    rules: {
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  { files: ['**/*.{ts,tsx,mts,mjs}'], extends: [typescript.configs.recommended] },
+  {
+    files: ['{core,server,dev}/**/*.ts'],
+    ignores: tests,
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    // Map-backed stores and Fastify plugins are async by contract, with nothing to await.
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+    },
+  },
+  {
+    files: ['{core,server,mobile}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: ['lucide-react-native', 'date-fns'].map((name) => ({
+            name,
+            allowTypeImports: true,
+            message: 'Import by subpath, or the whole library lands in the bundle.',
+          })),
+          patterns: [
+            {
+              regex: '^(@debei|(\\.\\./)*\\.\\.)/(dev|test)(/|$)',
+              message: 'Shipped code never imports stand-ins: entry points hand them in.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  prettier,
+);
