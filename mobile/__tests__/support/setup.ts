@@ -1,0 +1,13 @@
+// Loaded before any fake timers, so that its date class extends the real one.
+require('@date-fns/tz');
+require('react-native-gesture-handler/jestSetup');
+
+process.env.EXPO_PUBLIC_API_URL = 'http://localhost';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);

@@ -1,0 +1,107 @@
+import type { ExpoConfig } from 'expo/config';
+
+const ACCENT = '#AD4B14';
+const GROUND = { light: '#F7F0E2', dark: '#1C1C1C' };
+const LINK_PATHS = ['/i/', '/u/', '/events/', '/verify'];
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+const permissionTexts = {
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'Debei uses your location to show events and places near you. It is never stored.',
+    NSCameraUsageDescription: 'Debei uses the camera to scan a friend’s QR code.',
+    NSPhotoLibraryUsageDescription: 'Debei uses the photo you pick as your profile picture.',
+  },
+  de: {
+    NSLocationWhenInUseUsageDescription:
+      'Debei zeigt dir mit deinem Standort Events und Orte in deiner Nähe. Er wird nie gespeichert.',
+    NSCameraUsageDescription: 'Debei nutzt die Kamera, um die QR-Codes deiner Freunde zu scannen.',
+    NSPhotoLibraryUsageDescription: 'Debei nutzt das Foto, das du auswählst, als dein Profilbild.',
+  },
+};
+
+/** Expo's CLI sets NODE_ENV to "production" whenever it bundles for release. */
+function readServerAddress(): URL | undefined {
+  const setting = process.env.EXPO_PUBLIC_API_URL;
+  if (!setting) return undefined;
+  const url = URL.canParse(setting) ? new URL(setting) : undefined;
+  if (!url || !/^https?:$/.test(url.protocol) || url.href !== `${url.origin}/`) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an http(s) address with no path: ${setting}`);
+  }
+  const isEncrypted = url.protocol === 'https:' || LOOPBACK.test(url.hostname);
+  if (process.env.NODE_ENV === 'production' && !isEncrypted) {
+    throw new Error(`EXPO_PUBLIC_API_URL must use https in a release build: ${setting}`);
+  }
+  return url;
+}
+
+export default function appConfig(): ExpoConfig {
+  const server = readServerAddress();
+  // The platforms verify app links over https only.
+  const linkHosts = server?.protocol === 'https:' ? [server.hostname] : [];
+
+  return {
+    name: 'Debei',
+    slug: 'debei',
+    scheme: 'debei',
+    version: '1.0.0',
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    locales: { en: { ios: permissionTexts.en }, de: { ios: permissionTexts.de } },
+    ios: {
+      bundleIdentifier: 'app.debei',
+      associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionTexts.en },
+    },
+    android: {
+      package: 'app.debei',
+      adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT },
+      // The offline cache holds private events and chats.
+      allowBackup: false,
+      googleServicesFile: process.env.ANDROID_GOOGLE_SERVICES_FILE,
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+      intentFilters: linkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+      })),
+    },
+    web: { output: 'single', favicon: './assets/favicon.png' },
+    plugins: [
+      ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash-icon.png',
+          imageWidth: 160,
+          backgroundColor: GROUND.light,
+          dark: { backgroundColor: GROUND.dark },
+        },
+      ],
+      ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+      [
+        'expo-location',
+        {
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+      ['expo-image-picker', { microphonePermission: false }],
+      [
+        'expo-notifications',
+        { icon: './assets/notification-icon.png', color: ACCENT, defaultChannel: 'default' },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
+    ],
+  };
+}

@@ -1,0 +1,2 @@
+import './locales/polyfills';
+import 'expo-router/entry';

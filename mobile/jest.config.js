@@ -1,0 +1,31 @@
+// Packages that ship untranspiled source or ES modules only. Each name is a prefix.
+const untranspiled = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'd3-',
+  'internmap',
+  'supercluster',
+  'kdbush',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${untranspiled.join('|')}))`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFiles: ['<rootDir>/__tests__/support/setup.ts'],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };

@@ -1,0 +1,3 @@
+import type { curator as english } from '../en/curator';
+
+export const curator: typeof english = {};

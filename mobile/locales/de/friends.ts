@@ -1,0 +1,3 @@
+import type { friends as english } from '../en/friends';
+
+export const friends: typeof english = {};

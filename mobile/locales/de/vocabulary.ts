@@ -1,0 +1,3 @@
+import type { vocabulary as english } from '../en/vocabulary';
+
+export const vocabulary: typeof english = {};

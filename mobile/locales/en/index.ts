@@ -1,0 +1,53 @@
+import { account } from './account';
+import { auth } from './auth';
+import { availability } from './availability';
+import { calendar } from './calendar';
+import { chat } from './chat';
+import { common } from './common';
+import { curator } from './curator';
+import { discover } from './discover';
+import { errors } from './errors';
+import { event } from './event';
+import { eventForm } from './eventForm';
+import { friends } from './friends';
+import { groups } from './groups';
+import { imports } from './imports';
+import { invite } from './invite';
+import { location } from './location';
+import { map } from './map';
+import { notifications } from './notifications';
+import { places } from './places';
+import { profile } from './profile';
+import { safety } from './safety';
+import { setup } from './setup';
+import { tabs } from './tabs';
+import { vocabulary } from './vocabulary';
+import { weather } from './weather';
+
+export const en = {
+  account,
+  auth,
+  availability,
+  calendar,
+  chat,
+  common,
+  curator,
+  discover,
+  errors,
+  event,
+  eventForm,
+  friends,
+  groups,
+  imports,
+  invite,
+  location,
+  map,
+  notifications,
+  places,
+  profile,
+  safety,
+  setup,
+  tabs,
+  vocabulary,
+  weather,
+};

@@ -1,0 +1,29 @@
+import type { Locale } from '@debei/core/vocabulary';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { de } from './de';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** German on a German device, else English. */
+export function deviceLanguage(): Locale {
+  return getLocales()[0]?.languageCode === 'de' ? 'de' : 'en';
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { de: { translation: de }, en: { translation: en } },
+  lng: deviceLanguage(),
+  fallbackLng: 'en',
+  initAsync: false,
+  // React escapes what it renders.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,2 @@
+// Browsers bring all of Intl themselves.
+export {};
