@@ -1,0 +1,21 @@
+/** `Map.groupBy`, which Node 20 and Hermes lack. */
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export const byId = <Item extends { id: string }>(items: readonly Item[]): Map<string, Item> =>
+  new Map(items.map((item) => [item.id, item]));
+
+/** Each value once, without null and undefined. */
+export const distinct = <Value>(values: Iterable<Value>): NonNullable<Value>[] =>
+  [...new Set(values)].filter((value) => value !== null && value !== undefined);

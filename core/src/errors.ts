@@ -1,0 +1,79 @@
+import { LIMITS } from './limits';
+
+/** Every refusal of the API: its HTTP status and English message. The app words them by code. */
+export const ERRORS = {
+  invalid_input: [400, 'The input is not valid'],
+  invalid_code: [400, 'This link or code is wrong, used or expired'],
+  wrong_credentials: [400, 'The e-mail address or password is wrong'],
+  unreadable_image: [400, 'The picture must be a JPEG, PNG or WebP'],
+  unreadable_file: [400, 'The file cannot be read'],
+  not_an_occurrence: [400, 'The event does not take place on that date'],
+  not_friends: [400, 'Only friends can be added'],
+  thats_you: [400, 'That is your own account'],
+  too_many_invitees: [400, `An event has at most ${LIMITS.invitees} invitees`],
+  group_full: [400, `A group has at most ${LIMITS.groupMembers} members`],
+  unauthorized: [401, 'Please sign in'],
+  forbidden: [403, 'You are not allowed to do that'],
+  account_suspended: [403, 'This account is suspended'],
+  chat_read_only: [403, 'Answer going or maybe to write in this chat'],
+  not_found: [404, 'Not found'],
+  unknown_username: [404, 'Nobody has that username'],
+  conflict: [409, 'That was changed in the meantime; please try again'],
+  username_taken: [409, 'That username is taken'],
+  person_blocked: [409, 'Unblock this person first'],
+  event_cancelled: [409, 'This event is cancelled'],
+  event_over: [409, 'This date is over'],
+  only_date: [409, 'This is the only date left; cancel the event instead'],
+  chat_closed: [409, 'This chat is closed'],
+  link_gone: [410, 'This event is no longer available'],
+  body_too_large: [413, 'A request body has at most 64 kB'],
+  image_too_large: [413, 'A picture has at most 10 MB and 50 megapixels'],
+  file_too_large: [413, 'An import has at most 10 MB and 20,000 events'],
+  too_many_mails: [429, 'At most 5 sign-in mails per address in 15 minutes'],
+  too_many_passwords: [429, 'At most 10 wrong passwords per address in 15 minutes'],
+  too_many_sign_ins: [429, 'At most 300 sign-in requests per network in 15 minutes'],
+  too_many_messages: [429, 'At most 60 messages in 10 seconds'],
+  too_many_writes: [429, 'At most 300 changes a minute'],
+  rate_limited: [429, 'Too many requests; please wait a moment'],
+  internal: [500, 'Something went wrong on our side'],
+  unavailable: [503, 'Debei is not available right now; please try again'],
+  mail_unavailable: [503, 'The e-mail could not be sent; please try again later'],
+} as const;
+export type ErrorCode = keyof typeof ERRORS;
+
+/** What can be wrong with one field. `{n}` is the limit. */
+export const FIELD_ERRORS = {
+  required: 'Required',
+  invalid: 'Not valid',
+  too_long: 'At most {n} characters',
+  too_short: 'At least {n} characters',
+  too_many: 'At most {n}',
+  too_many_days: 'At most {n} days',
+  invalid_email: 'Not an e-mail address',
+  invalid_username: 'Only letters, digits, dots and underscores',
+  invalid_link: 'Must start with http:// or https://',
+  end_before_start: 'End must be after start',
+  in_the_past: 'Must not be in the past',
+  last_date_before_start: 'The last date must not be before the start',
+  unknown_place: 'This place does not exist',
+  outside_region: 'This position is far outside Saarland',
+  taken: 'Already taken',
+} as const;
+export type FieldErrorKey = keyof typeof FIELD_ERRORS;
+/** A key, with its limit after a colon where it has one: `too_long:80`. */
+export type FieldError = FieldErrorKey | `${FieldErrorKey}:${number}`;
+
+export interface ApiError {
+  code: ErrorCode;
+  message: string;
+  fields?: Record<string, FieldError>;
+}
+
+const isFieldErrorKey = (key: string): key is FieldErrorKey => Object.hasOwn(FIELD_ERRORS, key);
+
+/** Reads a schema's message. Those that zod words by itself count as `invalid`. */
+export function readFieldError(message: string): { key: FieldErrorKey; n?: number } {
+  const [key = '', n] = message.split(':');
+  if (!isFieldErrorKey(key)) return { key: 'invalid' };
+  return n ? { key, n: Number(n) } : { key };
+}

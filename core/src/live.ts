@@ -1,0 +1,26 @@
+/** The Socket.IO protocol. */
+import type { ErrorCode } from './errors';
+import type { ChatMessage } from './schemas/chat';
+
+/** Says only that something changed. The app then asks the API, which checks access. */
+export interface Stale {
+  topic: 'event' | 'friends' | 'groups' | 'chats' | 'me';
+  /** The event, for the topics `event` and `chats`. */
+  id?: string;
+}
+
+export type SocketReply = { ok: true } | { ok: false; code: ErrorCode };
+
+export interface ServerEvents {
+  stale: (stale: Stale) => void;
+  'message:new': (message: ChatMessage) => void;
+  'message:ack': (ack: { id: string; clientId: string }) => void;
+  'message:error': (refusal: { clientId: string; code: ErrorCode; retryAfterMs?: number }) => void;
+}
+
+export interface ClientEvents {
+  join: (request: { channelId: string }, reply?: (reply: SocketReply) => void) => void;
+  message: (message: { clientId: string; text: string; channelId?: string }) => void;
+  /** Names the event on screen, or none, so that strangers' answers to it arrive too. */
+  watch: (request: { eventId: string | null }, reply?: (reply: SocketReply) => void) => void;
+}

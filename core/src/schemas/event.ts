@@ -1,0 +1,77 @@
+/** Events as the API gives them. */
+import * as z from 'zod';
+import { ANSWERS, CATEGORIES, REVIEW_STATES, VISIBILITIES } from '../vocabulary';
+import { day, id, instant } from './fields';
+import { place } from './place';
+import { person } from './user';
+
+export const answer = z.enum(ANSWERS);
+export const counts = z.object({ going: z.int(), maybe: z.int(), no: z.int() });
+export const occurrence = z.object({
+  occurrenceDate: day,
+  startAt: instant,
+  endAt: instant.nullable(),
+});
+
+/** One date of an event, as lists show it. `startAt` and `endAt` are that date's. */
+export const eventCard = occurrence.extend({
+  id,
+  title: z.string(),
+  category: z.enum(CATEGORIES),
+  allDay: z.boolean(),
+  recurrence: z.enum(['none', 'weekly']),
+  status: z.enum(['active', 'cancelled']),
+  visibility: z.enum(VISIBILITIES),
+  recommended: z.boolean(),
+  placeId: id.nullable(),
+  placeName: z.string().nullable(),
+  freeAddress: z.string().nullable(),
+  town: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  /** The position is only the town's or locality's. */
+  approximate: z.boolean(),
+  distanceKm: z.number().nullable(),
+  counts,
+  myAnswer: answer.nullable(),
+  /** The first three; `friendsGoingCount` counts all. */
+  friendsGoing: z.array(person),
+  friendsGoingCount: z.int(),
+});
+export type EventCard = z.infer<typeof eventCard>;
+
+/**
+ * `startAt` and `endAt` are a series' first date. The date being viewed is `occurrence`, and
+ * `counts`, `myAnswer` and the people are for that date.
+ */
+export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
+  description: z.string().nullable(),
+  organiser: z.string().nullable(),
+  link: z.string().nullable(),
+  place: place.nullable(),
+  hostId: id.nullable(),
+  host: person.nullable(),
+  /** Given to the group's members only. */
+  groupId: id.nullable(),
+  group: z.object({ id, name: z.string(), color: z.string() }).nullable(),
+  /** Where a request to publish stands, for its host and curators. */
+  review: z.enum(REVIEW_STATES).nullable(),
+  recurrenceUntil: day.nullable(),
+  skippedDates: z.array(day),
+  chatChannelId: id,
+  createdAt: instant,
+  occurrence,
+  /** The dates that have not ended. */
+  occurrences: z.array(occurrence.extend({ counts, myAnswer: answer.nullable() })),
+  /** Those whose names the viewer may see: the viewer first, then friends. */
+  attendees: z.array(person.extend({ answer })),
+  /** Invitees who have not answered, for the host. */
+  unanswered: z.array(person),
+  invitedBy: person.nullable(),
+  canEdit: z.boolean(),
+  /** False for a curator who sees the event only to review it. */
+  canTakePart: z.boolean(),
+});
+export type EventDetail = z.infer<typeof eventDetail>;
+
+export const dateQuery = z.object({ occurrenceDate: day.optional() });

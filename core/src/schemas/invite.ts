@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import { answer, eventCard } from './event';
+import { id, instant } from './fields';
+
+export const inviteToken = z.string().regex(/^[A-Za-z0-9]{22}$/);
+
+export const inviteLink = z.object({
+  token: inviteToken,
+  url: z.string(),
+  expiresAt: instant,
+  /** How many people have joined through it. */
+  uses: z.int(),
+});
+export type InviteLink = z.infer<typeof inviteLink>;
+
+/** What anyone who holds a link may read. */
+export const invitePreview = eventCard
+  .pick({
+    title: true,
+    category: true,
+    startAt: true,
+    endAt: true,
+    allDay: true,
+    recurrence: true,
+    placeName: true,
+    freeAddress: true,
+    town: true,
+  })
+  .extend({ eventId: id, hostFirstName: z.string().nullable() });
+export type InvitePreview = z.infer<typeof invitePreview>;
+
+/** Undo restores `previousAnswer`, or withdraws the answer if there was none. */
+export const acceptedInvite = z.object({
+  eventId: id,
+  changed: z.boolean(),
+  previousAnswer: answer.nullable(),
+});
+export type AcceptedInvite = z.infer<typeof acceptedInvite>;

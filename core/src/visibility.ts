@@ -1,0 +1,31 @@
+import type { ReviewState, Role, Visibility } from './vocabulary';
+
+export type GuestStatus = 'invited' | 'joined' | 'removed';
+
+export interface Guarded {
+  visibility: Visibility;
+  hostId: string | null;
+  review: ReviewState | null;
+}
+
+/** What connects one person to one event. */
+export interface Ties {
+  guest: GuestStatus | null;
+  friendOfHost: boolean;
+  inGroup: boolean;
+  blockedByHost: boolean;
+}
+
+/** `review` lets a curator read a request, but not answer, share or see who comes. */
+export type Sight = 'full' | 'review' | 'none';
+
+/** No link or invitation lets such a person in. */
+export const isShutOut = (ties: Ties): boolean => ties.guest === 'removed' || ties.blockedByHost;
+
+/** The one rule for who sees an event. */
+export function sightOf(event: Guarded, person: { id: string; role: Role }, ties: Ties): Sight {
+  if (event.visibility === 'public' || event.hostId === person.id) return 'full';
+  const inCircle = event.visibility === 'friends' && (ties.friendOfHost || ties.inGroup);
+  if (!isShutOut(ties) && (ties.guest || inCircle)) return 'full';
+  return person.role === 'curator' && event.review === 'pending' ? 'review' : 'none';
+}
