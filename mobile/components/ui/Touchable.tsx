@@ -1,0 +1,60 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { size } from '@/theme/tokens';
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress' | 'disabled'
+> {
+  onPress: () => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of all that can be tapped: a full-size target that dims and ticks under the finger. */
+export function Touchable({ onPress, disabled, role = 'button', style, ...rest }: TouchableProps) {
+  function press(): void {
+    // Browsers only have a coarse buzz. A phone without a motor rejects, which harms nothing.
+    if (Platform.OS !== 'web') selectionAsync().catch(() => undefined);
+    onPress();
+  }
+
+  // react-native-web answers the space bar on buttons only, but ticks and switches need it too.
+  function pressOnSpace(event: { key?: string; preventDefault: () => void }): void {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    press();
+  }
+  const needsSpaceBar = Platform.OS === 'web' && rest['aria-checked'] !== undefined;
+
+  return (
+    <Pressable
+      {...rest}
+      {...(needsSpaceBar && { onKeyDown: pressOnSpace })}
+      role={role}
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed }) => [
+        styles.target,
+        disabled && styles.disabled,
+        style,
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,55 @@
+import type { Category, Mood, PlaceType } from '@debei/core/vocabulary';
+import type { LucideIcon } from 'lucide-react-native';
+import Beer from 'lucide-react-native/icons/beer';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Dices from 'lucide-react-native/icons/dices';
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import Drama from 'lucide-react-native/icons/drama';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Martini from 'lucide-react-native/icons/martini';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Music from 'lucide-react-native/icons/music';
+import Sofa from 'lucide-react-native/icons/sofa';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Tent from 'lucide-react-native/icons/tent';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Volleyball from 'lucide-react-native/icons/volleyball';
+
+export interface Motif {
+  icon: LucideIcon;
+  /** From dark to bright. The dark end also fills map pins, under a white icon. */
+  gradient: readonly [string, string];
+}
+
+export const categoryMotifs: Record<Category, Motif> = {
+  concert: { icon: Music, gradient: ['#7A2E8E', '#E0567A'] },
+  festival: { icon: Tent, gradient: ['#D9480F', '#F6B73C'] },
+  sport: { icon: Volleyball, gradient: ['#17694A', '#7CC36A'] },
+  theatre: { icon: Drama, gradient: ['#8C1D2F', '#E0714F'] },
+  nightlife: { icon: MoonStar, gradient: ['#1F2461', '#7B55D6'] },
+  games: { icon: Dices, gradient: ['#0F6674', '#4CC2B4'] },
+  food: { icon: Utensils, gradient: ['#A8470F', '#F0A05A'] },
+  culture: { icon: Landmark, gradient: ['#24508F', '#6FA8DC'] },
+  other: { icon: Sparkles, gradient: ['#6B5A4B', '#BFA88C'] },
+};
+
+/** A place wears the colours of what usually happens there. */
+export const placeMotifs: Record<PlaceType, Motif> = {
+  sports_field: categoryMotifs.sport,
+  restaurant: categoryMotifs.food,
+  cinema: { ...categoryMotifs.culture, icon: Clapperboard },
+  club: { ...categoryMotifs.nightlife, icon: Disc3 },
+  bar: { ...categoryMotifs.concert, icon: Martini },
+  theatre: categoryMotifs.theatre,
+  other: { ...categoryMotifs.other, icon: MapPin },
+};
+
+export const moodIcons: Record<Mood, LucideIcon> = {
+  sport: Volleyball,
+  games: Dices,
+  food: Utensils,
+  drinks: Beer,
+  culture: Landmark,
+  chill: Sofa,
+};
