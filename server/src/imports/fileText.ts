@@ -1,0 +1,38 @@
+import { isUtf8 } from 'node:buffer';
+import { LIMITS } from '@debei/core/limits';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import { Refusal } from './rows';
+
+const SAMPLE_BYTES = 4096;
+const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
+
+/** Of the one-byte encodings, which a few umlauts cannot tell apart, offices here use only one. */
+const encodingOf = (bytes: Buffer): string =>
+  isUtf8(bytes) ? 'UTF-8' : (chardet.detect(bytes.subarray(0, SAMPLE_BYTES))?.match(/^UTF.*/)?.[0] ?? 'windows-1252');
+
+/** Calendars fold their lines by bytes, some of them in the middle of a character. */
+function mendFolds(bytes: Buffer): Buffer {
+  if (isUtf8(bytes)) return bytes;
+  const splitCharacter = /(?<=[\x80-\xf4])(\r?\n[ \t])([\x80-\xbf]{1,3})/g;
+  const text = bytes.toString('latin1');
+  return isCalendar(text) ? Buffer.from(text.replace(splitCharacter, '$2$1'), 'latin1') : bytes;
+}
+
+export const isCalendar = (text: string): boolean => /^BEGIN:VCALENDAR/im.test(text.slice(0, SAMPLE_BYTES).trimStart());
+
+export function checkFileSize(bytes: number): void {
+  if (bytes > LIMITS.importBytes) throw new Refusal('fileTooLarge', LIMITS.importBytes / 2 ** 20);
+}
+
+export function fileText(file: Buffer): string {
+  checkFileSize(file.length);
+  if (WORKBOOK_SIGNATURES.includes(file.toString('hex', 0, 4))) throw new Refusal('workbook');
+  if (file.toString('latin1', 0, 5) === '%PDF-') throw new Refusal('pdf');
+  const bytes = mendFolds(file);
+  const text = iconv.decode(bytes, encodingOf(bytes));
+  if (text.slice(0, SAMPLE_BYTES).includes('\0\0')) throw new Refusal('notText');
+  if (!text.trim()) throw new Refusal('emptyFile');
+  // PostgreSQL cannot store this character.
+  return text.replaceAll('\0', '');
+}

@@ -1,0 +1,114 @@
+/** Dates and times as people type them into a cell: "Sa, 7.1.27", "19.30 Uhr", "5.-7.12.2027". */
+import { dayOf, timeOf, toInstant, type Day, type Instant } from '@debei/core/time';
+import { Refusal } from '../rows';
+import { dictionary } from '../words';
+
+export interface Moment {
+  day?: Day;
+  /** `HH:mm` on the region's clock, up to 24:00. */
+  time?: string;
+  /** Where the cell names its offset from UTC. */
+  instant?: Instant;
+}
+
+const monthNamed = dictionary({
+  '01': 'Jan, Januar, January',
+  '02': 'Feb, Februar, February',
+  '03': 'Mär, Mrz, März, March',
+  '04': 'Apr, April',
+  '05': 'Mai, May',
+  '06': 'Jun, Juni, June',
+  '07': 'Jul, Juli, July',
+  '08': 'Aug, August',
+  '09': 'Sep, Sept, September',
+  '10': 'Okt, Oct, Oktober, October',
+  '11': 'Nov, November',
+  '12': 'Dez, Dec, Dezember, December',
+});
+
+const LONGEST_CELL = 120;
+const WEEKDAY = /\b((mon|diens|donners|frei|sams|sonn)tag|mittwoch|sonnabend|(mon|tues|wednes|thurs|fri|satur|sun)day|mo|di|mi|do|fr|sa|so|mon|tue|wed|thu|fri|sat|sun)\b\.?/g;
+const FILLER = /\b(ab|um|vo[nm]|den|ca|from|at|ganzt(ä|ae)gig|ganztags|all[ -]day)\b\.?|^am\b/g;
+/** After a space, "-22:00" is the end of a range and not an offset. */
+const WITH_OFFSET = /^(\d{4}-\d\d-\d\d)(t[\d:.]+(z|[+-]\d\d:?\d\d)| [\d:.]+ ?(z|utc|\+\d\d(:?\d\d)?))$/;
+const SHORT_RANGE = /^(\d\d?)\.(?:(\d\d?)\.)? ?(?:-|bis) ?(?=\d\d?\.(\d\d?)\.(\d+))/;
+const YEAR = String.raw`(?<year>\d{4}|\d\d)(?![\d:]|\.\d| ?uhr)`;
+const DATES = [
+  String.raw`(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?!\d)(t(?=\d))?`,
+  String.raw`(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)(?!\d)`,
+  String.raw`(?<day>\d\d?)\.(?<gap> ?)(?<month>\d\d?)\.(\k<gap>| (?=\d{4}))${YEAR}`,
+  String.raw`(?<day>\d\d?)(?<eitherOrder>[/-])(?<month>\d\d?)[/-]${YEAR}`,
+  String.raw`(?<day>\d\d?)(st|nd|rd|th)?[. -]*(?<month>\p{L}{3,9})[., -]+${YEAR}`,
+  String.raw`(?<month>\p{L}{3,9})\.? (?<day>\d\d?)(st|nd|rd|th)?,? ${YEAR}`,
+].map((pattern) => new RegExp(`^${pattern}`, 'u'));
+const TIME = /^(\d\d?)(?:(?:[:.,h]| uhr )(\d\d)(?::\d\d(?:\.\d+)?)?)?(?![\d.]) ?(?:uhr|h\b|([ap])\.?m\b\.?)?/;
+const UNTIL = /^(-|bis( zum)?\b|to\b|until\b)/;
+
+const twoDigits = (value: number | string): string => String(value).padStart(2, '0');
+
+function existingDay(day: Day, cell: string): Day {
+  const ms = Date.parse(day);
+  if (!/^(19|20)/.test(day) || Number.isNaN(ms) || !toInstant(ms).startsWith(day)) throw new Refusal('badDate', cell);
+  return day;
+}
+
+type Token = [length: number, moment: Moment];
+
+function dateAtStart(text: string, cell: string): Token | undefined {
+  for (const pattern of DATES) {
+    const match = pattern.exec(text);
+    if (!match?.groups) continue;
+    const { year = '', month: monthText = '', eitherOrder } = match.groups;
+    let [day, month] = [Number(match.groups.day), Number(monthText) || Number(monthNamed(monthText))];
+    if (Number.isNaN(month)) continue;
+    if (eitherOrder && day !== month && day <= 12) {
+      if (month <= 12) throw new Refusal('ambiguousDate', cell);
+      [day, month] = [month, day];
+    }
+    const written = `${year.padStart(4, '20')}-${twoDigits(month)}-${twoDigits(day)}`;
+    return [match[0].length, { day: existingDay(written, cell) }];
+  }
+  return undefined;
+}
+
+function timeAtStart(text: string): Token | undefined {
+  const [matched, hours, minutes = '00', half] = TIME.exec(text) ?? [];
+  if (!matched) return undefined;
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  const time = `${twoDigits(hour)}:${minutes}`;
+  return time <= '24:00' && minutes < '60' ? [matched.length, { time }] : undefined;
+}
+
+/** What a cell says before and after its dash or "bis". */
+export function readMoments(cell: string): { from: Moment[]; until: Moment[] } {
+  if (cell.length > LONGEST_CELL) throw new Refusal('badDate', cell);
+  const text = cell.normalize('NFKC').toLowerCase().replace(/[\p{Pd}−]/gu, '-');
+  const offsetDay = WITH_OFFSET.exec(text)?.[1];
+  if (offsetDay && existingDay(offsetDay, cell) && !Number.isNaN(Date.parse(text))) {
+    const instant = toInstant(text);
+    return { from: [{ instant, day: dayOf(instant), time: timeOf(instant) }], until: [] };
+  }
+  // In "7-9 pm" the start would be read as the morning.
+  if (/(^| )\d\d?(:\d\d)? ?(-|to) ?[\d:]+ ?p\.?m/.test(text)) throw new Refusal('badDate', cell);
+
+  let rest = text
+    .replace(WEEKDAY, '')
+    .replace(FILLER, '')
+    .replace(/[\s()]+/g, ' ')
+    .trim()
+    .replace(SHORT_RANGE, (_, day: string, month: string | undefined, lastMonth: string, year: string) => `${day}.${month ?? lastMonth}.${year} - `);
+  const sides = { from: [] as Moment[], until: [] as Moment[] };
+  let side = sides.from;
+  while ((rest = rest.replace(/^[ ,']+/, ''))) {
+    if (side === sides.from && UNTIL.test(rest)) {
+      side = sides.until;
+      rest = rest.replace(UNTIL, '');
+      continue;
+    }
+    const token = dateAtStart(rest, cell) ?? timeAtStart(rest);
+    if (!token) throw new Refusal('badDate', cell);
+    side.push(token[1]);
+    rest = rest.slice(token[0]);
+  }
+  return sides;
+}

@@ -1,0 +1,105 @@
+/** CSV as offices save it: any common separator, a title above the header, empty rows. */
+import { Readable } from 'node:stream';
+import type { ImportReasonCode } from '@debei/core/importReasons';
+import { CsvError, parse } from 'csv-parse';
+import { paced } from '../paced';
+import { checkRowCount, reason, Refusal, type Reading } from '../rows';
+import { nameKey } from '../words';
+
+const DELIMITERS = [';', ',', '\t', '|'];
+const HEADER_WITHIN = { rows: 30, characters: 32_768 };
+const CHUNK_BYTES = 8192;
+const NO_VALUE = /^([-–—]+|#?n\/[av]|null|k\. ?a\.)$/i;
+
+export interface Layout<Column extends string> {
+  columnNamed: (header: string) => Column | undefined;
+  isComplete: (has: (column: Column) => boolean) => boolean;
+  withoutHeader: ImportReasonCode;
+}
+
+export interface TableRow<Column extends string> {
+  /** As a spreadsheet numbers it. */
+  row: number;
+  /** The filled cells under all headers with that meaning, from left to right. */
+  all: (column: Column) => string[];
+  first: (column: Column) => string;
+  /** Refuses a row whose cells have slipped, as they do after a separator outside quotes. */
+  checkWidth: () => void;
+}
+
+function* chunksOf(bytes: Buffer): Generator<Buffer> {
+  for (let at = 0; at < bytes.length; at += CHUNK_BYTES) yield bytes.subarray(at, at + CHUNK_BYTES);
+}
+
+const recordsOf = (text: string, delimiter: string, isExcerpt = false): AsyncIterable<string[]> =>
+  Readable.from(paced(chunksOf(Buffer.from(text)))).pipe(
+    parse({
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: delimiter !== '\t',
+      skip_records_with_error: isExcerpt,
+    }),
+  );
+
+interface Header<Column> {
+  row: number;
+  delimiter: string;
+  names: string[];
+  columns: (Column | undefined)[];
+}
+
+async function findHeader<Column extends string>(text: string, layout: Layout<Column>): Promise<Header<Column>> {
+  for (const delimiter of DELIMITERS) {
+    let row = 0;
+    for await (const record of recordsOf(text.slice(0, HEADER_WITHIN.characters), delimiter, true)) {
+      if (++row > HEADER_WITHIN.rows) break;
+      const names = record.map((name) => name.trim());
+      // A hint may follow the name: "Datum (TT.MM.JJJJ)".
+      const columns = names.map((name) => layout.columnNamed(name) ?? layout.columnNamed(name.replace(/[([].*/s, '')));
+      if (layout.isComplete((column) => columns.includes(column))) return { row, delimiter, names, columns };
+    }
+  }
+  throw new Refusal(layout.withoutHeader);
+}
+
+function tableRow<Column extends string>(header: Header<Column>, row: number, cells: string[]): TableRow<Column> {
+  const all = (column: Column): string[] =>
+    cells.filter((cell, index) => header.columns[index] === column && cell && !NO_VALUE.test(cell));
+  return {
+    row,
+    all,
+    first: (column) => all(column)[0] ?? '',
+    checkWidth() {
+      if (cells.slice(header.names.length).some(Boolean)) throw new Refusal('extraCells', header.delimiter);
+    },
+  };
+}
+
+export async function readTable<Column extends string>(
+  text: string,
+  layout: Layout<Column>,
+): Promise<Omit<Reading<TableRow<Column>>, 'rejections'>> {
+  const header = await findHeader(text, layout);
+  const known = header.names.filter((_, index) => header.columns[index]);
+  const repeated = known.find((name, index) => known.findIndex((other) => nameKey(other) === nameKey(name)) < index);
+  if (repeated) throw new Refusal('repeatedColumn', repeated);
+
+  const rows: TableRow<Column>[] = [];
+  let row = 0;
+  try {
+    for await (const record of recordsOf(text, header.delimiter)) {
+      if (++row <= header.row) continue;
+      const cells = record.map((cell) => cell.trim());
+      // Printed lists repeat their header on every page.
+      if (cells.every((cell, index) => !cell || cell === header.names[index])) continue;
+      checkRowCount(rows.push(tableRow(header, row, cells)));
+    }
+  } catch (error) {
+    throw error instanceof CsvError ? new Refusal('openQuote', Number(error.records) + 1) : error;
+  }
+  if (rows.length === 0) throw new Refusal('emptyFile');
+  const ignored = header.names.filter((name, index) => name && !header.columns[index]);
+  return { rows, remarks: ignored.length > 0 ? [reason('ignoredColumns', ignored.join(', '))] : [] };
+}

@@ -1,0 +1,47 @@
+/** The German and English words by which files name our fixed lists. */
+import { fold } from '@debei/core/text';
+import type { Category, PlaceType } from '@debei/core/vocabulary';
+
+/** One spelling for a name, whatever its case, accents, spaces and punctuation. */
+export const nameKey = (text: string): string => fold(fold(text).replace(/[\s\p{P}\p{Cf}]/gu, ''));
+
+/** Makes a look-up from each meaning's comma-separated words. A meaning also names itself. */
+export function dictionary<Meaning extends string>(
+  words: Record<Meaning, string>,
+): (word: string) => Meaning | undefined {
+  const meanings = new Map<string, Meaning>();
+  for (const meaning in words) {
+    for (const word of [meaning, ...words[meaning].split(',')]) meanings.set(nameKey(word), meaning);
+  }
+  return (word) => meanings.get(nameKey(word));
+}
+
+export const categoryNamed = dictionary<Category>({
+  concert: 'concerts, music, live music, Konzert, Konzerte, Musik, Livemusik',
+  festival: 'festivals, Fest, Feste, Stadtfest, Dorffest, Volksfest, Kirmes',
+  sport: 'sports, football, Fußball, Sportveranstaltung',
+  theatre: 'play, opera, comedy, Theater, Schauspiel, Oper, Musical, Kabarett, Bühne',
+  nightlife: 'party, club, Nachtleben, Partys, Disco',
+  games: 'game, quiz, Spiel, Spiele, Spieleabend, Brettspiele',
+  food: 'food & drink, food and drink, Essen, Essen & Trinken, Essen und Trinken, Kulinarik, Genuss',
+  culture: 'art, exhibition, film, Kultur, Kunst, Ausstellung, Lesung, Vortrag, Führung, Kino',
+  other: 'others, misc, Sonstiges, Sonstige, Andere, Anderes',
+});
+
+export const placeTypeNamed = dictionary<PlaceType>({
+  sports_field: 'sports fields, sport, stadium, Sportplatz, Sportplätze, Sportanlage, Sportstätte, Sporthalle, Stadion',
+  restaurant: 'restaurants, Gaststätte, Gasthaus, Gastronomie, Café',
+  cinema: 'cinemas, Kino, Kinos',
+  club: 'clubs, nightclub, Klub, Disco, Diskothek',
+  bar: 'bars, pub, Kneipe, Kneipen',
+  theatre: 'theatres, Theater, Bühne',
+  other: 'others, Sonstiges, Sonstige, Andere, Anderes',
+});
+
+export const statusNamed = dictionary({
+  active: 'confirmed, tentative, public, sold out, aktiv, bestätigt, geplant, öffentlich, findet statt, ausverkauft',
+  cancelled: 'canceled, abgesagt, entfällt, fällt aus, storniert',
+  private: 'confidential, privat, intern, vertraulich, nicht öffentlich',
+});
+
+export const yesOrNo = dictionary({ yes: 'y, true, 1, x, ja, j, wahr', no: 'n, false, 0, nein, falsch' });
