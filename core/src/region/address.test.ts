@@ -1,0 +1,159 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { haversineKm } from '../distance';
+import { locateAddress } from './address';
+import { townAt } from './boundaries';
+import localities from './data/localities.json';
+import postcodes from './data/postcodes.json';
+import { townNamed, TOWNS } from './towns';
+
+const townOf = (address) => locateAddress(address, [])?.town;
+const anyTown = fc.constantFrom(...TOWNS.map(({ name }) => name));
+
+describe('the town of an address', () => {
+  test.each([
+    ['Lebacher Straße 5, Saarbrücken', 'Saarbrücken'],
+    ['66663', 'Merzig'],
+    ['Sankt Wendel', 'St. Wendel'],
+    ['St. Wendeler Str. 12 Ottweiler', 'Ottweiler'],
+    ['Am Homburg 3 Saarbruecken', 'Saarbrücken'],
+    ['Alte Schmelz St.Ingbert', 'St. Ingbert'],
+    ['D-66740 SLS, Deutschland', 'Saarlouis'],
+    ['Postfach 12, 66041 Saarbrücken', 'Saarbrücken'],
+    ['bei Tom in Losheim', 'Losheim am See'],
+    ['Sparkasse Saarbrücken, Völklingen', 'Völklingen'],
+    ['Sparkasse Saarbrücken\nKöllerbach', 'Püttlingen'],
+    ['Homburg Platz der Einheit', 'Homburg'],
+    ['SB-Dudweiler', 'Saarbrücken'],
+    ['Elversberg', 'Spiesen-Elversberg'],
+    ['Kirkel-Limbach', 'Kirkel'],
+    ['Altstadt Saarlouis', 'Saarlouis'],
+    ['Neunkirchen/Nahe', 'Nohfelden'],
+    ['Neunkirchen Nähe Zoo', 'Neunkirchen'],
+    ['Neunkirchen (Nähe Zoo)', 'Neunkirchen'],
+  ])('%j is in %s', (address, town) => {
+    expect(locateAddress(address, [])).toMatchObject({ town, approximate: true });
+  });
+
+  test.each([
+    'bei uns im Garten',
+    '',
+    'Lebacher Straße 5',
+    'St. Wendeler Str.',
+    'St.-Ingbert-Straße 4',
+    'Perlenweg 1',
+    'Bad Homburg',
+    'Limbach',
+    'Großer Saal',
+    'Altstadt',
+    'Kirche St. Nikolaus',
+    'wir holen ihn ab, bringt Holz mit',
+    'von Merzig nach Saarlouis',
+    'Kölner Straße 1, 57290 Neunkirchen',
+    '66482 Zweibrücken, Richtung Homburg',
+  ])('%j is not guessed', (address) => {
+    expect(locateAddress(address, [])).toBeNull();
+  });
+
+  test('a locality is more exact than its town', () => {
+    for (const address of ['Saarbrücken-Dudweiler', 'Markt 1, 66125 Dudweiler']) {
+      expect(haversineKm(locateAddress(address, []), { lat: 49.277, lng: 7.037 })).toBeLessThan(1);
+    }
+  });
+
+  test('an everyday word is a locality only on its own and beside its town', () => {
+    const { lat, lng } = townNamed('St. Wendel');
+    expect(locateAddress('Großer Saal, St. Wendel', [])).toMatchObject({ lat, lng });
+    expect(haversineKm(locateAddress('St. Wendel-Saal', []), { lat, lng })).toBeGreaterThan(4);
+  });
+
+  test('every town has a postcode, and every locality lies in its town', () => {
+    expect(new Set(postcodes.map(({ code }) => townOf(code))).size).toBe(52);
+    for (const { name, town, lat, lng } of localities) {
+      expect(locateAddress(`${name}, ${town}`, [])).toMatchObject({ town, lat, lng });
+      expect(townAt({ lat, lng })?.name).toBe(town);
+    }
+  });
+
+  test('the postcode outweighs any name', () => {
+    fc.assert(
+      fc.property(fc.constantFrom(...postcodes), anyTown, ({ code, town }, other) => {
+        expect(townOf(`Hauptstraße 1, ${code} ${other}`)).toBe(town);
+      }),
+    );
+  });
+
+  test('neither spelling nor a street named after another town matters', () => {
+    const spelling = fc.constantFrom(
+      (text) => text.toUpperCase(),
+      (text) => text.normalize('NFD'),
+      (text) => text.replaceAll('ü', 'ue').replaceAll('St. ', 'Sankt '),
+      (text) => text.replaceAll('ü', 'u').replaceAll(',', ' '),
+    );
+    const suffix = fc.constantFrom('er Straße', 'er Str.', '-Weg', 'straße');
+    fc.assert(
+      fc.property(anyTown, anyTown, suffix, spelling, (town, other, street, spell) => {
+        const namesake = other.split(/[-/]| am /)[0];
+        expect(townOf(spell(`${namesake}${street} 5, ${town}`))).toBe(town);
+      }),
+    );
+  });
+
+  test('any text gives nothing or a position in the town that it names', () => {
+    const piece = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), anyTown);
+    fc.assert(
+      fc.property(fc.array(piece), (pieces) => {
+        const found = locateAddress(pieces.join(' '), []);
+        expect(found && townAt(found)?.name).toBe(found && found.town);
+      }),
+    );
+  });
+});
+
+describe('our own places', () => {
+  const place = (name, address, town, lat, lng) => ({ name, address, town, lat, lng });
+  const places = {
+    werft: place('Alte Werft', 'Uferstraße 2, 66111 Saarbrücken', 'Saarbrücken', 49.231, 6.991),
+    cafe: place('Café Würfel', 'Markt 7, Saarbrücken', 'Saarbrücken', 49.232, 6.992),
+    bar: place('Kellerbar', 'Markt 7, Saarbrücken', 'Saarbrücken', 49.2321, 6.9921),
+    lebach: place('Sportplatz', 'Lebach', 'Lebach', 49.412, 6.905),
+    bousNorth: place('Sportplatz', 'Bous', 'Bous', 49.283, 6.8),
+    bousSouth: place('Sportplatz', 'Bous', 'Bous', 49.272, 6.81),
+    merzig: place('Sportplatz Merzig', '66663 Merzig', 'Merzig', 49.452, 6.662),
+    brotdorf: place('Sportplatz Brotdorf', '66663 Merzig', 'Merzig', 49.466, 6.678),
+    roden: place('Sportplatz Roden', 'Saarlouis', 'Saarlouis', 49.333, 6.759),
+  };
+  const locate = (address) => locateAddress(address, Object.values(places).values());
+
+  test.each([
+    ['alte werft in saarbruecken', 'werft'],
+    ['Uferstr. 2, Saarbrücken', 'werft'],
+    ['Cafe Wuerfel, Markt 7, 66111', 'cafe'],
+    ['Sportplatz Lebach', 'lebach'],
+    ['Sportplatz Merzig', 'merzig'],
+    ['Sportplatz Brotdorf', 'brotdorf'],
+    ['Sportplatz, Merzig-Brotdorf', 'brotdorf'],
+  ])('%j is the single match in its town', (address, key) => {
+    const { lat, lng, town } = places[key];
+    expect(locate(address)).toEqual({ lat, lng, town, approximate: false });
+  });
+
+  test.each([
+    ['Sportplatz, Bous', 'there are two'],
+    ['Markt 7, Saarbrücken', 'two share the address'],
+    ['Sportplatz, Wadern', 'ours are in other towns'],
+    ['Sportplatz, Saarlouis', 'ours is that of one locality'],
+    ['Sportplatz Thalexweiler', 'ours is far from that locality'],
+    ['Am Sportplatz 5, Lebach', 'that is a street'],
+    ['Uferstraße 22, Saarbrücken', 'the number differs'],
+    ['Alte Werft, Hafenweg 9, Saarbrücken', 'the street differs'],
+    ['Uferstraße 2, 66130 Saarbrücken', 'the postcode differs'],
+  ])('%j stays approximate: %s', (address) => {
+    expect(locate(address)?.approximate).toBe(true);
+  });
+
+  test('a name with no town is no match', () => {
+    expect(locate('Sportplatz')).toBeNull();
+    expect(locate('Kellerbar')).toBeNull();
+  });
+});

@@ -1,0 +1,83 @@
+import type { Position } from '../distance';
+import localities from './data/localities.json' with { type: 'json' };
+import { nameKey, spellingsOf, TOWNS, wordsOf } from './towns';
+
+/** The centre of a town, or of one of its localities. */
+export interface Centre extends Position {
+  town: string;
+}
+interface KnownName {
+  key: string;
+  kind: 'town' | 'locality';
+  /** More than one where towns share a locality's name. */
+  centres: Centre[];
+}
+export interface Mention extends KnownName {
+  /** Nothing but names and a postcode stands between the same commas. */
+  standsAlone: boolean;
+}
+export interface Reading {
+  postcodes: string[];
+  mentions: Mention[];
+  /** What else stands between the commas, without spaces: "vapiano", "bahnhofstr22". */
+  phrases: string[];
+}
+
+const wordSet = (text: string): Set<string> => new Set(wordsOf(text));
+
+/** "Am Homburg", "Alte Schmelz" and "Bad Homburg" are not the towns. */
+const BEFORE_NAMESAKE = wordSet('am im zum zur der dem den alte alten bad');
+/** Nor is "St.-Barbara-Straße" the village. */
+const AFTER_NAMESAKE = wordSet('Straße Weg Platz Allee Gasse Ring Ufer Pfad');
+const FILLERS = wordSet('in bei OT D DE Saar Saarland Deutschland Germany');
+
+const NAMES = new Map<string, KnownName>();
+function register(name: string, kind: KnownName['kind'], centre: Centre): void {
+  const key = nameKey(name);
+  NAMES.set(key, { key, kind, centres: [...(NAMES.get(key)?.centres ?? []), centre] });
+}
+for (const { name, ...centre } of localities) register(name, 'locality', centre);
+for (const town of TOWNS) {
+  const centre = { town: town.name, lat: town.lat, lng: town.lng };
+  for (const name of spellingsOf(town)) register(name, 'town', centre);
+}
+const LONGEST_NAME = Math.max(...[...NAMES.keys()].map((key) => key.split(' ').length));
+
+function nameAt(words: string[], start: number): { name: KnownName; end: number } | null {
+  if (BEFORE_NAMESAKE.has(words[start - 1] ?? '')) return null;
+  for (let end = Math.min(start + LONGEST_NAME, words.length); end > start; end--) {
+    const name = NAMES.get(words.slice(start, end).join(' '));
+    if (!name) continue;
+    // In "Homburg Platz der Einheit" the street only begins after the town.
+    const endsStreet =
+      AFTER_NAMESAKE.has(words[end] ?? '') && !/^de[rs]$/.test(words[end + 1] ?? '');
+    return endsStreet ? null : { name, end };
+  }
+  return null;
+}
+
+/** "Nähe" separates too, or "Neunkirchen Nähe Zoo" would be the village Neunkirchen (Nahe). */
+const SEPARATOR = /[,;|·\n]|\s[-–—]\s|\bn(?:ä|ae?)he\s(?=\D)/i;
+
+/** Picks the postcodes and the whole names of towns and localities out of free text. */
+export function readMentions(text: string): Reading {
+  const reading: Reading = { postcodes: [], mentions: [], phrases: [] };
+  for (const part of text.normalize('NFC').split(SEPARATOR)) {
+    const words = wordsOf(part);
+    const names: KnownName[] = [];
+    let phrase = '';
+    let next = 0;
+    words.forEach((word, index) => {
+      if (index < next) return;
+      const found = nameAt(words, index);
+      if (found) {
+        names.push(found.name);
+        next = found.end;
+      } else if (/^\d{5}$/.test(word)) reading.postcodes.push(word);
+      else if (!FILLERS.has(word)) phrase += word;
+    });
+    for (const name of names) reading.mentions.push({ ...name, standsAlone: !phrase });
+    if (phrase) reading.phrases.push(phrase);
+  }
+  return reading;
+}
