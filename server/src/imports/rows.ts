@@ -1,6 +1,6 @@
 /** What the readers make of a file, before anything is compared with the database. */
 import type { Position } from '@debei/core/distance';
-import type { ImportField, ImportReason, ImportReasonCode } from '@debei/core/importReasons';
+import type { ImportField, ImportReason, ImportReasonCode } from '@debei/core/import-reasons';
 import { LIMITS } from '@debei/core/limits';
 import type { Schedule } from '@debei/core/recurrence';
 import { shorten } from '@debei/core/text';
@@ -53,13 +53,23 @@ export interface Reading<Row> {
   remarks: ImportReason[];
 }
 
-export const ONCE = { recurrence: 'none', recurrenceUntil: null, skippedDates: [] } satisfies Partial<Schedule>;
+export const ONCE = {
+  recurrence: 'none',
+  recurrenceUntil: null,
+  skippedDates: [],
+} satisfies Partial<Schedule>;
 
 const QUOTED_LENGTH = 300;
 
-export const reason = (code: ImportReasonCode, value?: string | number, field?: ImportField): ImportReason => ({
+export const reason = (
+  code: ImportReasonCode,
+  value?: string | number,
+  field?: ImportField,
+): ImportReason => ({
   code,
-  ...(value !== undefined && { value: shorten(String(value).slice(0, 2 * QUOTED_LENGTH), QUOTED_LENGTH) }),
+  ...(value !== undefined && {
+    value: shorten(String(value).slice(0, 2 * QUOTED_LENGTH), QUOTED_LENGTH),
+  }),
   ...(field && { field }),
 });
 

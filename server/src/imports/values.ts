@@ -1,6 +1,6 @@
 /** Single values as organisers write them. Whatever is changed on the way is added to `remarks`. */
 import type { Position } from '@debei/core/distance';
-import type { ImportField, ImportReason } from '@debei/core/importReasons';
+import type { ImportField, ImportReason } from '@debei/core/import-reasons';
 import { LIMITS } from '@debei/core/limits';
 import { shorten, tidy } from '@debei/core/text';
 import { compile } from 'html-to-text';
@@ -18,7 +18,8 @@ type TextField = keyof typeof TEXT_LIMITS;
 
 /** Far more than any field keeps, even of markup, and little enough to convert in a moment. */
 const READ_LENGTH = 50_000;
-const HTML_TAG = /<\/?(a|b|i|u|p|br|hr|div|span|font|strong|em|h[1-6]|[uo]l|li|img|table|html|body|script|style|iframe)(\s[^<>]*)?\/?>/i;
+const HTML_TAG =
+  /<\/?(a|b|i|u|p|br|hr|div|span|font|strong|em|h[1-6]|[uo]l|li|img|table|html|body|script|style|iframe)(\s[^<>]*)?\/?>/i;
 const HTML_BREAK = /<(p|br|div|li)\b/i;
 const HTML_ENTITY = /&(#\d+|#x[\da-f]+|[a-z]{2,8});/i;
 
@@ -65,7 +66,8 @@ export function readRequiredText(raw: string, field: TextField, remarks: ImportR
 export function readLink(raw: string, remarks: ImportReason[]): string | null {
   if (!raw) return null;
   const link = /^[\p{L}\d-]+(\.[\p{L}\d-]+)*\.[a-z]{2,}(\/|$)/iu.test(raw) ? `https://${raw}` : raw;
-  if (link.length <= LIMITS.link && /^https?:\/\/\S+$/i.test(link) && URL.canParse(link)) return link;
+  if (link.length <= LIMITS.link && /^https?:\/\/\S+$/i.test(link) && URL.canParse(link))
+    return link;
   remarks.push(reason('badLink', raw));
   return null;
 }
@@ -76,7 +78,9 @@ const degrees = (raw: string): number =>
 /** Takes decimal commas. Null if the two are no position. */
 export function parsePosition(rawLat: string, rawLng: string): Position | null {
   const [lat, lng] = [degrees(rawLat), degrees(rawLng)];
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0) ? { lat, lng } : null;
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0)
+    ? { lat, lng }
+    : null;
 }
 
 /** An event can do without coordinates, so wrong ones cost it only a remark. */

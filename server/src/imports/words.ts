@@ -11,7 +11,8 @@ export function dictionary<Meaning extends string>(
 ): (word: string) => Meaning | undefined {
   const meanings = new Map<string, Meaning>();
   for (const meaning in words) {
-    for (const word of [meaning, ...words[meaning].split(',')]) meanings.set(nameKey(word), meaning);
+    for (const word of [meaning, ...words[meaning].split(',')])
+      meanings.set(nameKey(word), meaning);
   }
   return (word) => meanings.get(nameKey(word));
 }
@@ -29,7 +30,8 @@ export const categoryNamed = dictionary<Category>({
 });
 
 export const placeTypeNamed = dictionary<PlaceType>({
-  sports_field: 'sports fields, sport, stadium, Sportplatz, Sportplätze, Sportanlage, Sportstätte, Sporthalle, Stadion',
+  sports_field:
+    'sports fields, sport, stadium, Sportplatz, Sportplätze, Sportanlage, Sportstätte, Sporthalle, Stadion',
   restaurant: 'restaurants, Gaststätte, Gasthaus, Gastronomie, Café',
   cinema: 'cinemas, Kino, Kinos',
   club: 'clubs, nightclub, Klub, Disco, Diskothek',
@@ -39,9 +41,13 @@ export const placeTypeNamed = dictionary<PlaceType>({
 });
 
 export const statusNamed = dictionary({
-  active: 'confirmed, tentative, public, sold out, aktiv, bestätigt, geplant, öffentlich, findet statt, ausverkauft',
+  active:
+    'confirmed, tentative, public, sold out, aktiv, bestätigt, geplant, öffentlich, findet statt, ausverkauft',
   cancelled: 'canceled, abgesagt, entfällt, fällt aus, storniert',
   private: 'confidential, privat, intern, vertraulich, nicht öffentlich',
 });
 
-export const yesOrNo = dictionary({ yes: 'y, true, 1, x, ja, j, wahr', no: 'n, false, 0, nein, falsch' });
+export const yesOrNo = dictionary({
+  yes: 'y, true, 1, x, ja, j, wahr',
+  no: 'n, false, 0, nein, falsch',
+});

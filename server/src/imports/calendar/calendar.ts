@@ -1,10 +1,18 @@
 /** iCalendar files. Each entry is parsed by itself, so that a broken one costs only that one. */
+import { groupBy } from '@debei/core/collections';
 import { HORIZON_WEEKS } from '@debei/core/recurrence';
 import type { Instant } from '@debei/core/time';
 import ICAL from 'ical.js';
-import { addTo } from '../groups';
 import { paced } from '../paced';
-import { attempt, checkRowCount, reason, Refusal, rejection, type EventRow, type Reading } from '../rows';
+import {
+  attempt,
+  checkRowCount,
+  reason,
+  Refusal,
+  rejection,
+  type EventRow,
+  type Reading,
+} from '../rows';
 import { instantOf, readEntry, textOf, type Entry } from './entry';
 import { ruleExpander } from './rules';
 import { eventsOf, mayResume } from './series';
@@ -19,20 +27,28 @@ interface Block {
 interface Parsed {
   row: number;
   title: string;
+  uid: string;
   event: ICAL.Component;
 }
 
 function* blocksOf(text: string): Generator<Block> {
   let open: { isEvent: boolean; at: number } | undefined;
   let [row, counted] = [1, 0];
-  for (const { 0: line, 1: edge = '', index } of text.matchAll(/^(BEGIN|END):V(?:EVENT|TIMEZONE|CALENDAR)/gim)) {
+  for (const { 0: line, 1: edge = '', index } of text.matchAll(
+    /^(BEGIN|END):V(?:EVENT|TIMEZONE|CALENDAR)/gim,
+  )) {
     const begins = edge.toUpperCase() === 'BEGIN';
     if (open) {
       row += text.slice(counted, open.at).match(/\r*\n|\r/g)?.length ?? 0;
       counted = open.at;
-      yield { isEvent: open.isEvent, row, text: text.slice(open.at, begins ? index : index + line.length) };
+      yield {
+        isEvent: open.isEvent,
+        row,
+        text: text.slice(open.at, begins ? index : index + line.length),
+      };
     }
-    open = begins && !/CALENDAR/i.test(line) ? { isEvent: /EVENT/i.test(line), at: index } : undefined;
+    open =
+      begins && !/CALENDAR/i.test(line) ? { isEvent: /EVENT/i.test(line), at: index } : undefined;
   }
 }
 
@@ -41,14 +57,21 @@ function refusingInvalid<Result>(read: () => Result): Result {
   try {
     return read();
   } catch (error) {
-    throw error instanceof Refusal || !(error instanceof Error) ? error : new Refusal('badEntry', error.message);
+    throw error instanceof Refusal || !(error instanceof Error)
+      ? error
+      : new Refusal('badEntry', error.message);
   }
 }
 
 function parseBlock({ text }: Block): ICAL.Component {
-  const lines = text.replace(/[\r\n]+/g, '\n').replace(/\n[ \t]/g, '').split('\n');
+  const lines = text
+    .replace(/[\r\n]+/g, '\n')
+    .replace(/\n[ \t]/g, '')
+    .split('\n');
   // Some generators write every property they know, filled or not.
-  const filled = lines.map((line) => line.trimEnd()).filter((line) => !/^(RRULE|DURATION|GEO):$/i.test(line));
+  const filled = lines
+    .map((line) => line.trimEnd())
+    .filter((line) => !/^(RRULE|DURATION|GEO):$/i.test(line));
   return refusingInvalid(() => ICAL.Component.fromString(filled.join('\n')));
 }
 
@@ -57,23 +80,26 @@ async function parseCalendar(text: string, reading: Reading<EventRow>) {
   if (!/^END:VCALENDAR/im.test(text.trimEnd().slice(-4096))) throw new Refusal('cutOff');
   checkRowCount(text.match(/^BEGIN:VEVENT/gim)?.length ?? 0);
   const zones = new Map<string, ICAL.Component>();
-  const families = new Map<string | number, Parsed[]>();
+  const events: Parsed[] = [];
   for await (const block of paced(blocksOf(text))) {
     const { row } = block;
-    const title = /^(?:SUMMARY|TZID)[^:\r\n]*:(.*)/im.exec(block.text)?.[1]?.replaceAll('\\', '') ?? '';
+    const title =
+      /^(?:SUMMARY|TZID)[^:\r\n]*:(.*)/im.exec(block.text)?.[1]?.replaceAll('\\', '') ?? '';
     const parsed = attempt(reading, { row, title }, () => parseBlock(block));
     if (!parsed) continue;
-    if (block.isEvent) addTo(families, textOf(parsed, 'uid') || row, { row, title, event: parsed });
+    if (block.isEvent) events.push({ row, title, uid: textOf(parsed, 'uid'), event: parsed });
     else zones.set(textOf(parsed, 'tzid'), parsed);
   }
-  if (families.size + reading.rejections.length === 0) throw new Refusal('emptyFile');
-  return { zones, families: families.values() };
+  if (events.length + reading.rejections.length === 0) throw new Refusal('emptyFile');
+  return { zones, families: groupBy(events, ({ uid, row }) => uid || row).values() };
 }
 
 /** For each entry, the latest revision of it that the file holds. */
 function latestRevisions(entries: Entry[]): (entry: Entry) => Entry {
   const subjectOf = ({ replaces }: Entry): string => (replaces ? instantOf(replaces) : '');
-  const latest = new Map(entries.toSorted((a, b) => a.sequence - b.sequence).map((entry) => [subjectOf(entry), entry]));
+  const latest = new Map(
+    entries.toSorted((a, b) => a.sequence - b.sequence).map((entry) => [subjectOf(entry), entry]),
+  );
   return (entry) => {
     const isSingle = !entry.replaces && entry.rules.length + entry.added.length === 0;
     const replacement = isSingle ? latest.get(instantOf(entry.start)) : undefined;
@@ -98,7 +124,9 @@ export async function readCalendar(text: string, now: Instant): Promise<Reading<
     const entries: Entry[] = [];
     for await (const { event, ...where } of paced(family)) {
       const inherited = event.hasProperty('recurrence-id') ? series : undefined;
-      attempt(reading, where, () => entries.push(refusingInvalid(() => readEntry(event, where.row, zoneNamed, inherited))));
+      attempt(reading, where, () =>
+        entries.push(refusingInvalid(() => readEntry(event, where.row, zoneNamed, inherited))),
+      );
       checkBudget();
     }
     const latestOf = latestRevisions(entries);

@@ -1,5 +1,5 @@
 /** One VEVENT, with its times still on the clock of its own zone. */
-import type { ImportReason } from '@debei/core/importReasons';
+import type { ImportReason } from '@debei/core/import-reasons';
 import { DAY, msOf, plus, SECOND, toInstant, type Instant, type Timed } from '@debei/core/time';
 import ICAL from 'ical.js';
 import { reason, Refusal, type EventDetails } from '../rows';
@@ -33,14 +33,23 @@ const LONGEST_DURATION = 3660 * DAY;
 export const instantOf = ({ wall, zone }: Stamp): Instant => zone(wall);
 
 /** As written, since ICAL.Time would turn 31 February into a day in March. */
-const writtenValues = (property: ICAL.Property): unknown[] => (property.toJSON() as unknown[]).slice(3);
+const writtenValues = (property: ICAL.Property): unknown[] =>
+  (property.toJSON() as unknown[]).slice(3);
 
-export const textOf = (component: ICAL.Component, name: string): string =>
-  String(component.getFirstPropertyValue(name) ?? '').trim();
+export function textOf(component: ICAL.Component, name: string): string {
+  const property = component.getFirstProperty(name);
+  return property ? String(writtenValues(property)[0]).trim() : '';
+}
 
-function readStamp(value: unknown, property: ICAL.Property, zoneNamed: ZoneFinder, floating = regionZone): Stamp {
+function readStamp(
+  value: unknown,
+  property: ICAL.Property,
+  zoneNamed: ZoneFinder,
+  floating = regionZone,
+): Stamp {
   // A date that lacks its VALUE=DATE arrives as "2027-01-07T::".
-  const [, day, time, seconds, utc] = /^(\d{4}-\d\d-\d\d)(?:T::|T(\d\d:\d\d):(\d\d)?(Z)?)?$/.exec(String(value)) ?? [];
+  const [, day, time, seconds, utc] =
+    /^(\d{4}-\d\d-\d\d)(?:T::|T(\d\d:\d\d):(\d\d)?(Z)?)?$/.exec(String(value)) ?? [];
   const wall = Date.parse(`${day}T${time ?? '00:00'}:${seconds ?? '00'}Z`);
   if (!day || !/^(19|2)/.test(day) || Number.isNaN(wall) || !toInstant(day).startsWith(day)) {
     throw new Refusal('badEntry', `${property.name.toUpperCase()} ${String(value)}`);
@@ -83,13 +92,16 @@ function timesOf({ wall, zone, isDate }: Stamp, { days, ms }: Length): Timed {
 
 /** A moved or cancelled date often says only what differs from its series. */
 function readDetails(own: ICAL.Component, row: number, series?: ICAL.Component): EventDetails {
-  const holderOf = (name: string): ICAL.Component => (own.hasProperty(name) ? own : (series ?? own));
+  const holderOf = (name: string): ICAL.Component =>
+    own.hasProperty(name) ? own : (series ?? own);
   const text = (name: string): string => textOf(holderOf(name), name);
-  const list = (name: string): string[] => holderOf(name).getAllProperties(name).flatMap(writtenValues).flat().map(String);
+  const list = (name: string): string[] =>
+    holderOf(name).getAllProperties(name).flatMap(writtenValues).flat().map(String);
   const remarks: ImportReason[] = [];
   const [lat = '', lng = ''] = list('geo');
   const organiser = holderOf('organizer').getFirstProperty('organizer')?.getFirstParameter('cn');
-  if (own.getFirstProperty('recurrence-id')?.getFirstParameter('range')) remarks.push(reason('onlyThisDate'));
+  if (own.getFirstProperty('recurrence-id')?.getFirstParameter('range'))
+    remarks.push(reason('onlyThisDate'));
   return {
     row,
     uid: text('uid') || null,
@@ -100,43 +112,73 @@ function readDetails(own: ICAL.Component, row: number, series?: ICAL.Component):
     position: readPosition(lat, lng, remarks),
     organiser: readText(organiser ?? '', 'organiser', remarks),
     link: readLink(text('url'), remarks),
-    cancelled: [own, series].some((entry) => entry && statusNamed(textOf(entry, 'status')) === 'cancelled'),
+    cancelled: [own, series].some(
+      (entry) => entry && statusNamed(textOf(entry, 'status')) === 'cancelled',
+    ),
     remarks,
   };
 }
 
-export function readEntry(event: ICAL.Component, row: number, zoneNamed: ZoneFinder, series?: ICAL.Component): Entry {
+export function readEntry(
+  event: ICAL.Component,
+  row: number,
+  zoneNamed: ZoneFinder,
+  series?: ICAL.Component,
+): Entry {
   // Outlook writes whole days as midnight to midnight.
   const isWholeDays = textOf(event, 'x-microsoft-cdo-alldayevent') === 'TRUE';
   const stamps = (name: string, floating?: Zone): Stamp[] =>
     event
       .getAllProperties(name)
-      .flatMap((property) => writtenValues(property).filter((value) => /\d/.test(String(value))).map((value) => readStamp(value, property, zoneNamed, floating)))
-      .map((stamp) => (isWholeDays && stamp.wall % DAY === 0 ? { ...stamp, zone: regionZone, isDate: true } : stamp));
+      .flatMap((property) =>
+        writtenValues(property)
+          .filter((value) => /\d/.test(String(value)))
+          .map((value) => readStamp(value, property, zoneNamed, floating)),
+      )
+      .map((stamp) =>
+        isWholeDays && stamp.wall % DAY === 0
+          ? { ...stamp, zone: regionZone, isDate: true }
+          : stamp,
+      );
 
   const [replaces = null] = stamps('recurrence-id');
   const [start = replaces] = stamps('dtstart');
   if (!start) throw new Refusal('noDate');
   const [end] = stamps('dtend', start.zone);
-  const length = end ? lengthBetween(start, end) : lengthOfDuration(textOf(event, 'duration') || 'PT0S');
-  if (event.hasProperty('exrule')) throw new Refusal('badRule', `EXRULE:${textOf(event, 'exrule')}`);
+  const length = end
+    ? lengthBetween(start, end)
+    : lengthOfDuration(textOf(event, 'duration') || 'PT0S');
+  if (event.hasProperty('exrule')) throw new Refusal('badRule', 'EXRULE');
 
   function addedDate(value: unknown, property: ICAL.Property, first: Stamp): Timed {
     const [from, until] = [value].flat().map(String);
     const stamp = readStamp(from, property, zoneNamed, first.zone);
     if (stamp.isDate) return timesOf({ ...first, wall: stamp.wall + (first.wall % DAY) }, length);
     if (!until) return timesOf(stamp, length);
-    return timesOf(stamp, until.includes('P') ? lengthOfDuration(until) : lengthBetween(stamp, readStamp(until, property, zoneNamed, first.zone)));
+    return timesOf(
+      stamp,
+      until.includes('P')
+        ? lengthOfDuration(until)
+        : lengthBetween(stamp, readStamp(until, property, zoneNamed, first.zone)),
+    );
   }
 
   return {
     details: readDetails(event, row, series),
-    isPrivate: statusNamed(textOf(event, 'class') || textOf(series ?? event, 'class')) === 'private',
+    isPrivate:
+      statusNamed(textOf(event, 'class') || textOf(series ?? event, 'class')) === 'private',
     sequence: Number(textOf(event, 'sequence')),
     start,
     timesAt: (wall) => timesOf({ ...start, wall }, length),
-    rules: event.getAllProperties('rrule').map((property) => property.getFirstValue()).filter((rule) => rule instanceof ICAL.Recur),
-    added: event.getAllProperties('rdate').flatMap((property) => writtenValues(property).map((value) => addedDate(value, property, start))),
+    rules: event
+      .getAllProperties('rrule')
+      .map((property) => property.getFirstValue())
+      .filter((rule) => rule instanceof ICAL.Recur),
+    added: event
+      .getAllProperties('rdate')
+      .flatMap((property) =>
+        writtenValues(property).map((value) => addedDate(value, property, start)),
+      ),
     excluded: stamps('exdate', start.zone),
     replaces,
   };

@@ -37,8 +37,16 @@ class BoundedIterator extends ICAL.RecurIterator {
 
 /** For the others ical.js gives wrong dates. */
 function isSupported({ freq, interval, parts }: ICAL.Recur): boolean {
-  const picksAmongWeekdays = parts.BYDAY && !parts.BYMONTHDAY && (freq === 'MONTHLY' || (freq === 'YEARLY' && parts.BYMONTH?.length === 1));
-  return Boolean(freq) && interval <= LONGEST_INTERVAL && !parts.BYWEEKNO && (!parts.BYSETPOS || Boolean(picksAmongWeekdays));
+  const picksAmongWeekdays =
+    parts.BYDAY &&
+    !parts.BYMONTHDAY &&
+    (freq === 'MONTHLY' || (freq === 'YEARLY' && parts.BYMONTH?.length === 1));
+  return (
+    Boolean(freq) &&
+    interval <= LONGEST_INTERVAL &&
+    !parts.BYWEEKNO &&
+    (!parts.BYSETPOS || Boolean(picksAmongWeekdays))
+  );
 }
 
 /** ical.js lets a yearly 29 February spill into March, where the standard leaves that year out. */
@@ -66,7 +74,8 @@ export function ruleExpander(): { expand: RuleExpander; checkBudget: () => void 
       if (!isSupported(rule)) throw new Refusal('badRule', rule.toString());
       const bounded = rule.clone();
       bounded.until = floatingTime(to);
-      for (const part of ['BYMONTH', 'BYHOUR', 'BYMINUTE'] as const) bounded.parts[part]?.sort((a, b) => a - b);
+      for (const part of ['BYMONTH', 'BYHOUR', 'BYMINUTE'] as const)
+        bounded.parts[part]?.sort((a, b) => a - b);
       const dtstart = floatingTime(lateStart(rule, start, from));
       const walls: Wall[] = [];
       BoundedIterator.steps = 0;

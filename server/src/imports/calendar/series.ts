@@ -1,6 +1,14 @@
 /** From a calendar's entry to events: one, a weekly one, or one for each date of its rule. */
 import { horizonOf, untilAfterLastDate } from '@debei/core/recurrence';
-import { DAY, dayOf, effectiveEnd, msOf, plusLocalDays, type Instant, type Timed } from '@debei/core/time';
+import {
+  DAY,
+  dayOf,
+  effectiveEnd,
+  msOf,
+  plusLocalDays,
+  type Instant,
+  type Timed,
+} from '@debei/core/time';
 import ICAL from 'ical.js';
 import { ONCE, type EventRow } from '../rows';
 import { instantOf, type Entry, type Stamp } from './entry';
@@ -27,7 +35,11 @@ function lastWall({ until }: ICAL.Recur, { zone }: Stamp): Wall {
 
 /** Whether `stamps` name a date. One without a time names all of its day. */
 function namedIn(stamps: Stamp[], series: Stamp): (startAt: Instant) => boolean {
-  const named = new Set(stamps.map((stamp) => (stamp.isDate || series.isDate ? dayOf(instantOf(stamp)) : instantOf(stamp))));
+  const named = new Set(
+    stamps.map((stamp) =>
+      stamp.isDate || series.isDate ? dayOf(instantOf(stamp)) : instantOf(stamp),
+    ),
+  );
   return (startAt) => named.has(startAt) || named.has(dayOf(startAt));
 }
 
@@ -46,12 +58,18 @@ function keepsRegionTime({ wall, zone }: Stamp, lastWeek: number, now: Instant):
   const startAt = zone(wall);
   return [0, Math.max(0, Math.floor((msOf(now) - wall) / WEEK))]
     .flatMap((first) => Array.from({ length: WEEKS_COMPARED }, (_, index) => first + index))
-    .every((week) => week > lastWeek || zone(wall + week * WEEK) === plusLocalDays(startAt, week * 7));
+    .every(
+      (week) => week > lastWeek || zone(wall + week * WEEK) === plusLocalDays(startAt, week * 7),
+    );
 }
 
 function asWeekly(entry: Entry, replaced: Stamp[], now: Instant): EventRow | null {
-  const { start, rules: [rule, ...otherRules] } = entry;
-  if (!rule || otherRules.length > 0 || entry.added.length > 0 || !isPlainWeekly(rule, start)) return null;
+  const {
+    start,
+    rules: [rule, ...otherRules],
+  } = entry;
+  if (!rule || otherRules.length > 0 || entry.added.length > 0 || !isPlainWeekly(rule, start))
+    return null;
   const weeksUntil = Math.floor((lastWall(rule, start) - start.wall) / WEEK);
   const lastWeek = Math.max(0, Math.min(weeksUntil, (rule.count || Infinity) - 1));
   if (!keepsRegionTime(start, lastWeek, now)) return null;
@@ -66,20 +84,28 @@ function asWeekly(entry: Entry, replaced: Stamp[], now: Instant): EventRow | nul
   return {
     ...rowOf(entry, entry.timesAt(start.wall), null),
     recurrence: 'weekly',
-    recurrenceUntil: lastWeek < WEEKS_FOR_EVER ? untilAfterLastDate(dayOf(startIn(lastWeek))) : null,
+    recurrenceUntil:
+      lastWeek < WEEKS_FOR_EVER ? untilAfterLastDate(dayOf(startIn(lastWeek))) : null,
     skippedDates: [...new Set(skipped.map(dayOf))].sort(),
   };
 }
 
 /** Excluded dates come out as cancelled, since an earlier import may have listed them. */
-function asSingleDates(entry: Entry, replaced: Stamp[], now: Instant, expand: RuleExpander): EventRow[] {
+function asSingleDates(
+  entry: Entry,
+  replaced: Stamp[],
+  now: Instant,
+  expand: RuleExpander,
+): EventRow[] {
   const { start } = entry;
   const first = entry.timesAt(start.wall);
   const horizon = horizonOf(now);
   // A day to spare on both sides covers every zone's offset.
   const from = msOf(now) - (msOf(effectiveEnd(first)) - msOf(first.startAt)) - DAY;
   const byRule = entry.rules
-    .flatMap((rule) => expand(rule, start.wall, from, Math.min(lastWall(rule, start), msOf(horizon) + DAY)))
+    .flatMap((rule) =>
+      expand(rule, start.wall, from, Math.min(lastWall(rule, start), msOf(horizon) + DAY)),
+    )
     .map(entry.timesAt)
     .filter(({ startAt }) => startAt < horizon);
   const dates = new Map([first, ...byRule, ...entry.added].map((times) => [times.startAt, times]));
@@ -94,7 +120,12 @@ function asSingleDates(entry: Entry, replaced: Stamp[], now: Instant, expand: Ru
 }
 
 /** `replaced` are the dates of the series that have entries of their own. */
-export function eventsOf(entry: Entry, replaced: Stamp[], now: Instant, expand: RuleExpander): EventRow[] {
+export function eventsOf(
+  entry: Entry,
+  replaced: Stamp[],
+  now: Instant,
+  expand: RuleExpander,
+): EventRow[] {
   const { start, replaces, rules, added } = entry;
   if (replaces || rules.length + added.length === 0) {
     return [rowOf(entry, entry.timesAt(start.wall), replaces && instantOf(replaces))];
@@ -106,5 +137,7 @@ export function eventsOf(entry: Entry, replaced: Stamp[], now: Instant, expand: 
 /** Whether a series without coming dates may still have some beyond the horizon. */
 export const mayResume = ({ rules, start }: Entry, now: Instant, expand: RuleExpander): boolean =>
   rules.some((rule) =>
-    rule.count ? expand(rule, start.wall, start.wall, msOf(now)).length < rule.count : lastWall(rule, start) > msOf(now),
+    rule.count
+      ? expand(rule, start.wall, start.wall, msOf(now)).length < rule.count
+      : lastWall(rule, start) > msOf(now),
   );

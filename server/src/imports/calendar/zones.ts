@@ -1,6 +1,14 @@
 /** A calendar's time zones. The process's own zone never plays a part. */
 import { TZDate } from '@date-fns/tz/date';
-import { atLocal, DAY, MINUTE, REGION_ZONE, SECOND, toInstant, type Instant } from '@debei/core/time';
+import {
+  atLocal,
+  DAY,
+  MINUTE,
+  REGION_ZONE,
+  SECOND,
+  toInstant,
+  type Instant,
+} from '@debei/core/time';
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 import { Refusal } from '../rows';
@@ -45,22 +53,47 @@ function definedZone(definition: ICAL.Component, expand: RuleExpander): Zone | u
   const changes = definition
     .getAllSubcomponents()
     .flatMap((observance) => {
-      const [start, before, after, rule] = ['dtstart', 'tzoffsetfrom', 'tzoffsetto', 'rrule'].map((name) => observance.getFirstPropertyValue(name));
-      if (!(start instanceof ICAL.Time && before instanceof ICAL.UtcOffset && after instanceof ICAL.UtcOffset)) return [];
-      const listed = observance.getAllProperties('rdate').flatMap((property): unknown[] => property.getValues());
+      const [start, before, after, rule] = ['dtstart', 'tzoffsetfrom', 'tzoffsetto', 'rrule'].map(
+        (name) => observance.getFirstPropertyValue(name),
+      );
+      if (!(
+        start instanceof ICAL.Time &&
+        before instanceof ICAL.UtcOffset &&
+        after instanceof ICAL.UtcOffset
+      ))
+        return [];
+      const listed = observance
+        .getAllProperties('rdate')
+        .flatMap((property): unknown[] => property.getValues());
       const walls = [start, ...listed.filter((time) => time instanceof ICAL.Time)].map(wallOf);
       if (rule instanceof ICAL.Recur) {
-        walls.push(...expand(rule, wallOf(start), DEFINED_SINCE, rule.until ? wallOf(rule.until) + DAY : DEFINED_UNTIL));
+        walls.push(
+          ...expand(
+            rule,
+            wallOf(start),
+            DEFINED_SINCE,
+            rule.until ? wallOf(rule.until) + DAY : DEFINED_UNTIL,
+          ),
+        );
       }
       return walls.map((wall) => ({ wall, before: before.toSeconds(), after: after.toSeconds() }));
     })
     .sort((a, b) => a.wall - b.wall);
   const [first] = changes;
-  return first && ((wall) => toInstant(wall - (changes.findLast((change) => change.wall <= wall)?.after ?? first.before) * SECOND));
+  return (
+    first &&
+    ((wall) =>
+      toInstant(
+        wall - (changes.findLast((change) => change.wall <= wall)?.after ?? first.before) * SECOND,
+      ))
+  );
 }
 
 /** A well-known name beats the file's own definition, which is often partial or wrong. */
-export function zoneFinder(definitions: Map<string, ICAL.Component>, expand: RuleExpander): ZoneFinder {
+export function zoneFinder(
+  definitions: Map<string, ICAL.Component>,
+  expand: RuleExpander,
+): ZoneFinder {
   const zones = new Map<string, Zone | undefined>();
   function find(name: string): Zone | undefined {
     const definition = definitions.get(name);

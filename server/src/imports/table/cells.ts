@@ -1,10 +1,11 @@
 /** Columns and cells that tables of events and of places have in common. */
-import type { ImportField, ImportReason } from '@debei/core/importReasons';
+import type { ImportField, ImportReason } from '@debei/core/import-reasons';
 import { reason } from '../rows';
 import type { TableRow } from './table';
 
 export const ADDRESS_COLUMNS = {
-  address: 'street, street address, Adresse, Anschrift, Straße, Str., Straße und Hausnummer, Straße/Nr.',
+  address:
+    'street, street address, Adresse, Anschrift, Straße, Str., Straße und Hausnummer, Straße/Nr.',
   houseNumber: 'Hausnummer, Hausnr.',
   postcode: 'zip, zip code, postal code, PLZ, Postleitzahl',
   town: 'city, Stadt, Gemeinde, Ortsteil, Stadtteil, PLZ/Ort',
@@ -15,7 +16,10 @@ export const ADDRESS_COLUMNS = {
 };
 
 /** The address cells as one line. Beside a postcode or a named venue, "Ort" is the town. */
-export function addressLine({ all, first }: TableRow<keyof typeof ADDRESS_COLUMNS>, hasVenue: boolean): string {
+export function addressLine(
+  { all, first }: TableRow<keyof typeof ADDRESS_COLUMNS>,
+  hasVenue: boolean,
+): string {
   const spotIsTown = hasVenue || (first('postcode') !== '' && !first('town'));
   const towns = [...(spotIsTown ? all('spot') : []), ...all('town')];
   return [
@@ -35,7 +39,12 @@ export function readWord<Meaning>(
   remarks: ImportReason[],
 ): Meaning | null {
   if (!cell) return null;
-  const meaning = named(cell) ?? cell.split(/[,;/|&]/).map(named).find(Boolean);
+  const meaning =
+    named(cell) ??
+    cell
+      .split(/[,;/|&]/)
+      .map(named)
+      .find(Boolean);
   if (!meaning) remarks.push(reason('unknownWord', cell, field));
   return meaning ?? null;
 }

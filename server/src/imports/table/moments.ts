@@ -27,10 +27,12 @@ const monthNamed = dictionary({
 });
 
 const LONGEST_CELL = 120;
-const WEEKDAY = /\b((mon|diens|donners|frei|sams|sonn)tag|mittwoch|sonnabend|(mon|tues|wednes|thurs|fri|satur|sun)day|mo|di|mi|do|fr|sa|so|mon|tue|wed|thu|fri|sat|sun)\b\.?/g;
+const WEEKDAY =
+  /\b((mon|diens|donners|frei|sams|sonn)tag|mittwoch|sonnabend|(mon|tues|wednes|thurs|fri|satur|sun)day|mo|di|mi|do|fr|sa|so|mon|tue|wed|thu|fri|sat|sun)\b\.?/g;
 const FILLER = /\b(ab|um|vo[nm]|den|ca|from|at|ganzt(ä|ae)gig|ganztags|all[ -]day)\b\.?|^am\b/g;
 /** After a space, "-22:00" is the end of a range and not an offset. */
-const WITH_OFFSET = /^(\d{4}-\d\d-\d\d)(t[\d:.]+(z|[+-]\d\d:?\d\d)| [\d:.]+ ?(z|utc|\+\d\d(:?\d\d)?))$/;
+const WITH_OFFSET =
+  /^(\d{4}-\d\d-\d\d)(t[\d:.]+(z|[+-]\d\d:?\d\d)| [\d:.]+ ?(z|utc|\+\d\d(:?\d\d)?))$/;
 const SHORT_RANGE = /^(\d\d?)\.(?:(\d\d?)\.)? ?(?:-|bis) ?(?=\d\d?\.(\d\d?)\.(\d+))/;
 const YEAR = String.raw`(?<year>\d{4}|\d\d)(?![\d:]|\.\d| ?uhr)`;
 const DATES = [
@@ -41,14 +43,16 @@ const DATES = [
   String.raw`(?<day>\d\d?)(st|nd|rd|th)?[. -]*(?<month>\p{L}{3,9})[., -]+${YEAR}`,
   String.raw`(?<month>\p{L}{3,9})\.? (?<day>\d\d?)(st|nd|rd|th)?,? ${YEAR}`,
 ].map((pattern) => new RegExp(`^${pattern}`, 'u'));
-const TIME = /^(\d\d?)(?:(?:[:.,h]| uhr )(\d\d)(?::\d\d(?:\.\d+)?)?)?(?![\d.]) ?(?:uhr|h\b|([ap])\.?m\b\.?)?/;
+const TIME =
+  /^(\d\d?)(?:(?:[:.,h]| uhr )(\d\d)(?::\d\d(?:\.\d+)?)?)?(?![\d.]) ?(?:uhr|h\b|([ap])\.?m\b\.?)?/;
 const UNTIL = /^(-|bis( zum)?\b|to\b|until\b)/;
 
 const twoDigits = (value: number | string): string => String(value).padStart(2, '0');
 
 function existingDay(day: Day, cell: string): Day {
   const ms = Date.parse(day);
-  if (!/^(19|20)/.test(day) || Number.isNaN(ms) || !toInstant(ms).startsWith(day)) throw new Refusal('badDate', cell);
+  if (!/^(19|20)/.test(day) || Number.isNaN(ms) || !toInstant(ms).startsWith(day))
+    throw new Refusal('badDate', cell);
   return day;
 }
 
@@ -59,7 +63,10 @@ function dateAtStart(text: string, cell: string): Token | undefined {
     const match = pattern.exec(text);
     if (!match?.groups) continue;
     const { year = '', month: monthText = '', eitherOrder } = match.groups;
-    let [day, month] = [Number(match.groups.day), Number(monthText) || Number(monthNamed(monthText))];
+    let [day, month] = [
+      Number(match.groups.day),
+      Number(monthText) || Number(monthNamed(monthText)),
+    ];
     if (Number.isNaN(month)) continue;
     if (eitherOrder && day !== month && day <= 12) {
       if (month <= 12) throw new Refusal('ambiguousDate', cell);
@@ -82,7 +89,10 @@ function timeAtStart(text: string): Token | undefined {
 /** What a cell says before and after its dash or "bis". */
 export function readMoments(cell: string): { from: Moment[]; until: Moment[] } {
   if (cell.length > LONGEST_CELL) throw new Refusal('badDate', cell);
-  const text = cell.normalize('NFKC').toLowerCase().replace(/[\p{Pd}−]/gu, '-');
+  const text = cell
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\p{Pd}−]/gu, '-');
   const offsetDay = WITH_OFFSET.exec(text)?.[1];
   if (offsetDay && existingDay(offsetDay, cell) && !Number.isNaN(Date.parse(text))) {
     const instant = toInstant(text);
@@ -96,7 +106,11 @@ export function readMoments(cell: string): { from: Moment[]; until: Moment[] } {
     .replace(FILLER, '')
     .replace(/[\s()]+/g, ' ')
     .trim()
-    .replace(SHORT_RANGE, (_, day: string, month: string | undefined, lastMonth: string, year: string) => `${day}.${month ?? lastMonth}.${year} - `);
+    .replace(
+      SHORT_RANGE,
+      (_, day: string, month: string | undefined, lastMonth: string, year: string) =>
+        `${day}.${month ?? lastMonth}.${year} - `,
+    );
   const sides = { from: [] as Moment[], until: [] as Moment[] };
   let side = sides.from;
   while ((rest = rest.replace(/^[ ,']+/, ''))) {

@@ -1,6 +1,6 @@
 /** CSV as offices save it: any common separator, a title above the header, empty rows. */
 import { Readable } from 'node:stream';
-import type { ImportReasonCode } from '@debei/core/importReasons';
+import type { ImportReasonCode } from '@debei/core/import-reasons';
 import { CsvError, parse } from 'csv-parse';
 import { paced } from '../paced';
 import { checkRowCount, reason, Refusal, type Reading } from '../rows';
@@ -50,21 +50,35 @@ interface Header<Column> {
   columns: (Column | undefined)[];
 }
 
-async function findHeader<Column extends string>(text: string, layout: Layout<Column>): Promise<Header<Column>> {
+async function findHeader<Column extends string>(
+  text: string,
+  layout: Layout<Column>,
+): Promise<Header<Column>> {
   for (const delimiter of DELIMITERS) {
     let row = 0;
-    for await (const record of recordsOf(text.slice(0, HEADER_WITHIN.characters), delimiter, true)) {
+    for await (const record of recordsOf(
+      text.slice(0, HEADER_WITHIN.characters),
+      delimiter,
+      true,
+    )) {
       if (++row > HEADER_WITHIN.rows) break;
       const names = record.map((name) => name.trim());
       // A hint may follow the name: "Datum (TT.MM.JJJJ)".
-      const columns = names.map((name) => layout.columnNamed(name) ?? layout.columnNamed(name.replace(/[([].*/s, '')));
-      if (layout.isComplete((column) => columns.includes(column))) return { row, delimiter, names, columns };
+      const columns = names.map(
+        (name) => layout.columnNamed(name) ?? layout.columnNamed(name.replace(/[([].*/s, '')),
+      );
+      if (layout.isComplete((column) => columns.includes(column)))
+        return { row, delimiter, names, columns };
     }
   }
   throw new Refusal(layout.withoutHeader);
 }
 
-function tableRow<Column extends string>(header: Header<Column>, row: number, cells: string[]): TableRow<Column> {
+function tableRow<Column extends string>(
+  header: Header<Column>,
+  row: number,
+  cells: string[],
+): TableRow<Column> {
   const all = (column: Column): string[] =>
     cells.filter((cell, index) => header.columns[index] === column && cell && !NO_VALUE.test(cell));
   return {
@@ -72,7 +86,8 @@ function tableRow<Column extends string>(header: Header<Column>, row: number, ce
     all,
     first: (column) => all(column)[0] ?? '',
     checkWidth() {
-      if (cells.slice(header.names.length).some(Boolean)) throw new Refusal('extraCells', header.delimiter);
+      if (cells.slice(header.names.length).some(Boolean))
+        throw new Refusal('extraCells', header.delimiter);
     },
   };
 }
@@ -83,7 +98,9 @@ export async function readTable<Column extends string>(
 ): Promise<Omit<Reading<TableRow<Column>>, 'rejections'>> {
   const header = await findHeader(text, layout);
   const known = header.names.filter((_, index) => header.columns[index]);
-  const repeated = known.find((name, index) => known.findIndex((other) => nameKey(other) === nameKey(name)) < index);
+  const repeated = known.find(
+    (name, index) => known.findIndex((other) => nameKey(other) === nameKey(name)) < index,
+  );
   if (repeated) throw new Refusal('repeatedColumn', repeated);
 
   const rows: TableRow<Column>[] = [];
@@ -101,5 +118,8 @@ export async function readTable<Column extends string>(
   }
   if (rows.length === 0) throw new Refusal('emptyFile');
   const ignored = header.names.filter((name, index) => name && !header.columns[index]);
-  return { rows, remarks: ignored.length > 0 ? [reason('ignoredColumns', ignored.join(', '))] : [] };
+  return {
+    rows,
+    remarks: ignored.length > 0 ? [reason('ignoredColumns', ignored.join(', '))] : [],
+  };
 }

@@ -20,7 +20,8 @@ function combine(moments: Moment[], cells: string[]): Moment {
 function endOf(start: Required<Moment>, end: Moment): Instant | null {
   if (!end.time) return end.day && end.day !== start.day ? daySpan(end.day).to : null;
   const nextMorning = end.time < start.time;
-  const endAt = end.instant ?? atLocal(end.day ?? addDays(start.day, nextMorning ? 1 : 0), end.time);
+  const endAt =
+    end.instant ?? atLocal(end.day ?? addDays(start.day, nextMorning ? 1 : 0), end.time);
   return endAt === start.instant ? null : endAt;
 }
 
@@ -28,7 +29,10 @@ export function readTimes(startCells: string[], endCells: string[]): Times {
   const cells = [...startCells, ...endCells];
   const starts = startCells.map(readMoments);
   const ends = endCells.map(readMoments).flatMap(({ from, until }) => [...from, ...until]);
-  const { day, time, instant } = combine(starts.flatMap(({ from }) => from), cells);
+  const { day, time, instant } = combine(
+    starts.flatMap(({ from }) => from),
+    cells,
+  );
   const end = combine([...starts.flatMap(({ until }) => until), ...ends], cells);
   if (!day) throw new Refusal('noDate');
   if (end.day && end.day < day) throw new Refusal('endBeforeStart');

@@ -9,7 +9,9 @@ const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
 /** Of the one-byte encodings, which a few umlauts cannot tell apart, offices here use only one. */
 const encodingOf = (bytes: Buffer): string =>
-  isUtf8(bytes) ? 'UTF-8' : (chardet.detect(bytes.subarray(0, SAMPLE_BYTES))?.match(/^UTF.*/)?.[0] ?? 'windows-1252');
+  isUtf8(bytes)
+    ? 'UTF-8'
+    : (chardet.detect(bytes.subarray(0, SAMPLE_BYTES))?.match(/^UTF.*/)?.[0] ?? 'windows-1252');
 
 /** Calendars fold their lines by bytes, some of them in the middle of a character. */
 function mendFolds(bytes: Buffer): Buffer {
@@ -19,7 +21,8 @@ function mendFolds(bytes: Buffer): Buffer {
   return isCalendar(text) ? Buffer.from(text.replace(splitCharacter, '$2$1'), 'latin1') : bytes;
 }
 
-export const isCalendar = (text: string): boolean => /^BEGIN:VCALENDAR/im.test(text.slice(0, SAMPLE_BYTES).trimStart());
+export const isCalendar = (text: string): boolean =>
+  /^BEGIN:VCALENDAR/im.test(text.slice(0, SAMPLE_BYTES).trimStart());
 
 export function checkFileSize(bytes: number): void {
   if (bytes > LIMITS.importBytes) throw new Refusal('fileTooLarge', LIMITS.importBytes / 2 ** 20);

@@ -1,7 +1,16 @@
-import type { ImportReason } from '@debei/core/importReasons';
+import type { ImportReason } from '@debei/core/import-reasons';
 import { dayOf, lastDayOf } from '@debei/core/time';
 import { paced } from '../paced';
-import { attempt, checkRowCount, ONCE, reason, Refusal, rejection, type EventRow, type Reading } from '../rows';
+import {
+  attempt,
+  checkRowCount,
+  ONCE,
+  reason,
+  Refusal,
+  rejection,
+  type EventRow,
+  type Reading,
+} from '../rows';
 import { readLink, readPosition, readRequiredText, readText } from '../values';
 import { categoryNamed, dictionary, statusNamed, yesOrNo } from '../words';
 import { ADDRESS_COLUMNS, addressLine, readWord } from './cells';
@@ -11,7 +20,8 @@ import { readTimes, type Times } from './times';
 const COLUMNS = {
   ...ADDRESS_COLUMNS,
   uid: 'event id, Veranstaltungs-ID',
-  title: 'event, event name, event title, subject, Titel, Veranstaltung, Veranstaltungstitel, Veranstaltungsname',
+  title:
+    'event, event name, event title, subject, Titel, Veranstaltung, Veranstaltungstitel, Veranstaltungsname',
   name: 'summary, Bezeichnung, Betreff, was',
   start:
     'date, day, time, from, begin, start at, start date, start time, Datum, Tag, Termin, wann, Uhrzeit, Zeit, Beginn, Anfang, von, Startdatum, Startzeit, Datum von, Uhrzeit von, Beginnt am, Beginnt um',
@@ -19,7 +29,8 @@ const COLUMNS = {
   hours: 'opening hours, Öffnungszeit, Öffnungszeiten',
   venue: 'place, location, Veranstaltungsort, Spielort, Spielstätte, Treffpunkt',
   category: 'categories, type, Kategorie, Kategorien, Rubrik, Sparte, Art, Genre',
-  description: 'details, notes, Beschreibung, Text, Info, Infos, Bemerkung, Bemerkungen, Hinweis, Hinweise',
+  description:
+    'details, notes, Beschreibung, Text, Info, Infos, Bemerkung, Bemerkungen, Hinweis, Hinweise',
   organiser: 'organizer, Veranstalter, Veranstalterin, Verein',
   link: 'url, website, web, www, w3, Webseite, Homepage, Internet',
   status: 'Stand',
@@ -51,7 +62,8 @@ function withOpeningHours(times: Times, hours: string): Times {
 
 /** "5.12.27 | 12.12.27" is two events. A cell without a list holds for all of them. */
 function datesOf({ all, first }: Row): Times[] {
-  const listsIn = (column: 'start' | 'end'): string[][] => all(column).map((cell) => cell.split('|'));
+  const listsIn = (column: 'start' | 'end'): string[][] =>
+    all(column).map((cell) => cell.split('|'));
   const [starts, ends] = [listsIn('start'), listsIn('end')];
   const lengths = [...starts, ...ends].map((list) => list.length);
   const length = Math.max(1, ...lengths);
@@ -73,7 +85,11 @@ function eventsOf(cells: Row): EventRow[] {
     row,
     uid: first('uid') || null,
     title: readRequiredText(titleOf(cells), 'title', remarks),
-    description: readText([...all('hours'), ...all('description')].join('\n\n'), 'description', remarks),
+    description: readText(
+      [...all('hours'), ...all('description')].join('\n\n'),
+      'description',
+      remarks,
+    ),
     category: readWord(first('category'), categoryNamed, 'category', remarks),
     location: readText(location.filter(Boolean).join(', '), 'address', remarks),
     position: readPosition(first('lat'), first('lng'), remarks),

@@ -34,13 +34,15 @@ export const IMPORT_REASONS = {
   emptyFile: 'The file holds no entries.',
   fileTooLarge: 'The file is larger than {{value}} MB. Split it into smaller files.',
   tooManyRows: 'The file holds more than {{value}} entries. Split it into smaller files.',
-  tooManyRules: 'The repeat rules in this file are too many to work out. Split it into smaller files.',
+  tooManyRules:
+    'The repeat rules in this file are too many to work out. Split it into smaller files.',
   workbook:
     'This is a workbook or an archive. Open the table in Excel or LibreOffice, choose File, Save As, CSV, and import that file. Unpack a ZIP file first.',
   pdf: 'This is a PDF. Ask for the table behind it, or copy it into Excel or LibreOffice, then choose File, Save As, CSV.',
   notText: 'This is neither a CSV table nor an iCalendar (.ics) file.',
   calendarForPlaces: 'This is a calendar. Import it as events; places come from a CSV table.',
-  noEventHeader: 'No header row was found. The table needs columns named Title and Date (Titel, Datum).',
+  noEventHeader:
+    'No header row was found. The table needs columns named Title and Date (Titel, Datum).',
   noPlaceHeader:
     'No header row was found. The table needs a column named Name, and Address (Adresse) or Lat and Lng.',
   repeatedColumn: 'Two columns are named “{{value}}”. Rename or remove one.',
@@ -50,11 +52,13 @@ export const IMPORT_REASONS = {
   missing: 'The {{field}} is missing.',
   noDate: 'The date is missing.',
   badDate: '“{{value}}” is not a date or time. Write it like 07.01.2027 and 19:30.',
-  ambiguousDate: 'In “{{value}}” day and month could be either way round. Write it like 07.01.2027.',
+  ambiguousDate:
+    'In “{{value}}” day and month could be either way round. Write it like 07.01.2027.',
   conflictingDates: '“{{value}}” names several starts or ends. Give each date its own row.',
   endWithoutStart: 'There is an end time but no start time.',
   endBeforeStart: 'End must be after start.',
-  extraCells: 'The row has more cells than the header. Put text that contains “{{value}}” in quotation marks.',
+  extraCells:
+    'The row has more cells than the header. Put text that contains “{{value}}” in quotation marks.',
   badPosition: '“{{value}}” is not a position. Write it like 49.2354 and 6.9969.',
   noPosition: 'There are no coordinates, and the address names no town in Saarland.',
   badEntry: 'The entry is not valid iCalendar: {{value}}',
