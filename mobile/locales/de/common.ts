@@ -33,10 +33,10 @@ export const common: typeof english = {
   clearField: '{{label}} leeren',
   showPassword: 'Passwort anzeigen',
   hidePassword: 'Passwort verbergen',
-  chooseDate: 'Datum wählen',
-  chooseTime: 'Zeit wählen',
+  date: 'Datum',
+  time: 'Uhrzeit',
   withNew: '{{label}}, {{number}} neu',
-  pair: '{{first}} und {{last}}',
+  and: 'und',
   others_one: '{{number}} weitere Person',
   others_other: '{{number}} weitere',
 };

@@ -31,10 +31,10 @@ export const common = {
   clearField: 'Clear {{label}}',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
-  chooseDate: 'Choose date',
-  chooseTime: 'Choose time',
+  date: 'Date',
+  time: 'Time',
   withNew: '{{label}}, {{number}} new',
-  pair: '{{first}} and {{last}}',
+  and: 'and',
   others_one: '{{number}} other',
   others_other: '{{number}} others',
 };
