@@ -5,7 +5,7 @@ export type Scheme = 'light' | 'dark';
 const light = {
   ground: '#F7F0E2',
   surface: '#FFFFFF',
-  /** A step below the ground: skeletons, tracks, and the page around a wide browser's column. */
+  /** A step below the ground: the page around a wide browser's column. */
   sunken: '#EBE2D1',
   line: '#E0D7C7',
   ink: '#311C0C',
@@ -23,6 +23,10 @@ const light = {
   /** On artwork and avatars, which look the same in both schemes. */
   onArtwork: '#FFFFFF',
   scrim: '#1F1208A0',
+  mapOutside: '#E9E1D0',
+  mapLand: '#FBF7EE',
+  mapTownBorder: '#DDD2BC',
+  mapDistrictBorder: '#BFAE8E',
 };
 
 export type ColorName = keyof typeof light;
@@ -45,6 +49,10 @@ const dark: Colors = {
   onAccent: '#1C1C1C',
   onArtwork: '#FFFFFF',
   scrim: '#000000B3',
+  mapOutside: '#161616',
+  mapLand: '#2A2927',
+  mapTownBorder: '#413E39',
+  mapDistrictBorder: '#6B6357',
 };
 
 export const palettes: Record<Scheme, Colors> = { light, dark };

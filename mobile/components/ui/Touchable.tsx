@@ -10,18 +10,30 @@ import {
 } from 'react-native';
 import { size } from '@/theme/tokens';
 
+const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
+const BUTTON_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
 export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPress' | 'disabled'
 > {
   onPress: () => void;
   disabled?: boolean;
+  /** On or off, announced as suits the role. */
+  selected?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The base of all that can be tapped: a full-size target that dims and ticks under the finger. */
-export function Touchable({ onPress, disabled, role = 'button', style, ...rest }: TouchableProps) {
+export function Touchable({
+  onPress,
+  disabled,
+  selected,
+  role = 'button',
+  style,
+  ...rest
+}: TouchableProps) {
   function press(): void {
     // Browsers only have a coarse buzz. A phone without a motor rejects, which harms nothing.
     if (Platform.OS !== 'web') selectionAsync().catch(() => undefined);
@@ -34,12 +46,13 @@ export function Touchable({ onPress, disabled, role = 'button', style, ...rest }
     event.preventDefault();
     press();
   }
-  const needsSpaceBar = Platform.OS === 'web' && rest['aria-checked'] !== undefined;
+  const isCheckable = CHECKABLE_ROLES.includes(role);
 
   return (
     <Pressable
       {...rest}
-      {...(needsSpaceBar && { onKeyDown: pressOnSpace })}
+      {...(selected !== undefined && { [isCheckable ? 'aria-checked' : BUTTON_STATE]: selected })}
+      {...(isCheckable && Platform.OS === 'web' && { onKeyDown: pressOnSpace })}
       role={role}
       disabled={disabled}
       onPress={press}

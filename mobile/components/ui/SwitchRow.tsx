@@ -1,0 +1,24 @@
+import { RowContent, rowStyles, type RowContentProps } from './RowContent';
+import { SwitchMark } from './SwitchMark';
+import { Touchable } from './Touchable';
+
+interface Props extends RowContentProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...content }: Props) {
+  return (
+    <Touchable
+      role="switch"
+      selected={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={rowStyles.row}
+    >
+      <RowContent {...content} />
+      <SwitchMark on={value} />
+    </Touchable>
+  );
+}
