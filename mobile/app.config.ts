@@ -73,6 +73,7 @@ export default function appConfig(): ExpoConfig {
         data: LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
       })),
     },
+    extra: { hasAndroidMapsKey: Boolean(process.env.ANDROID_MAPS_API_KEY) },
     web: { output: 'single', favicon: './assets/favicon.png' },
     plugins: [
       ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],

@@ -26,6 +26,7 @@ const project = (platform) => ({
     '/node_modules/@react-native/babel-preset/',
   ],
   setupFiles: ['<rootDir>/__tests__/support/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/eachTest.ts'],
 });
 
 module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };

@@ -13,8 +13,8 @@ declare module 'i18next' {
 }
 
 /** German on a German device, else English. */
-export function deviceLanguage(): Locale {
-  return getLocales()[0]?.languageCode === 'de' ? 'de' : 'en';
+export function deviceLanguage(locales = getLocales()): Locale {
+  return locales[0]?.languageCode === 'de' ? 'de' : 'en';
 }
 
 export const i18n = createInstance();

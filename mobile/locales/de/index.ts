@@ -20,6 +20,7 @@ import { places } from './places';
 import { profile } from './profile';
 import { safety } from './safety';
 import { setup } from './setup';
+import { shell } from './shell';
 import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
 import { weather } from './weather';
@@ -47,6 +48,7 @@ export const de = {
   profile,
   safety,
   setup,
+  shell,
   tabs,
   vocabulary,
   weather,

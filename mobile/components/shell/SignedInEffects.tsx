@@ -1,0 +1,9 @@
+import { sessionApi } from '@/api/session';
+import { useLiveUpdates } from './useLiveUpdates';
+
+/** The hooks that run for as long as someone is signed in. Mounted afresh for each account. */
+export function SignedInEffects() {
+  sessionApi.endpoints.sessionUser.useQuerySubscription();
+  useLiveUpdates();
+  return null;
+}

@@ -1,0 +1,63 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { themedStyles } from '@/theme/themedStyles';
+import { TIGHT_FONT_SCALE } from '@/theme/tokens';
+import { TABS } from './tabs';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  function open(name: string): void {
+    // Lists hear this event through `useScrollToTop`.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ route, label, icon }) => {
+        const selected = state.routes[state.index]?.name === route;
+        const color = selected ? 'accent' : 'softInk';
+        return (
+          <Touchable
+            key={route}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => open(route)}
+            style={styles.tab}
+          >
+            <Icon icon={icon} size={24} color={color} strokeWidth={selected ? 2.4 : 1.8} />
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+              style={selected ? styles.selected : styles.label}
+            >
+              {t(label)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, fonts, space }) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.md, paddingBottom: space.sm },
+  label: { fontFamily: fonts.semibold },
+  selected: { fontFamily: fonts.bold },
+}));

@@ -1,0 +1,82 @@
+import type { Stale } from '@debei/core/live';
+import { useEffect } from 'react';
+import { api, type Tag } from '@/api/base';
+import { useServices } from '@/context/ServicesContext';
+import { useOnline } from '@/hooks/useOnline';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectToken } from '@/store/session';
+
+const COALESCE_MS = 200;
+
+const STALE_TAGS: Record<Stale['topic'], (id?: string) => Tag[]> = {
+  event: (id) => [
+    { type: 'Event', id },
+    { type: 'Weather', id },
+    'EventList',
+    'Calendar',
+    'Chats',
+    'Curation',
+  ],
+  friends: () => ['Friends', 'Availability', 'Blocks', 'Calendar'],
+  groups: () => ['Groups', 'Calendar'],
+  chats: () => ['Chats'],
+  me: () => ['Me'],
+};
+
+/** What other people can change in the moment between the first requests and the first connection. */
+const CHANGED_BY_OTHERS: Tag[] = [
+  'Event',
+  'Calendar',
+  'Friends',
+  'Availability',
+  'Groups',
+  'Chats',
+];
+/** Socket.IO replays nothing, so after a gap anything may have changed. */
+const AFTER_A_GAP: Tag[] = [
+  ...CHANGED_BY_OTHERS,
+  'Me',
+  'EventList',
+  'Place',
+  'Blocks',
+  'Weather',
+  'Curation',
+];
+
+/** Holds the socket open, and fetches again what the server says has changed. */
+export function useLiveUpdates(): void {
+  const dispatch = useAppDispatch();
+  const { socket } = useServices();
+  const token = useAppSelector(selectToken);
+  const online = useOnline();
+
+  useEffect(() => {
+    if (!token || !online) return undefined;
+    const waiting: Tag[] = [];
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let missed = CHANGED_BY_OTHERS;
+
+    function invalidate(tags: Tag[]): void {
+      if (waiting.length === 0) {
+        timer = setTimeout(() => dispatch(api.util.invalidateTags(waiting.splice(0))), COALESCE_MS);
+      }
+      waiting.push(...tags);
+    }
+
+    const stops = [
+      // A newer server may know topics that this version of the app does not.
+      socket.on('stale', ({ topic, id }) => invalidate(STALE_TAGS[topic]?.(id) ?? AFTER_A_GAP)),
+      socket.on('connect', () => invalidate(missed)),
+      socket.on('disconnect', () => {
+        missed = AFTER_A_GAP;
+        // This request reveals whether the session has ended or the server has gone.
+        invalidate(['Me']);
+      }),
+      socket.open(token),
+    ];
+    return () => {
+      for (const stop of stops) stop();
+      clearTimeout(timer);
+    };
+  }, [dispatch, online, socket, token]);
+}

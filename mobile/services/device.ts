@@ -1,0 +1,17 @@
+import { connectivity } from './connectivity';
+import { location } from './location';
+import { notifications } from './notifications';
+import { serverOrigin } from './serverOrigin';
+import { sharing } from './sharing';
+import { createSocket } from './socket';
+import { tokenStorage } from './tokenStorage';
+import type { Services } from './types';
+
+export const deviceServices: Services = {
+  connectivity,
+  location,
+  notifications,
+  sharing,
+  socket: createSocket(serverOrigin),
+  tokenStorage,
+};

@@ -1,0 +1,13 @@
+import type { NotificationService } from './types';
+
+const nothingToUndo = (): void => {};
+
+/** Pushes reach phones only. */
+export const notifications: NotificationService = {
+  permission: async () => 'unsupported',
+  request: async () => 'unsupported',
+  pushToken: async () => null,
+  onTap: () => nothingToUndo,
+  silence: () => nothingToUndo,
+  dismissAll: async () => {},
+};

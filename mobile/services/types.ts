@@ -1,0 +1,85 @@
+/** All that the app asks of the device. Phones and the browser each have their own version. */
+import type { Position } from '@debei/core/distance';
+import type { ClientEvents, ServerEvents } from '@debei/core/live';
+
+type Unsubscribe = () => void;
+
+/** After `denied` the app may ask again; after `blocked` only the system's settings help. */
+export type Permission = 'granted' | 'undetermined' | 'denied' | 'blocked';
+
+export interface TokenStorage {
+  load(): Promise<string | null>;
+  save(token: string | null): Promise<void>;
+  /** Reports a sign-in or sign-out in another browser tab. */
+  onChange?(listener: (token: string | null) => void): Unsubscribe;
+}
+
+export interface ConnectivityService {
+  /** Whether the device has a network. That says nothing yet about the server. */
+  onChange(listener: (connected: boolean) => void): Unsubscribe;
+}
+
+export interface SocketEvents extends ServerEvents {
+  connect: () => void;
+  disconnect: () => void;
+}
+
+export interface SocketService {
+  /** Connects, and keeps reconnecting until the returned function is called. */
+  open(token: string): () => void;
+  isConnected(): boolean;
+  /** A listener outlives connections. */
+  on<Event extends keyof SocketEvents>(event: Event, listener: SocketEvents[Event]): Unsubscribe;
+  /** Dropped while disconnected: whatever matters is sent again on `connect`. */
+  emit<Event extends keyof ClientEvents>(
+    event: Event,
+    ...args: Parameters<ClientEvents[Event]>
+  ): void;
+}
+
+export interface SharingService {
+  /** `copied` where there is no share sheet, which the caller should then say. */
+  shareLink(link: { url: string; message: string }): Promise<'shared' | 'copied' | 'dismissed'>;
+  shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  copy(text: string): Promise<void>;
+}
+
+export interface LocationService {
+  permission(): Promise<Permission>;
+  request(): Promise<Permission>;
+  /** A fix that the device already has. Neither this nor `freshFix` prompts or rejects. */
+  recentFix(): Promise<Position | null>;
+  freshFix(timeoutMs: number): Promise<Position | null>;
+  /** Missing in the browser, where no page can open the settings. */
+  openSettings?(): Promise<void>;
+}
+
+export interface PushToken {
+  token: string;
+  platform: 'ios' | 'android';
+}
+
+export type PushData = Record<string, unknown>;
+
+export interface NotificationService {
+  permission(): Promise<Permission | 'unsupported'>;
+  request(): Promise<Permission | 'unsupported'>;
+  /** Null where this device or build cannot receive pushes. */
+  pushToken(): Promise<PushToken | null>;
+  /** Also reports, once, the tap that started the app. */
+  onTap(listener: (data: PushData) => void): Unsubscribe;
+  /** Keeps matching pushes from showing while the app is open, such as the open chat's. */
+  silence(matches: (data: PushData) => boolean): Unsubscribe;
+  /** Takes the app's notifications off the lock screen and the list. */
+  dismissAll(): Promise<void>;
+  openSettings?(): Promise<void>;
+}
+
+export interface Services {
+  tokenStorage: TokenStorage;
+  connectivity: ConnectivityService;
+  socket: SocketService;
+  sharing: SharingService;
+  location: LocationService;
+  notifications: NotificationService;
+}

@@ -1,0 +1,117 @@
+/**
+ * The last reply to each query, kept on the device. RTK Query forgets an entry once it is unused
+ * or invalidated; this copy stays, and fills the entry while it is fetched again or cannot be.
+ */
+import { createSlice, isAction, type Middleware, type PayloadAction } from '@reduxjs/toolkit';
+import { api } from '@/api/base';
+import { isGone } from '@/api/errors';
+import type { SessionState } from './session';
+
+/** Raise it when a reply's shape changes. */
+export const CACHE_VERSION = 1;
+
+export const CACHE_LIMITS = {
+  /** In characters of JSON. Android reads no stored value above 2 MB. */
+  totalSize: 1_000_000,
+  replySize: 300_000,
+  /** So that searches and forecasts never push out chats and the calendar. */
+  repliesPerEndpoint: 40,
+  pages: 5,
+};
+
+interface Reply {
+  key: string;
+  endpoint: string;
+  json: string;
+}
+
+/** Newest first. */
+const initialState: { replies: Reply[] } = { replies: [] };
+
+function withinLimits(replies: Reply[]): Reply[] {
+  const counts = new Map<string, number>();
+  let totalSize = 0;
+  return replies.filter(({ endpoint, json }) => {
+    const count = (counts.get(endpoint) ?? 0) + 1;
+    if (count > CACHE_LIMITS.repliesPerEndpoint || json.length > CACHE_LIMITS.replySize)
+      return false;
+    counts.set(endpoint, count);
+    totalSize += json.length;
+    return totalSize <= CACHE_LIMITS.totalSize;
+  });
+}
+
+export const offlineCacheSlice = createSlice({
+  name: 'offlineCache',
+  initialState,
+  reducers: {
+    replyKept: ({ replies }, { payload: reply }: PayloadAction<Reply>) => ({
+      replies: withinLimits([reply, ...replies.filter(({ key }) => key !== reply.key)]),
+    }),
+    replyDropped: ({ replies }, { payload }: PayloadAction<string>) => ({
+      replies: replies.filter(({ key }) => key !== payload),
+    }),
+    offlineCacheCleared: () => initialState,
+  },
+});
+
+const { replyKept, replyDropped } = offlineCacheSlice.actions;
+export const { offlineCacheCleared } = offlineCacheSlice.actions;
+
+/** Every page that is restored is fetched again, so a long scroll keeps only its start. */
+function firstPages(data: unknown): unknown {
+  const { pages, pageParams } = Object(data) as Record<string, unknown>;
+  if (!Array.isArray(pages) || !Array.isArray(pageParams)) return data;
+  return {
+    pages: pages.slice(0, CACHE_LIMITS.pages),
+    pageParams: pageParams.slice(0, CACHE_LIMITS.pages),
+  };
+}
+
+interface State {
+  api: ReturnType<typeof api.reducer>;
+  offlineCache: typeof initialState;
+  session: SessionState;
+}
+
+interface QueryStart {
+  meta: { arg: { endpointName: string; queryCacheKey: string; originalArgs: unknown } };
+}
+
+const isQueryStart = (action: unknown): action is QueryStart =>
+  isAction(action) && action.type === `${api.reducerPath}/executeQuery/pending`;
+
+export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, getState }) => {
+  function restore({ endpointName, queryCacheKey, originalArgs }: QueryStart['meta']['arg']): void {
+    const state = getState();
+    if (state.api.queries[queryCacheKey]) return;
+    const reply = state.offlineCache.replies.find(({ key }) => key === queryCacheKey);
+    if (!reply) return;
+    const entry = { endpointName, arg: originalArgs, value: JSON.parse(reply.json) as unknown };
+    // Endpoints are injected elsewhere, so the type of `api` knows none.
+    dispatch(api.util.upsertQueryEntries([entry] as never[]));
+  }
+
+  function keepChanges(before: State['api']['queries']): void {
+    const state = getState();
+    if (state.api.queries === before || !state.session.token) return;
+    for (const [key, entry] of Object.entries(state.api.queries)) {
+      const old = before[key];
+      if (entry === old || !entry?.endpointName || entry.data === undefined) continue;
+      if (isGone(entry.error)) {
+        dispatch(replyDropped(key));
+      } else if (entry.data !== old?.data || entry.fulfilledTimeStamp !== old?.fulfilledTimeStamp) {
+        const json = JSON.stringify(firstPages(entry.data));
+        dispatch(replyKept({ key, endpoint: entry.endpointName, json }));
+      }
+    }
+  }
+
+  return (next) => (action) => {
+    if (isQueryStart(action)) restore(action.meta.arg);
+    const before = getState().api.queries;
+    const result = next(action);
+    keepChanges(before);
+    return result;
+  };
+};
