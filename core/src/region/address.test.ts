@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { haversineKm } from '../distance';
 import { locateAddress } from './address';
 import { townAt } from './boundaries';
-import localities from './data/localities.json';
+import { LOCALITIES } from './localities';
 import postcodes from './data/postcodes.json';
 import { townNamed, TOWNS } from './towns';
 
@@ -69,7 +69,7 @@ describe('the town of an address', () => {
 
   test('every town has a postcode, and every locality lies in its town', () => {
     expect(new Set(postcodes.map(({ code }) => townOf(code))).size).toBe(52);
-    for (const { name, town, lat, lng } of localities) {
+    for (const { name, town, lat, lng } of LOCALITIES) {
       expect(locateAddress(`${name}, ${town}`, [])).toMatchObject({ town, lat, lng });
       expect(townAt({ lat, lng })?.name).toBe(town);
     }

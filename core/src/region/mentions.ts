@@ -1,5 +1,5 @@
 import type { Position } from '../distance';
-import localities from './data/localities.json' with { type: 'json' };
+import { LOCALITIES } from './localities';
 import { nameKey, spellingsOf, TOWNS, wordsOf } from './towns';
 
 /** The centre of a town, or of one of its localities. */
@@ -36,7 +36,7 @@ function register(name: string, kind: KnownName['kind'], centre: Centre): void {
   const key = nameKey(name);
   NAMES.set(key, { key, kind, centres: [...(NAMES.get(key)?.centres ?? []), centre] });
 }
-for (const { name, ...centre } of localities) register(name, 'locality', centre);
+for (const { name, ...centre } of LOCALITIES) register(name, 'locality', centre);
 for (const town of TOWNS) {
   const centre = { town: town.name, lat: town.lat, lng: town.lng };
   for (const name of spellingsOf(town)) register(name, 'town', centre);

@@ -1,1 +1,20 @@
-export const map = {};
+export const map = {
+  name: 'Map of Saarland',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  showMyArea: 'Show my area',
+  origin: 'Your location',
+  events_one: '{{count}} event',
+  events_other: '{{count}} events',
+  places_one: '{{count}} place',
+  places_other: '{{count}} places',
+  near: '{{amount}} near {{town}}',
+  here: '{{amount}} here',
+  failed: 'The map didn’t load.',
+  credits: {
+    boundaries: 'Borders',
+    towns: 'Town centres',
+    localities: 'Villages and quarters',
+    postcodes: 'Postcodes',
+  },
+};
