@@ -8,6 +8,7 @@ const light = {
   /** A step below the ground: the page around a wide browser's column. */
   sunken: '#EBE2D1',
   line: '#E0D7C7',
+  skeleton: '#E4DAC8',
   ink: '#311C0C',
   softInk: '#6B5A4B',
   /** For shapes, never for text: friends' calendar items, empty ticks, a switch that is off. */
@@ -22,7 +23,7 @@ const light = {
   onAccent: '#FFFFFF',
   /** On artwork and avatars, which look the same in both schemes. */
   onArtwork: '#FFFFFF',
-  scrim: '#1F1208A0',
+  scrim: '#1F120880',
   mapOutside: '#E9E1D0',
   mapLand: '#FBF7EE',
   mapTownBorder: '#DDD2BC',
@@ -37,6 +38,7 @@ const dark: Colors = {
   surface: '#2C2C2C',
   sunken: '#131313',
   line: '#3D3A36',
+  skeleton: '#4D4943',
   ink: '#F7F0E2',
   softInk: '#BFB4A5',
   grey: '#948F88',

@@ -24,7 +24,10 @@ export function Artwork({ seed, iconSize = 40, style, children, ...subject }: Pr
     'category' in subject ? categoryMotifs[subject.category] : placeMotifs[subject.placeType];
   const vary = (trait: string, from: number, to: number): number =>
     Math.round(from + fractionOf(trait + seed) * (to - from));
-  const hue = vary('hue', -14, 14);
+  const hue = vary('hue', -12, 12);
+  const sunX = vary('sunX', 14, 88);
+  const isLitFromRight = sunX > 40;
+  const moonX = isLitFromRight ? vary('moonX', 8, 22) : vary('moonX', 78, 92);
   const swell = vary('swell', 9, 16) * (vary('side', 0, 1) ? 1 : -1);
 
   function hill(level: number): string {
@@ -39,21 +42,27 @@ export function Artwork({ seed, iconSize = 40, style, children, ...subject }: Pr
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           <Defs>
-            <LinearGradient id={skyId} x1="0" y1="1" x2="1" y2="0">
+            <LinearGradient
+              id={skyId}
+              x1={isLitFromRight ? 0 : 1}
+              y1={1}
+              x2={isLitFromRight ? 1 : 0}
+              y2={0}
+            >
               <Stop offset="0" stopColor={shiftHue(gradient[0], hue)} />
               <Stop offset="1" stopColor={shiftHue(gradient[1], hue)} />
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${skyId})`} />
           <Circle
-            cx={`${vary('sunX', 56, 88)}%`}
+            cx={`${sunX}%`}
             cy={`${vary('sunY', 14, 34)}%`}
             r={`${vary('sun', 21, 30)}%`}
             fill="white"
             opacity={0.2}
           />
           <Circle
-            cx={`${vary('moonX', 8, 30)}%`}
+            cx={`${moonX}%`}
             cy={`${vary('moonY', 22, 46)}%`}
             r={`${vary('moon', 7, 11)}%`}
             fill="white"

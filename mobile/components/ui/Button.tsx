@@ -70,7 +70,7 @@ export function Button({
 }
 
 const useStyles = themedStyles(({ colors, radius, size, space }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: radius.control },
   busy: { opacity: 0.85 },
   face: {
     minHeight: size.control,

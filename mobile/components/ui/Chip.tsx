@@ -20,7 +20,11 @@ export function Chip({ label, icon: Glyph, iconColor, style, ...rest }: Props) {
   return (
     <Touchable {...rest} style={[styles.target, style]}>
       <View style={[styles.face, isFilled && styles.filled]}>
-        {Glyph && <Glyph size={16} color={iconColor ?? colors[color]} />}
+        {Glyph && (
+          <View aria-hidden>
+            <Glyph size={16} color={iconColor ?? colors[color]} />
+          </View>
+        )}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
@@ -30,7 +34,7 @@ export function Chip({ label, icon: Glyph, iconColor, style, ...rest }: Props) {
 }
 
 const useStyles = themedStyles(({ colors, radius, size, space }) => ({
-  target: { justifyContent: 'center', flexShrink: 1 },
+  target: { justifyContent: 'center', flexShrink: 1, borderRadius: radius.control },
   face: {
     minHeight: size.chip,
     flexDirection: 'row',

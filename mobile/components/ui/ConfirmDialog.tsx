@@ -56,12 +56,18 @@ export function ConfirmDialog({
             </Text>
             {message ? <Text color="softInk">{message}</Text> : null}
           </View>
-          <Button
-            label={confirmLabel}
-            variant={danger ? 'danger' : 'primary'}
-            onPress={() => onAnswer(true)}
-          />
-          <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={cancel} />
+          <View style={styles.answers}>
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="secondary"
+              onPress={cancel}
+            />
+            <Button
+              label={confirmLabel}
+              variant={danger ? 'danger' : 'primary'}
+              onPress={() => onAnswer(true)}
+            />
+          </View>
         </ScrollView>
       </View>
     </TopLayer>
@@ -78,6 +84,8 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: space.sm, padding: space.xl },
-  words: { gap: space.sm, paddingBottom: space.md },
+  content: { gap: space.xl, padding: space.xl },
+  words: { gap: space.sm },
+  // Cancel comes first and so gets the focus: a stray Enter destroys nothing.
+  answers: { flexDirection: 'column-reverse', gap: space.sm },
 }));

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxl,
   },
   words: { width: '100%', maxWidth: 320, gap: 6 },
-  action: { minWidth: 160 },
+  action: { minWidth: 200 },
 });

@@ -1,8 +1,9 @@
-import { useId, useState, type CSSProperties } from 'react';
+import './PickerField.css';
+
+import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
-import { space, type } from '@/theme/tokens';
 import { Field } from './Field';
 import { FieldBox, useFieldStyles } from './FieldBox';
 import { Icon } from './Icon';
@@ -29,11 +30,12 @@ export function PickerField({
   ...field
 }: PickerFieldProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, type } = useTheme();
   const styles = useFieldStyles();
   const noteId = useId();
   const [draft, setDraft] = useState<string | null>(null);
   const { label, error, hint } = field;
+  const { fontFamily, fontSize } = type.body;
   const focused = draft !== null;
 
   function edit(typed: string): void {
@@ -79,26 +81,11 @@ export function PickerField({
             onClick={(event) => event.currentTarget.showPicker?.()}
             onFocus={() => setDraft(value ?? '')}
             onBlur={() => setDraft(null)}
-            style={{ ...inputStyle, color: colors.ink, opacity: focused ? 1 : 0 }}
+            className="picker-field"
+            style={{ fontFamily, fontSize, color: colors.ink, opacity: focused ? 1 : 0 }}
           />
         </View>
       </FieldBox>
     </Field>
   );
 }
-
-const inputStyle: CSSProperties = {
-  position: 'absolute',
-  inset: 0,
-  width: '100%',
-  height: '100%',
-  boxSizing: 'border-box',
-  padding: `0 ${space.md}px`,
-  border: 0,
-  outline: 0,
-  appearance: 'none',
-  background: 'none',
-  cursor: 'pointer',
-  fontFamily: type.body.fontFamily,
-  fontSize: type.body.fontSize,
-};

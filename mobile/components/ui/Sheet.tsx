@@ -77,7 +77,7 @@ export function Sheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </SheetMotion>
       </KeyboardAvoidingView>
-      <Toasts />
+      <Toasts position="top" />
     </Overlay>
   );
 }

@@ -43,7 +43,7 @@ export function Skeleton({ width = '100%', height = 14, radius = 7, style }: Pro
     <Animated.View
       aria-hidden
       style={[
-        { width, height, opacity, borderRadius: radius, backgroundColor: colors.line },
+        { width, height, opacity, borderRadius: radius, backgroundColor: colors.skeleton },
         style,
       ]}
     />

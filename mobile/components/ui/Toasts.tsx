@@ -6,7 +6,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { themedStyles } from '@/theme/themedStyles';
-import { size } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -74,8 +74,8 @@ const config: ToastConfig = {
 };
 
 /** Where toasts appear: once at the root, and again in each modal, since those cover the root. */
-export function Toasts() {
-  const { bottom } = useSafeAreaInsets();
+export function Toasts({ position = 'bottom' }: { position?: 'top' | 'bottom' }) {
+  const { top, bottom } = useSafeAreaInsets();
   // "Saved" is often said just as a sheet closes, so the layer beneath takes the toast over.
   useEffect(
     () => () => {
@@ -83,12 +83,20 @@ export function Toasts() {
     },
     [],
   );
-  return <Toast config={config} position="bottom" bottomOffset={bottom + size.fabClearance} />;
+  return (
+    <Toast
+      config={config}
+      position={position}
+      topOffset={top + space.lg}
+      bottomOffset={bottom + size.fabClearance}
+    />
+  );
 }
 
-const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
+const useStyles = themedStyles(({ colors, radius, shadow }) => ({
   toast: {
-    maxWidth: '92%',
+    maxWidth: size.column - 2 * space.gutter,
+    marginHorizontal: space.gutter,
     minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',

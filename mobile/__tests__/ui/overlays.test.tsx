@@ -1,0 +1,82 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Modal } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/Confirm';
+import { Sheet } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/Toasts';
+import { renderPart } from './renderPart';
+
+jest.useFakeTimers();
+
+function GroupSheet() {
+  const confirm = useConfirm();
+  const [open, setOpen] = useState(true);
+
+  async function remove() {
+    if (!(await confirm({ title: 'Delete it?', confirmLabel: 'Delete group', danger: true })))
+      return;
+    showToast({ message: 'Group deleted' });
+    setOpen(false);
+  }
+
+  return (
+    <Sheet title="Group" visible={open} onClose={() => setOpen(false)}>
+      <Button label="Delete" onPress={remove} />
+    </Sheet>
+  );
+}
+
+const sheet = () => screen.queryByRole('heading', { name: 'Group' });
+const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await wait();
+}
+
+async function drag(translationY) {
+  fireGestureHandler(getByGestureTestId('sheet-drag'), [
+    { translationY: 0 },
+    { translationY, velocityY: 0 },
+  ]);
+  await wait(50);
+}
+
+beforeEach(() => {
+  renderPart(<GroupSheet />);
+});
+
+test('a sheet closes by its button', async () => {
+  await press('Close');
+  expect(sheet()).toBeNull();
+});
+
+test('a sheet closes by the system’s Back', () => {
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(sheet()).toBeNull();
+});
+
+test('a long drag closes a sheet, and a short one does not', async () => {
+  await drag(30);
+  expect(sheet()).toBeOnTheScreen();
+  await drag(200);
+  expect(sheet()).toBeNull();
+});
+
+test('declining a question leaves the sheet beneath it open', async () => {
+  await press('Delete');
+  await press('Cancel');
+  expect(screen.queryByText('Delete it?')).toBeNull();
+  expect(sheet()).toBeOnTheScreen();
+});
+
+test('confirming goes ahead, and the toast outlives the sheet', async () => {
+  await press('Delete');
+  await press('Delete group');
+  expect(sheet()).toBeNull();
+  expect(screen.getByText('Group deleted')).toBeOnTheScreen();
+  await wait(5000);
+  expect(screen.queryByText('Group deleted')).toBeNull();
+});
