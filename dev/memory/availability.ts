@@ -1,0 +1,6 @@
+import type { availabilityStores } from '@debei/server/availability/stores';
+import type { MemoryDb } from './memory-db';
+
+export const memoryAvailabilityStores = (
+  _db: MemoryDb,
+): ReturnType<typeof availabilityStores> => ({});

@@ -1,0 +1,27 @@
+import type { catalogueStores } from '@debei/server/catalogue/stores';
+import type { MemoryDb } from './memory-db';
+
+export const catalogueVersion = (db: MemoryDb): number =>
+  db.table('catalogue').find()[0]?.version ?? 0;
+
+export function memoryCatalogueStores(db: MemoryDb): ReturnType<typeof catalogueStores> {
+  const changes = db.table('catalogueChanges');
+  db.table('catalogue').insert([{ version: 0 }]);
+
+  function note(row: { id: string } | undefined): void {
+    if (!row) return;
+    const version = catalogueVersion(db) + 1;
+    db.table('catalogue').update({}, { version });
+    changes.insert([{ id: row.id, version }]);
+  }
+  db.table('places').onChange((before, after) => note(before ?? after));
+  db.table('events').onChange((...rows) => note(rows.find((row) => row?.visibility === 'public')));
+
+  return {
+    catalogue: {
+      version: async () => catalogueVersion(db),
+      changesSince: async (version) => changes.find((change) => change.version > version),
+      places: async (id) => db.table('places').find({ id }),
+    },
+  };
+}

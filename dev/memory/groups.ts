@@ -1,0 +1,21 @@
+import type { groupStores } from '@debei/server/groups/stores';
+import type { MemoryDb } from './memory-db';
+
+export function memoryGroupStores(db: MemoryDb): ReturnType<typeof groupStores> {
+  const groups = db.table('groups');
+  const members = db
+    .table('groupMembers')
+    .references('groupId', groups)
+    .references('userId', db.table('users'));
+  return {
+    groups: {
+      add: async (rows) => groups.insert(rows),
+      ofMember: async (userId) =>
+        groups.find({ id: members.find({ userId }).map(({ groupId }) => groupId) }),
+    },
+    groupMembers: {
+      add: async (rows) => members.insert(rows),
+      ofGroups: async (groupId) => members.find({ groupId }),
+    },
+  };
+}

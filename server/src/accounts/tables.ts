@@ -1,0 +1,25 @@
+import type { User } from '@debei/core/schemas/user';
+import type { Instant } from '@debei/core/time';
+
+export interface UserRow extends Omit<User, 'email' | 'avatarUrl' | 'hasPassword'> {
+  /** Null from deletion on. */
+  email: string | null;
+  passwordHash: string | null;
+  avatarId: string | null;
+  suspendedAt: Instant | null;
+  deletionRequestedAt: Instant | null;
+}
+
+export type PersonRow = Pick<UserRow, 'id' | 'username' | 'displayName' | 'avatarId'>;
+
+export interface SessionRow {
+  id: string;
+  tokenHash: string;
+  userId: string;
+  createdAt: Instant;
+}
+
+export interface AccountTables {
+  users: UserRow;
+  sessions: SessionRow;
+}

@@ -1,0 +1,3 @@
+import type { Db } from '../db/database';
+
+export const availabilityStores = (_db: Db) => ({});

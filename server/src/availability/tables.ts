@@ -1,0 +1,1 @@
+export type AvailabilityTables = Record<never, never>;

@@ -1,0 +1,28 @@
+/**
+ * Triggers note every change to a public event or a place under a version number. Writers queue
+ * for the one row of `catalogue`, so versions are committed in order and a reader misses none.
+ * The triggers wait until commit: that lock is then always the last one taken.
+ */
+export const catalogue = /* sql */ `
+  create table catalogue (version integer not null, "changedBy" xid8);
+  insert into catalogue values (0, null);
+
+  create table "catalogueChanges" (id uuid primary key, version integer not null);
+  create index on "catalogueChanges" (version);
+
+  create function note_catalogue_change() returns trigger language plpgsql as $$
+  begin
+    update catalogue set version = version + 1, "changedBy" = pg_current_xact_id()
+      where "changedBy" is distinct from pg_current_xact_id();
+    insert into "catalogueChanges" select coalesce(new.id, old.id), version from catalogue
+      on conflict (id) do update set version = excluded.version;
+    return null;
+  end $$;
+
+  create constraint trigger place_changed after insert or update or delete on places
+    initially deferred for each row execute function note_catalogue_change();
+  create constraint trigger event_listed after insert on events initially deferred
+    for each row when (new.visibility = 'public') execute function note_catalogue_change();
+  create constraint trigger listed_event_changed after update or delete on events initially deferred
+    for each row when (old.visibility = 'public') execute function note_catalogue_change();
+`;

@@ -1,0 +1,94 @@
+import { comingOccurrences, defaultOccurrence, occurrenceOn } from '@debei/core/recurrence';
+import type { EventDetail } from '@debei/core/schemas/event';
+import type { Day } from '@debei/core/time';
+import type { Answer } from '@debei/core/vocabulary';
+import { loadPeople } from '../accounts/people';
+import type { Viewer } from '../accounts/viewer';
+import { loadTurnouts } from '../answers/turnout';
+import type { Context } from '../context';
+import { mayEdit, openEvent } from './access';
+import { presentCard } from './cards';
+
+/** A `day` on which the event no longer takes place gives its next date, so old links still open. */
+export async function getEvent(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  day?: Day | null,
+): Promise<EventDetail> {
+  const { event, sight } = await openEvent(ctx, viewer, id);
+  const { stores, catalogue, clock } = ctx;
+  const now = clock.now();
+  const isHost = event.hostId === viewer.id;
+  const occurrence = (day && occurrenceOn(event, day, now)) || defaultOccurrence(event, now);
+
+  const [{ turnoutOn, friendIds }, guests, groups] = await Promise.all([
+    loadTurnouts(ctx, viewer.id, [event]),
+    isHost ? stores.guests.ofEvent(id) : stores.guests.ofUser(viewer.id, [id]),
+    event.groupId ? stores.groups.ofMember(viewer.id) : [],
+  ]);
+  const turnout = turnoutOn(id, occurrence.occurrenceDate);
+
+  const maySeeName = ([userId, answer]: [string, Answer]): boolean => {
+    if (userId === viewer.id || isHost) return true;
+    if (answer === 'no' || sight !== 'full') return false;
+    return event.visibility !== 'public' || friendIds.has(userId);
+  };
+  const closeness = (userId: string): number =>
+    userId === viewer.id ? 2 : Number(friendIds.has(userId));
+  const named = [...turnout.answers]
+    .filter(maySeeName)
+    .sort(([a], [b]) => closeness(b) - closeness(a));
+  const unansweredIds = guests
+    .filter(({ userId, status }) => isHost && status !== 'removed' && !turnout.answers.has(userId))
+    .map(({ userId }) => userId);
+  const inviterId = guests.find(
+    ({ userId, status }) => userId === viewer.id && status === 'invited',
+  )?.inviterId;
+  const people = await loadPeople(ctx, [
+    event.hostId,
+    inviterId,
+    ...named.map(([userId]) => userId),
+    ...unansweredIds,
+  ]);
+
+  const group = groups.find((candidate) => candidate.id === event.groupId);
+  const { occurrenceDate, ...card } = presentCard(
+    ctx,
+    viewer,
+    { event, occurrence },
+    turnout,
+    people,
+  );
+  return {
+    ...card,
+    startAt: event.startAt,
+    endAt: event.endAt,
+    description: event.description,
+    organiser: event.organiser,
+    link: event.link,
+    place: catalogue.places.get(event.placeId ?? '') ?? null,
+    hostId: event.hostId,
+    host: people.get(event.hostId ?? '') ?? null,
+    groupId: group?.id ?? null,
+    group: group ? { id: group.id, name: group.name, color: group.color } : null,
+    review: isHost || sight === 'review' ? event.review : null,
+    recurrenceUntil: event.recurrenceUntil,
+    skippedDates: event.skippedDates,
+    chatChannelId: event.chatChannelId,
+    createdAt: event.createdAt,
+    occurrence,
+    occurrences: comingOccurrences(event, now).map((date) => {
+      const { counts, myAnswer } = turnoutOn(id, date.occurrenceDate);
+      return { ...date, counts, myAnswer };
+    }),
+    attendees: named.flatMap(([userId, answer]) => {
+      const person = people.get(userId);
+      return person ? { ...person, answer } : [];
+    }),
+    unanswered: unansweredIds.flatMap((userId) => people.get(userId) ?? []),
+    invitedBy: people.get(inviterId ?? '') ?? null,
+    canEdit: mayEdit(event, viewer),
+    canTakePart: sight === 'full',
+  };
+}

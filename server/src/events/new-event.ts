@@ -1,0 +1,32 @@
+import type { Instant } from '@debei/core/time';
+import { randomUUID } from 'node:crypto';
+import type { EventRow } from './tables';
+import { NOWHERE } from './whereabouts';
+
+export const newEventRow = (
+  fields: Pick<EventRow, 'title' | 'startAt'> & Partial<EventRow>,
+  now: Instant,
+): EventRow => ({
+  id: randomUUID(),
+  category: 'other',
+  description: null,
+  endAt: null,
+  allDay: false,
+  recurrence: 'none',
+  recurrenceUntil: null,
+  skippedDates: [],
+  ...NOWHERE,
+  visibility: 'private',
+  review: null,
+  originalId: null,
+  hostId: null,
+  groupId: null,
+  status: 'active',
+  recommended: false,
+  organiser: null,
+  link: null,
+  chatChannelId: randomUUID(),
+  clientKey: null,
+  createdAt: now,
+  ...fields,
+});

@@ -1,0 +1,36 @@
+import type { Schedule } from '@debei/core/recurrence';
+import type { Instant } from '@debei/core/time';
+import type { Guarded } from '@debei/core/visibility';
+import type { Category } from '@debei/core/vocabulary';
+
+export interface Whereabouts {
+  placeId: string | null;
+  freeAddress: string | null;
+  town: string | null;
+  lat: number | null;
+  lng: number | null;
+  approximate: boolean;
+}
+
+export interface EventRow extends Schedule, Guarded, Whereabouts {
+  id: string;
+  title: string;
+  category: Category;
+  description: string | null;
+  allDay: boolean;
+  /** On a public copy: the member's event that a curator approved. */
+  originalId: string | null;
+  groupId: string | null;
+  status: 'active' | 'cancelled';
+  recommended: boolean;
+  organiser: string | null;
+  link: string | null;
+  chatChannelId: string;
+  /** Stands for the request that made the event, so that a retry makes no second one. */
+  clientKey: string | null;
+  createdAt: Instant;
+}
+
+export interface EventTables {
+  events: EventRow;
+}

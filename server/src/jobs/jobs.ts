@@ -1,0 +1,26 @@
+import type { Instant } from '@debei/core/time';
+import type { Context } from '../context';
+
+/** Short work outside a request. It may run twice, and is tried again if it throws. */
+export interface Job<Payload = null> {
+  name: string;
+  run(ctx: Context, payload: Payload): Promise<void>;
+  /** Runs by itself at this interval, which must divide an hour. */
+  everyMinutes?: number;
+}
+export type AnyJob = Job<never>;
+
+export interface JobOptions {
+  runAt?: Instant;
+  /** Replaces a waiting job with the same key. */
+  key?: string;
+}
+
+export interface Jobs {
+  add<Payload>(job: Job<Payload>, payload: Payload, options?: JobOptions): Promise<void>;
+  start(jobs: readonly AnyJob[], ctx: Context): Promise<void>;
+  /** Waits for the jobs that are running. */
+  stop(): Promise<void>;
+}
+
+export const MAX_ATTEMPTS = 8;

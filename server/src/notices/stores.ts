@@ -1,0 +1,3 @@
+import type { Db } from '../db/database';
+
+export const noticeStores = (_db: Db) => ({});

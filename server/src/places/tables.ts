@@ -1,0 +1,5 @@
+import type { Place } from '@debei/core/schemas/place';
+
+export interface PlaceTables {
+  places: Place;
+}

@@ -1,0 +1,1 @@
+export type SafetyTables = Record<never, never>;

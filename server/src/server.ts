@@ -1,0 +1,73 @@
+import { LIMITS } from '@debei/core/limits';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { Server } from 'socket.io';
+import { createAuthenticator } from './accounts/viewer';
+import { Catalogue } from './catalogue/catalogue';
+import type { Context, Parts } from './context';
+import { features } from './features';
+import { serveApi } from './http/api';
+import { asRefusal, sendRefusal } from './http/errors';
+import { secureTransport } from './http/transport';
+import { acceptConnections } from './live/connections';
+import { createLive, type SocketServer } from './live/live';
+import type { Relay } from './live/relay';
+import { servePages } from './web/pages';
+import type { WebApp } from './web/web-app';
+
+export interface ServerParts extends Parts {
+  webApp: WebApp;
+  /** A single process needs none. */
+  relay?: Relay;
+}
+
+/** The API, the socket and the browser app on one port, from the parts handed in. */
+export function buildServer({ webApp, relay, ...parts }: ServerParts): {
+  app: FastifyInstance;
+  ctx: Context;
+} {
+  const { settings, stores, jobs, log } = parts;
+  const loggerInstance: FastifyBaseLogger = log;
+  const app = Fastify({
+    loggerInstance,
+    // Addresses hold link tokens and searches.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUST_PROXY,
+    bodyLimit: LIMITS.jsonBytes,
+    frameworkErrors: (error, _request, reply) =>
+      void sendRefusal(reply, asRefusal(error, log, 'routing')),
+  });
+  const io: SocketServer = new Server(app.server, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.jsonBytes,
+  });
+  const ctx: Context = { ...parts, catalogue: new Catalogue(stores), live: createLive(io, parts) };
+  const authenticate = createAuthenticator(ctx);
+
+  relay?.attach(io);
+  acceptConnections(io, ctx, authenticate, Object.values(features));
+
+  app.setErrorHandler((error, { method, routeOptions }, reply) =>
+    sendRefusal(reply, asRefusal(error, log, `${method} ${routeOptions.url}`)),
+  );
+  app.register(async (root) => {
+    await secureTransport(root, settings, webApp.scriptSources);
+    await root.register((api) => serveApi(api, ctx, authenticate, features), { prefix: '/api' });
+    await servePages(root, ctx, webApp);
+  });
+
+  app.addHook('onReady', async () => {
+    await ctx.catalogue.refresh();
+    await jobs.start(
+      Object.values(features).flatMap((feature) => feature.jobs ?? []),
+      ctx,
+    );
+  });
+  // Dropping the transport, unlike a disconnect, makes apps reconnect to another process.
+  app.addHook('preClose', async () => void io.engine.close());
+  app.addHook('onClose', async () => {
+    await jobs.stop();
+    await io.of('/').adapter.close();
+  });
+  return { app, ctx };
+}

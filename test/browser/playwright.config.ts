@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from '../support/chromium';
+
+// The server runs in this process. Neither it nor the browser is on Saarland's clock.
+process.env.TZ = 'Asia/Tokyo';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  outputDir: 'test-results',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'America/New_York',
+  },
+});
