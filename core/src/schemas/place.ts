@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import { PLACE_TYPES } from '../vocabulary';
-import { id, latitude, longitude } from './fields';
+import { id, latitude, longitude, optionalText, pageQuery, requiredText } from './fields';
+import { listOf, maxKm, omittable, searchQuery } from './query';
 
 export const place = z.object({
   id,
@@ -14,3 +16,45 @@ export const place = z.object({
   partner: z.boolean(),
 });
 export type Place = z.infer<typeof place>;
+
+export const placeCard = place.extend({
+  distanceKm: z.number().nullable(),
+  /** The public events here that Discover lists. */
+  eventCount: z.int(),
+});
+export type PlaceCard = z.infer<typeof placeCard>;
+
+export const placePin = place.pick({ id: true, name: true, type: true, lat: true, lng: true });
+export type PlacePin = z.infer<typeof placePin>;
+
+export const placeFilters = z.object({
+  /** Words of the name, address or town, in any order. */
+  q: searchQuery,
+  type: listOf(z.enum(PLACE_TYPES)).optional(),
+  maxKm,
+});
+export type PlaceFilters = z.infer<typeof placeFilters>;
+
+export const placesQuery = placeFilters.extend({
+  ...pageQuery.shape,
+  /** `nearest` unless given; without an origin that is by name. */
+  sort: omittable(z.enum(['nearest', 'name'])),
+});
+export type PlacesQuery = z.infer<typeof placesQuery>;
+
+/** What a curator sends. The town is derived from the address and the position. */
+export const placeFields = z.object({
+  name: requiredText(LIMITS.placeName),
+  type: z.enum(PLACE_TYPES),
+  address: requiredText(LIMITS.address),
+  lat: latitude,
+  lng: longitude,
+  note: optionalText(LIMITS.placeNote),
+  partner: z.boolean(),
+});
+
+export const newPlace = placeFields.partial({ note: true, partner: true });
+export type NewPlace = z.infer<typeof newPlace>;
+
+export const placeChanges = placeFields.partial();
+export type PlaceChanges = z.infer<typeof placeChanges>;
