@@ -13,6 +13,10 @@ export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStor
       byUsername: async (username) => users.find({ username })[0],
       people: async (id) => users.find({ id, deletionRequestedAt: null }),
       update: async (id, changes) => users.update({ id }, changes)[0],
+      lock: async (id) => users.find({ id })[0],
+      rename: async (id, username) =>
+        users.find({ username }).every((holder) => holder.id === id) &&
+        users.update({ id }, { username }).length > 0,
     },
     sessions: {
       add: async (rows) => sessions.insert(rows),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import { CATEGORIES, LOCALES, ROLES } from '../vocabulary';
-import { id, instant } from './fields';
+import { id, instant, latitude, longitude, requiredText, text } from './fields';
 
 /** All that other people see of someone. */
 export const person = z.object({
@@ -37,3 +38,30 @@ export const user = person.extend({
   createdAt: instant,
 });
 export type User = z.infer<typeof user>;
+
+const USERNAME_LENGTH = { min: 3, max: 30 };
+
+/** Stored in lower case, and without the @ that people put in front. */
+const username = z
+  .string('required')
+  .overwrite((typed) => typed.trim().replace(/^@/, '').toLowerCase())
+  .regex(/^[a-z0-9._]*$/, 'invalid_username')
+  .min(USERNAME_LENGTH.min, `too_short:${USERNAME_LENGTH.min}`)
+  .max(USERNAME_LENGTH.max, `too_long:${USERNAME_LENGTH.max}`);
+
+export const names = z.object({ displayName: requiredText(LIMITS.displayName), username });
+export type Names = z.infer<typeof names>;
+
+/** What members may change about themselves. Anything else that they send is left out. */
+export const userChanges = user
+  .pick({ personalise: true, locationMode: true, locale: true, setupDone: true })
+  .extend({
+    ...names.shape,
+    interests: user.shape.interests.overwrite((interests) => [...new Set(interests)]),
+    homeTown: text(LIMITS.address).nullable(),
+    homeLat: latitude.nullable(),
+    homeLng: longitude.nullable(),
+    notifications: notificationSwitches.partial(),
+  })
+  .partial();
+export type UserChanges = z.infer<typeof userChanges>;

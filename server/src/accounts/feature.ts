@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { profileRoutes } from './profile-routes';
 
-export const accounts: Feature = {};
+export const accounts: Feature = { routes: profileRoutes };

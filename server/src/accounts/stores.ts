@@ -1,3 +1,4 @@
+import pg from 'pg';
 import type { Db } from '../db/database';
 import { anyOf, insertRows } from '../db/sql';
 import type { PersonRow, SessionRow, UserRow } from './tables';
@@ -26,6 +27,22 @@ export const accountStores = (db: Db) => ({
 
     update: (id: string, changes: Partial<UserRow>): Promise<UserRow | undefined> =>
       db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirst(),
+
+    /** Holds the row until the transaction ends. */
+    lock: (id: string): Promise<UserRow | undefined> =>
+      db.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst(),
+
+    /** False if someone else has the name, which also spoils a surrounding transaction. */
+    async rename(id: string, username: string): Promise<boolean> {
+      try {
+        await db.updateTable('users').set({ username }).where('id', '=', id).execute();
+        return true;
+      } catch (error) {
+        if (error instanceof pg.DatabaseError && error.constraint === 'users_username_key')
+          return false;
+        throw error;
+      }
+    },
   },
 
   sessions: {
