@@ -1,17 +1,20 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { DateField } from '@/components/ui/DateField';
+import { FormTextField } from '@/components/ui/FormTextField';
 import { TextField } from '@/components/ui/TextField';
 import { TimeField } from '@/components/ui/TimeField';
-import { renderPart } from './renderPart';
+import { renderScreen } from '../support/renderScreen';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+
+beforeEach(() => jest.setSystemTime(new Date('2027-01-07T12:00:00Z')));
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
@@ -29,7 +32,7 @@ function pick(field, instant) {
 
 test('a date is picked on the calendar of Saarland', () => {
   const onChange = jest.fn();
-  renderPart(<DateField label="Start" value="2027-06-01" onChange={onChange} />);
+  renderScreen(<DateField label="Start" value="2027-06-01" onChange={onChange} />);
   const picker = pick('Start: Tue 1 Jun', '2027-06-11T22:30:00Z');
   expect(picker).toMatchObject({
     timeZoneName: 'Europe/Berlin',
@@ -39,7 +42,7 @@ test('a date is picked on the calendar of Saarland', () => {
 });
 
 test('an empty date opens on the first day allowed', () => {
-  renderPart(<DateField label="End" value={null} min="2027-02-01" onChange={jest.fn()} />);
+  renderScreen(<DateField label="End" value={null} min="2027-02-01" onChange={jest.fn()} />);
   expect(pick('End: Date', '2027-02-02T11:00:00Z')).toMatchObject({
     value: new Date('2027-02-01T11:00:00Z'),
     minimumDate: new Date('2027-01-31T23:00:00Z'),
@@ -48,20 +51,32 @@ test('an empty date opens on the first day allowed', () => {
 
 test('a time is kept as picked, even one that the day of picking skips', () => {
   const onChange = jest.fn();
-  renderPart(<TimeField label="Start" value="19:00" onChange={onChange} />);
+  renderScreen(<TimeField label="Start" value="19:00" onChange={onChange} />);
   const picker = pick('Start: 19:00', '2027-03-28T02:30:00Z');
   expect([picker.timeZoneName, picker.value.getUTCHours()]).toEqual(['UTC', 19]);
   expect(onChange.mock.calls).toEqual([['02:30']]);
 });
 
 test('the counter measures as the server does', () => {
-  renderPart(<TextField label="Note" limit={2} value=" 🎲🎲🎲 " />);
+  renderScreen(<TextField label="Note" limit={2} value=" 🎲🎲🎲 " />);
   expect(screen.getByText('3/2')).toBeOnTheScreen();
 });
 
 test('a password can be shown', () => {
-  renderPart(<TextField label="Password" password value="secret" />);
+  renderScreen(<TextField label="Password" password value="secret" />);
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
   press('Show password');
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+test('a form’s field keeps what was typed and words its error', async () => {
+  function Form() {
+    const resolver = () => ({ values: {}, errors: { title: { message: 'too_long:80' } } });
+    const { control } = useForm({ mode: 'onChange', resolver });
+    return <FormTextField control={control} name="title" label="Title" />;
+  }
+  renderScreen(<Form />);
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Jazz');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/ 80/);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Jazz');
 });

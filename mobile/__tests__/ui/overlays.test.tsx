@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -6,9 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toasts';
-import { renderPart } from './renderPart';
-
-jest.useFakeTimers();
+import { renderScreen } from '../support/renderScreen';
+import { pass } from '../support/time';
 
 function GroupSheet() {
   const confirm = useConfirm();
@@ -29,11 +28,10 @@ function GroupSheet() {
 }
 
 const sheet = () => screen.queryByRole('heading', { name: 'Group' });
-const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function press(name) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await wait();
+  await pass(0);
 }
 
 async function drag(translationY) {
@@ -41,11 +39,11 @@ async function drag(translationY) {
     { translationY: 0 },
     { translationY, velocityY: 0 },
   ]);
-  await wait(50);
+  await pass(50);
 }
 
 beforeEach(() => {
-  renderPart(<GroupSheet />);
+  renderScreen(<GroupSheet />);
 });
 
 test('a sheet closes by its button', async () => {
@@ -77,6 +75,6 @@ test('confirming goes ahead, and the toast outlives the sheet', async () => {
   await press('Delete group');
   expect(sheet()).toBeNull();
   expect(screen.getByText('Group deleted')).toBeOnTheScreen();
-  await wait(5000);
+  await pass(5000);
   expect(screen.queryByText('Group deleted')).toBeNull();
 });
