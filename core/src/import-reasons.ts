@@ -1,4 +1,6 @@
 /** What an import can say about a row or a file. The English serves the command and the app. */
+import { shorten } from './text';
+
 export const IMPORT_OUTCOMES = [
   'created',
   'updated',
@@ -57,6 +59,7 @@ export const IMPORT_REASONS = {
   conflictingDates: '“{{value}}” names several starts or ends. Give each date its own row.',
   endWithoutStart: 'There is an end time but no start time.',
   endBeforeStart: 'End must be after start.',
+  tooLong: 'It lasts longer than {{value}} days.',
   extraCells:
     'The row has more cells than the header. Put text that contains “{{value}}” in quotation marks.',
   badPosition: '“{{value}}” is not a position. Write it like 49.2354 and 6.9969.',
@@ -80,6 +83,7 @@ export const IMPORT_REASONS = {
   ignoredPosition: '“{{value}}” is not a position and was left out.',
   farAway: 'The position {{value}} is far outside Saarland.',
   unlocated: '“{{value}}” was not found in Saarland, so the event has no pin.',
+  atDefaultPlace: '“{{value}}” is no known place, so the default place applies and the description names it.',
   noPlace: 'It names no place.',
   townCentre: 'There are no coordinates, so the pin is in the centre of {{value}}.',
   onlyThisDate: 'The change is meant for later dates too, but applies to this date only.',
@@ -92,3 +96,9 @@ export interface ImportReason {
   field?: ImportField;
   value?: string;
 }
+
+export const SOURCE_LENGTH = 80;
+
+/** The source to assume for a file: "Programm (2).ics" is a newer "Programm.ics". */
+export const sourceOfFile = (fileName: string): string =>
+  shorten(fileName.replace(/(.)( ?\(\d+\))?\.\w+$/, '$1'), SOURCE_LENGTH);

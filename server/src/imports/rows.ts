@@ -34,6 +34,8 @@ export interface PlaceRow extends Position {
   name: string;
   type: PlaceType | null;
   address: string;
+  /** The position is only that of the address's town. */
+  approximate: boolean;
   note: string | null;
   partner: boolean | null;
   remarks: ImportReason[];

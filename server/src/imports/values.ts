@@ -2,6 +2,7 @@
 import type { Position } from '@debei/core/distance';
 import type { ImportField, ImportReason } from '@debei/core/import-reasons';
 import { LIMITS } from '@debei/core/limits';
+import { isFarFromRegion } from '@debei/core/region/towns';
 import { shorten, tidy } from '@debei/core/text';
 import { compile } from 'html-to-text';
 import { reason, Refusal } from './rows';
@@ -83,10 +84,15 @@ export function parsePosition(rawLat: string, rawLng: string): Position | null {
     : null;
 }
 
+export function remarkIfFar(position: Position, remarks: ImportReason[]): void {
+  if (isFarFromRegion(position)) remarks.push(reason('farAway', `${position.lat}, ${position.lng}`));
+}
+
 /** An event can do without coordinates, so wrong ones cost it only a remark. */
 export function readPosition(lat: string, lng: string, remarks: ImportReason[]): Position | null {
   if (!lat && !lng) return null;
   const position = parsePosition(lat, lng);
-  if (!position) remarks.push(reason('ignoredPosition', `${lat}; ${lng}`));
+  if (position) remarkIfFar(position, remarks);
+  else remarks.push(reason('ignoredPosition', `${lat}; ${lng}`));
   return position;
 }

@@ -3,7 +3,7 @@ import { fold } from '@debei/core/text';
 import type { Category, PlaceType } from '@debei/core/vocabulary';
 
 /** One spelling for a name, whatever its case, accents, spaces and punctuation. */
-export const nameKey = (text: string): string => fold(fold(text).replace(/[\s\p{P}\p{Cf}]/gu, ''));
+export const wordKey = (text: string): string => fold(fold(text).replace(/[\s\p{P}\p{Cf}]/gu, ''));
 
 /** Makes a look-up from each meaning's comma-separated words. A meaning also names itself. */
 export function dictionary<Meaning extends string>(
@@ -12,9 +12,9 @@ export function dictionary<Meaning extends string>(
   const meanings = new Map<string, Meaning>();
   for (const meaning in words) {
     for (const word of [meaning, ...words[meaning].split(',')])
-      meanings.set(nameKey(word), meaning);
+      meanings.set(wordKey(word), meaning);
   }
-  return (word) => meanings.get(nameKey(word));
+  return (word) => meanings.get(wordKey(word));
 }
 
 export const categoryNamed = dictionary<Category>({

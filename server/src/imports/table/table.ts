@@ -4,7 +4,7 @@ import type { ImportReasonCode } from '@debei/core/import-reasons';
 import { CsvError, parse } from 'csv-parse';
 import { paced } from '../paced';
 import { checkRowCount, reason, Refusal, type Reading } from '../rows';
-import { nameKey } from '../words';
+import { wordKey } from '../words';
 
 const DELIMITERS = [';', ',', '\t', '|'];
 const HEADER_WITHIN = { rows: 30, characters: 32_768 };
@@ -99,7 +99,7 @@ export async function readTable<Column extends string>(
   const header = await findHeader(text, layout);
   const known = header.names.filter((_, index) => header.columns[index]);
   const repeated = known.find(
-    (name, index) => known.findIndex((other) => nameKey(other) === nameKey(name)) < index,
+    (name, index) => known.findIndex((other) => wordKey(other) === wordKey(name)) < index,
   );
   if (repeated) throw new Refusal('repeatedColumn', repeated);
 

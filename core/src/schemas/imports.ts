@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { IMPORT_FIELDS, IMPORT_OUTCOMES, IMPORT_REASONS, SOURCE_LENGTH } from '../import-reasons';
+import { CATEGORIES } from '../vocabulary';
+import { id, instant, requiredText } from './fields';
+
+const keyOf = <Key extends string>(record: Record<Key, string>) => z.enum(Object.keys(record) as Key[]);
+
+export const eventImportOptions = z.object({
+  kind: z.literal('events'),
+  /** Who sent the file. Events match only those imported under the same source. */
+  source: requiredText(SOURCE_LENGTH),
+  /** For the rows that name none of their own. */
+  placeId: id.optional(),
+  category: z.enum(CATEGORIES).optional(),
+});
+export type EventImportOptions = z.infer<typeof eventImportOptions>;
+
+export const importOptions = z.discriminatedUnion('kind', [eventImportOptions, z.object({ kind: z.literal('places') })]);
+export type ImportOptions = z.infer<typeof importOptions>;
+
+const importReason = z.object({
+  code: keyOf(IMPORT_REASONS),
+  field: keyOf(IMPORT_FIELDS).optional(),
+  value: z.string().optional(),
+});
+
+const importLine = z.object({
+  /** A table's row or a calendar's line. Null for an event that left the file. */
+  row: z.int().nullable(),
+  outcome: z.enum(IMPORT_OUTCOMES),
+  title: z.string(),
+  startAt: instant.optional(),
+  allDay: z.boolean().optional(),
+  weekly: z.boolean().optional(),
+  where: z.string().optional(),
+  reasons: z.array(importReason),
+});
+export type ImportLine = z.infer<typeof importLine>;
+
+const importReport = z.object({
+  counts: z.record(z.enum(IMPORT_OUTCOMES), z.int()),
+  /** About the file as a whole. */
+  remarks: z.array(importReason),
+  lines: z.array(importLine),
+});
+export type ImportReport = z.infer<typeof importReport>;
+
+export const importRun = z.object({
+  id,
+  state: z.enum(['previewed', 'running', 'done', 'failed']),
+  percent: z.int(),
+  /** What would happen while `previewed`, and what did happen once `done`. */
+  report: importReport.nullable(),
+});
+export type ImportRun = z.infer<typeof importRun>;
+
+export const importSources = z.object({ items: z.array(z.string()), nextCursor: z.null() });
