@@ -44,6 +44,13 @@ function withoutMarkup(text: string): string {
   return htmlToText(HTML_BREAK.test(html) ? html : html.replaceAll('\n', '<br>'));
 }
 
+export function withinLimit(text: string, field: TextField, remarks: ImportReason[]): string {
+  const limit = TEXT_LIMITS[field];
+  const kept = text.length > limit ? shorten(text, limit) : text;
+  if (kept !== text) remarks.push(reason('shortened', limit, field));
+  return kept;
+}
+
 export function readText(raw: string, field: TextField, remarks: ImportReason[]): string | null {
   if (!raw) return null;
   const plain = withoutMarkup(raw.slice(0, READ_LENGTH).replace(/\r\n?/g, '\n'))
@@ -51,11 +58,8 @@ export function readText(raw: string, field: TextField, remarks: ImportReason[])
     .replace(/[^\P{Cc}\n]|[\p{Cs}\u200b\u00ad]/gu, '')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n');
-  const text = tidy(plain);
-  const limit = TEXT_LIMITS[field];
-  const kept = text.length > limit ? shorten(text, limit) : text;
-  if (kept !== text || raw.length > READ_LENGTH) remarks.push(reason('shortened', limit, field));
-  return kept || null;
+  if (raw.length > READ_LENGTH && plain.length <= TEXT_LIMITS[field]) remarks.push(reason('shortened', plain.length, field));
+  return withinLimit(tidy(plain), field, remarks) || null;
 }
 
 export function readRequiredText(raw: string, field: TextField, remarks: ImportReason[]): string {
