@@ -83,7 +83,8 @@ export const IMPORT_REASONS = {
   ignoredPosition: '“{{value}}” is not a position and was left out.',
   farAway: 'The position {{value}} is far outside Saarland.',
   unlocated: '“{{value}}” was not found in Saarland, so the event has no pin.',
-  atDefaultPlace: '“{{value}}” is no known place, so the default place applies and the description names it.',
+  atDefaultPlace:
+    '“{{value}}” is no known place, so the default place applies and the description names it.',
   noPlace: 'It names no place.',
   townCentre: 'There are no coordinates, so the pin is in the centre of {{value}}.',
   onlyThisDate: 'The change is meant for later dates too, but applies to this date only.',

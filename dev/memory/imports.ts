@@ -1,4 +1,36 @@
+import { distinct } from '@debei/core/collections';
 import type { importStores } from '@debei/server/imports/stores';
 import type { MemoryDb } from './memory-db';
 
-export const memoryImportStores = (_db: MemoryDb): ReturnType<typeof importStores> => ({});
+export function memoryImportStores(db: MemoryDb): ReturnType<typeof importStores> {
+  const [events, places] = [db.table('importedEvents'), db.table('importedPlaces')];
+  const runs = db.table('importRuns').references('curatorId', db.table('users'));
+  return {
+    imported: {
+      // Transactions in memory take turns anyway.
+      takeTurn: () => Promise.resolve(),
+      sources: async () => distinct(events.find().map(({ source }) => source)),
+      events: async (source) => events.find({ source }),
+      async putEvents(rows) {
+        events.remove({ id: rows.map(({ id }) => id) });
+        events.insert(rows);
+      },
+      places: async () => places.find(),
+      async putPlaces(rows) {
+        places.remove({ id: rows.map(({ id }) => id) });
+        places.insert(rows);
+      },
+      currentPlaces: async () => db.table('places').find(),
+    },
+    importRuns: {
+      add: async (run) => runs.insert([run]),
+      find: async (id, curatorId) =>
+        runs
+          .find({ id, curatorId })
+          .map(({ state, percent, report }) => ({ id, state, percent, report }))[0],
+      withFile: async (id) => runs.find({ id })[0],
+      update: async (id, state, changes) => void runs.update({ id, state }, changes),
+      removeBefore: async (createdAt) => void runs.remove((run) => run.createdAt < createdAt),
+    },
+  };
+}

@@ -1,21 +1,26 @@
 import * as z from 'zod';
-import { IMPORT_FIELDS, IMPORT_OUTCOMES, IMPORT_REASONS, SOURCE_LENGTH } from '../import-reasons';
+import type { ApiError } from '../errors';
+import {
+  IMPORT_FIELDS,
+  IMPORT_OUTCOMES,
+  IMPORT_REASONS,
+  SOURCE_LENGTH,
+  type ImportReason,
+} from '../import-reasons';
 import { CATEGORIES } from '../vocabulary';
 import { id, instant, requiredText } from './fields';
 
-const keyOf = <Key extends string>(record: Record<Key, string>) => z.enum(Object.keys(record) as Key[]);
+const keyOf = <Key extends string>(record: Record<Key, string>) =>
+  z.enum(Object.keys(record) as Key[]);
 
-export const eventImportOptions = z.object({
-  kind: z.literal('events'),
+export const importOptions = z.object({
+  kind: z.enum(['events', 'places']),
   /** Who sent the file. Events match only those imported under the same source. */
   source: requiredText(SOURCE_LENGTH),
-  /** For the rows that name none of their own. */
+  /** For events that name none of their own. */
   placeId: id.optional(),
   category: z.enum(CATEGORIES).optional(),
 });
-export type EventImportOptions = z.infer<typeof eventImportOptions>;
-
-export const importOptions = z.discriminatedUnion('kind', [eventImportOptions, z.object({ kind: z.literal('places') })]);
 export type ImportOptions = z.infer<typeof importOptions>;
 
 const importReason = z.object({
@@ -27,6 +32,8 @@ const importReason = z.object({
 const importLine = z.object({
   /** A table's row or a calendar's line. Null for an event that left the file. */
   row: z.int().nullable(),
+  /** Of an event that left the file, so that a curator can look at it. */
+  eventId: id.optional(),
   outcome: z.enum(IMPORT_OUTCOMES),
   title: z.string(),
   startAt: instant.optional(),
@@ -55,3 +62,8 @@ export const importRun = z.object({
 export type ImportRun = z.infer<typeof importRun>;
 
 export const importSources = z.object({ items: z.array(z.string()), nextCursor: z.null() });
+
+/** The API's error for a file that it cannot read at all. */
+export interface RefusedFile extends ApiError {
+  reason: ImportReason;
+}

@@ -3,22 +3,17 @@ import type { ImportReason } from '@debei/core/import-reasons';
 import type { Schedule } from '@debei/core/recurrence';
 import { scheduleErrors } from '@debei/core/schemas/event-input';
 import type { Category } from '@debei/core/vocabulary';
+import type { EventRow, Whereabouts } from '../events/tables';
 import { agree, merge, type FieldGroups, type Merged } from './merge';
-import { reason, type EventRow } from './rows';
+import { reason, type FileEvent } from './rows';
 import { withinLimit } from './values';
-import type { Venue, Whereabouts } from './venues';
+import type { Venue } from './venues';
 
-export interface EventValues extends Schedule, Whereabouts {
-  title: string;
-  category: Category;
-  description: string | null;
-  allDay: boolean;
-  organiser: string | null;
-  link: string | null;
-  status: 'active' | 'cancelled';
-}
+export type EventValues = Schedule &
+  Whereabouts &
+  Pick<EventRow, 'title' | 'category' | 'description' | 'allDay' | 'organiser' | 'link' | 'status'>;
 
-export const PLACE_KEYS = ['placeId', 'freeAddress'] satisfies (keyof EventValues)[];
+const PLACE_KEYS = ['placeId', 'freeAddress'] satisfies (keyof EventValues)[];
 
 const GROUPS: FieldGroups<EventValues> = [
   ['title', ['title']],
@@ -32,14 +27,41 @@ const GROUPS: FieldGroups<EventValues> = [
   ['status', ['status']],
 ];
 
-export function valuesOf(row: EventRow, venue: Venue, defaultCategory: Category, remarks: ImportReason[]): EventValues {
-  const { title, startAt, endAt, allDay, recurrence, recurrenceUntil, skippedDates, organiser, link } = row;
+export function valuesOf(
+  row: FileEvent,
+  venue: Venue,
+  defaultCategory: Category,
+  remarks: ImportReason[],
+): EventValues {
+  const {
+    title,
+    startAt,
+    endAt,
+    allDay,
+    recurrence,
+    recurrenceUntil,
+    skippedDates,
+    organiser,
+    link,
+  } = row;
   const room = venue.remark?.code === 'atDefaultPlace' ? row.location : null;
   return {
-    ...{ title, startAt, endAt, allDay, recurrence, recurrenceUntil, skippedDates, organiser, link },
+    ...{
+      title,
+      startAt,
+      endAt,
+      allDay,
+      recurrence,
+      recurrenceUntil,
+      skippedDates,
+      organiser,
+      link,
+    },
     ...venue.whereabouts,
     category: row.category ?? defaultCategory,
-    description: room ? withinLimit(`${room}\n\n${row.description ?? ''}`.trim(), 'description', remarks) : row.description,
+    description: room
+      ? withinLimit(`${room}\n\n${row.description ?? ''}`.trim(), 'description', remarks)
+      : row.description,
     status: row.cancelled ? 'cancelled' : 'active',
   };
 }
@@ -52,24 +74,37 @@ function mergeSkippedDates(...versions: [EventValues, EventValues, EventValues])
     .sort();
 }
 
-export function mergeEvent<Stored extends EventValues>(stored: Stored, imported: EventValues, incoming: EventValues): Merged<Stored> {
+export function mergeEvent<Stored extends EventValues>(
+  stored: Stored,
+  imported: EventValues,
+  incoming: EventValues,
+): Merged<Stored> {
   let merged = merge(GROUPS, stored, imported, incoming);
   if (scheduleErrors(merged.values)) {
     // A curator's start and the file's last date, or the reverse, do not fit together.
-    merged = merge(GROUPS.filter(([field]) => field !== 'time' && field !== 'dates'), stored, imported, incoming);
+    merged = merge(
+      GROUPS.filter(([field]) => field !== 'time' && field !== 'dates'),
+      stored,
+      imported,
+      incoming,
+    );
     merged.reasons.push(reason('keptEdit', undefined, 'time'));
   }
   const { values, reasons } = merged;
   const noteChange = (field: 'dates' | 'place'): void => {
-    if (!reasons.some((each) => each.code === 'changed' && each.field === field)) reasons.push(reason('changed', undefined, field));
+    if (!reasons.some((each) => each.code === 'changed' && each.field === field))
+      reasons.push(reason('changed', undefined, field));
   };
 
-  if (values.recurrence === 'none') Object.assign(values, { recurrenceUntil: null, skippedDates: [] });
+  if (values.recurrence === 'none')
+    Object.assign(values, { recurrenceUntil: null, skippedDates: [] });
   else values.skippedDates = mergeSkippedDates(stored, imported, incoming);
   if (String(values.skippedDates) !== String(stored.skippedDates.toSorted())) noteChange('dates');
 
   // Coordinates are derived on every save, so they follow the place and never count as an edit.
-  const hasMoved = !agree(stored, values, PLACE_KEYS) || [stored, imported].every((version) => !agree(version, incoming, ['lat', 'lng']));
+  const hasMoved =
+    !agree(stored, values, PLACE_KEYS) ||
+    [stored, imported].every((version) => !agree(version, incoming, ['lat', 'lng']));
   if (hasMoved && agree<EventValues>(values, incoming, PLACE_KEYS)) {
     const { lat, lng, town, approximate } = incoming;
     Object.assign(values, { lat, lng, town, approximate });

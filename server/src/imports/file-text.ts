@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { LIMITS } from '@debei/core/limits';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
-import { Refusal } from './rows';
+import { ImportRefusal } from './rows';
 
 const SAMPLE_BYTES = 4096;
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
@@ -24,18 +24,21 @@ function mendFolds(bytes: Buffer): Buffer {
 export const isCalendar = (text: string): boolean =>
   /^BEGIN:VCALENDAR/im.test(text.slice(0, SAMPLE_BYTES).trimStart());
 
+export const fileTooLarge = (): ImportRefusal =>
+  new ImportRefusal('fileTooLarge', LIMITS.importBytes / 2 ** 20);
+
 export function checkFileSize(bytes: number): void {
-  if (bytes > LIMITS.importBytes) throw new Refusal('fileTooLarge', LIMITS.importBytes / 2 ** 20);
+  if (bytes > LIMITS.importBytes) throw fileTooLarge();
 }
 
 export function fileText(file: Buffer): string {
   checkFileSize(file.length);
-  if (WORKBOOK_SIGNATURES.includes(file.toString('hex', 0, 4))) throw new Refusal('workbook');
-  if (file.toString('latin1', 0, 5) === '%PDF-') throw new Refusal('pdf');
+  if (WORKBOOK_SIGNATURES.includes(file.toString('hex', 0, 4))) throw new ImportRefusal('workbook');
+  if (file.toString('latin1', 0, 5) === '%PDF-') throw new ImportRefusal('pdf');
   const bytes = mendFolds(file);
   const text = iconv.decode(bytes, encodingOf(bytes));
-  if (text.slice(0, SAMPLE_BYTES).includes('\0\0')) throw new Refusal('notText');
-  if (!text.trim()) throw new Refusal('emptyFile');
+  if (text.slice(0, SAMPLE_BYTES).includes('\0\0')) throw new ImportRefusal('notText');
+  if (!text.trim()) throw new ImportRefusal('emptyFile');
   // PostgreSQL cannot store this character.
   return text.replaceAll('\0', '');
 }

@@ -13,7 +13,8 @@ export interface Merged<Values> {
 export const agree = <Values>(a: Values, b: Values, keys: (keyof Values)[]): boolean =>
   keys.every((key) => JSON.stringify(a[key]) === JSON.stringify(b[key]));
 
-export const hasChanges = ({ reasons }: Merged<unknown>): boolean => reasons.some(({ code }) => code === 'changed');
+export const hasChanges = ({ reasons }: Merged<unknown>): boolean =>
+  reasons.some(({ code }) => code === 'changed');
 
 /** A field that differs from its last imported value was edited by a curator, and stays. */
 export function merge<Values extends object, Stored extends Values>(

@@ -23,13 +23,13 @@ export interface EventDetails {
   remarks: ImportReason[];
 }
 
-export interface EventRow extends EventDetails, Schedule {
+export interface FileEvent extends EventDetails, Schedule {
   allDay: boolean;
   /** For one date of a series: its start by the rule, even if it was moved since. */
   seriesDate: Instant | null;
 }
 
-export interface PlaceRow extends Position {
+export interface FilePlace extends Position {
   row: number;
   name: string;
   type: PlaceType | null;
@@ -76,7 +76,7 @@ export const reason = (
 });
 
 /** Refuses the row being read or, outside of one, the file. */
-export class Refusal extends Error {
+export class ImportRefusal extends Error {
   readonly reason: ImportReason;
 
   constructor(...why: Parameters<typeof reason>) {
@@ -100,12 +100,12 @@ export function attempt<Result>(
   try {
     return read();
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof ImportRefusal)) throw error;
     reading.rejections.push(rejection(where, 'refused', error.reason));
     return undefined;
   }
 }
 
 export function checkRowCount(count: number): void {
-  if (count > LIMITS.importEvents) throw new Refusal('tooManyRows', LIMITS.importEvents);
+  if (count > LIMITS.importEvents) throw new ImportRefusal('tooManyRows', LIMITS.importEvents);
 }

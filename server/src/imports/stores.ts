@@ -1,3 +1,78 @@
+import type { ImportRun } from '@debei/core/schemas/imports';
+import type { Place } from '@debei/core/schemas/place';
+import type { Instant } from '@debei/core/time';
+import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { anyOf, insertRows } from '../db/sql';
+import type { ImportedEventRow, ImportedPlaceRow, ImportRunRow, ImportTables } from './tables';
 
-export const importStores = (_db: Db) => ({});
+export const importStores = (db: Db) => {
+  async function put(
+    table: 'importedEvents' | 'importedPlaces',
+    rows: readonly ImportTables[typeof table][],
+  ): Promise<void> {
+    await db
+      .deleteFrom(table)
+      .where('id', '=', anyOf(rows.map(({ id }) => id)))
+      .execute();
+    await insertRows(db, table, rows);
+  }
+
+  return {
+    imported: {
+      /** In a transaction: waits until no other import is being applied. */
+      async takeTurn(): Promise<void> {
+        await sql`select pg_advisory_xact_lock(hashtext('imports'))`.execute(db);
+      },
+
+      async sources(): Promise<string[]> {
+        const rows = await db.selectFrom('importedEvents').select('source').distinct().execute();
+        return rows.map(({ source }) => source);
+      },
+
+      events: (source: string): Promise<ImportedEventRow[]> =>
+        db.selectFrom('importedEvents').selectAll().where('source', '=', source).execute(),
+      putEvents: (rows: readonly ImportedEventRow[]): Promise<void> => put('importedEvents', rows),
+
+      places: (): Promise<ImportedPlaceRow[]> =>
+        db.selectFrom('importedPlaces').selectAll().execute(),
+      putPlaces: (rows: readonly ImportedPlaceRow[]): Promise<void> => put('importedPlaces', rows),
+
+      /** Not from the catalogue, which may not know yet what the import before this one added. */
+      currentPlaces: (): Promise<Place[]> => db.selectFrom('places').selectAll().execute(),
+    },
+
+    importRuns: {
+      async add(run: ImportRunRow): Promise<void> {
+        await db.insertInto('importRuns').values(run).execute();
+      },
+
+      find: (id: string, curatorId: string): Promise<ImportRun | undefined> =>
+        db
+          .selectFrom('importRuns')
+          .select(['id', 'state', 'percent', 'report'])
+          .where((eb) => eb.and({ id, curatorId }))
+          .executeTakeFirst(),
+
+      withFile: (id: string): Promise<ImportRunRow | undefined> =>
+        db.selectFrom('importRuns').selectAll().where('id', '=', id).executeTakeFirst(),
+
+      /** Changes the run only while it is in that state. */
+      async update(
+        id: string,
+        state: ImportRun['state'],
+        changes: Partial<ImportRunRow>,
+      ): Promise<void> {
+        await db
+          .updateTable('importRuns')
+          .set(changes)
+          .where((eb) => eb.and({ id, state }))
+          .execute();
+      },
+
+      async removeBefore(createdAt: Instant): Promise<void> {
+        await db.deleteFrom('importRuns').where('createdAt', '<', createdAt).execute();
+      },
+    },
+  };
+};

@@ -5,7 +5,7 @@ import { LIMITS } from '@debei/core/limits';
 import { isFarFromRegion } from '@debei/core/region/towns';
 import { shorten, tidy } from '@debei/core/text';
 import { compile } from 'html-to-text';
-import { reason, Refusal } from './rows';
+import { reason, ImportRefusal } from './rows';
 
 const TEXT_LIMITS = {
   title: LIMITS.title,
@@ -58,13 +58,14 @@ export function readText(raw: string, field: TextField, remarks: ImportReason[])
     .replace(/[^\P{Cc}\n]|[\p{Cs}\u200b\u00ad]/gu, '')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n');
-  if (raw.length > READ_LENGTH && plain.length <= TEXT_LIMITS[field]) remarks.push(reason('shortened', plain.length, field));
+  if (raw.length > READ_LENGTH && plain.length <= TEXT_LIMITS[field])
+    remarks.push(reason('shortened', plain.length, field));
   return withinLimit(tidy(plain), field, remarks) || null;
 }
 
 export function readRequiredText(raw: string, field: TextField, remarks: ImportReason[]): string {
   const text = readText(raw, field, remarks);
-  if (!text) throw new Refusal('missing', undefined, field);
+  if (!text) throw new ImportRefusal('missing', undefined, field);
   return text;
 }
 
@@ -89,7 +90,8 @@ export function parsePosition(rawLat: string, rawLng: string): Position | null {
 }
 
 export function remarkIfFar(position: Position, remarks: ImportReason[]): void {
-  if (isFarFromRegion(position)) remarks.push(reason('farAway', `${position.lat}, ${position.lng}`));
+  if (isFarFromRegion(position))
+    remarks.push(reason('farAway', `${position.lat}, ${position.lng}`));
 }
 
 /** An event can do without coordinates, so wrong ones cost it only a remark. */

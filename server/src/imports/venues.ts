@@ -1,19 +1,14 @@
 /** Where an imported event is: at one of our places, at an address, or at the default place. */
-import { groupBy } from '@debei/core/collections';
-import { haversineKm, type MaybePositioned, type Position } from '@debei/core/distance';
+import { byId, groupBy } from '@debei/core/collections';
+import { haversineKm, type Position } from '@debei/core/distance';
 import type { ImportReason } from '@debei/core/import-reasons';
 import { locateAddress } from '@debei/core/region/address';
 import { townAt } from '@debei/core/region/boundaries';
 import type { Place } from '@debei/core/schemas/place';
+import type { Whereabouts } from '../events/tables';
+import { atPlace, NOWHERE } from '../events/whereabouts';
 import { reason, type EventDetails } from './rows';
 import { wordKey } from './words';
-
-export interface Whereabouts extends MaybePositioned {
-  placeId: string | null;
-  freeAddress: string | null;
-  town: string | null;
-  approximate: boolean;
-}
 
 export interface Venue {
   whereabouts: Whereabouts;
@@ -23,45 +18,58 @@ export interface Venue {
 
 const SAME_VENUE_KM = 0.5;
 const POSTCODE = /\b\d{4,5}\b/;
-const NOWHERE = { placeId: null, freeAddress: null, lat: null, lng: null, town: null, approximate: false };
 
-const atPlace = ({ id, name, lat, lng, town }: Place, remark?: ImportReason): Venue => ({
-  whereabouts: { ...NOWHERE, placeId: id, lat, lng, town },
-  label: name,
+const atKnownPlace = (place: Place, remark?: ImportReason): Venue => ({
+  whereabouts: atPlace(place),
+  label: place.name,
   remark,
 });
 
-const atAddress = (freeAddress: string | null, found: Partial<Whereabouts>, remark?: ImportReason): Venue => ({
+const atAddress = (
+  freeAddress: string | null,
+  found: Partial<Whereabouts>,
+  remark?: ImportReason,
+): Venue => ({
   whereabouts: { ...NOWHERE, freeAddress, ...found },
   label: freeAddress ?? undefined,
   remark,
 });
 
-export function venueFinder(places: Place[], defaultPlace: Place | undefined): (event: EventDetails) => Venue {
+export function venueFinder(
+  places: Place[],
+): (event: EventDetails, defaultPlaceId: string | null) => Venue {
+  const placesById = byId(places);
   const byName = groupBy(places, ({ name }) => wordKey(name));
   const byPosition = groupBy(places, ({ lat, lng }) => `${lat} ${lng}`);
 
-  function find(location: string | null, position: Position | null): Venue {
+  function find(location: string | null, position: Position | null, defaultPlace?: Place): Venue {
     const text = location ?? '';
     const located = locateAddress(text, places);
-    const atThatAddress = byPosition.get(`${located?.lat} ${located?.lng}`)?.filter(({ name }) => wordKey(text).includes(wordKey(name)));
+    const atThatAddress = byPosition
+      .get(`${located?.lat} ${located?.lng}`)
+      ?.filter(({ name }) => wordKey(text).includes(wordKey(name)));
     // Coordinates tell namesakes apart, so with them the name may be followed by anything.
     const namesakes = byName.get(wordKey(position ? text.replace(/,.*/, '') : text));
-    const [place, another] = (namesakes ?? atThatAddress ?? []).filter((candidate) => !position || haversineKm(position, candidate) < SAME_VENUE_KM);
+    const [place, another] = (namesakes ?? atThatAddress ?? []).filter(
+      (candidate) => !position || haversineKm(position, candidate) < SAME_VENUE_KM,
+    );
 
-    if (place && !another) return atPlace(place);
+    if (place && !another) return atKnownPlace(place);
     if (position) return atAddress(location, { ...position, town: townAt(position)?.name ?? null });
     if (located) return atAddress(location, located);
-    if (!location) return defaultPlace ? atPlace(defaultPlace) : atAddress(null, {}, reason('noPlace'));
+    if (!location)
+      return defaultPlace ? atKnownPlace(defaultPlace) : atAddress(null, {}, reason('noPlace'));
     // "Großer Saal" is a room of the default place; an address with a postcode is somewhere else.
-    if (defaultPlace && !POSTCODE.test(location)) return atPlace(defaultPlace, reason('atDefaultPlace', location));
+    if (defaultPlace && !POSTCODE.test(location))
+      return atKnownPlace(defaultPlace, reason('atDefaultPlace', location));
     return atAddress(location, {}, reason('unlocated', location));
   }
 
   const known = new Map<string, Venue>();
-  return ({ location, position }) => {
-    const key = JSON.stringify([location, position]);
-    const venue = known.get(key) ?? find(location, position);
+  return ({ location, position }, defaultPlaceId) => {
+    const defaultPlace = placesById.get(defaultPlaceId ?? '');
+    const key = JSON.stringify([location, position, defaultPlace?.id]);
+    const venue = known.get(key) ?? find(location, position, defaultPlace);
     known.set(key, venue);
     return venue;
   };

@@ -8,9 +8,9 @@ import {
   attempt,
   checkRowCount,
   reason,
-  Refusal,
+  ImportRefusal,
   rejection,
-  type EventRow,
+  type FileEvent,
   type Reading,
 } from '../rows';
 import { instantOf, readEntry, textOf, type Entry } from './entry';
@@ -57,9 +57,9 @@ function refusingInvalid<Result>(read: () => Result): Result {
   try {
     return read();
   } catch (error) {
-    throw error instanceof Refusal || !(error instanceof Error)
+    throw error instanceof ImportRefusal || !(error instanceof Error)
       ? error
-      : new Refusal('badEntry', error.message);
+      : new ImportRefusal('badEntry', error.message);
   }
 }
 
@@ -76,8 +76,8 @@ function parseBlock({ text }: Block): ICAL.Component {
 }
 
 /** Entries that share a UID come out together. */
-async function parseCalendar(text: string, reading: Reading<EventRow>) {
-  if (!/^END:VCALENDAR/im.test(text.trimEnd().slice(-4096))) throw new Refusal('cutOff');
+async function parseCalendar(text: string, reading: Reading<FileEvent>) {
+  if (!/^END:VCALENDAR/im.test(text.trimEnd().slice(-4096))) throw new ImportRefusal('cutOff');
   checkRowCount(text.match(/^BEGIN:VEVENT/gim)?.length ?? 0);
   const zones = new Map<string, ICAL.Component>();
   const events: Parsed[] = [];
@@ -90,7 +90,7 @@ async function parseCalendar(text: string, reading: Reading<EventRow>) {
     if (block.isEvent) events.push({ row, title, uid: textOf(parsed, 'uid'), event: parsed });
     else zones.set(textOf(parsed, 'tzid'), parsed);
   }
-  if (events.length + reading.rejections.length === 0) throw new Refusal('emptyFile');
+  if (events.length + reading.rejections.length === 0) throw new ImportRefusal('emptyFile');
   return { zones, families: groupBy(events, ({ uid, row }) => uid || row).values() };
 }
 
@@ -108,8 +108,8 @@ function latestRevisions(entries: Entry[]): (entry: Entry) => Entry {
   };
 }
 
-export async function readCalendar(text: string, now: Instant): Promise<Reading<EventRow>> {
-  const reading: Reading<EventRow> = { rows: [], rejections: [], remarks: [] };
+export async function readCalendar(text: string, now: Instant): Promise<Reading<FileEvent>> {
+  const reading: Reading<FileEvent> = { rows: [], rejections: [], remarks: [] };
   const { zones, families } = await parseCalendar(text, reading);
   const { expand, checkBudget } = ruleExpander();
   const zoneNamed = zoneFinder(zones, expand);

@@ -2,7 +2,7 @@
 import type { ImportReason } from '@debei/core/import-reasons';
 import { DAY, msOf, plus, SECOND, toInstant, type Instant, type Timed } from '@debei/core/time';
 import ICAL from 'ical.js';
-import { reason, Refusal, type EventDetails } from '../rows';
+import { reason, ImportRefusal, type EventDetails } from '../rows';
 import { readLink, readPosition, readRequiredText, readText } from '../values';
 import { categoryNamed, statusNamed } from '../words';
 import type { Wall } from './wall';
@@ -52,7 +52,7 @@ function readStamp(
     /^(\d{4}-\d\d-\d\d)(?:T::|T(\d\d:\d\d):(\d\d)?(Z)?)?$/.exec(String(value)) ?? [];
   const wall = Date.parse(`${day}T${time ?? '00:00'}:${seconds ?? '00'}Z`);
   if (!day || !/^(19|2)/.test(day) || Number.isNaN(wall) || !toInstant(day).startsWith(day)) {
-    throw new Refusal('badEntry', `${property.name.toUpperCase()} ${String(value)}`);
+    throw new ImportRefusal('badEntry', `${property.name.toUpperCase()} ${String(value)}`);
   }
   if (!time) return { wall, zone: regionZone, isDate: true };
   const name = property.getFirstParameter('tzid');
@@ -68,7 +68,8 @@ interface Length {
 function lengthOfDuration(written: string): Length {
   const duration = ICAL.Duration.fromString(written);
   const total = duration.toSeconds() * SECOND;
-  if (Math.abs(total) > LONGEST_DURATION) throw new Refusal('badEntry', `DURATION ${written}`);
+  if (Math.abs(total) > LONGEST_DURATION)
+    throw new ImportRefusal('badEntry', `DURATION ${written}`);
   const days = duration.weeks * 7 + duration.days;
   return { days, ms: total - days * DAY };
 }
@@ -81,7 +82,7 @@ function lengthBetween(start: Stamp, end: Stamp): Length {
 
 function timesOf({ wall, zone, isDate }: Stamp, { days, ms }: Length): Timed {
   const total = Math.round(days * DAY) + ms;
-  if (total < 0) throw new Refusal('endBeforeStart');
+  if (total < 0) throw new ImportRefusal('endBeforeStart');
   const startAt = zone(wall);
   if (isDate) return { startAt, endAt: zone(wall + Math.max(1, Math.ceil(total / DAY)) * DAY) };
   if (total === 0) return { startAt, endAt: null };
@@ -143,12 +144,12 @@ export function readEntry(
 
   const [replaces = null] = stamps('recurrence-id');
   const [start = replaces] = stamps('dtstart');
-  if (!start) throw new Refusal('noDate');
+  if (!start) throw new ImportRefusal('noDate');
   const [end] = stamps('dtend', start.zone);
   const length = end
     ? lengthBetween(start, end)
     : lengthOfDuration(textOf(event, 'duration') || 'PT0S');
-  if (event.hasProperty('exrule')) throw new Refusal('badRule', 'EXRULE');
+  if (event.hasProperty('exrule')) throw new ImportRefusal('badRule', 'EXRULE');
 
   function addedDate(value: unknown, property: ICAL.Property, first: Stamp): Timed {
     const [from, until] = [value].flat().map(String);

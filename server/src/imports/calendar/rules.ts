@@ -1,7 +1,7 @@
 /** Repeat rules, expanded by ical.js within a bounded number of steps. */
 import { DAY, HOUR } from '@debei/core/time';
 import ICAL from 'ical.js';
-import { Refusal } from '../rows';
+import { ImportRefusal } from '../rows';
 import { floatingTime, wallOf, type Wall } from './wall';
 
 const STEPS_PER_RULE = 5000;
@@ -67,11 +67,11 @@ export function ruleExpander(): { expand: RuleExpander; checkBudget: () => void 
   let spent = 0;
   return {
     checkBudget() {
-      if (spent > STEPS_PER_FILE) throw new Refusal('tooManyRules');
+      if (spent > STEPS_PER_FILE) throw new ImportRefusal('tooManyRules');
     },
     expand(rule, start, from, to) {
       if (to < from || to < start) return [];
-      if (!isSupported(rule)) throw new Refusal('badRule', rule.toString());
+      if (!isSupported(rule)) throw new ImportRefusal('badRule', rule.toString());
       const bounded = rule.clone();
       bounded.until = floatingTime(to);
       for (const part of ['BYMONTH', 'BYHOUR', 'BYMINUTE'] as const)
@@ -85,7 +85,7 @@ export function ruleExpander(): { expand: RuleExpander; checkBudget: () => void 
           if (!hasSpilled(rule, dtstart, date)) walls.push(wallOf(date));
         }
       } catch {
-        throw new Refusal('badRule', rule.toString());
+        throw new ImportRefusal('badRule', rule.toString());
       } finally {
         spent += BoundedIterator.steps;
       }

@@ -10,7 +10,7 @@ import {
   type Timed,
 } from '@debei/core/time';
 import ICAL from 'ical.js';
-import { ONCE, type EventRow } from '../rows';
+import { ONCE, type FileEvent } from '../rows';
 import { instantOf, type Entry, type Stamp } from './entry';
 import type { RuleExpander } from './rules';
 import { floatingTime, wallOf, type Wall } from './wall';
@@ -21,7 +21,7 @@ const WEEKS_COMPARED = 53;
 /** Some calendars write "for ever" as a last date centuries away. */
 const WEEKS_FOR_EVER = 5200;
 
-function rowOf(entry: Entry, times: Timed, seriesDate: Instant | null): EventRow {
+function rowOf(entry: Entry, times: Timed, seriesDate: Instant | null): FileEvent {
   return { ...entry.details, ...times, ...ONCE, allDay: entry.start.isDate, seriesDate };
 }
 
@@ -63,7 +63,7 @@ function keepsRegionTime({ wall, zone }: Stamp, lastWeek: number, now: Instant):
     );
 }
 
-function asWeekly(entry: Entry, replaced: Stamp[], now: Instant): EventRow | null {
+function asWeekly(entry: Entry, replaced: Stamp[], now: Instant): FileEvent | null {
   const {
     start,
     rules: [rule, ...otherRules],
@@ -96,7 +96,7 @@ function asSingleDates(
   replaced: Stamp[],
   now: Instant,
   expand: RuleExpander,
-): EventRow[] {
+): FileEvent[] {
   const { start } = entry;
   const first = entry.timesAt(start.wall);
   const horizon = horizonOf(now);
@@ -125,7 +125,7 @@ export function eventsOf(
   replaced: Stamp[],
   now: Instant,
   expand: RuleExpander,
-): EventRow[] {
+): FileEvent[] {
   const { start, replaces, rules, added } = entry;
   if (replaces || rules.length + added.length === 0) {
     return [rowOf(entry, entry.timesAt(start.wall), replaces && instantOf(replaces))];

@@ -11,7 +11,7 @@ import {
 } from '@debei/core/time';
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
-import { Refusal } from '../rows';
+import { ImportRefusal } from '../rows';
 import type { RuleExpander } from './rules';
 import { wallOf, type Wall } from './wall';
 
@@ -108,7 +108,7 @@ export function zoneFinder(
   return (name) => {
     if (!zones.has(name)) zones.set(name, find(name));
     const zone = zones.get(name);
-    if (!zone) throw new Refusal('unknownZone', name);
+    if (!zone) throw new ImportRefusal('unknownZone', name);
     return zone;
   };
 }

@@ -6,9 +6,9 @@ import {
   checkRowCount,
   ONCE,
   reason,
-  Refusal,
+  ImportRefusal,
   rejection,
-  type EventRow,
+  type FileEvent,
   type Reading,
 } from '../rows';
 import { readLink, readPosition, readRequiredText, readText } from '../values';
@@ -55,7 +55,7 @@ function withOpeningHours(times: Times, hours: string): Times {
     const open = readTimes([day, hours], []);
     return open.endAt ? open : times;
   } catch (error) {
-    if (error instanceof Refusal) return times;
+    if (error instanceof ImportRefusal) return times;
     throw error;
   }
 }
@@ -68,7 +68,7 @@ function datesOf({ all, first }: Row): Times[] {
   const lengths = [...starts, ...ends].map((list) => list.length);
   const length = Math.max(1, ...lengths);
   if (length > MOST_DATES_IN_A_ROW || lengths.some((other) => other !== 1 && other !== length)) {
-    throw new Refusal('conflictingDates', [...all('start'), ...all('end')].join(', '));
+    throw new ImportRefusal('conflictingDates', [...all('start'), ...all('end')].join(', '));
   }
   return Array.from({ length }, (_, index) => {
     const pick = (list: string[]): string => (list[index] ?? list.join()).trim();
@@ -76,7 +76,7 @@ function datesOf({ all, first }: Row): Times[] {
   });
 }
 
-function eventsOf(cells: Row): EventRow[] {
+function eventsOf(cells: Row): FileEvent[] {
   const { row, all, first } = cells;
   cells.checkWidth();
   const remarks: ImportReason[] = [];
@@ -104,9 +104,9 @@ function eventsOf(cells: Row): EventRow[] {
 const isPrivate = ({ first }: Row): boolean =>
   statusNamed(first('status')) === 'private' || yesOrNo(first('private')) === 'yes';
 
-export async function readEventTable(text: string): Promise<Reading<EventRow>> {
+export async function readEventTable(text: string): Promise<Reading<FileEvent>> {
   const table = await readTable(text, LAYOUT);
-  const reading: Reading<EventRow> = { rows: [], rejections: [], remarks: table.remarks };
+  const reading: Reading<FileEvent> = { rows: [], rejections: [], remarks: table.remarks };
   for await (const cells of paced(table.rows)) {
     const where = { row: cells.row, title: titleOf(cells) };
     if (isPrivate(cells)) reading.rejections.push(rejection(where, 'skipped', reason('private')));

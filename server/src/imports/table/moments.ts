@@ -1,6 +1,6 @@
 /** Dates and times as people type them into a cell: "Sa, 7.1.27", "19.30 Uhr", "5.-7.12.2027". */
 import { dayOf, timeOf, toInstant, type Day, type Instant } from '@debei/core/time';
-import { Refusal } from '../rows';
+import { ImportRefusal } from '../rows';
 import { dictionary } from '../words';
 
 export interface Moment {
@@ -52,7 +52,7 @@ const twoDigits = (value: number | string): string => String(value).padStart(2, 
 function existingDay(day: Day, cell: string): Day {
   const ms = Date.parse(day);
   if (!/^(19|20)/.test(day) || Number.isNaN(ms) || !toInstant(ms).startsWith(day))
-    throw new Refusal('badDate', cell);
+    throw new ImportRefusal('badDate', cell);
   return day;
 }
 
@@ -69,7 +69,7 @@ function dateAtStart(text: string, cell: string): Token | undefined {
     ];
     if (Number.isNaN(month)) continue;
     if (eitherOrder && day !== month && day <= 12) {
-      if (month <= 12) throw new Refusal('ambiguousDate', cell);
+      if (month <= 12) throw new ImportRefusal('ambiguousDate', cell);
       [day, month] = [month, day];
     }
     const written = `${year.padStart(4, '20')}-${twoDigits(month)}-${twoDigits(day)}`;
@@ -88,7 +88,7 @@ function timeAtStart(text: string): Token | undefined {
 
 /** What a cell says before and after its dash or "bis". */
 export function readMoments(cell: string): { from: Moment[]; until: Moment[] } {
-  if (cell.length > LONGEST_CELL) throw new Refusal('badDate', cell);
+  if (cell.length > LONGEST_CELL) throw new ImportRefusal('badDate', cell);
   const text = cell
     .normalize('NFKC')
     .toLowerCase()
@@ -99,7 +99,8 @@ export function readMoments(cell: string): { from: Moment[]; until: Moment[] } {
     return { from: [{ instant, day: dayOf(instant), time: timeOf(instant) }], until: [] };
   }
   // In "7-9 pm" the start would be read as the morning.
-  if (/(^| )\d\d?(:\d\d)? ?(-|to) ?[\d:]+ ?p\.?m/.test(text)) throw new Refusal('badDate', cell);
+  if (/(^| )\d\d?(:\d\d)? ?(-|to) ?[\d:]+ ?p\.?m/.test(text))
+    throw new ImportRefusal('badDate', cell);
 
   let rest = text
     .replace(WEEKDAY, '')
@@ -120,7 +121,7 @@ export function readMoments(cell: string): { from: Moment[]; until: Moment[] } {
       continue;
     }
     const token = dateAtStart(rest, cell) ?? timeAtStart(rest);
-    if (!token) throw new Refusal('badDate', cell);
+    if (!token) throw new ImportRefusal('badDate', cell);
     side.push(token[1]);
     rest = rest.slice(token[0]);
   }

@@ -2,7 +2,7 @@ import type { Position } from '@debei/core/distance';
 import type { ImportReason } from '@debei/core/import-reasons';
 import { locateAddress } from '@debei/core/region/address';
 import { paced } from '../paced';
-import { attempt, reason, Refusal, type PlaceRow, type Reading } from '../rows';
+import { attempt, reason, ImportRefusal, type FilePlace, type Reading } from '../rows';
 import { parsePosition, readRequiredText, readText, remarkIfFar } from '../values';
 import { dictionary, placeTypeNamed, yesOrNo } from '../words';
 import { ADDRESS_COLUMNS, addressLine, readWord } from './cells';
@@ -19,7 +19,8 @@ type Row = TableRow<keyof typeof COLUMNS>;
 
 const LAYOUT: Layout<keyof typeof COLUMNS> = {
   columnNamed: dictionary(COLUMNS),
-  isComplete: (has) => has('name') && (['address', 'postcode', 'town', 'spot', 'lat'] as const).some(has),
+  isComplete: (has) =>
+    has('name') && (['address', 'postcode', 'town', 'spot', 'lat'] as const).some(has),
   withoutHeader: 'noPlaceHeader',
 };
 
@@ -27,17 +28,17 @@ function positionOf({ first }: Row, address: string, remarks: ImportReason[]): P
   const [lat, lng] = [first('lat'), first('lng')];
   if (lat || lng) {
     const position = parsePosition(lat, lng);
-    if (!position) throw new Refusal('badPosition', `${lat}; ${lng}`);
+    if (!position) throw new ImportRefusal('badPosition', `${lat}; ${lng}`);
     remarkIfFar(position, remarks);
     return position;
   }
   const centre = locateAddress(address, []);
-  if (!centre) throw new Refusal('noPosition');
+  if (!centre) throw new ImportRefusal('noPosition');
   remarks.push(reason('townCentre', centre.town));
   return { lat: centre.lat, lng: centre.lng };
 }
 
-function placeOf(cells: Row): PlaceRow {
+function placeOf(cells: Row): FilePlace {
   const { row, all, first } = cells;
   cells.checkWidth();
   const remarks: ImportReason[] = [];
@@ -57,11 +58,13 @@ function placeOf(cells: Row): PlaceRow {
   };
 }
 
-export async function readPlaceTable(text: string): Promise<Reading<PlaceRow>> {
+export async function readPlaceTable(text: string): Promise<Reading<FilePlace>> {
   const table = await readTable(text, LAYOUT);
-  const reading: Reading<PlaceRow> = { rows: [], rejections: [], remarks: table.remarks };
+  const reading: Reading<FilePlace> = { rows: [], rejections: [], remarks: table.remarks };
   for await (const cells of paced(table.rows)) {
-    attempt(reading, { row: cells.row, title: cells.first('name') }, () => reading.rows.push(placeOf(cells)));
+    attempt(reading, { row: cells.row, title: cells.first('name') }, () =>
+      reading.rows.push(placeOf(cells)),
+    );
   }
   return reading;
 }

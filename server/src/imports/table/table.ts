@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import type { ImportReasonCode } from '@debei/core/import-reasons';
 import { CsvError, parse } from 'csv-parse';
 import { paced } from '../paced';
-import { checkRowCount, reason, Refusal, type Reading } from '../rows';
+import { checkRowCount, reason, ImportRefusal, type Reading } from '../rows';
 import { wordKey } from '../words';
 
 const DELIMITERS = [';', ',', '\t', '|'];
@@ -71,7 +71,7 @@ async function findHeader<Column extends string>(
         return { row, delimiter, names, columns };
     }
   }
-  throw new Refusal(layout.withoutHeader);
+  throw new ImportRefusal(layout.withoutHeader);
 }
 
 function tableRow<Column extends string>(
@@ -87,7 +87,7 @@ function tableRow<Column extends string>(
     first: (column) => all(column)[0] ?? '',
     checkWidth() {
       if (cells.slice(header.names.length).some(Boolean))
-        throw new Refusal('extraCells', header.delimiter);
+        throw new ImportRefusal('extraCells', header.delimiter);
     },
   };
 }
@@ -101,7 +101,7 @@ export async function readTable<Column extends string>(
   const repeated = known.find(
     (name, index) => known.findIndex((other) => wordKey(other) === wordKey(name)) < index,
   );
-  if (repeated) throw new Refusal('repeatedColumn', repeated);
+  if (repeated) throw new ImportRefusal('repeatedColumn', repeated);
 
   const rows: TableRow<Column>[] = [];
   let row = 0;
@@ -114,9 +114,11 @@ export async function readTable<Column extends string>(
       checkRowCount(rows.push(tableRow(header, row, cells)));
     }
   } catch (error) {
-    throw error instanceof CsvError ? new Refusal('openQuote', Number(error.records) + 1) : error;
+    throw error instanceof CsvError
+      ? new ImportRefusal('openQuote', Number(error.records) + 1)
+      : error;
   }
-  if (rows.length === 0) throw new Refusal('emptyFile');
+  if (rows.length === 0) throw new ImportRefusal('emptyFile');
   const ignored = header.names.filter((name, index) => name && !header.columns[index]);
   return {
     rows,

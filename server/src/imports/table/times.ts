@@ -1,6 +1,6 @@
 /** A row's start and end, from however many date and time columns the table has. */
 import { addDays, atLocal, daySpan, type Instant, type Timed } from '@debei/core/time';
-import { Refusal } from '../rows';
+import { ImportRefusal } from '../rows';
 import { readMoments, type Moment } from './moments';
 
 export interface Times extends Timed {
@@ -12,7 +12,8 @@ function combine(moments: Moment[], cells: string[]): Moment {
   const times = new Set(moments.flatMap(({ time }) => time ?? []));
   // Spreadsheets pad a plain date with midnight.
   if (times.size > 1) times.delete('00:00');
-  if (days.size > 1 || times.size > 1) throw new Refusal('conflictingDates', cells.join(', '));
+  if (days.size > 1 || times.size > 1)
+    throw new ImportRefusal('conflictingDates', cells.join(', '));
   const [[day], [time]] = [days, times];
   return { day, time, instant: moments.find((moment) => moment.time === time)?.instant };
 }
@@ -34,15 +35,15 @@ export function readTimes(startCells: string[], endCells: string[]): Times {
     cells,
   );
   const end = combine([...starts.flatMap(({ until }) => until), ...ends], cells);
-  if (!day) throw new Refusal('noDate');
-  if (end.day && end.day < day) throw new Refusal('endBeforeStart');
+  if (!day) throw new ImportRefusal('noDate');
+  if (end.day && end.day < day) throw new ImportRefusal('endBeforeStart');
   if (!time) {
-    if (end.time) throw new Refusal('endWithoutStart');
+    if (end.time) throw new ImportRefusal('endWithoutStart');
     const { from, to } = daySpan(day, end.day);
     return { startAt: from, endAt: to, allDay: true };
   }
   const startAt = instant ?? atLocal(day, time);
   const endAt = endOf({ day, time, instant: startAt }, end);
-  if (endAt && endAt < startAt) throw new Refusal('endBeforeStart');
+  if (endAt && endAt < startAt) throw new ImportRefusal('endBeforeStart');
   return { startAt, endAt, allDay: false };
 }
