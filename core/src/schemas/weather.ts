@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { HINT_KINDS } from '../weather/hint';
+import { day, id, instant, latitude, longitude } from './fields';
+
+const conditions = z.object({
+  tempC: z.number(),
+  /** In percent, or null where the forecast has none. */
+  precipProb: z.int().nullable(),
+  /** A WMO weather code. */
+  code: z.int(),
+  isDay: z.boolean(),
+});
+export type Conditions = z.infer<typeof conditions>;
+
+const weatherHour = conditions.extend({ at: instant });
+export type WeatherHour = z.infer<typeof weatherHour>;
+
+const headline = conditions.extend({
+  /** The place and hour that this is for, so that a client can tell it from an earlier one's. */
+  eventKey: z.string(),
+  fetchedAt: instant,
+});
+
+const eventForecast = headline.extend({
+  status: z.literal('ok'),
+  hours: z.array(weatherHour),
+  hint: z.object({ kind: z.enum(HINT_KINDS), from: instant.nullable() }).nullable(),
+  credit: z.object({ text: z.string(), url: z.string().nullable() }).nullable(),
+});
+export type EventForecast = z.infer<typeof eventForecast>;
+
+export const eventWeather = z.discriminatedUnion('status', [
+  eventForecast,
+  z.object({ status: z.enum(['unavailable', 'hidden']) }),
+]);
+export type EventWeather = z.infer<typeof eventWeather>;
+
+const eventDate = z.object({ eventId: id, occurrenceDate: day });
+export type EventDate = z.infer<typeof eventDate>;
+
+export const chipForecast = headline.extend(eventDate.shape);
+export type ChipForecast = z.infer<typeof chipForecast>;
+
+const writtenEventDate = z
+  .string()
+  .transform((pair) => pair.split(':'))
+  .pipe(z.tuple([id, day]))
+  .transform(([eventId, occurrenceDate]): EventDate => ({ eventId, occurrenceDate }));
+
+export const chipsQuery = z.object({
+  dates: z
+    .string()
+    .describe('EVENT_ID:YYYY-MM-DD, separated by commas')
+    .transform((list) => list.split(','))
+    .pipe(z.array(writtenEventDate).max(LIMITS.page, `too_many:${LIMITS.page}`)),
+});
+
+const writtenNumber = z.string().trim().min(1, 'required').transform(Number);
+
+export const previewQuery = z
+  .object({
+    lat: writtenNumber.pipe(latitude),
+    lng: writtenNumber.pipe(longitude),
+    startAt: instant,
+    endAt: instant.nullable().default(null),
+    allDay: z.stringbool().default(false),
+  })
+  .refine(({ startAt, endAt }) => !endAt || endAt > startAt, {
+    path: ['endAt'],
+    error: 'end_before_start',
+  });

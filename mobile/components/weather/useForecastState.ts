@@ -1,0 +1,38 @@
+import type { EventForecast, EventWeather } from '@debei/core/schemas/weather';
+import { SECOND, toInstant } from '@debei/core/time';
+import type { Outing } from '@debei/core/weather/coverage';
+import { expiryOf, headlineKey, REST_AFTER_FAILURE } from '@debei/core/weather/snapshot';
+import { useIsPast } from '@/hooks/useIsPast';
+import { useRefetchAt } from './useRefetchAt';
+
+/** Long enough for the server's timeout and the rest that follows it. */
+const RETRY_AFTER = REST_AFTER_FAILURE + 5 * SECOND;
+
+export interface WeatherQuery {
+  currentData?: EventWeather;
+  error?: unknown;
+  isFetching: boolean;
+  startedTimeStamp?: number;
+  refetch: () => unknown;
+}
+
+type ForecastState = EventForecast | { status: 'loading' | 'unavailable' | 'hidden' };
+
+function judge(query: WeatherQuery, outing: Outing, hasExpired: boolean): ForecastState {
+  const { currentData: reply, error, isFetching } = query;
+  if (reply && reply.status !== 'ok') return reply;
+  // Around an edit, the forecast and the event can be a moment apart.
+  if (reply?.eventKey === headlineKey(outing, outing) && !hasExpired) return reply;
+  return { status: error || (hasExpired && !isFetching) ? 'unavailable' : 'loading' };
+}
+
+/** What may be shown: nothing that is over an hour old or for another place. Renews itself. */
+export function useForecastState(query: WeatherQuery, outing: Outing): ForecastState {
+  const { currentData: reply, startedTimeStamp: askedAt, refetch } = query;
+  const expiry = reply?.status === 'ok' ? expiryOf(reply) : null;
+  const state = judge(query, outing, useIsPast(expiry));
+  const hasFailed = state.status === 'unavailable' && askedAt !== undefined;
+  useRefetchAt(expiry, refetch);
+  useRefetchAt(hasFailed ? toInstant(askedAt + RETRY_AFTER) : null, refetch);
+  return state;
+}
