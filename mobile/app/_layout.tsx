@@ -1,10 +1,14 @@
 import { App } from '@/components/shell/App';
+import { CrashedApp, CrashedScreen } from '@/components/shell/Crashed';
 import { deviceServices } from '@/services/device';
 
-export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+export const ErrorBoundary = CrashedApp;
 
-/** The tabs lie beneath a screen that a link opens, so that Back stays in the app. */
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // The tabs lie beneath a screen that a link opens, so that Back stays in the app.
+  anchor: '(tabs)',
+  screenErrorBoundary: CrashedScreen,
+};
 
 export default function RootLayout() {
   return <App services={deviceServices} />;

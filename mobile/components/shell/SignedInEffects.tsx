@@ -1,9 +1,11 @@
 import { sessionApi } from '@/api/session';
 import { useLiveUpdates } from './useLiveUpdates';
+import { useScriptPreload } from './useScriptPreload';
 
 /** The hooks that run for as long as someone is signed in. Mounted afresh for each account. */
 export function SignedInEffects() {
   sessionApi.endpoints.sessionUser.useQuerySubscription();
   useLiveUpdates();
+  useScriptPreload();
   return null;
 }

@@ -1,0 +1,9 @@
+import { loadSchemas } from '@/forms/resolverFor';
+
+const screens = require.context('../../app', true, /^\.\/(\(tabs\)|events|chat).*\.tsx$/, 'lazy');
+
+/** Loaders for what must still open once the connection is gone. */
+export const offlineScripts: (() => Promise<unknown>)[] = [
+  ...screens.keys().map((file) => async () => screens(file)),
+  loadSchemas,
+];
