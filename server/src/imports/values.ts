@@ -1,4 +1,5 @@
 /** Single values as organisers write them. Whatever is changed on the way is added to `remarks`. */
+import { stripVTControlCharacters } from 'node:util';
 import type { Position } from '@debei/core/distance';
 import type { ImportField, ImportReason } from '@debei/core/import-reasons';
 import { LIMITS } from '@debei/core/limits';
@@ -53,7 +54,9 @@ export function withinLimit(text: string, field: TextField, remarks: ImportReaso
 
 export function readText(raw: string, field: TextField, remarks: ImportReason[]): string | null {
   if (!raw) return null;
-  const plain = withoutMarkup(raw.slice(0, READ_LENGTH).replace(/\r\n?/g, '\n'))
+  const plain = withoutMarkup(
+    stripVTControlCharacters(raw.slice(0, READ_LENGTH)).replace(/\r\n?/g, '\n'),
+  )
     .replace(field === 'description' ? /[^\S\n]+/g : /\s+/g, ' ')
     .replace(/[^\P{Cc}\n]|[\p{Cs}\u200b\u00ad]/gu, '')
     .replace(/ ?\n ?/g, '\n')
@@ -79,7 +82,11 @@ export function readLink(raw: string, remarks: ImportReason[]): string | null {
 }
 
 const degrees = (raw: string): number =>
-  Number(/^([+-]?\d{1,3}(?:[.,]\d+)?)\s*°?\s*[NEO]?$/i.exec(raw)?.[1]?.replace(',', '.'));
+  Number(
+    /^([+-]?\d{1,3}(?:[.,]\d+)?(?:e[+-]?\d+)?)\s*°?\s*[NEO]?$/i
+      .exec(raw.normalize('NFKC'))?.[1]
+      ?.replace(',', '.'),
+  );
 
 /** Takes decimal commas. Null if the two are no position. */
 export function parsePosition(rawLat: string, rawLng: string): Position | null {

@@ -94,6 +94,14 @@ describe('dates and times', () => {
     });
   });
 
+  test.each([
+    ['25/01/2027', '02-01 00:00'],
+    ['01/25/2027', '01-02 00:00'],
+  ])('beside %s, 01/02/2027 is %s', async (other, start) => {
+    const { rows } = await readRow(`01/02/2027;;\nMarkt;${other};;`);
+    expect(clock(rows[0].startAt)).toBe(start);
+  });
+
   test('every day and time reads the same in its short and its long German form', () =>
     fc.assert(
       fc.asyncProperty(fc.nat(3000), fc.nat(23), fc.nat(59), async (days, hour, minute) => {

@@ -14,6 +14,7 @@ import {
 import { readLink, readPosition, readRequiredText, readText } from '../values';
 import { categoryNamed, dictionary, statusNamed, yesOrNo } from '../words';
 import { ADDRESS_COLUMNS, addressLine, readWord } from './cells';
+import { settleDayOrder } from './moments';
 import { readTable, type Layout, type TableRow } from './table';
 import { readTimes, type Times } from './times';
 
@@ -37,6 +38,7 @@ const COLUMNS = {
   private: 'Privat',
 };
 type Row = TableRow<keyof typeof COLUMNS>;
+type Rewrite = (cell: string) => string;
 
 const LAYOUT: Layout<keyof typeof COLUMNS> = {
   columnNamed: dictionary(COLUMNS),
@@ -61,9 +63,9 @@ function withOpeningHours(times: Times, hours: string): Times {
 }
 
 /** "5.12.27 | 12.12.27" is two events. A cell without a list holds for all of them. */
-function datesOf({ all, first }: Row): Times[] {
+function datesOf({ all, first }: Row, inDayOrder: Rewrite): Times[] {
   const listsIn = (column: 'start' | 'end'): string[][] =>
-    all(column).map((cell) => cell.split('|'));
+    all(column).map((cell) => inDayOrder(cell).split('|'));
   const [starts, ends] = [listsIn('start'), listsIn('end')];
   const lengths = [...starts, ...ends].map((list) => list.length);
   const length = Math.max(1, ...lengths);
@@ -76,7 +78,7 @@ function datesOf({ all, first }: Row): Times[] {
   });
 }
 
-function eventsOf(cells: Row): FileEvent[] {
+function eventsOf(cells: Row, inDayOrder: Rewrite): FileEvent[] {
   const { row, all, first } = cells;
   cells.checkWidth();
   const remarks: ImportReason[] = [];
@@ -98,7 +100,12 @@ function eventsOf(cells: Row): FileEvent[] {
     cancelled: readWord(first('status'), statusNamed, 'status', remarks) === 'cancelled',
     remarks,
   };
-  return datesOf(cells).map((times) => ({ ...details, ...times, ...ONCE, seriesDate: null }));
+  return datesOf(cells, inDayOrder).map((times) => ({
+    ...details,
+    ...times,
+    ...ONCE,
+    seriesDate: null,
+  }));
 }
 
 const isPrivate = ({ first }: Row): boolean =>
@@ -107,10 +114,13 @@ const isPrivate = ({ first }: Row): boolean =>
 export async function readEventTable(text: string): Promise<Reading<FileEvent>> {
   const table = await readTable(text, LAYOUT);
   const reading: Reading<FileEvent> = { rows: [], rejections: [], remarks: table.remarks };
+  const dateCells: string[] = [];
+  for await (const { all } of paced(table.rows)) dateCells.push(...all('start'), ...all('end'));
+  const inDayOrder = settleDayOrder(dateCells);
   for await (const cells of paced(table.rows)) {
     const where = { row: cells.row, title: titleOf(cells) };
     if (isPrivate(cells)) reading.rejections.push(rejection(where, 'skipped', reason('private')));
-    else attempt(reading, where, () => reading.rows.push(...eventsOf(cells)));
+    else attempt(reading, where, () => reading.rows.push(...eventsOf(cells, inDayOrder)));
     checkRowCount(reading.rows.length);
   }
   return reading;

@@ -86,6 +86,18 @@ function timeAtStart(text: string): Token | undefined {
   return time <= '24:00' && minutes < '60' ? [matched.length, { time }] : undefined;
 }
 
+const EITHER_ORDER = /(?<![\d/-])(\d\d?)([/-])(\d\d?)\2(?=\d\d)/g;
+
+/** One "25/01/2027" in a table tells how to read its "01/02/2027". Gives a rewriter of cells. */
+export function settleDayOrder(dateCells: string[]): (cell: string) => string {
+  const dates = [...dateCells.join('\n').matchAll(EITHER_ORDER)];
+  const [dayFirst, monthFirst] = [1, 3].map((part) =>
+    dates.some((date) => Number(date[part]) > 12),
+  );
+  if (dayFirst === monthFirst) return (cell) => cell;
+  return (cell) => cell.replace(EITHER_ORDER, dayFirst ? '$1.$3.' : '$3.$1.');
+}
+
 /** What a cell says before and after its dash or "bis". */
 export function readMoments(cell: string): { from: Moment[]; until: Moment[] } {
   if (cell.length > LONGEST_CELL) throw new ImportRefusal('badDate', cell);
