@@ -1,6 +1,16 @@
 import type { availabilityStores } from '@debei/server/availability/stores';
 import type { MemoryDb } from './memory-db';
 
-export const memoryAvailabilityStores = (
-  _db: MemoryDb,
-): ReturnType<typeof availabilityStores> => ({});
+export function memoryAvailabilityStores(db: MemoryDb): ReturnType<typeof availabilityStores> {
+  const availability = db.table('availability').references('userId', db.table('users'));
+  return {
+    availability: {
+      async put(row) {
+        availability.remove({ userId: row.userId });
+        availability.insert([row]);
+      },
+      remove: async (userId) => void availability.remove({ userId }),
+      ofUser: async (userId) => availability.find({ userId })[0],
+    },
+  };
+}

@@ -20,9 +20,29 @@ export function memoryFriendStores(db: MemoryDb): ReturnType<typeof friendStores
     friendships: {
       add: async (rows) => friendships.insert(rows),
       friendIds: async (userId) => friendIdsIn(db, userId),
+      friendsOf: async (userId) =>
+        users
+          .find({ id: friendIdsIn(db, userId) })
+          .map(({ id, username, displayName, avatarId }) => {
+            const [free] = db.table('availability').find({ userId: id });
+            const { from = null, to = null, mood = null, note = null } = free ?? {};
+            return { id, username, displayName, avatarId, from, to, mood, note };
+          }),
+      // Transactions take turns here anyway.
+      lockPeople: async () => {},
+      async put(row) {
+        friendships.remove({ id: row.id });
+        friendships.insert([row]);
+      },
+      remove: async (id) => void friendships.remove({ id }),
+      byId: async (id) => friendships.find({ id })[0],
+      between: async (pair) => friendships.find({ requesterId: pair, addresseeId: pair })[0],
+      involving: async (userId) =>
+        friendships.find((row) => row.requesterId === userId || row.addresseeId === userId),
     },
     blocks: {
       add: async (block) => void blocks.insertUnique(block, ['blockerId', 'blockedId']),
+      remove: async (key) => void blocks.remove(key),
       involving: async (userId) =>
         blocks.find((block) => block.blockerId === userId || block.blockedId === userId),
     },

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { availabilityRoutes } from './routes';
 
-export const availability: Feature = {};
+export const availability: Feature = { routes: availabilityRoutes };

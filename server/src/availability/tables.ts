@@ -1,1 +1,5 @@
-export type AvailabilityTables = Record<never, never>;
+import type { Availability } from '@debei/core/schemas/availability';
+
+export interface AvailabilityTables {
+  availability: Availability;
+}

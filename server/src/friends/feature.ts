@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { friendRoutes } from './routes';
 
-export const friends: Feature = {};
+export const friends: Feature = { routes: friendRoutes };

@@ -1,6 +1,6 @@
 import type { Db } from '../db/database';
-import { insertRows } from '../db/sql';
-import type { BlockRow, FriendshipRow } from './tables';
+import { anyOf, insertRows } from '../db/sql';
+import type { BlockRow, FriendRow, FriendshipRow } from './tables';
 
 /** The ids of someone's accepted friends, for use inside other queries. */
 export const selectFriendIds = (db: Db, userId: string) => {
@@ -18,6 +18,57 @@ export const friendStores = (db: Db) => ({
 
     friendIds: async (userId: string): Promise<string[]> =>
       (await selectFriendIds(db, userId).execute()).map(({ id }) => id),
+
+    friendsOf: (userId: string): Promise<FriendRow[]> =>
+      db
+        .selectFrom(selectFriendIds(db, userId).as('friends'))
+        .innerJoin('users', 'users.id', 'friends.id')
+        .leftJoin('availability', 'availability.userId', 'friends.id')
+        .select(['users.id', 'username', 'displayName', 'avatarId', 'from', 'to', 'mood', 'note'])
+        .execute(),
+
+    /** In a transaction: whatever changes between these people takes turns. */
+    async lockPeople(userIds: readonly string[]): Promise<void> {
+      await db
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', anyOf(userIds))
+        .orderBy('id')
+        .forNoKeyUpdate()
+        .execute();
+    },
+
+    /** Adds it, or writes over the one with its id. */
+    async put(friendship: FriendshipRow): Promise<void> {
+      await db
+        .insertInto('friendships')
+        .values(friendship)
+        .onConflict((conflict) => conflict.column('id').doUpdateSet(friendship))
+        .execute();
+    },
+
+    async remove(ids: readonly string[]): Promise<void> {
+      await db.deleteFrom('friendships').where('id', '=', anyOf(ids)).execute();
+    },
+
+    byId: (id: string): Promise<FriendshipRow | undefined> =>
+      db.selectFrom('friendships').selectAll().where('id', '=', id).executeTakeFirst(),
+
+    between: (pair: readonly [string, string]): Promise<FriendshipRow | undefined> =>
+      db
+        .selectFrom('friendships')
+        .selectAll()
+        .where('requesterId', '=', anyOf(pair))
+        .where('addresseeId', '=', anyOf(pair))
+        .executeTakeFirst(),
+
+    /** In either direction and with any status. */
+    involving: (userId: string): Promise<FriendshipRow[]> =>
+      db
+        .selectFrom('friendships')
+        .selectAll()
+        .where((eb) => eb.or({ requesterId: userId, addresseeId: userId }))
+        .execute(),
   },
 
   blocks: {
@@ -26,6 +77,13 @@ export const friendStores = (db: Db) => ({
         .insertInto('blocks')
         .values(block)
         .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    },
+
+    async remove(key: Pick<BlockRow, 'blockerId'> | Pick<BlockRow, 'blockedId'>): Promise<void> {
+      await db
+        .deleteFrom('blocks')
+        .where((eb) => eb.and(key))
         .execute();
     },
 

@@ -1,11 +1,17 @@
+import type { Bond } from '@debei/core/friendship';
+import type { Availability } from '@debei/core/schemas/availability';
 import type { Instant } from '@debei/core/time';
+import type { PersonRow } from '../accounts/tables';
 
-export interface FriendshipRow {
+export interface FriendshipRow extends Bond {
   id: string;
-  requesterId: string;
-  addresseeId: string;
-  status: 'pending' | 'accepted' | 'declined';
   createdAt: Instant;
+}
+
+/** A friend with their last availability, whose fields are null if they have none. */
+export interface FriendRow extends PersonRow, Pick<Availability, 'mood' | 'note'> {
+  from: Instant | null;
+  to: Instant | null;
 }
 
 export interface BlockRow {

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { groupRoutes } from './routes';
 
-export const groups: Feature = {};
+export const groups: Feature = { routes: groupRoutes };

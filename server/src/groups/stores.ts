@@ -6,6 +6,18 @@ export const groupStores = (db: Db) => ({
   groups: {
     add: (groups: readonly GroupRow[]): Promise<void> => insertRows(db, 'groups', groups),
 
+    async update(id: string, changes: Partial<GroupRow>): Promise<void> {
+      await db.updateTable('groups').set(changes).where('id', '=', id).execute();
+    },
+
+    async remove(id: string): Promise<void> {
+      await db.deleteFrom('groups').where('id', '=', id).execute();
+    },
+
+    /** In a transaction: changes to this group and its members take turns. */
+    lock: (id: string): Promise<GroupRow | undefined> =>
+      db.selectFrom('groups').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst(),
+
     ofMember: (userId: string): Promise<GroupRow[]> =>
       db
         .selectFrom('groups')
@@ -18,6 +30,13 @@ export const groupStores = (db: Db) => ({
   groupMembers: {
     add: (members: readonly GroupMemberRow[]): Promise<void> =>
       insertRows(db, 'groupMembers', members),
+
+    async remove(groupId: string, userId: string): Promise<void> {
+      await db
+        .deleteFrom('groupMembers')
+        .where((eb) => eb.and({ groupId, userId }))
+        .execute();
+    },
 
     ofGroups: (groupIds: readonly string[]): Promise<GroupMemberRow[]> =>
       db.selectFrom('groupMembers').selectAll().where('groupId', '=', anyOf(groupIds)).execute(),

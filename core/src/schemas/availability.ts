@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { MOODS } from '../vocabulary';
+import { id, instant, optionalText } from './fields';
+
+const mood = z.enum(MOODS).nullable();
+
+export const availability = z.object({
+  userId: id,
+  from: instant,
+  to: instant,
+  mood,
+  note: z.string().nullable(),
+});
+export type Availability = z.infer<typeof availability>;
+
+export const availabilityInput = z
+  .object({
+    from: instant,
+    to: instant,
+    mood: mood.default(null),
+    note: optionalText(LIMITS.availabilityNote).default(null),
+  })
+  .refine(({ from, to }) => from < to, { path: ['to'], message: 'end_before_start' });
+export type AvailabilityInput = z.infer<typeof availabilityInput>;

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { plainUsername } from '../friend-link';
+import { LIMITS } from '../limits';
+import { availability } from './availability';
+import { id, instant, text } from './fields';
+import { person } from './user';
+
+export const friend = person.extend({ availability: availability.nullable() });
+export type Friend = z.infer<typeof friend>;
+
+/** Nobody is ever told of a decline, so such a request reads `pending`. */
+export const friendship = z.object({
+  id,
+  requesterId: id,
+  addresseeId: id,
+  status: z.enum(['pending', 'accepted']),
+});
+export type Friendship = z.infer<typeof friendship>;
+
+export const friendRequest = z.object({
+  id,
+  direction: z.enum(['incoming', 'outgoing']),
+  person,
+  createdAt: instant,
+});
+export type FriendRequest = z.infer<typeof friendRequest>;
+
+export const byUsername = z.object({
+  username: text(LIMITS.search).overwrite(plainUsername).min(1, 'required'),
+});
+export type ByUsername = z.infer<typeof byUsername>;
+
+/** The link in one's own QR code, and the origin that all such links have. */
+export const friendCode = z.object({ url: z.string(), origin: z.string() });
+export type FriendCode = z.infer<typeof friendCode>;

@@ -1,0 +1,33 @@
+import type { Availability, AvailabilityInput } from '@debei/core/schemas/availability';
+import type { EventCard } from '@debei/core/schemas/event';
+import { api } from './base';
+import { itemsOf } from './friends';
+
+export const {
+  useGetAvailabilityQuery,
+  useGetSuggestionsQuery,
+  useSetAvailabilityMutation,
+  useClearAvailabilityMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    getAvailability: build.query<Availability | null, void>({
+      query: () => '/availability',
+      providesTags: ['Availability'],
+    }),
+    /** Keyed by a friend's whole availability, so that a new time or mood asks again. */
+    getSuggestions: build.query<EventCard[], Availability>({
+      query: ({ userId }) => `/friends/${userId}/suggestions`,
+      transformResponse: itemsOf<EventCard>,
+      providesTags: ['EventList'],
+      extraOptions: { quiet: true },
+    }),
+    setAvailability: build.mutation<Availability, AvailabilityInput>({
+      query: (body) => ({ url: '/availability', method: 'PUT', body }),
+      invalidatesTags: ['Availability'],
+    }),
+    clearAvailability: build.mutation<void, void>({
+      query: () => ({ url: '/availability', method: 'DELETE' }),
+      invalidatesTags: ['Availability'],
+    }),
+  }),
+});

@@ -1,0 +1,48 @@
+import { isCurrent } from '@debei/core/availability';
+import type { Friend } from '@debei/core/schemas/friend';
+import type { Person } from '@debei/core/schemas/user';
+import type { Instant } from '@debei/core/time';
+import { presentPerson } from '../accounts/people';
+import type { Context } from '../context';
+import type { EventRow } from '../events/tables';
+import type { Stores } from '../stores';
+import { announceTies, dropUnsighted } from './lost-sight';
+
+export const alphabetically = new Intl.Collator('de').compare;
+
+export const byName = (a: Person, b: Person): number =>
+  alphabetically(a.displayName, b.displayName) || alphabetically(a.username, b.username);
+
+/** Those who are free first, then by name. */
+export async function listFriends(ctx: Context, userId: string): Promise<Friend[]> {
+  const now = ctx.clock.now();
+  const rows = await ctx.stores.friendships.friendsOf(userId);
+  return rows
+    .map((row): Friend => {
+      const { id, from, to, mood, note } = row;
+      const last = from && to ? { userId: id, from, to, mood, note } : null;
+      const availability = last && isCurrent(last, now) ? last : null;
+      return Object.assign(presentPerson(ctx, row), { availability });
+    })
+    .sort((a, b) => Number(!a.availability) - Number(!b.availability) || byName(a, b));
+}
+
+/** In the transaction that parted two people: takes each out of the other's hidden events. */
+export const dropFromEachOthersEvents = async (
+  stores: Stores,
+  pair: readonly string[],
+  now: Instant,
+): Promise<EventRow[]> =>
+  dropUnsighted(stores, pair, await stores.events.byKey('hostId', pair), now);
+
+export async function unfriend(ctx: Context, userId: string, friendId: string): Promise<void> {
+  const pair = [userId, friendId] as const;
+  const events = await ctx.stores.transaction(async (stores) => {
+    await stores.friendships.lockPeople(pair);
+    const friendship = await stores.friendships.between(pair);
+    if (friendship?.status !== 'accepted') return null;
+    await stores.friendships.remove([friendship.id]);
+    return dropFromEachOthersEvents(stores, pair, ctx.clock.now());
+  });
+  if (events) await announceTies(ctx, 'friends', pair, events);
+}
