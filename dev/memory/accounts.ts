@@ -5,9 +5,19 @@ import type { MemoryDb } from './memory-db';
 export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStores> {
   const users = db.table('users');
   const sessions = db.table('sessions').references('userId', users);
+  const requests = db.table('signInRequests');
+  const codes = db.table('signInCodes').references('requestId', requests);
+  const avatars = db.table('avatars').references('userId', users);
   return {
     users: {
       add: async (rows) => users.insert(rows),
+      async addIfNew(user) {
+        if (users.find({ username: user.username }).length === 0)
+          users.insertUnique(user, ['email']);
+      },
+      remove: async (id) => void users.remove({ id }),
+      deletedBefore: async (instant) =>
+        users.find(({ deletionRequestedAt: at }) => at !== null && at <= instant),
       byIds: async (id) => users.find({ id }),
       byEmail: async (email) => users.find({ email })[0],
       byUsername: async (username) => users.find({ username })[0],
@@ -30,6 +40,29 @@ export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStor
           })),
         ),
       idsOfUsers: async (userId) => sessions.find({ userId }).map(({ id }) => id),
+      remove: async (id) => void sessions.remove({ id }),
+    },
+    signInRequests: {
+      add: async (row) => requests.insert([row]),
+      take: async (key) => requests.remove(key),
+      removeExpired: async (now) => void requests.remove(({ expiresAt }) => expiresAt <= now),
+    },
+    signInCodes: {
+      async put(row) {
+        codes.remove({ email: row.email });
+        codes.insert([row]);
+      },
+      async spendTry(email) {
+        const [code] = codes.find({ email });
+        return code?.triesLeft
+          ? codes.update({ email }, { triesLeft: code.triesLeft - 1 })[0]
+          : undefined;
+      },
+    },
+    avatars: {
+      add: async (row) => avatars.insert([row]),
+      byId: async (id) => avatars.find({ id })[0],
+      removeOfUser: async (userId) => void avatars.remove({ userId }),
     },
   };
 }

@@ -1,11 +1,35 @@
+import type { Instant } from '@debei/core/time';
 import pg from 'pg';
 import type { Db } from '../db/database';
 import { anyOf, insertRows } from '../db/sql';
-import type { PersonRow, SessionRow, UserRow } from './tables';
+import type {
+  AvatarRow,
+  PersonRow,
+  SessionRow,
+  SignInCodeRow,
+  SignInRequestRow,
+  UserRow,
+} from './tables';
 
 export const accountStores = (db: Db) => ({
   users: {
     add: (users: readonly UserRow[]): Promise<void> => insertRows(db, 'users', users),
+
+    /** Does nothing if the e-mail address or the username is taken. */
+    async addIfNew(user: UserRow): Promise<void> {
+      await db
+        .insertInto('users')
+        .values(user)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    },
+
+    async remove(id: string): Promise<void> {
+      await db.deleteFrom('users').where('id', '=', id).execute();
+    },
+
+    deletedBefore: (instant: Instant): Promise<UserRow[]> =>
+      db.selectFrom('users').selectAll().where('deletionRequestedAt', '<=', instant).execute(),
 
     byIds: (ids: readonly string[]): Promise<UserRow[]> =>
       db.selectFrom('users').selectAll().where('id', '=', anyOf(ids)).execute(),
@@ -80,6 +104,61 @@ export const accountStores = (db: Db) => ({
         .where('userId', '=', anyOf(userIds))
         .execute();
       return rows.map(({ id }) => id);
+    },
+
+    async remove(ids: readonly string[]): Promise<void> {
+      await db.deleteFrom('sessions').where('id', '=', anyOf(ids)).execute();
+    },
+  },
+
+  signInRequests: {
+    add: (request: SignInRequestRow): Promise<void> => insertRows(db, 'signInRequests', [request]),
+
+    /** Removes and gives them, so that of two callers at once only one gets a request. */
+    take: (
+      key: { id: string } | { tokenHash: string } | { email: string },
+    ): Promise<SignInRequestRow[]> =>
+      db
+        .deleteFrom('signInRequests')
+        .where((eb) => eb.and(key))
+        .returningAll()
+        .execute(),
+
+    async removeExpired(now: Instant): Promise<void> {
+      await db.deleteFrom('signInRequests').where('expiresAt', '<=', now).execute();
+    },
+  },
+
+  signInCodes: {
+    async put(code: SignInCodeRow): Promise<void> {
+      await db
+        .insertInto('signInCodes')
+        .values(code)
+        .onConflict((conflict) => conflict.column('email').doUpdateSet(code))
+        .execute();
+    },
+
+    /** Gives the address's code at the cost of one try, while it has any. */
+    spendTry: (email: string): Promise<SignInCodeRow | undefined> =>
+      db
+        .updateTable('signInCodes')
+        .set((eb) => ({ triesLeft: eb('triesLeft', '-', 1) }))
+        .where('email', '=', email)
+        .where('triesLeft', '>', 0)
+        .returningAll()
+        .executeTakeFirst(),
+  },
+
+  avatars: {
+    async add(avatar: AvatarRow): Promise<void> {
+      await db.insertInto('avatars').values(avatar).execute();
+    },
+
+    byId: (id: string): Promise<AvatarRow | undefined> =>
+      db.selectFrom('avatars').selectAll().where('id', '=', id).executeTakeFirst(),
+
+    async removeOfUser(userId: string): Promise<void> {
+      await db.deleteFrom('avatars').where('userId', '=', userId).execute();
     },
   },
 });

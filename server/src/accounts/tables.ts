@@ -19,7 +19,34 @@ export interface SessionRow {
   createdAt: Instant;
 }
 
+/** One sign-in mail. Its link and its code are spent together. */
+export interface SignInRequestRow {
+  id: string;
+  tokenHash: string;
+  email: string;
+  locale: User['locale'];
+  inviteToken: string | null;
+  expiresAt: Instant;
+}
+
+/** An address has one code: that of its newest mail. */
+export interface SignInCodeRow {
+  email: string;
+  requestId: string;
+  codeHash: string;
+  triesLeft: number;
+}
+
+export interface AvatarRow {
+  id: string;
+  userId: string;
+  image: Buffer;
+}
+
 export interface AccountTables {
   users: UserRow;
   sessions: SessionRow;
+  signInRequests: SignInRequestRow;
+  signInCodes: SignInCodeRow;
+  avatars: AvatarRow;
 }

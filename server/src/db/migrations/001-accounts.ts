@@ -20,6 +20,7 @@ export const accounts = /* sql */ `
     "suspendedAt" timestamptz,
     "deletionRequestedAt" timestamptz
   );
+  create index on users ("deletionRequestedAt") where "deletionRequestedAt" is not null;
 
   create table sessions (
     id uuid primary key,
@@ -28,4 +29,27 @@ export const accounts = /* sql */ `
     "createdAt" timestamptz not null
   );
   create index on sessions ("userId");
+
+  create table "signInRequests" (
+    id uuid primary key,
+    "tokenHash" text not null unique,
+    email text not null,
+    locale text not null,
+    "inviteToken" text,
+    "expiresAt" timestamptz not null
+  );
+  create index on "signInRequests" (email);
+
+  create table "signInCodes" (
+    email text primary key,
+    "requestId" uuid not null unique references "signInRequests" on delete cascade,
+    "codeHash" text not null,
+    "triesLeft" integer not null
+  );
+
+  create table avatars (
+    id uuid primary key,
+    "userId" uuid not null unique references users on delete cascade,
+    image bytea not null
+  );
 `;

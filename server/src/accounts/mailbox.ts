@@ -1,0 +1,88 @@
+/** Proving a mailbox: mailing a link and a code, and taking one of them back. */
+import { CODE_LENGTH, SIGN_IN_MINUTES, type MailRequest } from '@debei/core/schemas/auth';
+import { MINUTE, plus, type Instant } from '@debei/core/time';
+import { customAlphabet } from 'nanoid';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../context';
+import type { Job } from '../jobs/jobs';
+import { Refusal } from '../refusal';
+import type { Stores } from '../stores';
+import { hashToken, newToken } from './sessions';
+import type { SignInLimits } from './sign-in-limits';
+import { signInMail } from './sign-in-mail';
+import type { SignInRequestRow } from './tables';
+
+const CODE_TRIES = 5;
+
+// Without the look-alikes 0, O, 1, I and L.
+const newCode = customAlphabet('23456789ABCDEFGHJKMNPQRSTUVWXYZ', CODE_LENGTH);
+const hashCode = (requestId: string, code: string): string => hashToken(`${requestId} ${code}`);
+
+export type RequestKey = { id: string } | { tokenHash: string };
+
+/** Does the same whether or not the address has an account. */
+export async function sendSignInMail(
+  { stores, settings, clock, mailer, log }: Context,
+  limits: SignInLimits,
+  { email, inviteToken = null, purpose, ...asked }: MailRequest,
+): Promise<void> {
+  await limits.mails.spend(email);
+  const [id, token, code] = [randomUUID(), newToken(), newCode()];
+  const locale = asked.locale ?? (await stores.users.byEmail(email))?.locale ?? 'de';
+  const expiresAt = plus(clock.now(), SIGN_IN_MINUTES * MINUTE);
+  await stores.signInRequests.add({
+    id,
+    tokenHash: hashToken(token),
+    email,
+    locale,
+    inviteToken,
+    expiresAt,
+  });
+
+  try {
+    const url = `${settings.PUBLIC_URL}/verify?token=${token}`;
+    await mailer.send(signInMail({ to: email, locale, purpose, url, code }));
+  } catch (error) {
+    // A mail server's refusal tends to quote the recipient.
+    log.warn({ reason: String(error).replace(/\S+@\S+/g, '…') }, 'Could not send a sign-in mail');
+    await stores.signInRequests.take({ id });
+    await limits.mails.refund(email);
+    throw new Refusal('mail_unavailable');
+  }
+  // Only now, so that a mail that never left does not put the previous code out of use.
+  await stores.signInCodes.put({
+    email,
+    requestId: id,
+    codeHash: hashCode(id, code),
+    triesLeft: CODE_TRIES,
+  });
+}
+
+/** Runs outside any transaction, since the try must count even though it ends in a refusal. */
+export async function checkCode(
+  { stores }: Context,
+  email: string,
+  code: string,
+): Promise<RequestKey> {
+  const newest = await stores.signInCodes.spendTry(email);
+  if (!newest || newest.codeHash !== hashCode(newest.requestId, code))
+    throw new Refusal('invalid_code');
+  return { id: newest.requestId };
+}
+
+/** In the transaction that acts on the proof, so that a fault there spends nothing. */
+export async function spendRequest(
+  stores: Stores,
+  key: RequestKey,
+  now: Instant,
+): Promise<SignInRequestRow> {
+  const [request] = await stores.signInRequests.take(key);
+  if (!request || request.expiresAt <= now) throw new Refusal('invalid_code');
+  return request;
+}
+
+export const forgetExpiredRequests: Job = {
+  name: 'forget-expired-sign-in-requests',
+  everyMinutes: 15,
+  run: ({ stores, clock }) => stores.signInRequests.removeExpired(clock.now()),
+};

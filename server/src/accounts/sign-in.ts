@@ -1,0 +1,94 @@
+import type { Credentials, MailboxProof, NewSession } from '@debei/core/schemas/auth';
+import type { Instant } from '@debei/core/time';
+import type { Context } from '../context';
+import { asRefusal } from '../http/errors';
+import { acceptLink } from '../invites/links';
+import { invalidInput, Refusal } from '../refusal';
+import type { Stores } from '../stores';
+import { checkCode, spendRequest, type RequestKey } from './mailbox';
+import { newUser } from './new-user';
+import { checkPassword, hashPassword, storePassword } from './passwords';
+import { presentUser } from './profile';
+import { hashToken, startSession } from './sessions';
+import type { SignInLimits } from './sign-in-limits';
+import type { SignInRequestRow, UserRow } from './tables';
+
+/** The session exists by now, so nothing about the invitation may fail the sign-in. */
+async function welcome(
+  ctx: Context,
+  token: string,
+  user: UserRow,
+  inviteToken?: string | null,
+): Promise<NewSession> {
+  const session = { token, user: presentUser(ctx, user), invite: null, inviteGone: false };
+  if (!inviteToken) return session;
+  try {
+    return { ...session, invite: await acceptLink(ctx, user.id, inviteToken) };
+  } catch (error) {
+    asRefusal(error, ctx.log, 'pending invitation');
+    return { ...session, inviteGone: true };
+  }
+}
+
+/** The address's account, locked. The unique keys decide between two first sign-ins at once. */
+async function accountFor(
+  stores: Stores,
+  request: SignInRequestRow,
+  now: Instant,
+): Promise<UserRow> {
+  const found = await stores.users.byEmail(request.email);
+  const locked = found && (await stores.users.lock(found.id));
+  if (locked?.email === request.email) return locked;
+  await stores.users.addIfNew(newUser(request.email, request.locale, now));
+  return accountFor(stores, request, now);
+}
+
+async function requestProvedBy(
+  ctx: Context,
+  { token, email, code, password }: MailboxProof,
+): Promise<RequestKey> {
+  if (token !== undefined) {
+    if (password) throw invalidInput({ password: 'invalid' });
+    return { tokenHash: hashToken(token) };
+  }
+  if (!email || !code) throw invalidInput({ [email ? 'code' : 'email']: 'required' });
+  return checkCode(ctx, email, code);
+}
+
+/** Signs in, and on the first time up. With a password, it is also the way to reset that. */
+export async function signInByMail(
+  ctx: Context,
+  limits: SignInLimits,
+  proof: MailboxProof,
+): Promise<NewSession> {
+  const { clock } = ctx;
+  const key = await requestProvedBy(ctx, proof);
+  const passwordHash = proof.password ? await hashPassword(proof.password) : null;
+
+  const { request, user, ended, token } = await ctx.stores.transaction(async (stores) => {
+    const request = await spendRequest(stores, key, clock.now());
+    const user = await accountFor(stores, request, clock.now());
+    if (user.suspendedAt) throw new Refusal('account_suspended');
+    const ended = passwordHash ? await storePassword(stores, user.id, passwordHash) : [];
+    return { request, user, ended, token: await startSession({ stores, clock }, user.id) };
+  });
+  ctx.live.closeSessions(ended);
+  if (passwordHash) await limits.passwords.reset(request.email);
+  return welcome(ctx, token, passwordHash ? { ...user, passwordHash } : user, request.inviteToken);
+}
+
+export async function signInByPassword(
+  ctx: Context,
+  limits: SignInLimits,
+  { email, password, inviteToken }: Credentials,
+): Promise<NewSession> {
+  const user = await checkPassword(ctx, limits, email, password);
+  const token = await ctx.stores.transaction(async (stores) => {
+    // A reset, deletion or suspension while the password was checked must leave no session behind.
+    const current = await stores.users.lock(user.id);
+    if (current?.passwordHash !== user.passwordHash) throw new Refusal('wrong_credentials');
+    if (current.suspendedAt) throw new Refusal('account_suspended');
+    return startSession({ stores, clock: ctx.clock }, user.id);
+  });
+  return welcome(ctx, token, user, inviteToken);
+}
