@@ -4,3 +4,6 @@
  * each first visit downloads, and zod is a sixth of those.
  */
 export { zodResolver } from '@hookform/resolvers/zod';
+export { availabilityInput } from '@debei/core/schemas/availability';
+export { byUsername } from '@debei/core/schemas/friend';
+export { groupLook } from '@debei/core/schemas/group';
