@@ -6,6 +6,9 @@ import type {
   RsvpInput,
 } from '@debei/core/schemas/event-input';
 import type { Day } from '@debei/core/time';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { selectUser } from '@/store/session';
+import { applyAnswer } from './applyAnswer';
 import { api, type Tag } from './base';
 
 type ForEvent<Input = unknown> = { id: string } & Input;
@@ -18,6 +21,42 @@ export const tagsOfEvent = (id: string): Tag[] => [{ type: 'Event', id }, ...LIS
 
 const invalidatesTags = (_result: unknown, _error: unknown, { id }: ForEvent): Tag[] =>
   tagsOfEvent(id);
+
+type Thunk<Result> = ThunkAction<
+  Result,
+  Parameters<typeof api.util.selectInvalidatedBy>[0],
+  unknown,
+  UnknownAction
+>;
+
+/** Changes each date of an event that is in the cache, and gives a way to take that back. */
+const changeCached =
+  (id: string, change: (event: EventDetail) => EventDetail | void): Thunk<() => void> =>
+  (dispatch, getState) => {
+    const patches = eventsApi.util
+      .selectCachedArgsForQuery(getState(), 'getEvent')
+      .filter((args) => args.id === id)
+      .map((args) => dispatch(eventsApi.util.updateQueryData('getEvent', args, change)));
+    return () => patches.forEach((patch) => patch.undo());
+  };
+
+/** Shows a write's reply at once, since a refetch waits for every other request, however slow. */
+async function showReply(
+  _input: unknown,
+  request: {
+    dispatch: (thunk: Thunk<unknown>) => unknown;
+    queryFulfilled: Promise<{ data: EventDetail }>;
+  },
+): Promise<void> {
+  const saved = (await request.queryFulfilled.catch(() => null))?.data;
+  if (!saved) return;
+  const isSameDate = ({ occurrence }: EventDetail): boolean =>
+    saved.recurrence === 'none' || occurrence.occurrenceDate === saved.occurrence.occurrenceDate;
+  request.dispatch(changeCached(saved.id, (event) => (isSameDate(event) ? saved : undefined)));
+}
+
+/** Answers go out one after another, so that the last tap is the one that counts. */
+let lastAnswer: Promise<unknown> = Promise.resolve();
 
 export const eventsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -32,6 +71,7 @@ export const eventsApi = api.injectEndpoints({
     }),
     updateEvent: build.mutation<EventDetail, ForEvent<EventChanges>>({
       query: ({ id, ...body }) => ({ url: `/events/${id}`, method: 'PATCH', body }),
+      onQueryStarted: showReply,
       invalidatesTags: (_event, _error, { id }) => [...tagsOfEvent(id), { type: 'Weather', id }],
     }),
     deleteEvent: build.mutation<void, ForEvent>({
@@ -40,6 +80,7 @@ export const eventsApi = api.injectEndpoints({
     }),
     cancelEvent: build.mutation<EventDetail, ForEvent>({
       query: ({ id }) => ({ url: `/events/${id}/cancel`, method: 'POST' }),
+      onQueryStarted: showReply,
       invalidatesTags,
     }),
     skipDate: build.mutation<EventDetail, ForEvent<{ day: Day; skipped: boolean }>>({
@@ -50,20 +91,39 @@ export const eventsApi = api.injectEndpoints({
       invalidatesTags,
     }),
     rsvp: build.mutation<EventDetail, ForEvent<RsvpInput>>({
-      query: ({ id, ...body }) => ({ url: `/events/${id}/rsvp`, method: 'POST', body }),
+      queryFn({ id, ...body }, _context, _options, send) {
+        const sent = lastAnswer.then(() =>
+          send({ url: `/events/${id}/rsvp`, method: 'POST', body }),
+        );
+        lastAnswer = sent.catch(() => undefined);
+        return sent.then(({ data, error }) => (error ? { error } : { data: data as EventDetail }));
+      },
+      async onQueryStarted(input, { dispatch, getState, queryFulfilled }) {
+        const me = selectUser(getState() as unknown as Parameters<typeof selectUser>[0]);
+        if (!me) return;
+        const undo = dispatch(changeCached(input.id, (event) => applyAnswer(event, me, input)));
+        await queryFulfilled.catch(undo);
+      },
       invalidatesTags,
     }),
     withdrawRsvp: build.mutation<EventDetail, EventDate>({
       query: ({ id, ...params }) => ({ url: `/events/${id}/rsvp`, method: 'DELETE', params }),
+      onQueryStarted: showReply,
       invalidatesTags,
     }),
     inviteGuests: build.mutation<EventDetail, ForEvent<Invitation>>({
       query: ({ id, ...body }) => ({ url: `/events/${id}/guests`, method: 'POST', body }),
+      onQueryStarted: showReply,
       invalidatesTags,
     }),
     removeGuest: build.mutation<EventDetail, ForEvent<{ userId: string }>>({
       query: ({ id, userId }) => ({ url: `/events/${id}/guests/${userId}`, method: 'DELETE' }),
+      onQueryStarted: showReply,
       invalidatesTags,
+    }),
+    /** A mutation, so that the file is never taken from a cache. */
+    calendarFile: build.mutation<string, ForEvent>({
+      query: ({ id }) => ({ url: `/events/${id}/calendar.ics`, responseHandler: 'content-type' }),
     }),
   }),
 });
@@ -79,4 +139,5 @@ export const {
   useWithdrawRsvpMutation,
   useInviteGuestsMutation,
   useRemoveGuestMutation,
+  useCalendarFileMutation,
 } = eventsApi;

@@ -1,5 +1,6 @@
 import { connectivity } from './connectivity';
 import { location } from './location';
+import { mapsApp } from './mapsApp';
 import { notifications } from './notifications';
 import { serverOrigin } from './serverOrigin';
 import { sharing } from './sharing';
@@ -10,6 +11,7 @@ import type { Services } from './types';
 export const deviceServices: Services = {
   connectivity,
   location,
+  mapsApp,
   notifications,
   sharing,
   socket: createSocket(serverOrigin),

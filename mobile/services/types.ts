@@ -44,6 +44,11 @@ export interface SharingService {
   copy(text: string): Promise<void>;
 }
 
+export interface MapsAppService {
+  /** Missing in the browser, which has no maps app to hand over to. */
+  show?(spot: Position & { label: string; approximate: boolean }): Promise<void>;
+}
+
 export interface LocationService {
   permission(): Promise<Permission>;
   request(): Promise<Permission>;
@@ -81,5 +86,6 @@ export interface Services {
   socket: SocketService;
   sharing: SharingService;
   location: LocationService;
+  mapsApp: MapsAppService;
   notifications: NotificationService;
 }

@@ -58,6 +58,7 @@ export function testServices(overrides = {}, storedToken = null) {
       freshFix: resolves(null),
       openSettings: resolves(),
     },
+    mapsApp: { show: resolves() },
     notifications: {
       permission: resolves('undetermined'),
       request: resolves('granted'),

@@ -1,0 +1,58 @@
+import type { EventDetail } from '@debei/core/schemas/event';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Description } from './Description';
+
+/** What the event is, and who is behind it. */
+export function AboutCard({ event }: { event: EventDetail }) {
+  const { t } = useTranslation();
+  const { description, host, group, organiser, link } = event;
+  return (
+    <>
+      {description ? (
+        <Card>
+          <SectionHeading inCard title={t('event.about.title')} />
+          <Description text={description} />
+        </Card>
+      ) : null}
+      {host || group || organiser || link ? (
+        <RowGroup>
+          {host && (
+            <ListRow
+              leading={<Avatar user={host} size={32} />}
+              title={host.displayName}
+              subtitle={t('event.about.host')}
+            />
+          )}
+          {group && (
+            <ListRow
+              leading={<IconTile icon={Users} groupColor={group.color} />}
+              title={group.name}
+              subtitle={t('event.about.group')}
+            />
+          )}
+          {organiser ? (
+            <ListRow icon={Megaphone} title={organiser} subtitle={t('event.about.organiser')} />
+          ) : null}
+          {link ? (
+            <ListRow
+              icon={ExternalLink}
+              title={t('event.about.link')}
+              subtitle={new URL(link).hostname}
+              onPress={() => void Linking.openURL(link)}
+            />
+          ) : null}
+        </RowGroup>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { EventDetail } from '@debei/core/schemas/event';
+import type { RsvpInput } from '@debei/core/schemas/event-input';
+import { ANSWERS, type Answer } from '@debei/core/vocabulary';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRsvpMutation } from '@/api/events';
+import { Text } from '@/components/ui/Text';
+import { useWrite } from '@/hooks/useWrite';
+import { space } from '@/theme/tokens';
+import { AnswerButton } from './AnswerButton';
+import { AnswerScopeSheet } from './AnswerScopeSheet';
+
+interface Props {
+  event: EventDetail;
+  isOver: boolean;
+}
+
+export function AnswerBar({ event, isOver }: Props) {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const [rsvp] = useRsvpMutation();
+  const [undecided, setUndecided] = useState<Answer | null>(null);
+  const isSeries = event.recurrence === 'weekly';
+  const isCancelled = event.status === 'cancelled';
+
+  function send(input: RsvpInput): void {
+    setUndecided(null);
+    void write(() => rsvp({ id: event.id, ...input }));
+  }
+
+  function choose(answer: Answer): void {
+    if (isSeries) setUndecided(answer);
+    else if (answer !== event.myAnswer) send({ answer });
+  }
+
+  const over = isSeries ? t('errors.codes.event_over') : t('event.answer.over');
+  return (
+    <View style={styles.bar}>
+      {isCancelled || isOver ? (
+        <Text variant="strong" color={isCancelled ? 'danger' : 'softInk'} style={styles.fill}>
+          {isCancelled ? t('errors.codes.event_cancelled') : over}
+        </Text>
+      ) : (
+        <View
+          role="group"
+          aria-label={t('event.answer.label')}
+          style={[styles.fill, styles.answers]}
+        >
+          {ANSWERS.map((answer) => (
+            <AnswerButton
+              key={answer}
+              answer={answer}
+              selected={answer === event.myAnswer}
+              onPress={() => choose(answer)}
+            />
+          ))}
+        </View>
+      )}
+      {undecided && (
+        <AnswerScopeSheet
+          answer={undecided}
+          day={event.occurrence.occurrenceDate}
+          onChoose={send}
+          onClose={() => setUndecided(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

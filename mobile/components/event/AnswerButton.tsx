@@ -1,0 +1,46 @@
+import type { Answer } from '@debei/core/vocabulary';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { themedStyles } from '@/theme/themedStyles';
+import { useTheme } from '@/theme/ThemeProvider';
+import { answerLooks } from './answerLooks';
+
+interface Props {
+  answer: Answer;
+  selected: boolean;
+  onPress: () => void;
+}
+
+/** Tighter than a plain button, so that three fit beside the chat on the narrowest phone. */
+export function AnswerButton({ answer, selected, onPress }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { icon, color } = answerLooks[answer];
+  const fill = { backgroundColor: colors[color], borderColor: colors[color] };
+  return (
+    <Touchable selected={selected} onPress={onPress} style={[styles.button, selected && fill]}>
+      {selected && <Icon icon={icon} size={18} color="onAccent" />}
+      <Text variant="strong" color={selected ? 'onAccent' : 'ink'}>
+        {t(`vocabulary.answer.${answer}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+  button: {
+    flexGrow: 1,
+    minHeight: size.target + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.control,
+  },
+}));

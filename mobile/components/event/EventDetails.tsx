@@ -1,0 +1,74 @@
+import type { EventDetail } from '@debei/core/schemas/event';
+import { effectiveEnd, msOf } from '@debei/core/time';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
+import { useShareLink } from '@/components/invite/useShareLink';
+import { BackHeader } from '@/components/ui/BackHeader';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { WeatherCard } from '@/components/weather/WeatherCard';
+import { useNow } from '@/hooks/useNow';
+import { AboutCard } from './AboutCard';
+import { AnswerBar } from './AnswerBar';
+import { DateSwitcher } from './DateSwitcher';
+import { EventNotices } from './EventNotices';
+import { HeroScreen } from './HeroScreen';
+import { HostTools } from './HostTools';
+import { PlaceCard } from './PlaceCard';
+import { SharePrompt } from './SharePrompt';
+import { isOpen } from './standing';
+import { TitleCard } from './TitleCard';
+import { TurnoutCard } from './TurnoutCard';
+import { useAddToCalendar } from './useAddToCalendar';
+
+interface Props {
+  event: EventDetail;
+  /** The date in the address, which may have been skipped since. */
+  askedDate?: string;
+  refreshControl: ScrollViewProps['refreshControl'];
+}
+
+export function EventDetails({ event, askedDate, refreshControl }: Props) {
+  const { t } = useTranslation();
+  const { share, linkSheet } = useShareLink(event);
+  const addToCalendar = useAddToCalendar(event);
+  const isOver = msOf(effectiveEnd(event.occurrence)) <= useNow();
+
+  const actions = isOpen(event) && (
+    <>
+      <IconButton icon={CalendarPlus} label={t('event.addToCalendar')} onPress={addToCalendar} />
+      <IconButton icon={Share2} label={t('invite.share')} onPress={share} />
+    </>
+  );
+
+  return (
+    <HeroScreen
+      category={event.category}
+      seed={event.id}
+      refreshControl={refreshControl}
+      header={(collapsed) => (
+        <BackHeader actions={actions}>
+          {collapsed && (
+            <Text aria-hidden variant="heading" numberOfLines={1}>
+              {event.title}
+            </Text>
+          )}
+        </BackHeader>
+      )}
+      footer={event.canTakePart && <AnswerBar event={event} isOver={isOver} />}
+    >
+      <TitleCard event={event} />
+      <EventNotices event={event} askedDate={askedDate} />
+      <SharePrompt event={event} onShare={share} />
+      <DateSwitcher event={event} />
+      <WeatherCard event={event} />
+      <TurnoutCard event={event} isOver={isOver} />
+      <AboutCard event={event} />
+      <PlaceCard event={event} />
+      {event.canEdit && <HostTools event={event} isOver={isOver} />}
+      {linkSheet}
+    </HeroScreen>
+  );
+}

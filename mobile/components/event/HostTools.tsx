@@ -1,0 +1,106 @@
+import type { EventDetail } from '@debei/core/schemas/event';
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useTranslation } from 'react-i18next';
+import { useUpdateEventMutation } from '@/api/events';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useFormat } from '@/hooks/useFormat';
+import { useWrite } from '@/hooks/useWrite';
+import { isHosting, isOpen } from './standing';
+import { useHostActions } from './useHostActions';
+
+interface Props {
+  event: EventDetail;
+  isOver: boolean;
+}
+
+/** For the host, or for curators on a public event. */
+export function HostTools({ event, isOver }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const actions = useHostActions(event);
+  const open = isOpen(event);
+  const isCurating = !isHosting(event);
+  const day = event.occurrence.occurrenceDate;
+  const cancelling = event.recurrence === 'weekly' ? 'cancelSeries' : 'cancel';
+
+  return (
+    <>
+      <SectionHeading title={t(isCurating ? 'event.tools.curator' : 'event.tools.host')} />
+      <RowGroup>
+        {open && isCurating && <RecommendedSwitch event={event} />}
+        {event.status === 'active' && (
+          <ListRow
+            icon={Pencil}
+            title={t('common.edit')}
+            onPress={() => router.push(`/events/${event.id}/edit`)}
+          />
+        )}
+        <ListRow
+          icon={CopyPlus}
+          title={t(isCurating ? 'event.tools.duplicate' : 'event.tools.planAgain')}
+          onPress={() => router.push(`/events/new?copyOf=${event.id}`)}
+        />
+        {open && !isOver && event.occurrences.length > 1 && (
+          <ListRow
+            icon={CalendarOff}
+            title={t('event.tools.skip.label')}
+            subtitle={format.longDate(day)}
+            chevron={false}
+            onPress={() => actions.skipDate(day)}
+          />
+        )}
+        {open && (
+          <ListRow
+            icon={Unlink}
+            title={t('event.tools.resetLinks.label')}
+            chevron={false}
+            onPress={actions.resetLinks}
+          />
+        )}
+        {open && (
+          <ListRow
+            danger
+            icon={Ban}
+            title={t(`event.tools.${cancelling}.label`)}
+            chevron={false}
+            onPress={actions.cancelEvent}
+          />
+        )}
+        {(isCurating || !open) && (
+          <ListRow
+            danger
+            icon={Trash}
+            title={t('event.tools.delete.label')}
+            chevron={false}
+            onPress={actions.deleteEvent}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+function RecommendedSwitch({ event }: { event: EventDetail }) {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const [update, { isLoading, originalArgs }] = useUpdateEventMutation();
+  return (
+    <SwitchRow
+      icon={Star}
+      title={t('event.tools.recommended')}
+      subtitle={t('event.tools.recommendedHint')}
+      value={isLoading ? Boolean(originalArgs?.recommended) : event.recommended}
+      onChange={(recommended) => void write(() => update({ id: event.id, recommended }))}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { EventDetail } from '@debei/core/schemas/event';
+import { isRunning, toInstant } from '@debei/core/time';
+import { whereInWords } from '@debei/core/where';
+import Ban from 'lucide-react-native/icons/ban';
+import Lock from 'lucide-react-native/icons/lock';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Star from 'lucide-react-native/icons/star';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import { categoryMotifs } from '@/theme/motifs';
+import { useDistanceText } from './useDistanceText';
+import { WhenAndWhere } from './WhenAndWhere';
+
+const visibilityIcons = { private: Lock, friends: Users };
+
+export function TitleCard({ event }: { event: EventDetail }) {
+  const { t } = useTranslation();
+  const distance = useDistanceText(event);
+  const now = toInstant(useNow());
+  const { category, visibility, occurrence } = event;
+  const isCancelled = event.status === 'cancelled';
+
+  return (
+    <Card>
+      <View style={styles.tags}>
+        {isCancelled && <Tag tone="danger" icon={Ban} label={t('event.tags.cancelled')} />}
+        {!isCancelled && !event.allDay && isRunning(occurrence, now) && (
+          <Tag tone="positive" label={t('event.tags.onNow')} />
+        )}
+        <Tag icon={categoryMotifs[category].icon} label={t(`vocabulary.category.${category}`)} />
+        {event.recommended && <Tag icon={Star} label={t('event.tags.recommended')} />}
+        {event.recurrence === 'weekly' && (
+          <Tag tone="neutral" icon={Repeat} label={t('invite.link.weekly')} />
+        )}
+        {visibility !== 'public' && (
+          <Tag
+            tone="neutral"
+            icon={visibilityIcons[visibility]}
+            label={t(`event.tags.${visibility}`)}
+          />
+        )}
+      </View>
+      <Text variant="subtitle" level={1} selectable style={isCancelled && styles.struck}>
+        {event.title}
+      </Text>
+      <WhenAndWhere
+        when={{ ...occurrence, allDay: event.allDay }}
+        where={[whereInWords(event), distance].filter(Boolean).join(' · ')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  struck: { textDecorationLine: 'line-through' },
+});

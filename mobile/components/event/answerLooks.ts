@@ -1,0 +1,12 @@
+import type { Answer } from '@debei/core/vocabulary';
+import Check from 'lucide-react-native/icons/check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import X from 'lucide-react-native/icons/x';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ColorName } from '@/theme/colors';
+
+export const answerLooks: Record<Answer, { icon: LucideIcon; color: ColorName }> = {
+  going: { icon: Check, color: 'positive' },
+  maybe: { icon: CircleQuestionMark, color: 'accent' },
+  no: { icon: X, color: 'softInk' },
+};

@@ -1,0 +1,26 @@
+import { useConfirm } from '@/components/ui/Confirm';
+import type { Question } from '@/components/ui/ConfirmDialog';
+import { showToast } from '@/components/ui/Toasts';
+import { useWrite } from '@/hooks/useWrite';
+
+interface ConfirmedWrite extends Question {
+  send: () => { unwrap(): Promise<unknown> };
+  /** What the toast says afterwards. */
+  done: string;
+  onSuccess?: () => void;
+}
+
+/** Asks, writes, and says that it is done. */
+export function useConfirmedWrite(): (write: ConfirmedWrite) => Promise<void> {
+  const confirm = useConfirm();
+  const write = useWrite();
+  return async ({ send, done, onSuccess, ...question }) => {
+    if (!(await confirm(question))) return;
+    await write(send, {
+      onSuccess() {
+        showToast({ message: done, tone: 'positive' });
+        onSuccess?.();
+      },
+    });
+  };
+}

@@ -1,0 +1,19 @@
+import type { EventDetail } from '@debei/core/schemas/event';
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import { screenOf } from '@/components/event/standing';
+import { Button } from '@/components/ui/Button';
+
+export function InviteButton({ event }: { event: EventDetail }) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon={UserPlus}
+      label={t('invite.friends.title')}
+      onPress={() => router.push(screenOf(event, 'invite'))}
+    />
+  );
+}

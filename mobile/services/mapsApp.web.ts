@@ -1,0 +1,3 @@
+import type { MapsAppService } from './types';
+
+export const mapsApp: MapsAppService = {};
