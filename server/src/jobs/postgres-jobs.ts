@@ -24,6 +24,17 @@ export function createPostgresJobs(pool: pg.Pool, clock: Clock, log: Log): Jobs 
     },
   };
 
+  /** Their payloads name people, and would outlive those people's accounts. */
+  const dropFailed: AnyJob = {
+    name: 'drop-failed-jobs',
+    everyMinutes: 60,
+    async run() {
+      await pool.query(`
+        select from graphile_worker.complete_jobs(array(
+          select id from graphile_worker.jobs where attempts >= max_attempts and locked_at is null))`);
+    },
+  };
+
   return {
     async add(job, payload, { runAt, key } = {}) {
       const delay = runAt ? msOf(runAt) - msOf(clock.now()) : 0;
@@ -35,7 +46,7 @@ export function createPostgresJobs(pool: pg.Pool, clock: Clock, log: Log): Jobs 
     },
 
     async start(featureJobs, ctx) {
-      const jobs = [...featureJobs, releaseAbandoned];
+      const jobs = [...featureJobs, releaseAbandoned, dropFailed];
       runner = await run({
         pgPool: pool,
         concurrency: 4,
