@@ -4,6 +4,7 @@ require('react-native-gesture-handler/jestSetup');
 
 process.env.EXPO_PUBLIC_API_URL = 'http://localhost';
 
+jest.mock('react-native-maps', () => require('./platformMap'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

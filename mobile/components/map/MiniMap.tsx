@@ -1,5 +1,5 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radius } from '@/theme/tokens';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { themedStyles } from '@/theme/themedStyles';
 import { MapFrame } from './MapFrame';
 import type { MiniMapProps } from './types';
 
@@ -9,6 +9,7 @@ interface Props extends MiniMapProps {
 
 /** A picture of where one thing is. It takes no touches, so a button may wrap it. */
 export function MiniMap({ style, ...props }: Props) {
+  const styles = useStyles();
   return (
     <MapFrame decorative style={[styles.map, style]}>
       {(maps, size) => <maps.MiniMap {...props} size={size} />}
@@ -16,6 +17,12 @@ export function MiniMap({ style, ...props }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  map: { height: 160, borderRadius: radius.control, pointerEvents: 'none' },
-});
+const useStyles = themedStyles(({ colors, radius }) => ({
+  map: {
+    height: 160,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.control,
+    pointerEvents: 'none',
+  },
+}));

@@ -35,7 +35,7 @@ const ORIGIN = { width: 18, height: 18 };
 const LINE_HEIGHT = 16;
 /** How near to a name a marker must be to stand on it. */
 const REACH = 24;
-const CAPTION_SHIFTS = [30, -30];
+const CAPTION_SHIFTS = [32, -32];
 const NUDGES = [0, 8, -8];
 /** Air between two names, which keeps the map calm. */
 const NAME_GAP = 8;

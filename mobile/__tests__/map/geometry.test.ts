@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import {
+  boundsSeen,
+  MAX_ZOOM,
+  overviewOf,
+  shifted,
+  toPlane,
+  viewOf,
+  zoomedAround,
+} from '@/components/map/camera';
+import { placeNames } from '@/components/map/drawn/placeNames';
+import { indexMarkers } from '@/components/map/markers';
+import { cameraOf, regionOf } from '@/components/map/platform/region';
+
+fc.configureGlobal({ seed: 1, numRuns: 60 });
+
+const between = (min, max) =>
+  fc.noBias(fc.integer({ min: 0, max: 1e5 })).map((share) => min + ((max - min) * share) / 1e5);
+const position = { lat: between(49.11, 49.64), lng: between(6.36, 7.4) };
+const anyCamera = fc.record({ ...position, zoom: between(8, MAX_ZOOM) });
+const anySize = fc.record({ width: between(320, 560), height: between(160, 900) });
+const anyPins = fc
+  .array(fc.record({ ...position, count: fc.integer({ min: 1, max: 9 }) }), {
+    maxLength: 80,
+    size: 'max',
+  })
+  .map((pins) => pins.map((pin, index) => ({ ...pin, id: `${index}`, label: `Halle ${index}` })));
+
+const total = (items) => items.reduce((sum, { count }) => sum + count, 0);
+
+test('the overview shows each pin once, and loses no count', () => {
+  fc.assert(
+    fc.property(anyPins, anySize, (pins, size) => {
+      const camera = overviewOf(pins, size);
+      const markers = indexMarkers(pins)(boundsSeen(camera, size), camera.zoom);
+      expect(markers.flatMap((marker) => marker.pins).sort((a, b) => a.id - b.id)).toEqual(pins);
+      expect(total(markers)).toBe(total(pins));
+    }),
+  );
+});
+
+test('zooming keeps the ground under the finger', () => {
+  const anyAnchor = fc.record({ x: between(-200, 200), y: between(-300, 300) });
+  fc.assert(
+    fc.property(anyCamera, anyAnchor, between(8, MAX_ZOOM), (camera, anchor, zoom) => {
+      const before = shifted(camera, anchor);
+      const after = shifted(zoomedAround(camera, anchor, zoom), anchor);
+      expect(after.lat).toBeCloseTo(before.lat, 7);
+      expect(after.lng).toBeCloseTo(before.lng, 7);
+    }),
+  );
+});
+
+test('the platform’s regions and our zoom levels agree', () => {
+  fc.assert(
+    fc.property(anyCamera, anySize, (camera, size) => {
+      expect(cameraOf(regionOf(camera, size), size).zoom).toBeCloseTo(camera.zoom, 5);
+    }),
+  );
+});
+
+test('names cover neither each other nor a marker, and stay by their places', () => {
+  const overlap = (a, b) =>
+    a !== b &&
+    Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
+    Math.abs(a.y - b.y) < (a.height + b.height) / 2;
+  const crowded = fc.record({ ...position, zoom: between(8, 13) });
+  fc.assert(
+    fc.property(anyPins, crowded, anySize, (pins, camera, size) => {
+      const pointOf = (place) => viewOf(camera, size)(toPlane(place));
+      const names = placeNames({ camera, size, taken: pins, pins });
+      const boxes = [...names, ...pins.map((pin) => ({ ...pointOf(pin), width: 38, height: 38 }))];
+      for (const name of names) {
+        expect(boxes.filter((box) => overlap(name, box))).toEqual([]);
+        expect(Math.abs(name.y - pointOf(name).y)).toBeLessThan(56);
+      }
+    }),
+  );
+});
+
+test('a town under a marker is named below it', () => {
+  const saarbruecken = { lat: 49.2326, lng: 7.0098 };
+  const size = { width: 390, height: 600 };
+  const [first] = placeNames({ camera: { ...saarbruecken, zoom: 9 }, size, taken: [saarbruecken] });
+  expect(first).toMatchObject({ text: 'Saarbrücken', x: 195, y: 332 });
+});
