@@ -59,7 +59,7 @@ function* expand(schedule: Schedule, span: Span, now: Instant): Generator<Occurr
   }
 }
 
-const END_OF_TIME = '9999-01-01T00:00:00.000Z';
+export const END_OF_TIME = '9999-01-01T00:00:00.000Z';
 
 /** The dates that overlap `span`, in order. */
 export const occurrencesIn = (schedule: Schedule, span: Span, now: Instant): Occurrence[] => [

@@ -5,7 +5,11 @@ export const REASONS = ['pick', 'interest', 'nearby'] as const;
 export type Reason = (typeof REASONS)[number];
 
 export const NEARBY_KM = 15;
-const POINTS: Record<Reason, number> = { pick: 3, interest: 2, nearby: 1 };
+
+type Points = Record<Reason, number>;
+const POINTS: Points = { pick: 3, interest: 2, nearby: 1 };
+const sum = ({ pick, interest, nearby }: Points): number => pick + interest + nearby;
+export const TOP_SCORE = sum(POINTS);
 
 export interface Taste {
   personalise: boolean;
@@ -17,13 +21,22 @@ export interface Scorable {
   category: Category;
 }
 
-export function reasonsFor(event: Scorable, taste: Taste, distanceKm: number | null): Reason[] {
-  const reasons: Reason[] = event.recommended ? ['pick'] : [];
-  if (!taste.personalise) return reasons;
-  if (taste.interests.includes(event.category)) reasons.push('interest');
-  if (distanceKm !== null && distanceKm < NEARBY_KM) reasons.push('nearby');
-  return reasons;
-}
+export const isNearby = (km: number | null): boolean => km !== null && km < NEARBY_KM;
 
-export const scoreOf = (reasons: readonly Reason[]): number =>
-  reasons.reduce((score, reason) => score + POINTS[reason], 0);
+const pointsFor = (
+  { recommended, category }: Scorable,
+  { personalise, interests }: Taste,
+  km: number | null,
+): Points => ({
+  pick: recommended ? POINTS.pick : 0,
+  interest: personalise && interests.includes(category) ? POINTS.interest : 0,
+  nearby: personalise && isNearby(km) ? POINTS.nearby : 0,
+});
+
+export const scoreOf = (event: Scorable, taste: Taste, km: number | null): number =>
+  sum(pointsFor(event, taste, km));
+
+export function reasonsFor(event: Scorable, taste: Taste, km: number | null): Reason[] {
+  const points = pointsFor(event, taste, km);
+  return REASONS.filter((reason) => points[reason] > 0);
+}

@@ -1,4 +1,5 @@
 import type { answerStores } from '@debei/server/answers/stores';
+import { friendIdsIn } from './friends';
 import type { MemoryDb } from './memory-db';
 
 export function memoryAnswerStores(db: MemoryDb): ReturnType<typeof answerStores> {
@@ -14,6 +15,7 @@ export function memoryAnswerStores(db: MemoryDb): ReturnType<typeof answerStores
         rsvps.insert(rows);
       },
       ofEvents: async (eventId) => rsvps.find({ eventId }),
+      ofFriends: async (userId) => rsvps.find({ userId: friendIdsIn(db, userId) }),
       ofUser: async (userId, eventId) => rsvps.find({ userId, eventId }),
     },
   };

@@ -1,3 +1,4 @@
+import { byId } from '@debei/core/collections';
 import type { catalogueStores } from '@debei/server/catalogue/stores';
 import type { MemoryDb } from './memory-db';
 
@@ -20,7 +21,11 @@ export function memoryCatalogueStores(db: MemoryDb): ReturnType<typeof catalogue
   return {
     catalogue: {
       version: async () => catalogueVersion(db),
-      changesSince: async (version) => changes.find((change) => change.version > version),
+      changesSince: async (version) => [
+        ...byId(changes.find((change) => change.version > version)).values(),
+      ],
+      events: async (id) => db.table('events').find({ id, visibility: 'public' }),
+      eventsAround: async () => db.table('events').find({ visibility: 'public' }),
       places: async (id) => db.table('places').find({ id }),
     },
   };

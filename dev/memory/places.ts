@@ -7,6 +7,9 @@ export function memoryPlaceStores(db: MemoryDb): ReturnType<typeof placeStores> 
     places: {
       add: async (rows) => places.insert(rows),
       update: async (id, changes) => places.update({ id }, changes)[0],
+      lock: async (id) => places.find({ id })[0],
+      memberEvents: async (placeId) =>
+        db.table('events').find((event) => event.placeId === placeId && event.hostId !== null),
       remove: async (id) => void places.remove({ id }),
     },
   };

@@ -25,7 +25,7 @@ export function buildServer({ webApp, relay, ...parts }: ServerParts): {
   app: FastifyInstance;
   ctx: Context;
 } {
-  const { settings, stores, jobs, log } = parts;
+  const { settings, jobs, log } = parts;
   const loggerInstance: FastifyBaseLogger = log;
   const app = Fastify({
     loggerInstance,
@@ -41,7 +41,7 @@ export function buildServer({ webApp, relay, ...parts }: ServerParts): {
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBytes,
   });
-  const ctx: Context = { ...parts, catalogue: new Catalogue(stores), live: createLive(io, parts) };
+  const ctx: Context = { ...parts, catalogue: new Catalogue(parts), live: createLive(io, parts) };
   const authenticate = createAuthenticator(ctx);
 
   relay?.attach(io);

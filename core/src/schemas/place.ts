@@ -19,7 +19,7 @@ export type Place = z.infer<typeof place>;
 
 export const placeCard = place.extend({
   distanceKm: z.number().nullable(),
-  /** The public events here that Discover lists. */
+  /** The coming public events here. */
   eventCount: z.int(),
 });
 export type PlaceCard = z.infer<typeof placeCard>;
@@ -42,7 +42,7 @@ export const placesQuery = placeFilters.extend({
 });
 export type PlacesQuery = z.infer<typeof placesQuery>;
 
-/** What a curator sends. The town is derived from the address and the position. */
+/** What a curator sends. The town is derived from the position. */
 export const placeFields = z.object({
   name: requiredText(LIMITS.placeName),
   type: z.enum(PLACE_TYPES),

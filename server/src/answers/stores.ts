@@ -1,5 +1,6 @@
 import type { Db } from '../db/database';
 import { anyOf, insertRows } from '../db/sql';
+import { selectFriendIds } from '../friends/stores';
 import type { RsvpRow } from './tables';
 
 export const answerStores = (db: Db) => {
@@ -22,6 +23,13 @@ export const answerStores = (db: Db) => {
 
       ofEvents: (eventIds: readonly string[]): Promise<RsvpRow[]> =>
         all.where('eventId', '=', anyOf(eventIds)).execute(),
+
+      ofFriends: (userId: string): Promise<Omit<RsvpRow, 'updatedAt'>[]> =>
+        db
+          .selectFrom('rsvps')
+          .select(['eventId', 'userId', 'occurrenceDate', 'answer'])
+          .where('userId', 'in', selectFriendIds(db, userId))
+          .execute(),
 
       /** For the given events, or for all. */
       ofUser: (userId: string, eventIds?: readonly string[]): Promise<RsvpRow[]> =>

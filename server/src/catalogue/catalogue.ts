@@ -1,41 +1,133 @@
+import { byId } from '@debei/core/collections';
+import { listingOf } from '@debei/core/discovery/listing';
+import { listPlace, type ListedPlace } from '@debei/core/discovery/place-page';
+import { Programme, type Revision } from '@debei/core/discovery/programme';
+import { END_OF_TIME } from '@debei/core/recurrence';
 import type { Place } from '@debei/core/schemas/place';
+import { DAY, dayOf, plus, type Day, type Instant } from '@debei/core/time';
+import type { Parts } from '../context';
 import type { EventRow } from '../events/tables';
-import type { Stores } from '../stores';
+import { paced } from '../imports/paced';
+import { readEvents } from './read-events';
+
+/** Enough for the calendar's present month and most of the one before. */
+const PAST_KEPT = 60 * DAY;
+/** Each day series get their new dates and old events go. Listings last a day longer than that. */
+const RENEW_AFTER = DAY;
+const GOOD_FOR = 2 * DAY;
+
+interface EventRevision extends Revision<EventRow> {
+  event: EventRow | undefined;
+}
+
+/** A series that is on a long break has no dates for now. */
+const mayResume = ({ status, recurrence, recurrenceUntil }: EventRow, after: Day): boolean =>
+  status === 'active' && recurrence === 'weekly' && (!recurrenceUntil || recurrenceUntil > after);
 
 /**
  * This process's copy of the public events and the places. Each session look-up also reads the
  * current version, so a signed-in request never sees an older one.
  */
 export class Catalogue {
+  /** All but the cancelled ones and those long over. */
   readonly events = new Map<string, EventRow>();
+  readonly programme = new Programme<EventRow>();
   readonly places = new Map<string, Place>();
-  version = 0;
+  listedPlaces: readonly ListedPlace[] = [];
+  /** The public copies of members' events, by the original's id. */
+  readonly copies = new Map<string, EventRow>();
+  /** Dates that ended before this are only in the database. */
+  keptFrom: Instant = END_OF_TIME;
+  private renewAt: Instant = END_OF_TIME;
+  private goodUntil: Instant = END_OF_TIME;
   private loading: Promise<void> | null = null;
 
-  constructor(private readonly stores: Stores) {}
+  constructor(private readonly parts: Pick<Parts, 'stores' | 'clock' | 'log'>) {}
 
   async refresh(): Promise<void> {
-    await this.catchUpTo(await this.stores.catalogue.version());
+    await this.catchUpTo(await this.parts.stores.catalogue.version());
   }
 
   async catchUpTo(version: number): Promise<void> {
-    while (this.version < version) {
-      await (this.loading ??= this.load(version).finally(() => (this.loading = null)));
+    const { clock, log } = this.parts;
+    const load = (): Promise<void> =>
+      (this.loading ??= this.load(version).finally(() => (this.loading = null)));
+    let now = clock.now();
+    while (this.programme.version < version || now < this.keptFrom || now > this.goodUntil) {
+      await load();
+      now = clock.now();
+    }
+    if (now > this.renewAt && !this.loading) {
+      load().catch((err: unknown) => log.warn({ err }, 'Could not renew the catalogue yet'));
     }
   }
 
-  private async load(version: number): Promise<void> {
-    const ids = (await this.stores.catalogue.changesSince(this.version)).map(({ id }) => id);
+  /** Works in slices between other requests, which see all of the result or none. */
+  private async load(wanted: number): Promise<void> {
+    const { stores, clock } = this.parts;
+    const now = clock.now();
+    const fromScratch = now < this.keptFrom;
+    const renewing = fromScratch || now > this.renewAt;
+    const keptFrom = renewing ? plus(now, -PAST_KEPT) : this.keptFrom;
+    const goodUntil = renewing ? plus(now, GOOD_FOR) : this.goodUntil;
+
+    const changes = await stores.catalogue.changesSince(fromScratch ? 0 : this.programme.version);
+    const ids = changes.map(({ id }) => id);
     const [events, places] = await Promise.all([
-      this.stores.events.byIds(ids),
-      this.stores.catalogue.places(ids),
+      readEvents(stores, ids, keptFrom),
+      stores.catalogue.places(ids).then(byId),
     ]);
-    for (const id of ids) {
-      this.events.delete(id);
-      this.places.delete(id);
+
+    const revisions: EventRevision[] = [];
+    const kept = { from: keptFrom, to: END_OF_TIME };
+    const revise = (id: string, event: EventRow | undefined, version?: number): void => {
+      const place = places.get(event?.placeId ?? '') ?? this.places.get(event?.placeId ?? '');
+      const listing = event ? listingOf(event, place?.name, kept, goodUntil) : [];
+      revisions.push({ id, event, listing, version });
+    };
+    for await (const { id, version } of paced(changes)) revise(id, events.get(id), version);
+    if (renewing || places.size > 0) {
+      const changed = new Set(ids);
+      for await (const event of paced(this.outdated(places, renewing && keptFrom))) {
+        if (!changed.has(event.id)) revise(event.id, event);
+      }
     }
-    for (const event of events) this.events.set(event.id, event);
-    for (const place of places) this.places.set(place.id, place);
-    this.version = version;
+
+    this.keptFrom = keptFrom;
+    this.goodUntil = goodUntil;
+    if (renewing) this.renewAt = plus(now, RENEW_AFTER);
+    this.replacePlaces(ids, places);
+    this.replaceEvents(revisions);
+    this.programme.revise(revisions, Math.max(wanted, this.programme.version));
+  }
+
+  /** Events whose listing changes with their place's name, or with the time that has passed. */
+  private outdated(places: ReadonlyMap<string, Place>, newStart: Instant | false): EventRow[] {
+    return [...this.events.values()].filter(
+      ({ placeId, recurrence, startAt }) =>
+        (placeId && places.has(placeId)) ||
+        (newStart && (recurrence === 'weekly' || startAt < newStart)),
+    );
+  }
+
+  private replacePlaces(changedIds: readonly string[], places: ReadonlyMap<string, Place>): void {
+    const removed = changedIds.filter((id) => this.places.delete(id));
+    for (const [id, place] of places) this.places.set(id, place);
+    if (removed.length + places.size > 0) {
+      this.listedPlaces = [...this.places.values()].map(listPlace);
+    }
+  }
+
+  private replaceEvents(revisions: readonly EventRevision[]): void {
+    for (const { id } of revisions) {
+      this.copies.delete(this.events.get(id)?.originalId ?? '');
+      this.events.delete(id);
+    }
+    const firstDay = dayOf(this.keptFrom);
+    for (const { id, event, listing } of revisions) {
+      if (!event || (listing.length === 0 && !mayResume(event, firstDay))) continue;
+      this.events.set(id, event);
+      if (event.originalId) this.copies.set(event.originalId, event);
+    }
   }
 }

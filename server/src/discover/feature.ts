@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { discoverRoutes } from './routes';
 
-export const discover: Feature = {};
+export const discover: Feature = { routes: discoverRoutes };

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { placeRoutes } from './routes';
 
-export const places: Feature = {};
+export const places: Feature = { routes: placeRoutes };

@@ -1,0 +1,38 @@
+/** The programme as a calendar reads it: any day, past or beyond Discover's window. */
+import { horizonOf } from '../recurrence';
+import { dayOf, msOf, type Day, type Instant } from '../time';
+import { dayNumber, type Listable, type ListedDate } from './listing';
+import type { Programme } from './programme';
+
+interface DayReader<Event> {
+  /** The dates that cover a day, by start and id. */
+  datesOn: (day: Day) => ListedDate<Event>[];
+  countOn: (day: Day) => number;
+}
+
+export function dayReader<Event extends Listable>(
+  { days }: Programme<Event>,
+  hidden: ReadonlySet<ListedDate<Event>>,
+  now: Instant,
+): DayReader<Event> {
+  // Series are listed a little beyond their horizon, so that the programme lasts a while.
+  const horizonDay = dayOf(horizonOf(now));
+  const horizon = msOf(horizonOf(now));
+  const exists = ({ start, event, occurrence }: ListedDate<Event>): boolean =>
+    start < horizon || occurrence.startAt === event.startAt;
+
+  const datesOn = (day: Day): ListedDate<Event>[] =>
+    (days.get(dayNumber(day))?.inOrder() ?? []).filter((date) => exists(date) && !hidden.has(date));
+
+  function countOn(day: Day): number {
+    if (day >= horizonDay) return datesOn(day).length;
+    const number = dayNumber(day);
+    let count = days.get(number)?.size ?? 0;
+    for (const { firstDay, lastDay } of hidden) {
+      if (firstDay <= number && number <= lastDay) count--;
+    }
+    return count;
+  }
+
+  return { datesOn, countOn };
+}

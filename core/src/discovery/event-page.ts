@@ -1,0 +1,105 @@
+/**
+ * Paging never repeats or skips an event. Each keeps the place that it had when the first page was
+ * made, even if it has been edited since or a series has moved on, and is shown as it is now.
+ */
+import type { Page } from '../schemas/fields';
+import { DAY, msOf, type Instant } from '../time';
+import { readCursor, readNumber, writeCursor } from './cursor';
+import type { Scannable } from './lane';
+import { compareText, type Listable, type ListedDate, type Listing } from './listing';
+import { soonest, type Order } from './orders';
+import type { Programme } from './programme';
+import { Selection, WINDOW_DAYS, type Filter } from './selection';
+import { Shortlist } from './shortlist';
+import { narrowSources } from './sources';
+
+export interface PageRequest<Event> {
+  filter: Filter;
+  order: Order;
+  limit: number;
+  cursor?: string;
+  /** Events from outside the programme, to be listed among its own. */
+  extras?: readonly Listing<Event>[];
+}
+
+interface Key {
+  rank: number;
+  start: number;
+  event: { id: string };
+}
+
+/** `event` and `start` are what gave the place. */
+interface Placed<Event extends Listable> extends Key {
+  event: Event;
+  shown: ListedDate<Event>;
+}
+
+/** The time and the programme's version at the first page, and where the last page ended. */
+interface Progress {
+  asOf: number;
+  version: number;
+  after: Key | null;
+}
+
+const compareKeys = (a: Key, b: Key): number =>
+  a.rank - b.rank || a.start - b.start || compareText(a.event.id, b.event.id);
+
+function readProgress(cursor: string, order: Order, now: number): Progress {
+  const [asOf, version, mark = '', start, id = ''] = readCursor(cursor, order.name, 5);
+  return {
+    asOf: Math.max(readNumber(asOf), now - WINDOW_DAYS * DAY),
+    version: readNumber(version),
+    after: { rank: order.rankAt(mark), start: readNumber(start), event: { id } },
+  };
+}
+
+/** Throws `InvalidCursor`. */
+export function pageOfEvents<Event extends Listable>(
+  programme: Programme<Event>,
+  { filter, order, limit, cursor, extras = [] }: PageRequest<Event>,
+  instant: Instant,
+): Page<ListedDate<Event>> {
+  const now = msOf(instant);
+  const { asOf, version, after } = cursor
+    ? readProgress(cursor, order, now)
+    : { asOf: now, version: programme.version, after: null };
+  const present = new Selection<Event>(filter, now);
+  const initial = asOf === now ? present : new Selection<Event>(filter, now, asOf);
+  const changed = programme.listingsBefore(version);
+  const shortlist = new Shortlist<Key, Placed<Event>>(compareKeys, limit, after);
+
+  function offer({ event, start }: ListedDate<Event>, shown: ListedDate<Event> | undefined): void {
+    const rank = order.rankOf(event);
+    if (shown && rank !== null) shortlist.offer({ rank, start, event, shown });
+  }
+
+  const from = after && order === soonest ? Math.max(initial.from, after.start) : initial.from;
+  const scope = { from, to: initial.to, wordClasses: initial.wordClasses };
+  function read(source: Scannable<Event>, bestRank: number): void {
+    const rank = Math.max(bestRank, after?.rank ?? 0);
+    if (shortlist.isFullBefore({ rank, start: -Infinity, event: { id: '' } })) return;
+    source.scan(scope, (date) => {
+      const { event, start, end } = date;
+      if (initial.shows(date) && !changed.has(event.id)) {
+        offer(date, end > now ? date : present.dateOf(programme.listings.get(event.id)));
+      }
+      return !shortlist.isFullBefore({ rank, start, event });
+    });
+  }
+
+  const sources = narrowSources(programme, filter);
+  if (sources) for (const source of sources) read(source, 0);
+  else order.divide(programme, read, filter);
+
+  function offerListing(then: Listing<Event>, listing: Listing<Event> | undefined): void {
+    const [placed, shown] = [initial.dateOf(then), present.dateOf(listing)];
+    if (placed && shown && order.rankOf(shown.event) !== null) offer(placed, shown);
+  }
+  for (const [id, then] of changed) offerListing(then, programme.listings.get(id));
+  for (const listing of extras) offerListing(listing, listing);
+
+  const { items, nextCursor } = shortlist.page(({ event, start }) =>
+    writeCursor(order.name, asOf, version, order.markOf(event), start, event.id),
+  );
+  return { items: items.map(({ shown }) => shown), nextCursor };
+}
