@@ -57,6 +57,7 @@ export const FIELD_ERRORS = {
   last_date_before_start: 'The last date must not be before the start',
   unknown_place: 'This place does not exist',
   outside_region: 'This position is far outside Saarland',
+  wrong: 'Not correct',
   taken: 'Already taken',
 } as const;
 export type FieldErrorKey = keyof typeof FIELD_ERRORS;

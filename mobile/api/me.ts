@@ -1,13 +1,17 @@
+import type { PasswordChange } from '@debei/core/schemas/auth';
 import type { User, UserChanges } from '@debei/core/schemas/user';
 import { selectUser, userUpdated } from '@/store/session';
-import { api } from './base';
+import { api, type Tag } from './base';
 
 type SessionRoot = Parameters<typeof selectUser>[0];
 
 /** Of several changes under way, only the last one's reply knows them all. */
 let latestChange: string | undefined;
 
-export const meApi = api.injectEndpoints({
+const SHOW_MY_NAME: Tag[] = ['Event', 'Groups', 'Chats'];
+const FOLLOW_MY_TASTE: Tag[] = ['EventList', 'Place', 'Event'];
+
+const meApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** `useMe()` shows the change at once, and takes it back if it is refused. */
     updateMe: build.mutation<User, UserChanges>({
@@ -27,9 +31,35 @@ export const meApi = api.injectEndpoints({
         );
         if (latestChange === requestId) dispatch(userUpdated(after));
       },
-      invalidatesTags: (_user, error) => (error ? ['Me'] : ['EventList', 'Place', 'Event']),
+      invalidatesTags: (_user, error) => (error ? ['Me'] : [...SHOW_MY_NAME, ...FOLLOW_MY_TASTE]),
     }),
+
+    /** Null removes the picture. */
+    setAvatar: build.mutation<User, Blob | null>({
+      query(photo) {
+        if (!photo) return { url: '/me/avatar', method: 'DELETE' };
+        const body = new FormData();
+        body.append('file', photo);
+        return { url: '/me/avatar', method: 'PUT', body };
+      },
+      invalidatesTags: SHOW_MY_NAME,
+    }),
+
+    setPassword: build.mutation<User, PasswordChange>({
+      query: (body) => ({ url: '/me/password', method: 'PUT', body }),
+    }),
+
+    /** A mutation, so that the copy stays out of the offline cache. */
+    exportMyData: build.mutation<unknown, void>({ query: () => '/me/export' }),
+
+    deleteMe: build.mutation<void, void>({ query: () => ({ url: '/me', method: 'DELETE' }) }),
   }),
 });
 
-export const { useUpdateMeMutation } = meApi;
+export const {
+  useUpdateMeMutation,
+  useSetAvatarMutation,
+  useSetPasswordMutation,
+  useExportMyDataMutation,
+  useDeleteMeMutation,
+} = meApi;

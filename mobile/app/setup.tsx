@@ -1,1 +1,1 @@
-export { View as default } from 'react-native';
+export { SetupScreen as default } from '@/components/setup/SetupScreen';

@@ -7,3 +7,5 @@ export { zodResolver } from '@hookform/resolvers/zod';
 export { availabilityInput } from '@debei/core/schemas/availability';
 export { byUsername } from '@debei/core/schemas/friend';
 export { groupLook } from '@debei/core/schemas/group';
+export { names } from '@debei/core/schemas/user';
+export { accountForms } from './accountForms';

@@ -13,6 +13,7 @@ export const deviceServices: Services = {
   location,
   mapsApp,
   notifications,
+  photos: { pick: async () => (await import('./photos')).pickPhoto() },
   sharing,
   socket: createSocket(serverOrigin),
   tokenStorage,

@@ -80,7 +80,13 @@ export interface NotificationService {
   openSettings?(): Promise<void>;
 }
 
+export interface PhotoService {
+  /** A small JPEG of the chosen photo, or null if none was. Rejects a file that is no picture. */
+  pick(): Promise<Blob | null>;
+}
+
 export interface Services {
+  photos: PhotoService;
   tokenStorage: TokenStorage;
   connectivity: ConnectivityService;
   socket: SocketService;

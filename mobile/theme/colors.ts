@@ -24,6 +24,9 @@ const light = {
   /** On artwork and avatars, which look the same in both schemes. */
   onArtwork: '#FFFFFF',
   scrim: '#1F120880',
+  /** The gradient behind sign-in. */
+  welcomeTop: '#FFF8EF',
+  welcomeBottom: '#FFE8D1',
   mapOutside: '#E9E1D0',
   mapLand: '#FBF7EE',
   mapTownBorder: '#DDD2BC',
@@ -51,6 +54,8 @@ const dark: Colors = {
   onAccent: '#1C1C1C',
   onArtwork: '#FFFFFF',
   scrim: '#000000B3',
+  welcomeTop: '#1C1C1C',
+  welcomeBottom: '#2E2118',
   mapOutside: '#161616',
   mapLand: '#2A2927',
   mapTownBorder: '#413E39',

@@ -1,13 +1,9 @@
 import * as z from 'zod';
+import { bareCode, PASSWORD_LENGTH } from '../sign-in';
 import { lengthOf } from '../text';
 import { LOCALES } from '../vocabulary';
 import { acceptedInvite, inviteToken } from './invite';
 import { user } from './user';
-
-export const PASSWORD_LENGTH = { min: 8, max: 200 };
-export const CODE_LENGTH = 8;
-/** How long a mailed link and its code last. */
-export const SIGN_IN_MINUTES = 15;
 
 export const email = z
   .string('required')
@@ -21,9 +17,7 @@ export const email = z
     'invalid_email',
   );
 
-/** As typed or pasted: in any case, with any dash or spaces. */
-export const bareCode = (typed: string): string => typed.toUpperCase().replace(/[^A-Z0-9]/g, '');
-export const code = z.string('required').overwrite(bareCode).min(1, 'required');
+const code = z.string('required').overwrite(bareCode).min(1, 'required');
 
 /** Keyboards differ in how they write an umlaut. Spaces are part of a password. */
 export const password = z

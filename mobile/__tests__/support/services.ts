@@ -50,6 +50,7 @@ export function testServices(overrides = {}, storedToken = null) {
       onChange: (listener) => on('network', listener),
       set: (connected) => fire('network', connected),
     },
+    photos: { pick: resolves(null) },
     sharing: { shareLink: resolves('shared'), shareFile: resolves(), copy: resolves() },
     location: {
       permission: resolves('undetermined'),

@@ -1,1 +1,1 @@
-export { View as default } from 'react-native';
+export { SignInScreen as default } from '@/components/auth/SignInScreen';

@@ -1,1 +1,1 @@
-export { View as default } from 'react-native';
+export { ProfileScreen as default } from '@/components/profile/ProfileScreen';

@@ -1,4 +1,5 @@
 import { sessionApi } from '@/api/session';
+import { useLocaleSync } from '@/components/profile/useLocaleSync';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useScriptPreload } from './useScriptPreload';
 
@@ -6,6 +7,7 @@ import { useScriptPreload } from './useScriptPreload';
 export function SignedInEffects() {
   sessionApi.endpoints.sessionUser.useQuerySubscription();
   useLiveUpdates();
+  useLocaleSync();
   useScriptPreload();
   return null;
 }

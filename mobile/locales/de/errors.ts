@@ -58,6 +58,7 @@ export const errors: typeof english = {
     last_date_before_start: 'Der letzte Termin darf nicht vor dem Beginn liegen',
     unknown_place: 'Diesen Ort gibt es nicht mehr',
     outside_region: 'Diese Position liegt weit außerhalb des Saarlands',
+    wrong: 'Das stimmt nicht',
     taken: 'Schon vergeben',
   },
 };

@@ -1,3 +1,40 @@
 import type { setup as english } from '../en/setup';
 
-export const setup: typeof english = {};
+export const setup: typeof english = {
+  progress: 'Schritt {{number}} von {{total}}',
+  toEvent: 'Direkt zum Event',
+  finish: 'Los geht’s',
+  name: {
+    title: 'Wie heißt du?',
+    text: 'So sehen dich Freunde und andere Gäste.',
+  },
+  interests: {
+    title: 'Worauf hast du Lust?',
+    text: 'Wähle, was dir gefällt. Du kannst es jederzeit ändern.',
+  },
+  location: {
+    title: 'Wo bist du unterwegs?',
+    text: 'Sieh, was in deiner Nähe los ist und wie weit es ist.',
+  },
+  notifications: {
+    title: 'Verpass nichts',
+    text: 'Wir melden uns nur, wenn es um deine Pläne und deine Leute geht.',
+    allow: 'Mitteilungen erlauben',
+    invitations: {
+      title: 'Einladungen',
+      text: 'Wenn Freunde dich dabeihaben wollen',
+    },
+    chat: {
+      title: 'Nachrichten',
+      text: 'Aus den Chats deiner Events',
+    },
+    changes: {
+      title: 'Planänderungen',
+      text: 'Neue Zeit, neuer Ort oder eine Absage',
+    },
+    unsupported:
+      'Mitteilungen gibt es in der Handy-App. Wird ein Event abgesagt, bekommst du eine E-Mail.',
+    blocked:
+      'Mitteilungen sind für Debei aus. Du kannst sie in den Einstellungen deines Handys einschalten.',
+  },
+};

@@ -1,1 +1,43 @@
-export const account = {};
+export const account = {
+  blocked: 'Blocked people',
+  password: {
+    set: 'Set a password',
+    change: 'Change password',
+    text: 'Saving signs you out on other devices. You can still sign in by e-mail link.',
+    current: 'Current password',
+    mailed: 'Sent to {{email}}',
+    saved: 'Password saved',
+  },
+  download: {
+    label: 'Download my data',
+    hint: 'A copy as a JSON file',
+    failed: 'The file couldn’t be saved.',
+  },
+  signOut: {
+    label: 'Sign out',
+    question: 'Sign out on this device?',
+    unsent_one: 'One message hasn’t been sent yet. It will be lost.',
+    unsent_other: '{{count}} messages haven’t been sent yet. They will be lost.',
+    unreachable: {
+      title: 'Debei can’t be reached',
+      text: 'Your data can still be cleared from this device, but notifications for your account may keep arriving here.',
+      confirm: 'Sign out anyway',
+    },
+  },
+  deletion: {
+    label: 'Delete my account',
+    title: 'Delete your account?',
+    text: 'This can’t be undone. Here’s what happens:',
+    consequences: {
+      profile:
+        'Your profile, friendships and answers are removed at once, and you’re signed out everywhere.',
+      events: 'Your coming events are cancelled, and the guests are told.',
+      groups: 'Your groups pass to their longest-standing member.',
+      messages: 'Your chat messages stay, under “Deleted user”.',
+      rest: 'Everything else is erased within 30 days.',
+    },
+    confirm: 'Delete account for good',
+    keep: 'Keep my account',
+    done: 'Your account has been deleted.',
+  },
+};

@@ -57,6 +57,7 @@ export const errors = {
     last_date_before_start: 'The last date must not be before the start',
     unknown_place: 'This place no longer exists',
     outside_region: 'This position is far outside Saarland',
+    wrong: 'That’s not correct',
     taken: 'Already taken',
   } satisfies Record<FieldErrorKey, string>,
 };

@@ -1,1 +1,37 @@
-export const setup = {};
+export const setup = {
+  progress: 'Step {{number}} of {{total}}',
+  toEvent: 'Straight to the event',
+  finish: 'Let’s go',
+  name: {
+    title: 'What’s your name?',
+    text: 'This is how friends and other guests will see you.',
+  },
+  interests: {
+    title: 'What are you into?',
+    text: 'Pick what you like. You can change it at any time.',
+  },
+  location: {
+    title: 'Where are you based?',
+    text: 'See what’s on nearby, and how far it is.',
+  },
+  notifications: {
+    title: 'Stay in the loop',
+    text: 'We only get in touch about your own plans and people.',
+    allow: 'Allow notifications',
+    invitations: {
+      title: 'Invitations',
+      text: 'When friends want you along',
+    },
+    chat: {
+      title: 'Messages',
+      text: 'From the chats of your events',
+    },
+    changes: {
+      title: 'Changes of plan',
+      text: 'A new time, a new place or a cancellation',
+    },
+    unsupported:
+      'Notifications come with the phone app. If an event is cancelled, we’ll send you an e-mail.',
+    blocked: 'Notifications are off for Debei. You can turn them on in your phone’s settings.',
+  },
+};

@@ -1,5 +1,6 @@
 /** Proving a mailbox: mailing a link and a code, and taking one of them back. */
-import { CODE_LENGTH, SIGN_IN_MINUTES, type MailRequest } from '@debei/core/schemas/auth';
+import type { MailRequest } from '@debei/core/schemas/auth';
+import { CODE_LENGTH, SIGN_IN_MINUTES } from '@debei/core/sign-in';
 import { MINUTE, plus, type Instant } from '@debei/core/time';
 import { customAlphabet } from 'nanoid';
 import { randomUUID } from 'node:crypto';

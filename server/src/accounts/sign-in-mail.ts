@@ -1,4 +1,5 @@
-import { SIGN_IN_MINUTES, type MailRequest } from '@debei/core/schemas/auth';
+import type { MailRequest } from '@debei/core/schemas/auth';
+import { SIGN_IN_MINUTES } from '@debei/core/sign-in';
 import type { Locale } from '@debei/core/vocabulary';
 import { composeMail } from '../mail/compose';
 import type { Mail } from '../mail/mailer';

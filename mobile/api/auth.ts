@@ -1,0 +1,35 @@
+import type {
+  Credentials,
+  LegalLinks,
+  MailboxProof,
+  MailRequest,
+  NewSession,
+} from '@debei/core/schemas/auth';
+import { api } from './base';
+
+const authApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    sendSignInMail: build.mutation<void, MailRequest>({
+      query: (body) => ({ url: '/auth/magic-link', method: 'POST', body }),
+    }),
+    verify: build.mutation<NewSession, MailboxProof>({
+      query: (body) => ({ url: '/auth/verify', method: 'POST', body }),
+    }),
+    logIn: build.mutation<NewSession, Credentials>({
+      query: (body) => ({ url: '/auth/password', method: 'POST', body }),
+    }),
+    logOut: build.mutation<void, void>({ query: () => ({ url: '/auth/logout', method: 'POST' }) }),
+    legalLinks: build.query<LegalLinks, void>({
+      query: () => '/legal',
+      extraOptions: { quiet: true },
+    }),
+  }),
+});
+
+export const {
+  useSendSignInMailMutation,
+  useVerifyMutation,
+  useLogInMutation,
+  useLogOutMutation,
+  useLegalLinksQuery,
+} = authApi;

@@ -1,0 +1,67 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { space } from '@/theme/tokens';
+import { LanguageChip } from './LanguageChip';
+import { useLegalPages } from './useLegalPages';
+import { WarmBackdrop } from './WarmBackdrop';
+
+interface Props {
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+export function AuthFrame({ onBack, children }: Props) {
+  const { t } = useTranslation();
+  const legalPages = useLegalPages();
+  useHardwareBack(onBack);
+  return (
+    <Screen backdrop={<WarmBackdrop />} contentStyle={styles.content}>
+      <View style={styles.top}>
+        <View>
+          {onBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
+        </View>
+        <LanguageChip />
+      </View>
+      <View style={styles.middle}>{children}</View>
+      <View style={styles.legal}>
+        {legalPages.map(({ label, onPress }, index) => (
+          <Fragment key={label}>
+            {index > 0 && (
+              <Text aria-hidden variant="small" color="softInk">
+                ·
+              </Text>
+            )}
+            <Touchable role="link" onPress={onPress} style={styles.link}>
+              <Text variant="small" color="softInk">
+                {label}
+              </Text>
+            </Touchable>
+          </Fragment>
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 28, paddingTop: 20 },
+  top: { flexDirection: 'row', justifyContent: 'space-between' },
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  legal: {
+    minHeight: 72,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.xs,
+    marginHorizontal: -space.xl,
+  },
+  link: { justifyContent: 'center' },
+});

@@ -1,0 +1,53 @@
+import { SIGN_IN_MINUTES } from '@debei/core/sign-in';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useLogOutMutation, useVerifyMutation } from '@/api/auth';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useOptionalMe } from '@/hooks/useMe';
+import { useWrite } from '@/hooks/useWrite';
+import { AuthFrame } from './AuthFrame';
+import { AuthHeading } from './AuthHeading';
+import { useEnter } from './useEnter';
+
+/** Mail scanners open links, and some run their scripts. So only the button spends the link. */
+export function VerifyScreen() {
+  const { t } = useTranslation();
+  const { token } = useLocalSearchParams<{ token?: string }>();
+  const me = useOptionalMe();
+  const write = useWrite();
+  const enter = useEnter();
+  const [verify, { error, isLoading, isSuccess }] = useVerifyMutation();
+  const [logOut] = useLogOutMutation();
+  const isSpent = !token || error?.code === 'invalid_code';
+  const state = isSpent ? 'spent' : 'ready';
+
+  const signIn = (): void =>
+    void write(() => verify({ token }), {
+      async onSuccess(session) {
+        // The earlier session would go on sending its pushes to this device.
+        if (me) await logOut();
+        enter(session);
+      },
+      onError: ({ code }) => code === 'invalid_code',
+    });
+
+  return (
+    <AuthFrame>
+      <AuthHeading title={t(`auth.link.${state}.title`)}>
+        {t(`auth.link.${state}.text`, { minutes: SIGN_IN_MINUTES })}
+      </AuthHeading>
+      {me && <Banner tone="positive" message={t('auth.link.signedInAs', { email: me.email })} />}
+      {!isSpent && (
+        <Button label={t('auth.signIn')} busy={isLoading || isSuccess} onPress={signIn} />
+      )}
+      {(isSpent || me) && (
+        <Button
+          label={t(me ? 'auth.link.stay' : 'auth.link.askAgain')}
+          variant={isSpent ? 'primary' : 'secondary'}
+          onPress={() => router.replace('/sign-in')}
+        />
+      )}
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,89 @@
+import { router, useScrollToTop } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import Heart from 'lucide-react-native/icons/heart';
+import Info from 'lucide-react-native/icons/info';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { useLegalPages } from '@/components/auth/useLegalPages';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useMe } from '@/hooks/useMe';
+import { AccountSection } from './AccountSection';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { DisplaySettings } from './DisplaySettings';
+import { IdentityCard } from './IdentityCard';
+import { PersonaliseSwitch } from './PersonaliseSwitch';
+import { SignOutRow } from './SignOutRow';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const me = useMe();
+  const legalPages = useLegalPages();
+  const [deleting, setDeleting] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+  const interests = me.interests.map((category) => t(`vocabulary.categories.${category}`));
+
+  return (
+    <Screen tab scrollRef={scrollRef} header={<TabHeader title={t('tabs.profile')} />}>
+      <IdentityCard />
+      {me.role === 'curator' && (
+        <RowGroup>
+          <ListRow
+            icon={Star}
+            title={t('profile.desk')}
+            subtitle={t('profile.deskHint')}
+            onPress={() => router.push('/curator')}
+          />
+        </RowGroup>
+      )}
+
+      <SectionHeading title={t('profile.sections.forYou')} />
+      <RowGroup>
+        <ListRow
+          icon={Heart}
+          title={t('profile.interests')}
+          subtitle={interests.join(', ') || t('profile.noInterests')}
+          onPress={() => router.push('/profile/interests')}
+        />
+        <PersonaliseSwitch icon={Sparkles} />
+      </RowGroup>
+
+      <SectionHeading title={t('profile.sections.display')} />
+      <DisplaySettings />
+
+      <SectionHeading title={t('profile.sections.account')} />
+      <AccountSection />
+
+      <SectionHeading title={t('profile.sections.about')} />
+      <RowGroup>
+        {legalPages.map(({ label, onPress }) => (
+          <ListRow key={label} icon={FileText} title={label} onPress={onPress} />
+        ))}
+        <ListRow
+          icon={Info}
+          title={t('profile.credits.title')}
+          onPress={() => router.push('/credits')}
+        />
+      </RowGroup>
+
+      <RowGroup>
+        <SignOutRow />
+        <ListRow
+          icon={Trash}
+          danger
+          title={t('account.deletion.label')}
+          onPress={() => setDeleting(true)}
+        />
+      </RowGroup>
+      {deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
+    </Screen>
+  );
+}

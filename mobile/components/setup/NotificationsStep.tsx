@@ -1,0 +1,56 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useServices } from '@/context/ServicesContext';
+import type { Permission } from '@/services/types';
+import { StepFrame, type StepProps } from './StepFrame';
+
+const OCCASIONS = [
+  { name: 'invitations', icon: MailOpen },
+  { name: 'chat', icon: MessageCircle },
+  { name: 'changes', icon: CalendarClock },
+] as const;
+
+export function NotificationsStep(step: StepProps) {
+  const { t } = useTranslation();
+  const { notifications } = useServices();
+  const [permission, setPermission] = useState<Permission | 'unsupported'>();
+  useEffect(() => void notifications.permission().then(setPermission), [notifications]);
+
+  // Whatever the answer, Setup is over.
+  const ask = (): void => void notifications.request().then(step.onNext, step.onNext);
+  const canAsk = permission === 'undetermined' || permission === 'denied';
+
+  return (
+    <StepFrame
+      step={step}
+      title={t('setup.notifications.title')}
+      text={t('setup.notifications.text')}
+      main={
+        canAsk
+          ? { label: t('setup.notifications.allow'), onPress: ask }
+          : { label: t('setup.finish'), onPress: step.onNext }
+      }
+    >
+      <RowGroup>
+        {OCCASIONS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`setup.notifications.${name}.title`)}
+            subtitle={t(`setup.notifications.${name}.text`)}
+          />
+        ))}
+      </RowGroup>
+      {(permission === 'unsupported' || permission === 'blocked') && (
+        <Banner icon={Smartphone} message={t(`setup.notifications.${permission}`)} />
+      )}
+    </StepFrame>
+  );
+}

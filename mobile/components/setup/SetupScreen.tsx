@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useUpdateMeMutation } from '@/api/me';
+import { useWrite } from '@/hooks/useWrite';
+import { useAppSelector } from '@/store/hooks';
+import { InterestsStep } from './InterestsStep';
+import { LocationStep } from './LocationStep';
+import { NameStep } from './NameStep';
+import { NotificationsStep } from './NotificationsStep';
+
+const STEPS = [NameStep, InterestsStep, LocationStep, NotificationsStep];
+
+export function SetupScreen() {
+  const [number, setNumber] = useState(1);
+  const isGuest = useAppSelector(({ session }) => session.destination?.startsWith('/events/'));
+  const [updateMe, { isLoading }] = useUpdateMeMutation();
+  const write = useWrite();
+  const finish = (): void => void write(() => updateMe({ setupDone: true }));
+  const Step = STEPS[number - 1] ?? NameStep;
+
+  return (
+    <Step
+      number={number}
+      total={STEPS.length}
+      finishing={isLoading}
+      onNext={number < STEPS.length ? () => setNumber(number + 1) : finish}
+      onBack={number > 1 ? () => setNumber(number - 1) : undefined}
+      onShortcut={isGuest ? finish : undefined}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import type { localBlob as onPhones } from './localBlob';
+
+export const localBlob: typeof onPhones = async (uri) => (await fetch(uri)).blob();
