@@ -34,6 +34,7 @@ export const ERRORS = {
   too_many_sign_ins: [429, 'At most 300 sign-in requests per network in 15 minutes'],
   too_many_messages: [429, 'At most 60 messages in 10 seconds'],
   too_many_writes: [429, 'At most 300 changes a minute'],
+  too_many_previews: [429, 'At most 30 weather previews a minute'],
   rate_limited: [429, 'Too many requests; please wait a moment'],
   internal: [500, 'Something went wrong on our side'],
   unavailable: [503, 'Debei is not available right now; please try again'],

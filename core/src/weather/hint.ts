@@ -25,14 +25,13 @@ const isFrosty = ({ tempC }: Conditions): boolean => wholeDegrees(tempC) <= 0;
 const isLikelyWet = ({ code, precipProb }: Conditions): boolean =>
   isWet(code) || (precipProb !== null && precipProb >= LIKELY_PERCENT);
 
-/** Whether what may fall in this hour is snow. */
-export const wouldSnow = (hour: Conditions): boolean =>
-  isWet(hour.code) ? isSnowy(hour.code) : isFrosty(hour);
+export const isSnowLikely = (hour: Conditions): boolean =>
+  isWet(hour.code) ? isSnowy(hour.code) : isLikelyWet(hour) && isFrosty(hour);
 
 const APPLIES: Record<HintKind, (hour: Conditions) => boolean> = {
   storm: ({ code }) => isStormy(code),
   ice: ({ code }) => isIcy(code),
-  snow: (hour) => isLikelyWet(hour) && wouldSnow(hour),
+  snow: isSnowLikely,
   rain: isLikelyWet,
   heat: ({ tempC }) => wholeDegrees(tempC) >= HEAT_C,
   frost: isFrosty,

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useErrorText } from '@/hooks/useErrorText';
 import { useOnline } from '@/hooks/useOnline';
 import { size, space } from '@/theme/tokens';
 import { ForecastHeadline } from './ForecastHeadline';
@@ -66,6 +67,8 @@ function Loading() {
 function Unavailable({ query }: Pick<Props, 'query'>) {
   const { t } = useTranslation();
   const online = useOnline();
+  const errorText = useErrorText();
+  const cause = query.error ? errorText(query.error) : t('weather.willRetry');
   return (
     <View style={styles.failure}>
       <View style={[styles.row, styles.message]}>
@@ -73,7 +76,7 @@ function Unavailable({ query }: Pick<Props, 'query'>) {
         <View style={styles.words}>
           <Text variant="strong">{t('weather.unavailable')}</Text>
           <Text variant="small" color="softInk">
-            {t(online ? 'weather.willRetry' : 'weather.offline')}
+            {online ? cause : t('weather.offline')}
           </Text>
         </View>
       </View>

@@ -1,5 +1,5 @@
 import type { Conditions } from '@debei/core/schemas/weather';
-import { wouldSnow } from '@debei/core/weather/hint';
+import { isSnowLikely } from '@debei/core/weather/hint';
 import { skyOf, wholeDegrees, type Sky } from '@debei/core/weather/sky';
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
@@ -77,5 +77,5 @@ export const spokenText = (t: TFunction, conditions: Conditions): string =>
 export function chanceText(t: TFunction, conditions: Conditions): string | null {
   const percent = conditions.precipProb;
   if (percent === null) return null;
-  return t(`weather.chance.${wouldSnow(conditions) ? 'snow' : 'rain'}`, { percent });
+  return t(`weather.chance.${isSnowLikely(conditions) ? 'snow' : 'rain'}`, { percent });
 }

@@ -38,6 +38,7 @@ export const errors: typeof english = {
     too_many_sign_ins: 'Zu viele Anmeldungen aus diesem Netz. Versuch es in 15 Minuten wieder.',
     too_many_messages: 'Zu viele Nachrichten auf einmal. Warte ein paar Sekunden.',
     too_many_writes: 'Zu viele Änderungen auf einmal. Warte eine Minute.',
+    too_many_previews: 'Zu viele Vorhersagen auf einmal. Warte eine Minute.',
     rate_limited: 'Zu viele Anfragen. Warte einen Moment.',
     internal: 'Bei uns ist etwas schiefgegangen.',
     unavailable: 'Debei ist gerade nicht verfügbar. Versuch es gleich noch einmal.',

@@ -37,6 +37,7 @@ export const errors = {
     too_many_sign_ins: 'Too many sign-ins from this network. Try again in 15 minutes.',
     too_many_messages: 'Too many messages at once. Wait a few seconds.',
     too_many_writes: 'Too many changes at once. Wait a minute.',
+    too_many_previews: 'Too many forecasts at once. Wait a minute.',
     rate_limited: 'Too many requests. Wait a moment.',
     internal: 'Something went wrong on our side.',
     unavailable: 'Debei isn’t available right now. Please try again shortly.',

@@ -1,1 +1,12 @@
-export type WeatherTables = Record<never, never>;
+import type { Instant } from '@debei/core/time';
+import type { Forecast } from './weather-source';
+
+export interface WeatherSnapshot extends Forecast {
+  /** The rounded coordinates and the UTC hour. */
+  eventKey: string;
+  fetchedAt: Instant;
+}
+
+export interface WeatherTables {
+  weatherSnapshots: WeatherSnapshot;
+}

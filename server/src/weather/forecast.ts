@@ -1,0 +1,52 @@
+import type { EventForecast, EventWeather, WeatherHour } from '@debei/core/schemas/weather';
+import {
+  headlineHour,
+  isInForecastWindow,
+  shownAmong,
+  watchedHours,
+  type Outing,
+} from '@debei/core/weather/coverage';
+import { isDaylight } from '@debei/core/weather/daylight';
+import { hintFor } from '@debei/core/weather/hint';
+import { older } from '@debei/core/weather/snapshot';
+import type { Context } from '../context';
+import type { AppSettings } from '../settings';
+import type { Snapshots } from './snapshots';
+
+export interface WeatherContext extends Context {
+  snapshots: Snapshots;
+}
+
+function creditFrom(settings: AppSettings): EventForecast['credit'] {
+  const url = settings.WEATHER_CREDIT_URL ?? null;
+  const text = settings.WEATHER_CREDIT ?? (url && new URL(url).hostname);
+  return text ? { text, url } : null;
+}
+
+/** The headline's hour decides whether there is a forecast. Other hours that lack one are left out. */
+export async function forecastFor(ctx: WeatherContext, outing: Outing): Promise<EventWeather> {
+  if (!isInForecastWindow(outing, ctx.clock.now())) return { status: 'hidden' };
+
+  const watched = watchedHours(outing);
+  const lookUps = watched.map(async (at) => {
+    const snapshot = await ctx.snapshots.get(outing, at);
+    return snapshot && { ...snapshot, at, isDay: isDaylight(outing, at) };
+  });
+  const known = (await Promise.all(lookUps)).filter((hour) => hour !== null);
+  const headlineAt = headlineHour(outing);
+  const headline = known.find((hour) => hour.at === headlineAt);
+  if (!headline) return { status: 'unavailable' };
+
+  const shown = shownAmong(watched, outing);
+  const { at, ...conditions } = headline;
+  return {
+    status: 'ok',
+    ...conditions,
+    fetchedAt: known.reduce(older).fetchedAt,
+    hours: known
+      .filter((hour) => shown.includes(hour.at))
+      .map(({ eventKey, fetchedAt, ...hour }): WeatherHour => hour),
+    hint: hintFor(known),
+    credit: creditFrom(ctx.settings),
+  };
+}
