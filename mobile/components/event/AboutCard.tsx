@@ -2,8 +2,10 @@ import type { EventDetail } from '@debei/core/schemas/event';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { PersonSheet } from '@/components/people/PersonSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -15,6 +17,7 @@ import { Description } from './Description';
 /** What the event is, and who is behind it. */
 export function AboutCard({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
+  const [showsHost, setShowsHost] = useState(false);
   const { description, host, group, organiser, link } = event;
   return (
     <>
@@ -31,6 +34,7 @@ export function AboutCard({ event }: { event: EventDetail }) {
               leading={<Avatar user={host} size={32} />}
               title={host.displayName}
               subtitle={t('event.about.host')}
+              onPress={() => setShowsHost(true)}
             />
           )}
           {group && (
@@ -53,6 +57,7 @@ export function AboutCard({ event }: { event: EventDetail }) {
           ) : null}
         </RowGroup>
       ) : null}
+      <PersonSheet person={showsHost ? host : null} onClose={() => setShowsHost(false)} />
     </>
   );
 }

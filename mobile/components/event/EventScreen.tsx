@@ -1,4 +1,3 @@
-import { isGone } from '@/api/errors';
 import { QueryState } from '@/components/shell/QueryState';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Screen } from '@/components/ui/Screen';
@@ -7,7 +6,6 @@ import { EventDetails } from './EventDetails';
 import { EventGone } from './EventGone';
 import { EventSkeleton } from './EventSkeleton';
 import { useEvent } from './useEvent';
-import { useWatch } from './useWatch';
 
 interface Props {
   id: string;
@@ -17,9 +15,8 @@ interface Props {
 export function EventScreen({ id, date }: Props) {
   const query = useEvent(id, date);
   const refreshControl = usePullToRefresh(query);
-  useWatch(id);
 
-  if (query.data && !isGone(query.error)) {
+  if (query.data) {
     return <EventDetails event={query.data} askedDate={date} refreshControl={refreshControl} />;
   }
   return (

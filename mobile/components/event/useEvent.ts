@@ -1,7 +1,11 @@
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { Day } from '@debei/core/time';
 import { useMemo } from 'react';
+import { isGone, isRequestError, type RequestError } from '@/api/errors';
 import { useGetEventQuery } from '@/api/events';
+import { useWatch } from './useWatch';
+
+const NOT_FOUND: RequestError = { status: 404, code: 'not_found' };
 
 /** A date from an address may be cut short or made up; the event then opens at its next one. */
 const asDay = (text?: string): Day | undefined =>
@@ -18,10 +22,14 @@ function atDate(event: EventDetail, day?: Day): EventDetail {
   return { ...event, ...names, occurrence, counts, myAnswer };
 }
 
-/** The event at one date. Switching dates shows at once, offline too. */
+/** The event at one date, kept current. Switching dates shows at once, offline too. */
 export function useEvent(id: string, date?: string) {
   const day = asDay(date);
   const query = useGetEventQuery({ id, occurrenceDate: day });
-  const event = useMemo(() => query.data && atDate(query.data, day), [day, query.data]);
-  return { ...query, data: event, currentData: event };
+  useWatch(id);
+  // The id is the only input left to be wrong, and an address with a broken one leads nowhere.
+  const error = isRequestError(query.error) && query.error.status === 400 ? NOT_FOUND : query.error;
+  const known = isGone(error) ? undefined : query.data;
+  const event = useMemo(() => known && atDate(known, day), [day, known]);
+  return { ...query, error, data: event, currentData: event };
 }

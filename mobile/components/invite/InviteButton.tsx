@@ -5,12 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { screenOf } from '@/components/event/standing';
 import { Button } from '@/components/ui/Button';
 
-export function InviteButton({ event }: { event: EventDetail }) {
+interface Props {
+  event: EventDetail;
+  /** As a screen's main action. */
+  prominent?: boolean;
+}
+
+export function InviteButton({ event, prominent }: Props) {
   const { t } = useTranslation();
   return (
     <Button
-      compact
-      variant="secondary"
+      compact={!prominent}
+      variant={prominent ? 'primary' : 'secondary'}
       icon={UserPlus}
       label={t('invite.friends.title')}
       onPress={() => router.push(screenOf(event, 'invite'))}

@@ -1,0 +1,50 @@
+import type { EventDetail } from '@debei/core/schemas/event';
+import type { Person } from '@debei/core/schemas/user';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useTranslation } from 'react-i18next';
+import { useRemoveGuestMutation } from '@/api/events';
+import { PersonSheet } from '@/components/people/PersonSheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { isHosting } from './standing';
+import { useConfirmedWrite } from './useConfirmedWrite';
+
+interface Props {
+  event: EventDetail;
+  person: Person;
+  onClose: () => void;
+}
+
+export function GuestSheet({ event, person, onClose }: Props) {
+  const { t } = useTranslation();
+  const ask = useConfirmedWrite();
+  const [removeGuest] = useRemoveGuestMutation();
+  const name = person.displayName;
+
+  const remove = (): Promise<void> =>
+    ask({
+      title: t('event.guests.remove.question', { name }),
+      message: t('event.guests.remove.text'),
+      confirmLabel: t('common.remove'),
+      danger: true,
+      send: () => removeGuest({ id: event.id, userId: person.id }),
+      done: t('event.guests.remove.done', { name }),
+      onSuccess: onClose,
+    });
+
+  return (
+    <PersonSheet person={person} onClose={onClose}>
+      {isHosting(event) && person.id !== event.hostId && (
+        <RowGroup>
+          <ListRow
+            danger
+            icon={UserMinus}
+            title={t('event.guests.remove.label')}
+            chevron={false}
+            onPress={remove}
+          />
+        </RowGroup>
+      )}
+    </PersonSheet>
+  );
+}

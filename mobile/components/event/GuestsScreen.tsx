@@ -1,0 +1,109 @@
+import type { EventDetail } from '@debei/core/schemas/event';
+import type { Person } from '@debei/core/schemas/user';
+import { FlashList } from '@shopify/flash-list';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { InviteButton } from '@/components/invite/InviteButton';
+import { PersonRow } from '@/components/people/PersonRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { themedStyles } from '@/theme/themedStyles';
+import { EventSubscreen } from './EventSubscreen';
+import { guestItems, type GuestItem } from './guestItems';
+import { GuestSheet } from './GuestSheet';
+import { isHosting, mayInvite } from './standing';
+
+export function GuestsScreen(address: { id: string; date?: string }) {
+  const { t } = useTranslation();
+  return (
+    <EventSubscreen {...address} title={t('event.guests.title')}>
+      {(event, header) => (
+        <Screen
+          header={header}
+          scroll={false}
+          footer={mayInvite(event) && <InviteButton event={event} prominent />}
+        >
+          <GuestList event={event} />
+        </Screen>
+      )}
+    </EventSubscreen>
+  );
+}
+
+function GuestList({ event }: { event: EventDetail }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const [chosen, setChosen] = useState<Person | null>(null);
+  const items = guestItems(event);
+  const isPublic = event.visibility === 'public';
+  const hidesNames = isPublic ? items.length > 0 : !isHosting(event) && event.counts.no > 0;
+
+  function renderItem({ item }: { item: GuestItem }): ReactElement {
+    if (item.type === 'heading') {
+      return (
+        <SectionHeading
+          title={t(`event.guests.${item.name}`)}
+          detail={t('event.guests.people', {
+            count: item.total,
+            number: format.number(item.total),
+          })}
+          style={styles.heading}
+        />
+      );
+    }
+    const { person, isFirst, isLast } = item;
+    return (
+      <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+        <PersonRow
+          person={person}
+          onPress={() => setChosen(person)}
+          trailing={person.id === event.hostId && <Tag label={t('event.about.host')} />}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => (item.type === 'heading' ? item.name : item.person.id)}
+        getItemType={(item) => item.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Users}
+            title={t('event.guests.empty')}
+            text={t('event.guests.emptyText')}
+          />
+        }
+        ListFooterComponent={
+          hidesNames ? (
+            <Text variant="small" color="softInk" style={styles.note}>
+              {t(isPublic ? 'event.guests.namesOfFriends' : 'event.guests.namesOfDeclines')}
+            </Text>
+          ) : null
+        }
+      />
+      {chosen && <GuestSheet event={event} person={chosen} onClose={() => setChosen(null)} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  list: { paddingHorizontal: space.gutter, paddingBottom: space.xl },
+  heading: { paddingTop: space.lg, paddingBottom: space.sm },
+  row: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.surface },
+  first: { borderTopWidth: 0, borderTopLeftRadius: radius.row, borderTopRightRadius: radius.row },
+  last: { borderBottomLeftRadius: radius.row, borderBottomRightRadius: radius.row },
+  note: { paddingTop: space.md },
+}));
