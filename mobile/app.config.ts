@@ -53,7 +53,11 @@ export default function appConfig(): ExpoConfig {
       bundleIdentifier: 'app.debei',
       associatedDomains: linkHosts.map((host) => `applinks:${host}`),
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionTexts.en },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        ...permissionTexts.en,
+      },
     },
     android: {
       package: 'app.debei',

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { signedIn, signedOut, userUpdated } from '@/store/session';
+import { page } from '../support/server';
 import { aUser, tokenOf } from '../support/users';
 import { start } from './miniApp';
 
@@ -82,4 +83,9 @@ test('the tab bar marks the open tab and switches', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Calendar' }));
   expect(app.getPathname()).toBe('/calendar');
   expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
+});
+
+test('the Friends tab counts the requests that wait', async () => {
+  await start('/', { routes: { 'GET /friends/requests': page([{ direction: 'incoming' }]) } });
+  expect(await screen.findByRole('tab', { name: 'Friends, 1 new' })).toBeVisible();
 });

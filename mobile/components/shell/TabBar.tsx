@@ -1,6 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useRequestCount } from '@/components/friends/useRequestCount';
+import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,6 +13,7 @@ import { TABS } from './tabs';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const friendRequests = useRequestCount();
 
   function open(name: string): void {
     // Lists hear this event through `useScrollToTop`.
@@ -24,10 +27,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {TABS.map(({ route, label, icon }) => {
         const selected = state.routes[state.index]?.name === route;
         const color = selected ? 'accent' : 'softInk';
+        const count = route === 'friends' ? friendRequests : 0;
         return (
           <Touchable
             key={route}
             role="tab"
+            aria-label={count ? t('common.withNew', { label: t(label), number: count }) : t(label)}
             aria-selected={selected}
             onPress={() => open(route)}
             style={styles.tab}
@@ -39,10 +44,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-              style={selected ? styles.selected : styles.label}
+              weight={selected ? 'bold' : 'semibold'}
             >
               {t(label)}
             </Text>
+            <CountBadge count={count} style={styles.badge} />
           </Touchable>
         );
       })}
@@ -50,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const useStyles = themedStyles(({ colors, fonts, space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   bar: {
     flexDirection: 'row',
     backgroundColor: colors.surface,
@@ -58,6 +64,5 @@ const useStyles = themedStyles(({ colors, fonts, space }) => ({
     borderTopColor: colors.line,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.md, paddingBottom: space.sm },
-  label: { fontFamily: fonts.semibold },
-  selected: { fontFamily: fonts.bold },
+  badge: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
 }));
