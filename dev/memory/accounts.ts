@@ -18,6 +18,7 @@ export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStor
       remove: async (id) => void users.remove({ id }),
       deletedBefore: async (instant) =>
         users.find(({ deletionRequestedAt: at }) => at !== null && at <= instant),
+      rowsIn: async (table, column, id) => db.table(table).find((row) => row[column] === id),
       byIds: async (id) => users.find({ id }),
       byEmail: async (email) => users.find({ email })[0],
       byUsername: async (username) => users.find({ username })[0],

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { plainUsername } from '../friend-link';
 import { LIMITS } from '../limits';
 import { CATEGORIES, LOCALES, ROLES } from '../vocabulary';
 import { id, instant, latitude, longitude, requiredText, text } from './fields';
@@ -41,10 +42,9 @@ export type User = z.infer<typeof user>;
 
 const USERNAME_LENGTH = { min: 3, max: 30 };
 
-/** Stored in lower case, and without the @ that people put in front. */
 const username = z
   .string('required')
-  .overwrite((typed) => typed.trim().replace(/^@/, '').toLowerCase())
+  .overwrite(plainUsername)
   .regex(/^[a-z0-9._]*$/, 'invalid_username')
   .min(USERNAME_LENGTH.min, `too_short:${USERNAME_LENGTH.min}`)
   .max(USERNAME_LENGTH.max, `too_long:${USERNAME_LENGTH.max}`);

@@ -13,7 +13,7 @@ import { useEnter } from './useEnter';
 /** Mail scanners open links, and some run their scripts. So only the button spends the link. */
 export function VerifyScreen() {
   const { t } = useTranslation();
-  const { token } = useLocalSearchParams<{ token?: string }>();
+  const { token, invite } = useLocalSearchParams<{ token?: string; invite?: string }>();
   const me = useOptionalMe();
   const write = useWrite();
   const enter = useEnter();
@@ -45,7 +45,7 @@ export function VerifyScreen() {
         <Button
           label={t(me ? 'auth.link.stay' : 'auth.link.askAgain')}
           variant={isSpent ? 'primary' : 'secondary'}
-          onPress={() => router.replace('/sign-in')}
+          onPress={() => router.replace({ pathname: '/sign-in', params: { invite } })}
         />
       )}
     </AuthFrame>

@@ -47,7 +47,7 @@ export function AccountSection() {
         />
         <ListRow
           icon={ShieldBan}
-          title={t('account.blocked')}
+          title={t('friends.blocked.title')}
           onPress={() => router.push('/blocked')}
         />
         <ListRow

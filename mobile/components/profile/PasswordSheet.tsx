@@ -12,6 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toasts';
 import { resolverFor } from '@/forms/resolverFor';
+import { useGuardedClose } from '@/hooks/useGuardedClose';
 import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { useAppDispatch } from '@/store/hooks';
@@ -35,6 +36,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
     resolver: resolverFor(({ accountForms }) => accountForms.passwordChange(hasPassword)),
     defaultValues: { proof: '', password: '' },
   });
+  const close = useGuardedClose(formState.isDirty, onClose);
 
   const save = (): void =>
     void handleSubmit(({ proof, password }) =>
@@ -62,7 +64,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet
       title={t(hasPassword ? 'account.password.change' : 'account.password.set')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('common.save')} busy={formState.isSubmitting} onPress={save} />}
     >
       <Text color="softInk">{t('account.password.text')}</Text>

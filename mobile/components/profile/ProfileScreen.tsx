@@ -2,6 +2,7 @@ import { router, useScrollToTop } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +10,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useLegalPages } from '@/components/auth/useLegalPages';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -30,9 +32,20 @@ export function ProfileScreen() {
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   const interests = me.interests.map((category) => t(`vocabulary.categories.${category}`));
+  const myCode = (
+    <IconButton
+      icon={QrCode}
+      label={t('profile.myCode')}
+      onPress={() => router.push('/friends/code')}
+    />
+  );
 
   return (
-    <Screen tab scrollRef={scrollRef} header={<TabHeader title={t('tabs.profile')} />}>
+    <Screen
+      tab
+      scrollRef={scrollRef}
+      header={<TabHeader title={t('tabs.profile')} actions={myCode} />}
+    >
       <IdentityCard />
       {me.role === 'curator' && (
         <RowGroup>

@@ -1,7 +1,6 @@
 import type { account as english } from '../en/account';
 
 export const account: typeof english = {
-  blocked: 'Blockierte Personen',
   password: {
     set: 'Passwort festlegen',
     change: 'Passwort ändern',

@@ -2,7 +2,7 @@ import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
   edit: 'Profil bearbeiten',
-  discardQuestion: 'Änderungen verwerfen?',
+  myCode: 'Meinen QR-Code zeigen',
   name: 'Name',
   username: 'Benutzername',
   usernameHint: 'Damit finden dich deine Freunde.',

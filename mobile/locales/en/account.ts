@@ -1,5 +1,4 @@
 export const account = {
-  blocked: 'Blocked people',
   password: {
     set: 'Set a password',
     change: 'Change password',

@@ -1,6 +1,6 @@
 export const profile = {
   edit: 'Edit profile',
-  discardQuestion: 'Discard your changes?',
+  myCode: 'Show my QR code',
   name: 'Name',
   username: 'Username',
   usernameHint: 'Friends find you by it.',

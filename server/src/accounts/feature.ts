@@ -1,5 +1,6 @@
 import type { Feature } from '../feature';
 import { avatarRoutes } from './avatar-routes';
+import { purgeDeletedAccounts } from './deletion';
 import { forgetExpiredRequests } from './mailbox';
 import { profileRoutes } from './profile-routes';
 import { signInRoutes } from './sign-in-routes';
@@ -10,5 +11,5 @@ export const accounts: Feature = {
     profileRoutes(api, ctx);
     await api.register(async (scope) => avatarRoutes(scope, ctx));
   },
-  jobs: [forgetExpiredRequests],
+  jobs: [forgetExpiredRequests, purgeDeletedAccounts],
 };

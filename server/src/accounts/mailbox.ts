@@ -41,7 +41,9 @@ export async function sendSignInMail(
   });
 
   try {
-    const url = `${settings.PUBLIC_URL}/verify?token=${token}`;
+    // The invitation is in the link too, for the new request of a guest who opens it too late.
+    const query = new URLSearchParams({ token, ...(inviteToken && { invite: inviteToken }) });
+    const url = `${settings.PUBLIC_URL}/verify?${query.toString()}`;
     await mailer.send(signInMail({ to: email, locale, purpose, url, code }));
   } catch (error) {
     // A mail server's refusal tends to quote the recipient.

@@ -1,6 +1,7 @@
 import type { Instant } from '@debei/core/time';
+import { sql } from 'kysely';
 import pg from 'pg';
-import type { Db } from '../db/database';
+import type { Database, Db } from '../db/database';
 import { anyOf, insertRows } from '../db/sql';
 import type {
   AvatarRow,
@@ -30,6 +31,18 @@ export const accountStores = (db: Db) => ({
 
     deletedBefore: (instant: Instant): Promise<UserRow[]> =>
       db.selectFrom('users').selectAll().where('deletionRequestedAt', '<=', instant).execute(),
+
+    /** The rows of any table that name this user in `column`. */
+    async rowsIn<Table extends keyof Database>(
+      table: Table,
+      column: keyof Database[Table] & string,
+      id: string,
+    ): Promise<Database[Table][]> {
+      const query = sql<
+        Database[Table]
+      >`select * from ${sql.table(table)} where ${sql.ref(column)} = ${id}`;
+      return (await query.execute(db)).rows;
+    },
 
     byIds: (ids: readonly string[]): Promise<UserRow[]> =>
       db.selectFrom('users').selectAll().where('id', '=', anyOf(ids)).execute(),

@@ -1,0 +1,147 @@
+import { DAY } from '@debei/core/time';
+import { purgeDeletedAccounts } from '@debei/server/accounts/deletion';
+import { forgetExpiredRequests } from '@debei/server/accounts/mailbox';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { at } from '../support/clock';
+import { askForMail, signIn } from '../support/mailbox';
+import { useServer } from '../support/use-server';
+
+const server = useServer({ realJobs: true });
+const PASSWORD = 'lyoner im ring';
+const startAt = at('2027-06-05 18:00');
+
+/** The tables, of any schema, in which one of these texts occurs. */
+async function tablesHolding(...texts: string[]) {
+  const tables = await server.database.query(`
+    select format('%I.%I', schemaname, tablename) as name from pg_tables
+    where schemaname not in ('pg_catalog', 'information_schema')`);
+  const searches = tables.map(
+    ({ name }) => `select '${name}' as name from ${name} whole where whole::text ilike any($1)`,
+  );
+  const found = await server.database.query(searches.join(' union '), [
+    texts.map((text) => `%${text}%`),
+  ]);
+  return found.map(({ name }) => name.replace(/^public\.|"/g, '')).sort();
+}
+
+/** Someone who has used every feature. All that they wrote about themselves holds their name. */
+async function busyMember(name: string) {
+  const member = await signIn(server, `${name}@example.org`, PASSWORD);
+  const { id } = member.user;
+  const [friend, stranger, pest] = [
+    await server.member('Jonas'),
+    await server.member('Lea'),
+    await server.member('Pest'),
+  ];
+  await member.patch('/me', {
+    displayName: name,
+    username: name,
+    homeTown: 'Merzig',
+    interests: ['games'],
+  });
+  const form = new FormData();
+  const picture = sharp({ create: { width: 9, height: 9, channels: 3, background: 'red' } });
+  form.append('file', new Blob([await picture.png().toBuffer()]), 'me.png');
+  await member.put('/me/avatar', form);
+
+  await server.befriend({ id }, friend);
+  await member.post('/friends/requests', { username: stranger.username });
+  await member.put(`/blocks/${pest.id}`);
+  await server.group({ id }, [friend]);
+  await server.group({ id }, [], { name: `${name} alone` });
+  await member.put('/availability', {
+    from: server.clock.now(),
+    to: at('2027-06-01 22:00'),
+    note: `${name} is free`,
+  });
+
+  const party = await member.post('/events', {
+    title: `Birthday of ${name}`,
+    description: `Ring at ${name}`,
+    freeAddress: `${name}weg 4, Merzig`,
+    startAt,
+    inviteeIds: [friend.id],
+  });
+  await friend.post(`/events/${party.id}/rsvp`, { answer: 'going' });
+  await member.post(`/events/${party.id}/invite-link`);
+  const quiz = await stranger.post('/events', { title: 'Pub quiz', startAt });
+  await member.post(
+    `/invites/${(await stranger.post(`/events/${quiz.id}/invite-link`)).token}/accept`,
+  );
+  await askForMail(server, member.user.email);
+  return { member, friend, stranger, party, quiz };
+}
+
+test('no token, code or password is stored as it was sent', async () => {
+  const member = await signIn(server, 'secretive@example.org', PASSWORD);
+  const { token, code } = await askForMail(server, 'secretive@example.org');
+  expect(await tablesHolding(member.token, PASSWORD, token, code, code.replace('-', ''))).toEqual(
+    [],
+  );
+});
+
+test('an address that never signs in is forgotten, and no counter names it or its network', async () => {
+  await askForMail(server, 'typo@example.org');
+  expect(await tablesHolding('typo@example.org', '127.0.0.1')).toEqual([
+    'signInCodes',
+    'signInRequests',
+  ]);
+  server.clock.advance(DAY);
+  await forgetExpiredRequests.run(server.ctx, null);
+  expect(await tablesHolding('typo@example.org')).toEqual([]);
+});
+
+test("the download holds all of a member's data, and no secret or other people's address", async () => {
+  const { member, friend, stranger, party, quiz } = await busyMember('walburga');
+  const data = await member.get('/me/export');
+  expect(data).toMatchObject({
+    profile: { email: 'walburga@example.org', homeTown: 'Merzig' },
+    pictures: [expect.stringMatching(/^data:image\/jpeg;base64,\/9j/)],
+    friends: [{ username: friend.username }],
+    blocked: [{ displayName: 'Pest' }],
+    groups: [{ name: 'Kickers' }, { name: 'walburga alone' }],
+    availability: [{ note: 'walburga is free' }],
+    hostedEvents: [{ title: party.title }],
+    sharedLinks: [{ eventId: party.id }],
+    invitationsReceived: [{ eventId: quiz.id }],
+  });
+  expect(data.answers).toContainEqual(
+    expect.objectContaining({ eventId: quiz.id, answer: 'going' }),
+  );
+  expect(data.events).toContainEqual({ id: quiz.id, title: 'Pub quiz', startAt });
+  for (const secret of ['argon2', 'Hash', member.token, friend.email, stranger.email]) {
+    expect(JSON.stringify(data)).not.toContain(secret);
+  }
+});
+
+test('after the purge no table knows the member, and their new account is untouched', async () => {
+  const { member } = await busyMember('kunigunde');
+  const traces = () => tablesHolding('kunigunde', member.user.id);
+  expect(await traces()).toEqual(
+    expect.arrayContaining(['users', 'avatars', 'events', 'linkUses', 'blocks', 'signInCodes']),
+  );
+
+  await member.delete('/me');
+  const again = await signIn(server, member.user.email);
+  const { id } = await again.post('/events', {
+    title: 'Fresh start',
+    startAt: at('2027-08-01 18:00'),
+  });
+  await expect
+    .poll(() => server.database.query('select from graphile_worker.jobs where run_at <= now()'), {
+      timeout: 15_000,
+    })
+    .toEqual([]);
+  server.clock.advance(29 * DAY);
+  await purgeDeletedAccounts.run(server.ctx, null);
+
+  expect(await again.get('/me')).toEqual(again.user);
+  expect(await again.get(`/events/${id}`)).toMatchObject({
+    title: 'Fresh start',
+    status: 'active',
+    myAnswer: 'going',
+  });
+  await server.ctx.stores.users.update(again.user.id, { email: 'successor@example.org' });
+  expect(await traces()).toEqual([]);
+});
