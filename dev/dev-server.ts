@@ -1,0 +1,78 @@
+import { systemClock as clock } from '@debei/server/clock';
+import { CommandError } from '@debei/server/command';
+import type { Storage } from '@debei/server/db/postgres';
+import { createLog, type Log } from '@debei/server/log';
+import { buildServer } from '@debei/server/server';
+import { appSettings, readSettings } from '@debei/server/settings';
+import closeWithGrace from 'close-with-grace';
+import { expoAnswers, expoWebApp, startExpo } from './expo';
+import { buildInboxPage } from './inbox-page';
+import { LOGINS, PASSWORD } from './seed/people';
+import { seedOnce } from './seed/seed';
+import { devSettings, type DevSettings } from './settings';
+import { FixedWeather } from './stand-ins/fixed-weather';
+import { MailInbox } from './stand-ins/mail-inbox';
+import { PushRecorder } from './stand-ins/push-recorder';
+
+const portTaken = (setting: keyof DevSettings) => (error: Error) => {
+  throw new CommandError(`${error.message}. Set ${setting} to a free port.`);
+};
+
+/** Starts the server with the stand-ins handed in, their page, and Expo. */
+export async function runDevServer(
+  openStorage: (log: Log, dev: DevSettings) => Promise<Storage>,
+): Promise<void> {
+  const dev = readSettings(devSettings, process.env);
+  const publicUrl = `http://${dev.DEV_HOST}:${dev.DEV_PORT}`;
+  const log = createLog('warn');
+  const storage = await openStorage(log, dev);
+  const standIns = {
+    mailer: new MailInbox(),
+    push: new PushRecorder(storage.stores, createLog()),
+    weather: new FixedWeather(),
+  };
+  const { app, ctx } = buildServer({
+    ...storage,
+    ...standIns,
+    settings: readSettings(appSettings, {
+      PUBLIC_URL: publicUrl,
+      WEATHER_CREDIT: 'Made-up weather',
+    }),
+    webApp: expoWebApp(dev.DEV_EXPO_PORT),
+    clock,
+    log,
+  });
+  const inbox = buildInboxPage(standIns, storage.stores);
+
+  await app.ready();
+  await seedOnce(ctx);
+  await app.listen({ host: '0.0.0.0', port: dev.DEV_PORT }).catch(portTaken('DEV_PORT'));
+  // It shows everyone's sign-in codes, so it stays on this computer.
+  await inbox
+    .listen({ host: 'localhost', port: dev.DEV_INBOX_PORT })
+    .catch(portTaken('DEV_INBOX_PORT'));
+
+  const expo = startExpo(dev, publicUrl);
+  process.once('exit', () => expo.kill());
+  const shutdown = closeWithGrace({ delay: 5000, logger: false }, async ({ err }) => {
+    if (err) console.error(err);
+    expo.removeAllListeners('exit').kill();
+    for (const { server } of [app, inbox]) server.closeAllConnections();
+    await Promise.all([app.close(), inbox.close()]);
+    await storage.close();
+  });
+  // In a terminal Expo reads the keys, so it alone sees Ctrl-C.
+  expo.once('exit', () => shutdown.close());
+
+  await expoAnswers(dev.DEV_EXPO_PORT);
+  console.log(`
+Debei is running, with made-up people, venues and events. Ctrl-C stops it.
+
+  Browser   http://localhost:${dev.DEV_PORT}
+  Phone     exp://${dev.DEV_HOST}:${dev.DEV_EXPO_PORT} in Expo Go, or ${publicUrl} in its browser
+  Inbox     http://localhost:${dev.DEV_INBOX_PORT} (mails, pushes and the weather switch)
+
+  Logins, all with the password ${PASSWORD}
+${LOGINS.map(({ email, about }) => `    ${email.padEnd(22)}${about}`).join('\n')}
+`);
+}

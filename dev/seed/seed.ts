@@ -1,0 +1,39 @@
+import type { RsvpRow } from '@debei/server/answers/tables';
+import type { Context } from '@debei/server/context';
+import { between, oneOf } from './dice';
+import { LOGINS, madeUpPeople } from './people';
+import { madeUpPlaces } from './places';
+import { madeUpEvents } from './public-events';
+import { seedSocialLife } from './social-life';
+
+/** Fills empty stores with a made-up Saarland, relative to today. */
+export async function seedOnce(ctx: Context): Promise<void> {
+  const { stores, catalogue, clock } = ctx;
+  if (catalogue.places.size > 0 || (await stores.users.byEmail(LOGINS[0].email))) return;
+  const now = clock.now();
+  const { cast, crowd } = await madeUpPeople(now);
+  const places = madeUpPlaces();
+  const events = madeUpEvents(places, now);
+  const rsvps = events.flatMap((event) => {
+    const appeal = event.recommended ? 45 : between(0, 25);
+    return [cast.mara, cast.lea, cast.samir, ...crowd]
+      .filter(() => between(1, 100) <= appeal)
+      .map(({ id }): RsvpRow => ({
+        eventId: event.id,
+        userId: id,
+        occurrenceDate: null,
+        answer: oneOf(['going', 'going', 'going', 'maybe'] as const),
+        updatedAt: now,
+      }));
+  });
+
+  await stores.transaction(async (inside) => {
+    await inside.users.add([...Object.values(cast), ...crowd]);
+    await inside.places.add(places);
+    await inside.events.add(events);
+    await inside.rsvps.add(rsvps);
+    for (const { eventId, userId } of rsvps) await inside.chatMembers.join(eventId, userId);
+  });
+  await catalogue.refresh();
+  await seedSocialLife(ctx, cast, places);
+}
