@@ -68,6 +68,11 @@ test('a mailed link stays open for someone signed in, until it is used', async (
   expect(screen.getByText('Home of Ben')).toBeVisible();
 });
 
+test('a member who is sent to sign in for an invitation gets the invitation', async () => {
+  const app = await start('/sign-in?invite=abc');
+  expect(app.getPathname()).toBe('/i/abc');
+});
+
 test('the next account does not start where the last one signed out', async () => {
   const app = await start('/events/7', { routes });
   await act(async () => app.store.dispatch(signedOut('requested')));

@@ -15,11 +15,14 @@ export const maySee = (route: string, user: User | null): boolean =>
   isOpen(route) || user?.setupDone === isInside(route);
 
 /** Where to send someone who is on this route, or null to let them stay. */
-export function redirectFrom(route: string, session: SessionState): string | null {
+export function redirectFrom(route: string, session: SessionState, invite?: string): string | null {
   const { user, destination, changing } = session;
   if (!user) return isOpen(route) ? null : '/sign-in';
+  const isSignIn = route === '(auth)/sign-in';
+  // A link's page offers "Join" before it can know that its reader is already signed in.
+  if (isSignIn && invite && !changing) return `/i/${encodeURIComponent(invite)}`;
   // A mailed link may be for another account, so its page stays until it has been used.
-  const isDoneHere = route === '(auth)/sign-in' || (changing && areaOf(route) === '(auth)');
+  const isDoneHere = isSignIn || (changing && areaOf(route) === '(auth)');
   if (maySee(route, user) && !isDoneHere) return null;
   return user.setupDone ? (destination ?? '/') : '/setup';
 }

@@ -1,4 +1,4 @@
-import { router, useSegments, useUnstableGlobalHref } from 'expo-router';
+import { router, useGlobalSearchParams, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { destinationSet, navigationSettled } from '@/store/session';
@@ -26,7 +26,8 @@ export function useGatekeeper(): void {
   const session = useAppSelector((state) => state.session);
   const route = useSegments().join('/');
   const href = useUnstableGlobalHref();
-  const redirect = redirectFrom(route, session);
+  const { invite } = useGlobalSearchParams<{ invite?: string }>();
+  const redirect = redirectFrom(route, session, invite);
   const isAdmitted = session.user?.setupDone ?? false;
   const { changing } = session;
 
