@@ -1,0 +1,23 @@
+import { expect, type Page } from '@playwright/test';
+
+export const CLIPBOARD = ['clipboard-read', 'clipboard-write'];
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const answerButton = (page: Page, name: string) =>
+  page.getByRole('group', { name: 'Your answer' }).getByRole('button', { name });
+
+export const expectAnswer = (page: Page, name: string) =>
+  expect(answerButton(page, name)).toHaveAttribute('aria-pressed', 'true');
+
+/** Presses a button of the topmost question or sheet. */
+export const choose = (page: Page, name: string) =>
+  page.getByRole('dialog').last().getByRole('button', { name }).click();
+
+/** From Event detail, in a browser that has the `CLIPBOARD` permissions. */
+export async function copyShareLink(page: Page, name = 'Share link') {
+  await button(page, name).click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  return page.evaluate(() => navigator.clipboard.readText());
+}
