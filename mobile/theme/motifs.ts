@@ -1,3 +1,4 @@
+import { CATEGORY_GRADIENTS } from '@debei/core/category-gradients';
 import type { Category, Mood, PlaceType } from '@debei/core/vocabulary';
 import type { LucideIcon } from 'lucide-react-native';
 import Beer from 'lucide-react-native/icons/beer';
@@ -23,15 +24,15 @@ export interface Motif {
 }
 
 export const categoryMotifs: Record<Category, Motif> = {
-  concert: { icon: Music, gradient: ['#7A2E8E', '#E0567A'] },
-  festival: { icon: Tent, gradient: ['#D9480F', '#F6B73C'] },
-  sport: { icon: Volleyball, gradient: ['#17694A', '#7CC36A'] },
-  theatre: { icon: Drama, gradient: ['#8C1D2F', '#E0714F'] },
-  nightlife: { icon: MoonStar, gradient: ['#1F2461', '#7B55D6'] },
-  games: { icon: Dices, gradient: ['#0F6674', '#4CC2B4'] },
-  food: { icon: Utensils, gradient: ['#A8470F', '#F0A05A'] },
-  culture: { icon: Landmark, gradient: ['#24508F', '#6FA8DC'] },
-  other: { icon: Sparkles, gradient: ['#6B5A4B', '#BFA88C'] },
+  concert: { icon: Music, gradient: CATEGORY_GRADIENTS.concert },
+  festival: { icon: Tent, gradient: CATEGORY_GRADIENTS.festival },
+  sport: { icon: Volleyball, gradient: CATEGORY_GRADIENTS.sport },
+  theatre: { icon: Drama, gradient: CATEGORY_GRADIENTS.theatre },
+  nightlife: { icon: MoonStar, gradient: CATEGORY_GRADIENTS.nightlife },
+  games: { icon: Dices, gradient: CATEGORY_GRADIENTS.games },
+  food: { icon: Utensils, gradient: CATEGORY_GRADIENTS.food },
+  culture: { icon: Landmark, gradient: CATEGORY_GRADIENTS.culture },
+  other: { icon: Sparkles, gradient: CATEGORY_GRADIENTS.other },
 };
 
 /** A place wears the colours of what usually happens there. */

@@ -1,9 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { CLIPBOARD, answerButton, button, choose, copyShareLink, expectAnswer } from './steps/event';
+import {
+  CLIPBOARD,
+  answerButton,
+  button,
+  choose,
+  copyShareLink,
+  expectAnswer,
+} from './steps/event';
 
-test('a public event: answering, live changes, its address and its calendar file', async ({ server, open }) => {
+test('a public event: answering, live changes, its address and its calendar file', async ({
+  server,
+  open,
+}) => {
   const [me, friend, stranger] = await Promise.all(
     ['Lea', 'Mara', 'Samir'].map((name) => server.member(name)),
   );
@@ -44,7 +54,10 @@ test('a public event: answering, live changes, its address and its calendar file
   await expect(shown(page, 'Samir')).toBeHidden();
 });
 
-test('a host invites, sees who answered, removes a guest and resets the links', async ({ server, open }) => {
+test('a host invites, sees who answered, removes a guest and resets the links', async ({
+  server,
+  open,
+}) => {
   const [host, jonas, lea] = await Promise.all(
     ['Mara', 'Jonas', 'Lea'].map((name) => server.member(name)),
   );
@@ -81,7 +94,10 @@ test('a host invites, sees who answered, removes a guest and resets the links', 
   expect((await fetch(await copyShareLink(page))).status).toBe(200);
 });
 
-test('a series: answers for one date or all, skipping a date, cancelling every date', async ({ server, open }) => {
+test('a series: answers for one date or all, skipping a date, cancelling every date', async ({
+  server,
+  open,
+}) => {
   const host = await server.member('Mara');
   const { id } = await host.post('/events', {
     title: 'Kick-about',

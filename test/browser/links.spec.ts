@@ -1,7 +1,14 @@
 import { at } from '../support/clock';
 import type { TestServer } from '../support/test-server';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { CLIPBOARD, answerButton, button, choose, copyShareLink, expectAnswer } from './steps/event';
+import {
+  CLIPBOARD,
+  answerButton,
+  button,
+  choose,
+  copyShareLink,
+  expectAnswer,
+} from './steps/event';
 import { signUp, skipSetup } from './steps/sign-up';
 
 async function barbecue(server: TestServer) {
@@ -13,7 +20,10 @@ async function barbecue(server: TestServer) {
   return { host, path, makeLink: () => host.post(`${path}/invite-link`) };
 }
 
-test('acceptance 6: a guest opens a shared link, signs up and is going', async ({ server, open }) => {
+test('acceptance 6: a guest opens a shared link, signs up and is going', async ({
+  server,
+  open,
+}) => {
   const { host, path } = await barbecue(server);
   const hosting = await open(path, { as: host, permissions: CLIPBOARD });
   const guest = await open(await copyShareLink(hosting, 'Send a link'));
@@ -34,7 +44,10 @@ test('acceptance 6: a guest opens a shared link, signs up and is going', async (
   await expect(guest.getByRole('tab', { name: 'Discover' })).toBeVisible();
 });
 
-test('acceptance 7: the link of a cancelled event is no longer available', async ({ server, open }) => {
+test('acceptance 7: the link of a cancelled event is no longer available', async ({
+  server,
+  open,
+}) => {
   const { host, path, makeLink } = await barbecue(server);
   const { url, token } = await makeLink();
   const jonas = await server.member('Jonas');
@@ -57,7 +70,10 @@ test('acceptance 7: the link of a cancelled event is no longer available', async
   await expect(late.getByRole('tab', { name: 'Discover' })).toBeVisible();
 });
 
-test('a link reads without scripts, and never goes blank as the app takes over', async ({ server, open }) => {
+test('a link reads without scripts, and never goes blank as the app takes over', async ({
+  server,
+  open,
+}) => {
   const { url, token } = await (await barbecue(server)).makeLink();
   const plain = await open(url, { javaScriptEnabled: false });
   await expect(plain.getByRole('heading', { name: 'Barbecue' })).toBeVisible();
