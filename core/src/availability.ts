@@ -48,7 +48,7 @@ const later = (a: Instant, b: Instant): Instant => (a > b ? a : b);
 const earlier = (a: Instant, b: Instant): Instant => (a < b ? a : b);
 
 /** The time that both cover, if any. */
-export function intersect(a: Span, b: Span): Span | null {
+function intersect(a: Span, b: Span): Span | null {
   const shared = { from: later(a.from, b.from), to: earlier(a.to, b.to) };
   return shared.from < shared.to ? shared : null;
 }
@@ -67,15 +67,18 @@ export function freeOn(span: Span, day: Day, now: Instant): Span | null {
 const QUARTER = 15 * MINUTE;
 const NOTICE = 30 * MINUTE;
 const PLAN_LENGTH = 3 * HOUR;
+const USUAL_TIMES = ['18:00', '10:00'];
 
 /**
- * A time to propose within a free time that has not ended: with notice, on a quarter hour, and for
- * someone who is free from midnight on, in the evening.
+ * A time to propose within a free time that has not ended: with notice, on a quarter hour, and in
+ * the small hours only if no usual time is left.
  */
 export function proposeTime({ from, to }: Span, now: Instant): Span {
-  const opening = from > now && timeOf(from) <= '04:00' ? atLocal(dayOf(from), '18:00') : from;
   const soonest = toInstant(Math.ceil((msOf(now) + NOTICE) / QUARTER) * QUARTER);
-  const start = [later(opening, soonest), later(from, soonest)].find((time) => time < to);
+  const first = later(from, soonest);
+  const usual =
+    timeOf(first) <= '04:00' ? USUAL_TIMES.map((time) => atLocal(dayOf(first), time)) : [];
+  const start = [...usual, first].find((time) => time < to);
   if (!start) return { from: soonest, to: plus(soonest, HOUR) };
   return { from: start, to: earlier(to, plus(start, PLAN_LENGTH)) };
 }
@@ -91,4 +94,12 @@ export function bestOverlap<Free extends Span>(
       best = { span: { from, to: among.map(({ to }) => to).reduce(earlier) }, among };
   }
   return best;
+}
+
+const LEAST_STAY = 30 * MINUTE;
+
+/** What an event must overlap to suit a free time: one that only touches its edge is no use. */
+export function heartOf({ from, to }: Span): Span {
+  const margin = Math.min(LEAST_STAY, (msOf(to) - msOf(from)) / 3);
+  return { from: plus(from, margin), to: plus(to, -margin) };
 }

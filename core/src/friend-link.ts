@@ -6,9 +6,9 @@ export const plainUsername = (typed: string): string =>
 
 export const friendLink = (origin: string, username: string): string => `${origin}/u/${username}`;
 
-/** The username in a friend link of one of `origins`, or null for any other text. */
-export function usernameInLink(text: string, origins: readonly string[]): string | null {
-  const [, origin, username] =
-    /^(.+)\/u\/([\w.]+)\/?(?:[?#].*)?$/.exec(text.trim().toLowerCase()) ?? [];
-  return username && origins.some((known) => known.toLowerCase() === origin) ? username : null;
+/** The username in a friend link of the server at `origin`, or null for any other text. */
+export function usernameInLink(text: string, origin: string): string | null {
+  const [link, start] = [text.trim().toLowerCase(), friendLink(origin, '').toLowerCase()];
+  if (!link.startsWith(start)) return null;
+  return /^([\w.]{3,})\/?(?:[?#].*)?$/.exec(link.slice(start.length))?.[1] ?? null;
 }

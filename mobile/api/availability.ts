@@ -1,5 +1,4 @@
-import type { Availability, AvailabilityInput } from '@debei/core/schemas/availability';
-import type { EventCard } from '@debei/core/schemas/event';
+import type { Availability, AvailabilityInput, Suggestion } from '@debei/core/schemas/availability';
 import { api } from './base';
 import { itemsOf } from './friends';
 
@@ -15,9 +14,9 @@ export const {
       providesTags: ['Availability'],
     }),
     /** Keyed by a friend's whole availability, so that a new time or mood asks again. */
-    getSuggestions: build.query<EventCard[], Availability>({
+    getSuggestions: build.query<Suggestion[], Availability>({
       query: ({ userId }) => `/friends/${userId}/suggestions`,
-      transformResponse: itemsOf<EventCard>,
+      transformResponse: itemsOf<Suggestion>,
       providesTags: ['EventList'],
       extraOptions: { quiet: true },
     }),

@@ -1,3 +1,4 @@
+import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { location } from './location';
 import { mapsApp } from './mapsApp';
@@ -9,6 +10,7 @@ import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
 
 export const deviceServices: Services = {
+  camera,
   connectivity,
   location,
   mapsApp,

@@ -1,6 +1,8 @@
 /** All that the app asks of the device. Phones and the browser each have their own version. */
 import type { Position } from '@debei/core/distance';
 import type { ClientEvents, ServerEvents } from '@debei/core/live';
+import type { CameraViewProps } from 'expo-camera';
+import type { ComponentType } from 'react';
 
 type Unsubscribe = () => void;
 
@@ -85,7 +87,16 @@ export interface PhotoService {
   pick(): Promise<Blob | null>;
 }
 
+export interface CameraService {
+  permission(): Promise<Permission>;
+  request(): Promise<Permission>;
+  /** The camera's picture as a component, once all that reading a code needs is loaded. */
+  viewfinder(): Promise<ComponentType<CameraViewProps>>;
+  openSettings?(): Promise<void>;
+}
+
 export interface Services {
+  camera: CameraService;
   photos: PhotoService;
   tokenStorage: TokenStorage;
   connectivity: ConnectivityService;

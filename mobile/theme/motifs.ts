@@ -54,3 +54,9 @@ export const moodIcons: Record<Mood, LucideIcon> = {
   culture: Landmark,
   chill: Sofa,
 };
+
+/** Behind white text on the Friends tab, in both schemes. */
+export const freeGradients = {
+  asking: ['#8A3A0C', '#B85216'],
+  free: ['#1C5527', '#2E7D3D'],
+} as const;

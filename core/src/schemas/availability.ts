@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { MOODS } from '../vocabulary';
+import { eventCard } from './event';
 import { id, instant, optionalText } from './fields';
 
 const mood = z.enum(MOODS).nullable();
@@ -23,3 +24,7 @@ export const availabilityInput = z
   })
   .refine(({ from, to }) => from < to, { path: ['to'], message: 'end_before_start' });
 export type AvailabilityInput = z.infer<typeof availabilityInput>;
+
+/** A public event that suits a free friend, and whether the viewer has invited them to it. */
+export const suggestion = eventCard.extend({ invited: z.boolean() });
+export type Suggestion = z.infer<typeof suggestion>;

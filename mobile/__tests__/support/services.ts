@@ -46,6 +46,12 @@ export function testServices(overrides = {}, storedToken = null) {
       load: async () => storedToken,
       save: async (token) => void (storedToken = token),
     },
+    camera: {
+      permission: resolves('undetermined'),
+      request: resolves('granted'),
+      viewfinder: resolves(() => null),
+      openSettings: resolves(),
+    },
     connectivity: {
       onChange: (listener) => on('network', listener),
       set: (connected) => fire('network', connected),

@@ -1,1 +1,1 @@
-export { View as default } from 'react-native';
+export { FriendsScreen as default } from '@/components/friends/FriendsScreen';

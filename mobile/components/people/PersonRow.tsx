@@ -7,6 +7,7 @@ interface Props {
   person: Person;
   onPress?: () => void;
   trailing?: ReactNode;
+  children?: ReactNode;
 }
 
 export function PersonRow({ person, ...row }: Props) {

@@ -8,6 +8,7 @@ export const friends: typeof english = {
   welcome: {
     title: 'Zusammen ist’s schöner',
     text: 'Füg ein paar Leute hinzu und sieh, wann sie Zeit haben und wo sie dabei sind.',
+    find: 'Freunde finden',
     newHere: 'Du kennst noch niemanden?',
     newHereText:
       'Sag bei einem Event zu, schreib Hallo im Chat und tipp auf einen Namen, um in Kontakt zu bleiben.',
@@ -60,7 +61,6 @@ export const friends: typeof english = {
     foreignText: 'Den eigenen Code findet man oben unter „Freunde“.',
   },
   person: {
-    title: 'Hinzufügen',
     add: 'Als Freund hinzufügen',
     self: 'Das bist du',
     friend: 'Befreundet',

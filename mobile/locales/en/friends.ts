@@ -6,6 +6,7 @@ export const friends = {
   welcome: {
     title: 'Better together',
     text: 'Add a few people to see when they’re free and where they’re going.',
+    find: 'Find friends',
     newHere: 'Don’t know anyone yet?',
     newHereText: 'Join an event, say hello in its chat and tap a name to stay in touch.',
   },
@@ -58,7 +59,6 @@ export const friends = {
     foreignText: 'Your friend finds theirs under Friends, at the top.',
   },
   person: {
-    title: 'Add friend',
     add: 'Add friend',
     self: 'This is you',
     friend: 'Friends',

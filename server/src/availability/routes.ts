@@ -1,7 +1,9 @@
-import { availability, availabilityInput } from '@debei/core/schemas/availability';
+import { availability, availabilityInput, suggestion } from '@debei/core/schemas/availability';
+import { idParams, pageOf } from '@debei/core/schemas/fields';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { clearAvailability, currentAvailability, setAvailability } from './service';
+import { suggestFor } from './suggestions';
 
 export function availabilityRoutes(api: Api, ctx: Context): void {
   api.get(
@@ -31,5 +33,20 @@ export function availabilityRoutes(api: Api, ctx: Context): void {
       await clearAvailability(ctx, viewer.id);
       return reply.code(204).send();
     },
+  );
+
+  api.get(
+    '/friends/:id/suggestions',
+    {
+      schema: {
+        summary: 'Up to three public events that suit a free friend',
+        params: idParams,
+        response: { 200: pageOf(suggestion) },
+      },
+    },
+    async ({ viewer, params: { id } }) => ({
+      items: await suggestFor(ctx, viewer, id),
+      nextCursor: null,
+    }),
   );
 }

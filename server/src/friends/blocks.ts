@@ -1,12 +1,13 @@
 /** To the other person a block looks like an unfriending, or like nothing at all. */
 import { afterClosing } from '@debei/core/friendship';
+import { byName } from '@debei/core/name-order';
 import type { Person } from '@debei/core/schemas/user';
 import { loadPeople } from '../accounts/people';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import type { Stores } from '../stores';
 import { announceTies } from './lost-sight';
-import { byName, dropFromEachOthersEvents } from './service';
+import { dropFromEachOthersEvents } from './service';
 
 export async function listBlocked(ctx: Context, userId: string): Promise<Person[]> {
   const blocks = await ctx.stores.blocks.involving(userId);

@@ -1,17 +1,12 @@
 import { isCurrent } from '@debei/core/availability';
+import { byName } from '@debei/core/name-order';
 import type { Friend } from '@debei/core/schemas/friend';
-import type { Person } from '@debei/core/schemas/user';
 import type { Instant } from '@debei/core/time';
 import { presentPerson } from '../accounts/people';
 import type { Context } from '../context';
 import type { EventRow } from '../events/tables';
 import type { Stores } from '../stores';
 import { announceTies, dropUnsighted } from './lost-sight';
-
-export const alphabetically = new Intl.Collator('de').compare;
-
-export const byName = (a: Person, b: Person): number =>
-  alphabetically(a.displayName, b.displayName) || alphabetically(a.username, b.username);
 
 /** Those who are free first, then by name. */
 export async function listFriends(ctx: Context, userId: string): Promise<Friend[]> {

@@ -1,10 +1,10 @@
 import { groupBy } from '@debei/core/collections';
+import { alphabetically } from '@debei/core/name-order';
 import type { Group, GroupLook, NewGroup } from '@debei/core/schemas/group';
 import { randomUUID } from 'node:crypto';
 import { loadPeople } from '../accounts/people';
 import type { Context } from '../context';
 import { announceTies, dropUnsighted } from '../friends/lost-sight';
-import { alphabetically } from '../friends/service';
 import { Refusal } from '../refusal';
 import type { Stores } from '../stores';
 import { circleOf, lockCircle, takeIn, takeOut, type Circle } from './members';

@@ -1,0 +1,17 @@
+import { expect, it } from 'vitest';
+import { friendLink, usernameInLink } from './friend-link';
+
+const origin = 'https://debei.example';
+
+it.each([
+  [friendLink(origin, 'mara.k_66'), 'mara.k_66'],
+  [' HTTPS://DEBEI.EXAMPLE/U/MARA/?from=poster ', 'mara'],
+  ['https://other.example/u/mara', null],
+  ['https://debei.example.other.example/u/mara', null],
+  [`${origin}/i/mara`, null],
+  [`${origin}/u/mara/more`, null],
+  [`${origin}/u/..`, null],
+  ['WIFI:S:Flat;T:WPA;P:secret;;', null],
+])('reads %s as %s', (text, username) => {
+  expect(usernameInLink(text, origin)).toBe(username);
+});

@@ -1,0 +1,134 @@
+import { byName } from '@debei/core/name-order';
+import type { Friend } from '@debei/core/schemas/friend';
+import type { Person } from '@debei/core/schemas/user';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRouter, useScrollToTop } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGetFriendRequestsQuery, useGetFriendsQuery } from '@/api/friends';
+import { useGetGroupsQuery } from '@/api/groups';
+import { FreeFriends } from '@/components/availability/FreeFriends';
+import { MyAvailability } from '@/components/availability/MyAvailability';
+import { GroupTiles } from '@/components/groups/GroupTiles';
+import { PersonRow } from '@/components/people/PersonRow';
+import { PersonSheet } from '@/components/people/PersonSheet';
+import { SEARCHABLE_FROM, searchPeople } from '@/components/people/search';
+import { QueryState } from '@/components/shell/QueryState';
+import { Divider } from '@/components/ui/Divider';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { Text } from '@/components/ui/Text';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { themedStyles } from '@/theme/themedStyles';
+import { Requests } from './Requests';
+import { useRequestCount } from './useRequestCount';
+import { Welcome } from './Welcome';
+
+const REQUESTS_SHOWN = 3;
+
+export function FriendsScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const router = useRouter();
+  const friends = useGetFriendsQuery();
+  const refreshControl = usePullToRefresh(
+    friends,
+    useGetFriendRequestsQuery(),
+    useGetGroupsQuery(),
+  );
+  const requestCount = useRequestCount();
+  const list = useRef<FlashListRef<Friend>>(null);
+  useScrollToTop(list);
+  const [person, setPerson] = useState<Person | null>(null);
+  const [query, setQuery] = useState('');
+  const found = useMemo(
+    () => searchPeople(friends.data ?? [], query).sort(byName),
+    [friends.data, query],
+  );
+  const friendCount = friends.data?.length ?? 0;
+
+  const actions = (
+    <>
+      <IconButton
+        icon={QrCode}
+        label={t('friends.code.title')}
+        onPress={() => router.push('/friends/code')}
+      />
+      <IconButton
+        icon={UserRoundPlus}
+        label={t('friends.add.title')}
+        count={requestCount}
+        onPress={() => router.push('/friends/add')}
+      />
+    </>
+  );
+
+  const above = (
+    <View style={styles.above}>
+      <MyAvailability />
+      <Requests direction="incoming" most={REQUESTS_SHOWN} onOpen={setPerson} />
+      <QueryState query={friends} skeleton={<SkeletonRows count={5} leading="avatar" />}>
+        {friendCount === 0 ? <Welcome /> : <FreeFriends onOpen={setPerson} />}
+        <GroupTiles />
+        {friendCount > 0 && <SectionHeading title={t('friends.all')} />}
+        {(friendCount >= SEARCHABLE_FROM || query !== '') && (
+          <SearchField label={t('friends.search')} value={query} onChangeText={setQuery} />
+        )}
+        {query !== '' && found.length === 0 && (
+          <Text color="softInk">{t('friends.noMatch', { query })}</Text>
+        )}
+      </QueryState>
+    </View>
+  );
+
+  const below = (
+    <View style={styles.below}>
+      <Requests direction="outgoing" most={REQUESTS_SHOWN} onOpen={setPerson} />
+    </View>
+  );
+
+  return (
+    <Screen tab scroll={false} header={<TabHeader title={t('friends.title')} actions={actions} />}>
+      <FlashList
+        ref={list}
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <View
+            style={[
+              styles.row,
+              index === 0 && styles.first,
+              index === found.length - 1 && styles.last,
+            ]}
+          >
+            {index > 0 && <Divider />}
+            <PersonRow person={item} onPress={() => setPerson(item)} />
+          </View>
+        )}
+        ListHeaderComponent={above}
+        ListFooterComponent={below}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+      />
+      <PersonSheet person={person} onClose={() => setPerson(null)} />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  list: { paddingHorizontal: space.gutter },
+  above: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
+  below: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
+  row: { backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: radius.row, borderTopRightRadius: radius.row },
+  last: { borderBottomLeftRadius: radius.row, borderBottomRightRadius: radius.row },
+}));

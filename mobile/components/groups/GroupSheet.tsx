@@ -1,0 +1,93 @@
+import { LIMITS } from '@debei/core/limits';
+import type { Group } from '@debei/core/schemas/group';
+import { GROUP_COLORS } from '@debei/core/vocabulary';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCreateGroupMutation, useEditGroupMutation, useGetGroupsQuery } from '@/api/groups';
+import { PeoplePicker } from '@/components/people/PeoplePicker';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { resolverFor } from '@/forms/resolverFor';
+import { useFieldErrorText } from '@/hooks/useErrorText';
+import { useGuardedClose } from '@/hooks/useGuardedClose';
+import { useWrite } from '@/hooks/useWrite';
+import { ColorField } from './ColorField';
+
+const { green, blue, purple } = GROUP_COLORS;
+/** The first ones are those that stand furthest from the calendar's own colours. */
+const DEFAULT_COLORS = [green, blue, purple, ...Object.values(GROUP_COLORS)];
+
+const unusedColor = (groups: readonly Group[]): string =>
+  DEFAULT_COLORS.find((color) => groups.every((group) => group.color !== color)) ?? green;
+
+interface Props {
+  /** Left out, the sheet makes a new one. */
+  group?: Group;
+  onClose: () => void;
+}
+
+export function GroupSheet({ group, onClose }: Props) {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const fieldError = useFieldErrorText();
+  const { data: groups = [] } = useGetGroupsQuery();
+  const [create] = useCreateGroupMutation();
+  const [edit] = useEditGroupMutation();
+  const [memberIds, setMemberIds] = useState<string[]>([]);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: resolverFor((schemas) => schemas.groupLook),
+    defaultValues: { name: group?.name ?? '', color: group?.color ?? unusedColor(groups) },
+  });
+  const close = useGuardedClose(formState.isDirty || memberIds.length > 0, onClose);
+
+  const submit = handleSubmit((look) =>
+    write(() => (group ? edit({ id: group.id, ...look }) : create({ ...look, memberIds })), {
+      onSuccess: onClose,
+    }),
+  );
+
+  return (
+    <Sheet
+      tall={!group}
+      title={t(group ? 'groups.edit' : 'groups.new')}
+      onClose={close}
+      footer={
+        <Button
+          label={t(group ? 'common.save' : 'groups.create')}
+          busy={formState.isSubmitting}
+          onPress={() => void submit()}
+        />
+      }
+    >
+      <Controller
+        control={control}
+        name="name"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('groups.name')}
+            placeholder={t('groups.namePlaceholder')}
+            limit={LIMITS.groupName}
+            enterKeyHint="done"
+            value={field.value}
+            onChangeText={field.onChange}
+            error={fieldError(fieldState.error?.message)}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="color"
+        render={({ field }) => <ColorField value={field.value} onChange={field.onChange} />}
+      />
+      {!group && (
+        <Field optional label={t('groups.members')}>
+          <PeoplePicker friendsOnly selectedIds={memberIds} onChange={setMemberIds} />
+        </Field>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+/** Phones bring their own decoder. */
+export const prepareQrDecoder = (): Promise<void> => Promise.resolve();
