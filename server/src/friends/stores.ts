@@ -1,9 +1,10 @@
+import type { Expression } from 'kysely';
 import type { Db } from '../db/database';
 import { anyOf, insertRows } from '../db/sql';
 import type { BlockRow, FriendRow, FriendshipRow } from './tables';
 
 /** The ids of someone's accepted friends, for use inside other queries. */
-export const selectFriendIds = (db: Db, userId: string) => {
+export const selectFriendIds = (db: Db, userId: string | Expression<string>) => {
   const accepted = db.selectFrom('friendships').where('status', '=', 'accepted');
   return accepted
     .select('addresseeId as id')
