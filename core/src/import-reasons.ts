@@ -1,4 +1,5 @@
 /** What an import can say about a row or a file. The English serves the command and the app. */
+import { LIMITS } from './limits';
 import { shorten } from './text';
 
 export const IMPORT_OUTCOMES = [
@@ -49,6 +50,7 @@ export const IMPORT_REASONS = {
     'No header row was found. The table needs a column named Name, and Address (Adresse) or Lat and Lng.',
   repeatedColumn: 'Two columns are named “{{value}}”. Rename or remove one.',
   openQuote: 'A quotation mark in row {{value}} is never closed.',
+  oversized: 'The entry in row {{value}} is far too long.',
   cutOff: 'The calendar stops before its end. Download or export it again.',
   // A row is refused.
   missing: 'The {{field}} is missing.',
@@ -97,6 +99,11 @@ export interface ImportReason {
   field?: ImportField;
   value?: string;
 }
+
+export const FILE_TOO_LARGE: ImportReason = {
+  code: 'fileTooLarge',
+  value: String(LIMITS.importBytes / 2 ** 20),
+};
 
 export const SOURCE_LENGTH = 80;
 

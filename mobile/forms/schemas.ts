@@ -9,3 +9,4 @@ export { byUsername } from '@debei/core/schemas/friend';
 export { groupLook } from '@debei/core/schemas/group';
 export { names } from '@debei/core/schemas/user';
 export { accountForms } from './accountForms';
+export { importOptions } from '@debei/core/schemas/imports';

@@ -1,5 +1,6 @@
 import { camera } from './camera';
 import { connectivity } from './connectivity';
+import { documents } from './documents';
 import { location } from './location';
 import { mapsApp } from './mapsApp';
 import { notifications } from './notifications';
@@ -12,6 +13,7 @@ import type { Services } from './types';
 export const deviceServices: Services = {
   camera,
   connectivity,
+  documents,
   location,
   mapsApp,
   notifications,

@@ -95,8 +95,20 @@ export interface CameraService {
   openSettings?(): Promise<void>;
 }
 
+export interface PickedDocument {
+  name: string;
+  size: number;
+  read(): Promise<ArrayBuffer>;
+}
+
+export interface DocumentService {
+  /** Null if the picker was closed without a choice. */
+  pick(): Promise<PickedDocument | null>;
+}
+
 export interface Services {
   camera: CameraService;
+  documents: DocumentService;
   photos: PhotoService;
   tokenStorage: TokenStorage;
   connectivity: ConnectivityService;

@@ -8,19 +8,24 @@ import {
   type ImportReason,
 } from '../import-reasons';
 import { CATEGORIES } from '../vocabulary';
-import { id, instant, requiredText } from './fields';
+import { id, instant, text } from './fields';
 
 const keyOf = <Key extends string>(record: Record<Key, string>) =>
   z.enum(Object.keys(record) as Key[]);
 
-export const importOptions = z.object({
-  kind: z.enum(['events', 'places']),
-  /** Who sent the file. Events match only those imported under the same source. */
-  source: requiredText(SOURCE_LENGTH),
-  /** For events that name none of their own. */
-  placeId: id.optional(),
-  category: z.enum(CATEGORIES).optional(),
-});
+export const importOptions = z
+  .object({
+    kind: z.enum(['events', 'places']),
+    /** Who sent the file. Events match only those imported under the same source. */
+    source: text(SOURCE_LENGTH).optional(),
+    /** For events that name none of their own. */
+    placeId: id.nullish(),
+    category: z.enum(CATEGORIES).nullish(),
+  })
+  .refine(({ kind, source }) => kind === 'places' || source, {
+    path: ['source'],
+    error: 'required',
+  });
 export type ImportOptions = z.infer<typeof importOptions>;
 
 const importReason = z.object({

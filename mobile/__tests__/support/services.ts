@@ -42,6 +42,7 @@ export function testServices(overrides = {}, storedToken = null) {
   const resolves = (value) => jest.fn(async () => value);
   const defaults = {
     socket: testSocket(),
+    documents: { pick: resolves(null) },
     tokenStorage: {
       load: async () => storedToken,
       save: async (token) => void (storedToken = token),

@@ -1,3 +1,152 @@
 import type { imports as english } from '../en/imports';
 
-export const imports: typeof english = {};
+export const imports: typeof english = {
+  title: 'Import',
+  kind: 'Inhalt der Datei',
+  events: {
+    label: 'Events',
+    formats: 'Kalender (.ics) oder Tabelle (.csv), bis 10\u00a0MB',
+    columns:
+      'Eine Tabelle braucht die Spalten Titel und Datum. Dazu passen Uhrzeit, Ende, Ort, Adresse, Kategorie und Beschreibung.',
+  },
+  places: {
+    label: 'Orte',
+    formats: 'Tabelle (.csv), bis 10\u00a0MB',
+    columns:
+      'Die Tabelle braucht die Spalten Name und Adresse. Dazu passen Art, Breite, Länge, Hinweis und Partner.',
+  },
+  file: 'Datei',
+  choose: 'Datei auswählen',
+  chosen: '{{size}} kB · Andere auswählen',
+  noFile: 'Wähle zuerst eine Datei aus.',
+  unopened: 'Die Datei lässt sich nicht öffnen oder wurde geändert. Wähle sie noch einmal aus.',
+  source: 'Quelle',
+  sourceExample: 'Von wem kommt die Datei?',
+  sourceHint:
+    'Nimm nächstes Mal denselben Namen, dann werden die Events aktualisiert statt doppelt angelegt.',
+  earlierSources: 'Schon verwendet',
+  defaultPlace: 'Standard-Ort',
+  defaultCategory: 'Standard-Kategorie',
+  defaultsHint: 'Die Standards gelten für Events ohne eigenen Ort oder eigene Kategorie.',
+  preview: 'Vorschau anzeigen',
+  previewTitle: 'Vorschau',
+  notSavedYet: 'Noch ist nichts gespeichert. Das würde der Import tun.',
+  nothingNew: 'Diese Datei würde nichts ändern.',
+  confirm_one: '1 Änderung importieren',
+  confirm_other: '{{number}} Änderungen importieren',
+  running: {
+    title: 'Import läuft … {{percent}} %',
+    text: 'Du kannst diese Seite verlassen. Der Import läuft weiter.',
+  },
+  done: 'Der Import ist abgeschlossen.',
+  failed: {
+    title: 'Der Import hat nicht geklappt',
+    text: 'Es wurde nichts geändert. Du kannst es einfach noch einmal versuchen.',
+  },
+  gone: {
+    title: 'Diesen Import gibt es nicht mehr',
+    text: 'Dateien werden einen Tag lang aufbewahrt. Wähle sie noch einmal aus.',
+  },
+  rowsByOutcome: 'Zeilen nach Ergebnis',
+  outcomes: {
+    created: 'Neu',
+    updated: 'Aktualisiert',
+    unchanged: 'Unverändert',
+    cancelled: 'Abgesagt',
+    skipped: 'Übersprungen',
+    refused: 'Abgelehnt',
+    left: 'Fehlt in der Datei',
+  },
+  meanings: {
+    created: 'Ab dem Import für alle sichtbar.',
+    updated: 'Zusagen, Chats, Tipps und Änderungen der Redaktion bleiben.',
+    unchanged: 'Schon eingetragen, es gibt nichts zu ändern.',
+    cancelled: 'Alle, die geantwortet haben, bekommen Bescheid.',
+    skipped: 'Mit Absicht ausgelassen.',
+    refused:
+      'Korrigiere diese Zeilen und importiere die Datei erneut. Die übrigen müssen nicht darauf warten.',
+    left: 'Aus einer früheren Datei dieser Quelle. Sie bleiben sichtbar, bis du sie absagst oder löschst.',
+  },
+  row: 'Zeile {{row}}',
+  weeklyFrom: 'Wöchentlich ab {{date}}',
+  untitled: 'Ohne Titel',
+  showMore: 'Mehr anzeigen',
+  unlisted: 'Und {{number}} weitere',
+  fields: {
+    title: 'Titel',
+    name: 'Name',
+    time: 'Datum und Uhrzeit',
+    dates: 'Termine der Reihe',
+    place: 'Ort',
+    address: 'Adresse',
+    position: 'Position',
+    category: 'Kategorie',
+    type: 'Art',
+    description: 'Beschreibung',
+    note: 'Hinweis',
+    organiser: 'Veranstalter',
+    link: 'Link',
+    partner: 'Partner',
+    status: 'Status',
+  },
+  reasons: {
+    emptyFile: 'Die Datei enthält keine Einträge.',
+    fileTooLarge: 'Die Datei ist größer als {{value}} MB. Teile sie in kleinere Dateien auf.',
+    tooManyRows:
+      'Die Datei enthält mehr als {{value}} Einträge. Teile sie in kleinere Dateien auf.',
+    tooManyRules:
+      'Die Datei enthält zu viele Wiederholungsregeln. Teile sie in kleinere Dateien auf.',
+    workbook:
+      'Das ist eine Arbeitsmappe oder ein Archiv. Öffne die Tabelle in Excel oder LibreOffice, wähle Datei, Speichern unter, CSV und importiere diese Datei. Eine ZIP-Datei musst du erst entpacken.',
+    pdf: 'Das ist ein PDF. Frag nach der Tabelle dahinter oder kopiere sie in Excel oder LibreOffice und wähle Datei, Speichern unter, CSV.',
+    notText: 'Das ist weder eine CSV-Tabelle noch eine iCalendar-Datei (.ics).',
+    calendarForPlaces:
+      'Das ist ein Kalender. Importiere ihn als Events; Orte kommen aus einer CSV-Tabelle.',
+    noEventHeader: 'Keine Kopfzeile gefunden. Die Tabelle braucht die Spalten Titel und Datum.',
+    noPlaceHeader:
+      'Keine Kopfzeile gefunden. Die Tabelle braucht die Spalte Name und dazu Adresse oder Breite und Länge.',
+    repeatedColumn: 'Zwei Spalten heißen „{{value}}“. Benenne eine um oder entferne sie.',
+    openQuote: 'Ein Anführungszeichen in Zeile {{value}} wird nie geschlossen.',
+    oversized: 'Der Eintrag in Zeile {{value}} ist viel zu lang.',
+    cutOff:
+      'Der Kalender bricht vor seinem Ende ab. Lade ihn noch einmal herunter oder exportiere ihn neu.',
+    missing: '{{field}} fehlt.',
+    noDate: 'Das Datum fehlt.',
+    badDate: '„{{value}}“ ist kein Datum und keine Uhrzeit. Schreib es wie 07.01.2027 und 19:30.',
+    ambiguousDate:
+      'Bei „{{value}}“ ist unklar, was Tag und was Monat ist. Schreib es wie 07.01.2027.',
+    conflictingDates:
+      '„{{value}}“ nennt mehr als einen Beginn oder ein Ende. Gib jedem Termin eine eigene Zeile.',
+    endWithoutStart: 'Es gibt eine Uhrzeit für das Ende, aber keine für den Beginn.',
+    endBeforeStart: 'Das Ende muss nach dem Beginn liegen.',
+    tooLong: 'Das dauert länger als {{value}} Tage.',
+    extraCells:
+      'Die Zeile hat mehr Zellen als die Kopfzeile. Setze Text, der „{{value}}“ enthält, in Anführungszeichen.',
+    badPosition: '„{{value}}“ ist keine Position. Schreib sie wie 49,2354 und 6,9969.',
+    noPosition: 'Die Koordinaten fehlen, und die Adresse nennt keinen Ort im Saarland.',
+    badEntry: 'Der Eintrag ist kein gültiges iCalendar: {{value}}',
+    unknownZone: 'Die Zeitzone „{{value}}“ ist unbekannt.',
+    badRule: 'Die Wiederholungsregel „{{value}}“ ist zu häufig oder zu ungewöhnlich.',
+    past: 'Schon vorbei.',
+    private: 'Als privat markiert.',
+    cancelled: 'Als abgesagt markiert.',
+    noComingDates: 'Die Wiederholungsregel ergibt keinen Termin in den nächsten {{value}} Wochen.',
+    duplicate: 'Derselbe Eintrag steht in Zeile {{value}}.',
+    deleted: 'Von der Redaktion gelöscht.',
+    changed: '{{field}} geändert.',
+    keptEdit: '{{field}}: Die Änderung der Redaktion bleibt.',
+    shortened: '{{field}} auf {{value}} Zeichen gekürzt.',
+    unknownWord: '{{field}}: „{{value}}“ ist unbekannt, deshalb gilt der Standard.',
+    badLink: '„{{value}}“ ist keine brauchbare Webadresse und wurde weggelassen.',
+    ignoredPosition: '„{{value}}“ ist keine Position und wurde weggelassen.',
+    farAway: 'Die Position {{value}} liegt weit außerhalb des Saarlands.',
+    unlocated:
+      '„{{value}}“ wurde im Saarland nicht gefunden, deshalb fehlt das Event auf der Karte.',
+    atDefaultPlace:
+      '„{{value}}“ ist kein bekannter Ort. Es gilt der Standard-Ort, und die Angabe steht in der Beschreibung.',
+    noPlace: 'Kein Ort angegeben.',
+    townCentre: 'Die Koordinaten fehlen, deshalb steht die Markierung in der Mitte von {{value}}.',
+    onlyThisDate: 'Die Änderung ist auch für spätere Termine gedacht, gilt aber nur für diesen.',
+    ignoredColumns: 'Diese Spalten wurden nicht gelesen: {{value}}',
+  },
+};

@@ -1,1 +1,80 @@
-export const imports = {};
+import {
+  IMPORT_FIELDS,
+  IMPORT_REASONS,
+  type ImportField,
+  type ImportReasonCode,
+} from '@debei/core/import-reasons';
+
+export const imports = {
+  title: 'Import',
+  kind: 'What the file holds',
+  events: {
+    label: 'Events',
+    formats: 'Calendar (.ics) or table (.csv), up to 10\u00a0MB',
+    columns:
+      'A table needs the columns Title and Date. It may also have Time, End, Place, Address, Category and Description.',
+  },
+  places: {
+    label: 'Places',
+    formats: 'Table (.csv), up to 10\u00a0MB',
+    columns:
+      'The table needs the columns Name and Address. It may also have Type, Lat, Lng, Note and Partner.',
+  },
+  file: 'File',
+  choose: 'Choose a file',
+  chosen: '{{size}} kB · Choose another',
+  noFile: 'Choose a file first.',
+  unopened: 'The file could not be opened, or has changed. Choose it again.',
+  source: 'Source',
+  sourceExample: 'Who sent the file?',
+  sourceHint: 'Use the same name next time, and its events are updated, not listed twice.',
+  earlierSources: 'Used before',
+  defaultPlace: 'Default place',
+  defaultCategory: 'Default category',
+  defaultsHint: 'The defaults apply to events that name no place or category of their own.',
+  preview: 'Show preview',
+  previewTitle: 'Preview',
+  notSavedYet: 'Nothing is saved yet. This is what the import would do.',
+  nothingNew: 'This file would change nothing.',
+  confirm_one: 'Import 1 change',
+  confirm_other: 'Import {{number}} changes',
+  running: {
+    title: 'Importing … {{percent}}%',
+    text: 'You can leave this screen. The import carries on.',
+  },
+  done: 'The import is complete.',
+  failed: {
+    title: 'The import did not go through',
+    text: 'Nothing was changed. You can safely try again.',
+  },
+  gone: {
+    title: 'This import is no longer here',
+    text: 'Uploads are kept for a day. Choose the file again.',
+  },
+  rowsByOutcome: 'Rows by outcome',
+  outcomes: {
+    created: 'New',
+    updated: 'Updated',
+    unchanged: 'Unchanged',
+    cancelled: 'Cancelled',
+    skipped: 'Skipped',
+    refused: 'Refused',
+    left: 'Left the file',
+  },
+  meanings: {
+    created: 'Public for everyone from the import on.',
+    updated: 'Answers, chats, picks and curators’ edits stay.',
+    unchanged: 'Already listed, with nothing to change.',
+    cancelled: 'Everyone who answered gets a notice.',
+    skipped: 'Left out on purpose.',
+    refused: 'Correct these rows and import the file again. The others do not wait for them.',
+    left: 'From an earlier file of this source. They stay listed until you cancel or delete them.',
+  },
+  row: 'Row {{row}}',
+  weeklyFrom: 'Weekly from {{date}}',
+  untitled: 'Without a title',
+  showMore: 'Show more',
+  unlisted: 'And {{number}} more',
+  fields: IMPORT_FIELDS as Record<ImportField, string>,
+  reasons: IMPORT_REASONS as Record<ImportReasonCode, string>,
+};

@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import { FILE_TOO_LARGE } from '@debei/core/import-reasons';
 import { LIMITS } from '@debei/core/limits';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
@@ -25,7 +26,7 @@ export const isCalendar = (text: string): boolean =>
   /^BEGIN:VCALENDAR/im.test(text.slice(0, SAMPLE_BYTES).trimStart());
 
 export const fileTooLarge = (): ImportRefusal =>
-  new ImportRefusal('fileTooLarge', LIMITS.importBytes / 2 ** 20);
+  new ImportRefusal(FILE_TOO_LARGE.code, FILE_TOO_LARGE.value);
 
 export function checkFileSize(bytes: number): void {
   if (bytes > LIMITS.importBytes) throw fileTooLarge();

@@ -12,7 +12,7 @@ export const matchKeyOf = ({ uid, title, location }: FileEvent): string =>
 /** Where a file names no place, the default place tells its events from another venue's. */
 export const isElsewhere = (
   { matchKey, defaultPlaceId }: ImportedEventRow,
-  placeId: string | undefined,
+  placeId?: string | null,
 ): boolean =>
   matchKey.endsWith(' at ') && Boolean(placeId && defaultPlaceId) && placeId !== defaultPlaceId;
 

@@ -67,14 +67,13 @@ export async function planEvents(
   options: ImportOptions,
   now: Instant,
 ): Promise<Plan> {
-  const { placeId, category } = options;
+  const { placeId, category, source: typedSource = '' } = options;
   const places = await stores.imported.currentPlaces();
   if (placeId && !places.some(({ id }) => id === placeId))
     throw invalidInput({ placeId: 'unknown_place' });
   const venueOf = venueFinder(places);
   const sources = await stores.imported.sources();
-  const source =
-    sources.find((known) => wordKey(known) === wordKey(options.source)) ?? options.source;
+  const source = sources.find((known) => wordKey(known) === wordKey(typedSource)) ?? typedSource;
   const earlier = await stores.imported.events(source);
   const stored = byId(await stores.events.byIds(earlier.map(({ id }) => id)));
   const writes: EventWrites = { created: [], detached: [], updated: [], remembered: [] };

@@ -61,6 +61,8 @@ export const ONCE = {
   skippedDates: [],
 } satisfies Partial<Schedule>;
 
+/** In characters. An entry is read in one go, while other requests wait. */
+export const LONGEST_ENTRY = 200_000;
 const QUOTED_LENGTH = 300;
 
 export const reason = (

@@ -7,6 +7,7 @@ import { paced } from '../paced';
 import {
   attempt,
   checkRowCount,
+  LONGEST_ENTRY,
   reason,
   ImportRefusal,
   rejection,
@@ -63,16 +64,18 @@ function refusingInvalid<Result>(read: () => Result): Result {
   }
 }
 
-function parseBlock({ text }: Block): ICAL.Component {
+function parseBlock({ row, text }: Block): ICAL.Component {
   const lines = text
     .replace(/[\r\n]+/g, '\n')
     .replace(/\n[ \t]/g, '')
     .split('\n');
-  // Some generators write every property they know, filled or not.
+  // Some generators write every property they know, filled or not, and embed whole pictures.
   const filled = lines
     .map((line) => line.trimEnd())
-    .filter((line) => !/^(RRULE|DURATION|GEO):$/i.test(line));
-  return refusingInvalid(() => ICAL.Component.fromString(filled.join('\n')));
+    .filter((line) => !/^(ATTACH|(RRULE|DURATION|GEO):$)/i.test(line));
+  const kept = filled.join('\n');
+  if (kept.length > LONGEST_ENTRY) throw new ImportRefusal('oversized', row);
+  return refusingInvalid(() => ICAL.Component.fromString(kept));
 }
 
 /** Entries that share a UID come out together. */

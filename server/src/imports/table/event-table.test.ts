@@ -14,6 +14,7 @@ describe('files as offices save them', () => {
 
   test.each([
     ['UTF-8', table, 2],
+    ['a million empty rows at the end', table + ';;;\r\n'.repeat(1_000_000), 2],
     ['a byte-order mark', `\ufeff${table}`, 2],
     ['Windows-1252', iconv.encode(table, 'windows-1252'), 2],
     ['UTF-16 with tabs', iconv.encode(table.replaceAll(';', '\t'), 'utf-16'), 2],
@@ -36,6 +37,7 @@ describe('files as offices save them', () => {
   });
 
   test.each([
+    ['oversized', `Titel;Datum\n${'Fest'.repeat(100_000)};7.1.27`],
     ['workbook', 'PK\x03\x04workbook'],
     ['pdf', '%PDF-1.7'],
     ['notText', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex')],

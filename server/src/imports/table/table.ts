@@ -3,12 +3,14 @@ import { Readable } from 'node:stream';
 import type { ImportReasonCode } from '@debei/core/import-reasons';
 import { CsvError, parse } from 'csv-parse';
 import { paced } from '../paced';
-import { checkRowCount, reason, ImportRefusal, type Reading } from '../rows';
+import { checkRowCount, LONGEST_ENTRY, reason, ImportRefusal, type Reading } from '../rows';
 import { wordKey } from '../words';
 
 const DELIMITERS = [';', ',', '\t', '|'];
 const HEADER_WITHIN = { rows: 30, characters: 32_768 };
-const CHUNK_BYTES = 8192;
+const CHUNK_BYTES = 2048;
+/** Empty rows cost time too, so this many of them count as one towards the limit. */
+const EMPTY_ROWS_PER_ROW = 5;
 const NO_VALUE = /^([-–—]+|#?n\/[av]|null|k\. ?a\.)$/i;
 
 export interface Layout<Column extends string> {
@@ -42,6 +44,22 @@ const recordsOf = (text: string, delimiter: string, isExcerpt = false): AsyncIte
       skip_records_with_error: isExcerpt,
     }),
   );
+
+/** Spreadsheets save every row that was ever formatted, up to a million empty ones. */
+function withoutEmptyTail(text: string, delimiter: string): string {
+  const blank = `${delimiter} \r\n`;
+  let end = text.length;
+  while (end > 0 && blank.includes(text.charAt(end - 1))) end--;
+  return text.slice(0, end);
+}
+
+async function checkLines(text: string): Promise<void> {
+  let line = 0;
+  for await (const [{ length }] of paced(text.matchAll(/[^\r\n]+/g))) {
+    line++;
+    if (length > LONGEST_ENTRY) throw new ImportRefusal('oversized', line);
+  }
+}
 
 interface Header<Column> {
   row: number;
@@ -103,12 +121,15 @@ export async function readTable<Column extends string>(
   );
   if (repeated) throw new ImportRefusal('repeatedColumn', repeated);
 
+  const body = withoutEmptyTail(text, header.delimiter);
+  await checkLines(body);
   const rows: TableRow<Column>[] = [];
   let row = 0;
   try {
-    for await (const record of recordsOf(text, header.delimiter)) {
+    for await (const record of recordsOf(body, header.delimiter)) {
       if (++row <= header.row) continue;
-      const cells = record.map((cell) => cell.trim());
+      checkRowCount(row / EMPTY_ROWS_PER_ROW);
+      const cells = record.map((cell) => cell.slice(0, LONGEST_ENTRY).trim());
       // Printed lists repeat their header on every page.
       if (cells.every((cell, index) => !cell || cell === header.names[index])) continue;
       checkRowCount(rows.push(tableRow(header, row, cells)));

@@ -1,0 +1,114 @@
+import type { ImportReport, ImportRun } from '@debei/core/schemas/imports';
+import { useRouter } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Eye from 'lucide-react-native/icons/eye';
+import FileUp from 'lucide-react-native/icons/file-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { isGone } from '@/api/errors';
+import { useConfirmImportMutation, useGetImportQuery, useImportState } from '@/api/imports';
+import { QueryState } from '@/components/shell/QueryState';
+import { BackHeader } from '@/components/ui/BackHeader';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { useFormat } from '@/hooks/useFormat';
+import { useWrite } from '@/hooks/useWrite';
+import { ImportProgress } from './ImportProgress';
+import { ImportReportView } from './ImportReportView';
+
+const POLL_MS = 500;
+
+const changesIn = ({ counts }: ImportReport): number =>
+  counts.created + counts.updated + counts.cancelled;
+
+function NextStep({ run: { id, state, report } }: { run: ImportRun }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const format = useFormat();
+  const write = useWrite();
+  const [confirmImport, { isLoading }] = useConfirmImportMutation();
+  const count = report ? changesIn(report) : 0;
+
+  if (state === 'done' || (state === 'previewed' && count === 0)) {
+    return <Button label={t('common.done')} onPress={() => router.dismissTo('/curator')} />;
+  }
+  return (
+    <Button
+      label={
+        state === 'failed'
+          ? t('common.retry')
+          : t('imports.confirm', { count, number: format.number(count) })
+      }
+      busy={isLoading}
+      onPress={() => void write(() => confirmImport(id))}
+    />
+  );
+}
+
+function RunState({ run: { state, percent, report } }: { run: ImportRun }) {
+  const { t } = useTranslation();
+  if (state === 'failed')
+    return (
+      <EmptyState
+        icon={TriangleAlert}
+        title={t('imports.failed.title')}
+        text={t('imports.failed.text')}
+      />
+    );
+  if (state === 'running' || !report) return <ImportProgress percent={percent} />;
+  return (
+    <>
+      {state === 'done' ? (
+        <Banner icon={CircleCheck} tone="positive" message={t('imports.done')} />
+      ) : (
+        <Banner
+          icon={Eye}
+          message={t(changesIn(report) > 0 ? 'imports.notSavedYet' : 'imports.nothingNew')}
+        />
+      )}
+      <ImportReportView report={report} />
+    </>
+  );
+}
+
+export function ImportRunScreen({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { data, error } = useImportState(id);
+  const run = isGone(error) ? undefined : data;
+  const isRunning = run?.state === 'running';
+  const query = useGetImportQuery(id, { pollingInterval: isRunning ? POLL_MS : 0 });
+
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title={t(run?.state === 'previewed' ? 'imports.previewTitle' : 'imports.title')}
+          fallback="/curator/import"
+        />
+      }
+      footer={run && !isRunning && <NextStep run={run} />}
+    >
+      <QueryState
+        query={query}
+        skeleton={<SkeletonRows />}
+        gone={
+          <EmptyState
+            icon={FileUp}
+            title={t('imports.gone.title')}
+            text={t('imports.gone.text')}
+            action={{
+              label: t('imports.choose'),
+              onPress: () => router.replace('/curator/import'),
+            }}
+          />
+        }
+      >
+        {(loaded) => <RunState run={loaded} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ImportReason } from '@debei/core/import-reasons';
+import { useTranslation } from 'react-i18next';
+
+export function useReasonText(): (reason: ImportReason) => string {
+  const { t } = useTranslation();
+  return ({ code, field, value = '' }) =>
+    t(`imports.reasons.${code}`, { value, field: field ? t(`imports.fields.${field}`) : '' });
+}

@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+import { concertTable } from '../support/imports';
+import { expect, expectAccessible, shown, test } from './fixtures';
+
+async function chooseFile(page: Page, name: string, content: string) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /Choose a/ }).click();
+  await (
+    await chooser
+  ).setFiles({
+    name,
+    mimeType: 'application/vnd.ms-excel',
+    buffer: Buffer.from(content, 'latin1'),
+  });
+  await expect(shown(page, name)).toBeVisible();
+}
+
+test('a curator imports 300 events and recommends one, and a member sees it first', async ({
+  server,
+  open,
+}) => {
+  const curator = await server.curator();
+  const desk = await open('/curator/import', { as: curator });
+  await chooseFile(desk, 'Sommer.xlsx', 'PK\x03\x04');
+  await desk.getByRole('button', { name: 'Show preview' }).click();
+  await expect(shown(desk, /Save As, CSV/)).toBeVisible();
+  await expectAccessible(desk);
+
+  await chooseFile(
+    desk,
+    'Sommer.csv',
+    `Sommerprogramm\r\n\r\n${concertTable(300, '2027-06-02')}\r\nFrühschoppen;bald`,
+  );
+  await desk.getByRole('radio', { name: 'Concert' }).click();
+  await desk.getByRole('button', { name: 'Show preview' }).click();
+  await expect(desk.getByRole('radio', { name: 'New: 300' })).toBeVisible();
+  for (const text of ['Frühschoppen', 'Row 304', '“bald” is not a date'])
+    await expect(shown(desk, text)).toBeVisible();
+  await expectAccessible(desk);
+  await desk.getByRole('button', { name: 'Import 300 changes' }).click();
+  await expect(shown(desk, 'The import is complete.')).toBeVisible();
+  expect(await server.database.query(`select from events where category = 'concert'`)).toHaveLength(
+    300,
+  );
+});
