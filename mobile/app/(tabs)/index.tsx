@@ -1,1 +1,1 @@
-export { View as default } from 'react-native';
+export { DiscoverScreen as default } from '@/components/discover/DiscoverScreen';

@@ -1,4 +1,5 @@
 import { sessionApi } from '@/api/session';
+import { useDevicePosition } from '@/components/location/useDevicePosition';
 import { useLocaleSync } from '@/components/profile/useLocaleSync';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useScriptPreload } from './useScriptPreload';
@@ -6,6 +7,7 @@ import { useScriptPreload } from './useScriptPreload';
 /** The hooks that run for as long as someone is signed in. Mounted afresh for each account. */
 export function SignedInEffects() {
   sessionApi.endpoints.sessionUser.useQuerySubscription();
+  useDevicePosition();
   useLiveUpdates();
   useLocaleSync();
   useScriptPreload();

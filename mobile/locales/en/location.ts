@@ -1,1 +1,45 @@
-export const location = {};
+export const location = {
+  title: 'Location',
+  question: 'Where should we measure distances from?',
+  unset: 'Not chosen yet',
+  searching: 'Finding you…',
+  origin: {
+    device: 'Near you',
+    home: 'Around {{town}}',
+    none: 'Choose a location',
+    noFix: 'No position found',
+    farAway: 'Far from Saarland',
+    spoken: 'Location: {{origin}}',
+  },
+  device: {
+    title: 'My current location',
+    hint: 'Only for distances, never saved',
+    found: 'Near {{town}}, never saved',
+  },
+  home: {
+    title: 'My home town',
+    hint: 'Any town in Saarland',
+    named: 'Home town: {{town}}',
+    choose: 'Choose a home town',
+    change: 'Change home town',
+  },
+  off: { title: 'No location', hint: 'Without distances' },
+  trouble: {
+    undetermined: 'Location isn’t allowed on this device yet',
+    denied: 'Location wasn’t allowed',
+    blocked: 'Location is blocked',
+    noFix: 'We couldn’t find your position',
+    farAway: 'You’re far from Saarland',
+  },
+  unblock: {
+    phone: 'You can allow it in your phone’s settings.',
+    browser: 'You can allow it in your browser’s settings for this site.',
+  },
+  checkDevice: 'Check that location services are on.',
+  fallback: {
+    home: 'For now, distances count from {{town}}.',
+    none: 'Choose a home town to see distances.',
+  },
+  allow: 'Allow location',
+  openSettings: 'Open settings',
+};

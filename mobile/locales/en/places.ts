@@ -1,1 +1,18 @@
-export const places = {};
+export const places = {
+  search: 'Search by name, street or town',
+  partner: 'Partner',
+  byName: 'A to Z',
+  events_one: '{{number}} coming event',
+  events_other: '{{number}} coming events',
+  noMatch: { title: 'No places match these filters' },
+  nothing: {
+    title: 'No places are listed yet',
+    text: 'You can still plan something at any address.',
+  },
+  address: 'Address',
+  note: 'Opening hours and notes',
+  coming: 'Coming up here',
+  noEvents: { title: 'Nothing is planned here yet', text: 'Pick a time and bring your friends.' },
+  plan: 'Plan something here',
+  gone: { title: 'This place is no longer listed', action: 'Browse places' },
+};

@@ -1,0 +1,39 @@
+import type { EventCard } from '@debei/core/schemas/event';
+import type { Page } from '@debei/core/schemas/fields';
+import type { PlaceCard, PlaceFilters, PlacePin, PlacesQuery } from '@debei/core/schemas/place';
+import type { PlaceDetail } from '@debei/core/schemas/place-detail';
+import { api } from './base';
+import { byCursor, pageRequest, type Cursor } from './paging';
+
+const pathOf = (id: string): string => `/places/${encodeURIComponent(id)}`;
+
+// A place counts its events, so it also goes stale with the lists of those.
+const placesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    places: build.infiniteQuery<Page<PlaceCard>, Partial<PlacesQuery>, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ queryArg, pageParam }) => pageRequest('/places', pageParam, queryArg),
+      providesTags: ['Place', 'EventList'],
+    }),
+    placePins: build.query<Page<PlacePin>, PlaceFilters>({
+      query: (params) => ({ url: '/places/pins', params }),
+      providesTags: ['Place'],
+    }),
+    getPlace: build.query<PlaceDetail, string>({
+      query: pathOf,
+      providesTags: ['Place', 'EventList'],
+    }),
+    eventsAtPlace: build.infiniteQuery<Page<EventCard>, string, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ queryArg, pageParam }) => pageRequest(`${pathOf(queryArg)}/events`, pageParam),
+      providesTags: ['Place', 'EventList'],
+    }),
+  }),
+});
+
+export const {
+  usePlacesInfiniteQuery,
+  usePlacePinsQuery,
+  useGetPlaceQuery,
+  useEventsAtPlaceInfiniteQuery,
+} = placesApi;

@@ -1,0 +1,1 @@
+export { RecommendedScreen as default } from '@/components/discover/RecommendedScreen';

@@ -1,0 +1,64 @@
+import type { Page } from '@debei/core/schemas/fields';
+import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOrigin } from '@/components/location/useOrigin';
+import { PinMap } from '@/components/map/PinMap';
+import type { Pin, PinMapProps } from '@/components/map/types';
+import { QueryState } from '@/components/shell/QueryState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { space } from '@/theme/tokens';
+
+interface Props<Item> extends Pick<PinMapProps, 'counts'> {
+  query: ComponentProps<typeof QueryState<Page<Item>>>['query'];
+  /** Must not change between renders, or the pins are clustered again. */
+  toPin: (item: Item) => Pin;
+  renderPreview: (pin: Pin) => ReactNode;
+  /** Lies on the map when there are no pins. */
+  empty: ReactNode;
+}
+
+/** All matches as pins, with a card for the one that was tapped. */
+export function ResultMap<Item>({ query, counts, toPin, renderPreview, empty }: Props<Item>) {
+  const { origin } = useOrigin();
+  const [selectedId, setSelectedId] = useState<string>();
+  const [cardHeight, setCardHeight] = useState(0);
+  const items = query.data?.items;
+  const pins = useMemo(() => items?.map(toPin) ?? [], [items, toPin]);
+  const selected = pins.find(({ id }) => id === selectedId);
+  const card = selected ? renderPreview(selected) : pins.length === 0 && empty;
+
+  return (
+    <QueryState query={query} skeleton={<Skeleton height="100%" radius={0} />}>
+      <PinMap
+        pins={pins}
+        counts={counts}
+        origin={origin}
+        selectedId={selected?.id ?? null}
+        onSelect={(pin) => setSelectedId(pin?.id)}
+        bottomInset={card ? cardHeight : 0}
+      />
+      {card && (
+        <View
+          aria-live="polite"
+          onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+          style={styles.card}
+        >
+          {card}
+        </View>
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: space.xs,
+    padding: space.gutter,
+    paddingTop: 0,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,87 @@
+import type { EventCard } from '@debei/core/schemas/event';
+import { whereInWords } from '@debei/core/where';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { WeatherChip } from '@/components/weather/WeatherChip';
+import { space } from '@/theme/tokens';
+import { openEvent } from './openEvent';
+import { PictureRow } from './PictureRow';
+import { Turnout } from './Turnout';
+import { useCardWords } from './useCardWords';
+import { Whereabouts } from './Whereabouts';
+
+interface Props {
+  event: EventCard;
+  /** A heading above already names the day. */
+  underDay?: boolean;
+  /** The screen already names the place. */
+  atPlace?: boolean;
+  /** A button at the right, outside the row's own target. */
+  trailing?: ReactNode;
+  /** Further lines under the place. */
+  children?: ReactNode;
+}
+
+export function EventRow({ event, underDay, atPlace, trailing, children }: Props) {
+  const { t } = useTranslation();
+  const { isOnNow, when, venue, distance } = useCardWords(event, underDay);
+  const marks = [
+    event.recommended && { icon: Star, label: t('event.tags.recommended') },
+    event.recurrence === 'weekly' && { icon: Repeat, label: t('invite.link.weekly') },
+  ].filter((mark) => mark !== false);
+
+  return (
+    <PictureRow
+      testID="event-row"
+      picture={{ category: event.category, seed: event.id }}
+      trailing={trailing}
+      onPress={() => openEvent(event)}
+    >
+      <View style={styles.top}>
+        <View style={styles.when}>
+          <Text
+            variant="label"
+            weight="bold"
+            color={isOnNow ? 'positive' : 'accent'}
+            style={styles.time}
+          >
+            {when}
+          </Text>
+          {marks.map(({ icon, label }) => (
+            <View key={label} role="img" aria-label={label}>
+              <Icon icon={icon} size={14} color="accent" />
+            </View>
+          ))}
+        </View>
+        <WeatherChip {...event} eventId={event.id} />
+      </View>
+      <Text variant="strong" numberOfLines={2}>
+        {event.title}
+      </Text>
+      {/* Without a distance, the town says how far it is. */}
+      {!atPlace && (
+        <Whereabouts where={distance ? venue : whereInWords(event)} distance={distance} />
+      )}
+      {children}
+      {event.status === 'cancelled' ? (
+        <Tag tone="danger" label={t('event.tags.cancelled')} style={styles.cancelled} />
+      ) : (
+        (event.friendsGoingCount > 0 || event.myAnswer === 'going') && <Turnout event={event} />
+      )}
+    </PictureRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As high as the weather chip, so that nothing moves when it arrives.
+  top: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  when: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  time: { flexShrink: 1 },
+  cancelled: { marginTop: space.xs },
+});

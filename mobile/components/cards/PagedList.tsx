@@ -1,0 +1,87 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ComponentProps, ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { QueryState } from '@/components/shell/QueryState';
+import { Button } from '@/components/ui/Button';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { size, space } from '@/theme/tokens';
+
+/** The result of an infinite query's hook. */
+export interface PagedQuery extends Omit<ComponentProps<typeof QueryState>['query'], 'refetch'> {
+  isUninitialized: boolean;
+  hasNextPage: boolean;
+  fetchNextPage(): unknown;
+  refetch(options?: { refetchCachedPages: boolean }): unknown;
+}
+
+interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType'> {
+  ref?: Ref<FlashListRef<Item>>;
+  query: PagedQuery;
+  items: readonly Item[];
+  renderRow: (item: Item) => ReactNode;
+  header?: ReactElement;
+  /** Shown when the server has answered with nothing. */
+  empty: ReactNode;
+  /** What else a pull refreshes. */
+  alsoRefresh?: Parameters<typeof usePullToRefresh>;
+  underFab?: boolean;
+}
+
+/** An endless list with pull to refresh and its loading, failed and offline states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  items,
+  renderRow,
+  header,
+  empty,
+  alsoRefresh = [],
+  underFab,
+  ...list
+}: Props<Item>) {
+  const { t } = useTranslation();
+  const { error, currentData, isFetching, isUninitialized, hasNextPage } = query;
+  const refreshControl = usePullToRefresh(
+    // A pull happens at the top, where the pages further down are of no use.
+    { isUninitialized, refetch: () => query.refetch({ refetchCachedPages: false }) },
+    ...alsoRefresh,
+  );
+  const loadMore = (): void => void query.fetchNextPage();
+
+  const more =
+    error && !isFetching ? (
+      <Button label={t('discover.loadMore')} variant="secondary" onPress={loadMore} />
+    ) : (
+      <SkeletonRows count={1} />
+    );
+
+  return (
+    <FlashList
+      {...list}
+      // The rows of an earlier search may bridge a wait, but must not pass for the answer.
+      data={error && !currentData ? [] : items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryState query={query} skeleton={<SkeletonRows style={styles.row} />}>
+          {empty}
+        </QueryState>
+      }
+      ListFooterComponent={hasNextPage ? <View style={styles.row}>{more}</View> : null}
+      onEndReached={hasNextPage && !isFetching && !error ? loadMore : undefined}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={underFab ? styles.underFab : styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.gutter, paddingTop: 2, paddingBottom: space.sm },
+  content: { paddingBottom: space.lg },
+  underFab: { paddingBottom: size.fabClearance },
+});

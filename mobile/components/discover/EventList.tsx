@@ -1,0 +1,78 @@
+import type { EventsQuery } from '@debei/core/schemas/discover';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEventsInfiniteQuery, useRecommendedInfiniteQuery } from '@/api/discover';
+import { itemsOf } from '@/api/paging';
+import type { NoResults } from '@/components/browse/useNoResults';
+import { useResultList } from '@/components/browse/useResultList';
+import { EventRow } from '@/components/cards/EventRow';
+import { PagedList } from '@/components/cards/PagedList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { WeatherChips } from '@/components/weather/WeatherChips';
+import { useFormat } from '@/hooks/useFormat';
+import { underDayHeadings, underOneHeading, type ListItem } from './listItems';
+import { PersonaliseOffer } from './PersonaliseOffer';
+import { RecommendedRow } from './RecommendedRow';
+import { useWhySheet } from './useWhySheet';
+
+const TOP_TEN = { limit: 10 };
+
+interface Props {
+  request: Partial<EventsQuery>;
+  /** The filters in force. They take the place of the Recommended row. */
+  summary: ReactElement | null;
+  noResults: NoResults;
+}
+
+export function EventList({ request, summary, noResults }: Props) {
+  const { t } = useTranslation();
+  const { today, dayHeading } = useFormat();
+  const why = useWhySheet();
+  const list = useResultList<ListItem>(request);
+  const events = useEventsInfiniteQuery(request);
+  const recommended = useRecommendedInfiniteQuery(TOP_TEN);
+  const pages = events.data?.pages;
+  const items = useMemo(
+    () =>
+      pages?.[0]?.sort === 'nearest'
+        ? underOneHeading(itemsOf(pages))
+        : underDayHeadings(itemsOf(pages), today),
+    [pages, today],
+  );
+
+  function renderRow(item: ListItem): ReactNode {
+    if (item.kind === 'event') return <EventRow event={item.event} underDay={item.underDay} />;
+    return (
+      <SectionHeading
+        title={item.kind === 'day' ? dayHeading(item.day) : t('discover.filters.nearest')}
+      />
+    );
+  }
+
+  const suggestions = (
+    <>
+      {(recommended.data || recommended.isFetching) && (
+        <RecommendedRow pages={recommended.data?.pages} onExplain={why.explain} />
+      )}
+      {items.length > 0 && <PersonaliseOffer onAccept={why.personalise} />}
+    </>
+  );
+
+  return (
+    <WeatherChips pages={pages}>
+      <PagedList
+        ref={list}
+        query={events}
+        alsoRefresh={[recommended]}
+        items={items}
+        getItemType={({ kind }) => kind}
+        renderRow={renderRow}
+        header={summary ?? suggestions}
+        empty={<EmptyState {...noResults} />}
+        underFab
+      />
+      {why.sheet}
+    </WeatherChips>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Filtering } from '@/components/browse/useFilters';
+import { dotted } from '@/components/cards/useCardWords';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/theme/tokens';
+import type { Filters } from './filters';
+import { useFilterWords } from './useFilterWords';
+
+/** Names every filter in force, since some of their chips are scrolled out of sight. */
+export function FilterSummary({ filtering }: { filtering: Filtering<Filters> }) {
+  const { t } = useTranslation();
+  const words = useFilterWords(filtering.applied);
+  return (
+    <View style={styles.line}>
+      <Text variant="small" color="softInk" style={styles.words}>
+        {dotted(...Object.values(words))}
+      </Text>
+      <Button label={t('common.reset')} variant="quiet" compact onPress={filtering.reset} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.gutter,
+    paddingRight: space.md,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import type { RecommendedCard } from '@debei/core/schemas/discover';
+import { dayOf } from '@debei/core/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { openEvent } from '@/components/cards/openEvent';
+import { Turnout } from '@/components/cards/Turnout';
+import { dotted, useCardWords } from '@/components/cards/useCardWords';
+import { Artwork } from '@/components/ui/Artwork';
+import { Card } from '@/components/ui/Card';
+import { DateBadge } from '@/components/ui/DateBadge';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { WeatherChip } from '@/components/weather/WeatherChip';
+import { radius, size, space } from '@/theme/tokens';
+import { ReasonTags } from './ReasonTags';
+
+export const PICTURE_HEIGHT = 128;
+const INSET = 10;
+
+interface Props {
+  event: RecommendedCard;
+  onExplain: (event: RecommendedCard) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function RecommendedTile({ event, onExplain, style }: Props) {
+  const { t } = useTranslation();
+  const { when, venue } = useCardWords(event);
+  return (
+    <View style={style}>
+      <Card flush testID="recommended-card" onPress={() => openEvent(event)} style={styles.grow}>
+        <Artwork category={event.category} seed={event.id} iconSize={60} style={styles.picture}>
+          <DateBadge day={dayOf(event.startAt)} style={styles.date} />
+          <WeatherChip {...event} eventId={event.id} style={styles.weather} />
+        </Artwork>
+        <View style={[styles.grow, styles.words]}>
+          <Text variant="strong" numberOfLines={2}>
+            {event.title}
+          </Text>
+          <Text variant="small" color="softInk" numberOfLines={1}>
+            {dotted(when, venue)}
+          </Text>
+          <View style={styles.grow} />
+          <ReasonTags event={event} />
+          <Turnout event={event} />
+        </View>
+      </Card>
+      <Touchable
+        aria-label={t('discover.why.about', { title: event.title })}
+        onPress={() => onExplain(event)}
+        style={styles.why}
+      >
+        <Tag tone="neutral" label={t('discover.why.title')} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  picture: { height: PICTURE_HEIGHT },
+  date: { position: 'absolute', top: INSET, left: INSET },
+  weather: { position: 'absolute', top: INSET, right: INSET },
+  words: { padding: space.md, paddingBottom: INSET },
+  why: {
+    position: 'absolute',
+    top: PICTURE_HEIGHT - size.target,
+    right: 0,
+    justifyContent: 'center',
+    paddingHorizontal: INSET,
+    borderRadius: radius.control,
+  },
+});

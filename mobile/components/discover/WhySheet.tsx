@@ -1,0 +1,55 @@
+import type { RecommendedCard } from '@debei/core/schemas/discover';
+import { router } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { LocationSettings } from '@/components/location/LocationSettings';
+import { PersonaliseSwitch } from '@/components/profile/PersonaliseSwitch';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useMe } from '@/hooks/useMe';
+import { ReasonList } from './ReasonList';
+
+interface Props {
+  /** Without an event, the sheet is the answer to the offer to personalise. */
+  event?: RecommendedCard;
+  onClose: () => void;
+}
+
+/** Why an event is recommended, and the settings that decide it. */
+export function WhySheet({ event, onClose }: Props) {
+  const { t } = useTranslation();
+  const interests = useMe().interests.map((category) => t(`vocabulary.categories.${category}`));
+
+  function editInterests(): void {
+    onClose();
+    router.push('/profile/interests');
+  }
+
+  return (
+    <Sheet title={t(event ? 'discover.why.title' : 'discover.why.settings')} onClose={onClose}>
+      {event && (
+        <>
+          <ReasonList event={event} />
+          <SectionHeading title={t('discover.why.settings')} />
+        </>
+      )}
+      <RowGroup>
+        <PersonaliseSwitch icon={Sparkles} />
+        <ListRow
+          icon={Heart}
+          title={t('profile.interests')}
+          subtitle={interests.join(', ') || t('profile.noInterests')}
+          onPress={editInterests}
+        />
+        <LocationSettings personalises={!event} />
+      </RowGroup>
+      <Text variant="small" color="softInk">
+        {t('discover.why.order')}
+      </Text>
+    </Sheet>
+  );
+}
