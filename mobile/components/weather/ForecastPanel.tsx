@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.xs,
   },
-  message: { flexGrow: 1, flexShrink: 1 },
-  words: { flexShrink: 1 },
+  message: { flexGrow: 1, flexBasis: 180 },
+  words: { flex: 1 },
 });

@@ -1,0 +1,61 @@
+import { HOUR, SECOND } from '@debei/core/time';
+import type { Page } from '@playwright/test';
+import { at } from '../support/clock';
+import { expect, expectAccessible, test } from './fixtures';
+
+const env = { WEATHER_CREDIT: 'Made-up weather', WEATHER_CREDIT_URL: 'https://weather.example' };
+test.use({ serverOptions: { env } });
+
+const JAZZ = { title: 'Jazz by the river', startAt: at('2027-06-02 20:00') };
+const cardOn = (page: Page) => page.getByRole('region', { name: 'Weather' });
+
+test('the weather card expands, follows the date and never outlives its hour', async ({
+  server,
+  open,
+  travel,
+}) => {
+  const event = await server.publicEvent({
+    ...JAZZ,
+    recurrence: 'weekly',
+    place: await server.place(),
+  });
+  const page = await open(`/events/${event.id}`, { as: await server.member('Mara') });
+  const card = cardOn(page);
+
+  await card.getByRole('button', { name: '17° Partly cloudy 10% rain at the start' }).click();
+  await expect(card.getByRole('img', { name: '22:00, Light rain, 15°, 65% rain' })).toBeVisible();
+  await expect(card).toContainText('Rain possible from 22:00');
+  await expect(card).toContainText('As of 12:0');
+  await expect(card.getByRole('link', { name: 'Made-up weather' })).toBeVisible();
+  await expectAccessible(page);
+
+  const dates = page.getByRole('group').getByRole('button', { name: /June/ });
+  await dates.nth(1).click();
+  await expect(dates.nth(1)).toHaveAttribute('aria-pressed', 'true');
+  await expect(card).toBeHidden();
+  await dates.first().click();
+  await expect(card).toContainText('17°');
+  expect(server.weather.requests).toBe(1);
+
+  await page.context().setOffline(true);
+  await travel(HOUR + 60 * SECOND);
+  await expect(card).toContainText('Forecast unavailable');
+  await page.context().setOffline(false);
+  await expect(card).toContainText('As of 13:0');
+});
+
+test('a slow forecast holds up nothing, and Retry brings it', async ({ server, open }) => {
+  server.weather.mode = 'slow';
+  const event = await server.publicEvent({ ...JAZZ, place: await server.place() });
+  const page = await open(`/events/${event.id}`, { as: await server.member('Mara') });
+  const card = cardOn(page);
+
+  await card.getByRole('progressbar', { name: 'Loading the forecast' }).waitFor();
+  await expect(page.getByRole('heading', { name: JAZZ.title })).toBeVisible();
+  await expect(card).toContainText('Forecast unavailable');
+
+  server.weather.mode = 'ok';
+  server.clock.advance(30 * SECOND);
+  await card.getByRole('button', { name: 'Retry' }).click();
+  await expect(card).toContainText('Partly cloudy');
+});
