@@ -14,7 +14,7 @@ export type SocketReply = { ok: true } | { ok: false; code: ErrorCode };
 export interface ServerEvents {
   stale: (stale: Stale) => void;
   'message:new': (message: ChatMessage) => void;
-  'message:ack': (ack: { id: string; clientId: string }) => void;
+  'message:ack': (ack: Pick<ChatMessage, 'id' | 'clientId' | 'channelId' | 'seq'>) => void;
   'message:error': (refusal: { clientId: string; code: ErrorCode; retryAfterMs?: number }) => void;
 }
 
@@ -23,4 +23,21 @@ export interface ClientEvents {
   message: (message: { clientId: string; text: string; channelId?: string }) => void;
   /** Names the event on screen, or none, so that strangers' answers to it arrive too. */
   watch: (request: { eventId: string | null }, reply?: (reply: SocketReply) => void) => void;
+}
+
+export interface SocketEvents extends ServerEvents {
+  connect: () => void;
+  disconnect: () => void;
+}
+
+/** The app's end of the connection. */
+export interface ClientSocket {
+  isConnected(): boolean;
+  /** A listener outlives connections. Gives the function that removes it. */
+  on<Event extends keyof SocketEvents>(event: Event, listener: SocketEvents[Event]): () => void;
+  /** Dropped while disconnected: whatever matters is sent again on `connect`. */
+  emit<Event extends keyof ClientEvents>(
+    event: Event,
+    ...args: Parameters<ClientEvents[Event]>
+  ): void;
 }

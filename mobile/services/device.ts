@@ -1,3 +1,5 @@
+import { Outbox } from '@debei/core/chat/outbox';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { documents } from './documents';
@@ -10,6 +12,8 @@ import { createSocket } from './socket';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
 
+const socket = createSocket(serverOrigin);
+
 export const deviceServices: Services = {
   camera,
   connectivity,
@@ -17,8 +21,9 @@ export const deviceServices: Services = {
   location,
   mapsApp,
   notifications,
+  outbox: new Outbox(AsyncStorage, socket),
   photos: { pick: async () => (await import('./photos')).pickPhoto() },
   sharing,
-  socket: createSocket(serverOrigin),
+  socket,
   tokenStorage,
 };

@@ -1,6 +1,7 @@
 /** All that the app asks of the device. Phones and the browser each have their own version. */
+import type { Outbox } from '@debei/core/chat/outbox';
 import type { Position } from '@debei/core/distance';
-import type { ClientEvents, ServerEvents } from '@debei/core/live';
+import type { ClientSocket } from '@debei/core/live';
 import type { CameraViewProps } from 'expo-camera';
 import type { ComponentType } from 'react';
 
@@ -21,22 +22,9 @@ export interface ConnectivityService {
   onChange(listener: (connected: boolean) => void): Unsubscribe;
 }
 
-export interface SocketEvents extends ServerEvents {
-  connect: () => void;
-  disconnect: () => void;
-}
-
-export interface SocketService {
+export interface SocketService extends ClientSocket {
   /** Connects, and keeps reconnecting until the returned function is called. */
   open(token: string): () => void;
-  isConnected(): boolean;
-  /** A listener outlives connections. */
-  on<Event extends keyof SocketEvents>(event: Event, listener: SocketEvents[Event]): Unsubscribe;
-  /** Dropped while disconnected: whatever matters is sent again on `connect`. */
-  emit<Event extends keyof ClientEvents>(
-    event: Event,
-    ...args: Parameters<ClientEvents[Event]>
-  ): void;
 }
 
 export interface SharingService {
@@ -113,6 +101,7 @@ export interface Services {
   tokenStorage: TokenStorage;
   connectivity: ConnectivityService;
   socket: SocketService;
+  outbox: Outbox;
   sharing: SharingService;
   location: LocationService;
   mapsApp: MapsAppService;

@@ -7,7 +7,7 @@ import { offlineCacheCleared, offlineCacheMiddleware } from './offlineCache';
 import { createRootReducer, type RootState } from './rootReducer';
 import { selectToken, selectUser, signedIn, signedOut, userUpdated } from './session';
 
-function listeners({ tokenStorage, notifications }: Services) {
+function listeners({ tokenStorage, notifications, outbox }: Services) {
   const { middleware, startListening } = createListenerMiddleware<RootState>();
 
   startListening({
@@ -26,6 +26,12 @@ function listeners({ tokenStorage, notifications }: Services) {
   startListening({
     matcher: isAnyOf(signedIn, signedOut),
     effect: (_action, { getState }) => tokenStorage.save(selectToken(getState())),
+  });
+
+  startListening({
+    actionCreator: signedOut,
+    // After a session has expired, unsent messages wait for their author to sign in again.
+    effect: ({ payload: reason }) => (reason === 'expired' ? undefined : outbox.clear()),
   });
 
   startListening({

@@ -1,3 +1,6 @@
+import { Outbox } from '@debei/core/chat/outbox';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 function emitter() {
   const subscriptions = new Set();
   return {
@@ -81,5 +84,5 @@ export function testServices(overrides = {}, storedToken = null) {
   for (const [name, methods] of Object.entries(overrides)) {
     defaults[name] = Object.assign(defaults[name] ?? {}, methods);
   }
-  return defaults;
+  return { ...defaults, outbox: new Outbox(AsyncStorage, defaults.socket) };
 }

@@ -1,5 +1,6 @@
 import { sessionApi } from '@/api/session';
 import { useDevicePosition } from '@/components/location/useDevicePosition';
+import { useChatSession } from '@/components/chat/useChatSession';
 import { useLocaleSync } from '@/components/profile/useLocaleSync';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useScriptPreload } from './useScriptPreload';
@@ -9,6 +10,7 @@ export function SignedInEffects() {
   sessionApi.endpoints.sessionUser.useQuerySubscription();
   useDevicePosition();
   useLiveUpdates();
+  useChatSession();
   useLocaleSync();
   useScriptPreload();
   return null;

@@ -1,10 +1,36 @@
+import type { Instant } from '@debei/core/time';
+
+/** Exists from a chat's first message on. */
+export interface ChatRow {
+  eventId: string;
+  lastSeq: number;
+  /** Counts the changes to messages that were already sent. */
+  revision: number;
+}
+
 /** Someone who has been going or maybe, and has not left the chat since. */
 export interface ChatMemberRow {
   eventId: string;
   userId: string;
   muted: boolean;
+  /** They have read every message up to this number. */
+  readSeq: number;
+}
+
+export interface ChatMessageRow {
+  id: string;
+  eventId: string;
+  seq: number;
+  authorId: string | null;
+  clientId: string;
+  text: string;
+  sentAt: Instant;
+  /** The row stays, without its text, so that sending it again does not bring it back. */
+  removed: boolean;
 }
 
 export interface ChatTables {
+  chats: ChatRow;
   chatMembers: ChatMemberRow;
+  chatMessages: ChatMessageRow;
 }

@@ -1,0 +1,57 @@
+/** The list of chats. It is on the first screen, so the rest is in `chat.ts`. */
+import type { ChatMessage, ChatSummary } from '@debei/core/schemas/chat';
+import type { Page } from '@debei/core/schemas/fields';
+import type { AppDispatch } from '@/store/createStore';
+import type { RootState } from '@/store/rootReducer';
+import { selectUser } from '@/store/session';
+import { api, type Tag } from './base';
+
+const CHAT_LIST: Tag = { type: 'Chats', id: 'list' };
+
+const chatsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    chats: build.infiniteQuery<Page<ChatSummary>, void, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (last) => last.nextCursor },
+      query: ({ pageParam }) => ({
+        url: '/chats',
+        params: { cursor: pageParam ?? undefined, limit: 50 },
+      }),
+      providesTags: [CHAT_LIST],
+      // Mostly it only feeds a badge.
+      extraOptions: { quiet: true },
+    }),
+  }),
+});
+
+export const { useChatsInfiniteQuery } = chatsApi;
+
+export const chatsIn = (list?: { pages: Page<ChatSummary>[] }): ChatSummary[] =>
+  list?.pages.flatMap(({ items }) => items) ?? [];
+
+export const changeListedChat = (eventId: string, change: (chat: ChatSummary) => void) =>
+  chatsApi.util.updateQueryData('chats', undefined, (list) => {
+    for (const chat of chatsIn(list)) if (chat.eventId === eventId) change(chat);
+  });
+
+/** Moves a new message's chat to the top, without a request from each member for each message. */
+export const listMessage =
+  (message: ChatMessage) =>
+  async (dispatch: AppDispatch, getState: () => RootState): Promise<void> => {
+    // A reply that is on its way may be older than the message, and would write over it.
+    await dispatch(chatsApi.util.getRunningQueryThunk('chats', undefined));
+    const list = chatsApi.endpoints.chats.select()(getState()).data;
+    const chat = chatsIn(list).find(({ channelId }) => channelId === message.channelId);
+    const lastSeq = chat?.lastMessage?.seq ?? 0;
+    if (message.seq === lastSeq) return;
+    if (!chat || message.seq < lastSeq) return void dispatch(api.util.invalidateTags([CHAT_LIST]));
+
+    const isMine = message.authorId === selectUser(getState())?.id;
+    const moved = { ...chat, lastMessage: message, unread: chat.unread + (isMine ? 0 : 1) };
+    dispatch(
+      chatsApi.util.updateQueryData('chats', undefined, ({ pages }) => {
+        for (const page of pages)
+          page.items = page.items.filter(({ eventId }) => eventId !== chat.eventId);
+        pages[0]?.items.unshift(moved);
+      }),
+    );
+  };
