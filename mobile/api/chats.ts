@@ -1,4 +1,4 @@
-/** The list of chats. It is on the first screen, so the rest is in `chat.ts`. */
+/** The list of chats. It is on the first screen, so the rest is in `conversation.ts`. */
 import type { ChatMessage, ChatSummary } from '@debei/core/schemas/chat';
 import type { Page } from '@debei/core/schemas/fields';
 import type { AppDispatch } from '@/store/createStore';
@@ -28,17 +28,25 @@ export const { useChatsInfiniteQuery } = chatsApi;
 export const chatsIn = (list?: { pages: Page<ChatSummary>[] }): ChatSummary[] =>
   list?.pages.flatMap(({ items }) => items) ?? [];
 
-export const changeListedChat = (eventId: string, change: (chat: ChatSummary) => void) =>
-  chatsApi.util.updateQueryData('chats', undefined, (list) => {
-    for (const chat of chatsIn(list)) if (chat.eventId === eventId) change(chat);
-  });
+/** A reply that is on its way may be older than a change, and would write over it. */
+const runningRequest = chatsApi.util.getRunningQueryThunk('chats', undefined);
+
+export const changeListedChat =
+  (eventId: string, change: (chat: ChatSummary) => void) =>
+  async (dispatch: AppDispatch): Promise<void> => {
+    await dispatch(runningRequest);
+    dispatch(
+      chatsApi.util.updateQueryData('chats', undefined, (list) => {
+        for (const chat of chatsIn(list)) if (chat.eventId === eventId) change(chat);
+      }),
+    );
+  };
 
 /** Moves a new message's chat to the top, without a request from each member for each message. */
 export const listMessage =
   (message: ChatMessage) =>
   async (dispatch: AppDispatch, getState: () => RootState): Promise<void> => {
-    // A reply that is on its way may be older than the message, and would write over it.
-    await dispatch(chatsApi.util.getRunningQueryThunk('chats', undefined));
+    await dispatch(runningRequest);
     const list = chatsApi.endpoints.chats.select()(getState()).data;
     const chat = chatsIn(list).find(({ channelId }) => channelId === message.channelId);
     const lastSeq = chat?.lastMessage?.seq ?? 0;

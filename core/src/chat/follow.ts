@@ -31,26 +31,24 @@ function update({ read, write }: FollowedChat, change: (held: Transcript) => Tra
   if (changed && changed !== held) write(changed);
 }
 
-export async function loadOlder(chat: FollowedChat): Promise<void> {
-  const start = chat.read()?.fromSeq;
-  if (!start) return;
-  const page = transcriptOf(await chat.fetchPage({ cursor: start - 1 }));
-  if (page.edition !== chat.read()?.edition) return loadNewest(chat);
-  update(chat, (held) => (fitsOnto(held, page) ? withPage(held, page) : held));
+async function load(chat: FollowedChat, query: Partial<MessageQuery>): Promise<void> {
+  const page = transcriptOf(await chat.fetchPage(query));
+  if (page.edition !== chat.read()?.edition) {
+    const newest = transcriptOf(await chat.fetchPage({}));
+    update(chat, (held) => withPage(held, newest));
+  } else if (page.fromSeq <= page.toSeq) {
+    update(chat, (held) => (fitsOnto(held, page) ? withPage(held, page) : held));
+  }
 }
 
-async function loadNewest(chat: FollowedChat): Promise<void> {
-  const page = transcriptOf(await chat.fetchPage({}));
-  update(chat, (held) => withPage(held, page));
+export async function loadOlder(chat: FollowedChat): Promise<void> {
+  const held = chat.read();
+  if (held) await load(chat, { cursor: held.fromSeq - 1 });
 }
 
 async function loadLater(chat: FollowedChat): Promise<void> {
-  const after = chat.read()?.toSeq;
-  if (after === undefined) return;
-  const page = transcriptOf(await chat.fetchPage({ after, limit: LIMITS.page }));
-  if (page.edition !== chat.read()?.edition) return loadNewest(chat);
-  if (page.toSeq > after)
-    update(chat, (held) => (fitsOnto(held, page) ? withPage(held, page) : held));
+  const held = chat.read();
+  if (held) await load(chat, { after: held.toSeq, limit: LIMITS.page });
 }
 
 /** Follows until the result is called. */
@@ -61,10 +59,11 @@ export function followChat(
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let state: 'quiet' | 'due' | 'fetching' | 'stopped' = 'quiet';
+  let hasReconnected = false;
 
-  const isMissingSome = (): boolean => {
+  const mayMissSome = (): boolean => {
     const held = chat.read();
-    return held !== undefined && isBehind(held);
+    return hasReconnected || (held !== undefined && isBehind(held));
   };
 
   function checkIn(ms: number): void {
@@ -76,8 +75,9 @@ export function followChat(
 
   function check(): void {
     state = 'fetching';
+    hasReconnected = false;
     loadLater(chat).then(
-      () => checkIn(isMissingSome() ? GAP_MS : QUIET_MS),
+      () => checkIn(mayMissSome() ? GAP_MS : QUIET_MS),
       () => checkIn(socket.isConnected() ? RETRY_MS : QUIET_MS),
     );
   }
@@ -85,11 +85,12 @@ export function followChat(
   function hear(from: string, change: (held: Transcript) => Transcript): void {
     if (from !== channelId) return;
     update(chat, change);
-    if (state === 'quiet' && isMissingSome()) checkIn(GAP_MS);
+    if (state === 'quiet' && mayMissSome()) checkIn(GAP_MS);
   }
 
   function resume(): void {
     socket.emit('join', { channelId });
+    hasReconnected = true;
     if (state !== 'fetching') checkIn(0);
   }
 

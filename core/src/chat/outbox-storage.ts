@@ -17,7 +17,11 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-export interface UnsentMessage extends NewMessage {
+export interface WrittenMessage extends NewMessage {
+  eventId: string;
+}
+
+export interface UnsentMessage extends WrittenMessage {
   writtenAt: Instant;
   /** Its place in the queue, which no change of the device's clock upsets. */
   position: number;

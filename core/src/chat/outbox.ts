@@ -1,7 +1,11 @@
 import { ERRORS, type ErrorCode } from '../errors';
 import type { ClientSocket, ServerEvents } from '../live';
-import type { NewMessage } from '../schemas/chat';
-import { OutboxStorage, type KeyValueStorage, type UnsentMessage } from './outbox-storage';
+import {
+  OutboxStorage,
+  type KeyValueStorage,
+  type UnsentMessage,
+  type WrittenMessage,
+} from './outbox-storage';
 
 const ACK_TIMEOUT_MS = 10_000;
 const FIRST_RETRY_MS = 500;
@@ -11,6 +15,13 @@ const TRIES_AFTER_A_FAULT = 5;
 export interface OutgoingMessage extends UnsentMessage {
   /** Its number in the chat, once the server has acknowledged it. */
   seq?: number;
+}
+
+export type SendingStatus = 'queued' | 'sent' | 'failed';
+
+export function statusOf({ seq, refusal }: OutgoingMessage): SendingStatus {
+  if (refusal) return 'failed';
+  return seq ? 'sent' : 'queued';
 }
 
 interface Attempt {
@@ -77,7 +88,7 @@ export class Outbox {
   }
 
   /** Resolves once the message is on the device, and rejects if it could not be put there. */
-  add(message: NewMessage): Promise<void> {
+  add(message: WrittenMessage): Promise<void> {
     return this.change((userId) => this.enqueue(userId, message));
   }
 
@@ -104,7 +115,7 @@ export class Outbox {
   /** Reads the device again, where another tab may have changed something. */
   readonly refresh = (): void => this.changeInBackground(async () => {});
 
-  private async enqueue(userId: string, message: NewMessage): Promise<void> {
+  private async enqueue(userId: string, message: WrittenMessage): Promise<void> {
     const position = ((await this.storage.read(userId)).at(-1)?.position ?? 0) + 1;
     const writtenAt = new Date().toISOString();
     await this.storage.write(userId, { ...message, writtenAt, position, refusal: null });

@@ -45,11 +45,12 @@ export const fitsOnto = (held: Transcript, page: Transcript): boolean =>
 /** Takes in a page from the server. If it does not fit, the transcript starts anew from it. */
 export function withPage(held: Transcript, page: Transcript): Transcript {
   const lastSeq = Math.max(held.lastSeq, page.lastSeq);
-  const later = held.items.filter(({ seq }) => seq > page.toSeq);
   if (!fitsOnto(held, page)) return { ...page, lastSeq };
+  const earlier = held.items.filter(({ seq }) => seq < page.fromSeq);
+  const later = held.items.filter(({ seq }) => seq > page.toSeq);
   return admitEarly({
     ...held,
-    items: [...held.items.filter(({ seq }) => seq < page.fromSeq), ...page.items, ...later],
+    items: [...earlier, ...page.items, ...later],
     fromSeq: Math.min(held.fromSeq, page.fromSeq),
     toSeq: Math.max(held.toSeq, page.toSeq),
     lastSeq,

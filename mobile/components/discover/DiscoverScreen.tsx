@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BrowseHeader } from '@/components/browse/BrowseHeader';
 import { isNarrowed, useFilters } from '@/components/browse/useFilters';
 import { useNoResults } from '@/components/browse/useNoResults';
+import { ChatsButton } from '@/components/chat/ChatsButton';
 import { useOrigin } from '@/components/location/useOrigin';
 import { Chip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
@@ -37,6 +38,7 @@ export function DiscoverScreen() {
       onMap={onMap}
       onToggleMap={() => setOnMap(!onMap)}
       search={onMap ? null : search}
+      actions={<ChatsButton />}
     >
       <FilterChips filtering={filtering} withSearch={onMap} />
       {origin && !onMap && (

@@ -1,6 +1,6 @@
 import { sessionApi } from '@/api/session';
-import { useDevicePosition } from '@/components/location/useDevicePosition';
 import { useChatSession } from '@/components/chat/useChatSession';
+import { useDevicePosition } from '@/components/location/useDevicePosition';
 import { useLocaleSync } from '@/components/profile/useLocaleSync';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useScriptPreload } from './useScriptPreload';

@@ -47,6 +47,7 @@ async function loadSummaries(
       category: event.category,
       startAt: defaultOccurrence(event, clock.now()).startAt,
       allDay: event.allDay,
+      status: event.status,
       access: chatAccess(event, { userId, answers, joined }),
       joined,
       muted: membership?.muted ?? false,

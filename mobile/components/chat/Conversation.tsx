@@ -1,0 +1,81 @@
+import type { OutgoingMessage } from '@debei/core/chat/outbox';
+import { hasOlder } from '@debei/core/chat/transcript';
+import type { ChatSummary } from '@debei/core/schemas/chat';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isGone } from '@/api/errors';
+import { QueryState } from '@/components/shell/QueryState';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { showToast } from '@/components/ui/Toasts';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useMe } from '@/hooks/useMe';
+import { useOnline } from '@/hooks/useOnline';
+import { ChatSkeleton } from './ChatSkeleton';
+import { MessageList } from './MessageList';
+import { rowsOf } from './rows';
+import { useTranscript } from './useTranscript';
+
+interface Props {
+  chat: ChatSummary;
+  outgoing: readonly OutgoingMessage[];
+}
+
+export function Conversation({ chat, outgoing }: Props) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const me = useMe();
+  const online = useOnline();
+  const { query, loadOlder } = useTranscript(chat);
+  const [older, setOlder] = useState<'idle' | 'loading' | 'failed'>('idle');
+  const transcript = isGone(query.error) ? undefined : query.data;
+  const rows = useMemo(() => rowsOf(transcript, outgoing, me), [me, outgoing, transcript]);
+
+  function showOlder(): void {
+    setOlder('loading');
+    loadOlder().then(
+      () => setOlder('idle'),
+      (error: unknown) => {
+        setOlder('failed');
+        showToast({ message: errorText(error), tone: 'danger' });
+      },
+    );
+  }
+
+  if (rows.length === 0 || (!transcript && online && query.isLoading)) {
+    return (
+      <QueryState query={query} skeleton={<ChatSkeleton />}>
+        <EmptyState
+          icon={MessageCircle}
+          title={t('chat.empty.title')}
+          text={chat.access === 'write' ? t('chat.empty.text') : undefined}
+        />
+      </QueryState>
+    );
+  }
+
+  const mayGoBack = transcript && hasOlder(transcript);
+  return (
+    <MessageList
+      rows={rows}
+      onStartReached={mayGoBack && online && older === 'idle' ? showOlder : undefined}
+      header={
+        mayGoBack ? (
+          <Button
+            compact
+            variant="quiet"
+            label={t('chat.older')}
+            busy={older === 'loading'}
+            disabled={!online}
+            onPress={showOlder}
+            style={styles.older}
+          />
+        ) : undefined
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ older: { alignSelf: 'center' } });

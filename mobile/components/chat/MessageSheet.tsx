@@ -1,0 +1,57 @@
+import Copy from 'lucide-react-native/icons/copy';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toasts';
+import { useServices } from '@/context/ServicesContext';
+import { splitAtLinks } from './links';
+import type { Row } from './rows';
+
+interface Props {
+  row: Row;
+  onClose: () => void;
+}
+
+/** What a long press offers. It repeats the links, which a screen reader cannot tap in a bubble. */
+export function MessageSheet({ row, onClose }: Props) {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const links = splitAtLinks(row.text).flatMap(({ href }) => href ?? []);
+
+  async function copy(): Promise<void> {
+    await sharing.copy(row.text);
+    onClose();
+    showToast({ message: t('chat.message.copied') });
+  }
+
+  return (
+    <Sheet title={row.author?.displayName ?? t('common.deletedUser')} onClose={onClose}>
+      <Card compact tinted>
+        <Text numberOfLines={4}>{row.text}</Text>
+      </Card>
+      <RowGroup>
+        <ListRow
+          icon={Copy}
+          title={t('chat.message.copy')}
+          chevron={false}
+          onPress={() => void copy()}
+        />
+        {[...new Set(links)].map((href) => (
+          <ListRow
+            key={href}
+            icon={ExternalLink}
+            title={t('chat.message.openLink')}
+            subtitle={href}
+            chevron={false}
+            onPress={() => void Linking.openURL(href)}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
