@@ -13,12 +13,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Description } from './Description';
+import { isHosting } from './standing';
 
 /** What the event is, and who is behind it. */
 export function AboutCard({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
   const [showsHost, setShowsHost] = useState(false);
-  const { description, host, group, organiser, link } = event;
+  const { description, group, organiser, link } = event;
+  const host = isHosting(event) ? null : event.host;
   return (
     <>
       {description ? (

@@ -1,11 +1,14 @@
 import type { Answer } from '@debei/core/vocabulary';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/theme/themedStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { answerLooks } from './answerLooks';
+
+const LEAST_WIDTH_FOR_ICON = 360;
 
 interface Props {
   answer: Answer;
@@ -18,11 +21,12 @@ export function AnswerButton({ answer, selected, onPress }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const hasRoom = useWindowDimensions().width >= LEAST_WIDTH_FOR_ICON;
   const { icon, color } = answerLooks[answer];
   const fill = { backgroundColor: colors[color], borderColor: colors[color] };
   return (
     <Touchable selected={selected} onPress={onPress} style={[styles.button, selected && fill]}>
-      {selected && <Icon icon={icon} size={18} color="onAccent" />}
+      {selected && hasRoom && <Icon icon={icon} size={18} color="onAccent" />}
       <Text variant="strong" color={selected ? 'onAccent' : 'ink'}>
         {t(`vocabulary.answer.${answer}`)}
       </Text>

@@ -18,6 +18,7 @@ export function DateSwitcher({ event }: { event: EventDetail }) {
   const format = useFormat();
   const { restoreDate } = useHostActions(event);
   const scroller = useRef<ScrollView>(null);
+  const isLaidOut = useRef(false);
 
   const viewed = event.occurrence.occurrenceDate;
   const dates = new Map(event.occurrences.map((date) => [date.occurrenceDate, date]));
@@ -25,7 +26,14 @@ export function DateSwitcher({ event }: { event: EventDetail }) {
   const days = [...dates.keys(), ...skipped].sort();
   // The date before the viewed one stays in sight, so that both directions are one tap away.
   const offset = Math.max(0, days.indexOf(viewed) - 1) * (TILE_WIDTH + space.sm);
-  useEffect(() => void scroller.current?.scrollTo({ x: offset }), [offset]);
+  useEffect(() => {
+    if (isLaidOut.current) scroller.current?.scrollTo({ x: offset });
+  }, [offset]);
+
+  function startAtViewed(): void {
+    if (!isLaidOut.current) scroller.current?.scrollTo({ x: offset, animated: false });
+    isLaidOut.current = true;
+  }
 
   if (event.recurrence === 'none' || event.status === 'cancelled' || dates.size === 0) return null;
   const lastDate = event.recurrenceUntil && lastDateOf(event.startAt, event.recurrenceUntil);
@@ -40,7 +48,7 @@ export function DateSwitcher({ event }: { event: EventDetail }) {
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => scroller.current?.scrollTo({ x: offset, animated: false })}
+        onContentSizeChange={startAtViewed}
         role="group"
         aria-label={t('event.dates.label')}
         style={styles.scroller}

@@ -1,6 +1,8 @@
 import type { EventDetail } from '@debei/core/schemas/event';
 import { effectiveEnd, msOf } from '@debei/core/time';
+import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
@@ -38,6 +40,13 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
 
   const actions = isOpen(event) && (
     <>
+      {event.canEdit && (
+        <IconButton
+          icon={Pencil}
+          label={t('common.edit')}
+          onPress={() => router.push(`/events/${event.id}/edit`)}
+        />
+      )}
       <IconButton icon={CalendarPlus} label={t('event.addToCalendar')} onPress={addToCalendar} />
       <IconButton icon={Share2} label={t('invite.share')} onPress={share} />
     </>

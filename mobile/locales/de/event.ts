@@ -86,7 +86,7 @@ export const event: typeof english = {
   },
   place: {
     title: 'Wo',
-    about: 'ca. {{distance}}',
+    about: 'ca.\u00A0{{distance}}',
     away: '{{distance}} entfernt',
     approximate: 'Die Position ist ungefähr: irgendwo in {{town}}.',
     map: 'Karte: {{action}}',

@@ -84,7 +84,7 @@ export const event = {
   },
   place: {
     title: 'Where',
-    about: 'about {{distance}}',
+    about: 'about\u00A0{{distance}}',
     away: '{{distance}} away',
     approximate: 'The position is approximate: somewhere in {{town}}.',
     map: 'Map: {{action}}',

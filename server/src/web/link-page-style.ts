@@ -26,7 +26,13 @@ export const LINK_PAGE_STYLE = `
 #link-page small { display: block; font-size: 14px; line-height: 20px }
 #link-page small, #link-page .soft { color: var(--soft-ink) }
 #link-page .content { flex: 1; overflow-y: auto }
-#link-page header { height: 200px; margin-bottom: -32px; padding: 16px }
+#link-page header {
+  height: 200px; margin-bottom: -32px; padding: 16px;
+  background:
+    radial-gradient(circle 76px at 64% 26%, #FFF3 99%, transparent),
+    radial-gradient(90% 34% at 24% 100%, #0002 99%, transparent),
+    var(--sky);
+}
 #link-page .brand {
   display: inline-block; padding: 10px 16px; border-radius: 22px;
   background: var(--surface); color: var(--accent);

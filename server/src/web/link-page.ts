@@ -65,7 +65,7 @@ export function invitationPage(visit: Visit, token: string, preview: InvitePrevi
     summary: dateWording(visit.locale).timeRange(preview),
     html: `
 <div class="content">
-  <header style="background:${gradient}"><b class="brand">Debei</b></header>
+  <header style="--sky:${gradient}"><b class="brand">Debei</b></header>
   <section>
     <p class="tags"><b>${escape(greeting)}</b>${preview.recurrence === 'weekly' ? `<b class="plain">${texts.weekly}</b>` : ''}</p>
     <h1>${escape(title)}</h1>

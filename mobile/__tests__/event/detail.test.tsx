@@ -1,0 +1,174 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { EVENT_ID, aPerson, anEventDetail } from '../support/events';
+import { renderApp } from '../support/renderApp';
+import { refusal } from '../support/server';
+import { pass } from '../support/time';
+
+const RSVP = 'POST /events/:id/rsvp';
+const SATURDAYS = ['2027-06-05', '2027-06-12'];
+
+beforeEach(() => jest.setSystemTime(new Date('2027-06-01T10:00:00Z')));
+
+async function show(event = {}, { routes, services, query = '' } = {}) {
+  const app = await renderApp(`/events/${EVENT_ID}${query}`, {
+    services,
+    routes: { [`GET /events/${EVENT_ID}`]: anEventDetail(event), ...routes },
+  });
+  await pass(100);
+  return app;
+}
+
+const button = (name) => screen.queryByRole('button', { name });
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await pass(100);
+}
+
+test('shows what, when, where and who', async () => {
+  await show({
+    description: 'Three bands',
+    organiser: 'Jazz club',
+    counts: { going: 24, maybe: 6, no: 0 },
+    attendees: [{ ...aPerson('Jonas Weber'), answer: 'going' }],
+  });
+  for (const text of [
+    'Jazz night',
+    'Saturday, 20:00 to 23:00',
+    'Alte Werft, Saarbrücken · 1.2 km',
+    '24 going · 6 maybe',
+    'Jonas and 23 others',
+    'Three bands',
+    'Jazz club',
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(button('Invite friends')).toBeOnTheScreen();
+  expect(button('Cancel event')).toBeNull();
+});
+
+test('an answer shows at once, and is taken back if it fails', async () => {
+  let reply;
+  await show({}, { routes: { [RSVP]: () => new Promise((resolve) => (reply = resolve)) } });
+  await press('Going');
+  expect(button('Going')).toBeSelected();
+  expect(screen.getByText('1 going')).toBeOnTheScreen();
+
+  reply(refusal('internal'));
+  await pass(100);
+  expect(button('Going')).not.toBeSelected();
+  expect(screen.getByText('Something went wrong on our side.')).toBeOnTheScreen();
+});
+
+test('quick taps reach the server in order', async () => {
+  const replies = [];
+  const { server } = await show(
+    {},
+    { routes: { [RSVP]: () => new Promise((resolve) => replies.push(resolve)) } },
+  );
+  const sent = () => server.requestsTo(RSVP).map(({ body }) => body.answer);
+  await press('Going');
+  await press('Maybe');
+  expect(sent()).toEqual(['going']);
+
+  replies[0](anEventDetail({ myAnswer: 'going' }));
+  await pass(100);
+  expect(sent()).toEqual(['going', 'maybe']);
+  expect(button('Maybe')).toBeSelected();
+  replies[1](anEventDetail({ myAnswer: 'maybe' }));
+  await pass(100);
+});
+
+test('an answer is for the date that was chosen, even before that date has loaded', async () => {
+  const { server } = await show({ days: SATURDAYS }, { routes: { [RSVP]: anEventDetail() } });
+  server.routes[`GET /events/${EVENT_ID}`] = () => new Promise(() => {});
+  await press(/^Saturday, 12 June/);
+  await press('No');
+  await press(/Only this date/);
+  await press('Going');
+  await press(/All dates/);
+  expect(server.requestsTo(RSVP).map(({ body }) => body)).toEqual([
+    { answer: 'no', occurrenceDate: '2027-06-12' },
+    { answer: 'going', replaceDates: true },
+  ]);
+});
+
+test('offline, dates still switch and an answer is refused', async () => {
+  const { server, services } = await show({ days: SATURDAYS });
+  server.reachable = false;
+  await act(async () => services.connectivity.set(false));
+  await press(/^Saturday, 12 June/);
+  expect(screen.getByText('Saturday, 12 June, 20:00 to 23:00')).toBeOnTheScreen();
+  await press('Going');
+  await press(/All dates/);
+  expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
+  expect(button('Going')).not.toBeSelected();
+});
+
+test.each([
+  [{ status: 'cancelled' }, 'This event is cancelled.'],
+  [{ days: ['2027-05-29'], occurrences: [] }, 'This event is over.'],
+  [{ canTakePart: false, visibility: 'friends', review: 'pending' }, /only to review it/],
+])('nobody answers or shares with %j', async (event, reason) => {
+  await show(event);
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+  for (const name of ['Going', 'Share link', 'Invite friends']) expect(button(name)).toBeNull();
+});
+
+test('a broken date in the address is ignored', async () => {
+  const { server } = await show({}, { query: '?date=2027-02-30' });
+  expect(server.requestsTo(`GET /events/${EVENT_ID}`)[0].query).toEqual({});
+});
+
+test.each(['not_found', 'invalid_input'])('%s leads on to Discover', async (code) => {
+  const app = await show({}, { routes: { [`GET /events/${EVENT_ID}`]: refusal(code) } });
+  await press('Discover other events');
+  expect(app.getPathname()).toBe('/');
+});
+
+test('watches the event on every connection, until the screen is left', async () => {
+  const { socket } = (await show()).services;
+  socket.emit.mockClear();
+  act(() => socket.receive('connect'));
+  expect(socket.emit).toHaveBeenCalledWith('watch', { eventId: EVENT_ID });
+  await press('Back');
+  expect(socket.emit).toHaveBeenCalledWith('watch', { eventId: null });
+});
+
+describe('the device', () => {
+  const url = 'https://debei.example/i/token';
+  const routes = {
+    'POST /events/:id/invite-link': { url },
+    'GET /events/:id/calendar.ics': () =>
+      new Response('BEGIN:VCALENDAR', { headers: { 'content-type': 'text/calendar' } }),
+  };
+
+  test('gets the link, the calendar file and the position', async () => {
+    const { sharing, mapsApp } = (await show({}, { routes })).services;
+    for (const name of ['Share link', 'Add to my calendar', 'Open in Maps']) await press(name);
+    expect(sharing.shareLink).toHaveBeenCalledWith({
+      url,
+      message: 'Jazz night · Sat 5 Jun 2027, 20:00. Are you in?',
+    });
+    expect(sharing.shareFile).toHaveBeenCalledWith({
+      name: 'Jazz night.ics',
+      mimeType: 'text/calendar',
+      text: 'BEGIN:VCALENDAR',
+    });
+    expect(mapsApp.show).toHaveBeenCalledWith({
+      lat: 49.235,
+      lng: 6.997,
+      label: 'Alte Werft',
+      approximate: false,
+    });
+  });
+
+  test('may refuse: the address is then copied, and the link shown', async () => {
+    const refuse = () => Promise.reject(new Error('Refused'));
+    const services = { sharing: { shareLink: refuse }, mapsApp: { show: refuse } };
+    const { sharing } = (await show({}, { routes, services })).services;
+    await press('Open in Maps');
+    expect(sharing.copy).toHaveBeenCalledWith('Alte Werft, Uferweg 1');
+    await press('Share link');
+    expect(screen.getByText(url)).toBeOnTheScreen();
+  });
+});
