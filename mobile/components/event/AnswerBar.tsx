@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRsvpMutation } from '@/api/events';
+import { EventChatButton } from '@/components/chat/EventChatButton';
 import { Text } from '@/components/ui/Text';
 import { useWrite } from '@/hooks/useWrite';
 import { space } from '@/theme/tokens';
@@ -57,6 +58,7 @@ export function AnswerBar({ event, isOver }: Props) {
           ))}
         </View>
       )}
+      <EventChatButton event={event} />
       {undecided && (
         <AnswerScopeSheet
           answer={undecided}

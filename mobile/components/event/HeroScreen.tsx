@@ -1,4 +1,4 @@
-import type { Category } from '@debei/core/vocabulary';
+import type { Category, PlaceType } from '@debei/core/vocabulary';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
@@ -14,18 +14,17 @@ const OVERLAP = 32;
 /** From here on the first card would run under the header's buttons. */
 const COLLAPSE_AT = 100;
 
-interface Props {
-  category: Category;
+type Props = ({ category: Category } | { placeType: PlaceType }) & {
   seed: string;
   /** Floats on the picture, and becomes a bar once that has scrolled away. */
   header: (collapsed: boolean) => ReactNode;
   footer?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
-}
+};
 
-/** An event's artwork from edge to edge, with cards that overlap it. */
-export function HeroScreen({ category, seed, header, footer, refreshControl, children }: Props) {
+/** An event's or place's artwork from edge to edge, with cards that overlap it. */
+export function HeroScreen({ header, footer, refreshControl, children, ...subject }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -43,8 +42,7 @@ export function HeroScreen({ category, seed, header, footer, refreshControl, chi
         onScroll={({ nativeEvent }) => setCollapsed(nativeEvent.contentOffset.y > COLLAPSE_AT)}
       >
         <Artwork
-          category={category}
-          seed={seed}
+          {...subject}
           iconSize={92}
           style={{ height: HERO_HEIGHT + top, paddingTop: top }}
         />

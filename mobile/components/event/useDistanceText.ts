@@ -1,9 +1,12 @@
-import type { EventDetail } from '@debei/core/schemas/event';
+import type { EventCard } from '@debei/core/schemas/event';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 
 /** "1.2 km", or "about 1.2 km" where only the town is known. */
-export function useDistanceText({ distanceKm, approximate }: EventDetail): string | undefined {
+export function useDistanceText({
+  distanceKm,
+  approximate,
+}: Pick<EventCard, 'distanceKm' | 'approximate'>): string | undefined {
   const { t } = useTranslation();
   const format = useFormat();
   if (distanceKm === null) return undefined;
