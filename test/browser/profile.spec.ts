@@ -12,7 +12,10 @@ async function choosePhoto(page, name, buffer) {
   await (await chooser).setFiles({ name, mimeType: 'image/png', buffer });
 }
 
-test('Setup saves a name, a photo and interests, and Profile shows them', async ({ server, open }) => {
+test('Setup saves a name, a photo and interests, and Profile shows them', async ({
+  server,
+  open,
+}) => {
   await server.member('Mara');
   const newcomer = await server.member('Guest 7', { setupDone: false });
   const page = await open('/', { as: newcomer });
@@ -50,10 +53,17 @@ test('Setup saves a name, a photo and interests, and Profile shows them', async 
   await page.getByRole('checkbox', { name: 'Games' }).click();
   await button(page, 'Save').click();
   await expect(shown(page, 'Concerts, Games')).toBeVisible();
-  expect(await newcomer.get('/me')).toMatchObject({ displayName: 'Mara Klein', interests: ['concert', 'games'], personalise: true });
+  expect(await newcomer.get('/me')).toMatchObject({
+    displayName: 'Mara Klein',
+    interests: ['concert', 'games'],
+    personalise: true,
+  });
 });
 
-test('Profile changes the name, the password, the language and the look, and downloads the data', async ({ server, open }) => {
+test('Profile changes the name, the password, the language and the look, and downloads the data', async ({
+  server,
+  open,
+}) => {
   const lea = await server.member('Lea');
   const page = await open('/profile', { as: lea });
   await button(page, 'Edit profile').click();

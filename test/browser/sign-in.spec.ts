@@ -116,7 +116,7 @@ test("a link for another account replaces the browser's session, and ends the ea
   const phone = await signIn(server, mara.email);
   const page = await open((await askForMail(server, lea.email)).link, { as: mara });
   await expect(shown(page, `already signed in as ${mara.email}`)).toBeVisible();
-  await button(page, 'Sign in').click();
+  await button(page, 'Sign in with this link').click();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(shown(page, '@lea')).toBeVisible();
   expect((await mara.request('GET', '/me')).status).toBe(401);

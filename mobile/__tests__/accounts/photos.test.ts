@@ -3,7 +3,10 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { pickPhoto } from '@/services/photos';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 jest.mock('expo-file-system', () => ({ File: jest.fn((uri) => ({ uri })) }));
 
 test.each([
@@ -13,7 +16,9 @@ test.each([
 ])('a HEIC photo of %i by %i becomes a small JPEG file', async (width, height, resizes) => {
   const resize = jest.fn();
   const saveAsync = async ({ format }) => ({ uri: `file:///small.${format}` });
-  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic', width, height }] });
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///photo.heic', width, height }],
+  });
   ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync: async () => ({ saveAsync }) });
 
   expect(await pickPhoto()).toEqual({ uri: 'file:///small.jpeg' });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { VerifyScreen } from '@/components/auth/VerifyScreen';
@@ -7,6 +7,7 @@ import { renderApp } from '../support/renderApp';
 import { refusal } from '../support/server';
 import { pass } from '../support/time';
 import { aUser } from '../support/users';
+import { accountRoutes, bodiesOf, press, type } from './steps';
 
 const INVITE = 'A'.repeat(22);
 const user = aUser({ setupDone: false });
@@ -24,25 +25,22 @@ const visit = (path, routes = {}) =>
   renderApp(path, {
     user: null,
     screens,
-    routes: { 'POST /auth/magic-link': {}, 'POST /auth/verify': session, 'GET /me': user, ...routes },
+    routes: {
+      'POST /auth/magic-link': {},
+      'POST /auth/verify': session,
+      'GET /me': user,
+      ...routes,
+    },
   });
-const bodiesOf = ({ server }, route) => server.requestsTo(route).map(({ body }) => body);
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await pass(100);
-}
-async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await pass(100);
-}
 
 test('a whole code signs in by itself, and a new member goes on to Setup', async () => {
   const app = await visit(`/sign-in?invite=${INVITE}`);
   await type('E-mail address', ' Mara@Example.org ');
   await press('Send sign-in link');
   await type('Code from the e-mail', 'k7qm-2xh');
-  expect(bodiesOf(app, 'POST /auth/magic-link')).toEqual([{ email: 'mara@example.org', inviteToken: INVITE, locale: 'en' }]);
+  expect(bodiesOf(app, 'POST /auth/magic-link')).toEqual([
+    { email: 'mara@example.org', inviteToken: INVITE, locale: 'en' },
+  ]);
   expect(bodiesOf(app, 'POST /auth/verify')).toEqual([]);
 
   await type('Code from the e-mail', 'k7qm-2xhd');
@@ -61,8 +59,12 @@ test('a new password leaves the device only along with the code', async () => {
   expect(await screen.findByText(/This code is wrong/)).toBeOnTheScreen();
   await type('Code from the e-mail', 'K7QM-2XHD');
 
-  expect(bodiesOf(app, 'POST /auth/magic-link')).toEqual([{ email: 'mara@example.org', purpose: 'password', locale: 'en' }]);
-  expect(bodiesOf(app, 'POST /auth/verify')).toEqual([{ email: 'mara@example.org', code: 'K7QM2XHD', password: 'lyoner im ring' }]);
+  expect(bodiesOf(app, 'POST /auth/magic-link')).toEqual([
+    { email: 'mara@example.org', purpose: 'password', locale: 'en' },
+  ]);
+  expect(bodiesOf(app, 'POST /auth/verify')).toEqual([
+    { email: 'mara@example.org', code: 'K7QM2XHD', password: 'lyoner im ring' },
+  ]);
 });
 
 test('a mail that cannot be sent is said so in the chosen language, and the address stays', async () => {
@@ -93,10 +95,13 @@ test("Back, on Android the system's, returns to the address to correct it", asyn
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('mraa@example.org');
 });
 
-test("a mailed link is spent by its button, and one tap takes a guest past Setup", async () => {
+test('a mailed link is spent by its button, and one tap takes a guest past Setup', async () => {
   const app = await visit('/verify?token=mailed', {
-    'POST /auth/verify': { ...session, invite: { eventId: 'party', changed: true, previousAnswer: null } },
-    'PATCH /me': ({ body }) => ({ ...user, ...body }),
+    'POST /auth/verify': {
+      ...session,
+      invite: { eventId: 'party', changed: true, previousAnswer: null },
+    },
+    ...accountRoutes(user),
   });
   expect(bodiesOf(app, 'POST /auth/verify')).toEqual([]);
   await press('Sign in');

@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useRoom } from '@/hooks/useRoom';
 import { space } from '@/theme/tokens';
 import { LanguageChip } from './LanguageChip';
 import { useLegalPages } from './useLegalPages';
@@ -20,9 +21,13 @@ interface Props {
 export function AuthFrame({ onBack, children }: Props) {
   const { t } = useTranslation();
   const legalPages = useLegalPages();
+  const { isWide } = useRoom();
   useHardwareBack(onBack);
   return (
-    <Screen backdrop={<WarmBackdrop />} contentStyle={styles.content}>
+    <Screen
+      backdrop={<WarmBackdrop clearBelow={Boolean(onBack)} />}
+      contentStyle={[styles.content, isWide && styles.wide]}
+    >
       <View style={styles.top}>
         <View>
           {onBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
@@ -39,7 +44,7 @@ export function AuthFrame({ onBack, children }: Props) {
               </Text>
             )}
             <Touchable role="link" onPress={onPress} style={styles.link}>
-              <Text variant="small" color="softInk">
+              <Text variant={isWide ? 'small' : 'caption'} color="softInk">
                 {label}
               </Text>
             </Touchable>
@@ -51,7 +56,8 @@ export function AuthFrame({ onBack, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 28, paddingTop: 20 },
+  content: { paddingTop: 20 },
+  wide: { paddingHorizontal: 28 },
   top: { flexDirection: 'row', justifyContent: 'space-between' },
   middle: { flexGrow: 1, justifyContent: 'center', gap: space.md },
   legal: {
@@ -61,7 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: space.xs,
-    marginHorizontal: -space.xl,
+    marginHorizontal: -space.gutter,
   },
   link: { justifyContent: 'center' },
 });

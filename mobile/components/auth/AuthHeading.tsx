@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/hooks/useRoom';
 import { space } from '@/theme/tokens';
 
 interface Props {
@@ -10,9 +11,10 @@ interface Props {
 }
 
 export function AuthHeading({ title, children }: Props) {
+  const { isTall } = useRoom();
   return (
     <View style={styles.heading}>
-      <Logo size={56} />
+      {isTall && <Logo size={56} />}
       <Text variant="title" level={1} style={styles.title}>
         {title}
       </Text>

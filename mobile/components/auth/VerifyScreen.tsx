@@ -39,7 +39,11 @@ export function VerifyScreen() {
       </AuthHeading>
       {me && <Banner tone="positive" message={t('auth.link.signedInAs', { email: me.email })} />}
       {!isSpent && (
-        <Button label={t('auth.signIn')} busy={isLoading || isSuccess} onPress={signIn} />
+        <Button
+          label={t(me ? 'auth.link.use' : 'auth.signIn')}
+          busy={isLoading || isSuccess}
+          onPress={signIn}
+        />
       )}
       {(isSpent || me) && (
         <Button

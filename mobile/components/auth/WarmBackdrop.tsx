@@ -3,13 +3,18 @@ import { View } from 'react-native';
 import { themedStyles } from '@/theme/themedStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 
-export function WarmBackdrop() {
+interface Props {
+  /** Leaves out the lower circle, on which text in the accent colour is too faint. */
+  clearBelow: boolean;
+}
+
+export function WarmBackdrop({ clearBelow }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
     <LinearGradient colors={[colors.welcomeTop, colors.welcomeBottom]} style={styles.fill}>
       <View style={[styles.circle, styles.upper]} />
-      <View style={[styles.circle, styles.lower]} />
+      {!clearBelow && <View style={[styles.circle, styles.lower]} />}
     </LinearGradient>
   );
 }

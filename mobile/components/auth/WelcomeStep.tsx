@@ -1,24 +1,22 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { resolverFor } from '@/forms/resolverFor';
+import { useRoom } from '@/hooks/useRoom';
 import { space } from '@/theme/tokens';
 import { AuthFrame } from './AuthFrame';
 import { EmailField } from './EmailField';
 import type { StepProps } from './steps';
 import { useSendMail } from './useSendMail';
 
-/** Below this height the mark stands beside the name, so that the button stays in view. */
-const ROOMY_HEIGHT = 720;
-
 export function WelcomeStep({ progress, inviteToken, goTo }: StepProps) {
   const { t } = useTranslation();
-  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const { isTall } = useRoom();
   const [sendMail] = useSendMail();
   const { control, handleSubmit, getValues, formState } = useForm({
     resolver: resolverFor(({ accountForms }) => accountForms.email),
@@ -31,16 +29,21 @@ export function WelcomeStep({ progress, inviteToken, goTo }: StepProps) {
 
   return (
     <AuthFrame>
-      <View style={[styles.pitch, isRoomy && styles.roomy]}>
-        <View style={[styles.brand, !isRoomy && styles.inLine]}>
-          <Logo size={isRoomy ? 84 : 56} />
+      <View style={[styles.pitch, isTall && styles.roomy]}>
+        <View style={[styles.brand, !isTall && styles.inLine]}>
+          <Logo size={isTall ? 84 : 56} />
           <Text variant="display" color="accent" level={1}>
             Debei
           </Text>
         </View>
         <Text variant="subtitle">{t('auth.claim')}</Text>
         {inviteToken ? (
-          <Banner icon={PartyPopper} tone="positive" message={t('auth.invited')} />
+          <Banner
+            icon={PartyPopper}
+            tone="positive"
+            message={t('auth.invited')}
+            style={styles.invited}
+          />
         ) : (
           <Text color="softInk">{t('auth.pitch')}</Text>
         )}
@@ -58,6 +61,7 @@ export function WelcomeStep({ progress, inviteToken, goTo }: StepProps) {
 
 const styles = StyleSheet.create({
   pitch: { gap: space.sm },
+  invited: { marginTop: space.sm },
   roomy: { paddingBottom: space.xl },
   brand: { gap: space.lg, marginBottom: -space.xs },
   inLine: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginBottom: space.xs },

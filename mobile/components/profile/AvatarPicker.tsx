@@ -15,7 +15,7 @@ import { userUpdated } from '@/store/session';
 import { space } from '@/theme/tokens';
 
 /** Saves by itself, as soon as a photo is chosen. */
-export function AvatarPicker() {
+export function AvatarPicker({ displayName }: { displayName: string }) {
   const { t } = useTranslation();
   const me = useMe();
   const { photos } = useServices();
@@ -44,7 +44,7 @@ export function AvatarPicker() {
 
   return (
     <View style={styles.picker}>
-      <Avatar user={me} size={112} />
+      <Avatar user={{ ...me, displayName }} size={112} />
       <View style={styles.actions}>
         <Button
           compact

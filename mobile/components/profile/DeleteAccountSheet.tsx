@@ -19,9 +19,9 @@ import { space } from '@/theme/tokens';
 
 const CONSEQUENCES = [
   { name: 'profile', icon: UserX },
+  { name: 'messages', icon: MessageCircle },
   { name: 'events', icon: CalendarX },
   { name: 'groups', icon: Users },
-  { name: 'messages', icon: MessageCircle },
   { name: 'rest', icon: Eraser },
 ] as const;
 

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useGuardedClose } from '@/hooks/useGuardedClose';
-import { AvatarPicker } from './AvatarPicker';
-import { NameFields } from './NameFields';
+import { ProfileFields } from './ProfileFields';
 import { useNamesForm } from './useNamesForm';
 
 export function EditProfileSheet({ onClose }: { onClose: () => void }) {
@@ -18,8 +17,7 @@ export function EditProfileSheet({ onClose }: { onClose: () => void }) {
       onClose={close}
       footer={<Button label={t('common.save')} busy={form.isSaving} onPress={save} />}
     >
-      <AvatarPicker />
-      <NameFields control={form.control} onSubmit={save} />
+      <ProfileFields control={form.control} onSubmit={save} />
     </Sheet>
   );
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AvatarPicker } from '@/components/profile/AvatarPicker';
-import { NameFields } from '@/components/profile/NameFields';
+import { ProfileFields } from '@/components/profile/ProfileFields';
 import { useNamesForm } from '@/components/profile/useNamesForm';
 import { StepFrame, type StepProps } from './StepFrame';
 
@@ -9,8 +8,11 @@ export function NameStep(step: StepProps) {
   const form = useNamesForm();
   return (
     <StepFrame step={step} title={t('setup.name.title')} text={t('setup.name.text')} draft={form}>
-      <AvatarPicker />
-      <NameFields control={form.control} onSubmit={() => form.save(step.onNext)} replaceOnFocus />
+      <ProfileFields
+        control={form.control}
+        onSubmit={() => form.save(step.onNext)}
+        replaceOnFocus
+      />
     </StepFrame>
   );
 }

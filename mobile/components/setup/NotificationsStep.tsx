@@ -1,3 +1,4 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -10,6 +11,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useServices } from '@/context/ServicesContext';
 import type { Permission } from '@/services/types';
 import { StepFrame, type StepProps } from './StepFrame';
+import { StepPicture } from './StepPicture';
 
 const OCCASIONS = [
   { name: 'invitations', icon: MailOpen },
@@ -38,6 +40,7 @@ export function NotificationsStep(step: StepProps) {
           : { label: t('setup.finish'), onPress: step.onNext }
       }
     >
+      <StepPicture icon={BellRing} />
       <RowGroup>
         {OCCASIONS.map(({ name, icon }) => (
           <ListRow

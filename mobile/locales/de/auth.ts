@@ -50,7 +50,8 @@ export const auth: typeof english = {
       text: 'Ein Anmeldelink gilt einmal und für {{minutes}} Minuten.',
     },
     signedInAs: 'Du bist schon als {{email}} angemeldet.',
-    stay: 'Mit diesem Konto weiter',
+    use: 'Mit diesem Link anmelden',
+    stay: 'Angemeldet bleiben',
     askAgain: 'Neuen Link anfordern',
   },
   legal: {

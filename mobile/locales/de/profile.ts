@@ -16,8 +16,6 @@ export const profile: typeof english = {
   deskHint: 'Events, Orte, Anfragen und Meldungen',
   sections: {
     forYou: 'Für dich',
-    location: 'Standort',
-    notifications: 'Mitteilungen',
     display: 'Anzeige',
     account: 'Konto',
     about: 'Über Debei',

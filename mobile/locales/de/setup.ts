@@ -14,7 +14,7 @@ export const setup: typeof english = {
   },
   location: {
     title: 'Wo bist du unterwegs?',
-    text: 'Sieh, was in deiner Nähe los ist und wie weit es ist.',
+    text: 'So siehst du, was in deiner Nähe los ist und wie weit du es hast.',
   },
   notifications: {
     title: 'Verpass nichts',

@@ -1,7 +1,7 @@
 export const auth = {
   claim: 'What’s on in Saarland.\nAnd who’s coming.',
   pitch: 'Concerts, festivals and your own plans in one calendar.',
-  invited: 'Confirm your e-mail address, and you’re in.',
+  invited: 'Confirm your e-mail, and you’re in.',
   switchLanguage: 'English, switch to German',
   email: 'E-mail address',
   emailExample: 'name@example.org',
@@ -47,7 +47,8 @@ export const auth = {
       text: 'A sign-in link works once, for {{minutes}} minutes.',
     },
     signedInAs: 'You’re already signed in as {{email}}.',
-    stay: 'Continue with this account',
+    use: 'Sign in with this link',
+    stay: 'Stay signed in',
     askAgain: 'Get a new link',
   },
   legal: {

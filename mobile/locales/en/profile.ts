@@ -14,8 +14,6 @@ export const profile = {
   deskHint: 'Events, places, requests and reports',
   sections: {
     forYou: 'For you',
-    location: 'Location',
-    notifications: 'Notifications',
     display: 'Display',
     account: 'Account',
     about: 'About Debei',

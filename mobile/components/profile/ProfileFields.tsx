@@ -1,8 +1,10 @@
 import { LIMITS } from '@debei/core/limits';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import User from 'lucide-react-native/icons/user';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { AvatarPicker } from './AvatarPicker';
 import type { NamesForm } from './useNamesForm';
 
 interface Props {
@@ -12,8 +14,9 @@ interface Props {
   replaceOnFocus?: boolean;
 }
 
-export function NameFields({ control, onSubmit, replaceOnFocus }: Props) {
+export function ProfileFields({ control, onSubmit, replaceOnFocus }: Props) {
   const { t } = useTranslation();
+  const displayName = useWatch({ control, name: 'displayName' });
   const shared = {
     control,
     selectTextOnFocus: replaceOnFocus,
@@ -23,6 +26,7 @@ export function NameFields({ control, onSubmit, replaceOnFocus }: Props) {
   } as const;
   return (
     <>
+      <AvatarPicker displayName={displayName} />
       <FormTextField
         {...shared}
         name="displayName"

@@ -1,0 +1,66 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { SetupScreen } from '@/components/setup/SetupScreen';
+import { selectUser } from '@/store/session';
+import { renderScreen } from '../support/renderScreen';
+import { refusal } from '../support/server';
+import { aUser } from '../support/users';
+import { accountRoutes, bodiesOf, press, type } from './steps';
+
+const user = aUser({ setupDone: false, locationMode: 'home' });
+const start = ({ routes, services } = {}) =>
+  renderScreen(<SetupScreen />, { user, services, routes: { ...accountRoutes(user), ...routes } });
+
+async function skip(steps) {
+  for (let step = 0; step < steps; step++) await press('Skip');
+}
+
+test('skipping every step asks for nothing and saves nothing else', async () => {
+  const app = start();
+  await skip(4);
+  expect(bodiesOf(app, 'PATCH /me')).toEqual([{ setupDone: true }]);
+  expect(app.services.location.request).not.toHaveBeenCalled();
+  expect(app.services.notifications.request).not.toHaveBeenCalled();
+});
+
+test('personalisation that was switched off again stays off for further interests', async () => {
+  const app = start();
+  await skip(1);
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Games' }));
+  fireEvent.press(screen.getByRole('switch', { checked: true }));
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Concerts' }));
+  await press('Next');
+  expect(bodiesOf(app, 'PATCH /me')).toEqual([
+    { interests: ['concert', 'games'], personalise: false },
+  ]);
+});
+
+test('refusing notifications ends Setup all the same', async () => {
+  const request = jest.fn(async () => 'blocked');
+  const { store } = start({ services: { notifications: { request } } });
+  await skip(3);
+  await press('Allow notifications');
+  expect(request).toHaveBeenCalledTimes(1);
+  expect(selectUser(store.getState()).setupDone).toBe(true);
+});
+
+test('a failed save keeps the step and what was typed, and can be retried', async () => {
+  const { server, store } = start({ routes: { 'PATCH /me': refusal('internal') } });
+  await type('Name', 'Mara Klein');
+  await press('Next');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mara Klein');
+  expect(selectUser(store.getState()).displayName).toBe('Mara');
+
+  Object.assign(server.routes, accountRoutes(user));
+  await press('Retry');
+  expect(screen.getByText('What are you into?')).toBeOnTheScreen();
+  expect(selectUser(store.getState()).displayName).toBe('Mara Klein');
+});
+
+test('a chosen photo is uploaded at once', async () => {
+  start({
+    services: { photos: { pick: async () => new Blob(['jpeg']) } },
+    routes: { 'PUT /me/avatar': { ...user, avatarUrl: 'http://localhost/api/avatars/1' } },
+  });
+  await press('Add a photo');
+  expect(await screen.findByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
+});
