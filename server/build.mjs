@@ -1,6 +1,5 @@
 // Bundles the server's own code with core, and compresses the exported browser app ahead of time.
 import { build } from 'esbuild';
-import { existsSync } from 'node:fs';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -9,7 +8,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/admin.ts'].filter((entry) => existsSync(entry)),
+  entryPoints: ['src/main.ts', 'src/admin.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,
