@@ -1,12 +1,15 @@
+import type { Person } from '@debei/core/schemas/user';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PersonSheet } from '@/components/people/PersonSheet';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { MyCode } from './MyCode';
+import { Requests } from './Requests';
 import { Scanner } from './Scanner';
 
 export function CodeScreen() {
@@ -14,6 +17,7 @@ export function CodeScreen() {
   const params = useLocalSearchParams<{ side?: string }>();
   const isFocused = useIsFocused();
   const [side, setSide] = useState(params.side === 'scan' ? 'scan' : 'mine');
+  const [person, setPerson] = useState<Person | null>(null);
   return (
     <Screen header={<BackHeader title={t('friends.code.title')} fallback="/friends" />}>
       <Segmented
@@ -27,6 +31,8 @@ export function CodeScreen() {
         onChange={setSide}
       />
       {side === 'mine' ? <MyCode /> : isFocused && <Scanner />}
+      <Requests direction="incoming" brief onOpen={setPerson} />
+      <PersonSheet person={person} onClose={() => setPerson(null)} />
     </Screen>
   );
 }

@@ -31,8 +31,6 @@ import { Requests } from './Requests';
 import { useRequestCount } from './useRequestCount';
 import { Welcome } from './Welcome';
 
-const REQUESTS_SHOWN = 3;
-
 export function FriendsScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -73,7 +71,7 @@ export function FriendsScreen() {
   const above = (
     <View style={styles.above}>
       <MyAvailability />
-      <Requests direction="incoming" most={REQUESTS_SHOWN} onOpen={setPerson} />
+      <Requests direction="incoming" brief onOpen={setPerson} />
       <QueryState query={friends} skeleton={<SkeletonRows count={5} leading="avatar" />}>
         {friendCount === 0 ? <Welcome /> : <FreeFriends onOpen={setPerson} />}
         <GroupTiles />
@@ -90,7 +88,7 @@ export function FriendsScreen() {
 
   const below = (
     <View style={styles.below}>
-      <Requests direction="outgoing" most={REQUESTS_SHOWN} onOpen={setPerson} />
+      <Requests direction="outgoing" brief onOpen={setPerson} />
     </View>
   );
 

@@ -11,15 +11,17 @@ import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 
+const FEW = 3;
+
 interface Props {
   direction: FriendRequest['direction'];
   onOpen: (person: Person) => void;
-  /** With more than this, "See all" leads to the rest. */
-  most?: number;
+  /** Shows the newest few, and "See all" leads to the rest. */
+  brief?: boolean;
 }
 
 /** The open requests of one direction under their heading, or nothing. */
-export function Requests({ direction, onOpen, most = Infinity }: Props) {
+export function Requests({ direction, onOpen, brief }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const actions = usePersonActions();
@@ -27,6 +29,7 @@ export function Requests({ direction, onOpen, most = Infinity }: Props) {
   const requests = data.filter((request) => request.direction === direction);
   if (requests.length === 0) return null;
 
+  const most = brief ? FEW : Infinity;
   const seeAll = { label: t('common.seeAll'), onPress: () => router.push('/friends/add') };
   const closing = direction === 'incoming' ? 'declineName' : 'withdrawName';
   return (

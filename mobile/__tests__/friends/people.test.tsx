@@ -1,0 +1,64 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PeoplePicker } from '@/components/people/PeoplePicker';
+import { renderScreen } from '../support/renderScreen';
+import { refusal } from '../support/server';
+import { aUser } from '../support/users';
+import { aFriend, circleRoutes, renderCircle } from './circle';
+
+const [jonas, lea, samir, troll] = ['Jonas', 'Lea', 'Samir', 'Troll'].map((name) => aFriend(name));
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+it('takes a request off the tab at once, and puts it back if that fails', async () => {
+  let respond;
+  const reply = new Promise((resolve) => (respond = resolve));
+  const requests = [{ id: '1', direction: 'incoming', person: jonas }];
+  await renderCircle('/', {
+    routes: { ...circleRoutes({ requests }), 'POST /friends/requests/1/accept': () => reply },
+  });
+  await screen.findByRole('button', { name: 'Add friends, 1 new' });
+
+  await press('button', 'Accept Jonas');
+  expect(await screen.findByText('All friends')).toBeOnTheScreen();
+  expect(screen.queryByText('Requests')).toBeNull();
+  respond(refusal('internal'));
+  expect(await screen.findByText('Requests')).toBeOnTheScreen();
+  expect(screen.queryByText('All friends')).toBeNull();
+});
+
+it('asks before ending a friendship', async () => {
+  const { server } = await renderCircle('/u/jonas', {
+    routes: {
+      ...circleRoutes({ friends: [jonas] }),
+      'GET /people/jonas': jonas,
+      'DELETE /friends/jonas': {},
+    },
+  });
+  await press('button', 'Remove friend');
+  await screen.findByText('Remove Jonas as a friend?');
+  expect(server.requestsTo('DELETE /friends/jonas')).toEqual([]);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Remove friend' }).at(-1));
+  await waitFor(() => expect(server.requestsTo('DELETE /friends/jonas')).toHaveLength(1));
+});
+
+it('picks a whole group, without oneself, the blocked and those already in', async () => {
+  const members = [aUser(), jonas, lea, samir, troll];
+  const groups = [{ id: 'g', name: 'Kickers', members, memberIds: members.map(({ id }) => id) }];
+  const onChange = jest.fn();
+  renderScreen(<PeoplePicker selectedIds={[]} lockedIds={[lea.id]} onChange={onChange} />, {
+    routes: circleRoutes({ friends: [jonas, lea], groups, blocked: [troll] }),
+  });
+  await screen.findByText('Samir');
+  await waitFor(() => expect(screen.queryByText('Troll')).toBeNull());
+  await press('checkbox', 'Kickers');
+  expect(onChange).toHaveBeenCalledWith([jonas.id, samir.id]);
+  expect(screen.getByRole('checkbox', { name: /Lea/, checked: true })).toBeDisabled();
+});
+
+it('searches a long list as people spell', async () => {
+  const friends = [...'ABCDEFGH', 'Jürgen'].map((name) => aFriend(name));
+  renderScreen(<PeoplePicker friendsOnly selectedIds={[]} onChange={jest.fn()} />, {
+    routes: circleRoutes({ friends }),
+  });
+  fireEvent.changeText(await screen.findByLabelText('Search friends'), '@JUERG');
+  expect(screen.getByRole('checkbox')).toHaveTextContent(/Jürgen/);
+});
