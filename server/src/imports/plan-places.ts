@@ -7,8 +7,8 @@ import type { ImportOutcome, ImportReason } from '@debei/core/import-reasons';
 import { townAt } from '@debei/core/region/boundaries';
 import type { ImportLine } from '@debei/core/schemas/imports';
 import type { Place } from '@debei/core/schemas/place';
-import { saveChanges, type SavedChange } from '../events/changes';
-import { atPlace } from '../events/whereabouts';
+import type { SavedChange } from '../events/changes';
+import { updatePlace } from '../places/save';
 import type { Stores } from '../stores';
 import { hasChanges, merge, type FieldGroups } from './merge';
 import { paced } from './paced';
@@ -52,16 +52,6 @@ function valuesOf(row: FilePlace, earlier: PlaceValues | undefined): PlaceValues
   };
 }
 
-async function updatePlace(stores: Stores, place: Place): Promise<SavedChange[]> {
-  await stores.places.update(place.id, place);
-  const ids = (await stores.events.byKey('placeId', [place.id])).map(({ id }) => id);
-  const events = await stores.events.lock(ids);
-  return saveChanges(
-    stores,
-    events.map((before) => ({ before, after: { ...before, ...atPlace(place) } })),
-  );
-}
-
 export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Plan> {
   const stored = byId(await stores.imported.currentPlaces());
   const imported = byId(await stores.imported.places());
@@ -72,7 +62,9 @@ export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Pla
   );
   const seen = new Map<string, FilePlace[]>();
   const matched = new Set<string>();
-  const [created, updated, remembered]: [Place[], Place[], ImportedPlaceRow[]] = [[], [], []];
+  const created: Place[] = [];
+  const updated: { id: string; earlier: PlaceValues; values: PlaceValues }[] = [];
+  const remembered: ImportedPlaceRow[] = [];
 
   function decide(row: FilePlace): [ImportOutcome, ...ImportReason[]] {
     const key = wordKey(row.name);
@@ -97,8 +89,8 @@ export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Pla
     if (!isDeepStrictEqual(earlier, values)) remembered.push({ id: place.id, values });
     // All of a place that a curator entered counts as edited.
     const merged = merge(GROUPS, place, earlier ?? values, values);
-    if (!hasChanges(merged)) return ['unchanged', ...merged.reasons];
-    updated.push(merged.values);
+    if (!earlier || !hasChanges(merged)) return ['unchanged', ...merged.reasons];
+    updated.push({ id: place.id, earlier, values });
     return ['updated', ...merged.reasons, ...row.remarks];
   }
 
@@ -112,8 +104,13 @@ export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Pla
     for (const batch of batchesOf(created)) await stores.places.add(batch);
     for (const batch of batchesOf(remembered)) await stores.imported.putPlaces(batch);
     const saved: SavedChange[][] = [];
-    for (const place of updated)
-      onProgress(saved.push(await updatePlace(stores, place)) / updated.length);
+    for (const { id, earlier, values } of updated) {
+      // A curator may have edited it since it was planned.
+      const place = await stores.places.lock(id);
+      if (place)
+        saved.push(await updatePlace(stores, merge(GROUPS, place, earlier, values).values));
+      onProgress(saved.length / updated.length);
+    }
     return saved.flat();
   }
   return { lines, apply };

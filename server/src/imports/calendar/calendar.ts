@@ -14,22 +14,15 @@ import {
   type FileEvent,
   type Reading,
 } from '../rows';
-import { instantOf, readEntry, textOf, type Entry } from './entry';
+import { instantOf, readEntry, textOf, type Entry, type Stamp } from './entry';
 import { ruleExpander } from './rules';
 import { eventsOf, mayResume } from './series';
-import { zoneFinder } from './zones';
+import { zoneFinder, type ZoneFinder } from './zones';
 
 interface Block {
   isEvent: boolean;
   row: number;
   text: string;
-}
-
-interface Parsed {
-  row: number;
-  title: string;
-  uid: string;
-  event: ICAL.Component;
 }
 
 function* blocksOf(text: string): Generator<Block> {
@@ -78,23 +71,49 @@ function parseBlock({ row, text }: Block): ICAL.Component {
   return refusingInvalid(() => ICAL.Component.fromString(kept));
 }
 
+/** Read without parsing, so that a broken entry has a name and parsed ones need not be kept. */
+const labelOf = ({ row, text }: Block): { row: number; title: string } => ({
+  row,
+  title: /^(?:SUMMARY|TZID)[^:\r\n]*:(.*)/im.exec(text)?.[1]?.replaceAll('\\', '') ?? '',
+});
+const uidOf = ({ text }: Block): string | undefined =>
+  /^UID[^:\r\n]*:(.*(?:[\r\n]+[ \t].*){0,20})/im.exec(text)?.[1]?.replace(/\s/g, '');
+
 /** Entries that share a UID come out together. */
-async function parseCalendar(text: string, reading: Reading<FileEvent>) {
+async function splitCalendar(text: string, reading: Reading<FileEvent>) {
   if (!/^END:VCALENDAR/im.test(text.trimEnd().slice(-4096))) throw new ImportRefusal('cutOff');
   checkRowCount(text.match(/^BEGIN:VEVENT/gim)?.length ?? 0);
   const zones = new Map<string, ICAL.Component>();
-  const events: Parsed[] = [];
+  const events: Block[] = [];
   for await (const block of paced(blocksOf(text))) {
-    const { row } = block;
-    const title =
-      /^(?:SUMMARY|TZID)[^:\r\n]*:(.*)/im.exec(block.text)?.[1]?.replaceAll('\\', '') ?? '';
-    const parsed = attempt(reading, { row, title }, () => parseBlock(block));
-    if (!parsed) continue;
-    if (block.isEvent) events.push({ row, title, uid: textOf(parsed, 'uid'), event: parsed });
-    else zones.set(textOf(parsed, 'tzid'), parsed);
+    if (block.isEvent) {
+      events.push(block);
+      continue;
+    }
+    const zone = attempt(reading, labelOf(block), () => parseBlock(block));
+    if (zone) zones.set(textOf(zone, 'tzid'), zone);
   }
-  if (events.length + reading.rejections.length === 0) throw new ImportRefusal('emptyFile');
-  return { zones, families: groupBy(events, ({ uid, row }) => uid || row).values() };
+  if (events.length === 0) throw new ImportRefusal('emptyFile');
+  return { zones, families: groupBy(events, (block) => uidOf(block) || block.row).values() };
+}
+
+async function readFamily(
+  family: Block[],
+  zoneNamed: ZoneFinder,
+  reading: Reading<FileEvent>,
+): Promise<Entry[]> {
+  const parsed = new Map<Block, ICAL.Component>();
+  for await (const block of paced(family))
+    attempt(reading, labelOf(block), () => parsed.set(block, parseBlock(block)));
+  const series = [...parsed.values()].find((event) => !event.hasProperty('recurrence-id'));
+  const entries: Entry[] = [];
+  for await (const [block, event] of paced(parsed)) {
+    const inherited = event.hasProperty('recurrence-id') ? series : undefined;
+    attempt(reading, labelOf(block), () =>
+      entries.push(refusingInvalid(() => readEntry(event, block.row, zoneNamed, inherited))),
+    );
+  }
+  return entries;
 }
 
 /** For each entry, the latest revision of it that the file holds. */
@@ -113,7 +132,7 @@ function latestRevisions(entries: Entry[]): (entry: Entry) => Entry {
 
 export async function readCalendar(text: string, now: Instant): Promise<Reading<FileEvent>> {
   const reading: Reading<FileEvent> = { rows: [], rejections: [], remarks: [] };
-  const { zones, families } = await parseCalendar(text, reading);
+  const { zones, families } = await splitCalendar(text, reading);
   const { expand, checkBudget } = ruleExpander();
   const zoneNamed = zoneFinder(zones, expand);
   const cancelsAll = /^METHOD:CANCEL/im.test(text.slice(0, 4096));
@@ -121,34 +140,25 @@ export async function readCalendar(text: string, now: Instant): Promise<Reading<
     reading.rejections.push(rejection(details, 'skipped', reason(...why)));
   };
 
-  const work: { entry: Entry; latest: Entry; replaced: Entry['excluded'] }[] = [];
-  for (const family of families) {
-    const series = family.find(({ event }) => !event.hasProperty('recurrence-id'))?.event;
-    const entries: Entry[] = [];
-    for await (const { event, ...where } of paced(family)) {
-      const inherited = event.hasProperty('recurrence-id') ? series : undefined;
-      attempt(reading, where, () =>
-        entries.push(refusingInvalid(() => readEntry(event, where.row, zoneNamed, inherited))),
-      );
-      checkBudget();
-    }
-    const latestOf = latestRevisions(entries);
-    const replaced = entries.flatMap(({ replaces }) => replaces ?? []);
-    for (const entry of entries) work.push({ entry, latest: latestOf(entry), replaced });
+  function take(entry: Entry, latest: Entry, replaced: Stamp[]): void {
+    if (latest !== entry) return skip(entry, 'duplicate', latest.details.row);
+    if (entry.isPrivate) return skip(entry, 'private');
+    entry.details.cancelled ||= cancelsAll;
+    const events = eventsOf(entry, replaced, now, expand);
+    for (const event of events) reading.rows.push(event);
+    if (events.length > 0) return;
+    if (mayResume(entry, now, expand)) skip(entry, 'noComingDates', HORIZON_WEEKS);
+    else skip(entry, 'past');
   }
 
-  for await (const { entry, latest, replaced } of paced(work)) {
-    attempt(reading, entry.details, () => {
-      if (latest !== entry) return skip(entry, 'duplicate', latest.details.row);
-      if (entry.isPrivate) return skip(entry, 'private');
-      entry.details.cancelled ||= cancelsAll;
-      const events = eventsOf(entry, replaced, now, expand);
-      for (const event of events) reading.rows.push(event);
-      if (events.length > 0) return;
-      if (mayResume(entry, now, expand)) skip(entry, 'noComingDates', HORIZON_WEEKS);
-      else skip(entry, 'past');
-    });
-    checkRowCount(reading.rows.length);
+  for (const family of families) {
+    const entries = await readFamily(family, zoneNamed, reading);
+    const latestOf = latestRevisions(entries);
+    const replaced = entries.flatMap(({ replaces }) => replaces ?? []);
+    for await (const entry of paced(entries)) {
+      attempt(reading, entry.details, () => take(entry, latestOf(entry), replaced));
+      checkRowCount(reading.rows.length);
+    }
     checkBudget();
   }
   return reading;

@@ -65,11 +65,13 @@ function lateStart(rule: ICAL.Recur, start: Wall, from: Wall): Wall {
 /** One for each file, as its rules share a budget. */
 export function ruleExpander(): { expand: RuleExpander; checkBudget: () => void } {
   let spent = 0;
+  function checkBudget(): void {
+    if (spent > STEPS_PER_FILE) throw new ImportRefusal('tooManyRules');
+  }
   return {
-    checkBudget() {
-      if (spent > STEPS_PER_FILE) throw new ImportRefusal('tooManyRules');
-    },
+    checkBudget,
     expand(rule, start, from, to) {
+      checkBudget();
       if (to < from || to < start) return [];
       if (!isSupported(rule)) throw new ImportRefusal('badRule', rule.toString());
       const bounded = rule.clone();
