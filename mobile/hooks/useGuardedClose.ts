@@ -8,7 +8,7 @@ export function useGuardedClose(hasTyped: boolean, onClose: () => void): () => v
 
   async function close(): Promise<void> {
     const question = {
-      title: t('groups.discardTitle'),
+      title: t('common.discardTitle'),
       confirmLabel: t('common.discard'),
       danger: true,
     };

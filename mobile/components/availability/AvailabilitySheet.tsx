@@ -38,8 +38,8 @@ interface Props {
 }
 
 export function AvailabilitySheet({ visible = true, onClose }: Props) {
-  const { mine, now, isLoading } = useMyAvailability();
-  return visible && !isLoading ? <OpenSheet mine={mine} now={now} onClose={onClose} /> : null;
+  const { mine, now } = useMyAvailability();
+  return visible ? <OpenSheet mine={mine} now={now} onClose={onClose} /> : null;
 }
 
 function OpenSheet({ mine, now, onClose }: Props & { mine: Availability | null; now: Instant }) {

@@ -4,12 +4,8 @@ import type { Instant } from '@debei/core/time';
 import { useGetAvailabilityQuery } from '@/api/availability';
 import { useExpiryClock } from './useExpiryClock';
 
-export function useMyAvailability(): {
-  mine: Availability | null;
-  now: Instant;
-  isLoading: boolean;
-} {
-  const { data, isLoading } = useGetAvailabilityQuery();
+export function useMyAvailability(): { mine: Availability | null; now: Instant } {
+  const { data } = useGetAvailabilityQuery();
   const now = useExpiryClock(data ? [data] : []);
-  return { mine: data && isCurrent(data, now) ? data : null, now, isLoading };
+  return { mine: data && isCurrent(data, now) ? data : null, now };
 }

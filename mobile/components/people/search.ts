@@ -10,6 +10,7 @@ export function searchPeople<Someone extends Person>(
   query: string,
 ): Someone[] {
   const words = searchWords(plainUsername(query));
+  if (words.length === 0) return [...people];
   return people.filter(({ displayName, username }) =>
     matchesSearch(searchText(displayName, username), words),
   );

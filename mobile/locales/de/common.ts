@@ -18,6 +18,7 @@ export const common: typeof english = {
   clear: 'Leeren',
   undo: 'Rückgängig',
   discard: 'Verwerfen',
+  discardTitle: 'Änderungen verwerfen?',
   search: 'Suchen',
   seeAll: 'Alle ansehen',
   saved: 'Gespeichert',

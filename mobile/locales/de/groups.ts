@@ -28,7 +28,6 @@ export const groups: typeof english = {
   delete: 'Gruppe löschen',
   deleteTitle: '{{name}} löschen?',
   deleteText: 'Die Gruppe endet für alle. Ihre Events bleiben, ohne ihre Farbe.',
-  discardTitle: 'Änderungen verwerfen?',
   goneTitle: 'Diese Gruppe gibt es nicht mehr',
   goneText: 'Sie wurde gelöscht, oder du bist nicht mehr dabei.',
 };

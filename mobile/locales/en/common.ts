@@ -16,6 +16,7 @@ export const common = {
   clear: 'Clear',
   undo: 'Undo',
   discard: 'Discard',
+  discardTitle: 'Discard your changes?',
   search: 'Search',
   seeAll: 'See all',
   saved: 'Saved',

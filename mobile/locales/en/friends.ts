@@ -56,7 +56,7 @@ export const friends = {
     brokenText: 'There may be none, or another app is using it.',
     byUsername: 'Add by username',
     foreignTitle: 'That’s not a Debei friend code',
-    foreignText: 'Your friend finds theirs under Friends, at the top.',
+    foreignText: 'Ask your friend to open theirs with the QR button on the Friends tab.',
   },
   person: {
     add: 'Add friend',

@@ -26,7 +26,6 @@ export const groups = {
   delete: 'Delete group',
   deleteTitle: 'Delete {{name}}?',
   deleteText: 'The group ends for everyone. Its events stay, without its colour.',
-  discardTitle: 'Discard your changes?',
   goneTitle: 'This group is no longer available',
   goneText: 'It was deleted, or you’re no longer in it.',
 };
