@@ -23,9 +23,10 @@ const placesApi = api.injectEndpoints({
       query: pathOf,
       providesTags: ['Place', 'EventList'],
     }),
-    eventsAtPlace: build.infiniteQuery<Page<EventCard>, string, Cursor>({
+    /** Goes on where the first page, which comes with the place, has ended. */
+    laterAtPlace: build.infiniteQuery<Page<EventCard>, { id: string; after: string }, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg, pageParam }) => pageRequest(`${pathOf(queryArg)}/events`, pageParam),
+      query: ({ queryArg: { id, after }, pageParam }) => pageRequest(`${pathOf(id)}/events`, pageParam ?? after),
       providesTags: ['Place', 'EventList'],
     }),
   }),
@@ -35,5 +36,5 @@ export const {
   usePlacesInfiniteQuery,
   usePlacePinsQuery,
   useGetPlaceQuery,
-  useEventsAtPlaceInfiniteQuery,
+  useLaterAtPlaceInfiniteQuery,
 } = placesApi;

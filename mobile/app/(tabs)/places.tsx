@@ -1,1 +1,1 @@
-export { View as default } from 'react-native';
+export { PlacesScreen as default } from '@/components/places/PlacesScreen';

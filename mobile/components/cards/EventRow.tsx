@@ -4,10 +4,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { StyleSheet } from 'react-native';
 import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
 import { WeatherChip } from '@/components/weather/WeatherChip';
 import { space } from '@/theme/tokens';
 import { openEvent } from './openEvent';
@@ -40,30 +38,14 @@ export function EventRow({ event, underDay, atPlace, trailing, children }: Props
     <PictureRow
       testID="event-row"
       picture={{ category: event.category, seed: event.id }}
-      trailing={trailing}
+      kicker={when}
+ kickerColor={isOnNow ? 'positive' : 'accent'}
+ marks={marks}
+ badge={<WeatherChip {...event} eventId={event.id} />}
+ title={event.title}
+ trailing={trailing}
       onPress={() => openEvent(event)}
     >
-      <View style={styles.top}>
-        <View style={styles.when}>
-          <Text
-            variant="label"
-            weight="bold"
-            color={isOnNow ? 'positive' : 'accent'}
-            style={styles.time}
-          >
-            {when}
-          </Text>
-          {marks.map(({ icon, label }) => (
-            <View key={label} role="img" aria-label={label}>
-              <Icon icon={icon} size={14} color="accent" />
-            </View>
-          ))}
-        </View>
-        <WeatherChip {...event} eventId={event.id} />
-      </View>
-      <Text variant="strong" numberOfLines={2}>
-        {event.title}
-      </Text>
       {/* Without a distance, the town says how far it is. */}
       {!atPlace && (
         <Whereabouts where={distance ? venue : whereInWords(event)} distance={distance} />
@@ -78,10 +60,4 @@ export function EventRow({ event, underDay, atPlace, trailing, children }: Props
   );
 }
 
-const styles = StyleSheet.create({
-  // As high as the weather chip, so that nothing moves when it arrives.
-  top: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  when: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  time: { flexShrink: 1 },
-  cancelled: { marginTop: space.xs },
-});
+const styles = StyleSheet.create({ cancelled: { marginTop: space.xs } });

@@ -1,13 +1,23 @@
 import type { Category, PlaceType } from '@debei/core/vocabulary';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/theme/tokens';
 
 interface Props {
   picture: { seed: string } & ({ category: Category } | { placeType: PlaceType });
+  /** The coloured line above the title. */
+  kicker: string;
+  kickerColor?: 'accent' | 'positive';
+  marks?: { icon: LucideIcon; label: string }[];
+  /** A tag in the upper right corner. */
+  badge: ReactNode;
+  title: string;
   onPress: () => void;
   /** A button at the right, outside the row's own target. */
   trailing?: ReactNode;
@@ -16,12 +26,30 @@ interface Props {
 }
 
 /** The row of an event or a place: its picture at the left, then its words. */
-export function PictureRow({ picture, onPress, trailing, testID, children }: Props) {
+export function PictureRow({ picture, kicker, kickerColor = 'accent', marks, badge, title, onPress, trailing, testID, children }: Props) {
   return (
     <Card compact style={styles.card}>
       <Touchable testID={testID} onPress={onPress} style={styles.target}>
         <Artwork {...picture} style={styles.picture} />
-        <View style={[styles.words, Boolean(trailing) && styles.beforeTrailing]}>{children}</View>
+        <View style={[styles.words, Boolean(trailing) && styles.beforeTrailing]}>
+          <View style={styles.top}>
+            <View style={styles.lead}>
+              <Text variant="label" weight="bold" color={kickerColor} style={styles.kicker}>
+                {kicker}
+              </Text>
+              {marks?.map(({ icon, label }) => (
+                <View key={label} role="img" aria-label={label}>
+                  <Icon icon={icon} size={14} color={kickerColor} />
+                </View>
+              ))}
+            </View>
+            {badge}
+          </View>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {children}
+        </View>
       </Touchable>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </Card>
@@ -39,6 +67,10 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.row,
   },
   words: { flex: 1, justifyContent: 'center', padding: space.md },
+  // As high as a badge, so that nothing moves when the forecast arrives.
+  top: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  lead: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  kicker: { flexShrink: 1 },
   beforeTrailing: { paddingRight: 0 },
   trailing: { justifyContent: 'center', paddingRight: space.xs },
 });

@@ -1,0 +1,92 @@
+import type { PlaceDetail } from '@debei/core/schemas/place-detail';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { LucideIcon } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { usePlanEvent } from '@/components/browse/usePlanEvent';
+import { dotted } from '@/components/cards/useCardWords';
+import { HeroScreen } from '@/components/event/HeroScreen';
+import { MiniMap } from '@/components/map/MiniMap';
+import { BackHeader } from '@/components/ui/BackHeader';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/hooks/useFormat';
+import { useShowOnMap } from '@/hooks/useShowOnMap';
+import { placeMotifs } from '@/theme/motifs';
+import { space } from '@/theme/tokens';
+import { ComingEvents } from './ComingEvents';
+
+interface Props {
+  place: PlaceDetail;
+  refreshControl: ScrollViewProps['refreshControl'];
+}
+
+export function PlaceDetails({ place, refreshControl }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, name, type, address, note, distanceKm } = place;
+  const plan = usePlanEvent({ placeId: id });
+  const showOnMap = useShowOnMap({ name, address, position: place });
+  const motif = placeMotifs[type];
+
+  return (
+    <HeroScreen
+      placeType={type}
+      seed={id}
+      refreshControl={refreshControl}
+      header={(collapsed) => (
+        <BackHeader fallback="/places">
+          {collapsed && (
+            <Text aria-hidden variant="heading" numberOfLines={1}>
+              {name}
+            </Text>
+          )}
+        </BackHeader>
+      )}
+      footer={<Button icon={CalendarPlus} label={t('places.plan')} onPress={plan} />}
+    >
+      <Card>
+        <View style={styles.tags}>
+          <Tag icon={motif.icon} label={t(`vocabulary.placeType.${type}`)} />
+          {place.partner && <Tag icon={BadgeCheck} label={t('places.partner')} />}
+        </View>
+        <Text variant="subtitle" level={1} selectable>
+          {name}
+        </Text>
+        {note ? <Fact icon={Clock} text={note} /> : null}
+        <Fact icon={MapPin} text={dotted(address, distanceKm !== null && format.distance(distanceKm))} />
+        <Touchable aria-label={t('event.place.map', { action: showOnMap.label })} onPress={showOnMap.onPress} style={styles.map}>
+          <MiniMap position={place} motif={motif} />
+          <Tag label={showOnMap.label} style={styles.mapAction} />
+        </Touchable>
+      </Card>
+      <ComingEvents place={place} />
+    </HeroScreen>
+  );
+}
+
+function Fact({ icon, text }: { icon: LucideIcon; text: string }) {
+  return (
+    <View style={styles.fact}>
+      <Icon icon={icon} size={18} color="accent" />
+      <Text variant="small" selectable style={styles.factText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  fact: { flexDirection: 'row', gap: space.sm },
+  factText: { flex: 1 },
+  map: { marginTop: space.xs },
+  mapAction: { position: 'absolute', top: space.sm, right: space.sm },
+});

@@ -1,0 +1,27 @@
+import type { PlaceCard } from '@debei/core/schemas/place';
+import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { useTranslation } from 'react-i18next';
+import { PictureRow } from '@/components/cards/PictureRow';
+import { dotted } from '@/components/cards/useCardWords';
+import { Whereabouts } from '@/components/cards/Whereabouts';
+import { Tag } from '@/components/ui/Tag';
+import { useFormat } from '@/hooks/useFormat';
+
+export function PlaceRow({ place }: { place: PlaceCard }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, type, distanceKm, eventCount: count } = place;
+  return (
+    <PictureRow
+      testID="place-row"
+      picture={{ placeType: type, seed: id }}
+      kicker={dotted(t(`vocabulary.placeType.${type}`), count > 0 && t('places.events', { count, number: format.number(count) }))}
+      badge={place.partner && <Tag icon={BadgeCheck} label={t('places.partner')} />}
+      title={place.name}
+      onPress={() => router.push(`/places/${id}`)}
+    >
+      <Whereabouts where={place.town ?? place.address} distance={distanceKm === null ? undefined : format.distance(distanceKm)} />
+    </PictureRow>
+  );
+}
