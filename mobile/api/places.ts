@@ -26,7 +26,8 @@ const placesApi = api.injectEndpoints({
     /** Goes on where the first page, which comes with the place, has ended. */
     laterAtPlace: build.infiniteQuery<Page<EventCard>, { id: string; after: string }, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg: { id, after }, pageParam }) => pageRequest(`${pathOf(id)}/events`, pageParam ?? after),
+      query: ({ queryArg: { id, after }, pageParam }) =>
+        pageRequest(`${pathOf(id)}/events`, pageParam ?? after),
       providesTags: ['Place', 'EventList'],
     }),
   }),

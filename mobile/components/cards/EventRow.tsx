@@ -39,11 +39,11 @@ export function EventRow({ event, underDay, atPlace, trailing, children }: Props
       testID="event-row"
       picture={{ category: event.category, seed: event.id }}
       kicker={when}
- kickerColor={isOnNow ? 'positive' : 'accent'}
- marks={marks}
- badge={<WeatherChip {...event} eventId={event.id} />}
- title={event.title}
- trailing={trailing}
+      kickerColor={isOnNow ? 'positive' : 'accent'}
+      marks={marks}
+      badge={<WeatherChip {...event} eventId={event.id} />}
+      title={event.title}
+      trailing={trailing}
       onPress={() => openEvent(event)}
     >
       {/* Without a distance, the town says how far it is. */}

@@ -26,7 +26,18 @@ interface Props {
 }
 
 /** The row of an event or a place: its picture at the left, then its words. */
-export function PictureRow({ picture, kicker, kickerColor = 'accent', marks, badge, title, onPress, trailing, testID, children }: Props) {
+export function PictureRow({
+  picture,
+  kicker,
+  kickerColor = 'accent',
+  marks,
+  badge,
+  title,
+  onPress,
+  trailing,
+  testID,
+  children,
+}: Props) {
   return (
     <Card compact style={styles.card}>
       <Touchable testID={testID} onPress={onPress} style={styles.target}>

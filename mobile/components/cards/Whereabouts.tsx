@@ -14,7 +14,7 @@ export function Whereabouts({ where, distance }: Props) {
         {where}
       </Text>
       {distance && (
-        <Text variant="small" color="softInk">
+        <Text variant="small" color="softInk" style={styles.distance}>
           {where ? `\u00A0· ${distance}` : distance}
         </Text>
       )}
@@ -22,4 +22,8 @@ export function Whereabouts({ where, distance }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row' }, where: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  where: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
+});

@@ -1,6 +1,7 @@
 import type { EventCard } from '@debei/core/schemas/event';
 import { DAY, dayOf, isRunning, lastDayOf, plus, toInstant } from '@debei/core/time';
 import { useTranslation } from 'react-i18next';
+import { useDistanceText } from '@/components/event/useDistanceText';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 
@@ -19,32 +20,30 @@ export const dotted = (...parts: (string | false | null | undefined)[]): string 
 export function useCardWords(event: EventCard, underDay = false): CardWords {
   const { t } = useTranslation();
   const format = useFormat();
-  const distance = event.distanceKm === null ? undefined : format.distance(event.distanceKm);
+  const distance = useDistanceText(event);
   const now = toInstant(useNow());
   const { startAt, endAt, allDay } = event;
   const hasBegun = event.status === 'active' && isRunning(event, now);
   const lastDay = lastDayOf(event);
+  const date = format.dayAndMonth(lastDay);
 
-  function when(): string {
-    const date = format.dayAndMonth(lastDay);
-    if (allDay && lastDay > dayOf(startAt)) {
-      const from = format.dayAndMonth(dayOf(startAt));
-      return hasBegun
-        ? t('discover.card.until', { date })
-        : t('discover.range', { from, to: date });
-    }
-    if (hasBegun && !allDay) {
-      if (!endAt) return t('event.tags.onNow');
-      const end = endAt < plus(now, DAY) ? format.time(endAt) : date;
-      return dotted(t('event.tags.onNow'), t('discover.card.ends', { end }));
-    }
-    if (!underDay) return format.when(event);
-    return allDay ? t('common.allDay') : format.time(startAt);
+  function days(): string {
+    if (lastDay <= dayOf(startAt)) return underDay ? t('common.allDay') : format.when(event);
+    if (hasBegun) return t('discover.card.until', { date });
+    return t('discover.range', { from: format.dayAndMonth(dayOf(startAt)), to: date });
+  }
+
+  function hours(): string {
+    const endsAfterDays = endAt !== null && endAt > plus(hasBegun ? now : startAt, DAY);
+    const end =
+      endAt && t('discover.card.ends', { end: endsAfterDays ? date : format.time(endAt) });
+    if (hasBegun) return dotted(t('event.tags.onNow'), end);
+    return dotted(underDay ? format.time(startAt) : format.when(event), endsAfterDays && end);
   }
 
   return {
     isOnNow: hasBegun && !allDay,
-    when: when(),
+    when: allDay ? days() : hours(),
     venue: event.placeName ?? event.freeAddress ?? event.town,
     distance,
   };

@@ -1,4 +1,5 @@
 import type { EventsQuery } from '@debei/core/schemas/discover';
+import { dayOf, toInstant } from '@debei/core/time';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEventsInfiniteQuery, useRecommendedInfiniteQuery } from '@/api/discover';
@@ -33,12 +34,14 @@ export function EventList({ request, summary, noResults }: Props) {
   const events = useEventsInfiniteQuery(request);
   const recommended = useRecommendedInfiniteQuery(TOP_TEN);
   const pages = events.data?.pages;
+  const askedDay = request.from ? dayOf(toInstant(request.from)) : today;
+  const firstDay = askedDay > today ? askedDay : today;
   const items = useMemo(
     () =>
       pages?.[0]?.sort === 'nearest'
         ? underOneHeading(itemsOf(pages))
-        : underDayHeadings(itemsOf(pages), today),
-    [pages, today],
+        : underDayHeadings(itemsOf(pages), firstDay),
+    [pages, firstDay],
   );
 
   function renderRow(item: ListItem): ReactNode {

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { openEvent } from '@/components/cards/openEvent';
 import { Turnout } from '@/components/cards/Turnout';
 import { dotted, useCardWords } from '@/components/cards/useCardWords';
+import { Whereabouts } from '@/components/cards/Whereabouts';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
 import { DateBadge } from '@/components/ui/DateBadge';
@@ -26,7 +27,8 @@ interface Props {
 
 export function RecommendedTile({ event, onExplain, style }: Props) {
   const { t } = useTranslation();
-  const { when, venue } = useCardWords(event);
+  const { when, venue, distance } = useCardWords(event);
+  const isDistanceTagged = event.reasons.includes('nearby');
   return (
     <View style={style}>
       <Card flush testID="recommended-card" onPress={() => openEvent(event)} style={styles.grow}>
@@ -38,9 +40,10 @@ export function RecommendedTile({ event, onExplain, style }: Props) {
           <Text variant="strong" numberOfLines={2}>
             {event.title}
           </Text>
-          <Text variant="small" color="softInk" numberOfLines={1}>
-            {dotted(when, venue)}
-          </Text>
+          <Whereabouts
+            where={dotted(when, venue)}
+            distance={isDistanceTagged ? undefined : distance}
+          />
           <View style={styles.grow} />
           <ReasonTags event={event} />
           <Turnout event={event} />

@@ -6,21 +6,25 @@ export type ListItem =
   | { id: string; kind: 'nearest' }
   | { id: string; kind: 'event'; event: EventCard; underDay: boolean };
 
-/** What began earlier and goes on today belongs to today. */
-function listedOn(event: EventCard, today: Day): Day {
-  const first = dayOf(event.startAt);
-  return first < today && effectiveEnd(event) > atLocal(today) ? today : first;
+/** What began before the list's first day and goes on into it belongs to that day. */
+function listedOn(event: EventCard, firstDay: Day): Day {
+  const start = dayOf(event.startAt);
+  return start < firstDay && effectiveEnd(event) > atLocal(firstDay) ? firstDay : start;
 }
 
-export function underDayHeadings(events: readonly EventCard[], today: Day): ListItem[] {
-  const days = events.map((event) => listedOn(event, today));
+export function underDayHeadings(events: readonly EventCard[], firstDay: Day): ListItem[] {
   return events.flatMap((event, index): ListItem[] => {
-    const row: ListItem = { id: event.id, kind: 'event', event, underDay: true };
-    const day = days[index];
+    const day = listedOn(event, firstDay);
+    const before = events[index - 1];
+    const row: ListItem = {
+      id: event.id,
+      kind: 'event',
+      event,
+      underDay: day === dayOf(event.startAt),
+    };
+    if (before && listedOn(before, firstDay) === day) return [row];
     // An event that moves while someone pages can bring its day up twice, so a day is no id.
-    return day && day !== days[index - 1]
-      ? [{ id: `day-${event.id}`, kind: 'day', day }, row]
-      : [row];
+    return [{ id: `day-${event.id}`, kind: 'day', day }, row];
   });
 }
 

@@ -33,7 +33,8 @@ export function LocationChoice({ personalises }: LocationChoiceProps) {
   const dispatch = useAppDispatch();
   const write = useWrite();
   const [updateMe] = useUpdateMeMutation();
-  const [pickingTown, setPickingTown] = useState(false);
+  // Set while the town list is open: the mode that will go with the town.
+  const [townFor, setTownFor] = useState<'home' | 'device'>();
   const optIn = personalises ? { personalise: true } : {};
   const save = (changes: UserChanges): void => void write(() => updateMe(changes));
 
@@ -46,12 +47,12 @@ export function LocationChoice({ personalises }: LocationChoiceProps) {
 
   function chooseHome(): void {
     if (homeTown && locationMode !== 'home') save({ locationMode: 'home', ...optIn });
-    else setPickingTown(true);
+    else setTownFor('home');
   }
 
   function chooseTown({ name }: Town): void {
-    setPickingTown(false);
-    save({ homeTown: name, locationMode: 'home', ...optIn });
+    setTownFor(undefined);
+    save({ homeTown: name, locationMode: townFor, ...optIn });
   }
 
   function deviceHint(): string {
@@ -89,11 +90,11 @@ export function LocationChoice({ personalises }: LocationChoiceProps) {
         <Button
           variant="secondary"
           label={t(homeTown ? 'location.home.change' : 'location.home.choose')}
-          onPress={() => setPickingTown(true)}
+          onPress={() => setTownFor(trouble ? 'device' : 'home')}
         />
       )}
-      {pickingTown && (
-        <Sheet tall title={t('location.home.choose')} onClose={() => setPickingTown(false)}>
+      {townFor && (
+        <Sheet tall title={t('location.home.choose')} onClose={() => setTownFor(undefined)}>
           <TownList selected={homeTown} onSelect={chooseTown} />
         </Sheet>
       )}

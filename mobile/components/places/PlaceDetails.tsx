@@ -61,8 +61,15 @@ export function PlaceDetails({ place, refreshControl }: Props) {
           {name}
         </Text>
         {note ? <Fact icon={Clock} text={note} /> : null}
-        <Fact icon={MapPin} text={dotted(address, distanceKm !== null && format.distance(distanceKm))} />
-        <Touchable aria-label={t('event.place.map', { action: showOnMap.label })} onPress={showOnMap.onPress} style={styles.map}>
+        <Fact
+          icon={MapPin}
+          text={dotted(address, distanceKm !== null && format.distance(distanceKm))}
+        />
+        <Touchable
+          aria-label={t('event.place.map', { action: showOnMap.label })}
+          onPress={showOnMap.onPress}
+          style={styles.map}
+        >
           <MiniMap position={place} motif={motif} />
           <Tag label={showOnMap.label} style={styles.mapAction} />
         </Touchable>

@@ -19,6 +19,12 @@ export function PlaceList({ request, noResults }: Props) {
   const pages = query.data?.pages;
   const places = useMemo(() => itemsOf(pages), [pages]);
   return (
-    <PagedList ref={list} query={query} items={places} renderRow={(place) => <PlaceRow place={place} />} empty={<EmptyState {...noResults} />} />
+    <PagedList
+      ref={list}
+      query={query}
+      items={places}
+      renderRow={(place) => <PlaceRow place={place} />}
+      empty={<EmptyState {...noResults} />}
+    />
   );
 }

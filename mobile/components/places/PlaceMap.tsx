@@ -8,7 +8,12 @@ import type { Pin } from '@/components/map/types';
 import { placeMotifs } from '@/theme/motifs';
 import { PlaceRow } from './PlaceRow';
 
-const toPin = ({ name, type, ...spot }: PlacePin): Pin => ({ ...spot, count: 1, label: name, motif: placeMotifs[type] });
+const toPin = ({ name, type, ...spot }: PlacePin): Pin => ({
+  ...spot,
+  count: 1,
+  label: name,
+  motif: placeMotifs[type],
+});
 
 interface Props {
   filters: PlaceFilters;
@@ -29,5 +34,9 @@ export function PlaceMap({ filters, noResults }: Props) {
 
 function Preview({ id }: { id: string }) {
   const query = useGetPlaceQuery(id);
-  return query.currentData ? <PlaceRow place={query.currentData} /> : <PendingPreview query={query} />;
+  return query.currentData ? (
+    <PlaceRow place={query.currentData} />
+  ) : (
+    <PendingPreview query={query} />
+  );
 }

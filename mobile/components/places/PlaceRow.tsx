@@ -16,12 +16,18 @@ export function PlaceRow({ place }: { place: PlaceCard }) {
     <PictureRow
       testID="place-row"
       picture={{ placeType: type, seed: id }}
-      kicker={dotted(t(`vocabulary.placeType.${type}`), count > 0 && t('places.events', { count, number: format.number(count) }))}
+      kicker={dotted(
+        t(`vocabulary.placeType.${type}`),
+        count > 0 && t('places.events', { count, number: format.number(count) }),
+      )}
       badge={place.partner && <Tag icon={BadgeCheck} label={t('places.partner')} />}
       title={place.name}
       onPress={() => router.push(`/places/${id}`)}
     >
-      <Whereabouts where={place.town ?? place.address} distance={distanceKm === null ? undefined : format.distance(distanceKm)} />
+      <Whereabouts
+        where={place.town ?? place.address}
+        distance={distanceKm === null ? undefined : format.distance(distanceKm)}
+      />
     </PictureRow>
   );
 }

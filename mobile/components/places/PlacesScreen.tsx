@@ -4,7 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrowseHeader } from '@/components/browse/BrowseHeader';
 import { DistanceChip } from '@/components/browse/DistanceChip';
-import { commonQuery, isNarrowed, useFilters, type CommonFilters } from '@/components/browse/useFilters';
+import {
+  commonQuery,
+  isNarrowed,
+  useFilters,
+  type CommonFilters,
+} from '@/components/browse/useFilters';
 import { useNoResults } from '@/components/browse/useNoResults';
 import { useOrigin } from '@/components/location/useOrigin';
 import { Chip } from '@/components/ui/Chip';
@@ -25,21 +30,38 @@ export function PlacesScreen() {
   const filters = { ...commonQuery(applied), type: types.length > 0 ? types : undefined };
   const noResults = useNoResults('places', isNarrowed(filters) ? reset : null);
   const toggle = (type: PlaceType): void =>
-    change({ types: types.includes(type) ? types.filter((each) => each !== type) : [...types, type] });
+    change({
+      types: types.includes(type) ? types.filter((each) => each !== type) : [...types, type],
+    });
 
   const header = (
     <BrowseHeader
       title={t('tabs.places')}
       onMap={onMap}
       onToggleMap={() => setOnMap(!onMap)}
-      search={{ label: t('places.search'), value: chosen.search, onChangeText: (search) => change({ search }) }}
+      search={{
+        label: t('places.search'),
+        value: chosen.search,
+        onChangeText: (search) => change({ search }),
+      }}
     >
       <DistanceChip value={chosen.maxKm} onChange={(maxKm) => change({ maxKm })} />
       {PLACE_TYPES.map((type) => (
-        <Chip key={type} icon={placeMotifs[type].icon} label={t(`vocabulary.placeTypes.${type}`)} selected={types.includes(type)} onPress={() => toggle(type)} />
+        <Chip
+          key={type}
+          icon={placeMotifs[type].icon}
+          label={t(`vocabulary.placeTypes.${type}`)}
+          selected={types.includes(type)}
+          onPress={() => toggle(type)}
+        />
       ))}
       {origin && !onMap && (
-        <Chip icon={ArrowDownAZ} label={t('places.byName')} selected={byName} onPress={() => setByName(!byName)} />
+        <Chip
+          icon={ArrowDownAZ}
+          label={t('places.byName')}
+          selected={byName}
+          onPress={() => setByName(!byName)}
+        />
       )}
     </BrowseHeader>
   );
@@ -49,7 +71,10 @@ export function PlacesScreen() {
       {onMap ? (
         <PlaceMap filters={filters} noResults={noResults} />
       ) : (
-        <PlaceList request={{ ...filters, sort: byName ? 'name' : undefined }} noResults={noResults} />
+        <PlaceList
+          request={{ ...filters, sort: byName ? 'name' : undefined }}
+          noResults={noResults}
+        />
       )}
     </Screen>
   );

@@ -1,7 +1,12 @@
 import { loadSheets } from '@/components/browse/LazySheet';
 import { loadSchemas } from '@/forms/resolverFor';
 
-const screens = require.context('../../app', true, /^\.\/(\(tabs\)|events|chat|places|recommended).*\.tsx$/, 'lazy');
+const screens = require.context(
+  '../../app',
+  true,
+  /^\.\/(\(tabs\)|events|chat|places|recommended).*\.tsx$/,
+  'lazy',
+);
 
 /** Loaders for what must still open once the connection is gone. */
 export const offlineScripts: (() => Promise<unknown>)[] = [
