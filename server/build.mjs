@@ -5,7 +5,10 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
+const dependenciesOf = async (folder) =>
+  Object.keys(JSON.parse(await readFile(join(folder, 'package.json'), 'utf8')).dependencies);
+const libraries = [...(await dependenciesOf('.')), ...(await dependenciesOf('../core'))];
+
 await rm('dist', { recursive: true, force: true });
 await build({
   entryPoints: ['src/main.ts', 'src/admin.ts'],
@@ -16,7 +19,7 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  external: Object.keys(dependencies).filter((name) => name !== '@debei/core'),
+  external: libraries.filter((name) => name !== '@debei/core'),
 });
 
 const WEB_APP = '../mobile/dist';

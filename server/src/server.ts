@@ -63,8 +63,13 @@ export function buildServer({ webApp, relay, ...parts }: ServerParts): {
       ctx,
     );
   });
-  // Dropping the transport, unlike a disconnect, makes apps reconnect to another process.
-  app.addHook('preClose', async () => void io.engine.close());
+  app.addHook('preClose', async () => {
+    // Dropping the transport, unlike a disconnect, makes apps reconnect to another process.
+    io.engine.close();
+    // A kept-alive connection that is busy now would otherwise stay open after its reply.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    app.server.once('close', () => clearInterval(sweep));
+  });
   app.addHook('onClose', async () => {
     await jobs.stop();
     await io.of('/').adapter.close();

@@ -7,6 +7,7 @@ export async function startSmtpServer({ port = 0, beforeAccepting = async () => 
   const mails: ParsedMail[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
+    disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, _session, done) {
       mails.push(await simpleParser(stream));
