@@ -21,7 +21,7 @@ export interface Scorable {
   category: Category;
 }
 
-export const isNearby = (km: number | null): boolean => km !== null && km < NEARBY_KM;
+const isNearby = (km: number | null): boolean => km !== null && km < NEARBY_KM;
 
 const pointsFor = (
   { recommended, category }: Scorable,

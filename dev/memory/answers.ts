@@ -1,3 +1,4 @@
+import { distinct, groupBy } from '@debei/core/collections';
 import type { answerStores } from '@debei/server/answers/stores';
 import { friendIdsIn } from './friends';
 import type { MemoryDb } from './memory-db';
@@ -7,6 +8,8 @@ export function memoryAnswerStores(db: MemoryDb): ReturnType<typeof answerStores
     .table('rsvps')
     .references('eventId', db.table('events'))
     .references('userId', db.table('users'));
+  const changedEventIds: string[] = [];
+  rsvps.onChange((...rows) => changedEventIds.push(...distinct(rows.map((row) => row?.eventId))));
   return {
     rsvps: {
       add: async (rows) => rsvps.insert(rows),
@@ -15,7 +18,25 @@ export function memoryAnswerStores(db: MemoryDb): ReturnType<typeof answerStores
         rsvps.insert(rows);
       },
       ofEvents: async (eventId) => rsvps.find({ eventId }),
-      ofFriends: async (userId) => rsvps.find({ userId: friendIdsIn(db, userId) }),
+      byEvent: async (ids) =>
+        [...groupBy(rsvps.find({ eventId: ids }), (rsvp) => rsvp.eventId)].map(
+          ([eventId, rows]) => ({ eventId, rsvps: rows }),
+        ),
+      // Waits its turn, because a transaction under way may yet be undone.
+      news: (mark, userIds) =>
+        db.transaction(async () => ({
+          mark: String(changedEventIds.length),
+          changedEventIds: mark ? changedEventIds.slice(Number(mark)) : [],
+          friends: userIds.map((id) => [id, friendIdsIn(db, id)]),
+        })),
+      invitations: async (pairs) =>
+        pairs.flatMap((pair) => db.table('guests').find({ ...pair, status: 'invited' })),
+      eventIdsOfFriendsGoing: async (userId) =>
+        distinct(
+          rsvps
+            .find({ userId: friendIdsIn(db, userId), answer: 'going' })
+            .map((rsvp) => rsvp.eventId),
+        ),
       ofUser: async (userId, eventId) => rsvps.find({ userId, eventId }),
     },
   };

@@ -7,11 +7,12 @@ import { DAY, msOf, type Instant } from '../time';
 import { readCursor, readNumber, writeCursor } from './cursor';
 import type { Scannable } from './lane';
 import { compareText, type Listable, type ListedDate, type Listing } from './listing';
-import { soonest, type Order } from './orders';
+import type { Order } from './orders';
 import type { Programme } from './programme';
-import { Selection, WINDOW_DAYS, type Filter } from './selection';
+import { Selection, type Filter } from './selection';
 import { Shortlist } from './shortlist';
 import { narrowSources } from './sources';
+import { WINDOW_DAYS } from './window';
 
 export interface PageRequest<Event> {
   filter: Filter;
@@ -25,7 +26,7 @@ export interface PageRequest<Event> {
 interface Key {
   rank: number;
   start: number;
-  event: { id: string };
+  id: string;
 }
 
 /** `event` and `start` are what gave the place. */
@@ -42,14 +43,14 @@ interface Progress {
 }
 
 const compareKeys = (a: Key, b: Key): number =>
-  a.rank - b.rank || a.start - b.start || compareText(a.event.id, b.event.id);
+  a.rank - b.rank || a.start - b.start || compareText(a.id, b.id);
 
 function readProgress(cursor: string, order: Order, now: number): Progress {
   const [asOf, version, mark = '', start, id = ''] = readCursor(cursor, order.name, 5);
   return {
     asOf: Math.max(readNumber(asOf), now - WINDOW_DAYS * DAY),
     version: readNumber(version),
-    after: { rank: order.rankAt(mark), start: readNumber(start), event: { id } },
+    after: { rank: order.rankAt(mark), start: readNumber(start), id },
   };
 }
 
@@ -70,26 +71,33 @@ export function pageOfEvents<Event extends Listable>(
 
   function offer({ event, start }: ListedDate<Event>, shown: ListedDate<Event> | undefined): void {
     const rank = order.rankOf(event);
-    if (shown && rank !== null) shortlist.offer({ rank, start, event, shown });
+    if (shown && rank !== null) shortlist.offer({ rank, start, id: event.id, event, shown });
   }
 
-  const from = after && order === soonest ? Math.max(initial.from, after.start) : initial.from;
-  const scope = { from, to: initial.to, wordClasses: initial.wordClasses };
-  function read(source: Scannable<Event>, bestRank: number): void {
-    const rank = Math.max(bestRank, after?.rank ?? 0);
-    if (shortlist.isFullBefore({ rank, start: -Infinity, event: { id: '' } })) return;
-    source.scan(scope, (date) => {
-      const { event, start, end } = date;
-      if (initial.shows(date) && !changed.has(event.id)) {
-        offer(date, end > now ? date : present.dateOf(programme.listings.get(event.id)));
+  const wants = (rank: number): boolean =>
+    !shortlist.isFullBefore({ rank, start: -Infinity, id: '' });
+  function read(source: Scannable<Event>, sharedRank = order.onlyRank): void {
+    const reached = after?.rank ?? 0;
+    // No event of the source that is still to come has a better rank than this.
+    const rank = sharedRank ?? reached;
+    if (rank < reached || !wants(rank)) return;
+    const { to, categories, reach, wordClasses } = initial;
+    const from =
+      after && sharedRank === reached ? Math.max(initial.from, after.start) : initial.from;
+    source.scan({ from, to, categories, reach, wordClasses }, (date) => {
+      if (!initial.shows(date)) return true;
+      const { id } = date.event;
+      if (shortlist.isFullBefore({ rank, start: date.start, id })) return false;
+      if (changed.size === 0 || !changed.has(id)) {
+        offer(date, date.end > now ? date : present.dateOf(programme.listings.get(id)));
       }
-      return !shortlist.isFullBefore({ rank, start, event });
+      return true;
     });
   }
 
   const sources = narrowSources(programme, filter);
-  if (sources) for (const source of sources) read(source, 0);
-  else order.divide(programme, read, filter);
+  if (sources) for (const source of sources) read(source);
+  else order.divide(programme, { read, wants }, filter);
 
   function offerListing(then: Listing<Event>, listing: Listing<Event> | undefined): void {
     const [placed, shown] = [initial.dateOf(then), present.dateOf(listing)];

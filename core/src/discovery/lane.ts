@@ -1,10 +1,14 @@
-import { compareText, type Listable, type ListedDate } from './listing';
+import { compareDates, type Listable, type ListedDate } from './listing';
+import type { Reach } from './reach';
 import { Sieve } from './sieve';
 
-/** Narrows a scan to the dates that overlap a span and may hold some words. */
+/** Lets a scan pass over dates that cannot match, without reading them. */
 export interface Scope {
   from: number;
   to: number;
+  /** From `categoryBits`. */
+  categories: number;
+  reach: Reach | null;
   /** From `classesOf`. */
   wordClasses: readonly number[];
 }
@@ -18,10 +22,18 @@ export interface Scannable<Event> {
   scan(scope: Scope, visit: Visitor<Event>): boolean;
 }
 
+// What a scope is checked against lies side by side in memory, while the dates are scattered.
+const START = 0;
+const END = 1;
+const CATEGORY = 2;
+const LAT = 3;
+const LNG = 4;
+const FACTS = 5;
+
 /** Dates with something in common, such as their day. Sorted and indexed when first read. */
 export class Lane<Event extends Listable> implements Scannable<Event> {
   private dates: ListedDate<Event>[] = [];
-  private ends: number[] | null = null;
+  private facts: Float64Array | null = null;
   private sieve: Sieve | null = null;
 
   get size(): number {
@@ -30,33 +42,46 @@ export class Lane<Event extends Listable> implements Scannable<Event> {
 
   add(date: ListedDate<Event>): void {
     this.dates.push(date);
-    this.ends = this.sieve = null;
+    this.facts = this.sieve = null;
   }
 
   remove(dates: ReadonlySet<ListedDate<Event>>): void {
     this.dates = this.dates.filter((date) => !dates.has(date));
-    this.ends = this.sieve = null;
+    this.facts = this.sieve = null;
   }
 
   inOrder(): readonly ListedDate<Event>[] {
-    this.ends ??= this.sort();
+    this.facts ??= this.index();
     return this.dates;
   }
 
-  scan({ from, to, wordClasses }: Scope, visit: Visitor<Event>): boolean {
-    const ends = (this.ends ??= this.sort());
+  scan({ from, to, categories, reach, wordClasses }: Scope, visit: Visitor<Event>): boolean {
+    const facts = (this.facts ??= this.index());
+    const { dates } = this;
     const sieve =
-      wordClasses.length > 0 && (this.sieve ??= new Sieve(this.dates.map(({ text }) => text)));
-    for (let index = 0; index < ends.length; index++) {
-      if (sieve) index = sieve.next(wordClasses, index);
-      const date = index < ends.length && (ends[index] ?? 0) > from && this.dates[index];
-      if (date && (date.start >= to || !visit(date))) return false;
+      wordClasses.length > 0 && (this.sieve ??= new Sieve(dates.map(({ text }) => text)));
+    for (let index = 0; index < dates.length; index++) {
+      if (sieve && (index = sieve.next(wordClasses, index)) >= dates.length) break;
+      const row = index * FACTS;
+      if ((facts[row + START] ?? 0) >= to) return false;
+      if ((facts[row + END] ?? 0) <= from || !((facts[row + CATEGORY] ?? 0) & categories)) continue;
+      if (reach && !reach.mayHold(facts[row + LAT] ?? NaN, facts[row + LNG] ?? NaN)) continue;
+      const date = dates[index];
+      if (date && !visit(date)) return false;
     }
     return true;
   }
 
-  private sort(): number[] {
-    this.dates.sort((a, b) => a.start - b.start || compareText(a.event.id, b.event.id));
-    return this.dates.map(({ end }) => end);
+  private index(): Float64Array {
+    const facts = new Float64Array(this.dates.length * FACTS);
+    this.dates.sort(compareDates).forEach(({ start, end, categoryBit, event }, index) => {
+      const row = index * FACTS;
+      facts[row + START] = start;
+      facts[row + END] = end;
+      facts[row + CATEGORY] = categoryBit;
+      facts[row + LAT] = event.lat ?? NaN;
+      facts[row + LNG] = event.lng ?? NaN;
+    });
+    return facts;
   }
 }

@@ -4,6 +4,8 @@ import { occurrencesIn, type Occurrence, type Schedule } from '../recurrence';
 import type { Scorable } from '../score';
 import { searchText } from '../text';
 import { DAY, effectiveEnd, lastDayOf, msOf, type Day, type Instant, type Span } from '../time';
+import { CATEGORIES, type Category } from '../vocabulary';
+import { ensure } from './ensure';
 
 export interface Listable extends Schedule, Scorable, MaybePositioned {
   id: string;
@@ -20,6 +22,8 @@ export interface ListedDate<Event> {
   event: Event;
   occurrence: Occurrence;
   text: string;
+  pin: string;
+  categoryBit: number;
   start: number;
   end: number;
   /** The series' date before this one. */
@@ -37,29 +41,62 @@ export const dayNumber = (day: Day): number => Math.round(Date.parse(day) / DAY)
 export const pinIdOf = ({ lat, lng }: MaybePositioned): string =>
   lat === null || lng === null ? '' : `${lat},${lng}`;
 
+/** A set of categories as one number. */
+export const categoryBits = (categories: readonly Category[]): number =>
+  categories.reduce((bits, category) => bits | (1 << CATEGORIES.indexOf(category)), 0);
+
 export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
 
-/** The dates in `span`, as they are known at `now`. A cancelled event has none. */
-export function listingOf<Event extends Listable>(
-  event: Event,
-  placeName: string | undefined,
-  span: Span,
-  now: Instant,
-): Listing<Event> {
-  if (event.status === 'cancelled') return [];
-  const text = searchText(event.title, placeName ?? event.freeAddress, event.town, event.organiser);
-  let previous: ListedDate<Event> | null = null;
-  return occurrencesIn(event, span, now).map(
-    (occurrence) =>
-      (previous = {
-        event,
-        occurrence,
-        text,
-        start: msOf(occurrence.startAt),
-        end: msOf(effectiveEnd(occurrence)),
+export const compareDates = (a: ListedDate<Listable>, b: ListedDate<Listable>): number =>
+  a.start - b.start || compareText(a.event.id, b.event.id);
+
+type Slot = Pick<ListedDate<never>, 'occurrence' | 'start' | 'end' | 'firstDay' | 'lastDay'>;
+
+const slotOf = (occurrence: Occurrence): Slot => ({
+  occurrence,
+  start: msOf(occurrence.startAt),
+  end: msOf(effectiveEnd(occurrence)),
+  firstDay: dayNumber(occurrence.occurrenceDate),
+  lastDay: dayNumber(lastDayOf(occurrence)),
+});
+
+type Lister = <Event extends Listable>(event: Event, placeName?: string) => Listing<Event>;
+
+/** Lists events with their dates in `span`, as they are known at `now`. A cancelled one has none. */
+export function createLister(span: Span, now: Instant): Lister {
+  // Many events have their times or position in common, and so share the work and the memory.
+  const slotsBySchedule = new Map<string, Slot[]>();
+  const pins = new Map<string, string>();
+  return <Event extends Listable>(event: Event, placeName?: string) => {
+    if (event.status === 'cancelled') return [];
+    const { startAt, endAt, recurrence, recurrenceUntil, skippedDates } = event;
+    const schedule = [startAt, endAt, recurrence, recurrenceUntil, ...skippedDates].join();
+    const slots = ensure(slotsBySchedule, schedule, () =>
+      occurrencesIn(event, span, now).map(slotOf),
+    );
+    const pin = ensure(pins, pinIdOf(event), (id) => id);
+    const text = searchText(
+      event.title,
+      placeName ?? event.freeAddress,
+      event.town,
+      event.organiser,
+    );
+    const categoryBit = categoryBits([event.category]);
+    let previous: ListedDate<Event> | null = null;
+    return slots.map(({ occurrence, start, end, firstDay, lastDay }) => {
+      previous = {
+        start,
+        end,
         previous,
-        firstDay: dayNumber(occurrence.occurrenceDate),
-        lastDay: dayNumber(lastDayOf(occurrence)),
-      }),
-  );
+        categoryBit,
+        firstDay,
+        pin,
+        event,
+        text,
+        lastDay,
+        occurrence,
+      };
+      return previous;
+    });
+  };
 }

@@ -1,24 +1,35 @@
 /** The ways to order events. Each gives a rank; ties go by start, then id. */
+import { groupBy } from '../collections';
 import { distanceKm, type MaybePositioned, type Position } from '../distance';
-import { isNearby, scoreOf, TOP_SCORE, type Taste } from '../score';
+import { NEARBY_KM, scoreOf, TOP_SCORE, type Taste } from '../score';
 import { CATEGORIES } from '../vocabulary';
 import { readNumber, readPosition } from './cursor';
 import type { Scannable } from './lane';
-import { pinIdOf, type Listable } from './listing';
+import { categoryBits, pinIdOf, type Listable } from './listing';
 import type { Programme } from './programme';
+import { Reach, reachOf } from './reach';
 import type { Filter } from './selection';
+
+interface Reader<Event> {
+  /** `rank` is that of every event in the part, where they have the same. */
+  read: (part: Scannable<Event>, rank?: number) => void;
+  /** Whether an event of this rank could still make the page. */
+  wants: (rank: number) => boolean;
+}
 
 export interface Order {
   name: string;
   /** From 0, which comes first. Null leaves the event out. */
   rankOf(event: Listable): number | null;
+  /** Set if all events have the same. */
+  onlyRank?: number;
   /** What a cursor holds in place of the rank, and the way back. */
   markOf(event: Listable): string;
   rankAt(mark: string): number;
-  /** Calls `read` for parts that make up the programme, each with a rank that none in it beats. */
+  /** Hands the programme to the reader in parts, the most promising first. */
   divide<Event extends Listable>(
     programme: Programme<Event>,
-    read: (part: Scannable<Event>, bestRank: number) => void,
+    reader: Reader<Event>,
     filter: Filter,
   ): void;
 }
@@ -26,13 +37,16 @@ export interface Order {
 export const soonest: Order = {
   name: 'soonest',
   rankOf: () => 0,
+  onlyRank: 0,
   markOf: () => '',
   rankAt: () => 0,
-  divide: (programme, read) => read(programme, 0),
+  divide: (programme, { read }) => read(programme),
 };
 
 /** Further than anything on earth, so that unknown distances come last. */
 const UNKNOWN_KM = 100_000;
+/** Positions are read in widening rings, and the last has no limit. */
+const RINGS_KM = [2, 4, 6, 9, 13, 20, 30, undefined];
 
 export const rankByDistance = (origin: Position | null, target: MaybePositioned): number =>
   distanceKm(origin, target) ?? UNKNOWN_KM;
@@ -42,36 +56,79 @@ export const nearest = (origin: Position): Order => ({
   rankOf: (event) => rankByDistance(origin, event),
   markOf: pinIdOf,
   rankAt: (mark) => rankByDistance(origin, readPosition(mark)),
-  divide(programme, read, { q }) {
+  divide(programme, { read, wants }, { q, maxKm = Infinity }) {
     // A search through each position would have each of them build a sieve of its own.
-    if (q) return read(programme, 0);
-    for (const spot of programme.spots.values()) read(spot, rankByDistance(origin, spot));
+    if (q) return read(programme);
+    let unread = [...programme.spots.values()];
+    for (const radius of RINGS_KM) {
+      const ring = reachOf(origin, radius);
+      const outside: typeof unread = [];
+      for (const spot of unread) {
+        if (ring && !ring.holds(spot)) outside.push(spot);
+        else read(spot, rankByDistance(origin, spot));
+      }
+      if (!radius || radius >= maxKm || !wants(radius)) return;
+      unread = outside;
+    }
   },
 });
 
-function anyNearbyKm(spots: Iterable<MaybePositioned>, origin: Position | null): number | null {
-  for (const spot of origin ? spots : []) {
-    const km = distanceKm(origin, spot);
-    if (isNearby(km)) return km;
+/** Where events of one score can be. */
+interface Tier {
+  score: number;
+  recommended: boolean;
+  categories: number;
+  onlyNearby: boolean;
+}
+
+/** Found by trying the score on every kind of event, the best first. */
+function tiersFor(taste: Taste, anyNearby: boolean): Tier[] {
+  const tiers: Tier[] = [];
+  for (const recommended of [true, false]) {
+    for (const km of anyNearby ? [0, null] : [null]) {
+      const scores = groupBy(CATEGORIES, (category) =>
+        scoreOf({ recommended, category }, taste, km),
+      );
+      for (const [score, names] of scores) {
+        const same = tiers.find((tier) => tier.score === score && tier.recommended === recommended);
+        const categories = categoryBits(names) | (same?.categories ?? 0);
+        if (same) Object.assign(same, { categories, onlyNearby: false });
+        else tiers.push({ score, recommended, categories, onlyNearby: km !== null });
+      }
+    }
   }
-  return null;
+  return tiers.sort((a, b) => b.score - a.score);
 }
 
 export function byScore(taste: Taste, origin: Position | null, minScore: number): Order {
-  const score = (event: Listable): number => scoreOf(event, taste, distanceKm(origin, event));
-  const rankFor = (points: number): number | null =>
-    points < minScore ? null : TOP_SCORE - points;
+  const scoreFor = (event: Listable): number => scoreOf(event, taste, distanceKm(origin, event));
   return {
     name: 'score',
-    rankOf: (event) => rankFor(score(event)),
-    markOf: (event) => String(score(event)),
+    rankOf(event) {
+      const score = scoreFor(event);
+      return score < minScore ? null : TOP_SCORE - score;
+    },
+    markOf: (event) => String(scoreFor(event)),
     rankAt: (mark) => TOP_SCORE - readNumber(mark),
-    divide(programme, read) {
-      const km = anyNearbyKm(programme.spots.values(), origin);
-      for (const recommended of [true, false]) {
-        const scores = CATEGORIES.map((category) => scoreOf({ recommended, category }, taste, km));
-        const bestRank = rankFor(Math.max(...scores));
-        if (bestRank !== null) read(recommended ? programme.picks : programme.unpicked, bestRank);
+    divide(programme, { read }) {
+      const nearby = new Reach(origin, NEARBY_KM);
+      for (const tier of tiersFor(taste, programme.spotsIn(nearby, 1).length > 0)) {
+        if (tier.score < minScore) return;
+        const source = tier.recommended ? programme.picks : programme;
+        const belongs = (event: Listable): boolean =>
+          event.recommended === tier.recommended && scoreFor(event) === tier.score;
+        const scan: typeof source.scan = ({ from, to, categories, reach, wordClasses }, visit) =>
+          source.scan(
+            {
+              from,
+              to,
+              categories: categories & tier.categories,
+              reach: tier.onlyNearby ? nearby : reach,
+              wordClasses,
+            },
+            (date) => !belongs(date.event) || visit(date),
+          );
+        read({ scan }, TOP_SCORE - tier.score);
       }
     },
   };

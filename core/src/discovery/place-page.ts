@@ -5,7 +5,7 @@ import { matchesSearch, searchText, searchWords } from '../text';
 import { readCursor, readPosition, writeCursor } from './cursor';
 import { compareText, pinIdOf } from './listing';
 import { rankByDistance } from './orders';
-import { isWithin } from './selection';
+import { reachOf } from './reach';
 import { Shortlist } from './shortlist';
 
 /** A place with all that searching and sorting need, worked out once. */
@@ -34,11 +34,12 @@ export function filterPlaces(
   origin: Position | null,
 ): ListedPlace[] {
   const words = searchWords(q);
+  const reach = reachOf(origin, maxKm);
   return places.filter(
     ({ place, text }) =>
       (!type?.length || type.includes(place.type)) &&
       matchesSearch(text, words) &&
-      isWithin(maxKm, origin, place),
+      (!reach || reach.holds(place)),
   );
 }
 

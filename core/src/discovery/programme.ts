@@ -1,7 +1,9 @@
 import type { MaybePositioned } from '../distance';
 import { DAY } from '../time';
+import { ensure } from './ensure';
 import { Lane, type Scannable, type Scope, type Visitor } from './lane';
-import { pinIdOf, type Listable, type ListedDate, type Listing } from './listing';
+import type { Listable, ListedDate, Listing } from './listing';
+import type { Reach } from './reach';
 
 /** So many changes can be made while someone pages, without an event changing its place. */
 const CHANGES_REMEMBERED = 1000;
@@ -15,19 +17,13 @@ export interface Revision<Event> {
 }
 
 /** The dates at one position, or at none. */
-export class Spot<Event extends Listable> extends Lane<Event> implements MaybePositioned {
+class Spot<Event extends Listable> extends Lane<Event> implements MaybePositioned {
   constructor(
     readonly lat: number | null,
     readonly lng: number | null,
   ) {
     super();
   }
-}
-
-function ensure<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value): Value {
-  let value = map.get(key);
-  if (!value) map.set(key, (value = create()));
-  return value;
 }
 
 /** The dates of all public events, filed so that a query reads few and a change touches few. */
@@ -40,9 +36,6 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
   readonly spots = new Map<string, Spot<Event>>();
   readonly places = new Map<string, Lane<Event>>();
   readonly picks = new Lane<Event>();
-  readonly unpicked: Scannable<Event> = {
-    scan: (scope, visit) => this.scan(scope, (date) => date.event.recommended || visit(date)),
-  };
   private replaced: Required<Revision<Event>>[] = [];
 
   revise(revisions: readonly Revision<Event>[], newVersion: number): void {
@@ -74,6 +67,14 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
     return new Map(newestFirst.map(({ id, listing }) => [id, listing]));
   }
 
+  spotsIn(reach: Reach, most: number): Spot<Event>[] {
+    const spots: Spot<Event>[] = [];
+    for (const spot of this.spots.values()) {
+      if (reach.holds(spot) && spots.push(spot) === most) break;
+    }
+    return spots;
+  }
+
   scan(scope: Scope, visit: Visitor<Event>): boolean {
     // A day's margin covers the zone's offset and an assumed end that passes midnight.
     const first = Math.floor(Math.min(scope.from, scope.to) / DAY) - 1;
@@ -91,12 +92,10 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
     listing: Listing<Event>,
     put: (lane: Lane<Event>, date: ListedDate<Event>) => void,
   ): void {
-    const event = listing[0]?.event;
-    if (!event) return;
+    if (!listing[0]) return;
+    const { event, pin } = listing[0];
     const newLane = (): Lane<Event> => new Lane();
-    const lanes: Lane<Event>[] = [
-      ensure(this.spots, pinIdOf(event), () => new Spot(event.lat, event.lng)),
-    ];
+    const lanes: Lane<Event>[] = [ensure(this.spots, pin, () => new Spot(event.lat, event.lng))];
     if (event.placeId) lanes.push(ensure(this.places, event.placeId, newLane));
     if (event.recommended) lanes.push(this.picks);
     for (const date of listing) {

@@ -1,14 +1,15 @@
 /** Which events a filter lets through, and at which of their dates. */
-import { distanceKm, type MaybePositioned, type Position } from '../distance';
+import type { Position } from '../distance';
 import { matchesSearch, searchWords } from '../text';
 import { DAY, msOf, type Day, type Instant } from '../time';
-import type { Category } from '../vocabulary';
+import { CATEGORIES, type Category } from '../vocabulary';
 import type { Scope } from './lane';
-import { pinIdOf, type Listable, type ListedDate, type Listing } from './listing';
+import { categoryBits, type Listable, type ListedDate, type Listing } from './listing';
+import { reachOf, type Reach } from './reach';
 import { classesOf } from './sieve';
+import { WINDOW_DAYS } from './window';
 
-/** Discover shows what has not ended and starts within so many days. */
-export const WINDOW_DAYS = 60;
+const ALL_CATEGORIES = categoryBits(CATEGORIES);
 
 export interface Filter {
   q?: string;
@@ -26,29 +27,26 @@ export interface Filter {
   only?: ReadonlyMap<string, (day: Day) => boolean>;
 }
 
-/** An unknown distance fails any limit. */
-export const isWithin = (
-  maxKm: number | undefined,
-  origin: Position | null,
-  target: MaybePositioned,
-): boolean => maxKm === undefined || (distanceKm(origin, target) ?? Infinity) <= maxKm;
-
 export class Selection<Event extends Listable> implements Scope {
   readonly from: number;
   readonly to: number;
+  readonly categories: number;
+  readonly reach: Reach | null;
   readonly wordClasses: readonly number[];
   private readonly words: readonly string[];
 
   /** Dates that were over at `asOf` are left out. */
   constructor(
-    readonly filter: Filter,
+    private readonly filter: Filter,
     now: number,
     asOf = now,
   ) {
-    const { q, from, to, placeId } = filter;
+    const { q, categories, from, to, origin, maxKm, placeId } = filter;
     const pastWindow = placeId ? Infinity : now + WINDOW_DAYS * DAY + 1;
     this.from = from ? Math.max(asOf, msOf(from)) : asOf;
     this.to = to ? Math.min(pastWindow, msOf(to)) : pastWindow;
+    this.categories = categories?.length ? categoryBits(categories) : ALL_CATEGORIES;
+    this.reach = reachOf(origin, maxKm);
     this.words = q ? searchWords(q) : [];
     this.wordClasses = classesOf(this.words);
   }
@@ -72,14 +70,14 @@ export class Selection<Event extends Listable> implements Scope {
     return !only || (only.get(event.id)?.(occurrence.occurrenceDate) ?? false);
   }
 
-  private admitsEvent({ event, text }: ListedDate<Event>): boolean {
-    const { categories, maxKm, origin, pin, placeId } = this.filter;
+  private admitsEvent(date: ListedDate<Event>): boolean {
+    const { pin, placeId } = this.filter;
     return (
-      (!categories?.length || categories.includes(event.category)) &&
-      (!placeId || event.placeId === placeId) &&
-      (!pin || pinIdOf(event) === pin) &&
-      isWithin(maxKm, origin, event) &&
-      matchesSearch(text, this.words)
+      (date.categoryBit & this.categories) !== 0 &&
+      (!pin || date.pin === pin) &&
+      (!placeId || date.event.placeId === placeId) &&
+      (!this.reach || this.reach.holds(date.event)) &&
+      (this.words.length === 0 || matchesSearch(date.text, this.words))
     );
   }
 }

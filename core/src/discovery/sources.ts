@@ -1,35 +1,27 @@
 /** Where to look for a selection's matches. The choice changes the effort, never the result. */
 import { Lane, type Scannable } from './lane';
 import type { Listable } from './listing';
-import type { Programme, Spot } from './programme';
-import { isWithin, type Filter } from './selection';
+import type { Programme } from './programme';
+import { Reach } from './reach';
+import type { Filter } from './selection';
 
 /** Up to so many positions, reading each one's dates beats reading every day's. */
-const FEW_SPOTS = 25;
-
-function fewSpotsInReach<Event extends Listable>(
-  { spots }: Programme<Event>,
-  { maxKm, origin }: Filter,
-): Spot<Event>[] | null {
-  const near: Spot<Event>[] = [];
-  for (const spot of spots.values()) {
-    if (isWithin(maxKm, origin, spot) && near.push(spot) > FEW_SPOTS) return null;
-  }
-  return near;
-}
+const FEW_SPOTS = 4;
 
 /** Small parts of the programme that hold every match once, or null if there are none. */
 export function narrowSources<Event extends Listable>(
   programme: Programme<Event>,
   filter: Filter,
 ): Scannable<Event>[] | null {
-  const { only, pin, placeId, maxKm } = filter;
+  const { only, pin, placeId, origin, maxKm } = filter;
   if (placeId) return [programme.places.get(placeId) ?? new Lane()];
   if (pin) return [programme.spots.get(pin) ?? new Lane()];
   if (only) {
-    const lane = new Lane<Event>();
-    for (const id of only.keys()) programme.listings.get(id)?.forEach((date) => lane.add(date));
-    return [lane];
+    return Array.from(only.keys(), (id) => ({
+      scan: (_scope, visit) => programme.listings.get(id)?.every(visit) ?? true,
+    }));
   }
-  return maxKm === undefined ? null : fewSpotsInReach(programme, filter);
+  if (maxKm === undefined) return null;
+  const spots = programme.spotsIn(new Reach(origin, maxKm), FEW_SPOTS + 1);
+  return spots.length > FEW_SPOTS ? null : spots;
 }

@@ -1,21 +1,20 @@
 /** Figures over all of a filter's matches, not just a page. */
 import { msOf, type Instant } from '../time';
-import type { Listable } from './listing';
+import { compareDates, type Listable, type ListedDate } from './listing';
 import type { Programme } from './programme';
 import { Selection, type Filter } from './selection';
 import { narrowSources } from './sources';
 
-/** The events at any one position come soonest first. */
 function forEachMatch<Event extends Listable>(
   programme: Programme<Event>,
   filter: Filter,
   now: Instant,
-  visit: (event: Event) => void,
+  visit: (date: ListedDate<Event>) => void,
 ): void {
   const selection = new Selection<Event>(filter, msOf(now));
   for (const source of narrowSources(programme, filter) ?? [programme]) {
     source.scan(selection, (date) => {
-      if (selection.shows(date)) visit(date.event);
+      if (selection.shows(date)) visit(date);
       return true;
     });
   }
@@ -35,7 +34,7 @@ interface Gathering<Event> {
   lat: number;
   lng: number;
   count: number;
-  soonest: Event;
+  soonest: ListedDate<Event>;
 }
 
 /** The matches that have a position, gathered by it. */
@@ -44,15 +43,16 @@ export function gatherByPosition<Event extends Listable>(
   filter: Filter,
   now: Instant,
 ): Gathering<Event>[] {
-  // Keyed by a number, since writing out a pin id for every event would take most of the time.
-  const byLatitude = new Map<number, Gathering<Event>[]>();
-  forEachMatch(programme, filter, now, (event) => {
-    const { lat, lng } = event;
-    if (lat === null || lng === null) return;
-    const level = byLatitude.get(lat) ?? [];
-    const known = level.find((gathering) => gathering.lng === lng);
-    if (known) known.count++;
-    else byLatitude.set(lat, [...level, { lat, lng, count: 1, soonest: event }]);
+  const byPin = new Map<string, Gathering<Event>>();
+  forEachMatch(programme, filter, now, (date) => {
+    const known = byPin.get(date.pin);
+    if (known) {
+      known.count++;
+      if (compareDates(date, known.soonest) < 0) known.soonest = date;
+    } else {
+      const { lat, lng } = date.event;
+      if (lat !== null && lng !== null) byPin.set(date.pin, { lat, lng, count: 1, soonest: date });
+    }
   });
-  return [...byLatitude.values()].flat();
+  return [...byPin.values()];
 }

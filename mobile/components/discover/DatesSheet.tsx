@@ -1,4 +1,4 @@
-import { WINDOW_DAYS } from '@debei/core/discovery/selection';
+import { WINDOW_DAYS } from '@debei/core/discovery/window';
 import { addDays, type Day } from '@debei/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

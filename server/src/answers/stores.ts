@@ -1,7 +1,15 @@
+import type { Answered } from '@debei/core/answers';
+import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { anyOf, insertRows } from '../db/sql';
 import { selectFriendIds } from '../friends/stores';
-import type { RsvpRow } from './tables';
+import type { GuestRow } from '../invites/tables';
+import type { AnswerNews, RsvpRow } from './tables';
+
+interface EventAnswers {
+  eventId: string;
+  rsvps: Answered[];
+}
 
 export const answerStores = (db: Db) => {
   const all = db.selectFrom('rsvps').selectAll();
@@ -24,12 +32,57 @@ export const answerStores = (db: Db) => {
       ofEvents: (eventIds: readonly string[]): Promise<RsvpRow[]> =>
         all.where('eventId', '=', anyOf(eventIds)).execute(),
 
-      ofFriends: (userId: string): Promise<Omit<RsvpRow, 'updatedAt'>[]> =>
+      /** Events with no answers are left out. */
+      async byEvent(eventIds: readonly string[]): Promise<EventAnswers[]> {
+        const { rows } = await sql<EventAnswers>`
+          select "eventId", json_agg(
+            json_build_object('userId', "userId", 'occurrenceDate', "occurrenceDate", 'answer', answer)
+            order by "userId"
+          ) as rsvps
+          from rsvps where "eventId" = ${anyOf(eventIds)} group by "eventId"`.execute(db);
+        return rows;
+      },
+
+      /**
+       * The events whose answers changed since an earlier `mark`, and some people's friends: in one
+       * query, because every list of events needs both.
+       */
+      async news(mark: string | null, userIds: readonly string[]): Promise<AnswerNews> {
+        const news = sql<AnswerNews>`json_build_object(
+          'mark', pg_current_snapshot()::text,
+          'changedEventIds', array(
+            select "eventId" from "answerChanges"
+            where "changedBy" >= pg_snapshot_xmin(${mark})
+              and "changedBy" < pg_snapshot_xmax(pg_current_snapshot())
+              and not pg_visible_in_snapshot("changedBy", ${mark})
+          ),
+          'friends', array(
+            select json_build_array(person, array${selectFriendIds(db, sql.ref<string>('person'))})
+            from unnest(${userIds}::uuid[]) person
+          ))`;
+        return (await db.selectNoFrom(news.as('news')).executeTakeFirstOrThrow()).news;
+      },
+
+      /** At least the invitations of each of these people to the event beside them. */
+      invitations: (pairs: readonly Pick<GuestRow, 'eventId' | 'userId'>[]): Promise<GuestRow[]> =>
         db
-          .selectFrom('rsvps')
-          .select(['eventId', 'userId', 'occurrenceDate', 'answer'])
-          .where('userId', 'in', selectFriendIds(db, userId))
+          .selectFrom('guests')
+          .selectAll()
+          .where('eventId', '=', anyOf(pairs.map(({ eventId }) => eventId)))
+          .where('userId', '=', anyOf(pairs.map(({ userId }) => userId)))
+          .where('status', '=', 'invited')
           .execute(),
+
+      /** The events to which a friend said going, for the whole or for any date. */
+      async eventIdsOfFriendsGoing(userId: string): Promise<string[]> {
+        const { ids } = await db
+          .selectFrom('rsvps')
+          .select((eb) => eb.fn.agg<string[] | null>('json_agg', ['eventId']).distinct().as('ids'))
+          .where('userId', 'in', selectFriendIds(db, userId))
+          .where('answer', '=', 'going')
+          .executeTakeFirstOrThrow();
+        return ids ?? [];
+      },
 
       /** For the given events, or for all. */
       ofUser: (userId: string, eventIds?: readonly string[]): Promise<RsvpRow[]> =>

@@ -6,6 +6,15 @@ export interface RsvpRow extends Answered {
   updatedAt: Instant;
 }
 
+export interface AnswerNews {
+  /** Stands for this moment, to ask from next time. */
+  mark: string;
+  changedEventIds: string[];
+  friends: [userId: string, friendIds: string[]][];
+}
+
 export interface AnswerTables {
   rsvps: RsvpRow;
+  /** The transaction that last changed each event's answers. Triggers write it. */
+  answerChanges: { eventId: string; changedBy: string };
 }

@@ -1,5 +1,5 @@
 import { byId } from '@debei/core/collections';
-import { listingOf } from '@debei/core/discovery/listing';
+import { createLister } from '@debei/core/discovery/listing';
 import { listPlace, type ListedPlace } from '@debei/core/discovery/place-page';
 import { Programme, type Revision } from '@debei/core/discovery/programme';
 import { END_OF_TIME } from '@debei/core/recurrence';
@@ -79,11 +79,11 @@ export class Catalogue {
     ]);
 
     const revisions: EventRevision[] = [];
-    const kept = { from: keptFrom, to: END_OF_TIME };
+    const list = createLister({ from: keptFrom, to: END_OF_TIME }, goodUntil);
     const revise = (id: string, event: EventRow | undefined, version?: number): void => {
       const place = places.get(event?.placeId ?? '') ?? this.places.get(event?.placeId ?? '');
-      const listing = event ? listingOf(event, place?.name, kept, goodUntil) : [];
-      revisions.push({ id, event, listing, version });
+      const listing = event ? list(event, place?.name) : [];
+      revisions.push({ id: event?.id ?? id, event, listing, version });
     };
     for await (const { id, version } of paced(changes)) revise(id, events.get(id), version);
     if (renewing || places.size > 0) {

@@ -1,6 +1,6 @@
 /** Public events by calendar day, for any span. */
 import { dayReader } from '@debei/core/discovery/by-day';
-import { dayNumber, listingOf, type ListedDate } from '@debei/core/discovery/listing';
+import { createLister, dayNumber, type ListedDate } from '@debei/core/discovery/listing';
 import { Programme, type Revision } from '@debei/core/discovery/programme';
 import { addDays, daysBetween, daySpan, type Day, type Span } from '@debei/core/time';
 import type { Context } from '../context';
@@ -26,11 +26,11 @@ async function sourceFor({ catalogue, stores, clock }: Context, span: Span): Pro
   if (span.from >= catalogue.keptFrom) {
     return { programme: catalogue.programme, copies: [...catalogue.copies.values()] };
   }
-  const now = clock.now();
+  const list = createLister(span, clock.now());
   const events = await stores.catalogue.eventsAround(span);
   const revisions: Revision<EventRow>[] = [];
   for await (const event of paced(events)) {
-    revisions.push({ id: event.id, listing: listingOf(event, undefined, span, now) });
+    revisions.push({ id: event.id, listing: list(event) });
   }
   const programme = new Programme<EventRow>();
   programme.revise(revisions, 0);

@@ -1,36 +1,58 @@
 import type { Instant } from '@debei/core/time';
+import { CATEGORIES } from '@debei/core/vocabulary';
 import type { EventRow } from '../events/tables';
 import type { Stores } from '../stores';
-import { createInterner } from './interner';
+import { createInterner, type Intern } from './interner';
 
 /** Rows are parsed in one go, so other requests wait no longer than for so many. */
 const ROWS_AT_ONCE = 1000;
 
-/** Public events by id, sharing the strings that they have in common, since they are kept for long. */
+/**
+ * The driver builds its rows key by key, which leaves them large and several times slower to read
+ * than a literal. What filters look at comes first.
+ */
+const compact = (row: EventRow, intern: Intern): EventRow => ({
+  category: intern(row.category),
+  recommended: row.recommended,
+  lat: row.lat,
+  lng: row.lng,
+  id: row.id,
+  placeId: row.placeId && intern(row.placeId),
+  originalId: row.originalId,
+  title: row.title,
+  allDay: row.allDay,
+  recurrence: intern(row.recurrence),
+  status: intern(row.status),
+  visibility: intern(row.visibility),
+  freeAddress: row.freeAddress && intern(row.freeAddress),
+  town: row.town && intern(row.town),
+  approximate: row.approximate,
+  startAt: intern(row.startAt),
+  endAt: row.endAt && intern(row.endAt),
+  recurrenceUntil: row.recurrenceUntil,
+  skippedDates: row.skippedDates,
+  description: row.description,
+  organiser: row.organiser && intern(row.organiser),
+  link: row.link,
+  review: row.review,
+  hostId: row.hostId,
+  groupId: row.groupId,
+  chatChannelId: row.chatChannelId,
+  clientKey: row.clientKey,
+  createdAt: intern(row.createdAt),
+});
+
+/** Public events by id, in a form that is fit to be kept for long. */
 export async function readEvents(
   stores: Stores,
   ids: readonly string[],
   from: Instant,
 ): Promise<Map<string, EventRow>> {
   const events = new Map<string, EventRow>();
-  const intern = createInterner();
+  const intern = createInterner(CATEGORIES);
   for (let start = 0; start < ids.length; start += ROWS_AT_ONCE) {
-    for (const event of await stores.catalogue.events(
-      ids.slice(start, start + ROWS_AT_ONCE),
-      from,
-    )) {
-      event.category = intern(event.category);
-      event.recurrence = intern(event.recurrence);
-      event.visibility = intern(event.visibility);
-      event.status = intern(event.status);
-      event.createdAt = intern(event.createdAt);
-      event.startAt = intern(event.startAt);
-      event.endAt &&= intern(event.endAt);
-      event.placeId &&= intern(event.placeId);
-      event.town &&= intern(event.town);
-      event.organiser &&= intern(event.organiser);
-      events.set(event.id, event);
-    }
+    const rows = await stores.catalogue.events(ids.slice(start, start + ROWS_AT_ONCE), from);
+    for (const row of rows) events.set(row.id, compact(row, intern));
   }
   return events;
 }

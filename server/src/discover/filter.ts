@@ -1,31 +1,38 @@
-import { answersOn } from '@debei/core/answers';
-import { groupBy } from '@debei/core/collections';
+import { distinct } from '@debei/core/collections';
 import type { Filter } from '@debei/core/discovery/selection';
 import type { EventFilters } from '@debei/core/schemas/discover';
 import { daySpan, type Instant, type Span } from '@debei/core/time';
 import type { Viewer } from '../accounts/viewer';
+import { loadTurnouts } from '../answers/turnout';
 import { visibleOriginals } from '../catalogue/originals';
 import type { Context } from '../context';
+import type { EventRow } from '../events/tables';
 import { invalidInput } from '../refusal';
 
 /** A day counts whole; an instant is taken as it is. */
 const boundOf = (given: string | undefined, side: keyof Span): Instant | undefined =>
   given && (given.includes('T') ? given : daySpan(given)[side]);
 
+const needsCloserLook = ({ recurrence, originalId }: EventRow): boolean =>
+  recurrence === 'weekly' || originalId !== null;
+
 /** Where the viewer gets the original in the place of a copy, its answers are those that count. */
 async function whereFriendsGo(ctx: Context, viewer: Viewer): Promise<Filter['only']> {
-  const answers = groupBy(await ctx.stores.rsvps.ofFriends(viewer.id), (rsvp) => rsvp.eventId);
-  const copies = [...ctx.catalogue.copies.values()].filter(
-    ({ id, originalId }) => answers.has(id) || answers.has(originalId ?? ''),
+  const { events, copies } = ctx.catalogue;
+  const ids = await ctx.stores.rsvps.eventIdsOfFriendsGoing(viewer.id);
+  const listed = distinct(ids.map((id) => events.get(id) ?? copies.get(id)));
+  const originals = await visibleOriginals(ctx, viewer, listed);
+  const shownAs = (event: EventRow): EventRow => originals.get(event.originalId ?? '') ?? event;
+  const { turnoutOn } = await loadTurnouts(
+    ctx,
+    viewer.id,
+    listed.filter(needsCloserLook).map(shownAs),
   );
-  const originals = await visibleOriginals(ctx, viewer, copies);
-  for (const { id, originalId } of copies) {
-    if (originalId && originals.has(originalId)) answers.set(id, answers.get(originalId) ?? []);
-  }
   return new Map(
-    [...answers].map(([eventId, rsvps]) => [
-      eventId,
-      (day) => [...answersOn(rsvps, day).values()].includes('going'),
+    listed.map((event) => [
+      event.id,
+      (day) =>
+        !needsCloserLook(event) || turnoutOn(shownAs(event).id, day).friendIdsGoing.length > 0,
     ]),
   );
 }

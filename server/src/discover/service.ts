@@ -1,4 +1,3 @@
-import { pinIdOf } from '@debei/core/discovery/listing';
 import { nearest, soonest } from '@debei/core/discovery/orders';
 import { gatherByPosition } from '@debei/core/discovery/totals';
 import type { EventFilters, EventPin, EventsQuery } from '@debei/core/schemas/discover';
@@ -32,8 +31,8 @@ export async function listPins(
   const venueOf = ({ placeId, approximate, town, freeAddress }: EventRow): string | null =>
     places.get(placeId ?? '')?.name ?? (approximate ? town : (freeAddress ?? town));
   const items = gatherByPosition(programme, filter, ctx.clock.now()).map(
-    ({ lat, lng, count, soonest: event }) => ({
-      id: pinIdOf(event),
+    ({ lat, lng, count, soonest: { event, pin } }) => ({
+      id: pin,
       lat,
       lng,
       count,

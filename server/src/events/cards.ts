@@ -1,11 +1,13 @@
+import { byId, distinct } from '@debei/core/collections';
 import { distanceKm } from '@debei/core/distance';
 import type { Occurrence } from '@debei/core/recurrence';
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Person } from '@debei/core/schemas/user';
-import { loadPeople } from '../accounts/people';
+import { presentPerson } from '../accounts/people';
 import type { Viewer } from '../accounts/viewer';
 import { loadTurnouts, type Turnout } from '../answers/turnout';
 import type { Context } from '../context';
+import { batched } from '../db/batched';
 import type { EventRow } from './tables';
 
 const FRIENDS_SHOWN = 3;
@@ -15,12 +17,33 @@ export interface DatedEvent {
   occurrence: Occurrence;
 }
 
+/** Leaves out deleted accounts. */
+type People = (ids: readonly (string | null | undefined)[]) => Person[];
+
+const readPeople = batched((stores, lists: readonly string[][]) =>
+  stores.users.people(distinct(lists.flat())).then(byId),
+);
+
+/** Gives a way to present any of `wanted`. */
+export async function lookUpPeople(ctx: Context, wanted: string[]): Promise<People> {
+  if (wanted.length === 0) return () => [];
+  const rows = await readPeople(ctx.stores, wanted);
+  return (ids) => {
+    const people: Person[] = [];
+    for (const id of ids) {
+      const row = id && rows.get(id);
+      if (row) people.push(presentPerson(ctx, row));
+    }
+    return people;
+  };
+}
+
 export function presentCard(
   { catalogue }: Context,
   viewer: Viewer,
   { event, occurrence }: DatedEvent,
   { counts, myAnswer, friendIdsGoing }: Turnout,
-  people: ReadonlyMap<string, Person>,
+  people: People,
 ): EventCard {
   return {
     id: event.id,
@@ -44,7 +67,7 @@ export function presentCard(
     distanceKm: distanceKm(viewer.origin, event),
     counts,
     myAnswer,
-    friendsGoing: friendIdsGoing.slice(0, FRIENDS_SHOWN).flatMap((id) => people.get(id) ?? []),
+    friendsGoing: people(friendIdsGoing.slice(0, FRIENDS_SHOWN)),
     friendsGoingCount: friendIdsGoing.length,
   };
 }
@@ -55,6 +78,7 @@ export async function presentCards(
   viewer: Viewer,
   dated: readonly DatedEvent[],
 ): Promise<EventCard[]> {
+  if (dated.length === 0) return [];
   const { turnoutOn } = await loadTurnouts(
     ctx,
     viewer.id,
@@ -64,9 +88,8 @@ export async function presentCards(
     item,
     turnout: turnoutOn(item.event.id, item.occurrence.occurrenceDate),
   }));
-  const people = await loadPeople(
-    ctx,
-    items.flatMap(({ turnout }) => turnout.friendIdsGoing.slice(0, FRIENDS_SHOWN)),
-  );
+  const shown: string[] = [];
+  for (const { turnout } of items) shown.push(...turnout.friendIdsGoing.slice(0, FRIENDS_SHOWN));
+  const people = await lookUpPeople(ctx, shown);
   return items.map(({ item, turnout }) => presentCard(ctx, viewer, item, turnout, people));
 }

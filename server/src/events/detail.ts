@@ -1,13 +1,18 @@
+import { distinct } from '@debei/core/collections';
 import { comingOccurrences, defaultOccurrence, occurrenceOn } from '@debei/core/recurrence';
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { Day } from '@debei/core/time';
-import type { Answer } from '@debei/core/vocabulary';
-import { loadPeople } from '../accounts/people';
+import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 import type { Viewer } from '../accounts/viewer';
 import { loadTurnouts } from '../answers/turnout';
 import type { Context } from '../context';
+import { batched } from '../db/batched';
 import { mayEdit, openEvent } from './access';
-import { presentCard } from './cards';
+import { lookUpPeople, presentCard } from './cards';
+
+const readInvitations = batched((stores, pairs: readonly { eventId: string; userId: string }[]) =>
+  stores.rsvps.invitations(pairs),
+);
 
 /** A `day` on which the event no longer takes place gives its next date, so old links still open. */
 export async function getEvent(
@@ -24,33 +29,38 @@ export async function getEvent(
 
   const [{ turnoutOn, friendIds }, guests, groups] = await Promise.all([
     loadTurnouts(ctx, viewer.id, [event]),
-    isHost ? stores.guests.ofEvent(id) : stores.guests.ofUser(viewer.id, [id]),
+    isHost
+      ? stores.guests.ofEvent(id)
+      : readInvitations(stores, { eventId: id, userId: viewer.id }),
     event.groupId ? stores.groups.ofMember(viewer.id) : [],
   ]);
   const turnout = turnoutOn(id, occurrence.occurrenceDate);
+  const answered = (userId: string): boolean =>
+    ANSWERS.some((answer) => turnout.roll[answer].includes(userId));
 
-  const maySeeName = ([userId, answer]: [string, Answer]): boolean => {
+  const maySeeName = (userId: string, answer: Answer): boolean => {
     if (userId === viewer.id || isHost) return true;
     if (answer === 'no' || sight !== 'full') return false;
     return event.visibility !== 'public' || friendIds.has(userId);
   };
   const closeness = (userId: string): number =>
     userId === viewer.id ? 2 : Number(friendIds.has(userId));
-  const named = [...turnout.answers]
-    .filter(maySeeName)
-    .sort(([a], [b]) => closeness(b) - closeness(a));
+  const named = ANSWERS.map((answer) => ({
+    answer,
+    userIds: turnout.roll[answer].filter((userId) => maySeeName(userId, answer)),
+  }));
   const unansweredIds = guests
-    .filter(({ userId, status }) => isHost && status !== 'removed' && !turnout.answers.has(userId))
+    .filter(({ userId, status }) => isHost && status !== 'removed' && !answered(userId))
     .map(({ userId }) => userId);
   const inviterId = guests.find(
-    ({ userId, status }) => userId === viewer.id && status === 'invited',
+    ({ eventId, userId, status }) => eventId === id && userId === viewer.id && status === 'invited',
   )?.inviterId;
-  const people = await loadPeople(ctx, [
-    event.hostId,
-    inviterId,
-    ...named.map(([userId]) => userId),
-    ...unansweredIds,
-  ]);
+  const people = await lookUpPeople(
+    ctx,
+    distinct(
+      [event.hostId, inviterId].concat(unansweredIds, ...named.map(({ userIds }) => userIds)),
+    ),
+  );
 
   const group = groups.find((candidate) => candidate.id === event.groupId);
   const { occurrenceDate, ...card } = presentCard(
@@ -69,7 +79,7 @@ export async function getEvent(
     link: event.link,
     place: catalogue.places.get(event.placeId ?? '') ?? null,
     hostId: event.hostId,
-    host: people.get(event.hostId ?? '') ?? null,
+    host: people([event.hostId])[0] ?? null,
     groupId: group?.id ?? null,
     group: group ? { id: group.id, name: group.name, color: group.color } : null,
     review: isHost || sight === 'review' ? event.review : null,
@@ -82,12 +92,11 @@ export async function getEvent(
       const { counts, myAnswer } = turnoutOn(id, date.occurrenceDate);
       return { ...date, counts, myAnswer };
     }),
-    attendees: named.flatMap(([userId, answer]) => {
-      const person = people.get(userId);
-      return person ? { ...person, answer } : [];
-    }),
-    unanswered: unansweredIds.flatMap((userId) => people.get(userId) ?? []),
-    invitedBy: people.get(inviterId ?? '') ?? null,
+    attendees: named
+      .flatMap(({ answer, userIds }) => people(userIds).map((person) => ({ ...person, answer })))
+      .sort((a, b) => closeness(b.id) - closeness(a.id)),
+    unanswered: people(unansweredIds),
+    invitedBy: people([inviterId])[0] ?? null,
     canEdit: mayEdit(event, viewer),
     canTakePart: sight === 'full',
   };

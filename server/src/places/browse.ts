@@ -1,4 +1,4 @@
-import { listingOf } from '@debei/core/discovery/listing';
+import { createLister } from '@debei/core/discovery/listing';
 import { soonest } from '@debei/core/discovery/orders';
 import { filterPlaces, pageOfPlaces } from '@debei/core/discovery/place-page';
 import { countMatches } from '@debei/core/discovery/totals';
@@ -14,6 +14,7 @@ import type {
   PlacesQuery,
 } from '@debei/core/schemas/place';
 import type { PlaceDetail } from '@debei/core/schemas/place-detail';
+import { DAY, plus } from '@debei/core/time';
 import type { Viewer } from '../accounts/viewer';
 import { findDates, presentPage, refusingBadCursor } from '../catalogue/paging';
 import type { Context } from '../context';
@@ -70,9 +71,8 @@ export async function listEventsAt(
   const uncopied = (await stores.places.memberEvents(placeId, now)).filter(
     ({ id }) => !catalogue.copies.has(id),
   );
-  const extras = (await visibleAmong(stores, viewer, uncopied)).map((event) =>
-    listingOf(event, undefined, { from: catalogue.keptFrom, to: END_OF_TIME }, now),
-  );
+  const list = createLister({ from: plus(now, -DAY), to: END_OF_TIME }, now);
+  const extras = (await visibleAmong(stores, viewer, uncopied)).map((event) => list(event));
   const filter = { placeId, origin: viewer.origin };
   return presentPage(
     ctx,
