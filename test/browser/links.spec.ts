@@ -9,7 +9,7 @@ import {
   copyShareLink,
   expectAnswer,
 } from './steps/event';
-import { signUp, skipSetup } from './steps/sign-up';
+import { signUp } from './steps/sign-up';
 
 async function barbecue(server: TestServer) {
   const host = await server.member('Mara Klein');
@@ -20,7 +20,7 @@ async function barbecue(server: TestServer) {
   return { host, path, makeLink: () => host.post(`${path}/invite-link`) };
 }
 
-test('acceptance 6: a guest opens a shared link, signs up and is going', async ({
+test('acceptance 6: a guest opens a shared link, signs up, is going and can chat', async ({
   server,
   open,
 }) => {
@@ -36,10 +36,18 @@ test('acceptance 6: a guest opens a shared link, signs up and is going', async (
   await button(guest, 'Join').click();
   await signUp(guest, server, 'guest@example.org');
   await expect(shown(hosting, '2 going')).toBeVisible();
-  await skipSetup(guest);
+  await button(guest, 'Straight to the event').click();
   await expect(guest).toHaveURL(path);
   await expectAnswer(guest, 'Going');
 
+  await button(guest, 'Chat').click();
+  await guest.getByRole('textbox', { name: 'Message' }).fill('I’ll bring bread');
+  await button(guest, 'Send').click();
+  await button(hosting, 'Chat, 1 new').click();
+  await expect(shown(hosting, 'I’ll bring bread')).toBeVisible();
+
+  await button(guest, 'Back').click();
+  await expect(guest).toHaveURL(path);
   await button(guest, 'Back').click();
   await expect(guest.getByRole('tab', { name: 'Discover' })).toBeVisible();
 });
@@ -107,4 +115,19 @@ test('a member who opens a link is going, and can undo that', async ({ server, o
   await expectAnswer(page, 'No');
   await page.reload();
   await expectAnswer(page, 'No');
+});
+
+test('Join before scripts load also works for a member, and a dead link leads a visitor on', async ({
+  server,
+  open,
+}) => {
+  const { token } = await (await barbecue(server)).makeLink();
+  await expectAnswer(
+    await open(`/sign-in?invite=${token}`, { as: await server.member() }),
+    'Going',
+  );
+
+  const visitor = await open(`/i/${'A'.repeat(22)}`);
+  await button(visitor, 'Discover other events').click();
+  await expect(button(visitor, 'Send sign-in link')).toBeVisible();
 });

@@ -5,7 +5,6 @@ export const event: typeof english = {
   calendarFailed: 'Die Kalenderdatei ließ sich nicht übergeben.',
   copyFailed: 'Das Kopieren hat nicht geklappt. Markiere den Text und kopiere ihn selbst.',
   invitedBy: '{{name}} hat dich eingeladen. Bist du dabei?',
-  report: 'Event melden',
   tags: {
     cancelled: 'Abgesagt',
     onNow: 'Läuft gerade',

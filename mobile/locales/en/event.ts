@@ -3,7 +3,6 @@ export const event = {
   calendarFailed: 'The calendar file couldn’t be handed over.',
   copyFailed: 'That couldn’t be copied. Select the text to copy it yourself.',
   invitedBy: '{{name}} invited you. Are you in?',
-  report: 'Report event',
   tags: {
     cancelled: 'Cancelled',
     onNow: 'On now',
