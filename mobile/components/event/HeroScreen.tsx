@@ -43,8 +43,8 @@ export function HeroScreen({ header, footer, refreshControl, children, ...subjec
       >
         <Artwork
           {...subject}
-          iconSize={92}
-          style={{ height: HERO_HEIGHT + top, paddingTop: top }}
+          iconSize={84}
+          style={{ height: HERO_HEIGHT + top, paddingTop: top + space.xl }}
         />
         <View style={styles.cards}>{children}</View>
       </ScrollView>
