@@ -1,4 +1,4 @@
-import { HOUR, SECOND } from '@debei/core/time';
+import { HOUR, plus, SECOND } from '@debei/core/time';
 import type { Page } from '@playwright/test';
 import { at } from '../support/clock';
 import { expect, expectAccessible, test } from './fixtures';
@@ -58,4 +58,36 @@ test('a slow forecast holds up nothing, and Retry brings it', async ({ server, o
   server.clock.advance(30 * SECOND);
   await card.getByRole('button', { name: 'Retry' }).click();
   await expect(card).toContainText('Partly cloudy');
+});
+
+test("Discover's chips cost one request a page, also while scrolling", async ({ server, open }) => {
+  const place = await server.place();
+  await server.publicEvents(
+    Array.from({ length: 30 }, (_, index) => ({
+      title: `Concert ${index + 1}`,
+      startAt: plus(JAZZ.startAt, index * HOUR),
+      place,
+    })),
+  );
+  const page = await open('/profile', { as: await server.member('Mara') });
+  const chipsAsked: number[] = [];
+  page.on('request', (request) => {
+    const dates = new URL(request.url()).searchParams.get('dates');
+    if (dates) chipsAsked.push(dates.split(',').length);
+  });
+  await page.getByRole('tab', { name: 'Discover' }).click();
+  const cardWithChip = (title: RegExp) =>
+    page
+      .locator('[role=button], [role=link]')
+      .filter({ has: page.getByText(title) })
+      .getByText('°');
+
+  await expect(cardWithChip(/^Concert 1$/)).toHaveText('17°');
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(cardWithChip(/^Concert 30$/)).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 30_000 });
+
+  expect(chipsAsked).toEqual([20, 10]);
 });
