@@ -3,6 +3,7 @@ import { purgeDeletedAccounts } from '@debei/server/accounts/deletion';
 import { forgetExpiredRequests } from '@debei/server/accounts/mailbox';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { say } from '../support/chat';
 import { at } from '../support/clock';
 import { askForMail, signIn } from '../support/mailbox';
 import { useServer } from '../support/use-server';
@@ -69,6 +70,7 @@ async function busyMember(name: string) {
   await member.post(
     `/invites/${(await stranger.post(`/events/${quiz.id}/invite-link`)).token}/accept`,
   );
+  await say(member, { channelId: party.chatChannelId }, 'See you all there');
   await askForMail(server, member.user.email);
   return { member, friend, stranger, party, quiz };
 }
@@ -103,6 +105,7 @@ test("the download holds all of a member's data, and no secret or other people's
     groups: [{ name: 'Kickers' }, { name: 'walburga alone' }],
     availability: [{ note: 'walburga is free' }],
     hostedEvents: [{ title: party.title }],
+    messages: [{ eventId: party.id, text: 'See you all there' }],
     sharedLinks: [{ eventId: party.id }],
     invitationsReceived: [{ eventId: quiz.id }],
   });
@@ -144,4 +147,5 @@ test('after the purge no table knows the member, and their new account is untouc
   });
   await server.ctx.stores.users.update(again.user.id, { email: 'successor@example.org' });
   expect(await traces()).toEqual([]);
+  expect(await tablesHolding('See you all there')).toEqual(['chatMessages']);
 });

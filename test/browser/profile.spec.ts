@@ -2,9 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { newestMail } from '../support/mailbox';
 import { expect, expectAccessible, shown, test } from './fixtures';
-
-const button = (page, name) => page.getByRole('button', { name });
-const field = (page, label) => page.getByLabel(label, { exact: true });
+import { button, field } from './steps/controls';
 
 async function choosePhoto(page, name, buffer) {
   const chooser = page.waitForEvent('filechooser');
@@ -12,7 +10,7 @@ async function choosePhoto(page, name, buffer) {
   await (await chooser).setFiles({ name, mimeType: 'image/png', buffer });
 }
 
-test('Setup saves a name, a photo and interests, and Profile shows them', async ({
+test('Setup saves a name, a photo, interests and a town, and Profile shows them', async ({
   server,
   open,
 }) => {
@@ -40,7 +38,10 @@ test('Setup saves a name, a photo and interests, and Profile shows them', async 
   await expectAccessible(page);
   await button(page, 'Next').click();
 
-  await expect(shown(page, 'Where are you based?')).toBeVisible();
+  await page.getByRole('radio', { name: 'My home town' }).click();
+  await page.getByRole('searchbox').fill('voelkl');
+  await page.getByRole('dialog').getByRole('radio').click();
+  await expect(page.getByRole('radio', { name: 'My home town Völklingen' })).toBeChecked();
   await expectAccessible(page);
   await button(page, 'Next').click();
   await expect(shown(page, 'Notifications come with the phone app')).toBeVisible();
@@ -56,6 +57,7 @@ test('Setup saves a name, a photo and interests, and Profile shows them', async 
   expect(await newcomer.get('/me')).toMatchObject({
     displayName: 'Mara Klein',
     interests: ['concert', 'games'],
+    homeTown: 'Völklingen',
     personalise: true,
   });
 });
@@ -89,7 +91,7 @@ test('Profile changes the name, the password, the language and the look, and dow
   await server.anonymous.post('/auth/password', { email: lea.email, password: 'dibbelabbes 66' });
 
   const download = page.waitForEvent('download');
-  await button(page, 'Download my data').click();
+  await button(page, /^Download my data/).click();
   const copy = JSON.parse(await readFile(await (await download).path(), 'utf8'));
   expect(copy.profile).toMatchObject({ email: lea.email, displayName: 'Lea <b>B.</b>' });
 

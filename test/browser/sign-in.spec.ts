@@ -2,10 +2,9 @@ import { MINUTE } from '@debei/core/time';
 import { at } from '../support/clock';
 import { askForMail, newestMail, signIn } from '../support/mailbox';
 import { expect, expectAccessible, shown, test } from './fixtures';
+import { button, field } from './steps/controls';
 import { askForLink, signUp, skipSetup } from './steps/sign-up';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, label) => page.getByLabel(label, { exact: true });
 const [OLD, NEW] = ['lyoner im ring', 'dibbelabbes 66'];
 
 test.use({ serverOptions: { env: { PRIVACY_URL: 'https://example.org/privacy' } } });

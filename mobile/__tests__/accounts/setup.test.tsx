@@ -3,6 +3,7 @@ import { SetupScreen } from '@/components/setup/SetupScreen';
 import { selectUser } from '@/store/session';
 import { renderScreen } from '../support/renderScreen';
 import { refusal } from '../support/server';
+import { pass } from '../support/time';
 import { aUser } from '../support/users';
 import { accountRoutes, bodiesOf, press, type } from './steps';
 
@@ -22,16 +23,26 @@ test('skipping every step asks for nothing and saves nothing else', async () => 
   expect(app.services.notifications.request).not.toHaveBeenCalled();
 });
 
-test('personalisation that was switched off again stays off for further interests', async () => {
+test('personalisation that was switched off again stays off through further choices', async () => {
   const app = start();
   await skip(1);
   fireEvent.press(screen.getByRole('checkbox', { name: 'Games' }));
   fireEvent.press(screen.getByRole('switch', { checked: true }));
   fireEvent.press(screen.getByRole('checkbox', { name: 'Concerts' }));
   await press('Next');
+  fireEvent.press(screen.getByRole('radio', { name: /My current location/ }));
+  await pass(100);
   expect(bodiesOf(app, 'PATCH /me')).toEqual([
     { interests: ['concert', 'games'], personalise: false },
+    { locationMode: 'device' },
   ]);
+});
+
+test('allowing the location turns personalisation on', async () => {
+  start();
+  await skip(2);
+  fireEvent.press(screen.getByRole('radio', { name: /My current location/ }));
+  expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
 });
 
 test('refusing notifications ends Setup all the same', async () => {

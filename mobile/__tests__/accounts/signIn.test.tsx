@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { VerifyScreen } from '@/components/auth/VerifyScreen';
@@ -109,4 +110,15 @@ test('a mailed link is spent by its button, and one tap takes a guest past Setup
   await pass(100);
   expect(bodiesOf(app, 'POST /auth/verify')).toEqual([{ token: 'mailed' }]);
   expect(app.getPathname()).toBe('/events/party');
+});
+
+test('a fresh link works on the screen that has just refused a spent one', async () => {
+  await visit('/verify?token=spent', {
+    'POST /auth/verify': ({ body }) => (body.token === 'spent' ? refusal('invalid_code') : session),
+  });
+  await press('Sign in');
+  expect(screen.getByText('This link no longer works')).toBeOnTheScreen();
+  act(() => router.navigate('/verify?token=fresh'));
+  await press('Sign in');
+  expect(await screen.findByText('What’s your name?')).toBeOnTheScreen();
 });

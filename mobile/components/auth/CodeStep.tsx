@@ -52,7 +52,8 @@ export function CodeStep({ progress, inviteToken, goTo }: StepProps) {
   }
 
   const resend = (): void =>
-    void sendMail({ email, inviteToken, purpose }, () => {
+    void sendMail({ email, inviteToken, purpose }, (isNew) => {
+      if (!isNew) return;
       change('');
       showToast({ message: t('auth.code.resent'), tone: 'positive' });
     });

@@ -2,12 +2,12 @@ import { SIGN_IN_MINUTES } from '@debei/core/sign-in';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useLogOutMutation, useVerifyMutation } from '@/api/auth';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useOptionalMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
+import { SignedInNotice } from './SignedInNotice';
 import { useEnter } from './useEnter';
 
 /** Mail scanners open links, and some run their scripts. So only the button spends the link. */
@@ -17,9 +17,10 @@ export function VerifyScreen() {
   const me = useOptionalMe();
   const write = useWrite();
   const enter = useEnter();
-  const [verify, { error, isLoading, isSuccess }] = useVerifyMutation();
+  const [verify, { error, isLoading, isSuccess, originalArgs }] = useVerifyMutation();
   const [logOut] = useLogOutMutation();
-  const isSpent = !token || error?.code === 'invalid_code';
+  // On a phone, the next link can arrive while this screen is still open.
+  const isSpent = !token || (error?.code === 'invalid_code' && originalArgs?.token === token);
   const state = isSpent ? 'spent' : 'ready';
 
   const signIn = (): void =>
@@ -37,7 +38,7 @@ export function VerifyScreen() {
       <AuthHeading title={t(`auth.link.${state}.title`)}>
         {t(`auth.link.${state}.text`, { minutes: SIGN_IN_MINUTES })}
       </AuthHeading>
-      {me && <Banner tone="positive" message={t('auth.link.signedInAs', { email: me.email })} />}
+      {me && <SignedInNotice />}
       {!isSpent && (
         <Button
           label={t(me ? 'auth.link.use' : 'auth.signIn')}

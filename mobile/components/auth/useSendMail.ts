@@ -3,7 +3,10 @@ import { useSendSignInMailMutation } from '@/api/auth';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWrite } from '@/hooks/useWrite';
 
-type SendMail = (request: Omit<MailRequest, 'locale'>, onMailed: () => void) => Promise<boolean>;
+type SendMail = (
+  request: Omit<MailRequest, 'locale'>,
+  onMailed: (isNew: boolean) => void,
+) => Promise<boolean>;
 
 /** Calls `onMailed` when there is a code to enter, which is also so once the address has had its five. */
 export function useSendMail(): [send: SendMail, isSending: boolean] {
@@ -12,9 +15,9 @@ export function useSendMail(): [send: SendMail, isSending: boolean] {
   const write = useWrite();
   const send: SendMail = (request, onMailed) =>
     write(() => sendMail({ ...request, locale }), {
-      onSuccess: onMailed,
+      onSuccess: () => onMailed(true),
       onError({ code }) {
-        if (code === 'too_many_mails') onMailed();
+        if (code === 'too_many_mails') onMailed(false);
       },
     });
   return [send, isLoading];

@@ -55,10 +55,10 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
     )();
 
   const mailCode = (): void =>
-    void sendMail({ email, purpose: 'password' }, () => {
+    void sendMail({ email, purpose: 'password' }, (isNew) => {
       resetField('proof');
       setProofKind('code');
-      if (byCode) showToast({ message: t('auth.code.resent'), tone: 'positive' });
+      if (byCode && isNew) showToast({ message: t('auth.code.resent'), tone: 'positive' });
     });
 
   return (

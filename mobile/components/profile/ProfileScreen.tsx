@@ -10,6 +10,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useLegalPages } from '@/components/auth/useLegalPages';
+import { LocationSettings } from '@/components/location/LocationSettings';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -66,6 +67,7 @@ export function ProfileScreen() {
           subtitle={interests.join(', ') || t('profile.noInterests')}
           onPress={() => router.push('/profile/interests')}
         />
+        <LocationSettings />
         <PersonaliseSwitch icon={Sparkles} />
       </RowGroup>
 

@@ -1,6 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { useLogOutMutation } from '@/api/auth';
+import { useUnsentCount } from '@/components/chat/useUnsentCount';
 import { useConfirm } from '@/components/ui/Confirm';
 import { ListRow } from '@/components/ui/ListRow';
 import { useOnline } from '@/hooks/useOnline';
@@ -13,6 +14,7 @@ export function SignOutRow() {
   const confirm = useConfirm();
   const online = useOnline();
   const [logOut, { isLoading }] = useLogOutMutation();
+  const count = useUnsentCount();
   const label = t('account.signOut.label');
 
   async function endSession(): Promise<boolean> {
@@ -21,7 +23,9 @@ export function SignOutRow() {
   }
 
   async function signOut(): Promise<void> {
-    if (!(await confirm({ title: t('account.signOut.question'), confirmLabel: label }))) return;
+    const question = { title: t('account.signOut.question'), confirmLabel: label };
+    const warning = count > 0 && { message: t('chat.unsent', { count }), danger: true };
+    if (!(await confirm({ ...question, ...warning }))) return;
     // Someone handing their phone on must be able to clear it without a connection too.
     const mayLeave =
       (online && (await endSession())) ||

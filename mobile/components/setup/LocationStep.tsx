@@ -1,26 +1,30 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateMeMutation } from '@/api/me';
-import { TownList } from '@/components/location/TownList';
+import { LocationChoice } from '@/components/location/LocationChoice';
 import { PersonaliseSwitch } from '@/components/profile/PersonaliseSwitch';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useMe } from '@/hooks/useMe';
-import { useWrite } from '@/hooks/useWrite';
+import { useRoom } from '@/hooks/useRoom';
 import { StepFrame, type StepProps } from './StepFrame';
+import { StepPicture } from './StepPicture';
 
 export function LocationStep(step: StepProps) {
   const { t } = useTranslation();
-  const { homeTown } = useMe();
-  const [updateMe] = useUpdateMeMutation();
-  const write = useWrite();
+  const { interests, personalise } = useMe();
+  const { isTall } = useRoom();
+  // Interests without personalisation mean that it was switched off a step ago.
+  const [hasDeclined] = useState(interests.length > 0 && !personalise);
+  const personaliseSwitch = (
+    <RowGroup>
+      <PersonaliseSwitch />
+    </RowGroup>
+  );
   return (
     <StepFrame step={step} title={t('setup.location.title')} text={t('setup.location.text')}>
-      <RowGroup>
-        <PersonaliseSwitch />
-      </RowGroup>
-      <TownList
-        selected={homeTown}
-        onSelect={({ name }) => void write(() => updateMe({ homeTown: name, personalise: true }))}
-      />
+      {isTall ? <StepPicture icon={MapPin} /> : personaliseSwitch}
+      <LocationChoice personalises={!hasDeclined} />
+      {isTall && personaliseSwitch}
     </StepFrame>
   );
 }

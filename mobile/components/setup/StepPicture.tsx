@@ -20,8 +20,8 @@ export function StepPicture({ icon }: { icon: LucideIcon }) {
 }
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
-  ring: { padding: 20, borderRadius: radius.round },
-  outer: { alignSelf: 'center', marginVertical: space.sm, backgroundColor: `${colors.accent}12` },
+  ring: { padding: space.lg, borderRadius: radius.round },
+  outer: { alignSelf: 'center', backgroundColor: `${colors.accent}12` },
   inner: { backgroundColor: `${colors.accent}1F` },
   core: { backgroundColor: colors.accent },
 }));

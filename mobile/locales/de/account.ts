@@ -17,8 +17,6 @@ export const account: typeof english = {
   signOut: {
     label: 'Abmelden',
     question: 'Auf diesem Gerät abmelden?',
-    unsent_one: 'Eine Nachricht ist noch nicht gesendet. Sie geht verloren.',
-    unsent_other: '{{count}} Nachrichten sind noch nicht gesendet. Sie gehen verloren.',
     unreachable: {
       title: 'Debei ist nicht erreichbar',
       text: 'Deine Daten lassen sich trotzdem von diesem Gerät entfernen. Mitteilungen für dein Konto können hier aber weiter ankommen.',

@@ -15,8 +15,6 @@ export const account = {
   signOut: {
     label: 'Sign out',
     question: 'Sign out on this device?',
-    unsent_one: 'One message hasn’t been sent yet. It will be lost.',
-    unsent_other: '{{count}} messages haven’t been sent yet. They will be lost.',
     unreachable: {
       title: 'Debei can’t be reached',
       text: 'Your data can still be cleared from this device, but notifications for your account may keep arriving here.',

@@ -74,6 +74,7 @@ async function withdraw(
   for (const event of events) await dropParticipant(stores, event.id, userId);
   await stores.guests.remove(userId, attended);
   await stores.links.revoke({ inviterId: userId });
+  await stores.chats.revise(await stores.chatMessages.disown(userId));
   const acquaintances = await leaveAllCircles(stores, userId);
 
   return async () => {

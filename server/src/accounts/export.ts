@@ -53,6 +53,7 @@ export async function exportAccount(
     invitationsSent: await rows('guests', 'inviterId', ['eventId', 'createdAt']),
     sharedLinks: await rows('links', 'inviterId', ['eventId', 'revoked', 'createdAt']),
     chats: await rows('chatMembers', 'userId', ['eventId', 'muted']),
+    messages: await rows('chatMessages', 'authorId', ['eventId', 'text', 'sentAt', 'removed']),
     imports: await rows('importRuns', 'curatorId', ['options', 'state', 'createdAt']),
   };
   const events = await visibleAmong(stores, viewer, await stores.events.byIds(distinct(eventIds)));
