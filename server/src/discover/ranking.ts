@@ -4,7 +4,7 @@ import { townNamed } from '@debei/core/region/towns';
 import type { RecommendedCard, RecommendedQuery } from '@debei/core/schemas/discover';
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Page } from '@debei/core/schemas/fields';
-import { reasonsFor, scoreOf, type Taste } from '@debei/core/score';
+import { reasonsFor, scoreOf } from '@debei/core/score';
 import type { Span } from '@debei/core/time';
 import type { Category } from '@debei/core/vocabulary';
 import type { Viewer } from '../accounts/viewer';
@@ -12,15 +12,13 @@ import { findDates, presentPage } from '../catalogue/paging';
 import type { Context } from '../context';
 import { invalidInput, Refusal } from '../refusal';
 
-type Outlook = Taste & Pick<Viewer, 'origin'>;
-
-/** The viewer's own, or that of a member whom a curator makes up for a preview. */
-function outlookOf(viewer: Viewer, { town, interests }: RecommendedQuery): Outlook {
+/** The viewer, or a curator with the town and interests that they chose for a preview. */
+function outlookOf(viewer: Viewer, { town, interests }: RecommendedQuery): Viewer {
   if (town === undefined && interests === undefined) return viewer;
   if (viewer.role !== 'curator') throw new Refusal('forbidden');
   const origin = town ? townNamed(town) : null;
   if (town && !origin) throw invalidInput({ town: 'invalid' });
-  return { personalise: true, interests: interests ?? [], origin };
+  return { ...viewer, personalise: true, interests: interests ?? [], origin };
 }
 
 export async function listRecommended(
@@ -33,7 +31,7 @@ export async function listRecommended(
   const { cursor, limit } = query;
   const order = byScore(outlook, origin, 1);
   const dates = findDates(ctx, { filter: { origin }, order, cursor, limit });
-  const { items, nextCursor } = await presentPage(ctx, { ...viewer, origin }, dates);
+  const { items, nextCursor } = await presentPage(ctx, outlook, dates);
   return {
     items: items.map((card, index) => {
       // The card may be the original's, but it is the public copy that was ranked.

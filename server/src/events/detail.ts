@@ -25,7 +25,9 @@ export async function getEvent(
   const { stores, catalogue, clock } = ctx;
   const now = clock.now();
   const isHost = event.hostId === viewer.id;
-  const occurrence = (day && occurrenceOn(event, day, now)) || defaultOccurrence(event, now);
+  const coming = comingOccurrences(event, now);
+  const occurrence =
+    (day && occurrenceOn(event, day, now)) || coming[0] || defaultOccurrence(event, now);
 
   const [{ turnoutOn, friendIds }, guests, groups] = await Promise.all([
     loadTurnouts(ctx, viewer.id, [event]),
@@ -63,15 +65,9 @@ export async function getEvent(
   );
 
   const group = groups.find((candidate) => candidate.id === event.groupId);
-  const { occurrenceDate, ...card } = presentCard(
-    ctx,
-    viewer,
-    { event, occurrence },
-    turnout,
-    people,
-  );
-  return {
-    ...card,
+  // Spreading the card and adding to it would take as long as all the rest of the request.
+  return Object.assign(presentCard(ctx, viewer, { event, occurrence }, turnout, people), {
+    occurrenceDate: undefined,
     startAt: event.startAt,
     endAt: event.endAt,
     description: event.description,
@@ -88,16 +84,18 @@ export async function getEvent(
     chatChannelId: event.chatChannelId,
     createdAt: event.createdAt,
     occurrence,
-    occurrences: comingOccurrences(event, now).map((date) => {
-      const { counts, myAnswer } = turnoutOn(id, date.occurrenceDate);
-      return { ...date, counts, myAnswer };
+    occurrences: coming.map(({ occurrenceDate, startAt, endAt }) => {
+      const { counts, myAnswer } = turnoutOn(id, occurrenceDate);
+      return { occurrenceDate, startAt, endAt, counts, myAnswer };
     }),
     attendees: named
-      .flatMap(({ answer, userIds }) => people(userIds).map((person) => ({ ...person, answer })))
+      .flatMap(({ answer, userIds }) =>
+        people(userIds).map((person) => Object.assign(person, { answer })),
+      )
       .sort((a, b) => closeness(b.id) - closeness(a.id)),
     unanswered: people(unansweredIds),
     invitedBy: people([inviterId])[0] ?? null,
     canEdit: mayEdit(event, viewer),
     canTakePart: sight === 'full',
-  };
+  });
 }

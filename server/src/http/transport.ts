@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { AppSettings } from '../settings';
 
 /** Encryption, browser protections and compression, for every reply. */
@@ -18,7 +18,8 @@ export async function secureTransport(
       else done();
     });
   }
-  await app.register(helmet, {
+  // Fastify's plugin for helmet would work all this out again on every request.
+  const protect = helmet({
     // Browsers complain about these two over plain http, as on a developer's own network.
     crossOriginOpenerPolicy: https,
     originAgentCluster: https,
@@ -35,6 +36,9 @@ export async function secureTransport(
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    protect(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+  );
   await app.register(cors, {
     origin: PUBLIC_URL,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

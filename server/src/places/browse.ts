@@ -34,9 +34,9 @@ const presentPlace = (
   { origin }: Viewer,
   place: Place,
 ): PlaceCard => ({
-  ...place,
   distanceKm: distanceKm(origin, place),
   eventCount: countMatches(catalogue.programme, { placeId: place.id, origin }, clock.now()),
+  ...place,
 });
 
 export function listPlaces(ctx: Context, viewer: Viewer, query: PlacesQuery): Page<PlaceCard> {
