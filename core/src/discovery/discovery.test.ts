@@ -1,0 +1,253 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { groupBy } from '../collections';
+import { distanceKm } from '../distance';
+import { END_OF_TIME, occurrencesIn } from '../recurrence';
+import { matchesSearch, searchText, searchWords } from '../text';
+import { addDays, DAY, dayOf, daysCovered, effectiveEnd, HOUR, plus } from '../time';
+import { dayReader } from './by-day';
+import { pageOfEvents } from './event-page';
+import { createLister } from './listing';
+import { byScore, nearest, soonest } from './orders';
+import { Programme } from './programme';
+import { gatherByPosition } from './totals';
+
+// Ten days before the clocks go back.
+const NOW = '2027-10-21T10:00:00.000Z';
+const ALWAYS = { from: '2027-01-01T00:00:00.000Z', to: END_OF_TIME };
+const CATEGORIES = ['concert', 'sport', 'other'];
+const POSITIONS = [
+  { lat: null, lng: null },
+  { lat: 49.25, lng: 6.875 },
+  { lat: 49.25, lng: 7.125 },
+  ...[0, 0.01, 0.03, 0.07, 0.1346, 0.1352, 0.4].map((north) => ({ lat: 49.25 + north, lng: 7 })),
+];
+
+const sometimes = (arbitrary) =>
+  fc.oneof({ weight: 2, arbitrary: fc.constant(undefined) }, arbitrary);
+const someHours = fc.oneof(
+  fc.integer({ min: -30, max: 60 }),
+  fc.integer({ min: -30 * 24, max: 100 * 24 }),
+  fc.constantFrom(-3, 0, 9, 60 * 24),
+);
+
+const someEvent = fc
+  .record({
+    title: fc.constantFrom('Straßenfest', 'Jazz & Blues', 'Kinoevent', '100 % Rock 🎸'),
+    town: fc.constantFrom('Überherrn', 'Merzig', null),
+    category: fc.constantFrom(...CATEGORIES),
+    recommended: fc.boolean(),
+    status: fc.constantFrom('active', 'active', 'active', 'active', 'cancelled'),
+    position: fc.constantFrom(...POSITIONS),
+    start: someHours,
+    length: fc.constantFrom(null, 1, 6, 30, 160),
+    recurrence: fc.constantFrom('none', 'none', 'weekly'),
+    weeks: fc.option(fc.integer({ min: 1, max: 14 })),
+    skipped: fc.subarray([0, 1, 2, 5]),
+  })
+  .map(({ position, start, length, weeks, skipped, ...event }) => {
+    const startAt = plus(NOW, start * HOUR);
+    return {
+      ...event,
+      ...position,
+      startAt,
+      endAt: length && plus(startAt, length * HOUR),
+      recurrenceUntil: weeks && addDays(dayOf(startAt), weeks * 7),
+      skippedDates: skipped.map((week) => addDays(dayOf(startAt), week * 7)),
+    };
+  });
+
+const someEvents = fc
+  .array(someEvent, { maxLength: 50, size: 'max' })
+  .map((events) => events.map((event, index) => ({ ...event, id: `e${index}` })));
+
+const someFilter = fc
+  .record({
+    origin: fc.constantFrom(
+      { lat: 49.25, lng: 7 },
+      { lat: 49.5, lng: 6.9 },
+      { lat: 0, lng: 0 },
+      null,
+    ),
+    q: sometimes(fc.constantFrom('ueberherrn', 'FEST merz', 'event', 'r', '%', '🎸', 'nothing')),
+    categories: sometimes(fc.subarray(CATEGORIES)),
+    maxKm: sometimes(fc.constantFrom(2, 10, 15, 100)),
+    pin: sometimes(sometimes(fc.constant('49.25,7'))),
+    start: sometimes(someHours),
+    length: fc.constantFrom(undefined, 1, 24, 400),
+    only: sometimes(sometimes(fc.array(fc.tuple(fc.nat(50), fc.nat(30)), { size: 'medium' }))),
+  })
+  .map(({ start, length, only, ...filter }) => ({
+    ...filter,
+    from: start && plus(NOW, start * HOUR),
+    to: start && length && plus(NOW, (start + length) * HOUR),
+    only:
+      only &&
+      new Map(only.map(([id, days]) => [`e${id}`, (day) => day >= addDays('2027-10-15', days)])),
+  }));
+
+const someQuery = fc.record({
+  filter: someFilter,
+  sort: fc.constantFrom('soonest', 'nearest', 'score'),
+  taste: fc.record({
+    personalise: fc.constantFrom(true, true, false),
+    interests: fc.subarray(CATEGORIES),
+  }),
+  minScore: fc.constantFrom(1, 0),
+  limit: fc.integer({ min: 1, max: 7 }),
+});
+
+const byStartAndId = (a, b) => a.startAt.localeCompare(b.startAt) || (a.id < b.id ? -1 : 1);
+
+/** The rules, with no regard for speed. */
+function reference(events, { filter, sort, taste, minScore }, now) {
+  const { origin, q = '', categories = [], maxKm, pin, from, to, only } = filter;
+  return events
+    .flatMap((event) => {
+      const km = distanceKm(origin, event) ?? 1e9;
+      const personal = (taste.interests.includes(event.category) ? 2 : 0) + (km < 15 ? 1 : 0);
+      const score = (event.recommended ? 3 : 0) + (taste.personalise ? personal : 0);
+      const date = occurrencesIn(event, ALWAYS, now).find(
+        (each) =>
+          effectiveEnd(each) > now &&
+          each.startAt <= plus(now, 60 * DAY) &&
+          (!from || effectiveEnd(each) > from) &&
+          (!to || each.startAt < to) &&
+          (!only || only.get(event.id)?.(each.occurrenceDate)),
+      );
+      const matches =
+        event.status === 'active' &&
+        matchesSearch(searchText(event.title, event.town), searchWords(q)) &&
+        (categories.length === 0 || categories.includes(event.category)) &&
+        (!maxKm || km <= maxKm) &&
+        (!pin || pin === `${event.lat},${event.lng}`) &&
+        (sort !== 'score' || score >= minScore);
+      const rank = { soonest: 0, nearest: km, score: -score }[sort];
+      return date && matches ? { ...event, startAt: date.startAt, rank } : [];
+    })
+    .sort((a, b) => a.rank - b.rank || byStartAndId(a, b));
+}
+
+function save(programme, events) {
+  const list = createLister(ALWAYS, plus(NOW, 2 * DAY));
+  const version = programme.version + 1;
+  programme.revise(
+    events.map((event) => ({ id: event.id, listing: list(event), version })),
+    version,
+  );
+  return programme;
+}
+
+function page(programme, { filter, sort, taste, minScore, limit }, cursor, now) {
+  const { origin } = filter;
+  const orders = {
+    soonest,
+    nearest: origin ? nearest(origin) : soonest,
+    score: byScore(taste, origin, minScore),
+  };
+  return pageOfEvents(programme, { filter, order: orders[sort], limit, cursor }, now);
+}
+
+const nameOf = ({ id, startAt }) => `${id} ${startAt}`;
+const nameOfDate = ({ event, occurrence }) => nameOf({ ...event, ...occurrence });
+
+test('the pages of any filter and order add up to what the rules give', () => {
+  fc.assert(
+    fc.property(someEvents, fc.array(someQuery, { minLength: 5 }), (events, queries) => {
+      const programme = save(new Programme(), events);
+      for (const query of queries) {
+        const expected = reference(events, query, NOW).map(nameOf);
+        let cursor;
+        do {
+          const { items, nextCursor } = page(programme, query, cursor, NOW);
+          expect(items.map(nameOfDate)).toEqual(expected.splice(0, query.limit));
+          expect(nextCursor === null).toBe(expected.length === 0);
+          cursor = nextCursor;
+        } while (cursor);
+      }
+    }),
+  );
+});
+
+test('paging neither repeats nor skips while events change and time passes', () => {
+  const step = fc.record({
+    hours: fc.constantFrom(0, 0, 1, 12, 40),
+    edits: fc.array(fc.tuple(fc.nat(55), someEvent), { maxLength: 4 }),
+  });
+  fc.assert(
+    fc.property(
+      someEvents,
+      someQuery,
+      fc.array(step, { minLength: 4 }),
+      (initial, query, steps) => {
+        const events = new Map(initial.map((event) => [event.id, event]));
+        const programme = save(new Programme(), initial);
+        let listedThroughout = reference(initial, query, NOW).map(({ id }) => id);
+        const seen = [];
+        let [cursor, now, turn] = [undefined, NOW, 0];
+        do {
+          const { items, nextCursor } = page(programme, query, cursor, now);
+          const current = reference([...events.values()], query, now);
+          expect(current.map(nameOf)).toEqual(expect.arrayContaining(items.map(nameOfDate)));
+          listedThroughout = listedThroughout.filter((id) =>
+            current.some((each) => each.id === id),
+          );
+          seen.push(...items.map(({ event }) => event.id));
+          cursor = nextCursor;
+
+          const { hours = 0, edits = [] } = steps[turn++] ?? {};
+          now = plus(now, hours * HOUR);
+          for (const [index, fields] of edits) {
+            const event = { ...fields, id: `e${index}` };
+            save(programme, [event]);
+            events.set(event.id, event);
+          }
+        } while (cursor);
+        expect(seen).toEqual([...new Set(seen)]);
+        expect(seen.filter((id) => listedThroughout.includes(id))).toEqual(listedThroughout);
+      },
+    ),
+    { numRuns: 300 },
+  );
+});
+
+test('pins count every match that has a position', () => {
+  fc.assert(
+    fc.property(someEvents, someQuery, (events, query) => {
+      const matches = reference(events, { ...query, sort: 'soonest' }, NOW).filter(
+        ({ lat }) => lat,
+      );
+      const expected = [...groupBy(matches, ({ lat, lng }) => `${lat},${lng}`)].map(
+        ([pin, group]) => `${pin} ${group.length} ${group[0].id}`,
+      );
+      const pins = gatherByPosition(save(new Programme(), events), query.filter, NOW).map(
+        ({ lat, lng, count, soonest: { event } }) => `${lat},${lng} ${count} ${event.id}`,
+      );
+      expect(pins.sort()).toEqual(expected.sort());
+    }),
+  );
+});
+
+test('a calendar day has the dates that cover it, up to the horizon', () => {
+  const someDay = fc.oneof(fc.integer({ min: -30, max: 100 }), fc.integer({ min: 83, max: 87 }));
+  fc.assert(
+    fc.property(someEvents, fc.array(someDay, { minLength: 10 }), (events, offsets) => {
+      const programme = save(new Programme(), events);
+      const { datesOn, countOn } = dayReader(programme, new Set(programme.listings.get('e0')), NOW);
+      const dates = events
+        .filter(({ id, status }) => id !== 'e0' && status === 'active')
+        .flatMap((event) =>
+          occurrencesIn(event, ALWAYS, NOW).map((date) => ({
+            ...date,
+            id: event.id,
+            days: daysCovered(date),
+          })),
+        )
+        .sort(byStartAndId);
+      for (const day of offsets.map((offset) => addDays(dayOf(NOW), offset))) {
+        const expected = dates.filter(({ days }) => days.includes(day)).map(nameOf);
+        expect([countOn(day), datesOn(day).map(nameOfDate)]).toEqual([expected.length, expected]);
+      }
+    }),
+  );
+});
