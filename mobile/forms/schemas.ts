@@ -10,3 +10,4 @@ export { groupLook } from '@debei/core/schemas/group';
 export { names } from '@debei/core/schemas/user';
 export { accountForms } from './accountForms';
 export { importOptions } from '@debei/core/schemas/imports';
+export { eventForm } from './eventForm';

@@ -1,0 +1,112 @@
+import { LIMITS } from '@debei/core/limits';
+import type { EventDetail } from '@debei/core/schemas/event';
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { BackHeader } from '@/components/ui/BackHeader';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { resolverFor } from '@/forms/resolverFor';
+import { useOnline } from '@/hooks/useOnline';
+import { CategoryChips } from './CategoryChips';
+import type { Draft, EventInput } from './draft';
+import { PublicFields } from './PublicFields';
+import { TitleField } from './TitleField';
+import { useDraft } from './useDraft';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useSave } from './useSave';
+import { WhenFields } from './WhenFields';
+import { WhereField } from './WhereField';
+import { WhoFields } from './WhoFields';
+
+const UPPER_FIELDS = ['title', 'startAt', 'endAt', 'recurrenceUntil', 'placeId', 'freeAddress'];
+
+interface Props {
+  initial: Draft;
+  /** The event being edited. Without one, the form makes a new event. */
+  event?: EventDetail;
+}
+
+export function EventForm({ initial, event }: Props) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const scroller = useRef<ScrollView>(null);
+  const isNew = !event;
+  const isPublic = initial.visibility === 'public';
+  const form = useForm<Draft, unknown, EventInput>({
+    defaultValues: initial,
+    resolver: resolverFor((schemas) => schemas.eventForm(isNew)),
+  });
+  const {
+    control,
+    formState: { isDirty, isSubmitting },
+  } = form;
+  const parts = useDraft(form);
+  const { save, savedId } = useSave({
+    form,
+    initial,
+    event,
+    onRefused(fields) {
+      if (fields.some((field) => UPPER_FIELDS.includes(field)))
+        scroller.current?.scrollTo({ y: 0 });
+      else scroller.current?.scrollToEnd();
+    },
+  });
+
+  useLeaveGuard(isDirty && !savedId);
+  // An effect, so that the guard has been lifted by the time the screen goes.
+  useEffect(() => {
+    if (savedId) router[isNew ? 'replace' : 'dismissTo'](`/events/${savedId}`);
+  }, [isNew, savedId]);
+
+  return (
+    <Screen
+      scrollRef={scroller}
+      header={
+        <BackHeader
+          close
+          title={t(`eventForm.heading.${event ? 'edit' : isPublic ? 'public' : 'new'}`)}
+          fallback={event ? `/events/${event.id}` : '/'}
+        />
+      }
+      footerBar
+      footer={
+        <>
+          {!online && (
+            <Text variant="small" color="softInk" align="center">
+              {t('eventForm.offline')}
+            </Text>
+          )}
+          <Button
+            label={t('common.save')}
+            onPress={save}
+            busy={isSubmitting || Boolean(savedId)}
+            disabled={!online}
+          />
+        </>
+      }
+    >
+      {event?.recurrence === 'weekly' && <Banner message={t('eventForm.wholeSeries')} />}
+      <TitleField control={control} draft={parts.draft} autoFocus={!initial.title} />
+      <CategoryChips {...parts} />
+      <WhenFields {...parts} isNew={isNew} />
+      <WhereField {...parts} event={event} />
+      {!isPublic && <WhoFields {...parts} event={event} />}
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('eventForm.description')}
+        placeholder={t('eventForm.descriptionExample')}
+        limit={LIMITS.description}
+        optional
+        multiline
+      />
+      {isPublic && <PublicFields {...parts} control={control} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { locateAddress } from '@debei/core/region/address';
+import type { EventDetail } from '@debei/core/schemas/event';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TownList } from '@/components/location/TownList';
+import { Banner } from '@/components/ui/Banner';
+import { SelectField } from '@/components/ui/SelectField';
+import { Sheet } from '@/components/ui/Sheet';
+import { WeatherPreview } from '@/components/weather/WeatherPreview';
+import type { DraftProps } from './useDraft';
+import { useVenue } from './useVenue';
+import { WhereSheet } from './WhereSheet';
+
+/** The place, what was understood of it, and the forecast there. */
+export function WhereField({
+  draft,
+  change,
+  errorOf,
+  event,
+}: DraftProps & { event?: EventDetail }) {
+  const { t } = useTranslation();
+  const { placeId, freeAddress, startAt, endAt, allDay } = draft;
+  const { place, name, remember } = useVenue(placeId, event?.place);
+  const [sheet, setSheet] = useState<'search' | 'towns' | null>(null);
+  const [search, setSearch] = useState(freeAddress ?? '');
+  const located = useMemo(() => locateAddress(freeAddress ?? '', []), [freeAddress]);
+
+  function choose(venueId: string | null, address: string | null): void {
+    change({ placeId: venueId, freeAddress: address });
+    setSearch(address ?? '');
+    setSheet(null);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('eventForm.place.label')}
+        optional
+        icon={MapPin}
+        text={name ?? freeAddress}
+        placeholder={t('eventForm.place.search')}
+        hint={located ? t('eventForm.place.inTown', { town: located.town }) : place?.address}
+        error={errorOf('placeId') ?? errorOf('freeAddress')}
+        onPress={() => setSheet('search')}
+        onClear={() => choose(null, null)}
+      />
+      {freeAddress && !located ? (
+        <Banner
+          icon={MapPinOff}
+          message={t('eventForm.place.noTown')}
+          action={{ label: t('eventForm.place.chooseTown'), onPress: () => setSheet('towns') }}
+        />
+      ) : null}
+      <WeatherPreview position={place ?? located} {...{ startAt, endAt, allDay }} />
+      {sheet === 'search' && (
+        <WhereSheet
+          search={search}
+          onSearch={setSearch}
+          onVenue={(venue) => {
+            remember(venue);
+            choose(venue.id, null);
+          }}
+          onAddress={(address) => choose(null, address)}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'towns' && (
+        <Sheet tall title={t('eventForm.place.chooseTown')} onClose={() => setSheet(null)}>
+          <TownList onSelect={(town) => choose(null, `${freeAddress}, ${town.name}`)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { EventDetail } from '@debei/core/schemas/event';
+import { useState, type ReactNode } from 'react';
+import { EventGone } from '@/components/event/EventGone';
+import { useEvent } from '@/components/event/useEvent';
+import { QueryState } from '@/components/shell/QueryState';
+import { FormFrame, FormSkeleton } from './FormFrame';
+
+interface Props {
+  id: string;
+  children: (event: EventDetail) => ReactNode;
+}
+
+/** Hands on the event as it stood when the form opened, so that no refetch disturbs the typing. */
+export function WithEvent({ id, children }: Props) {
+  const query = useEvent(id);
+  const [event, setEvent] = useState<EventDetail>();
+  if (event) return children(event);
+  if (query.data && !query.isFetching) setEvent(query.data);
+  return (
+    <FormFrame>
+      <QueryState query={query} skeleton={<FormSkeleton />} gone={<EventGone />}>
+        <FormSkeleton />
+      </QueryState>
+    </FormFrame>
+  );
+}

@@ -1,0 +1,86 @@
+/** What the form holds, and where that comes from. */
+import type { EventDetail } from '@debei/core/schemas/event';
+import type { EventChanges } from '@debei/core/schemas/event-input';
+import { dayOf, type Instant } from '@debei/core/time';
+import { movedAhead, suggestedStart, weeksOf, type Timing } from '@debei/core/timing';
+import { CATEGORIES } from '@debei/core/vocabulary';
+import type { UseFormReturn } from 'react-hook-form';
+
+export type EventInput = Required<EventChanges>;
+export type Draft = EventInput & Timing;
+export type DraftForm = UseFormReturn<Draft, unknown, EventInput>;
+export type Params = Partial<Record<string, string | string[]>>;
+
+/** An address can hold anything, so a value that makes no sense is left out. */
+export const idsIn = (param: Params[string]): string[] =>
+  String(param).match(/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g) ?? [];
+
+function instantIn(param: Params[string]): Instant | null {
+  const instant = new Date(String(param)).toJSON() as Instant | null;
+  return instant?.startsWith('20') ? instant : null;
+}
+
+export function newDraft(params: Params, isCurator: boolean, now: Instant): Draft {
+  const startAt =
+    instantIn(params.startAt) ?? suggestedStart(now, dayOf(instantIn(params.day) ?? now));
+  const endAt = instantIn(params.endAt);
+  return {
+    title: String(params.title ?? ''),
+    category: CATEGORIES.find((category) => category === params.category) ?? 'other',
+    description: '',
+    startAt,
+    endAt: endAt && endAt > startAt ? endAt : null,
+    allDay: false,
+    recurrence: 'none',
+    recurrenceUntil: null,
+    weeks: null,
+    placeId: idsIn(params.placeId)[0] ?? null,
+    freeAddress: null,
+    visibility: isCurator && params.visibility === 'public' ? 'public' : 'private',
+    groupId: idsIn(params.groupId)[0] ?? null,
+    inviteeIds: idsIn(params.inviteeIds),
+    recommended: false,
+    organiser: '',
+    link: '',
+  };
+}
+
+export function draftOf(event: EventDetail): Draft {
+  const isRequested = event.review === 'pending' || event.review === 'approved';
+  return {
+    title: event.title,
+    category: event.category,
+    description: event.description ?? '',
+    startAt: event.startAt,
+    endAt: event.endAt,
+    allDay: event.allDay,
+    recurrence: event.recurrence,
+    recurrenceUntil: event.recurrenceUntil,
+    weeks: weeksOf(event.startAt, event.recurrenceUntil),
+    placeId: event.placeId,
+    freeAddress: event.freeAddress,
+    visibility: event.visibility === 'friends' && isRequested ? 'public-request' : event.visibility,
+    groupId: event.groupId,
+    inviteeIds: [],
+    recommended: event.recommended,
+    organiser: event.organiser ?? '',
+    link: event.link ?? '',
+  };
+}
+
+/** A copy is private like any new event, unless a curator duplicates a public one. */
+export function copyOf(event: EventDetail, isCurator: boolean, now: Instant): Draft {
+  const original = draftOf(event);
+  const copy = { ...original, ...movedAhead(original, now), recommended: false };
+  if (isCurator && event.visibility === 'public') return copy;
+  return { ...copy, visibility: 'private', organiser: '', link: '' };
+}
+
+/** The part of `input` in which `draft` differs from any of the `earlier` drafts. */
+export function changesSince(earlier: Draft[], draft: Draft, input: EventInput): EventChanges {
+  const differs = (field: keyof Draft): boolean =>
+    earlier.some((other) => JSON.stringify(other[field]) !== JSON.stringify(draft[field]));
+  return Object.fromEntries(
+    Object.entries(input).filter(([field]) => differs(field as keyof Draft)),
+  );
+}
