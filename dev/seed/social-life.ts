@@ -8,6 +8,7 @@ import type { Context } from '@debei/server/context';
 import { createEvent } from '@debei/server/events/service';
 import { requestFriendship } from '@debei/server/friends/requests';
 import { createGroup } from '@debei/server/groups/service';
+import { seedConversation } from './conversations';
 import type { People } from './people';
 
 export async function seedSocialLife(
@@ -65,6 +66,12 @@ export async function seedSocialLife(
   });
   for (const player of [nele, mara, samir])
     await answerEvent(ctx, player, football, { answer: 'going' });
+  await seedConversation(ctx, football, [
+    [jonas, 'Die Halle ist morgen ab 17:45 offen.'],
+    [mara, 'Uns fehlt noch einer. Kennt ihr wen?'],
+    [nele, 'Ich frag Samir.'],
+    [samir, 'Bin dabei! Brauche ich Hallenschuhe?'],
+  ]);
 
   const brunch = await createEvent(ctx, nele, {
     title: 'WG-Brunch',
@@ -76,6 +83,10 @@ export async function seedSocialLife(
   });
   await answerEvent(ctx, mara, brunch, { answer: 'going' });
   await answerEvent(ctx, lea, brunch, { answer: 'maybe' });
+  await seedConversation(ctx, brunch, [
+    [nele, 'Kaffee und Eier hab ich. Wer bringt Weck mit?'],
+    [mara, 'Mach ich, und Lyoner dazu.'],
+  ]);
 
   await createEvent(ctx, lea, {
     title: 'Kochabend bei Lea',

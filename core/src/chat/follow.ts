@@ -16,7 +16,7 @@ import {
 const GAP_MS = 150;
 const RETRY_MS = 2000;
 /** A broadcast can be lost while the socket stays up, and no gap betrays the last one. */
-export const QUIET_MS = 10_000;
+export const RECHECK_MS = 10_000;
 
 export interface FollowedChat {
   fetchPage: (query: Partial<MessageQuery>) => Promise<MessagePage>;
@@ -57,54 +57,63 @@ export function followChat(
   channelId: string,
   chat: FollowedChat,
 ): () => void {
+  /** Set from when a check is planned until it is done, so that there is one at a time. */
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let state: 'quiet' | 'due' | 'fetching' | 'stopped' = 'quiet';
-  let hasReconnected = false;
+  /** Something may be missing although the numbers show no gap. */
+  let inDoubt = false;
+  let stopped = false;
 
-  const mayMissSome = (): boolean => {
+  function mayMissSome(): boolean {
     const held = chat.read();
-    return hasReconnected || (held !== undefined && isBehind(held));
-  };
-
-  function checkIn(ms: number): void {
-    if (state === 'stopped') return;
-    state = ms === QUIET_MS ? 'quiet' : 'due';
-    clearTimeout(timer);
-    timer = setTimeout(check, ms);
+    return inDoubt || (held !== undefined && isBehind(held));
   }
 
-  function check(): void {
-    state = 'fetching';
-    hasReconnected = false;
-    loadLater(chat).then(
-      () => checkIn(mayMissSome() ? GAP_MS : QUIET_MS),
-      () => checkIn(socket.isConnected() ? RETRY_MS : QUIET_MS),
-    );
+  function checkIn(ms: number): void {
+    if (!timer && !stopped && mayMissSome()) timer = setTimeout(() => void check(), ms);
+  }
+
+  async function check(): Promise<void> {
+    let pause = GAP_MS;
+    if (mayMissSome()) {
+      inDoubt = false;
+      await loadLater(chat).catch(() => {
+        inDoubt = true;
+        pause = RETRY_MS;
+      });
+    }
+    timer = undefined;
+    checkIn(pause);
+  }
+
+  function doubt(): void {
+    inDoubt = true;
+    checkIn(0);
   }
 
   function hear(from: string, change: (held: Transcript) => Transcript): void {
     if (from !== channelId) return;
     update(chat, change);
-    if (state === 'quiet' && mayMissSome()) checkIn(GAP_MS);
+    checkIn(GAP_MS);
   }
 
-  function resume(): void {
+  function join(): void {
     socket.emit('join', { channelId });
-    hasReconnected = true;
-    if (state !== 'fetching') checkIn(0);
+    doubt();
   }
 
+  const rechecking = setInterval(doubt, RECHECK_MS);
   const stops = [
-    socket.on('connect', resume),
+    socket.on('connect', join),
     socket.on('message:new', (message) =>
       hear(message.channelId, (held) => withMessage(held, message)),
     ),
     socket.on('message:ack', (ack) => hear(ack.channelId, (held) => withLastSeq(held, ack.seq))),
   ];
-  resume();
+  join();
   return () => {
-    state = 'stopped';
+    stopped = true;
     clearTimeout(timer);
+    clearInterval(rechecking);
     for (const stop of stops) stop();
   };
 }

@@ -31,7 +31,8 @@ function EventLink({ chat }: Props) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const openEvent = useOpenEvent(chat.eventId);
-  const going = 'goingCount' in chat && t('chat.going', { number: format.number(chat.goingCount) });
+  const count = 'goingCount' in chat ? chat.goingCount : 0;
+  const going = count > 0 && t('chat.going', { number: format.number(count) });
   const facts = chat.status === 'cancelled' ? [t('chat.cancelled')] : [format.when(chat), going];
   return (
     <Touchable accessibilityHint={t('chat.viewEvent')} onPress={openEvent} style={styles.event}>

@@ -28,4 +28,4 @@ const draftsSlice = createSlice({
 });
 
 export const { draftsOpened, draftChanged } = draftsSlice.actions;
-export const selectDrafts = addSlice(draftsSlice, { version: 1, throttle: 300 });
+export const selectDrafts = addSlice(draftsSlice, { version: 1 });
