@@ -8,12 +8,6 @@ import { TextField } from '@/components/ui/TextField';
 import { TimeField } from '@/components/ui/TimeField';
 import { renderScreen } from '../support/renderScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 beforeEach(() => jest.setSystemTime(new Date('2027-01-07T12:00:00Z')));
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));

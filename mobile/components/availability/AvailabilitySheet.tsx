@@ -15,7 +15,7 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
+import { FormTextField } from '@/components/ui/FormTextField';
 import { resolverFor } from '@/forms/resolverFor';
 import { useFieldErrorText } from '@/hooks/useErrorText';
 import { useGuardedClose } from '@/hooks/useGuardedClose';
@@ -146,23 +146,15 @@ function OpenSheet({ mine, now, onClose }: Props & { mine: Availability | null; 
           />
         )}
       />
-      <Controller
+      <FormTextField
         control={control}
         name="note"
-        render={({ field, fieldState }) => (
-          <TextField
-            optional
-            ref={field.ref}
-            label={t('availability.note')}
-            placeholder={t('availability.notePlaceholder')}
-            limit={LIMITS.availabilityNote}
-            enterKeyHint="done"
-            value={field.value ?? ''}
-            onChangeText={field.onChange}
-            onSubmitEditing={submit}
-            error={fieldError(fieldState.error?.message)}
-          />
-        )}
+        optional
+        label={t('availability.note')}
+        placeholder={t('availability.notePlaceholder')}
+        limit={LIMITS.availabilityNote}
+        enterKeyHint="done"
+        onSubmitEditing={submit}
       />
       <Text variant="small" color="softInk">
         {t('availability.audience')}

@@ -9,9 +9,8 @@ import { PeoplePicker } from '@/components/people/PeoplePicker';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
+import { FormTextField } from '@/components/ui/FormTextField';
 import { resolverFor } from '@/forms/resolverFor';
-import { useFieldErrorText } from '@/hooks/useErrorText';
 import { useGuardedClose } from '@/hooks/useGuardedClose';
 import { useWrite } from '@/hooks/useWrite';
 import { ColorField } from './ColorField';
@@ -32,7 +31,6 @@ interface Props {
 export function GroupSheet({ group, onClose }: Props) {
   const { t } = useTranslation();
   const write = useWrite();
-  const fieldError = useFieldErrorText();
   const { data: groups = [] } = useGetGroupsQuery();
   const [create] = useCreateGroupMutation();
   const [edit] = useEditGroupMutation();
@@ -62,21 +60,13 @@ export function GroupSheet({ group, onClose }: Props) {
         />
       }
     >
-      <Controller
+      <FormTextField
         control={control}
         name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('groups.name')}
-            placeholder={t('groups.namePlaceholder')}
-            limit={LIMITS.groupName}
-            enterKeyHint="done"
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldError(fieldState.error?.message)}
-          />
-        )}
+        label={t('groups.name')}
+        placeholder={t('groups.namePlaceholder')}
+        limit={LIMITS.groupName}
+        enterKeyHint="done"
       />
       <Controller
         control={control}
