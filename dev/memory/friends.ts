@@ -16,18 +16,16 @@ export function memoryFriendStores(db: MemoryDb): ReturnType<typeof friendStores
     .references('requesterId', users)
     .references('addresseeId', users);
   const blocks = db.table('blocks').references('blockerId', users).references('blockedId', users);
+  const friendsOf = (userId: string) =>
+    users.find({ id: friendIdsIn(db, userId) }).map(({ id, username, displayName, avatarId }) => {
+      const [availability = null] = db.table('availability').find({ userId: id });
+      return { id, username, displayName, avatarId, availability };
+    });
   return {
     friendships: {
       add: async (rows) => friendships.insert(rows),
       friendIds: async (userId) => friendIdsIn(db, userId),
-      friendsOf: async (userId) =>
-        users
-          .find({ id: friendIdsIn(db, userId) })
-          .map(({ id, username, displayName, avatarId }) => {
-            const [free] = db.table('availability').find({ userId: id });
-            const { from = null, to = null, mood = null, note = null } = free ?? {};
-            return { id, username, displayName, avatarId, from, to, mood, note };
-          }),
+      friendsOf: async (userIds) => new Map(userIds.map((id) => [id, friendsOf(id)])),
       // Transactions take turns here anyway.
       lockPeople: async () => {},
       async put(row) {

@@ -1,4 +1,6 @@
-import type { Expression } from 'kysely';
+import type { Instant } from '@debei/core/time';
+import type { Mood } from '@debei/core/vocabulary';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '../db/database';
 import { anyOf, insertRows } from '../db/sql';
 import type { BlockRow, FriendRow, FriendshipRow } from './tables';
@@ -12,6 +14,20 @@ export const selectFriendIds = (db: Db, userId: string | Expression<string>) => 
     .unionAll(accepted.select('requesterId as id').where('addresseeId', '=', userId));
 };
 
+const instantIn = (column: string) =>
+  sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+type FreeJson = [from: Instant, to: Instant, mood: Mood | null, note: string | null];
+type FriendJson = [string, string, string, string | null, FreeJson | null];
+
+const readFriend = ([id, username, displayName, avatarId, free]: FriendJson): FriendRow => ({
+  id,
+  username,
+  displayName,
+  avatarId,
+  availability: free && { userId: id, from: free[0], to: free[1], mood: free[2], note: free[3] },
+});
+
 export const friendStores = (db: Db) => ({
   friendships: {
     add: (friendships: readonly FriendshipRow[]): Promise<void> =>
@@ -20,13 +36,20 @@ export const friendStores = (db: Db) => ({
     friendIds: async (userId: string): Promise<string[]> =>
       (await selectFriendIds(db, userId).execute()).map(({ id }) => id),
 
-    friendsOf: (userId: string): Promise<FriendRow[]> =>
-      db
-        .selectFrom(selectFriendIds(db, userId).as('friends'))
-        .innerJoin('users', 'users.id', 'friends.id')
-        .leftJoin('availability', 'availability.userId', 'friends.id')
-        .select(['users.id', 'username', 'displayName', 'avatarId', 'from', 'to', 'mood', 'note'])
-        .execute(),
+    /** Each person's friends arrive as one JSON value, which is far cheaper to read than rows. */
+    async friendsOf(userIds: readonly string[]): Promise<Map<string, FriendRow[]>> {
+      const { rows } = await sql<{ id: string; friends: FriendJson[] | null }>`
+        select asking.id, (
+          select json_agg(json_build_array(
+            users.id, username, "displayName", "avatarId",
+            (select json_build_array(${instantIn('from')}, ${instantIn('to')}, mood, note)
+              from availability where "userId" = users.id)
+          ))
+          from ${selectFriendIds(db, sql.ref<string>('asking.id'))} friends join users using (id)
+        ) as friends
+        from unnest(${userIds}::uuid[]) asking (id)`.execute(db);
+      return new Map(rows.map(({ id, friends }) => [id, friends?.map(readFriend) ?? []]));
+    },
 
     /** In a transaction: whatever changes between these people takes turns. */
     async lockPeople(userIds: readonly string[]): Promise<void> {

@@ -8,10 +8,9 @@ export interface FriendshipRow extends Bond {
   createdAt: Instant;
 }
 
-/** A friend with their last availability, whose fields are null if they have none. */
-export interface FriendRow extends PersonRow, Pick<Availability, 'mood' | 'note'> {
-  from: Instant | null;
-  to: Instant | null;
+export interface FriendRow extends PersonRow {
+  /** It may have ended. */
+  availability: Availability | null;
 }
 
 export interface BlockRow {
