@@ -245,6 +245,7 @@ describeApi('imports', (server) => {
 
     test.each([
       ['PK\x03\x04', 400, 'workbook', /Save As, CSV/],
+      ['a'.repeat(10 * 2 ** 20 + 1), 413, 'fileTooLarge', /10 MB/],
       ['', 400, 'emptyFile', /no entries/],
       [concertTable(20_001, '2027-06-02'), 413, 'tooManyRows', /20000/],
     ])('an unusable file is refused with the cause (%#)', async (file, status, code, message) => {

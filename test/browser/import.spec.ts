@@ -39,7 +39,12 @@ test('a curator imports 300 events and recommends one, and a member sees it firs
   await expectAccessible(desk);
   await desk.getByRole('button', { name: 'Import 300 changes' }).click();
   await expect(shown(desk, 'The import is complete.')).toBeVisible();
-  expect(await server.database.query(`select from events where category = 'concert'`)).toHaveLength(
-    300,
-  );
+  expect(await server.database.query(`select from events where category = 'concert'`)).toHaveLength(300);
+
+  const { items: [pick] } = await curator.get('/events?q=Konzert 237');
+  await curator.patch(`/events/${pick.id}`, { recommended: true });
+  const discover = await open('/', { as: await server.member('Mara') });
+  await expect(discover.getByRole('region', { name: 'Recommended' })).toContainText('Konzert 237');
+  await expect(shown(discover, /^Konzert \d+$/).nth(1)).toBeVisible();
+  await expect(shown(discover, /^Konzert \d+$/).first()).toHaveText('Konzert 237');
 });
