@@ -89,9 +89,14 @@ describeApi('imports', (server) => {
 
     test('a cancelled entry cancels its event and notifies once', async () => {
       const { mara, path } = await attend(calendar(jazz()));
-      expect(nonZero(await run(calendar(jazz('STATUS:CANCELLED'))))).toEqual({ cancelled: 1 });
+      const bare = entry('jazz', 'DTSTART:20270611T190000', 'STATUS:CANCELLED');
+      expect(nonZero(await run(calendar(bare)))).toEqual({ cancelled: 1 });
       expect(nonZero(await run(calendar(jazz('STATUS:CANCELLED'))))).toEqual({ unchanged: 1 });
-      expect((await mara.get(path)).status).toBe('cancelled');
+      expect(await mara.get(path)).toMatchObject({
+        status: 'cancelled',
+        title: 'Jazz',
+        town: 'Merzig',
+      });
       expect(notices()).toMatchObject([{ kind: 'cancelled' }]);
     });
 

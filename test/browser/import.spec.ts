@@ -20,6 +20,7 @@ test('a curator imports 300 events and recommends one, and a member sees it firs
   open,
 }) => {
   const curator = await server.curator();
+  const hall = await server.place({ name: 'Stadthalle' });
   const desk = await open('/curator/import', { as: curator });
   await chooseFile(desk, 'Sommer.xlsx', 'PK\x03\x04');
   await desk.getByRole('button', { name: 'Show preview' }).click();
@@ -29,8 +30,10 @@ test('a curator imports 300 events and recommends one, and a member sees it firs
   await chooseFile(
     desk,
     'Sommer.csv',
-    `Sommerprogramm\r\n\r\n${concertTable(300, '2027-06-02')}\r\nFrühschoppen;bald`,
+    `Sommerprogramm\r\n\r\n${concertTable(299, '2027-06-02')}\r\nHausmusik;25.7.27\r\nFrühschoppen;bald`,
   );
+  await desk.getByRole('button', { name: /^Default place/ }).click();
+  await desk.getByRole('dialog').getByText('Stadthalle').click();
   await desk.getByRole('radio', { name: 'Concert' }).click();
   await desk.getByRole('button', { name: 'Show preview' }).click();
   await expect(desk.getByRole('radio', { name: 'New: 300' })).toBeVisible();
@@ -39,9 +42,14 @@ test('a curator imports 300 events and recommends one, and a member sees it firs
   await expectAccessible(desk);
   await desk.getByRole('button', { name: 'Import 300 changes' }).click();
   await expect(shown(desk, 'The import is complete.')).toBeVisible();
-  expect(await server.database.query(`select from events where category = 'concert'`)).toHaveLength(300);
+  expect(await server.database.query(`select from events where category = 'concert'`)).toHaveLength(
+    300,
+  );
+  expect((await curator.get('/events?q=Hausmusik')).items).toMatchObject([{ placeId: hall.id }]);
 
-  const { items: [pick] } = await curator.get('/events?q=Konzert 237');
+  const {
+    items: [pick],
+  } = await curator.get('/events?q=Konzert 237');
   await curator.patch(`/events/${pick.id}`, { recommended: true });
   const discover = await open('/', { as: await server.member('Mara') });
   await expect(discover.getByRole('region', { name: 'Recommended' })).toContainText('Konzert 237');

@@ -9,7 +9,7 @@ import { dayOf, effectiveEnd, type Instant } from '@debei/core/time';
 import { newEventRow } from '../events/new-event';
 import { invalidInput } from '../refusal';
 import type { Stores } from '../stores';
-import { mergeEvent, valuesOf } from './event-values';
+import { mergeEvent, valuesOf, type EventValues } from './event-values';
 import { isElsewhere, matchEvents, matchKeyOf, slotOf } from './match-events';
 import { hasChanges } from './merge';
 import { paced } from './paced';
@@ -96,9 +96,12 @@ export async function planEvents(
     const defaultPlaceId = placeId ?? match?.defaultPlaceId ?? null;
     const venue = venueOf(row, defaultPlaceId);
     const remarks = [...row.remarks, ...(venue.remark ? [venue.remark] : [])];
-    const values = valuesOf(row, venue, category ?? match?.values.category ?? 'other', remarks);
+    const values: EventValues =
+      row.cancelled && match
+        ? { ...match.values, status: 'cancelled' }
+        : valuesOf(row, venue, category ?? match?.values.category ?? 'other', remarks);
     const taken = (outcome: ImportOutcome, reasons: ImportReason[]): ImportLine => ({
-      ...lineOf(row, outcome, ...reasons),
+      ...lineOf({ ...values, row: row.row }, outcome, ...reasons),
       where: venue.label,
     });
     const memory = { source, matchKey, slot: slotOf(row), defaultPlaceId, values };

@@ -23,7 +23,7 @@ interface Observer {
 }
 
 /** Roughly what reading and planning take of an import's time, and then writing. */
-const SHARES = { read: 0.2, planned: 0.35, written: 0.95 };
+const SHARES = { begun: 0.05, read: 0.2, planned: 0.35, written: 0.95 };
 
 async function read(
   file: Buffer,
@@ -68,6 +68,7 @@ export async function applyImport(
   options: ImportOptions,
   { onProgress, beforeCommit }: Observer = {},
 ): Promise<ImportReport> {
+  onProgress?.(SHARES.begun);
   const [reading, planWith] = await read(file, options, ctx.clock.now());
   onProgress?.(SHARES.read);
   const { report, changes } = await ctx.stores.transaction(async (stores) => {

@@ -103,19 +103,21 @@ function readDetails(own: ICAL.Component, row: number, series?: ICAL.Component):
   const organiser = holderOf('organizer').getFirstProperty('organizer')?.getFirstParameter('cn');
   if (own.getFirstProperty('recurrence-id')?.getFirstParameter('range'))
     remarks.push(reason('onlyThisDate'));
+  const cancelled = [own, series].some(
+    (entry) => entry && statusNamed(textOf(entry, 'status')) === 'cancelled',
+  );
   return {
     row,
     uid: text('uid') || null,
-    title: readRequiredText(text('summary'), 'title', remarks),
+    // A cancellation may name its event by the UID alone.
+    title: readRequiredText(text('summary') || (cancelled ? text('uid') : ''), 'title', remarks),
     description: readText(text('description') || text('x-alt-desc'), 'description', remarks),
     category: list('categories').map(categoryNamed).find(Boolean) ?? null,
     location: readText(text('location').replace(/,?\n+/g, ', '), 'address', remarks),
     position: readPosition(lat, lng, remarks),
     organiser: readText(organiser ?? '', 'organiser', remarks),
     link: readLink(text('url'), remarks),
-    cancelled: [own, series].some(
-      (entry) => entry && statusNamed(textOf(entry, 'status')) === 'cancelled',
-    ),
+    cancelled,
     remarks,
   };
 }
