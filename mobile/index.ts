@@ -1,2 +1,3 @@
 import './locales/polyfills';
+import './services/pageGuard';
 import 'expo-router/entry';

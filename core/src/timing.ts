@@ -47,7 +47,7 @@ function wholeDays(first: Day, last: Day): Timed {
 }
 
 /** Moves the event, which keeps its length, and a series its number of weeks. */
-export function withStart(timing: Timing, startAt: Instant): Timing {
+function withStart(timing: Timing, startAt: Instant): Timing {
   const { endAt, allDay, weeks } = timing;
   const day = dayOf(startAt);
   const times = allDay
@@ -69,12 +69,13 @@ export function withEndDay(timing: Timing, day: Day): Timing {
   return { ...timing, endAt: atLocal(day, time) };
 }
 
-/** An evening that ends in the small hours ends the next morning. Any other end keeps its day. */
-export function withEndTime(timing: Timing, time: string): Timing {
+/** An evening that ends in the small hours ends the next morning, unless the end has its own day. */
+export function withEndTime(timing: Timing, time: string, isDayPicked = false): Timing {
   const { startAt, endAt } = timing;
   const nearest = (clock: string): Instant =>
     atLocal(addDays(dayOf(startAt), timeOf(startAt) >= NOON && clock <= DAWN ? 1 : 0), clock);
-  const hasOwnDay = endAt && endAt !== nearest(timeOf(endAt));
+  const hasOwnDay =
+    endAt && ((isDayPicked && dayOf(endAt) > dayOf(startAt)) || endAt !== nearest(timeOf(endAt)));
   return { ...timing, endAt: hasOwnDay ? atLocal(dayOf(endAt), time) : nearest(time) };
 }
 

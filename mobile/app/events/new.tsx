@@ -1,6 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NewEventScreen } from '@/components/eventForm/NewEventScreen';
+import { Suspense } from 'react';
+import { FormFrame } from '@/components/eventForm/FormFrame';
+import { NewEvent } from '@/components/eventForm/lazyScreens';
 
 export default function NewEventRoute() {
-  return <NewEventScreen params={useLocalSearchParams()} />;
+  const params = useLocalSearchParams();
+  return (
+    <Suspense fallback={<FormFrame />}>
+      <NewEvent params={params} />
+    </Suspense>
+  );
 }

@@ -25,6 +25,7 @@ import { WhereField } from './WhereField';
 import { WhoFields } from './WhoFields';
 
 const UPPER_FIELDS = ['title', 'startAt', 'endAt', 'recurrenceUntil', 'placeId', 'freeAddress'];
+const ANNOUNCED_FIELDS = ['startAt', 'endAt', 'placeId', 'freeAddress'] as const;
 
 interface Props {
   initial: Draft;
@@ -44,10 +45,10 @@ export function EventForm({ initial, event }: Props) {
   });
   const {
     control,
-    formState: { isDirty, isSubmitting },
+    formState: { isDirty, dirtyFields },
   } = form;
   const parts = useDraft(form);
-  const { save, savedId } = useSave({
+  const { save, isBusy, savedId } = useSave({
     form,
     initial,
     event,
@@ -57,6 +58,9 @@ export function EventForm({ initial, event }: Props) {
       else scroller.current?.scrollToEnd();
     },
   });
+
+  const hasGuests = event && event.counts.going + event.counts.maybe > (isPublic ? 0 : 1);
+  const isAnnounced = hasGuests && ANNOUNCED_FIELDS.some((field) => dirtyFields[field]);
 
   useLeaveGuard(isDirty && !savedId);
   // An effect, so that the guard has been lifted by the time the screen goes.
@@ -77,17 +81,12 @@ export function EventForm({ initial, event }: Props) {
       footerBar
       footer={
         <>
-          {!online && (
+          {(!online || isAnnounced) && (
             <Text variant="small" color="softInk" align="center">
-              {t('eventForm.offline')}
+              {t(online ? 'eventForm.announced' : 'eventForm.offline')}
             </Text>
           )}
-          <Button
-            label={t('common.save')}
-            onPress={save}
-            busy={isSubmitting || Boolean(savedId)}
-            disabled={!online}
-          />
+          <Button label={t('common.save')} onPress={save} busy={isBusy} disabled={!online} />
         </>
       }
     >

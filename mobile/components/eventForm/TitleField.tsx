@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Artwork } from '@/components/ui/Artwork';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { useRoom } from '@/hooks/useRoom';
 import { themedStyles } from '@/theme/themedStyles';
 import type { Draft, DraftForm } from './draft';
 
@@ -16,9 +17,12 @@ interface Props {
 export function TitleField({ control, draft: { category }, autoFocus }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isWide } = useRoom();
   return (
     <View style={styles.row}>
-      <Artwork category={category} seed={category} iconSize={34} style={styles.picture} />
+      {isWide && (
+        <Artwork category={category} seed={category} iconSize={34} style={styles.picture} />
+      )}
       <FormTextField
         control={control}
         name="title"

@@ -19,6 +19,7 @@ import { Field } from '@/components/ui/Field';
 import { TimeField } from '@/components/ui/TimeField';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme/tokens';
+import { DayChips } from './DayChips';
 import { SeriesFields } from './SeriesFields';
 import type { DraftProps } from './useDraft';
 
@@ -26,6 +27,7 @@ export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean })
   const { t } = useTranslation();
   const { today } = useFormat();
   const [timed, setTimed] = useState<Timed | null>(null);
+  const [isEndDayPicked, setEndDayPicked] = useState(false);
   const { draft, change, errorOf } = parts;
   const { startAt, endAt, allDay } = draft;
   const isWeekly = draft.recurrence === 'weekly';
@@ -41,9 +43,11 @@ export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean })
         label={t(isWeekly ? 'eventForm.firstStart' : 'eventForm.start')}
         error={errorOf('startAt')}
       >
+        <DayChips value={dayOf(startAt)} onChange={(day) => change(withStartDay(draft, day))} />
         <View style={styles.pair}>
           <DateField
             label={t('eventForm.startDate')}
+            invalid={Boolean(errorOf('startAt'))}
             hideLabel
             value={dayOf(startAt)}
             min={isNew ? today : undefined}
@@ -53,6 +57,7 @@ export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean })
           {!allDay && (
             <TimeField
               label={t('eventForm.startTime')}
+              invalid={Boolean(errorOf('startAt'))}
               hideLabel
               value={timeOf(startAt)}
               onChange={(time) => change(withStartTime(draft, time))}
@@ -65,18 +70,23 @@ export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean })
         <View style={styles.pair}>
           <DateField
             label={t('eventForm.endDate')}
+            invalid={Boolean(errorOf('endAt'))}
             hideLabel
             value={allDay ? lastDayOf(draft) : endAt && dayOf(endAt)}
             min={dayOf(startAt)}
-            onChange={(day) => change(withEndDay(draft, day))}
+            onChange={(day) => {
+              setEndDayPicked(true);
+              change(withEndDay(draft, day));
+            }}
             style={styles.date}
           />
           {!allDay && (
             <TimeField
               label={t('eventForm.endTime')}
+              invalid={Boolean(errorOf('endAt'))}
               hideLabel
               value={endAt && timeOf(endAt)}
-              onChange={(time) => change(withEndTime(draft, time))}
+              onChange={(time) => change(withEndTime(draft, time, isEndDayPicked))}
               onClear={() => change({ endAt: null })}
               style={styles.time}
             />

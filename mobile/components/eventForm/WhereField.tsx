@@ -1,4 +1,5 @@
 import { locateAddress } from '@debei/core/region/address';
+import { TOWNS, type Town } from '@debei/core/region/towns';
 import type { EventDetail } from '@debei/core/schemas/event';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -12,6 +13,12 @@ import { WeatherPreview } from '@/components/weather/WeatherPreview';
 import type { DraftProps } from './useDraft';
 import { useVenue } from './useVenue';
 import { WhereSheet } from './WhereSheet';
+
+const inTown = (address: string, { name }: Town): string => `${address}, ${name}`;
+
+/** No town helps an address whose postcode is from elsewhere. */
+const lacksTown = (address: string): boolean =>
+  TOWNS.some((town) => locateAddress(inTown(address, town), []));
 
 /** The place, what was understood of it, and the forecast there. */
 export function WhereField({
@@ -49,8 +56,15 @@ export function WhereField({
       {freeAddress && !located ? (
         <Banner
           icon={MapPinOff}
-          message={t('eventForm.place.noTown')}
-          action={{ label: t('eventForm.place.chooseTown'), onPress: () => setSheet('towns') }}
+          {...(lacksTown(freeAddress)
+            ? {
+                message: t('eventForm.place.noTown'),
+                action: {
+                  label: t('eventForm.place.chooseTown'),
+                  onPress: () => setSheet('towns'),
+                },
+              }
+            : { message: t('eventForm.place.elsewhere') })}
         />
       ) : null}
       <WeatherPreview position={place ?? located} {...{ startAt, endAt, allDay }} />
@@ -66,9 +80,9 @@ export function WhereField({
           onClose={() => setSheet(null)}
         />
       )}
-      {sheet === 'towns' && (
+      {sheet === 'towns' && freeAddress !== null && (
         <Sheet tall title={t('eventForm.place.chooseTown')} onClose={() => setSheet(null)}>
-          <TownList onSelect={(town) => choose(null, `${freeAddress}, ${town.name}`)} />
+          <TownList onSelect={(town) => choose(null, inTown(freeAddress, town))} />
         </Sheet>
       )}
     </>

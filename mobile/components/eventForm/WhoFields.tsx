@@ -1,18 +1,12 @@
-import { byId } from '@debei/core/collections';
 import type { EventDetail } from '@debei/core/schemas/event';
-import Globe from 'lucide-react-native/icons/globe';
-import Lock from 'lucide-react-native/icons/lock';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import Users from 'lucide-react-native/icons/users';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useGetFriendsQuery } from '@/api/friends';
 import { PeoplePicker } from '@/components/people/PeoplePicker';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Button } from '@/components/ui/Button';
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -23,28 +17,24 @@ import type { Draft } from './draft';
 import { GroupChoiceSheet } from './GroupChoiceSheet';
 import type { DraftProps } from './useDraft';
 import { useGroupChoice } from './useGroupChoice';
-
-const AUDIENCES = ['private', 'friends', 'public-request'] as const;
-const ICONS = { private: Lock, friends: Users, 'public-request': Globe };
+import { useInvitees } from './useInvitees';
+import { audienceIcons, VisibilitySheet } from './VisibilitySheet';
 
 type SheetName = 'invitees' | 'group' | 'visibility';
 
 /** Who is invited, which group the event belongs to, and who can see it. */
-export function WhoFields({ draft, change, errorOf, event }: DraftProps & { event?: EventDetail }) {
+export function WhoFields({ event, ...parts }: DraftProps & { event?: EventDetail }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { groups, choose } = useGroupChoice();
-  const { data: friends = [] } = useGetFriendsQuery();
   const [sheet, setSheet] = useState<SheetName | null>(null);
 
-  const people = byId([...friends, ...groups.flatMap(({ members }) => members)]);
+  const { draft, change, errorOf } = parts;
   const guestIds = event ? [...event.attendees, ...event.unanswered].map(({ id }) => id) : [];
-  const invitees = draft.inviteeIds
-    .filter((id) => !guestIds.includes(id))
-    .flatMap((id) => people.get(id) ?? []);
+  const invitees = useInvitees(parts).filter(({ id }) => !guestIds.includes(id));
   const names = format.names(invitees.map(({ displayName }) => displayName));
   const group = groups.find(({ id }) => id === draft.groupId);
-  const audience = AUDIENCES.find((value) => value === draft.visibility) ?? 'private';
+  const audience = draft.visibility === 'public' ? 'public-request' : draft.visibility;
 
   const close = (): void => setSheet(null);
   function open(name: SheetName): void {
@@ -64,7 +54,7 @@ export function WhoFields({ draft, change, errorOf, event }: DraftProps & { even
       <RowGroup>
         <ListRow
           {...(invitees.length > 0
-            ? { leading: <AvatarStack users={invitees} size={32} max={3} />, subtitle: names }
+            ? { leading: <AvatarStack users={invitees} size={32} max={2} />, subtitle: names }
             : { icon: UserRoundPlus, subtitle: t('eventForm.invitees.none') })}
           title={t('eventForm.invitees.label')}
           onPress={() => open('invitees')}
@@ -78,7 +68,7 @@ export function WhoFields({ draft, change, errorOf, event }: DraftProps & { even
           />
         )}
         <ListRow
-          icon={ICONS[audience]}
+          icon={audienceIcons[audience]}
           title={t('eventForm.visibility.label')}
           subtitle={t(`eventForm.visibility.${audience}.short`)}
           onPress={() => open('visibility')}
@@ -107,20 +97,11 @@ export function WhoFields({ draft, change, errorOf, event }: DraftProps & { even
         />
       )}
       {sheet === 'visibility' && (
-        <Sheet title={t('eventForm.visibility.label')} onClose={close}>
-          <RowGroup role="radiogroup" aria-label={t('eventForm.visibility.label')}>
-            {AUDIENCES.map((visibility) => (
-              <ChoiceRow
-                key={visibility}
-                icon={ICONS[visibility]}
-                title={t(`eventForm.visibility.${visibility}.name`)}
-                subtitle={t(`eventForm.visibility.${visibility}.text`)}
-                selected={visibility === audience}
-                onPress={() => pick({ visibility })}
-              />
-            ))}
-          </RowGroup>
-        </Sheet>
+        <VisibilitySheet
+          selected={audience}
+          onSelect={(visibility) => pick({ visibility })}
+          onClose={close}
+        />
       )}
     </Field>
   );

@@ -22,7 +22,8 @@ export function useDraft({ control, getValues, setValue, trigger }: DraftForm): 
       (field) => values[field] !== getValues(field),
     );
     for (const field of fields) setValue(field, values[field] ?? null, { shouldDirty: true });
-    void trigger([...fields, ...CHECKED_TOGETHER]);
+    // Offline the checks may fail to load. Save runs them again.
+    trigger([...fields, ...CHECKED_TOGETHER]).catch(() => undefined);
   }
 
   return { draft, change, errorOf: (field) => errorText(errors[field]?.message) };

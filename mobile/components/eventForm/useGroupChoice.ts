@@ -16,7 +16,7 @@ interface GroupChoice {
 
 export function useGroupChoice(): GroupChoice {
   const me = useMe();
-  const { data: groups = [], isLoading } = useGetGroupsQuery();
+  const { data: groups = [], isFetching } = useGetGroupsQuery();
   const blocked = useGetBlockedQuery(undefined, { skip: groups.length === 0 });
   const leftOut = [me, ...(blocked.data ?? [])].map(({ id }) => id);
   const find = (groupId: string | null): Group | undefined =>
@@ -33,5 +33,5 @@ export function useGroupChoice(): GroupChoice {
     };
   }
 
-  return { groups, isLoading: isLoading || blocked.isLoading, choose };
+  return { groups, isLoading: isFetching || blocked.isFetching, choose };
 }

@@ -1,6 +1,6 @@
 import type { EventDetail } from '@debei/core/schemas/event';
 import { nanoid } from '@reduxjs/toolkit';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTransient, type RequestError } from '@/api/errors';
 import { useCreateEventMutation, useUpdateEventMutation } from '@/api/events';
@@ -16,10 +16,14 @@ interface Options {
   onRefused: (fields: string[]) => void;
 }
 
-export function useSave({ form, initial, event, onRefused }: Options): {
+interface Saving {
   save: () => void;
+  /** Stays true once the event is saved. */
+  isBusy: boolean;
   savedId?: string;
-} {
+}
+
+export function useSave({ form, initial, event, onRefused }: Options): Saving {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const write = useWrite();
@@ -27,9 +31,17 @@ export function useSave({ form, initial, event, onRefused }: Options): {
   const [update] = useUpdateEventMutation();
   const [clientId] = useState(() => nanoid());
   const [savedId, setSavedId] = useState<string>();
-  const isSaving = useRef(false);
+  const [isSending, setSending] = useState(false);
+  const isBusy = isSending || savedId !== undefined;
+  // State would come too late for a double tap, and for a Retry that outlives the form.
+  const mayStart = useRef(false);
   // What the server may hold. A save whose reply was lost counts, so later edits go on top of it.
   const maybeStored = useRef(event ? [initial] : []);
+
+  useEffect(() => {
+    mayStart.current = !isBusy;
+    return () => void (mayStart.current = false);
+  });
 
   async function send(input: EventInput): Promise<string> {
     const draft = { ...form.getValues() };
@@ -40,29 +52,32 @@ export function useSave({ form, initial, event, onRefused }: Options): {
     return id;
   }
 
+  // Unlike the usual Retry, this one reads the form again, which may have changed since.
+  function offerRetry(message: string): void {
+    showToast({ message, tone: 'danger', action: { label: t('common.retry'), onPress: save } });
+  }
+
   function onError(error: RequestError): boolean {
     const wrong = Object.entries(error.fields ?? {}).filter(([field]) => field in initial);
     for (const [field, message] of wrong) form.setError(field as keyof Draft, { message });
     if (wrong.length > 0) onRefused(wrong.map(([field]) => field));
     if (!isTransient(error)) return wrong.length > 0;
-    // This Retry reads the form again, which may have changed since.
-    showToast({
-      message: errorText(error),
-      tone: 'danger',
-      action: { label: t('common.retry'), onPress: save },
-    });
+    offerRetry(errorText(error));
     return true;
   }
 
   function save(): void {
-    if (isSaving.current) return;
-    isSaving.current = true;
+    if (!mayStart.current) return;
+    mayStart.current = false;
+    setSending(true);
     const submit = form.handleSubmit(
       (input) => write(() => ({ unwrap: () => send(input) }), { onSuccess: setSavedId, onError }),
       (errors) => onRefused(Object.keys(errors)),
     );
-    void submit().finally(() => (isSaving.current = false));
+    void submit()
+      .catch(() => offerRetry(t('errors.codes.unreachable')))
+      .finally(() => setSending(false));
   }
 
-  return { save, savedId };
+  return { save, isBusy, savedId };
 }

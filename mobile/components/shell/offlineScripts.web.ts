@@ -1,4 +1,5 @@
 import { loadSheets } from '@/components/browse/LazySheet';
+import { loadEventForm } from '@/components/eventForm/lazyScreens';
 import { loadSchemas } from '@/forms/resolverFor';
 
 const screens = require.context(
@@ -12,5 +13,6 @@ const screens = require.context(
 export const offlineScripts: (() => Promise<unknown>)[] = [
   ...screens.keys().map((file) => async () => screens(file)),
   loadSheets,
+  loadEventForm,
   loadSchemas,
 ];

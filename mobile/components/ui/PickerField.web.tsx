@@ -34,7 +34,7 @@ export function PickerField({
   const styles = useFieldStyles();
   const noteId = useId();
   const [draft, setDraft] = useState<string | null>(null);
-  const { label, error, hint } = field;
+  const { label, error, hint, invalid = Boolean(error) } = field;
   const { fontFamily, fontSize } = type.body;
   const focused = draft !== null;
 
@@ -48,7 +48,7 @@ export function PickerField({
     <Field {...field} noteId={noteId}>
       <FieldBox
         focused={focused}
-        invalid={Boolean(error)}
+        invalid={invalid}
         clear={
           value && onClear
             ? { label: t('common.clearField', { label }), onPress: onClear }
@@ -72,7 +72,7 @@ export function PickerField({
           <input
             type={mode}
             aria-label={label}
-            aria-invalid={Boolean(error)}
+            aria-invalid={invalid}
             aria-describedby={error || hint ? noteId : undefined}
             value={draft ?? value ?? ''}
             min={min}

@@ -11,6 +11,8 @@ export interface SelectFieldProps extends FieldProps {
   /** The choice in words, or nothing while there is none. */
   text: string | null | undefined;
   placeholder: string;
+  /** Marks the field as wrong where it shares an error with its neighbour. */
+  invalid?: boolean;
   onPress: () => void;
   onClear?: () => void;
 }
@@ -26,12 +28,12 @@ export function SelectField({
 }: SelectFieldProps) {
   const { t } = useTranslation();
   const styles = useFieldStyles();
-  const { label, error } = field;
+  const { label, error, invalid = Boolean(error) } = field;
   const shown = text || placeholder;
   return (
     <Field {...field}>
       <FieldBox
-        invalid={Boolean(error)}
+        invalid={invalid}
         clear={
           text && onClear
             ? { label: t('common.clearField', { label }), onPress: onClear }

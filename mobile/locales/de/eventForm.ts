@@ -7,6 +7,7 @@ export const eventForm: typeof english = {
   category: 'Kategorie',
   start: 'Beginn',
   firstStart: 'Beginn des ersten Termins',
+  comingDays: 'Nächste Tage',
   startDate: 'Startdatum',
   startTime: 'Startzeit',
   end: 'Ende',
@@ -35,6 +36,7 @@ export const eventForm: typeof english = {
     ownAddress: 'Als eigene Adresse',
     inTown: 'Adresse in {{town}}',
     noTown: 'In welcher Gemeinde ist das? Dann gibt es Karte und Wetter dazu.',
+    elsewhere: 'Das finden wir im Saarland nicht, daher gibt es weder Karte noch Wetter.',
     chooseTown: 'Gemeinde wählen',
   },
   who: 'Leute',
@@ -69,6 +71,7 @@ export const eventForm: typeof english = {
   recommended: 'Empfohlen',
   recommendedEffect: 'Erscheint als Tipp der Redaktion',
   offline: 'Speichern geht, sobald du wieder online bist. Deine Eingaben bleiben hier.',
+  announced: 'Wer dabei ist oder vielleicht kommt, erfährt von der Änderung.',
   keepEditing: 'Weiter bearbeiten',
   locked: {
     title: 'Dieses Event lässt sich nicht bearbeiten',

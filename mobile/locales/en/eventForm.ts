@@ -5,6 +5,7 @@ export const eventForm = {
   category: 'Category',
   start: 'Start',
   firstStart: 'Start of the first date',
+  comingDays: 'Coming days',
   startDate: 'Start date',
   startTime: 'Start time',
   end: 'End',
@@ -33,6 +34,7 @@ export const eventForm = {
     ownAddress: 'As your own address',
     inTown: 'Address in {{town}}',
     noTown: 'Which town is that in? With one, you get a map and the forecast.',
+    elsewhere: 'We can’t place this in Saarland, so there’s no map or forecast.',
     chooseTown: 'Choose town',
   },
   who: 'People',
@@ -67,6 +69,7 @@ export const eventForm = {
   recommended: 'Recommended',
   recommendedEffect: 'Shows as a curators’ pick in Discover',
   offline: 'You can save once you’re back online. Your entries stay here.',
+  announced: 'Those going or maybe will be told of the change.',
   keepEditing: 'Keep editing',
   locked: {
     title: 'This event can’t be edited',

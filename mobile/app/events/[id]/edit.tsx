@@ -1,7 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EditEventScreen } from '@/components/eventForm/EditEventScreen';
+import { Suspense } from 'react';
+import { FormFrame } from '@/components/eventForm/FormFrame';
+import { EditEvent } from '@/components/eventForm/lazyScreens';
 
 export default function EditEventRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <EditEventScreen key={id} id={id} />;
+  return (
+    <Suspense fallback={<FormFrame />}>
+      <EditEvent key={id} id={id} />
+    </Suspense>
+  );
 }
