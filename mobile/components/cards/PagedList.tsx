@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/shell/QueryState';
 import { Button } from '@/components/ui/Button';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
@@ -72,6 +72,8 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={hasNextPage ? <View style={styles.row}>{more}</View> : null}
       onEndReached={hasNextPage && !isFetching && !error ? loadMore : undefined}
       onEndReachedThreshold={1.5}
+      // The Tab key follows the order in the page, which reused rows would shuffle.
+      maxItemsInRecyclePool={Platform.OS === 'web' ? 0 : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

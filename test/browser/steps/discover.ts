@@ -23,7 +23,7 @@ export const placeRows = visible('place-row');
 export const recommendedCards = visible('recommended-card');
 
 /** A list reuses its rows, so their order on the screen is not their order in the page. */
-export const textsInOrder = (cards: Locator) =>
+const textsInOrder = (cards: Locator) =>
   cards.evaluateAll((nodes) =>
     nodes
       .map((node) => ({ text: node.textContent, box: node.getBoundingClientRect() }))
