@@ -158,7 +158,8 @@ test('the map follows the filters and leads to every event at a venue', async ({
   await button(page, 'Today').click();
   await expect(shown(page, 'No events match these filters')).toBeVisible();
   await button(page, 'Reset filters').click();
-  await expect(button(page, 'Stadtwald, 2 events')).toBeVisible();
+  await expect(button(page, 'Alte Werft, 2 events')).toBeVisible();
+  await expect(eventRows(page)).toHaveCount(0);
 });
 
 test('a long list loads in order as one tabs through it, mounts few rows and keeps its place', async ({
@@ -182,6 +183,7 @@ test('a long list loads in order as one tabs through it, mounts few rows and kee
   await page.keyboard.press('Enter');
   await button(page, 'Going').click();
   await button(page, 'Back').click();
+  for (const name of ['Places', 'Discover']) await page.getByRole('tab', { name }).click();
   await expect(eventRows(page).filter({ hasText: /Evening 169.*You’re going/ })).toBeInViewport();
   expect(await eventRows(page).count()).toBeLessThan(25);
 

@@ -25,6 +25,7 @@ export function ResultMap<Item>({ query, counts, toPin, renderPreview, empty }: 
   const items = query.data?.items;
   const pins = useMemo(() => items?.map(toPin) ?? [], [items, toPin]);
   const selected = pins.find(({ id }) => id === selectedId);
+  if (selectedId && !selected) setSelectedId(undefined);
   const card = selected ? renderPreview(selected) : pins.length === 0 && empty;
 
   return (

@@ -1,12 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/shell/QueryState';
 import { Button } from '@/components/ui/Button';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { size, space } from '@/theme/tokens';
+import { ListCell } from './ListCell';
 
 /** The result of an infinite query's hook. */
 export interface PagedQuery extends Omit<ComponentProps<typeof QueryState>['query'], 'refetch'> {
@@ -72,8 +73,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={hasNextPage ? <View style={styles.row}>{more}</View> : null}
       onEndReached={hasNextPage && !isFetching && !error ? loadMore : undefined}
       onEndReachedThreshold={1.5}
-      // The Tab key follows the order in the page, which reused rows would shuffle.
-      maxItemsInRecyclePool={Platform.OS === 'web' ? 0 : undefined}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -71,8 +71,8 @@ export function PlaceDetails({ place, refreshControl }: Props) {
           style={styles.map}
         >
           <MiniMap position={place} motif={motif} />
-          <Tag label={showOnMap.label} style={styles.mapAction} />
         </Touchable>
+        <Button compact variant="secondary" {...showOnMap} style={styles.mapAction} />
       </Card>
       <ComingEvents place={place} />
     </HeroScreen>
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: space.sm },
   factText: { flex: 1 },
   map: { marginTop: space.xs },
-  mapAction: { position: 'absolute', top: space.sm, right: space.sm },
+  mapAction: { alignSelf: 'flex-start', marginBottom: -space.xs },
 });
