@@ -3,6 +3,7 @@ import { GROUP_COLORS } from '@debei/core/vocabulary';
 import type { Locator, Page } from '@playwright/test';
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
+import { saveEvent } from './steps/event-form';
 
 const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', { name, exact: true });
@@ -93,7 +94,7 @@ test('a group is created, renamed, joined, left and deleted', async ({ server, o
   await expect(shown(hers, 'Invite your team')).toBeVisible();
 });
 
-test('acceptance 10: a friend sees "tonight, games" on Friends until it ends, offline too', async ({
+test('a friend sees "tonight, games" on Friends until it ends, offline too', async ({
   server,
   open,
   travel,
@@ -157,5 +158,13 @@ test('a free friend is invited to a fitting event, and to a plan in two taps', a
   expect(await mara.get(`/events/${quiz.id}`)).toMatchObject({ invitedBy: { id: jonas.id } });
 
   await button(his, 'Plan with Mara').click();
-  await expect(his).toHaveURL(/events\/new/);
+  const path = `/events/${await saveEvent(his)}`;
+  expect(await mara.get(path)).toMatchObject({
+    title: 'Let’s play',
+    category: 'games',
+    startAt: at('2027-06-01 18:00'),
+    visibility: 'private',
+  });
+  const hers = await open(path, { as: mara });
+  await expect(shown(hers, /Jonas invited you/)).toBeVisible();
 });
