@@ -1,4 +1,4 @@
-import { dayOf, lastDayOf, timeOf, type Timed } from '@debei/core/time';
+import { dayOf, lastDayOf, timeOf, type Day, type Timed } from '@debei/core/time';
 import {
   asAllDay,
   asTimed,
@@ -31,6 +31,7 @@ export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean })
   const { draft, change, errorOf } = parts;
   const { startAt, endAt, allDay } = draft;
   const isWeekly = draft.recurrence === 'weekly';
+  const moveTo = (day: Day): void => change(withStartDay(draft, day));
 
   function toggleAllDay(): void {
     setTimed({ startAt, endAt });
@@ -43,7 +44,7 @@ export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean })
         label={t(isWeekly ? 'eventForm.firstStart' : 'eventForm.start')}
         error={errorOf('startAt')}
       >
-        <DayChips value={dayOf(startAt)} onChange={(day) => change(withStartDay(draft, day))} />
+        {(isNew || !isWeekly) && <DayChips value={dayOf(startAt)} onChange={moveTo} />}
         <View style={styles.pair}>
           <DateField
             label={t('eventForm.startDate')}
@@ -51,7 +52,7 @@ export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean })
             hideLabel
             value={dayOf(startAt)}
             min={isNew ? today : undefined}
-            onChange={(day) => change(withStartDay(draft, day))}
+            onChange={moveTo}
             style={styles.date}
           />
           {!allDay && (
@@ -106,7 +107,9 @@ export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean })
           icon={Repeat}
           label={t('eventForm.series.weekly')}
           selected={isWeekly}
-          onPress={() => change({ recurrence: isWeekly ? 'none' : 'weekly' })}
+          onPress={() =>
+            change({ recurrence: isWeekly ? 'none' : 'weekly', recurrenceUntil: null, weeks: null })
+          }
         />
       </ChipRow>
       {isWeekly && <SeriesFields {...parts} />}
