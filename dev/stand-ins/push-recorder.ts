@@ -1,21 +1,30 @@
 import type { Log } from '@debei/server/log';
-import type { Push, PushSender } from '@debei/server/notices/push-sender';
+import { registerTokenIn, type Push, type PushSender } from '@debei/server/notices/push-sender';
 import type { Stores } from '@debei/server/stores';
 
-/** Logs and keeps pushes instead of sending them. */
+type Recorded = Push & { userId: string; tokens: string[] };
+
+/** Logs and keeps the pushes for registered devices instead of sending them. */
 export class PushRecorder implements PushSender {
-  readonly pushes: (Push & { userId: string })[] = [];
+  readonly pushes: Recorded[] = [];
+  readonly registerToken: PushSender['registerToken'];
 
   constructor(
-    _stores: Stores,
+    private readonly stores: Stores,
     private readonly log: Log,
-  ) {}
-
-  async send(userId: string, push: Push): Promise<void> {
-    this.pushes.push({ ...push, userId });
+  ) {
+    this.registerToken = registerTokenIn(stores);
   }
 
-  async registerToken(userId: string): Promise<void> {
-    this.log.debug({ userId }, 'Registered a device');
+  async send(userId: string, push: Push): Promise<boolean> {
+    const tokens = (await this.stores.devices.ofUsers([userId])).map(({ token }) => token).sort();
+    if (tokens.length === 0) return false;
+    this.pushes.push({ ...push, userId, tokens });
+    this.log.info({ userId, path: push.path }, 'Recorded a push');
+    return true;
+  }
+
+  to(userId: string): Recorded[] {
+    return this.pushes.filter((push) => push.userId === userId);
   }
 }

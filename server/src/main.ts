@@ -23,7 +23,7 @@ await runCommand(async () => {
     log,
     webApp,
     mailer: createSmtpMailer(settings),
-    push: createGatewayPush(settings, storage.stores, log),
+    push: createGatewayPush(settings, { stores: storage.stores, clock, log }),
     weather: createForecastSource(settings),
   });
   await app.ready();

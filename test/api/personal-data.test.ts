@@ -71,6 +71,12 @@ async function busyMember(name: string) {
     `/invites/${(await stranger.post(`/events/${quiz.id}/invite-link`)).token}/accept`,
   );
   await say(member, { channelId: party.chatChannelId }, 'See you all there');
+  await member.put('/me/push-token', { token: `phone-of-${name}`, platform: 'ios' });
+  await say(friend, { channelId: party.chatChannelId }, 'Looking forward to it');
+  await expect.poll(() => server.push.to(id), { timeout: 15_000 }).toHaveLength(1);
+  await server.ctx.stores.reminders.claim([
+    { eventId: quiz.id, userId: id, dueAt: at('2027-06-05 16:00'), startAt },
+  ]);
   await askForMail(server, member.user.email);
   return { member, friend, stranger, party, quiz };
 }
@@ -106,6 +112,9 @@ test("the download holds all of a member's data, and no secret or other people's
     availability: [{ note: 'walburga is free' }],
     hostedEvents: [{ title: party.title }],
     messages: [{ eventId: party.id, text: 'See you all there' }],
+    devices: [{ platform: 'ios' }],
+    chatPushes: [{ eventId: party.id }],
+    reminders: [{ eventId: quiz.id }],
     sharedLinks: [{ eventId: party.id }],
     invitationsReceived: [{ eventId: quiz.id }],
   });
@@ -113,7 +122,7 @@ test("the download holds all of a member's data, and no secret or other people's
     expect.objectContaining({ eventId: quiz.id, answer: 'going' }),
   );
   expect(data.events).toContainEqual({ id: quiz.id, title: 'Pub quiz', startAt });
-  for (const secret of ['argon2', 'Hash', member.token, friend.email, stranger.email]) {
+  for (const secret of ['argon2', 'Hash', 'phone-of', member.token, friend.email, stranger.email]) {
     expect(JSON.stringify(data)).not.toContain(secret);
   }
 });
@@ -122,7 +131,17 @@ test('after the purge no table knows the member, and their new account is untouc
   const { member } = await busyMember('kunigunde');
   const traces = () => tablesHolding('kunigunde', member.user.id);
   expect(await traces()).toEqual(
-    expect.arrayContaining(['users', 'avatars', 'events', 'linkUses', 'blocks', 'signInCodes']),
+    expect.arrayContaining([
+      'users',
+      'avatars',
+      'events',
+      'linkUses',
+      'blocks',
+      'signInCodes',
+      'devices',
+      'pushWindows',
+      'reminders',
+    ]),
   );
 
   await member.delete('/me');

@@ -37,6 +37,7 @@ export async function exportAccount(
       ({ image }) => `data:image/jpeg;base64,${image.toString('base64')}`,
     ),
     sessions: await rows('sessions', 'userId', ['createdAt']),
+    devices: await rows('devices', 'userId', ['platform']),
     friends: (await listFriends(ctx, id)).map(({ username, displayName }) => ({
       username,
       displayName,
@@ -54,6 +55,8 @@ export async function exportAccount(
     sharedLinks: await rows('links', 'inviterId', ['eventId', 'revoked', 'createdAt']),
     chats: await rows('chatMembers', 'userId', ['eventId', 'muted']),
     messages: await rows('chatMessages', 'authorId', ['eventId', 'text', 'sentAt', 'removed']),
+    chatPushes: await rows('pushWindows', 'userId', ['eventId', 'nextAt']),
+    reminders: await rows('reminders', 'userId', ['eventId', 'dueAt']),
     imports: await rows('importRuns', 'curatorId', ['options', 'state', 'createdAt']),
   };
   const events = await visibleAmong(stores, viewer, await stores.events.byIds(distinct(eventIds)));

@@ -3,48 +3,53 @@ import { distinct } from '@debei/core/collections';
 import { comingOccurrences, type Occurrence } from '@debei/core/recurrence';
 import type { Instant } from '@debei/core/time';
 import type { Context } from '../context';
-import { notify, type Notice } from '../notices/notify';
+import type { Notice } from '../notices/notice';
+import { notify } from '../notices/notify';
 import { whoSees } from './access';
 import type { SavedChange } from './changes';
 import { markEventStale } from './live-updates';
 
 function noticesFor({ before, after, rsvps }: SavedChange, now: Instant): [Notice, string[]][] {
-  const dates =
-    rsvps.length > 0 && before.status === 'active' ? comingOccurrences(before, now) : [];
-  if (!dates[0]) return [];
+  if (rsvps.length === 0 || before.status !== 'active') return [];
   const eventId = after.id;
+  const dates = comingOccurrences(before, now);
   if (after.status === 'cancelled') {
-    const series = before.recurrence === 'weekly';
-    const notice: Notice = {
-      kind: 'cancelled',
-      eventId,
-      title: before.title,
-      startAt: dates[0].startAt,
-      series,
-    };
-    return [[notice, distinct(rsvps.map(({ userId }) => userId))]];
+    if (!dates[0]) return [];
+    const { title, allDay, recurrence } = before;
+    const facts = { title, allDay, startAt: dates[0].startAt, series: recurrence === 'weekly' };
+    return [
+      [{ kind: 'cancelled', eventId, ...facts }, distinct(rsvps.map(({ userId }) => userId))],
+    ];
   }
 
   const attending = ({ occurrenceDate }: Occurrence): string[] =>
     [...answersOn(rsvps, occurrenceDate)]
       .filter(([, answer]) => isAttending(answer))
       .map(([userId]) => userId);
+  const perDate =
+    (kind: 'skipped' | 'restored') =>
+    (date: Occurrence): [Notice, string[]] => [
+      { kind, eventId, occurrenceDate: date.occurrenceDate },
+      attending(date),
+    ];
+  const remaining = comingOccurrences(after, now);
   const skipped = dates.filter((date) => after.skippedDates.includes(date.occurrenceDate));
-  const notices = skipped.map((date): [Notice, string[]] => [
-    { kind: 'skipped', eventId, occurrenceDate: date.occurrenceDate },
-    attending(date),
-  ]);
+  const restored = remaining.filter((date) => before.skippedDates.includes(date.occurrenceDate));
+  const notices = [...skipped.map(perDate('skipped')), ...restored.map(perDate('restored'))];
 
-  const unmoved = [...skipped, ...comingOccurrences(after, now)];
-  const moved = dates.filter(
+  const unmoved = [...skipped, ...remaining];
+  const lost = dates.filter(
     ({ startAt, endAt }) =>
       !unmoved.some((date) => date.startAt === startAt && date.endAt === endAt),
   );
+  const time =
+    lost.length > 0 && (before.startAt !== after.startAt || before.endAt !== after.endAt);
   const place = before.placeId !== after.placeId || before.freeAddress !== after.freeAddress;
-  if (place || moved.length > 0) {
-    const userIds = distinct((place ? dates : moved).flatMap(attending));
-    notices.push([{ kind: 'moved', eventId, time: moved.length > 0, place }, userIds]);
+  if (time || place) {
+    const userIds = distinct((place ? dates : lost).flatMap(attending));
+    notices.push([{ kind: 'moved', eventId, time, place }, userIds]);
   }
+  if (!time) notices.push([{ kind: 'shortened', eventId }, distinct(lost.flatMap(attending))]);
   return notices;
 }
 

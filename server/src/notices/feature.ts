@@ -1,4 +1,11 @@
 import type { Feature } from '../feature';
+import { cancellationMailJob } from './cancellation';
+import { chatPushJob } from './chat-push';
 import { noticeJob } from './notify';
+import { reminderJob } from './reminders';
+import { noticeRoutes } from './routes';
 
-export const notices: Feature = { jobs: [noticeJob] };
+export const notices: Feature = {
+  routes: noticeRoutes,
+  jobs: [chatPushJob, noticeJob, cancellationMailJob, reminderJob],
+};

@@ -1,22 +1,43 @@
-import type { Day, Instant } from '@debei/core/time';
-import type { Parts } from '../context';
-import type { Job } from '../jobs/jobs';
+import type { NotificationSwitches } from '@debei/core/schemas/user';
+import type { Context, Parts } from '../context';
+import { sendCancellation } from './cancellation';
+import { describeNotice } from './describe';
+import { fanOutJob, serveAll } from './fan-out';
+import type { Notice, OptionalNotice } from './notice';
+import type { Recipient } from './stores';
 
-/** Something that people hear about outside the app. */
-export type Notice =
-  | { kind: 'invitation'; eventId: string; actorId: string; occurrenceDate: Day | null }
-  | { kind: 'friendRequest'; actorId: string }
-  | { kind: 'moved'; eventId: string; time: boolean; place: boolean }
-  | { kind: 'skipped'; eventId: string; occurrenceDate: Day }
-  // The event may be deleted before this goes out.
-  | { kind: 'cancelled'; eventId: string; title: string; startAt: Instant; series: boolean };
+const PUSHES_A_RUN = 200;
 
-export const noticeJob: Job<{ notice: Notice; userIds: readonly string[] }> = {
-  name: 'notice',
-  async run({ log }, { notice, userIds }) {
-    log.debug({ kind: notice.kind, recipients: userIds.length }, 'Notice');
-  },
+const SWITCHES: Record<OptionalNotice['kind'], keyof NotificationSwitches> = {
+  invitation: 'invitations',
+  friendRequest: 'friendRequests',
+  moved: 'changes',
+  shortened: 'changes',
+  skipped: 'changes',
+  restored: 'changes',
+  reminder: 'reminders',
 };
+
+const wants = ({ notifications, blockedIds }: Recipient, notice: OptionalNotice): boolean =>
+  notifications[SWITCHES[notice.kind]] &&
+  !('actorId' in notice && blockedIds.includes(notice.actorId));
+
+/** Gives those for whom it failed. */
+async function sendNotice(ctx: Context, notice: Notice, userIds: string[]): Promise<Recipient[]> {
+  if (notice.kind === 'cancelled') {
+    await sendCancellation(ctx, notice, userIds);
+    return [];
+  }
+  const description = await describeNotice(ctx, notice, userIds);
+  if (!description) return [];
+  const recipients = await ctx.stores.recipients.byIds(description.userIds);
+  return serveAll(ctx.log, recipients, async (recipient) => {
+    const push = wants(recipient, notice) && description.pushIn(recipient.locale);
+    if (push) await ctx.push.send(recipient.id, push);
+  });
+}
+
+export const noticeJob = fanOutJob('notice', PUSHES_A_RUN, sendNotice);
 
 export async function notify(
   { jobs }: Pick<Parts, 'jobs'>,

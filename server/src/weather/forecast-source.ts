@@ -2,10 +2,10 @@
 import type { Position } from '@debei/core/distance';
 import { HOUR, SECOND } from '@debei/core/time';
 import { placeKey, roundPosition } from '@debei/core/weather/snapshot';
-import { urlToHttpOptions } from 'node:url';
 import pLimit from 'p-limit';
 import * as z from 'zod';
 import type { ServerSettings } from '../settings';
+import { askUpstream } from '../upstream';
 import { MissingHour, WEATHER_TIMEOUT, type Forecast, type WeatherSource } from './weather-source';
 
 export const MOST_CONCURRENT_REQUESTS = 8;
@@ -30,21 +30,8 @@ type HourlySeries = z.infer<typeof hourlySeries>;
 const forecastReply = z.object({ hourly: hourlySeries });
 
 async function download(address: string, signal: AbortSignal): Promise<HourlySeries> {
-  const url = new URL(address);
-  // fetch refuses an address that holds a password, and would quote it into the log.
-  const { auth } = urlToHttpOptions(url);
-  url.username = url.password = '';
-  const headers = auth
-    ? { authorization: `Basic ${Buffer.from(auth).toString('base64')}` }
-    : undefined;
-  const response = await fetch(url, { signal, headers }).catch((error: Error) => {
-    throw error.cause instanceof Error ? error.cause : error;
-  });
-  if (!response.ok) {
-    await response.body?.cancel();
-    throw new Error(`The forecast server answered ${response.status}`);
-  }
-  return forecastReply.parse(await response.json()).hourly;
+  const reply = await askUpstream(address, { name: 'forecast server', signal });
+  return forecastReply.parse(reply).hourly;
 }
 
 function readHour(hourly: HourlySeries, date: Date): Forecast {

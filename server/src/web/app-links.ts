@@ -3,7 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import type { AppSettings } from '../settings';
 
 // Both as in mobile/app.config.ts.
-const ANDROID_PACKAGE = 'app.debei';
+/** Android's package name, and the bundle id on iOS. */
+export const APP_ID = 'app.debei';
 const LINK_PATHS = ['/i/', '/u/', '/events/', '/verify'];
 
 export function serveAppLinks(
@@ -22,7 +23,7 @@ export function serveAppLinks(
         relation: ['delegate_permission/common.handle_all_urls'],
         target: {
           namespace: 'android_app',
-          package_name: ANDROID_PACKAGE,
+          package_name: APP_ID,
           sha256_cert_fingerprints: ANDROID_CERT_SHA256.toUpperCase().match(/[^,\s]+/g),
         },
       },

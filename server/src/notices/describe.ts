@@ -1,0 +1,109 @@
+/** Puts a notice into words, unless it is no longer true. */
+import { answersOn } from '@debei/core/answers';
+import { comingOccurrences, defaultOccurrence, occurrenceOn } from '@debei/core/recurrence';
+import { dayOf, type Instant } from '@debei/core/time';
+import type { Locale } from '@debei/core/vocabulary';
+import { whereInWords } from '@debei/core/where';
+import { dateWording } from '@debei/core/wording';
+import type { Context } from '../context';
+import { whoSees } from '../events/access';
+import type { EventRow } from '../events/tables';
+import type { EventNotice, OptionalNotice } from './notice';
+import type { Push } from './push-sender';
+import { TEXTS } from './texts';
+
+interface Description {
+  /** Those whom it still concerns. */
+  userIds: string[];
+  pushIn(locale: Locale): Push | null;
+}
+
+interface Facts {
+  event: EventRow;
+  where: string | null;
+  actorName: string;
+  now: Instant;
+}
+
+const line = (label: string, ...details: (string | null)[]): string =>
+  `${label}: ${details.filter(Boolean).join(' · ')}`;
+
+function bodyOf(notice: EventNotice, facts: Facts, locale: Locale): string | null {
+  const { event, where, actorName, now } = facts;
+  const texts = TEXTS[locale];
+  const { longDate, timeRange, when } = dateWording(locale, dayOf(now));
+  const next = { ...event, ...defaultOccurrence(event, now) };
+  if (notice.kind === 'shortened')
+    return texts.shortened(longDate((comingOccurrences(event, now).at(-1) ?? next).occurrenceDate));
+  if (notice.kind === 'moved') {
+    const place = where ?? texts.noPlace;
+    if (!notice.time) return line(texts.newPlace, place);
+    return notice.place
+      ? line(texts.newTimeAndPlace, timeRange(next), place)
+      : line(texts.newTime, timeRange(next));
+  }
+  const date = notice.occurrenceDate ? occurrenceOn(event, notice.occurrenceDate, now) : next;
+  switch (notice.kind) {
+    case 'invitation':
+      return date && line(texts.invites(actorName), when({ ...event, ...date }), where);
+    case 'skipped':
+      return date ? null : texts.skipped(longDate(notice.occurrenceDate));
+    case 'restored':
+      return date && line(texts.restored, timeRange({ ...event, ...date }));
+    case 'reminder':
+      return date && date.startAt > now
+        ? line(texts.reminder, when({ ...event, ...date }), where)
+        : null;
+  }
+}
+
+async function describeEvent(
+  { stores, catalogue, clock }: Context,
+  notice: EventNotice,
+  actorName: string,
+  addressed: string[],
+): Promise<Description | null> {
+  const [event] = await stores.events.byIds([notice.eventId]);
+  if (event?.status !== 'active') return null;
+  // Requests keep the catalogue current, but this process may have had none since the change.
+  await catalogue.refresh();
+  const place = event.placeId ? catalogue.places.get(event.placeId) : undefined;
+  const where = whereInWords({ ...event, placeName: place?.name ?? null });
+  const day = 'occurrenceDate' in notice && notice.kind !== 'skipped' && notice.occurrenceDate;
+  const path = `/events/${event.id}${day && event.recurrence === 'weekly' ? `?date=${day}` : ''}`;
+
+  let userIds = await whoSees(stores, event, addressed);
+  if (notice.kind === 'reminder') {
+    const answers = answersOn(await stores.rsvps.ofEvents([event.id]), notice.occurrenceDate);
+    userIds = userIds.filter((id) => answers.get(id) === 'going');
+  }
+  return {
+    userIds,
+    pushIn(locale) {
+      const body = bodyOf(notice, { event, where, actorName, now: clock.now() }, locale);
+      return body ? { title: event.title, body, path } : null;
+    },
+  };
+}
+
+export async function describeNotice(
+  ctx: Context,
+  notice: OptionalNotice,
+  userIds: string[],
+): Promise<Description | null> {
+  if (!('actorId' in notice)) return describeEvent(ctx, notice, '', userIds);
+  const [actor] = await ctx.stores.users.people([notice.actorId]);
+  if (!actor) return null;
+  if (notice.kind === 'invitation') return describeEvent(ctx, notice, actor.displayName, userIds);
+  const asked = (await ctx.stores.users.rowsIn('friendships', 'requesterId', actor.id))
+    .filter(({ status }) => status === 'pending')
+    .map(({ addresseeId }) => addresseeId);
+  return {
+    userIds: userIds.filter((id) => asked.includes(id)),
+    pushIn: (locale) => ({
+      title: TEXTS[locale].friendRequest,
+      body: TEXTS[locale].wantsFriendship(`${actor.displayName} (@${actor.username})`),
+      path: '/friends',
+    }),
+  };
+}
