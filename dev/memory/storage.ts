@@ -6,6 +6,7 @@ import { MemoryDb } from './memory-db';
 import { memoryAccountStores } from './accounts';
 import { memoryAnswerStores } from './answers';
 import { memoryAvailabilityStores } from './availability';
+import { memoryCalendarStores } from './calendar';
 import { memoryCatalogueStores } from './catalogue';
 import { memoryChatStores } from './chat';
 import { memoryEventStores } from './events';
@@ -25,6 +26,7 @@ export function openMemory(jobs: Jobs): Storage {
     ...memoryAccountStores(db),
     ...memoryAnswerStores(db),
     ...memoryAvailabilityStores(db),
+    ...memoryCalendarStores(db),
     ...memoryCatalogueStores(db),
     ...memoryChatStores(db),
     ...memoryEventStores(db),

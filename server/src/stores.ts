@@ -1,6 +1,7 @@
 import { accountStores } from './accounts/stores';
 import { answerStores } from './answers/stores';
 import { availabilityStores } from './availability/stores';
+import { calendarStores } from './calendar/stores';
 import { catalogueStores } from './catalogue/stores';
 import { chatStores } from './chat/stores';
 import { eventStores } from './events/stores';
@@ -18,6 +19,7 @@ const storesOn = (db: Db) => ({
   ...accountStores(db),
   ...answerStores(db),
   ...availabilityStores(db),
+  ...calendarStores(db),
   ...catalogueStores(db),
   ...chatStores(db),
   ...eventStores(db),

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { calendarRoutes } from './routes';
 
-export const calendar: Feature = {};
+export const calendar: Feature = { routes: calendarRoutes };

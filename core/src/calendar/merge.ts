@@ -1,0 +1,89 @@
+/** Which dates a member's calendar lists by name, and under which source. */
+import { answersOn, isAttending, type Answered } from '../answers';
+import { groupBy } from '../collections';
+import { compareText } from '../discovery/listing';
+import { occurrencesIn, type Occurrence, type Schedule } from '../recurrence';
+import { daySpan, lastDayOf, type Day, type Instant } from '../time';
+import type { Answer, Visibility } from '../vocabulary';
+import type { DayRange, Source } from './days';
+
+interface Mergeable extends Schedule {
+  id: string;
+  originalId: string | null;
+  hostId: string | null;
+  visibility: Visibility;
+  status: 'active' | 'cancelled';
+}
+
+/** One member's own answers and invitations. */
+interface Involvement {
+  userId: string;
+  rsvps: readonly (Answered & { eventId: string })[];
+  invitations: readonly { eventId: string; occurrenceDate: Day | null }[];
+}
+
+export interface Entry<Event> {
+  event: Event;
+  occurrence: Occurrence;
+  source: Source;
+  myAnswer: Answer | null;
+}
+
+/** For each event's id, the event to show: itself, or its original where that is among them too. */
+export function preferOriginals<Event extends Mergeable>(
+  visible: readonly Event[],
+): Map<string, Event> {
+  const events = new Map<string | null, Event>(visible.map((event) => [event.id, event]));
+  return new Map(visible.map((event) => [event.id, events.get(event.originalId) ?? event]));
+}
+
+/**
+ * Each date once, by start: as own before friends' before public. A public date is listed only
+ * if the member answered it or is invited to it; the others are counted and paged by day.
+ */
+export function mergeDates<Event extends Mergeable>(
+  visible: readonly Event[],
+  { userId, rsvps, invitations }: Involvement,
+  range: DayRange,
+  now: Instant,
+): Entry<Event>[] {
+  const shown = preferOriginals(visible);
+  const shownId = ({ eventId }: { eventId: string }): string | undefined => shown.get(eventId)?.id;
+  const answersTo = groupBy(rsvps, ({ eventId }) => eventId);
+  const answersWithCopy = groupBy(rsvps, shownId);
+  const invitationsTo = groupBy(invitations, shownId);
+  const span = daySpan(range.from, range.to);
+
+  function entriesOf(event: Event): Entry<Event>[] {
+    const answers = answersTo.get(event.id) ?? answersWithCopy.get(event.id) ?? [];
+    const isHost = event.hostId === userId;
+    const attendsSome = answers.some(({ answer }) => isAttending(answer));
+    const isInvitedOn = (day: Day): boolean =>
+      (invitationsTo.get(event.id) ?? []).some((each) => (each.occurrenceDate ?? day) === day);
+
+    function sourceOn(day: Day, answer: Answer | null): Source | null {
+      // A week off from a series that one attends stays among one's own plans.
+      if (isHost || (answer && attendsSome)) return 'own';
+      if (event.status === 'cancelled' && !answer) return null;
+      if (event.visibility !== 'public' || isInvitedOn(day)) return 'friends';
+      return answer ? 'public' : null;
+    }
+
+    return occurrencesIn(event, span, now).flatMap((occurrence) => {
+      const day = occurrence.occurrenceDate;
+      // An assumed end may reach into the range, but puts nothing on a day.
+      if (day < range.from && lastDayOf(occurrence) < range.from) return [];
+      const myAnswer = answersOn(answers, day).get(userId) ?? null;
+      const source = sourceOn(day, myAnswer);
+      return source ? { event, occurrence, source, myAnswer } : [];
+    });
+  }
+
+  return [...new Set(shown.values())]
+    .flatMap(entriesOf)
+    .sort(
+      (a, b) =>
+        compareText(a.occurrence.startAt, b.occurrence.startAt) ||
+        compareText(a.event.id, b.event.id),
+    );
+}

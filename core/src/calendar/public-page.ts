@@ -1,0 +1,41 @@
+import { readCursor, readNumber, writeCursor } from '../discovery/cursor';
+import { compareText, type ListedDate } from '../discovery/listing';
+import { Shortlist } from '../discovery/shortlist';
+import type { Page } from '../schemas/fields';
+import { msOf, type Day, type Instant } from '../time';
+
+interface Key {
+  rank: number;
+  start: number;
+  id: string;
+}
+
+const compare = (a: Key, b: Key): number =>
+  a.rank - b.rank || a.start - b.start || compareText(a.id, b.id);
+
+function readPlace(cursor: string, day: Day): Key & { asOf: number } {
+  const [asOf, rank, start, id = ''] = readCursor(cursor, day, 4);
+  return { asOf: readNumber(asOf), rank: readNumber(rank), start: readNumber(start), id };
+}
+
+/**
+ * A folded list shows only its first few, so those are what starts that day; then comes what runs
+ * on from earlier days, and last what is over. The cursor keeps the first page's clock, so that an
+ * event which ends between two pages is not listed twice.
+ */
+export function pageOfDay<Event extends { id: string }>(
+  dates: readonly ListedDate<Event>[],
+  day: Day,
+  { cursor, limit }: { cursor?: string; limit: number },
+  now: Instant,
+): Page<ListedDate<Event>> {
+  const after = cursor ? readPlace(cursor, day) : null;
+  const asOf = after?.asOf ?? msOf(now);
+  const shortlist = new Shortlist<Key, Key & { date: ListedDate<Event> }>(compare, limit, after);
+  for (const date of dates) {
+    const rank = (date.end <= asOf ? 2 : 0) + (date.occurrence.occurrenceDate < day ? 1 : 0);
+    shortlist.offer({ rank, start: date.start, id: date.event.id, date });
+  }
+  const page = shortlist.page(({ rank, start, id }) => writeCursor(day, asOf, rank, start, id));
+  return { items: page.items.map(({ date }) => date), nextCursor: page.nextCursor };
+}

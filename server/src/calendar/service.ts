@@ -1,0 +1,75 @@
+import type { DayRange } from '@debei/core/calendar/days';
+import { mergeDates } from '@debei/core/calendar/merge';
+import { pageOfDay } from '@debei/core/calendar/public-page';
+import { LIMITS } from '@debei/core/limits';
+import type { Calendar, CalendarItem, CalendarQuery } from '@debei/core/schemas/calendar';
+import type { Page } from '@debei/core/schemas/fields';
+import { dayOf, daysBetween, daySpan, plus, type Day } from '@debei/core/time';
+import { refusingBadCursor } from '../catalogue/paging';
+import { publicDays } from '../catalogue/public-days';
+import type { Context } from '../context';
+import type { Actor } from '../events/access';
+import { invalidInput } from '../refusal';
+import { loadCircle } from './circle';
+import { presentItems } from './items';
+
+const isInstant = (bound: string): boolean => bound.includes('T');
+
+function rangeOf(query: CalendarQuery): DayRange {
+  const from = isInstant(query.from) ? dayOf(query.from) : query.from;
+  const to = isInstant(query.to) ? dayOf(plus(query.to, -1)) : query.to;
+  if (to < from) throw invalidInput({ to: 'end_before_start' });
+  if (daysBetween(from, to) >= LIMITS.calendarDays)
+    throw invalidInput({ to: `too_many_days:${LIMITS.calendarDays}` });
+  return { from, to };
+}
+
+/** The dates that are listed by name, and the public ones that remain. */
+async function divide(ctx: Context, actor: Actor, range: DayRange) {
+  const circle = await loadCircle(ctx.stores, actor, daySpan(range.from, range.to));
+  const listed = mergeDates(circle.events, circle, range, ctx.clock.now());
+  const remaining = await publicDays(
+    ctx,
+    actor,
+    { first: range.from, last: range.to },
+    listed.map(({ event, occurrence: { occurrenceDate } }) => ({
+      eventId: event.id,
+      occurrenceDate,
+    })),
+  );
+  return { listed, remaining, groups: circle.groups };
+}
+
+export async function getCalendar(
+  ctx: Context,
+  actor: Actor,
+  query: CalendarQuery,
+): Promise<Calendar> {
+  const range = rangeOf(query);
+  const { listed, remaining, groups } = await divide(ctx, actor, range);
+  return {
+    ...range,
+    publicCounts: remaining.counts(),
+    items: await presentItems(ctx, actor.id, listed, groups),
+    nextCursor: null,
+  };
+}
+
+export async function listPublicDay(
+  ctx: Context,
+  actor: Actor,
+  day: Day,
+  paging: { cursor?: string; limit: number },
+): Promise<Page<CalendarItem>> {
+  const { remaining } = await divide(ctx, actor, { from: day, to: day });
+  const { items, nextCursor } = refusingBadCursor(() =>
+    pageOfDay(remaining.on(day), day, paging, ctx.clock.now()),
+  );
+  const entries = items.map(({ event, occurrence }) => ({
+    event,
+    occurrence,
+    source: 'public' as const,
+    myAnswer: null,
+  }));
+  return { items: await presentItems(ctx, actor.id, entries), nextCursor };
+}
