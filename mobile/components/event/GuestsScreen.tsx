@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ListCell } from '@/components/cards/ListCell';
 import { InviteButton } from '@/components/invite/InviteButton';
 import { PersonRow } from '@/components/people/PersonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -73,6 +74,7 @@ function GuestList({ event }: { event: EventDetail }) {
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => (item.type === 'heading' ? item.name : item.person.id)}
