@@ -3,7 +3,7 @@ import { saveMessage } from '@debei/server/chat/send';
 import { chatAmong, say, textsOf } from '../support/chat';
 import type { TestServer } from '../support/test-server';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { bubble, composer, expectMessages, mark, shownMessages, write } from './steps/chat';
+import { bubble, composer, expectMessages, mark, write } from './steps/chat';
 import { CLIPBOARD, button, choose, expectAnswer } from './steps/event';
 import { signUp, skipSetup } from './steps/sign-up';
 
@@ -125,6 +125,7 @@ test('a long chat opens at its end, loads older pages on scroll and holds still'
     await saveMessage(server.ctx, jonas, { channelId: chat.channelId, clientId: text, text });
   const page = await open(path, { as: mara });
   await expect(bubble(page, 'Message 120')).toBeInViewport({ ratio: 1 });
+  await expectMessages(page, texts.slice(-50));
   await say(jonas, chat, 'Live');
   await expect(bubble(page, 'Live')).toBeInViewport({ ratio: 1 });
 
@@ -138,11 +139,13 @@ test('a long chat opens at its end, loads older pages on scroll and holds still'
     await page.mouse.wheel(0, -700);
     await expect(bubble(page, 'Message 1')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
-  expect((await shownMessages(page)).slice(0, 8)).toEqual(texts.slice(0, 8));
+  await expectMessages(page, [...texts, 'Live']);
+  await bubble(page, 'Message 30').scrollIntoViewIfNeeded();
+  const reading = await bubble(page, 'Message 30').boundingBox();
 
   await say(jonas, chat, 'Meanwhile');
   await expect(button(page, 'Go to the newest message, 1 new')).toBeVisible();
-  await expect(bubble(page, 'Message 1')).toBeInViewport();
+  expect(await bubble(page, 'Message 30').boundingBox()).toEqual(reading);
   await write(page, 'Read it all');
   await expect(bubble(page, 'Meanwhile')).toBeInViewport();
 });

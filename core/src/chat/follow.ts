@@ -33,7 +33,8 @@ function update({ read, write }: FollowedChat, change: (held: Transcript) => Tra
 
 async function load(chat: FollowedChat, query: Partial<MessageQuery>): Promise<void> {
   const page = transcriptOf(await chat.fetchPage(query));
-  if (page.edition !== chat.read()?.edition) {
+  const edition = chat.read()?.edition;
+  if (edition && page.edition !== edition) {
     const newest = transcriptOf(await chat.fetchPage({}));
     update(chat, (held) => withPage(held, newest));
   } else if (page.fromSeq <= page.toSeq) {

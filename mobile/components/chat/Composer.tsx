@@ -1,7 +1,7 @@
 import { LIMITS } from '@debei/core/limits';
 import type { ChatSummary } from '@debei/core/schemas/chat';
 import { lengthOf, tidy } from '@debei/core/text';
-import { randomUUID } from 'expo-crypto';
+import { nanoid } from '@reduxjs/toolkit';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,7 @@ export function Composer({ eventId, channelId }: Pick<ChatSummary, 'eventId' | '
     const text = tidy(draftIn(getState()));
     if (!isSendable(text)) return;
     setDraft('');
-    outbox.add({ eventId, channelId, clientId: randomUUID(), text }).catch(() => {
+    outbox.add({ eventId, channelId, clientId: nanoid(), text }).catch(() => {
       setDraft(`${text} ${draftIn(getState())}`.trimEnd());
       showToast({ message: t('chat.composer.notStored'), tone: 'danger' });
     });

@@ -4,7 +4,7 @@ import type { ChatSummary } from '@debei/core/schemas/chat';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { isGone } from '@/api/errors';
 import { QueryState } from '@/components/shell/QueryState';
 import { Button } from '@/components/ui/Button';
@@ -46,13 +46,15 @@ export function Conversation({ chat, outgoing }: Props) {
 
   if (rows.length === 0 || (!transcript && online && query.isLoading)) {
     return (
-      <QueryState query={query} skeleton={<ChatSkeleton />}>
-        <EmptyState
-          icon={MessageCircle}
-          title={t('chat.empty.title')}
-          text={chat.access === 'write' ? t('chat.empty.text') : undefined}
-        />
-      </QueryState>
+      <ScrollView contentContainerStyle={styles.grow}>
+        <QueryState query={query} skeleton={<ChatSkeleton />}>
+          <EmptyState
+            icon={MessageCircle}
+            title={t('chat.empty.title')}
+            text={chat.access === 'write' ? t('chat.empty.text') : undefined}
+          />
+        </QueryState>
+      </ScrollView>
     );
   }
 
@@ -60,6 +62,7 @@ export function Conversation({ chat, outgoing }: Props) {
   return (
     <MessageList
       rows={rows}
+      lastWritten={outgoing.at(-1)?.clientId}
       onStartReached={mayGoBack && online && older === 'idle' ? showOlder : undefined}
       header={
         mayGoBack ? (
@@ -78,4 +81,4 @@ export function Conversation({ chat, outgoing }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ older: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1 }, older: { alignSelf: 'center' } });

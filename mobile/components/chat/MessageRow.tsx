@@ -1,5 +1,7 @@
 import type { Person } from '@debei/core/schemas/user';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -33,7 +35,11 @@ function Face({ row: { author, endsRun }, onAuthor }: Omit<Props, 'onOptions'>) 
   );
 }
 
-export function MessageRow({ row, onAuthor, onOptions }: Props) {
+/** Every message that arrives makes all rows anew, though it changes one at most. */
+const isUnchanged = ({ row, ...rest }: Props, { row: next, ...nextRest }: Props): boolean =>
+  shallowEqual(row, next) && shallowEqual(rest, nextRest);
+
+export const MessageRow = memo(function MessageRow({ row, onAuthor, onOptions }: Props) {
   return (
     <View style={[styles.row, row.endsRun && styles.endOfRun]}>
       {row.startsDay && <DaySeparator day={row.day} />}
@@ -44,7 +50,7 @@ export function MessageRow({ row, onAuthor, onOptions }: Props) {
       {row.refusal && <Refused clientId={row.clientId} refusal={row.refusal} />}
     </View>
   );
-}
+}, isUnchanged);
 
 const styles = StyleSheet.create({
   row: { paddingLeft: space.sm, paddingRight: space.gutter, paddingBottom: space.xs },

@@ -14,16 +14,5 @@ export async function write(page: Page, text: string) {
   await expect(bubble(page, text)).toBeInViewport();
 }
 
-/** From top to bottom. The list reuses its elements, so their order in the page says nothing. */
-export const shownMessages = (page: Page) =>
-  page
-    .getByTestId('message-text')
-    .filter({ visible: true })
-    .evaluateAll((texts) =>
-      texts
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map(({ textContent }) => textContent),
-    );
-
 export const expectMessages = (page: Page, texts: string[]) =>
-  expect.poll(() => shownMessages(page)).toEqual(texts);
+  expect(page.getByTestId('message-text').filter({ visible: true })).toHaveText(texts);
