@@ -12,6 +12,7 @@ import { useGetFriendRequestsQuery, useGetFriendsQuery } from '@/api/friends';
 import { useGetGroupsQuery } from '@/api/groups';
 import { FreeFriends } from '@/components/availability/FreeFriends';
 import { MyAvailability } from '@/components/availability/MyAvailability';
+import { ListCell } from '@/components/cards/ListCell';
 import { GroupTiles } from '@/components/groups/GroupTiles';
 import { PersonRow } from '@/components/people/PersonRow';
 import { PersonSheet } from '@/components/people/PersonSheet';
@@ -110,6 +111,7 @@ export function FriendsScreen() {
             <PersonRow person={item} onPress={() => setPerson(item)} />
           </View>
         )}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={above}
         ListFooterComponent={below}
         maintainVisibleContentPosition={{ disabled: true }}
