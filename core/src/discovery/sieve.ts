@@ -7,21 +7,25 @@ const CLASS_BITS = 10;
 const LONGEST_RUN = 3;
 const GOLDEN_RATIO = 0x9e3779b1;
 
-function forEachClass(text: string, visit: (runClass: number) => void): void {
+function forEachClass(text: string, visit: (runClass: number, length: number) => void): void {
   for (let start = 0; start < text.length; start++) {
     const end = Math.min(start + LONGEST_RUN, text.length);
     for (let index = start, hash = 0; index < end; index++) {
       hash = Math.imul(hash ^ text.charCodeAt(index), GOLDEN_RATIO);
-      visit(hash >>> (32 - CLASS_BITS));
+      visit(hash >>> (32 - CLASS_BITS), index - start + 1);
     }
   }
 }
 
-/** The classes that a text must have to hold all of `words`. */
+/** The classes that a text must have to hold all of `words`. Long runs rule out most, so they lead. */
 export function classesOf(words: readonly string[]): number[] {
-  const classes = new Set<number>();
-  for (const word of words) forEachClass(word, (runClass) => classes.add(runClass));
-  return [...classes];
+  const classes: number[] = [];
+  for (const word of words) {
+    forEachClass(word, (runClass, length) =>
+      length === LONGEST_RUN ? classes.unshift(runClass) : classes.push(runClass),
+    );
+  }
+  return [...new Set(classes)];
 }
 
 export class Sieve {

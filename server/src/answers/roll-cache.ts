@@ -1,35 +1,34 @@
 import { groupBy } from '@debei/core/collections';
 import { LRUCache } from 'lru-cache';
-import { createInterner } from '../catalogue/interner';
 import type { Stores } from '../stores';
-import { rollsOf, type Rolls } from './rolls';
+import { MemberNumbers, NOBODY, rollOf, type Roll } from './rolls';
 
-/** In answers, of 8 bytes each. An entry itself takes as much as 50 of them. */
-const CAPACITY = 4_000_000;
-const ENTRY_SIZE = 50;
+/** In answers, of 8 bytes each. An entry itself takes as much as 25 of them. */
+const CAPACITY = 3_000_000;
+const ENTRY_SIZE = 25;
 
-type Reading = Promise<ReadonlyMap<string, Rolls>>;
+type Reading = Promise<ReadonlyMap<string, Roll>>;
 
 interface Attendance {
-  rolls: ReadonlyMap<string, Rolls>;
+  rolls: ReadonlyMap<string, Roll>;
   friendIds: ReadonlyMap<string, readonly string[]>;
 }
 
 /** Keeps events' answers. Every read first asks the database which have changed, so none is stale. */
 export class RollCache {
   /** A reading stands in for its events from its start, so that a change meanwhile is not missed. */
-  private readonly kept = new LRUCache<string, Rolls | Reading>({
+  private readonly kept = new LRUCache<string, Roll | Reading>({
     maxSize: CAPACITY,
     sizeCalculation: () => ENTRY_SIZE,
   });
-  private readonly intern = createInterner();
+  readonly numbers = new MemberNumbers();
   private mark: string | null = null;
 
   constructor(private readonly stores: Stores) {}
 
   async read(userIds: readonly string[], eventIds: Iterable<string>): Promise<Attendance> {
     const friendIds = await this.catchUp(userIds);
-    const rolls = new Map<string, Rolls>();
+    const rolls = new Map<string, Roll>();
     const awaited = new Map<string, Reading>();
     const missing: string[] = [];
     for (const id of eventIds) {
@@ -44,7 +43,7 @@ export class RollCache {
     }
     for (const [reading, entries] of groupBy(awaited, ([, itsReading]) => itsReading)) {
       const read = await reading;
-      for (const [id] of entries) rolls.set(id, read.get(id) ?? rollsOf([]));
+      for (const [id] of entries) rolls.set(id, read.get(id) ?? NOBODY);
     }
     return { rolls, friendIds };
   }
@@ -60,18 +59,14 @@ export class RollCache {
   private startReading(ids: readonly string[]): Reading {
     const isStillValid = (id: string): boolean => this.kept.peek(id) === reading;
     const reading: Reading = this.stores.rsvps.byEvent(ids).then((rows) => {
-      const read = new Map<string, Rolls>();
+      const read = new Map<string, Roll>();
       const rsvpsOf = new Map(rows.map(({ eventId, rsvps }) => [eventId, rsvps]));
       for (const id of ids) {
         const rsvps = rsvpsOf.get(id) ?? [];
-        for (const rsvp of rsvps) rsvp.userId = this.intern(rsvp.userId);
-        const rolls = rollsOf(rsvps);
-        read.set(id, rolls);
-        const size =
-          ENTRY_SIZE +
-          rsvps.length +
-          (rolls.dated?.size ?? 0) * (ENTRY_SIZE + rolls.usual.going.length);
-        if (isStillValid(id)) this.kept.set(id, rolls, { size });
+        const roll = rollOf(rsvps, this.numbers);
+        read.set(id, roll);
+        const size = (ENTRY_SIZE + roll.members.length) * (1 + (roll.dated?.size ?? 0));
+        if (isStillValid(id)) this.kept.set(id, roll, { size });
       }
       return read;
     });

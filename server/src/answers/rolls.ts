@@ -1,33 +1,58 @@
-import { answersOn, type Answered } from '@debei/core/answers';
+import { answersOn, countAnswers, type Answered, type Counts } from '@debei/core/answers';
 import type { Day } from '@debei/core/time';
-import type { Answer } from '@debei/core/vocabulary';
+import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 
-/** Who gave which answer for one date. */
-export type Roll = Readonly<Record<Answer, readonly string[]>>;
+/** Numbers stand for members in rolls: unlike ids, they lie side by side and compare at once. */
+export class MemberNumbers {
+  private readonly numbers = new Map<string, number>();
+  private readonly ids: string[] = [];
 
-/** An event's answers, sorted once for all who look at it. */
-export interface Rolls {
-  /** For every date that nobody answered by itself. */
-  usual: Roll;
+  /** Someone who is on no roll has none. */
+  find(id: string): number | undefined {
+    return this.numbers.get(id);
+  }
+
+  assign(id: string): number {
+    let number = this.numbers.get(id);
+    if (number === undefined) this.numbers.set(id, (number = this.ids.push(id) - 1));
+    return number;
+  }
+
+  idOf(number: number): string {
+    return this.ids[number] ?? '';
+  }
+}
+
+/** Who gave which answer, sorted once for all who look at it. */
+export interface Roll extends Counts {
+  /** Those going, then those who said maybe, then no. */
+  members: readonly number[];
+  /** On an event's roll: those of the dates that someone answered by themselves. */
   dated: ReadonlyMap<Day, Roll> | null;
 }
 
-const NOBODY: readonly string[] = [];
-const NO_DAY = '';
-
-function rollOn(rsvps: readonly Answered[], day: Day): Roll {
-  const lists: Record<Answer, string[]> = { going: [], maybe: [], no: [] };
-  for (const [userId, answer] of answersOn(rsvps, day)) lists[answer].push(userId);
-  // An array that has grown holds spare room, and a copy of it does not.
-  const trimmed = (userIds: string[]): readonly string[] =>
-    userIds.length > 0 ? userIds.slice() : NOBODY;
-  return { going: trimmed(lists.going), maybe: trimmed(lists.maybe), no: trimmed(lists.no) };
+export function answerAt({ going, maybe }: Roll, index: number): Answer {
+  if (index < going) return 'going';
+  return index < going + maybe ? 'maybe' : 'no';
 }
 
-export function rollsOf(rsvps: readonly Answered[]): Rolls {
+const ANY_OTHER_DAY = '';
+
+export function rollOf(rsvps: readonly Answered[], numbers: MemberNumbers): Roll {
+  function rollOn(day: Day, dated: Roll['dated']): Roll {
+    const answers = answersOn(rsvps, day);
+    const { going, maybe, no } = countAnswers(answers.values());
+    const members = [...answers]
+      .sort(([, a], [, b]) => ANSWERS.indexOf(a) - ANSWERS.indexOf(b))
+      .map(([userId]) => numbers.assign(userId));
+    return { going, maybe, no, members, dated };
+  }
+
   const dated = new Map<Day, Roll>();
   for (const { occurrenceDate: day } of rsvps) {
-    if (day && !dated.has(day)) dated.set(day, rollOn(rsvps, day));
+    if (day && !dated.has(day)) dated.set(day, rollOn(day, null));
   }
-  return { usual: rollOn(rsvps, NO_DAY), dated: dated.size > 0 ? dated : null };
+  return rollOn(ANY_OTHER_DAY, dated.size > 0 ? dated : null);
 }
+
+export const NOBODY = rollOf([], new MemberNumbers());

@@ -1,24 +1,30 @@
 import type { Counts } from '@debei/core/answers';
 import { distinct } from '@debei/core/collections';
 import type { Day } from '@debei/core/time';
-import { ANSWERS, type Answer } from '@debei/core/vocabulary';
+import type { Answer } from '@debei/core/vocabulary';
 import type { Context } from '../context';
 import { batched, perStores } from '../db/batched';
 import type { EventRow } from '../events/tables';
 import { RollCache } from './roll-cache';
-import { rollsOf, type Roll } from './rolls';
+import { answerAt, NOBODY, type Roll } from './rolls';
 
 /** Who comes on one date, as one member sees it. */
 export interface Turnout {
-  roll: Roll;
   counts: Counts;
   myAnswer: Answer | null;
   friendIdsGoing: string[];
 }
 
+export interface Respondent {
+  userId: string;
+  answer: Answer;
+  isViewer: boolean;
+  isFriend: boolean;
+}
+
 interface Turnouts {
   turnoutOn: (eventId: string, day: Day) => Turnout;
-  friendIds: ReadonlySet<string>;
+  respondentsOn: (eventId: string, day: Day) => Respondent[];
 }
 
 const cacheOf = perStores((stores) => new RollCache(stores));
@@ -37,18 +43,36 @@ export async function loadTurnouts(
   events: readonly EventRow[],
 ): Promise<Turnouts> {
   const attendance = await readAttendance(stores, { userId, events });
-  const friendIds = new Set(attendance.friendIds.get(userId));
-  return {
-    friendIds,
-    turnoutOn(eventId, day) {
-      const { usual, dated } = attendance.rolls.get(eventId) ?? rollsOf([]);
-      const roll = dated?.get(day) ?? usual;
-      return {
-        roll,
-        counts: { going: roll.going.length, maybe: roll.maybe.length, no: roll.no.length },
-        myAnswer: ANSWERS.find((answer) => roll[answer].includes(userId)) ?? null,
-        friendIdsGoing: roll.going.filter((id) => friendIds.has(id)),
-      };
-    },
-  };
+  const { numbers } = cacheOf(stores);
+  const me = numbers.find(userId);
+  const friends = new Set(attendance.friendIds.get(userId)?.map((id) => numbers.find(id)));
+
+  function rollOn(eventId: string, day: Day): Roll {
+    const roll = attendance.rolls.get(eventId) ?? NOBODY;
+    return roll.dated?.get(day) ?? roll;
+  }
+
+  function turnoutOn(eventId: string, day: Day): Turnout {
+    const roll = rollOn(eventId, day);
+    const { going, maybe, no, members } = roll;
+    const turnout: Turnout = { counts: { going, maybe, no }, myAnswer: null, friendIdsGoing: [] };
+    members.forEach((member, index) => {
+      if (member === me) turnout.myAnswer = answerAt(roll, index);
+      else if (index < going && friends.has(member))
+        turnout.friendIdsGoing.push(numbers.idOf(member));
+    });
+    return turnout;
+  }
+
+  function respondentsOn(eventId: string, day: Day): Respondent[] {
+    const roll = rollOn(eventId, day);
+    return roll.members.map((member, index) => ({
+      userId: numbers.idOf(member),
+      answer: answerAt(roll, index),
+      isViewer: member === me,
+      isFriend: friends.has(member),
+    }));
+  }
+
+  return { turnoutOn, respondentsOn };
 }

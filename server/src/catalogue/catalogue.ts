@@ -7,7 +7,7 @@ import type { Place } from '@debei/core/schemas/place';
 import { DAY, dayOf, plus, type Day, type Instant } from '@debei/core/time';
 import type { Parts } from '../context';
 import type { EventRow } from '../events/tables';
-import { paced } from '../imports/paced';
+import { paced } from '../paced';
 import { readEvents } from './read-events';
 
 /** Enough for the calendar's present month and most of the one before. */

@@ -6,7 +6,7 @@ import { addDays, daysBetween, daySpan, type Day, type Span } from '@debei/core/
 import type { Context } from '../context';
 import type { Actor } from '../events/access';
 import type { EventRow } from '../events/tables';
-import { paced } from '../imports/paced';
+import { paced } from '../paced';
 import { visibleOriginals } from './originals';
 
 export interface PublicDays {

@@ -5,7 +5,7 @@ import type { Stores } from '../stores';
 import { createInterner, type Intern } from './interner';
 
 /** Rows are parsed in one go, so other requests wait no longer than for so many. */
-const ROWS_AT_ONCE = 1000;
+const ROWS_AT_ONCE = 500;
 
 /**
  * The driver builds its rows key by key, which leaves them large and several times slower to read

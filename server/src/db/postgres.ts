@@ -10,6 +10,7 @@ import { createStores } from '../stores';
 import type { Database } from './database';
 import { migrate } from './migrate';
 import { createPool } from './pool';
+import { releaseRows } from './release-rows';
 
 /** The parts that hold what all processes share. */
 export interface Storage extends Pick<Parts, 'stores' | 'jobs' | 'limiters'> {
@@ -33,7 +34,10 @@ export async function openPostgres(
   await pool.query('select').catch((error: unknown) => {
     throw unreachable(error);
   });
-  const db = new Kysely<Database>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Database>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [releaseRows],
+  });
   await migrate(db, pool, log);
   const relay = createRelay(url, log);
   return {

@@ -4,7 +4,7 @@ import type { EventDetail } from '@debei/core/schemas/event';
 import type { Day } from '@debei/core/time';
 import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 import type { Viewer } from '../accounts/viewer';
-import { loadTurnouts } from '../answers/turnout';
+import { loadTurnouts, type Respondent } from '../answers/turnout';
 import type { Context } from '../context';
 import { batched } from '../db/batched';
 import { mayEdit, openEvent } from './access';
@@ -13,6 +13,8 @@ import { lookUpPeople, presentCard } from './cards';
 const readInvitations = batched((stores, pairs: readonly { eventId: string; userId: string }[]) =>
   stores.rsvps.invitations(pairs),
 );
+
+const closeness = ({ isViewer, isFriend }: Respondent): number => (isViewer ? 2 : Number(isFriend));
 
 /** A `day` on which the event no longer takes place gives its next date, so old links still open. */
 export async function getEvent(
@@ -29,7 +31,7 @@ export async function getEvent(
   const occurrence =
     (day && occurrenceOn(event, day, now)) || coming[0] || defaultOccurrence(event, now);
 
-  const [{ turnoutOn, friendIds }, guests, groups] = await Promise.all([
+  const [{ turnoutOn, respondentsOn }, guests, groups] = await Promise.all([
     loadTurnouts(ctx, viewer.id, [event]),
     isHost
       ? stores.guests.ofEvent(id)
@@ -37,31 +39,26 @@ export async function getEvent(
     event.groupId ? stores.groups.ofMember(viewer.id) : [],
   ]);
   const turnout = turnoutOn(id, occurrence.occurrenceDate);
-  const answered = (userId: string): boolean =>
-    ANSWERS.some((answer) => turnout.roll[answer].includes(userId));
+  // A curator who only reviews the event does not learn who comes.
+  if (sight !== 'full') turnout.friendIdsGoing = [];
+  const respondents = respondentsOn(id, occurrence.occurrenceDate);
 
-  const maySeeName = (userId: string, answer: Answer): boolean => {
-    if (userId === viewer.id || isHost) return true;
+  const maySeeName = ({ answer, isViewer, isFriend }: Respondent): boolean => {
+    if (isViewer || isHost) return true;
     if (answer === 'no' || sight !== 'full') return false;
-    return event.visibility !== 'public' || friendIds.has(userId);
+    return event.visibility !== 'public' || isFriend;
   };
-  const closeness = (userId: string): number =>
-    userId === viewer.id ? 2 : Number(friendIds.has(userId));
-  const named = ANSWERS.map((answer) => ({
-    answer,
-    userIds: turnout.roll[answer].filter((userId) => maySeeName(userId, answer)),
-  }));
+  const named = respondents.filter(maySeeName).sort((a, b) => closeness(b) - closeness(a));
   const unansweredIds = guests
-    .filter(({ userId, status }) => isHost && status !== 'removed' && !answered(userId))
-    .map(({ userId }) => userId);
+    .filter(({ status }) => isHost && status !== 'removed')
+    .map(({ userId }) => userId)
+    .filter((guestId) => !respondents.some(({ userId }) => userId === guestId));
   const inviterId = guests.find(
     ({ eventId, userId, status }) => eventId === id && userId === viewer.id && status === 'invited',
   )?.inviterId;
   const people = await lookUpPeople(
     ctx,
-    distinct(
-      [event.hostId, inviterId].concat(unansweredIds, ...named.map(({ userIds }) => userIds)),
-    ),
+    distinct([event.hostId, inviterId, ...unansweredIds, ...named.map(({ userId }) => userId)]),
   );
 
   const group = groups.find((candidate) => candidate.id === event.groupId);
@@ -88,11 +85,9 @@ export async function getEvent(
       const { counts, myAnswer } = turnoutOn(id, occurrenceDate);
       return { occurrenceDate, startAt, endAt, counts, myAnswer };
     }),
-    attendees: named
-      .flatMap(({ answer, userIds }) =>
-        people(userIds).map((person) => Object.assign(person, { answer })),
-      )
-      .sort((a, b) => closeness(b.id) - closeness(a.id)),
+    attendees: named.flatMap(({ userId, answer }) =>
+      people([userId]).map((person) => Object.assign(person, { answer })),
+    ),
     unanswered: people(unansweredIds),
     invitedBy: people([inviterId])[0] ?? null,
     canEdit: mayEdit(event, viewer),

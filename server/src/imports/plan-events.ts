@@ -12,7 +12,7 @@ import type { Stores } from '../stores';
 import { mergeEvent, valuesOf, type EventValues } from './event-values';
 import { isElsewhere, matchEvents, matchKeyOf, slotOf } from './match-events';
 import { hasChanges } from './merge';
-import { paced } from './paced';
+import { paced } from '../paced';
 import type { Plan } from './plan';
 import { reason, type FileEvent } from './rows';
 import type { ImportedEventRow } from './tables';

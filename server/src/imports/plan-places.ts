@@ -11,7 +11,7 @@ import type { SavedChange } from '../events/changes';
 import { updatePlace } from '../places/save';
 import type { Stores } from '../stores';
 import { hasChanges, merge, type FieldGroups } from './merge';
-import { paced } from './paced';
+import { paced } from '../paced';
 import { batchesOf, type OnProgress, type Plan } from './plan';
 import { reason, type FilePlace } from './rows';
 import type { ImportedPlaceRow } from './tables';

@@ -6,7 +6,7 @@ import { announceChanges } from '../events/announce';
 import type { Stores } from '../stores';
 import { readCalendar } from './calendar/calendar';
 import { fileText, isCalendar } from './file-text';
-import { paced } from './paced';
+import { paced } from '../paced';
 import type { OnProgress, Plan } from './plan';
 import { planEvents } from './plan-events';
 import { planPlaces } from './plan-places';

@@ -3,7 +3,7 @@ import { groupBy } from '@debei/core/collections';
 import { HORIZON_WEEKS } from '@debei/core/recurrence';
 import type { Instant } from '@debei/core/time';
 import ICAL from 'ical.js';
-import { paced } from '../paced';
+import { paced } from '../../paced';
 import {
   attempt,
   checkRowCount,

@@ -1,6 +1,6 @@
 import type { ImportReason } from '@debei/core/import-reasons';
 import { dayOf, lastDayOf } from '@debei/core/time';
-import { paced } from '../paced';
+import { paced } from '../../paced';
 import {
   attempt,
   checkRowCount,

@@ -1,7 +1,7 @@
 import type { Position } from '@debei/core/distance';
 import type { ImportReason } from '@debei/core/import-reasons';
 import { locateAddress } from '@debei/core/region/address';
-import { paced } from '../paced';
+import { paced } from '../../paced';
 import { attempt, reason, ImportRefusal, type FilePlace, type Reading } from '../rows';
 import { parsePosition, readRequiredText, readText, remarkIfFar } from '../values';
 import { dictionary, placeTypeNamed, yesOrNo } from '../words';

@@ -2,7 +2,7 @@
 import { Readable } from 'node:stream';
 import type { ImportReasonCode } from '@debei/core/import-reasons';
 import { CsvError, parse } from 'csv-parse';
-import { paced } from '../paced';
+import { paced } from '../../paced';
 import { checkRowCount, LONGEST_ENTRY, reason, ImportRefusal, type Reading } from '../rows';
 import { wordKey } from '../words';
 
