@@ -11,6 +11,7 @@ export const LIMITS = {
   groupName: 40,
   availabilityNote: 80,
   message: 2000,
+  reportNote: 500,
   search: 100,
   jsonBytes: 64 * 1024,
   avatarBytes: 10 * 1024 * 1024,
@@ -29,5 +30,6 @@ export const RATES = {
   wrongPasswords: { points: 10, seconds: 900 },
   signInRequests: { points: 300, seconds: 900 },
   messages: { points: 60, seconds: 10 },
+  reports: { points: 10, seconds: 3600 },
   writes: { points: 300, seconds: 60 },
 } as const;

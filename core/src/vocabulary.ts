@@ -38,6 +38,22 @@ export type Role = (typeof ROLES)[number];
 export const REVIEW_STATES = ['pending', 'approved', 'declined'] as const;
 export type ReviewState = (typeof REVIEW_STATES)[number];
 
+export const DESK_FILTERS = ['recommended', 'cancelled', 'past'] as const;
+export type DeskFilter = (typeof DESK_FILTERS)[number];
+
+export const REPORT_KINDS = ['event', 'message', 'person'] as const;
+export type ReportKind = (typeof REPORT_KINDS)[number];
+
+export const REPORT_REASONS = [
+  'spam',
+  'harassment',
+  'inappropriate',
+  'misleading',
+  'danger',
+  'other',
+] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
 export const VISIBILITIES = ['private', 'friends', 'public'] as const;
 export type Visibility = (typeof VISIBILITIES)[number];
 

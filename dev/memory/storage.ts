@@ -9,6 +9,7 @@ import { memoryAvailabilityStores } from './availability';
 import { memoryCalendarStores } from './calendar';
 import { memoryCatalogueStores } from './catalogue';
 import { memoryChatStores } from './chat';
+import { memoryCurationStores } from './curation';
 import { memoryEventStores } from './events';
 import { memoryFriendStores } from './friends';
 import { memoryGroupStores } from './groups';
@@ -29,6 +30,7 @@ export function openMemory(jobs: Jobs): Storage {
     ...memoryCalendarStores(db),
     ...memoryCatalogueStores(db),
     ...memoryChatStores(db),
+    ...memoryCurationStores(db),
     ...memoryEventStores(db),
     ...memoryFriendStores(db),
     ...memoryGroupStores(db),

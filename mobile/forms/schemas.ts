@@ -11,3 +11,4 @@ export { names } from '@debei/core/schemas/user';
 export { accountForms } from './accountForms';
 export { importOptions } from '@debei/core/schemas/imports';
 export { eventForm } from './eventForm';
+export { complaint } from '@debei/core/schemas/safety';

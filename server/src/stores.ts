@@ -4,6 +4,7 @@ import { availabilityStores } from './availability/stores';
 import { calendarStores } from './calendar/stores';
 import { catalogueStores } from './catalogue/stores';
 import { chatStores } from './chat/stores';
+import { curationStores } from './curation/stores';
 import { eventStores } from './events/stores';
 import { friendStores } from './friends/stores';
 import { groupStores } from './groups/stores';
@@ -22,6 +23,7 @@ const storesOn = (db: Db) => ({
   ...calendarStores(db),
   ...catalogueStores(db),
   ...chatStores(db),
+  ...curationStores(db),
   ...eventStores(db),
   ...friendStores(db),
   ...groupStores(db),

@@ -7,6 +7,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
 import { useShareLink } from '@/components/invite/useShareLink';
+import { ReportAction } from '@/components/safety/ReportAction';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -77,6 +78,7 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
       <AboutCard event={event} />
       <PlaceCard event={event} />
       {event.canEdit && <HostTools event={event} isOver={isOver} />}
+      {!event.canEdit && <ReportAction quiet target={{ kind: 'event', id: event.id }} />}
       {linkSheet}
     </HeroScreen>
   );

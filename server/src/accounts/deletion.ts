@@ -103,11 +103,11 @@ export async function deleteAccount(ctx: Context, id: string): Promise<void> {
 /** An event that others took part in holds their chat, so it stays, without its host's words. */
 async function eraseEvents(stores: Stores, { id, locale }: UserRow): Promise<void> {
   const own = await stores.events.byKey('hostId', [id]);
-  const copies = await stores.events.byKey(
-    'originalId',
-    own.map((event) => event.id),
-  );
-  const events = await stores.events.lock([...own, ...copies].map((event) => event.id));
+  const copies = await stores.publications.find({ authorId: id });
+  const events = await stores.events.lock([
+    ...own.map((event) => event.id),
+    ...copies.map(({ eventId }) => eventId),
+  ]);
   const answers = await stores.rsvps.ofEvents(events.map((event) => event.id));
   const shared = new Set(answers.map(({ eventId }) => eventId));
   const erased = {

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { curationRoutes } from './routes';
 
-export const curation: Feature = {};
+export const curation: Feature = { routes: curationRoutes };

@@ -4,6 +4,7 @@ import type { AnswerTables } from '../answers/tables';
 import type { AvailabilityTables } from '../availability/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { ChatTables } from '../chat/tables';
+import type { CurationTables } from '../curation/tables';
 import type { EventTables } from '../events/tables';
 import type { FriendTables } from '../friends/tables';
 import type { GroupTables } from '../groups/tables';
@@ -19,6 +20,7 @@ export type Database = AccountTables &
   AvailabilityTables &
   CatalogueTables &
   ChatTables &
+  CurationTables &
   EventTables &
   FriendTables &
   GroupTables &

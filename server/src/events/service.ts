@@ -48,19 +48,20 @@ export async function createEvent(
   return id;
 }
 
-async function changeEvent(
-  ctx: Context,
-  actor: Actor,
-  id: string,
-  change: (before: EventRow, stores: Stores) => EventRow | Promise<EventRow>,
-): Promise<void> {
-  await requireEditable(ctx, actor, id);
+type Change = (before: EventRow, stores: Stores) => EventRow | Promise<EventRow>;
+
+async function commit(ctx: Context, actor: Actor, id: string, change: Change): Promise<void> {
   const saved = await ctx.stores.transaction(async (stores) => {
     const before = await lockActive(stores, id);
     return saveChanges(stores, [{ before, after: await change(before, stores) }]);
   });
   await announceChanges(ctx, saved, actor.id);
   await ctx.catalogue.refresh();
+}
+
+async function changeEvent(ctx: Context, actor: Actor, id: string, change: Change): Promise<void> {
+  await requireEditable(ctx, actor, id);
+  await commit(ctx, actor, id, change);
 }
 
 export async function editEvent(
@@ -78,18 +79,31 @@ export async function editEvent(
   await announceInvitations(ctx, actor, invited);
 }
 
-export async function cancelEvent(ctx: Context, actor: Actor, id: string): Promise<void> {
-  const { status } = await requireEditable(ctx, actor, id);
-  if (status === 'active')
-    await changeEvent(ctx, actor, id, (event) => ({ ...event, status: 'cancelled' }));
+async function callOff(
+  ctx: Context,
+  actor: Actor,
+  { id, status, originalId }: EventRow,
+): Promise<void> {
+  if (status === 'cancelled') return;
+  // A public copy ends with its approval, so that the host sees where the event stands.
+  if (originalId)
+    await commit(ctx, actor, originalId, (event) => ({ ...event, review: 'declined' }));
+  else await commit(ctx, actor, id, (event) => ({ ...event, status: 'cancelled' }));
 }
 
-/** Cancels first, so that those who answered hear of it. */
+export async function cancelEvent(ctx: Context, actor: Actor, id: string): Promise<void> {
+  await callOff(ctx, actor, await requireEditable(ctx, actor, id));
+}
+
 export async function deleteEvent(ctx: Context, actor: Actor, id: string): Promise<void> {
-  const event = await requireEditable(ctx, actor, id);
+  await removeEvent(ctx, actor, await requireEditable(ctx, actor, id));
+}
+
+/** Cancels first, so that those who answered hear of it. The caller has checked the actor's right. */
+export async function removeEvent(ctx: Context, actor: Actor, event: EventRow): Promise<void> {
   const audience = await audienceOf(ctx.stores, event);
-  await cancelEvent(ctx, actor, id);
-  await ctx.stores.events.remove([id]);
+  await callOff(ctx, actor, event);
+  await ctx.stores.events.remove([event.id]);
   await markEventStale(ctx, event, audience);
 }
 

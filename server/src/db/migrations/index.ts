@@ -9,6 +9,7 @@ import { notices } from './008-notices';
 import { weather } from './009-weather';
 import { imports } from './010-imports';
 import { safety } from './011-safety';
+import { curation } from './012-curation';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '009-weather': weather,
   '010-imports': imports,
   '011-safety': safety,
+  '012-curation': curation,
 };

@@ -1,0 +1,48 @@
+/** The curator's desk. */
+import * as z from 'zod';
+import { DESK_FILTERS } from '../vocabulary';
+import { eventDetail } from './event';
+import { id, pageQuery, requiredText } from './fields';
+import { omittable, searchQuery } from './query';
+import { person } from './user';
+
+export const deskQuery = pageQuery.extend({
+  /** Words of the title, venue, town or organiser, in any order. */
+  q: searchQuery,
+  only: omittable(z.enum(DESK_FILTERS)),
+});
+export type DeskQuery = z.infer<typeof deskQuery>;
+
+export const waiting = z.object({ requests: z.int(), reports: z.int() });
+export type Waiting = z.infer<typeof waiting>;
+
+/** A member's event that asks to be published, with all that its public copy would say. */
+export const publicRequest = eventDetail
+  .pick({
+    id: true,
+    title: true,
+    category: true,
+    description: true,
+    organiser: true,
+    link: true,
+    occurrence: true,
+    allDay: true,
+    recurrence: true,
+    recurrenceUntil: true,
+    placeName: true,
+    freeAddress: true,
+    town: true,
+  })
+  .extend({
+    host: person,
+    /** Changes whenever the host edits any of this. */
+    revision: z.string(),
+  });
+export type PublicRequest = z.infer<typeof publicRequest>;
+
+/** Names the revision that the curator read. */
+export const verdict = z.object({ revision: requiredText(64) });
+export type Verdict = z.infer<typeof verdict>;
+
+export const approval = z.object({ copyId: id });
+export type Approval = z.infer<typeof approval>;

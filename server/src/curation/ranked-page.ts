@@ -1,0 +1,35 @@
+import { readCursor, readNumber, writeCursor } from '@debei/core/discovery/cursor';
+import { compareText } from '@debei/core/discovery/listing';
+import { Shortlist } from '@debei/core/discovery/shortlist';
+import type { Page } from '@debei/core/schemas/fields';
+import { refusingBadCursor } from '../catalogue/paging';
+
+const ORDER = 'desk';
+
+export interface Ranked {
+  id: string;
+  rank: number;
+}
+
+export interface PageWanted {
+  cursor?: string;
+  limit: number;
+}
+
+const compare = (a: Ranked, b: Ranked): number => a.rank - b.rank || compareText(a.id, b.id);
+
+function readKey(cursor: string): Ranked {
+  const [rank, id = ''] = readCursor(cursor, ORDER, 2);
+  return { rank: readNumber(rank), id };
+}
+
+/** One page of items that come in any order, lowest rank first. */
+export function rankedPage<Item extends Ranked>(
+  items: Iterable<Item>,
+  { cursor, limit }: PageWanted,
+): Page<Item> {
+  const after = cursor ? refusingBadCursor(() => readKey(cursor)) : null;
+  const shortlist = new Shortlist<Ranked, Item>(compare, limit, after);
+  for (const item of items) shortlist.offer(item);
+  return shortlist.page(({ rank, id }) => writeCursor(ORDER, rank, id));
+}
