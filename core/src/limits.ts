@@ -19,6 +19,7 @@ export const LIMITS = {
   importBytes: 10 * 1024 * 1024,
   importEvents: 20_000,
   page: 100,
+  recommendedRow: 10,
   calendarDays: 100,
   invitees: 500,
   groupMembers: 200,

@@ -12,3 +12,4 @@ export { accountForms } from './accountForms';
 export { importOptions } from '@debei/core/schemas/imports';
 export { eventForm } from './eventForm';
 export { complaint } from '@debei/core/schemas/safety';
+export { placeForm } from './placeForm';

@@ -17,7 +17,9 @@ export interface PinMapProps {
   /** What the pins' counts count. */
   counts: 'events' | 'places';
   selectedId: string | null;
-  onSelect: (pin: Pin | null) => void;
+  onSelect?: (pin: Pin | null) => void;
+  /** A tap on the ground. */
+  onTap?: (position: Position) => void;
   origin?: Position | null;
   /** The height that a preview card covers. */
   bottomInset?: number;

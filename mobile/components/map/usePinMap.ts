@@ -79,7 +79,7 @@ export function usePinMap(
 
   function select(pin: Pin | null): void {
     setOpened(undefined);
-    onSelect(pin);
+    onSelect?.(pin);
   }
 
   function press(marker: MapMarker): void {

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
+import { CuratorsOnly } from '@/components/curator/CuratorsOnly';
 import { useOptionalMe } from '@/hooks/useMe';
-import { maySee } from './access';
+import { lacksRole, maySee } from './access';
 
 interface Props {
   route: string;
@@ -10,5 +11,6 @@ interface Props {
 /** Mounts a screen only for those who may see it, and afresh for each account. */
 export function RouteGate({ route, children }: Props) {
   const user = useOptionalMe();
-  return maySee(route, user) && <Fragment key={user?.id}>{children}</Fragment>;
+  if (!maySee(route, user)) return null;
+  return lacksRole(route, user) ? <CuratorsOnly /> : <Fragment key={user?.id}>{children}</Fragment>;
 }

@@ -14,6 +14,10 @@ export const isInside = (route: string): boolean => !isOpen(route) && areaOf(rou
 export const maySee = (route: string, user: User | null): boolean =>
   isOpen(route) || user?.setupDone === isInside(route);
 
+/** The server refuses them too; this spares a member a screen full of errors. */
+export const lacksRole = (route: string, user: User | null): boolean =>
+  areaOf(route) === 'curator' && user?.role !== 'curator';
+
 /** Where to send someone who is on this route, or null to let them stay. */
 export function redirectFrom(route: string, session: SessionState, invite?: string): string | null {
   const { user, destination, changing } = session;

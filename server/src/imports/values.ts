@@ -1,4 +1,5 @@
 /** Single values as organisers write them. Whatever is changed on the way is added to `remarks`. */
+import { parseDegrees } from '@debei/core/degrees';
 import { stripVTControlCharacters } from 'node:util';
 import type { Position } from '@debei/core/distance';
 import type { ImportField, ImportReason } from '@debei/core/import-reasons';
@@ -81,16 +82,9 @@ export function readLink(raw: string, remarks: ImportReason[]): string | null {
   return null;
 }
 
-const degrees = (raw: string): number =>
-  Number(
-    /^([+-]?\d{1,3}(?:[.,]\d+)?(?:e[+-]?\d+)?)\s*°?\s*[NEO]?$/i
-      .exec(raw.normalize('NFKC'))?.[1]
-      ?.replace(',', '.'),
-  );
-
 /** Takes decimal commas. Null if the two are no position. */
 export function parsePosition(rawLat: string, rawLng: string): Position | null {
-  const [lat, lng] = [degrees(rawLat), degrees(rawLng)];
+  const [lat, lng] = [parseDegrees(rawLat), parseDegrees(rawLng)];
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0)
     ? { lat, lng }
     : null;

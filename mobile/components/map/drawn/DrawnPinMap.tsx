@@ -6,7 +6,7 @@ import { View, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/theme/themedStyles';
-import { overviewOf, REGION_CORNERS, toPlane, viewOf } from '../camera';
+import { overviewOf, REGION_CORNERS, shifted, toPlane, viewOf } from '../camera';
 import { MapControls } from '../MapControls';
 import { FACE_SIZE, MarkerFace, OriginFace } from '../MarkerFace';
 import { holdsPin, onlyPin, type MapMarker } from '../markers';
@@ -21,7 +21,7 @@ import { Surface } from './Surface';
 const INSIDE_TOWN_ZOOM = 13;
 
 export function DrawnPinMap(props: Sized<PinMapProps>) {
-  const { pins, selectedId, origin, size } = props;
+  const { pins, selectedId, origin, size, onTap } = props;
   const styles = useStyles();
   const surface = useRef<View>(null);
   const [camera, setCamera] = useState(() => overviewOf(pins, size));
@@ -59,7 +59,12 @@ export function DrawnPinMap(props: Sized<PinMapProps>) {
   const town = camera.zoom >= INSIDE_TOWN_ZOOM ? townAt(camera) : null;
   return (
     <>
-      <Surface ref={surface} rig={rig} onDismiss={() => map.select(null)}>
+      <Surface
+        ref={surface}
+        rig={rig}
+        onDismiss={() => map.select(null)}
+        onTap={(anchor) => onTap?.(shifted(camera, anchor))}
+      >
         <Land camera={camera} size={size} />
         <Names
           camera={camera}

@@ -8,7 +8,8 @@ import type { CameraRig } from './cameraRig';
 
 interface Gestures {
   handlers: GestureResponderHandlers;
-  listenForTap: (listener: () => void) => void;
+  /** The listener learns where the tap was, counted from the middle of the view. */
+  listenForTap: (listener: (anchor: Point) => void) => void;
 }
 
 /** The middle of the fingers on the page, and how far the first two are apart. */
@@ -42,7 +43,7 @@ export function createGestures(
   rig: CameraRig,
   onDragging: (isDragging: boolean) => void,
 ): Gestures {
-  let onTap: (() => void) | undefined;
+  let onTap: ((anchor: Point) => void) | undefined;
   let middle: Point = { x: 0, y: 0 };
   let down: Point = middle;
   let grip: Grip = { ...middle, spread: 0 };
@@ -58,7 +59,7 @@ export function createGestures(
       lastTap && at - lastTap.at < DOUBLE_TAP.ms && distance(down, lastTap) < DOUBLE_TAP.distance;
     lastTap = isSecond ? undefined : { ...down, at };
     if (isSecond) rig.zoom(1, anchorOf(down));
-    else onTap?.();
+    else onTap?.(anchorOf(down));
   }
 
   const responder = PanResponder.create({

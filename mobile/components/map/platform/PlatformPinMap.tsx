@@ -14,7 +14,7 @@ import { StillMarker } from './StillMarker';
 const FLIGHT_MS = 350;
 
 export function PlatformPinMap(props: Sized<PinMapProps>) {
-  const { pins, selectedId, origin, bottomInset = 0, size } = props;
+  const { pins, selectedId, origin, bottomInset = 0, size, onTap } = props;
   const { t } = useTranslation();
   const view = useRef<MapView>(null);
   const [camera, setCamera] = useState(() => overviewOf(pins, size));
@@ -53,7 +53,11 @@ export function PlatformPinMap(props: Sized<PinMapProps>) {
         onRegionChangeComplete={(region) =>
           setCamera(shifted(cameraOf(region, size), { x: 0, y: padding / 2 }))
         }
-        onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && map.select(null)}
+        onPress={({ nativeEvent: { action, coordinate } }) => {
+          if (action === 'marker-press') return;
+          map.select(null);
+          onTap?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+        }}
       >
         {origin && (
           <StillMarker position={origin} accessibilityLabel={t('map.origin')} zIndex={0}>

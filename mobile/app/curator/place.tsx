@@ -1,0 +1,1 @@
+export { PlaceFormScreen as default } from '@/components/curator/PlaceFormScreen';

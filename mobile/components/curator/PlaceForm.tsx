@@ -1,0 +1,91 @@
+import { LIMITS } from '@debei/core/limits';
+import type { Place } from '@debei/core/schemas/place';
+import { PLACE_TYPES } from '@debei/core/vocabulary';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/ui/BackHeader';
+import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { PlaceDraft, PlaceValues } from '@/forms/placeForm';
+import { resolverFor } from '@/forms/resolverFor';
+import { placeMotifs } from '@/theme/motifs';
+import { PositionFields } from './PositionFields';
+import { DESK_PLACES, useSavePlace } from './useSavePlace';
+
+const draftOf = (place: Place | undefined): PlaceDraft => ({
+  name: place?.name ?? '',
+  type: place?.type ?? 'other',
+  address: place?.address ?? '',
+  lat: String(place?.lat ?? ''),
+  lng: String(place?.lng ?? ''),
+  note: place?.note ?? '',
+  partner: place?.partner ?? false,
+});
+
+interface Props {
+  /** The place to change. Without it, the form makes a new one. */
+  id?: string;
+  start?: Place;
+}
+
+export function PlaceForm({ id, start }: Props) {
+  const { t } = useTranslation();
+  const form = useForm<PlaceDraft, unknown, PlaceValues>({
+    defaultValues: draftOf(start),
+    resolver: resolverFor((schemas) => schemas.placeForm),
+  });
+  const { control } = form;
+  const { field: type } = useController({ control, name: 'type' });
+  const { field: partner } = useController({ control, name: 'partner' });
+  const { save, isSaving } = useSavePlace(form, id);
+  const title = t(id ? 'curator.places.edit' : 'curator.places.create');
+
+  return (
+    <Screen
+      header={<BackHeader close title={title} fallback={DESK_PLACES} />}
+      footer={<Button label={t('common.save')} busy={isSaving} onPress={save} />}
+    >
+      <FormTextField control={control} name="name" label={t('curator.place.name')} />
+      <ChoiceChips
+        label={t('curator.place.type')}
+        options={PLACE_TYPES.map((value) => ({
+          value,
+          label: t(`vocabulary.placeType.${value}`),
+          icon: placeMotifs[value].icon,
+        }))}
+        value={type.value}
+        onChange={type.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('curator.place.address')}
+        placeholder={t('curator.place.addressExample')}
+      />
+      <PositionFields form={form} motif={placeMotifs[type.value]} />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('curator.place.note')}
+        placeholder={t('curator.place.noteExample')}
+        limit={LIMITS.placeNote}
+        optional
+        multiline
+      />
+      <RowGroup>
+        <SwitchRow
+          icon={BadgeCheck}
+          title={t('places.partner')}
+          subtitle={t('curator.place.partnerHint')}
+          value={partner.value}
+          onChange={partner.onChange}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

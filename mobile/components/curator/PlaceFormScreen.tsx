@@ -1,0 +1,31 @@
+import type { Place } from '@debei/core/schemas/place';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useGetPlaceQuery } from '@/api/places';
+import { FormFrame, FormSkeleton } from '@/components/eventForm/FormFrame';
+import { QueryState } from '@/components/shell/QueryState';
+import { PlaceForm } from './PlaceForm';
+
+export function PlaceFormScreen() {
+  const { id, copyOf } = useLocalSearchParams<{ id?: string; copyOf?: string }>();
+  const sourceId = id ?? copyOf;
+  return sourceId ? <FromPlace key={sourceId} sourceId={sourceId} id={id} /> : <PlaceForm />;
+}
+
+/** Starts the form from the place as it is now, and then leaves it alone. */
+function FromPlace({ sourceId, id }: { sourceId: string; id?: string }) {
+  const query = useGetPlaceQuery(sourceId, { refetchOnMountOrArgChange: true });
+  const [openedAt] = useState(Date.now);
+  const [start, setStart] = useState<Place>();
+  const { data, isFetching, startedTimeStamp = 0 } = query;
+  if (!start && data && !isFetching && startedTimeStamp >= openedAt) setStart(data);
+
+  if (start) return <PlaceForm id={id} start={start} />;
+  return (
+    <FormFrame>
+      <QueryState query={query} skeleton={<FormSkeleton />}>
+        <FormSkeleton />
+      </QueryState>
+    </FormFrame>
+  );
+}

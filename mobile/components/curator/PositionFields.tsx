@@ -1,0 +1,111 @@
+import { parseDegrees, splitDegrees } from '@debei/core/degrees';
+import type { Position } from '@debei/core/distance';
+import { isFarFromRegion } from '@debei/core/region/towns';
+import House from 'lucide-react-native/icons/house';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { useState } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TownList } from '@/components/location/TownList';
+import { MiniMap } from '@/components/map/MiniMap';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useFieldErrorText } from '@/hooks/useErrorText';
+import type { Motif } from '@/theme/motifs';
+import { space } from '@/theme/tokens';
+import { PositionSheet } from './PositionSheet';
+import type { PlaceFormState } from './useSavePlace';
+
+const AXES = ['lat', 'lng'] as const;
+/** About a metre. */
+const DECIMALS = 5;
+
+interface Props {
+  form: PlaceFormState;
+  motif: Motif;
+}
+
+/** A position by town, by a tap on the map, or typed. */
+export function PositionFields({ form: { control, setValue }, motif }: Props) {
+  const { t } = useTranslation();
+  const errorText = useFieldErrorText();
+  const [sheet, setSheet] = useState<'town' | 'map'>();
+  const close = (): void => setSheet(undefined);
+  const [lat, lng] = useWatch({ control, name: AXES });
+  const typed = { lat: parseDegrees(lat), lng: parseDegrees(lng) };
+  const position = Number.isNaN(typed.lat + typed.lng) || isFarFromRegion(typed) ? null : typed;
+
+  function fill(latitude: string, longitude: string): void {
+    setValue('lat', latitude, { shouldDirty: true, shouldValidate: true });
+    setValue('lng', longitude, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function choose(chosen: Position): void {
+    fill(chosen.lat.toFixed(DECIMALS), chosen.lng.toFixed(DECIMALS));
+    close();
+  }
+
+  return (
+    <Card>
+      <SectionHeading inCard title={t('curator.place.position')} />
+      {position && <MiniMap position={position} motif={motif} />}
+      <View style={[styles.pair, styles.wrapping]}>
+        {(['town', 'map'] as const).map((way) => (
+          <Button
+            key={way}
+            compact
+            variant="secondary"
+            icon={way === 'town' ? House : MapPinned}
+            label={t(`curator.place.by.${way}`)}
+            onPress={() => setSheet(way)}
+            style={styles.button}
+          />
+        ))}
+      </View>
+      <View style={styles.pair}>
+        {AXES.map((name) => (
+          <View key={name} style={styles.half}>
+            <Controller
+              control={control}
+              name={name}
+              render={({ field: { ref, value, onChange, onBlur }, fieldState: { error } }) => (
+                <TextField
+                  ref={ref}
+                  label={t(`curator.place.${name}`)}
+                  inputMode="decimal"
+                  value={value}
+                  onChangeText={(text) => {
+                    const pasted = Math.abs(text.length - value.length) > 1 && splitDegrees(text);
+                    if (pasted) fill(...pasted);
+                    else onChange(text);
+                  }}
+                  onBlur={onBlur}
+                  error={errorText(error?.message)}
+                />
+              )}
+            />
+          </View>
+        ))}
+      </View>
+      {sheet === 'town' && (
+        <Sheet tall title={t('curator.place.by.town')} onClose={close}>
+          <TownList onSelect={choose} />
+        </Sheet>
+      )}
+      {sheet === 'map' && (
+        <PositionSheet start={position} motif={motif} onChoose={choose} onClose={close} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  button: { flexGrow: 1 },
+  half: { flex: 1 },
+});
