@@ -10,7 +10,7 @@ export function memoryAvailabilityStores(db: MemoryDb): ReturnType<typeof availa
         availability.insert([row]);
       },
       remove: async (userId) => void availability.remove({ userId }),
-      ofUser: async (userId) => availability.find({ userId })[0],
+      ofUsers: async (userId) => availability.find({ userId }),
     },
   };
 }

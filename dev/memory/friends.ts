@@ -16,16 +16,16 @@ export function memoryFriendStores(db: MemoryDb): ReturnType<typeof friendStores
     .references('requesterId', users)
     .references('addresseeId', users);
   const blocks = db.table('blocks').references('blockerId', users).references('blockedId', users);
-  const friendsOf = (userId: string) =>
-    users.find({ id: friendIdsIn(db, userId) }).map(({ id, username, displayName, avatarId }) => {
-      const [availability = null] = db.table('availability').find({ userId: id });
-      return { id, username, displayName, avatarId, availability };
-    });
   return {
     friendships: {
       add: async (rows) => friendships.insert(rows),
       friendIds: async (userId) => friendIdsIn(db, userId),
-      friendsOf: async (userIds) => new Map(userIds.map((id) => [id, friendsOf(id)])),
+      // Nothing notes changes here, so everyone counts as changed.
+      news: async (_mark, userIds) => ({
+        mark: 'now',
+        changedUserIds: userIds.flatMap((id) => friendIdsIn(db, id)),
+        friends: userIds.map((id) => [id, friendIdsIn(db, id)]),
+      }),
       // Transactions take turns here anyway.
       lockPeople: async () => {},
       async put(row) {

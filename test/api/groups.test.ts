@@ -116,6 +116,6 @@ describeApi('groups', (server) => {
     expect(await lea.get(path)).toMatchObject({ ownerId: jonas.id, memberIds: [jonas.id, lea.id] });
     expect(await stores.friendships.involving(mara.id)).toEqual([]);
     expect(await stores.blocks.involving(mara.id)).toEqual([]);
-    expect(await stores.availability.ofUser(mara.id)).toBeUndefined();
+    expect(await stores.availability.ofUsers([mara.id])).toEqual([]);
   });
 });

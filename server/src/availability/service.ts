@@ -12,7 +12,7 @@ export async function currentAvailability(
   { stores, clock }: Context,
   userId: string,
 ): Promise<Availability | null> {
-  const stored = await stores.availability.ofUser(userId);
+  const [stored] = await stores.availability.ofUsers([userId]);
   return stored && isCurrent(stored, clock.now()) ? stored : null;
 }
 

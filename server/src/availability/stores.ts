@@ -1,5 +1,6 @@
 import type { Availability } from '@debei/core/schemas/availability';
 import type { Db } from '../db/database';
+import { anyOf } from '../db/sql';
 
 export const availabilityStores = (db: Db) => ({
   availability: {
@@ -16,8 +17,8 @@ export const availabilityStores = (db: Db) => ({
       await db.deleteFrom('availability').where('userId', '=', userId).execute();
     },
 
-    /** It may have ended. */
-    ofUser: (userId: string): Promise<Availability | undefined> =>
-      db.selectFrom('availability').selectAll().where('userId', '=', userId).executeTakeFirst(),
+    /** They may have ended. */
+    ofUsers: (userIds: readonly string[]): Promise<Availability[]> =>
+      db.selectFrom('availability').selectAll().where('userId', '=', anyOf(userIds)).execute(),
   },
 });

@@ -16,7 +16,7 @@ export async function suggestFor(
   const { stores, clock } = ctx;
   const friendship = await stores.friendships.between([viewer.id, friendId]);
   if (friendship?.status !== 'accepted') throw new Refusal('not_found');
-  const free = await stores.availability.ofUser(friendId);
+  const [free] = await stores.availability.ofUsers([friendId]);
   const rest = free && restOf(free, clock.now());
   if (!rest) return [];
 

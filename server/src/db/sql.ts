@@ -4,6 +4,12 @@ import type { Database, Db } from './database';
 /** `.where('id', '=', anyOf(ids))`: one parameter however long the list, and it may be empty. */
 export const anyOf = <Value>(values: readonly Value[]): RawBuilder<Value> => sql`any(${values})`;
 
+/** Rows whose "changedBy" is a transaction that the snapshot `mark` could not see yet. */
+export const changedSince = (mark: string | null): RawBuilder<boolean> =>
+  sql`"changedBy" >= pg_snapshot_xmin(${mark})
+    and "changedBy" < pg_snapshot_xmax(pg_current_snapshot())
+    and not pg_visible_in_snapshot("changedBy", ${mark})`;
+
 /** Any number of whole rows as one parameter, for `insertInto(table).expression(...)`. */
 export const rowsOf = <Table extends keyof Database>(
   table: Table,

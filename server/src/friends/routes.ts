@@ -11,6 +11,7 @@ import { person } from '@debei/core/schemas/user';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { block, listBlocked, unblock } from './blocks';
+import { listFriends } from './list';
 import {
   acceptRequest,
   declineRequest,
@@ -19,7 +20,7 @@ import {
   requestFriendship,
   withdrawRequest,
 } from './requests';
-import { listFriends, unfriend } from './service';
+import { unfriend } from './service';
 
 export function friendRoutes(api: Api, ctx: Context): void {
   api.get(

@@ -1,9 +1,7 @@
-import type { Instant } from '@debei/core/time';
-import type { Mood } from '@debei/core/vocabulary';
 import { sql, type Expression } from 'kysely';
 import type { Db } from '../db/database';
-import { anyOf, insertRows } from '../db/sql';
-import type { BlockRow, FriendRow, FriendshipRow } from './tables';
+import { anyOf, changedSince, insertRows } from '../db/sql';
+import type { BlockRow, FriendNews, FriendshipRow } from './tables';
 
 /** The ids of someone's accepted friends, for use inside other queries. */
 export const selectFriendIds = (db: Db, userId: string | Expression<string>) => {
@@ -14,19 +12,12 @@ export const selectFriendIds = (db: Db, userId: string | Expression<string>) => 
     .unionAll(accepted.select('requesterId as id').where('addresseeId', '=', userId));
 };
 
-const instantIn = (column: string) =>
-  sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
-type FreeJson = [from: Instant, to: Instant, mood: Mood | null, note: string | null];
-type FriendJson = [string, string, string, string | null, FreeJson | null];
-
-const readFriend = ([id, username, displayName, avatarId, free]: FriendJson): FriendRow => ({
-  id,
-  username,
-  displayName,
-  avatarId,
-  availability: free && { userId: id, from: free[0], to: free[1], mood: free[2], note: free[3] },
-});
+/** Pairs of a person's id and their friends' ids, for use inside JSON. */
+export const friendIdsOfEach = (db: Db, userIds: readonly string[]): Expression<unknown> =>
+  sql`array(
+    select json_build_array(person, array${selectFriendIds(db, sql.ref<string>('person'))})
+    from unnest(${userIds}::uuid[]) person
+  )`;
 
 export const friendStores = (db: Db) => ({
   friendships: {
@@ -36,19 +27,13 @@ export const friendStores = (db: Db) => ({
     friendIds: async (userId: string): Promise<string[]> =>
       (await selectFriendIds(db, userId).execute()).map(({ id }) => id),
 
-    /** Each person's friends arrive as one JSON value, which is far cheaper to read than rows. */
-    async friendsOf(userIds: readonly string[]): Promise<Map<string, FriendRow[]>> {
-      const { rows } = await sql<{ id: string; friends: FriendJson[] | null }>`
-        select asking.id, (
-          select json_agg(json_build_array(
-            users.id, username, "displayName", "avatarId",
-            (select json_build_array(${instantIn('from')}, ${instantIn('to')}, mood, note)
-              from availability where "userId" = users.id)
-          ))
-          from ${selectFriendIds(db, sql.ref<string>('asking.id'))} friends join users using (id)
-        ) as friends
-        from unnest(${userIds}::uuid[]) asking (id)`.execute(db);
-      return new Map(rows.map(({ id, friends }) => [id, friends?.map(readFriend) ?? []]));
+    /** Whose name, picture or availability changed since an earlier `mark`, and some people's friends. */
+    async news(mark: string | null, userIds: readonly string[]): Promise<FriendNews> {
+      const news = sql<FriendNews>`json_build_object(
+        'mark', pg_current_snapshot()::text,
+        'changedUserIds', array(select "userId" from "personChanges" where ${changedSince(mark)}),
+        'friends', ${friendIdsOfEach(db, userIds)})`;
+      return (await db.selectNoFrom(news.as('news')).executeTakeFirstOrThrow()).news;
     },
 
     /** In a transaction: whatever changes between these people takes turns. */

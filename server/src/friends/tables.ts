@@ -1,16 +1,16 @@
 import type { Bond } from '@debei/core/friendship';
-import type { Availability } from '@debei/core/schemas/availability';
 import type { Instant } from '@debei/core/time';
-import type { PersonRow } from '../accounts/tables';
 
 export interface FriendshipRow extends Bond {
   id: string;
   createdAt: Instant;
 }
 
-export interface FriendRow extends PersonRow {
-  /** It may have ended. */
-  availability: Availability | null;
+export interface FriendNews {
+  /** Stands for this moment, to ask from next time. */
+  mark: string;
+  changedUserIds: string[];
+  friends: [userId: string, friendIds: string[]][];
 }
 
 export interface BlockRow {
