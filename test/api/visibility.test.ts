@@ -1,0 +1,63 @@
+import { features } from '@debei/server/features';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { describeApi } from '../support/use-server';
+import { WITH_LINK, WITHOUT_LINK, type Probes } from './visibility/probes';
+import { AUDIENCES, ROLES, setScene, type Kind, type Role } from './visibility/scene';
+
+/** These neither take nor give a member's event, other than the one that the caller creates. */
+const REVEALING_NOTHING = `
+  OPTIONS *, GET /api/openapi.json, GET /api/health, GET /api/legal
+  POST /api/auth/magic-link, POST /api/auth/logout
+  GET /api/me, PATCH /api/me, DELETE /api/me, PUT /api/me/password, PUT /api/me/push-token
+  PUT /api/me/avatar, DELETE /api/me/avatar, GET /api/avatars/:id
+  GET /api/availability, PUT /api/availability, DELETE /api/availability
+  GET /api/friends, DELETE /api/friends/:id, GET /api/friends/code, GET /api/people/:username
+  GET /api/friends/requests, POST /api/friends/requests, DELETE /api/friends/requests/:id
+  POST /api/friends/requests/:id/accept, POST /api/friends/requests/:id/decline
+  GET /api/blocks, PUT /api/blocks/:id, DELETE /api/blocks/:id
+  GET /api/groups, POST /api/groups, GET /api/groups/:id, PATCH /api/groups/:id
+  DELETE /api/groups/:id, POST /api/groups/:id/members, DELETE /api/groups/:id/members/:userId
+  POST /api/events, GET /api/weather/preview
+  GET /api/places, GET /api/places/pins, POST /api/places
+  PATCH /api/places/:id, DELETE /api/places/:id
+  POST /api/imports, GET /api/imports/sources, GET /api/imports/:id, POST /api/imports/:id/confirm
+  GET /api/curation/waiting, GET /api/curation/suspensions, DELETE /api/curation/suspensions/:id
+`;
+
+describeApi('who learns of an event', (server) => {
+  async function tryAll(probes: Probes, kind: Kind) {
+    const scene = await setScene(server, kind);
+    onTestFinished(scene.strike);
+    const edits = (role: Role) => scene.people[role] === scene.editor;
+    for (const [name, [rule, attempt]] of Object.entries(probes)) {
+      const tryAs = (roles: Role[]) =>
+        Promise.all(roles.map(async (role) => [role, await attempt(scene, role, name)]));
+      // The one who may change the event goes last, so that the others find it unchanged.
+      const outcomes = [
+        ...(await tryAs(ROLES.filter((role) => !edits(role)))),
+        ...(await tryAs(ROLES.filter(edits))),
+      ];
+      expect
+        .soft(Object.fromEntries(outcomes), name)
+        .toEqual(Object.fromEntries(ROLES.map((role) => [role, rule(role, kind)])));
+    }
+  }
+
+  describe.each(Object.keys(AUDIENCES) as Kind[])('%s', (kind) => {
+    it('without its link', () => tryAll(WITHOUT_LINK, kind));
+    it('with its link', () => tryAll(WITH_LINK, kind));
+  });
+
+  it('knows every route and socket event', () => {
+    const served = server.routes.flatMap(({ method, url }) =>
+      [method].flat().flatMap((verb) => (verb === 'HEAD' ? [] : `${verb} ${url}`)),
+    );
+    for (const { socket } of Object.values(features))
+      socket?.(server.ctx)({ on: (name) => served.push(name) });
+    const known = [
+      ...Object.keys({ ...WITHOUT_LINK, ...WITH_LINK }),
+      ...REVEALING_NOTHING.trim().split(/\s*[,\n]\s*/),
+    ];
+    expect(served.filter((name) => !known.includes(name))).toEqual([]);
+  });
+});

@@ -1,0 +1,213 @@
+/** Every way to learn of an event, and what each person must get from it. */
+import { send } from '../../support/chat';
+import { askForMail } from '../../support/mailbox';
+import { AUDIENCES, DAY, NEXT_WEEK, PASSWORD, type Kind, type Role, type Scene } from './scene';
+
+/** `ok`, `absent` from a list, or the code of a refusal. */
+type Outcome = string;
+type Rule = (role: Role, kind: Kind) => Outcome;
+type Attempt = (scene: Scene, role: Role, name: string) => Promise<Outcome>;
+export type Probes = Record<string, [Rule, Attempt]>;
+
+const sees = (role: Role, kind: Kind) => AUDIENCES[kind].includes(role);
+const reviews = (role: Role, kind: Kind) => role === 'curator' && kind === 'public-request';
+const isListed = (kind: Kind) => kind === 'public' || kind === 'copied';
+
+/** Only those who may read the event are told that they lack a right. */
+const only =
+  (may: typeof sees): Rule =>
+  (role, kind) => {
+    if (may(role, kind)) return 'ok';
+    return sees(role, kind) || reviews(role, kind) ? 'forbidden' : 'not_found';
+  };
+const readers = only((role, kind) => sees(role, kind) || reviews(role, kind));
+const audience = only(sees);
+const editor = only((role, kind) => role === (kind === 'public' ? 'curator' : 'host'));
+const anyone: Rule = () => 'ok';
+const notShutOut: Rule = (role, kind) =>
+  role === 'blocked' && kind !== 'public' ? 'link_gone' : 'ok';
+
+const presence = (isThere: boolean): Outcome => (isThere ? 'ok' : 'absent');
+const shownToAudience: Rule = (role, kind) => presence(sees(role, kind));
+const shownIfListed: Rule = (role, kind) => presence(isListed(kind) && sees(role, kind));
+const forCurators =
+  (rule: Rule): Rule =>
+  (role, kind) =>
+    role === 'curator' ? rule(role, kind) : 'forbidden';
+// The probe names a revision that nobody read, so the request stays open.
+const verdict = forCurators((role, kind) =>
+  reviews(role, kind) ? 'request_changed' : 'not_found',
+);
+
+const mentions = ({ event, secret }: Scene, reply: unknown) =>
+  presence(new RegExp(`${event.id}|${event.chatChannelId}|${secret}`).test(JSON.stringify(reply)));
+
+function request(scene: Scene, role: Role, route: string, body?: unknown) {
+  const [method, path] = route
+    .replace('/places/:id', `/places/${scene.place.id}`)
+    .replace('/friends/:id', `/friends/${scene.bystander.id}`)
+    .replace(':id', scene.event.id)
+    .replace(':userId', scene.bystander.id)
+    .replace(':token', scene.token)
+    .replace(':day', NEXT_WEEK)
+    .split(' /api');
+  return scene.people[role].request(method, path, body);
+}
+
+const call =
+  (body?: (scene: Scene) => unknown): Attempt =>
+  async (scene, role, route) => {
+    const reply = await request(scene, role, route, body?.(scene));
+    return reply.status < 400 ? 'ok' : reply.body.code;
+  };
+
+const list =
+  (query = ''): Attempt =>
+  async (scene, role, route) => {
+    const { status, body } = await request(scene, role, route + query);
+    return status < 400 ? mentions(scene, body) : body.code;
+  };
+
+const emit =
+  (payload: (scene: Scene) => unknown): Attempt =>
+  async (scene, role, name) =>
+    (await scene.sockets[role].emitWithAck(name, payload(scene))).code ?? 'ok';
+
+const calendar = list(`?from=${DAY}&to=${NEXT_WEEK}`);
+
+const finding: Probes = {
+  'GET /api/events': [shownIfListed, list()],
+  'GET /api/events/recommended': [shownIfListed, list()],
+  'GET /api/events/pins': [
+    (_role, kind) => presence(isListed(kind)),
+    async ({ people }, role) => presence((await people[role].get('/events/pins')).items.length > 0),
+  ],
+  'GET /api/friends/:id/suggestions': [(_role, kind) => presence(kind === 'public'), list()],
+  'GET /api/places': [
+    (_role, kind) => presence(isListed(kind)),
+    async ({ people }, role) =>
+      presence((await people[role].get('/places')).items.some(({ eventCount }) => eventCount > 0)),
+  ],
+  'GET /api/places/:id': [shownToAudience, list()],
+  'GET /api/places/:id/events': [shownToAudience, list()],
+  'GET /api/calendar/invitations': [(role) => presence(role === 'invitee'), list()],
+  // It leaves out what the calendar itself lists, so the two count as one.
+  'GET /api/calendar/:day/public': [
+    shownToAudience,
+    async (scene, role, route) => {
+      const outcome = await list()(scene, role, route);
+      return outcome === 'absent' ? calendar(scene, role, 'GET /api/calendar') : outcome;
+    },
+  ],
+  'GET /api/weather/chips': [shownToAudience, list(`?dates=:id:${DAY}`)],
+  'GET /api/events/:id': [readers, call()],
+  'GET /api/events/:id/weather': [readers, call()],
+  'GET /api/events/:id/calendar.ics': [audience, call()],
+  watch: [readers, emit(({ event }) => ({ eventId: event.id }))],
+};
+
+const curating: Probes = {
+  'GET /api/curation/events': [forCurators((_role, kind) => presence(kind === 'public')), list()],
+  'GET /api/curation/requests': [
+    forCurators((role, kind) => presence(reviews(role, kind))),
+    list(),
+  ],
+  'POST /api/curation/requests/:id/approve': [verdict, call(() => ({ revision: 'unread' }))],
+  'POST /api/curation/requests/:id/decline': [verdict, call(() => ({ revision: 'unread' }))],
+  'GET /api/curation/reports': [forCurators(() => 'absent'), list()],
+  'POST /api/curation/reports/:id/decision': [
+    forCurators(() => 'already_decided'),
+    call(() => ({ remove: true, suspend: false })),
+  ],
+  'POST /api/reports': [
+    (role, kind) => (role === 'host' && kind !== 'public' ? 'thats_you' : readers(role, kind)),
+    call(({ event }) => ({ target: { kind: 'event', id: event.id }, reason: 'spam' })),
+  ],
+};
+
+const takingPart: Probes = {
+  'POST /api/events/:id/rsvp': [audience, call(() => ({ answer: 'going' }))],
+  'GET /api/calendar': [shownToAudience, calendar],
+  'GET /api/chats': [shownToAudience, list()],
+  'GET /api/me/export': [
+    shownToAudience,
+    // One's own old invitations keep the event's id, which tells nothing new.
+    async ({ people, secret }, role) =>
+      presence(JSON.stringify(await people[role].get('/me/export')).includes(secret)),
+  ],
+  join: [audience, emit(({ event }) => ({ channelId: event.chatChannelId }))],
+  message: [
+    audience,
+    async ({ sockets, event }, role) =>
+      (await send(sockets[role], { channelId: event.chatChannelId, text: 'Hi' })).code ?? 'ok',
+  ],
+  'GET /api/events/:id/messages': [audience, call()],
+  'GET /api/events/:id/chat': [audience, call()],
+  'PATCH /api/events/:id/chat': [audience, call(() => ({ muted: true }))],
+  'PUT /api/events/:id/chat/read': [audience, call(() => ({ seq: 1 }))],
+  'DELETE /api/events/:id/chat/membership': [audience, call()],
+  'PUT /api/events/:id/chat/membership': [audience, call()],
+  'POST /api/events/:id/invite-link': [audience, call()],
+  'DELETE /api/events/:id/rsvp': [audience, call()],
+};
+
+const hosting: Probes = {
+  'POST /api/events/:id/guests': [
+    only((role, kind) => role === 'host' || kind === 'public'),
+    call(({ bystander }) => ({ inviteeIds: [bystander.id] })),
+  ],
+  'DELETE /api/events/:id/guests/:userId': [
+    only((role, kind) => role === 'host' && kind !== 'public'),
+    call(),
+  ],
+  'PATCH /api/events/:id': [editor, call(() => ({ description: 'Bring a ball' }))],
+  'PUT /api/events/:id/skipped-dates/:day': [editor, call()],
+  'DELETE /api/events/:id/skipped-dates/:day': [editor, call()],
+  'DELETE /api/events/:id/invite-link': [editor, call()],
+  'POST /api/events/:id/cancel': [editor, call()],
+  'DELETE /api/events/:id': [editor, call()],
+};
+
+/** All that a socket was sent so far: the reply to `watch` comes after it. */
+const overhear: Attempt = async (scene, role, name) => {
+  await scene.sockets[role].emitWithAck('watch', { eventId: null });
+  return mentions(scene, scene.sockets[role].heard(name));
+};
+
+/** In this order, on one scene: they answer before they chat, and the event is deleted last. */
+export const WITHOUT_LINK: Probes = {
+  ...finding,
+  ...curating,
+  ...takingPart,
+  ...hosting,
+  'message:new': [shownToAudience, overhear],
+  stale: [shownToAudience, overhear],
+};
+
+/** A link is the key: whoever holds it gets in, unless the host has shut them out. */
+export const WITH_LINK: Probes = {
+  'GET /i/:token': [
+    anyone,
+    async (scene) =>
+      mentions(scene, await (await fetch(`${scene.server.url}/i/${scene.token}`)).text()),
+  ],
+  'GET /api/invites/:token': [anyone, call()],
+  'POST /api/invites/:token/accept': [notShutOut, call()],
+  'POST /api/auth/password': [
+    notShutOut,
+    async ({ server, people, token }, role) => {
+      const credentials = { email: people[role].email, password: PASSWORD, inviteToken: token };
+      const { invite } = await server.anonymous.post('/auth/password', credentials);
+      return invite ? 'ok' : 'link_gone';
+    },
+  ],
+  'POST /api/auth/verify': [
+    notShutOut,
+    async ({ server, people, token }, role) => {
+      const { email } = people[role];
+      const { code } = await askForMail(server, email, { inviteToken: token });
+      const { invite } = await server.anonymous.post('/auth/verify', { email, code });
+      return invite ? 'ok' : 'link_gone';
+    },
+  ],
+};
