@@ -4,6 +4,7 @@ import { between, oneOf } from './dice';
 import { LOGINS, madeUpPeople } from './people';
 import { madeUpPlaces } from './places';
 import { madeUpEvents } from './public-events';
+import { seedReport } from './reports';
 import { seedSocialLife } from './social-life';
 
 /** Fills empty stores with a made-up Saarland, relative to today. */
@@ -36,4 +37,9 @@ export async function seedOnce(ctx: Context): Promise<void> {
   });
   await catalogue.refresh();
   await seedSocialLife(ctx, cast, places);
+  const concert = events.find(
+    ({ category, startAt, status }) =>
+      category === 'concert' && startAt > now && status === 'active',
+  );
+  if (concert && crowd[0]) await seedReport(ctx, concert, { author: crowd[0], reporter: cast.lea });
 }

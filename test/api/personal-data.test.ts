@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { say } from '../support/chat';
 import { at } from '../support/clock';
+import { publish, report } from '../support/curation';
 import { askForMail, signIn } from '../support/mailbox';
 import { useServer } from '../support/use-server';
 
@@ -77,6 +78,17 @@ async function busyMember(name: string) {
   await server.ctx.stores.reminders.claim([
     { eventId: quiz.id, userId: id, dueAt: at('2027-06-05 16:00'), startAt },
   ]);
+  await report(member, 'person', pest, { note: `He follows ${name}` });
+  await report(friend, 'event', party);
+  await report(stranger, 'person', { id });
+  // Deleting it leaves a cancelled public copy that is no longer linked to it.
+  const sale = await member.post('/events', {
+    title: `Yard sale of ${name}`,
+    startAt,
+    visibility: 'public-request',
+  });
+  await publish(await server.curator(), sale);
+  await member.delete(`/events/${sale.id}`);
   await askForMail(server, member.user.email);
   return { member, friend, stranger, party, quiz };
 }
@@ -115,6 +127,8 @@ test("the download holds all of a member's data, and no secret or other people's
     devices: [{ platform: 'ios' }],
     chatPushes: [{ eventId: party.id }],
     reminders: [{ eventId: quiz.id }],
+    publishedEvents: [{ eventId: expect.any(String) }],
+    reports: [{ kind: 'person', note: 'He follows walburga' }],
     sharedLinks: [{ eventId: party.id }],
     invitationsReceived: [{ eventId: quiz.id }],
   });
@@ -141,6 +155,8 @@ test('after the purge no table knows the member, and their new account is untouc
       'devices',
       'pushWindows',
       'reminders',
+      'reports',
+      'publications',
     ]),
   );
 

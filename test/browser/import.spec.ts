@@ -47,10 +47,10 @@ test('a curator imports 300 events and recommends one, and a member sees it firs
   );
   expect((await curator.get('/events?q=Hausmusik')).items).toMatchObject([{ placeId: hall.id }]);
 
-  const {
-    items: [pick],
-  } = await curator.get('/events?q=Konzert 237');
-  await curator.patch(`/events/${pick.id}`, { recommended: true });
+  await desk.getByRole('button', { name: 'Done' }).click();
+  await desk.getByRole('searchbox', { name: 'Search public events' }).fill('konzert 237');
+  await desk.getByRole('switch', { name: 'Recommend Konzert 237' }).click();
+  await expect.poll(async () => (await curator.get('/events/recommended')).items).toHaveLength(1);
   const discover = await open('/', { as: await server.member('Mara') });
   await expect(discover.getByRole('region', { name: 'Recommended' })).toContainText('Konzert 237');
   await expect(shown(discover, /^Konzert \d+$/).nth(1)).toBeVisible();

@@ -14,11 +14,9 @@ export function PlaceFormScreen() {
 
 /** Starts the form from the place as it is now, and then leaves it alone. */
 function FromPlace({ sourceId, id }: { sourceId: string; id?: string }) {
-  const query = useGetPlaceQuery(sourceId, { refetchOnMountOrArgChange: true });
-  const [openedAt] = useState(Date.now);
+  const query = useGetPlaceQuery(sourceId);
   const [start, setStart] = useState<Place>();
-  const { data, isFetching, startedTimeStamp = 0 } = query;
-  if (!start && data && !isFetching && startedTimeStamp >= openedAt) setStart(data);
+  if (!start && query.data && !query.isFetching) setStart(query.data);
 
   if (start) return <PlaceForm id={id} start={start} />;
   return (

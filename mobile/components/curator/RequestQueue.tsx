@@ -20,6 +20,11 @@ export function RequestQueue() {
   const [reading, setReading] = useState<PublicRequest>();
   useFollowCount('requests', query);
 
+  async function readAgain(): Promise<void> {
+    const current = itemsOf((await query.refetch()).data?.pages);
+    setReading((read) => current.find(({ id }) => id === read?.id));
+  }
+
   return (
     <>
       <PagedList
@@ -42,7 +47,13 @@ export function RequestQueue() {
           />
         }
       />
-      {reading && <RequestSheet request={reading} onClose={() => setReading(undefined)} />}
+      {reading && (
+        <RequestSheet
+          request={reading}
+          onOutdated={() => void readAgain()}
+          onClose={() => setReading(undefined)}
+        />
+      )}
     </>
   );
 }

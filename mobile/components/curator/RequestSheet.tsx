@@ -26,11 +26,13 @@ import { ButtonPair } from './ButtonPair';
 
 interface Props {
   request: PublicRequest;
+  /** The server refused, since this is no longer how the request stands. */
+  onOutdated: () => void;
   onClose: () => void;
 }
 
 /** Shows, uncut, everything that approving would publish. */
-export function RequestSheet({ request, onClose }: Props) {
+export function RequestSheet({ request, onOutdated, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const write = useWrite();
@@ -44,8 +46,7 @@ export function RequestSheet({ request, onClose }: Props) {
       })
     : t('invite.link.weekly');
 
-  // A refusal means that this is no longer how the request stands.
-  const onError = (error: RequestError): void => void (isTransient(error) || onClose());
+  const onError = (error: RequestError): void => void (isTransient(error) || onOutdated());
 
   const publish = (): Promise<boolean> =>
     write(() => approve({ id, revision }), {

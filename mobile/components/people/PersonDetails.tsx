@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { FreeLine } from '@/components/availability/FreeLine';
 import { useFreeFriends } from '@/components/availability/useFreeFriends';
 import { usePlan } from '@/components/availability/usePlan';
+import { ReportAction } from '@/components/safety/ReportAction';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -86,6 +87,7 @@ export function PersonDetails({ person, onLeave, children }: Props) {
               onPress={() => actions.block(person)}
             />
           )}
+          <ReportAction target={{ kind: 'person', id: person.id }} />
         </RowGroup>
       )}
     </>

@@ -57,6 +57,8 @@ export async function exportAccount(
     messages: await rows('chatMessages', 'authorId', ['eventId', 'text', 'sentAt', 'removed']),
     chatPushes: await rows('pushWindows', 'userId', ['eventId', 'nextAt']),
     reminders: await rows('reminders', 'userId', ['eventId', 'dueAt']),
+    publishedEvents: await rows('publications', 'authorId', ['eventId']),
+    reports: await rows('reports', 'reporterId', ['kind', 'reason', 'note', 'createdAt']),
     imports: await rows('importRuns', 'curatorId', ['options', 'state', 'createdAt']),
   };
   const events = await visibleAmong(stores, viewer, await stores.events.byIds(distinct(eventIds)));

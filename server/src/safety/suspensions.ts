@@ -3,6 +3,7 @@ import type { SuspendedPerson } from '@debei/core/schemas/safety';
 import { msOf } from '@debei/core/time';
 import { presentPerson } from '../accounts/people';
 import { endSessions } from '../accounts/sessions';
+import { clearAvailability } from '../availability/service';
 import type { Context } from '../context';
 import { rankedPage, type PageWanted } from '../curation/ranked-page';
 import { Refusal } from '../refusal';
@@ -16,6 +17,7 @@ export async function suspendAccount(ctx: Context, id: string): Promise<void> {
     await stores.users.update(id, { suspendedAt: user.suspendedAt ?? ctx.clock.now() });
   });
   await endSessions(ctx, id);
+  await clearAvailability(ctx, id);
 }
 
 export async function liftSuspension({ stores }: Context, id: string): Promise<void> {

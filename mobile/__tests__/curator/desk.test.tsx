@@ -1,0 +1,89 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ReportAction } from '@/components/safety/ReportAction';
+import { anEventDetail } from '../support/events';
+import { renderApp } from '../support/renderApp';
+import { renderScreen } from '../support/renderScreen';
+import { page, refusal } from '../support/server';
+import { showMap } from '../support/showMap';
+import { aUser } from '../support/users';
+
+const user = aUser({ role: 'curator' });
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+it('refuses a member without asking the server', async () => {
+  const { server } = await renderApp('/curator');
+  expect(await screen.findByText('For curators only')).toBeOnTheScreen();
+  expect(server.requestsTo('GET /curation/events')).toEqual([]);
+});
+
+it('lights the star at once, and puts it out if saving fails', async () => {
+  let respond;
+  const reply = new Promise((resolve) => (respond = resolve));
+  const event = anEventDetail({ title: 'Jazz night', days: ['2099-06-05'] });
+  await renderApp('/curator', {
+    user,
+    routes: {
+      'GET /curation/waiting': { requests: 2, reports: 0 },
+      'GET /curation/events': page([{ ...event, ...event.occurrence }]),
+      'PATCH /events/:id': () => reply,
+    },
+  });
+  const name = 'Recommend Jazz night';
+  expect(await screen.findByRole('tab', { name: 'Requests, 2 wait for you' })).toBeOnTheScreen();
+  await press('switch', name);
+  expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
+  respond(refusal('internal'));
+  expect(await screen.findByRole('switch', { name, checked: false })).toBeOnTheScreen();
+});
+
+it('moves a place by a tap on the platform’s map, and sends only what changed', async () => {
+  const place = {
+    id: '1',
+    name: 'Alte Werft',
+    type: 'club',
+    address: 'Uferweg 1',
+    lat: 49.235,
+    lng: 6.997,
+    note: null,
+    partner: true,
+  };
+  const { server } = await renderApp('/curator/place?id=1', {
+    user,
+    routes: { 'GET /places/1': place, 'PATCH /places/1': refusal('internal') },
+  });
+  fireEvent.changeText(await screen.findByLabelText('Latitude'), '');
+  await press('button', 'Pick on map');
+  await showMap();
+  fireEvent.press(await screen.findByTestId('platform-map'), {
+    nativeEvent: { coordinate: { latitude: 49.4412345, longitude: 6.64 } },
+  });
+  await press('button', 'Use this position');
+  await press('button', 'Save');
+
+  await screen.findByText('Something went wrong on our side.');
+  expect(server.requestsTo('PATCH /places/1').map(({ body }) => body)).toEqual([
+    { lat: 49.44123, lng: 6.64 },
+  ]);
+  expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('49.44123');
+});
+
+it('keeps a report that could not be sent', async () => {
+  const target = { kind: 'person', id: 'troll' } as const;
+  const { server } = renderScreen(<ReportAction target={target} />, {
+    routes: { 'POST /reports': refusal('too_many_reports') },
+  });
+  await press('button', 'Report person');
+  expect(await screen.findByRole('button', { name: 'Send report' })).toBeDisabled();
+  await press('radio', 'Threat or danger');
+  expect(screen.getByText(/call the police on 110/)).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText(/What should we know/), ' He waits outside ');
+  await press('button', 'Send report');
+
+  await screen.findByText('You can send up to 10 reports an hour.');
+  expect(server.requestsTo('POST /reports')[0].body).toEqual({
+    target,
+    reason: 'danger',
+    note: 'He waits outside',
+  });
+  expect(screen.getByDisplayValue(' He waits outside ')).toBeOnTheScreen();
+});
