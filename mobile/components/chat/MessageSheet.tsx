@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { ReportAction } from '@/components/safety/ReportAction';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -51,6 +52,7 @@ export function MessageSheet({ row, onClose }: Props) {
             onPress={() => void Linking.openURL(href)}
           />
         ))}
+        {row.id && <ReportAction target={{ kind: 'message', id: row.id }} onClosed={onClose} />}
       </RowGroup>
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import { find } from 'linkifyjs';
 
-export interface Piece {
+interface Piece {
   text: string;
   href?: string;
 }

@@ -62,7 +62,6 @@ export const chat: typeof english = {
     options: 'Optionen zur Nachricht',
     copy: 'Text kopieren',
     copied: 'Text kopiert',
-    report: 'Nachricht melden',
     openLink: 'Link öffnen',
     discard: 'Diese Nachricht verwerfen?',
   },

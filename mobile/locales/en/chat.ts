@@ -56,7 +56,6 @@ export const chat = {
     options: 'Message options',
     copy: 'Copy text',
     copied: 'Text copied',
-    report: 'Report message',
     openLink: 'Open link',
     discard: 'Discard this message?',
   },
