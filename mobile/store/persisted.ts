@@ -27,5 +27,9 @@ export function persisted<Path extends string, State extends object>(
     migrate: async (stored, version) => (stored?._persist.version === version ? stored : undefined),
   };
   // The wrapper only adds its `_persist` bookkeeping, which is of no use to selectors.
-  return { reducerPath, reducer: persistReducer(config, reducer) as unknown as Reducer<State> };
+  const wrapped = persistReducer(config, reducer) as unknown as Reducer<State>;
+  // A slice that is added late may get the order to restore as its first action, and would
+  // then start from an empty object.
+  const initialState = reducer(undefined, { type: 'init' });
+  return { reducerPath, reducer: (state = initialState, action) => wrapped(state, action) };
 }

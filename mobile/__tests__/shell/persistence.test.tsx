@@ -28,6 +28,15 @@ test('a slice that is added after the start is restored, and kept for the next s
   expect(selectCounter(second.store.getState()).count).toBe(6);
 });
 
+test('a slice that is added after the start with nothing stored has its initial state', async () => {
+  const { store } = await start('/');
+  await pass(100);
+  const lamp = createSlice({ name: 'lamp', initialState: { isOn: true }, reducers: {} });
+  const selectLamp = addSlice(lamp, { version: 1 });
+  await pass(100);
+  expect(selectLamp(store.getState()).isOn).toBe(true);
+});
+
 test('the chosen language outlasts a sign-out and a restart', async () => {
   const first = await start('/');
   act(() => void first.store.dispatch(languageChosen('de')));

@@ -1,1 +1,1 @@
-export { View as default } from 'react-native';
+export { CalendarScreen as default } from '@/components/calendar/CalendarScreen';

@@ -1,3 +1,46 @@
 import type { calendar as english } from '../en/calendar';
 
-export const calendar: typeof english = {};
+export const calendar: typeof english = {
+  week: { previous: 'Vorige Woche', next: 'Nächste Woche', toggle: 'Ganzen Monat zeigen' },
+  month: { previous: 'Voriger Monat', next: 'Nächster Monat', toggle: 'Eine Woche zeigen' },
+  sources: 'Was der Kalender zeigt',
+  source: { own: 'Meine', friends: 'Freunde', public: 'Öffentlich' },
+  count: {
+    own_one: '1 eigener Plan',
+    own_other: '{{count}} eigene Pläne',
+    friends_one: '1 Event von Freunden',
+    friends_other: '{{count}} Events von Freunden',
+    public_one: '1 öffentliches Event',
+    public_other: '{{count}} öffentliche Events',
+  },
+  allDay: 'Ganzer Tag',
+  from: 'ab',
+  until: 'bis',
+  untilDate: 'Bis {{date}}',
+  by: 'Von {{name}}',
+  going: '{{number}} dabei',
+  friendsGoing_one: '{{names}} ist dabei',
+  friendsGoing_other: '{{names}} sind dabei',
+  weekly: 'Wöchentlich',
+  mark: { cancelled: 'Fällt aus', no: 'Du hast abgesagt', maybe: 'Vielleicht', over: 'Vorbei' },
+  morePublic_one: '1 weiteres öffentliches Event',
+  morePublic_other: '{{number}} weitere öffentliche Events',
+  fewer: 'Weniger zeigen',
+  publicOffline: '{{events}} siehst du, sobald du wieder online bist.',
+  empty: { title: 'Noch nichts geplant', text: 'Der Tag gehört dir.', plan: 'Etwas planen' },
+  emptyPast: 'An diesem Tag war nichts los',
+  hidden: { title: 'Die Events dieses Tages sind ausgeblendet', show: 'Alles zeigen' },
+  invitations: {
+    title: 'Einladungen',
+    by: '{{name}} lädt dich ein',
+    anonymous: 'Du bist eingeladen',
+    answer: 'Deine Antwort auf {{title}}',
+    more_one: '1 weitere Einladung',
+    more_other: '{{count}} weitere Einladungen',
+    answered: {
+      going: 'Du bist dabei: {{title}}',
+      maybe: 'Du kommst vielleicht: {{title}}',
+      no: 'Du hast abgesagt: {{title}}',
+    },
+  },
+};

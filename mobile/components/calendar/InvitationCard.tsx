@@ -1,0 +1,88 @@
+import type { OpenInvitation } from '@debei/core/schemas/calendar';
+import { ANSWERS, type Answer } from '@debei/core/vocabulary';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRsvpMutation, useWithdrawRsvpMutation } from '@/api/events';
+import { openEvent } from '@/components/cards/openEvent';
+import { dotted } from '@/components/cards/useCardWords';
+import { AnswerButton } from '@/components/event/AnswerButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toasts';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/hooks/useFormat';
+import { useWrite } from '@/hooks/useWrite';
+import { space } from '@/theme/tokens';
+
+export function InvitationCard({ invitation }: { invitation: OpenInvitation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const write = useWrite();
+  const [rsvp] = useRsvpMutation();
+  const [withdraw] = useWithdrawRsvpMutation();
+  const [chosen, setChosen] = useState<Answer | null>(null);
+  const { id, title, invitedBy, invitedDate, recurrence } = invitation;
+  const date = { id, occurrenceDate: invitedDate ?? undefined };
+
+  function undo(): void {
+    void write(() => withdraw(date), { onSuccess: () => setChosen(null) });
+  }
+
+  async function choose(answer: Answer): Promise<void> {
+    if (answer === chosen) return;
+    setChosen(answer);
+    const onSuccess = (): void =>
+      showToast({
+        message: t(`calendar.invitations.answered.${answer}`, { title }),
+        action: { label: t('common.undo'), onPress: undo },
+      });
+    if (!(await write(() => rsvp({ ...date, answer }), { onSuccess }))) setChosen(null);
+  }
+
+  return (
+    <Card compact>
+      <Touchable onPress={() => openEvent(invitation)} style={styles.summary}>
+        <Avatar user={invitedBy} size={40} />
+        <View style={styles.words}>
+          <Text variant="label" color="accent" numberOfLines={2}>
+            {invitedBy
+              ? t('calendar.invitations.by', { name: invitedBy.displayName })
+              : t('calendar.invitations.anonymous')}
+          </Text>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color="softInk" numberOfLines={2}>
+            {dotted(
+              format.when(invitation),
+              recurrence === 'weekly' && !invitedDate && t('calendar.weekly'),
+              invitation.placeName ?? invitation.freeAddress,
+            )}
+          </Text>
+        </View>
+      </Touchable>
+      <View
+        role="group"
+        aria-label={t('calendar.invitations.answer', { title })}
+        style={styles.answers}
+      >
+        {ANSWERS.map((answer) => (
+          <AnswerButton
+            key={answer}
+            answer={answer}
+            selected={answer === chosen}
+            onPress={() => void choose(answer)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,0 +1,47 @@
+import { adjacentMonth, agendas, gridOf } from '@debei/core/calendar/days';
+import type { CalendarItem } from '@debei/core/schemas/calendar';
+import type { Day } from '@debei/core/time';
+import { useEffect, useMemo } from 'react';
+import { useCalendarPrefetch, useCalendarQuery } from '@/api/calendar';
+import { selectSources } from '@/store/calendarSources';
+import { useAppSelector } from '@/store/hooks';
+
+/** What one day holds, of the sources that are switched on. */
+export interface DayContent {
+  items: CalendarItem[];
+  /** The public events beyond `items`. */
+  publicCount: number;
+  hidesSome: boolean;
+}
+
+/** The grid around a day. Its days are missing until it has loaded. */
+export function useMonth(day: Day) {
+  const sources = useAppSelector(selectSources);
+  const query = useCalendarQuery(gridOf(day));
+  const { data } = query;
+
+  // Fetched ahead, so that the coming weeks open at once, and offline too.
+  const prefetch = useCalendarPrefetch('calendar');
+  const nextMonth = query.isSuccess ? adjacentMonth(day, 1) : null;
+  useEffect(() => {
+    if (nextMonth) prefetch(gridOf(nextMonth));
+  }, [nextMonth, prefetch]);
+
+  const days = useMemo(() => {
+    const contents = new Map<Day, DayContent>();
+    for (const [each, all] of data ? agendas(data.items, data) : []) {
+      const items = all.filter(({ source }) => sources[source]);
+      const allPublic = data?.publicCounts[each] ?? 0;
+      const publicCount = sources.public ? allPublic : 0;
+      const hidesSome = items.length + publicCount < all.length + allPublic;
+      contents.set(each, { items, publicCount, hidesSome });
+    }
+    return contents;
+  }, [data, sources]);
+
+  // The month before bridges a wait only for the days that it shares with this one.
+  const content = days.get(day);
+  return { days, dayQuery: { ...query, data: content, currentData: content } };
+}
+
+export type DayQuery = ReturnType<typeof useMonth>['dayQuery'];
