@@ -5,7 +5,7 @@ import { createLog, type Log } from '@debei/server/log';
 import { buildServer } from '@debei/server/server';
 import { appSettings, readSettings } from '@debei/server/settings';
 import closeWithGrace from 'close-with-grace';
-import { expoAnswers, expoWebApp, startExpo } from './expo';
+import { expoAnswers, expoWebApp, requireFreePort, startExpo } from './expo';
 import { buildInboxPage } from './inbox-page';
 import { LOGINS, PASSWORD } from './seed/people';
 import { seedOnce } from './seed/seed';
@@ -52,6 +52,7 @@ export async function runDevServer(
     .listen({ host: 'localhost', port: dev.DEV_INBOX_PORT })
     .catch(portTaken('DEV_INBOX_PORT'));
 
+  await requireFreePort(dev.DEV_EXPO_PORT).catch(portTaken('DEV_EXPO_PORT'));
   const expo = startExpo(dev, publicUrl);
   process.once('exit', () => expo.kill());
   const shutdown = closeWithGrace({ delay: 5000, logger: false }, async ({ err }) => {
@@ -74,5 +75,7 @@ Debei is running, with made-up people, venues and events. Ctrl-C stops it.
 
   Logins, all with the password ${PASSWORD}
 ${LOGINS.map(({ email, about }) => `    ${email.padEnd(22)}${about}`).join('\n')}
+
+The first page takes a moment while Expo bundles it. dev/README.md lists the logins too.
 `);
 }

@@ -2,14 +2,25 @@
 import type { WebApp } from '@debei/server/web/web-app';
 import { createProxyServer } from 'httpxy';
 import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import type { Socket } from 'node:net';
+import { createServer, type Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DevSettings } from './settings';
 
 const MOBILE = new URL('../mobile/', import.meta.url);
 
-export function startExpo({ DEV_HOST, DEV_EXPO_PORT }: DevSettings, apiUrl: string): ChildProcess {
+/** Expo would move on to another port, and leave us serving whatever has this one. */
+export async function requireFreePort(port: number): Promise<void> {
+  const probe = createServer().listen(port);
+  await once(probe, 'listening');
+  await once(probe.close(), 'close');
+}
+
+export function startExpo(
+  { DEV_HOST, DEV_PORT, DEV_EXPO_PORT }: DevSettings,
+  apiUrl: string,
+): ChildProcess {
   const cli = createRequire(MOBILE).resolve('expo/bin/cli');
   return spawn(process.execPath, [cli, 'start', '--go', '--port', String(DEV_EXPO_PORT)], {
     cwd: MOBILE,
@@ -19,6 +30,7 @@ export function startExpo({ DEV_HOST, DEV_EXPO_PORT }: DevSettings, apiUrl: stri
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
+      EXPO_PUBLIC_API_PORT: String(DEV_PORT),
       REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST,
     },
   });
@@ -36,6 +48,8 @@ export function expoWebApp(port: number): WebApp {
   return {
     // Fast refresh evaluates the modules that changed.
     scriptSources: ["'unsafe-eval'"],
+    // The address that Expo prints, and opens on "w".
+    otherOrigins: [target],
     page: async () => (await fetch(target, { headers: { accept: 'text/html' } })).text(),
     async serve(app) {
       app.setNotFoundHandler(async (request, reply) => {

@@ -49,7 +49,7 @@ export function buildInboxPage(
         `<button formaction="/weather/${mode}" aria-pressed="${mode === weather.mode}">${mode}</button>`,
     );
     return reply.type('text/html; charset=utf-8').send(`<!doctype html>
-      <html lang="en"><title>Debei inbox</title><style>${STYLE}</style>
+      <html lang="en"><title>Debei inbox</title><link rel="icon" href="data:,"><style>${STYLE}</style>
       <meta http-equiv="refresh" content="5"><meta name="viewport" content="width=device-width">
       <h1>Debei inbox</h1>
       <form method="post" enctype="text/plain">Weather source: ${buttons.join(' ')}

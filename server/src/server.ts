@@ -51,7 +51,7 @@ export function buildServer({ webApp, relay, ...parts }: ServerParts): {
     sendRefusal(reply, asRefusal(error, log, `${method} ${routeOptions.url}`)),
   );
   app.register(async (root) => {
-    await secureTransport(root, settings, webApp.scriptSources);
+    await secureTransport(root, settings, webApp);
     await root.register((api) => serveApi(api, ctx, authenticate, features), { prefix: '/api' });
     await servePages(root, ctx, webApp);
   });

@@ -3,12 +3,13 @@ import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 import type { AppSettings } from '../settings';
+import type { WebApp } from '../web/web-app';
 
 /** Encryption, browser protections and compression, for every reply. */
 export async function secureTransport(
   app: FastifyInstance,
   { PUBLIC_URL }: AppSettings,
-  scriptSources: readonly string[] = [],
+  { scriptSources = [], otherOrigins = [] }: WebApp,
 ): Promise<void> {
   const https = PUBLIC_URL.startsWith('https:');
   if (https) {
@@ -40,7 +41,7 @@ export async function secureTransport(
     protect(request.raw, reply.raw, (error) => done(error as Error | undefined)),
   );
   await app.register(cors, {
-    origin: PUBLIC_URL,
+    origin: [PUBLIC_URL, ...otherOrigins],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });

@@ -14,6 +14,8 @@ export interface WebApp {
   serve(app: FastifyInstance): Promise<void>;
   /** What its scripts need beyond the content security policy. */
   scriptSources?: string[];
+  /** Where else it is served, and calls the API from. */
+  otherOrigins?: string[];
 }
 
 export const sendPage = (reply: FastifyReply, html: string): FastifyReply =>
