@@ -2,6 +2,7 @@ import { LIMITS } from '@debei/core/limits';
 import { townNamed } from '@debei/core/region/towns';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
+import { at } from '../support/clock';
 import { describeApi } from '../support/use-server';
 
 const PRIVACY_URL = 'https://example.org/privacy';
@@ -155,6 +156,21 @@ describeApi('the avatar', (server) => {
       .raw()
       .toBuffer();
     expect(red).toBeGreaterThan(blue);
+  });
+
+  test('a new picture or name reaches the open screens of friends and hosts', async () => {
+    const [host, guest] = [await server.member(), await server.member()];
+    await server.befriend(host, guest);
+    const plan = { title: 'Barbecue', startAt: at('2027-06-05 18:00'), inviteeIds: [guest.id] };
+    const { id } = await host.post('/events', plan);
+    await guest.post(`/events/${id}/rsvp`, { answer: 'going' });
+    const socket = await host.connect();
+    await upload(guest, await plain(50, 50).png().toBuffer());
+    await guest.patch('/me', { personalise: true });
+    await guest.patch('/me', { displayName: 'Samir' });
+    const news = [{ topic: 'friends' }, { topic: 'event', id }];
+    await expect.poll(() => socket.heard('stale')).toEqual([...news, ...news]);
+    socket.close();
   });
 
   test('a replaced or removed picture is gone', async () => {

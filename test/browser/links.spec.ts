@@ -36,7 +36,9 @@ test('acceptance 6: a guest opens a shared link, signs up, is going and can chat
   await button(guest, 'Join').click();
   await signUp(guest, server, 'guest@example.org');
   await expect(shown(hosting, '2 going')).toBeVisible();
+  await guest.getByLabel('Name', { exact: true }).fill('Samir');
   await button(guest, 'Straight to the event').click();
+  await expect(shown(hosting, 'You and Samir')).toBeVisible();
   await expect(guest).toHaveURL(path);
   await expectAnswer(guest, 'Going');
 

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
+import { announceProfile } from './announce-profile';
 import { lockUser, presentUser } from './profile';
 
 const EDGE = 384;
@@ -39,11 +40,13 @@ export async function setAvatar(
 ): Promise<User> {
   const avatar = upload && { id: randomUUID(), userId, image: await inTurn(reencode, upload) };
   const avatarId = avatar?.id ?? null;
-  return ctx.stores.transaction(async (stores) => {
+  const saved = await ctx.stores.transaction(async (stores) => {
     const user = await lockUser(stores, userId);
     await stores.avatars.removeOfUser(userId);
     if (avatar) await stores.avatars.add(avatar);
     await stores.users.update(userId, { avatarId });
     return presentUser(ctx, { ...user, avatarId });
   });
+  await announceProfile(ctx, userId);
+  return saved;
 }

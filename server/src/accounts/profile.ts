@@ -4,6 +4,7 @@ import { user as userSchema, type User, type UserChanges } from '@debei/core/sch
 import type { Context, Parts } from '../context';
 import { invalidInput, Refusal } from '../refusal';
 import type { Stores } from '../stores';
+import { announceProfile } from './announce-profile';
 import { presentPerson } from './people';
 import type { UserRow } from './tables';
 
@@ -47,13 +48,18 @@ function homeFrom({ homeTown, homeLat, homeLng }: UserChanges): Home | undefined
 
 export async function updateProfile(ctx: Context, id: string, changes: UserChanges): Promise<User> {
   const home = homeFrom(changes);
-  const saved = await ctx.stores.transaction(async (stores) => {
+  const { before, saved } = await ctx.stores.transaction(async (stores) => {
     const before = await lockUser(stores, id);
     if (changes.username && !(await stores.users.rename(id, changes.username))) {
       throw new Refusal('username_taken', { fields: { username: 'taken' } });
     }
     const notifications = { ...before.notifications, ...changes.notifications };
-    return stillThere(await stores.users.update(id, { ...changes, ...home, notifications }));
+    const saved = await stores.users.update(id, { ...changes, ...home, notifications });
+    return { before, saved: stillThere(saved) };
   });
+  if (saved.displayName !== before.displayName || saved.username !== before.username)
+    await announceProfile(ctx, id);
+  // The tab that asked for the sign-in mail is in Setup too.
+  if (saved.setupDone !== before.setupDone) await ctx.live.markStale([id], { topic: 'me' });
   return presentUser(ctx, saved);
 }
