@@ -45,7 +45,7 @@ describe('the sheet', () => {
   it('says what it replaces, asks before losing a note, and clears', async () => {
     const mine = {
       from: '2027-06-01T20:00:00.000Z',
-      to: '2027-06-02T01:00:00.000Z',
+      to: '2027-06-03T01:00:00.000Z',
       mood: 'food',
       note: null,
     };
@@ -53,7 +53,7 @@ describe('the sheet', () => {
       'GET /availability': mine,
       'DELETE /availability': {},
     });
-    expect(await screen.findByText('This replaces: Until 03:00 · Food')).toBeOnTheScreen();
+    expect(await screen.findByText('This replaces: Until tomorrow, 03:00 · Food')).toBeOnTheScreen();
     fireEvent.changeText(screen.getByLabelText('Note'), 'Pizza');
     await press('button', 'Close');
     await press('button', 'Cancel');

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PeoplePicker } from '@/components/people/PeoplePicker';
 import { renderScreen } from '../support/renderScreen';
 import { refusal } from '../support/server';
+import { pass } from '../support/time';
 import { aUser } from '../support/users';
 import { aFriend, circleRoutes, renderCircle } from './circle';
 
@@ -23,6 +24,24 @@ it('takes a request off the tab at once, and puts it back if that fails', async 
   respond(refusal('internal'));
   expect(await screen.findByText('Requests')).toBeOnTheScreen();
   expect(screen.queryByText('All friends')).toBeNull();
+});
+
+it('answers only one request on a double tap', async () => {
+  const requests = [jonas, troll].map((person) => ({
+    id: person.id,
+    direction: 'incoming',
+    person,
+  }));
+  const accepting = 'POST /friends/requests/:id/accept';
+  const { server } = await renderCircle('/', {
+    routes: { ...circleRoutes({ requests }), [accepting]: () => new Promise(() => {}) },
+  });
+  await press('button', 'Accept Jonas');
+  await press('button', 'Accept Troll');
+  await pass(1000);
+  expect(server.requestsTo(accepting)).toHaveLength(1);
+  await press('button', 'Accept Troll');
+  await waitFor(() => expect(server.requestsTo(accepting)).toHaveLength(2));
 });
 
 it('asks before ending a friendship', async () => {
@@ -54,11 +73,12 @@ it('picks a whole group, without oneself, the blocked and those already in', asy
   expect(screen.getByRole('checkbox', { name: /Lea/, checked: true })).toBeDisabled();
 });
 
-it('searches a long list as people spell', async () => {
-  const friends = [...'ABCDEFGH', 'Jürgen'].map((name) => aFriend(name));
+it('starts a long list short, and searches all of it as people spell', async () => {
+  const friends = [...Array(40).keys(), 'Jürgen'].map((name) => aFriend(String(name)));
   renderScreen(<PeoplePicker friendsOnly selectedIds={[]} onChange={jest.fn()} />, {
     routes: circleRoutes({ friends }),
   });
-  fireEvent.changeText(await screen.findByLabelText('Search friends'), '@JUERG');
+  await screen.findByText('Show 1 more');
+  fireEvent.changeText(screen.getByLabelText('Search friends'), '@JUERG');
   expect(screen.getByRole('checkbox')).toHaveTextContent(/Jürgen/);
 });

@@ -1,8 +1,7 @@
 import type { Person } from '@debei/core/schemas/user';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { useBatches } from '@/components/people/useBatches';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { FreeFriendRow } from './FreeFriendRow';
@@ -10,6 +9,7 @@ import { Suggestions } from './Suggestions';
 import { useFreeFriends } from './useFreeFriends';
 import { usePlan } from './usePlan';
 
+/** Small, because each of them asks for suggestions. */
 const BATCH = 6;
 
 /** The friends who are free, each with the events that suit them, or nothing. */
@@ -17,14 +17,14 @@ export function FreeFriends({ onOpen }: { onOpen: (person: Person) => void }) {
   const { t } = useTranslation();
   const plan = usePlan();
   const { free, now } = useFreeFriends();
-  const [shown, setShown] = useState(BATCH);
+  const { shown, more } = useBatches(free, BATCH);
   if (free.length === 0) return null;
 
   return (
     <>
       <SectionHeading title={t('availability.free')} />
       <RowGroup>
-        {free.slice(0, shown).map((friend) => (
+        {shown.map((friend) => (
           <View key={friend.id}>
             <FreeFriendRow
               friend={friend}
@@ -35,14 +35,7 @@ export function FreeFriends({ onOpen }: { onOpen: (person: Person) => void }) {
             <Suggestions friend={friend} startsOpen={free.length === 1} />
           </View>
         ))}
-        {free.length > shown && (
-          <Button
-            compact
-            variant="quiet"
-            label={t('availability.showMore', { number: Math.min(BATCH, free.length - shown) })}
-            onPress={() => setShown(shown + BATCH)}
-          />
-        )}
+        {more}
       </RowGroup>
     </>
   );

@@ -1,10 +1,10 @@
 import type { Suggestion } from '@debei/core/schemas/availability';
 import type { Person } from '@debei/core/schemas/user';
-import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useInviteGuestsMutation } from '@/api/events';
+import { openEvent } from '@/components/cards/openEvent';
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Tag';
@@ -22,7 +22,6 @@ interface Props {
 export function SuggestionRow({ event, friend }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const router = useRouter();
   const write = useWrite();
   const [invite, inviting] = useInviteGuestsMutation();
   const { id, title, occurrenceDate } = event;
@@ -30,11 +29,7 @@ export function SuggestionRow({ event, friend }: Props) {
 
   return (
     <View style={styles.row}>
-      <Touchable
-        role="link"
-        onPress={() => router.push(`/events/${id}?date=${occurrenceDate}`)}
-        style={styles.event}
-      >
+      <Touchable role="link" onPress={() => openEvent(event)} style={styles.event}>
         <Artwork category={event.category} seed={id} iconSize={18} style={styles.picture} />
         <View style={styles.words}>
           <Text variant="label" weight="bold" numberOfLines={2}>

@@ -1,6 +1,6 @@
 import { presetOf } from '@debei/core/availability';
 import { distinct } from '@debei/core/collections';
-import { dayOf, HOUR, plus, type Instant, type Span } from '@debei/core/time';
+import { addDays, dayOf, HOUR, plus, type Instant, type Span } from '@debei/core/time';
 import type { Mood } from '@debei/core/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
@@ -21,8 +21,9 @@ export function useFreeWording(): FreeWording {
     const start = from > now ? from : now;
     const isClose = dayOf(to) === dayOf(start) || to <= plus(start, SAME_OUTING);
     const end = isClose ? format.time(to) : format.when({ startAt: to });
-    return from > now
-      ? `${format.when({ startAt: from })} – ${end}`
+    if (from > now) return `${format.when({ startAt: from })} – ${end}`;
+    return !isClose && dayOf(to) === addDays(dayOf(now), 1)
+      ? t('availability.untilTomorrow', { time: format.time(to) })
       : t('availability.until', { time: end });
   }
 

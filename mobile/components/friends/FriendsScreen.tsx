@@ -72,9 +72,10 @@ export function FriendsScreen() {
   const above = (
     <View style={styles.above}>
       <MyAvailability />
+      <FreeFriends onOpen={setPerson} />
       <Requests direction="incoming" brief onOpen={setPerson} />
       <QueryState query={friends} skeleton={<SkeletonRows count={5} leading="avatar" />}>
-        {friendCount === 0 ? <Welcome /> : <FreeFriends onOpen={setPerson} />}
+        {friendCount === 0 && <Welcome />}
         <GroupTiles />
         {friendCount > 0 && <SectionHeading title={t('friends.all')} />}
         {(friendCount >= SEARCHABLE_FROM || query !== '') && (

@@ -20,6 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useMe';
 import { space } from '@/theme/tokens';
 import { SEARCHABLE_FROM, searchPeople } from './search';
+import { useBatches } from './useBatches';
 
 interface Props {
   selectedIds: readonly string[];
@@ -46,6 +47,7 @@ export function PeoplePicker({ selectedIds, onChange, lockedIds = [], friendsOnl
   ]);
   for (const { id } of [me, ...blocked]) candidates.delete(id);
   const found = searchPeople([...candidates.values()], query);
+  const { shown, more } = useBatches(found);
   const freeById = byId(free);
   const groups = allGroups
     .map((group) => ({
@@ -91,7 +93,7 @@ export function PeoplePicker({ selectedIds, onChange, lockedIds = [], friendsOnl
           )}
           {found.length === 0 && <Text color="softInk">{t('friends.noMatch', { query })}</Text>}
           <RowGroup>
-            {found.map((person) => {
+            {shown.map((person) => {
               const locked = lockedIds.includes(person.id);
               const availability = freeById.get(person.id)?.availability;
               return (
@@ -109,6 +111,7 @@ export function PeoplePicker({ selectedIds, onChange, lockedIds = [], friendsOnl
                 </ChoiceRow>
               );
             })}
+            {more}
           </RowGroup>
         </View>
       )}

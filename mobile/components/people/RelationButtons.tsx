@@ -2,10 +2,9 @@ import type { Person } from '@debei/core/schemas/user';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
-import { useGetFriendRequestsQuery, useRequestFriendshipMutation } from '@/api/friends';
+import { useGetFriendRequestsQuery } from '@/api/friends';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useWrite } from '@/hooks/useWrite';
 import { radius, size } from '@/theme/tokens';
 import { usePersonActions } from './usePersonActions';
 import type { Relation } from './useRelation';
@@ -19,9 +18,7 @@ interface Props {
 /** The next step with someone. */
 export function RelationButtons({ person, relation, onPlan }: Props) {
   const { t } = useTranslation();
-  const write = useWrite();
-  const actions = usePersonActions();
-  const [ask, asking] = useRequestFriendshipMutation();
+  const { asking, ...actions } = usePersonActions();
   const requests = useGetFriendRequestsQuery();
 
   switch (relation.kind) {
@@ -35,7 +32,7 @@ export function RelationButtons({ person, relation, onPlan }: Props) {
           icon={UserRoundPlus}
           label={t('friends.person.add')}
           busy={asking.isLoading || (asking.isSuccess && requests.isFetching)}
-          onPress={() => void write(() => ask(person.username))}
+          onPress={() => actions.ask(person)}
         />
       );
     case 'incoming':

@@ -1,29 +1,49 @@
 import type { FriendRequest } from '@debei/core/schemas/friend';
 import type { Person } from '@debei/core/schemas/user';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useAcceptFriendRequestMutation,
   useBlockMutation,
   useCloseFriendRequestMutation,
+  useRequestFriendshipMutation,
   useUnblockMutation,
   useUnfriendMutation,
 } from '@/api/friends';
 import { useConfirm } from '@/components/ui/Confirm';
 import { useWrite } from '@/hooks/useWrite';
 
-type PersonActions = Record<'accept' | 'close', (request: FriendRequest) => void> &
-  Record<'unfriend' | 'block' | 'unblock', (person: Person) => void>;
+const DOUBLE_TAP_MS = 500;
+
+interface PersonActions {
+  ask: (person: Person) => void;
+  asking: { isLoading: boolean; isSuccess: boolean };
+  accept: (request: FriendRequest) => void;
+  close: (request: FriendRequest) => void;
+  unfriend: (person: Person) => void;
+  block: (person: Person) => void;
+  unblock: (person: Person) => void;
+}
 
 /** What a member can do about another. Whatever parts them asks first. */
 export function usePersonActions(): PersonActions {
   const { t } = useTranslation();
   const write = useWrite();
   const confirm = useConfirm();
+  const [ask, asking] = useRequestFriendshipMutation();
   const [accept] = useAcceptFriendRequestMutation();
   const [close] = useCloseFriendRequestMutation();
   const [unfriend] = useUnfriendMutation();
   const [block] = useBlockMutation();
   const [unblock] = useUnblockMutation();
+  const lastTap = useRef(-Infinity);
+
+  /** The next person's button moves under the finger, where a double tap would answer them too. */
+  function once(send: Parameters<typeof write>[0]): void {
+    if (performance.now() - lastTap.current < DOUBLE_TAP_MS) return;
+    lastTap.current = performance.now();
+    void write(send);
+  }
 
   async function part(way: 'unfriend' | 'block', { id, displayName }: Person): Promise<void> {
     const confirmed = await confirm({
@@ -36,10 +56,12 @@ export function usePersonActions(): PersonActions {
   }
 
   return {
-    accept: (request) => void write(() => accept(request)),
-    close: (request) => void write(() => close(request)),
+    ask: ({ username }) => once(() => ask(username)),
+    asking,
+    accept: (request) => once(() => accept(request)),
+    close: (request) => once(() => close(request)),
     unfriend: (person) => void part('unfriend', person),
     block: (person) => void part('block', person),
-    unblock: ({ id }) => void write(() => unblock(id)),
+    unblock: ({ id }) => once(() => unblock(id)),
   };
 }

@@ -5,6 +5,7 @@ export const friends: typeof english = {
   all: 'Alle Freunde',
   search: 'Freunde suchen',
   noMatch: 'Niemand passt zu „{{query}}“.',
+  showMore: '{{number}} weitere zeigen',
   welcome: {
     title: 'Zusammen ist’s schöner',
     text: 'Füg ein paar Leute hinzu und sieh, wann sie Zeit haben und wo sie dabei sind.',

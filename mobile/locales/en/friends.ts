@@ -3,6 +3,7 @@ export const friends = {
   all: 'All friends',
   search: 'Search friends',
   noMatch: 'No friend matches “{{query}}”.',
+  showMore: 'Show {{number}} more',
   welcome: {
     title: 'Better together',
     text: 'Add a few people to see when they’re free and where they’re going.',
