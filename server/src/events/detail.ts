@@ -2,7 +2,6 @@ import { distinct } from '@debei/core/collections';
 import { comingOccurrences, defaultOccurrence, occurrenceOn } from '@debei/core/recurrence';
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { Day } from '@debei/core/time';
-import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 import type { Viewer } from '../accounts/viewer';
 import { loadTurnouts, type Respondent } from '../answers/turnout';
 import type { Context } from '../context';
