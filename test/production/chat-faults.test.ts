@@ -15,7 +15,7 @@ import { useServer } from '../support/use-server';
 const CLIENTS = 20;
 const MESSAGES_EACH = 100;
 const TOTAL = CLIENTS * MESSAGES_EACH;
-const TIMEOUT_MS = 240_000;
+const STALL_MS = 70_000;
 
 /** Only sets the scene; the clients never talk to it. */
 const backstage = useServer();
@@ -54,9 +54,17 @@ async function startPhone(member: Member, chat, servers, firstServer: number) {
   return { member, texts, network, outbox, appeared, items: () => transcript.items };
 }
 
+function describeStall(phones, servers) {
+  const sent = phones.map(({ outbox }) => outbox.messages().filter(({ seq }) => seq).length);
+  return [
+    `Stalled. Sent: ${sent}. Shown: ${phones.map(({ items }) => items().length)}.`,
+    ...servers.map(({ child, output }) => `Exit code ${child.exitCode}: ${output().slice(-3000)}`),
+  ].join('\n');
+}
+
 test(
   '2,000 messages reach 20 clients once and in one order, through every kind of failure',
-  { timeout: TIMEOUT_MS },
+  { timeout: 3 * STALL_MS },
   async () => {
     const members = await Promise.all(times(CLIENTS, () => backstage.member()));
     const chat = await chatAmong(backstage, members[0], members.slice(1));
@@ -72,7 +80,10 @@ test(
       members.map((member, index) => startPhone(member, chat, servers, index)),
     );
     const statuses = () => phones.flatMap(({ outbox }) => outbox.messages().map(statusOf));
-    const until = (isReached: () => boolean) => vi.waitUntil(isReached, { timeout: TIMEOUT_MS });
+    const until = (isReached: () => boolean) =>
+      vi.waitUntil(isReached, { timeout: STALL_MS }).catch(() => {
+        throw new Error(describeStall(phones, servers));
+      });
     const untilAnswered = (count: number) =>
       until(() => statuses().filter((status) => status !== 'queued').length >= count);
 
