@@ -13,6 +13,15 @@ function findChromium() {
   return found;
 }
 
+const DISABLED_FEATURES = [
+  // The address bar's hidden pop-ups cost a second of processor time for each window.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PreloadTopChromeWebUI',
+  // This list replaces Playwright's, so it too must keep Chromium off the network and predictable.
+  'NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch,MediaRouter,AimEnabled',
+  'LensOverlay,Translate,HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,PaintHolding',
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose',
+];
+
 export const launchOptions = {
   executablePath: findChromium(),
   args: [
@@ -21,5 +30,6 @@ export const launchOptions = {
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
   ],
 };
