@@ -1,5 +1,6 @@
 /** What a process keeps in memory is never stale, and does not grow for ever. */
 import { addDays, DAY, HOUR } from '@debei/core/time';
+import { RollCache } from '@debei/server/answers/roll-cache';
 import { publicDays } from '@debei/server/catalogue/public-days';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { at, START } from '../support/clock';
@@ -100,6 +101,24 @@ describe('a second process', () => {
     await goingTo(other);
     mayReturn.give();
     expect([await early, await goingTo(event)]).toEqual([0, 1]);
+  });
+
+  test('misses no answer between its first two readings', async () => {
+    const event = await first.publicEvent();
+    const { stores } = second.ctx;
+    const cache = new RollCache(stores);
+    const count = async () => (await cache.read([], [event.id])).rolls.get(event.id).going;
+    const { news } = stores.rsvps;
+    const mayAsk = signal();
+    vi.spyOn(stores.rsvps, 'news').mockImplementationOnce((...args) =>
+      mayAsk.then(() => news(...args)),
+    );
+    const delayed = count();
+    expect(await count()).toBe(0);
+    await stores.rsvps.add([going(event.id, mara.id)]);
+    mayAsk.give();
+    await delayed;
+    expect(await count()).toBe(1);
   });
 
   test('recovers from a reading that failed', async () => {

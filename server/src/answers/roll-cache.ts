@@ -49,10 +49,12 @@ export class RollCache {
   }
 
   private async catchUp(userIds: readonly string[]): Promise<Attendance['friendIds']> {
-    const { mark, changedEventIds, friends } = await this.stores.rsvps.news(this.mark, userIds);
+    const since = this.mark;
+    const { mark, changedEventIds, friends } = await this.stores.rsvps.news(since, userIds);
     for (const id of changedEventIds) this.kept.delete(id);
     // A slower, older query may set the mark back. That only has changes reported twice.
-    this.mark = mark;
+    // One that had no mark to ask from reported nothing, so it must not move it on.
+    if (since || !this.mark) this.mark = mark;
     return new Map(friends);
   }
 

@@ -1,8 +1,8 @@
 import type { Answered } from '@debei/core/answers';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
-import { anyOf, insertRows } from '../db/sql';
-import { selectFriendIds } from '../friends/stores';
+import { anyOf, changedSince, insertRows } from '../db/sql';
+import { friendIdsOfEach, selectFriendIds } from '../friends/stores';
 import type { GuestRow } from '../invites/tables';
 import type { AnswerNews, RsvpRow } from './tables';
 
@@ -50,16 +50,8 @@ export const answerStores = (db: Db) => {
       async news(mark: string | null, userIds: readonly string[]): Promise<AnswerNews> {
         const news = sql<AnswerNews>`json_build_object(
           'mark', pg_current_snapshot()::text,
-          'changedEventIds', array(
-            select "eventId" from "answerChanges"
-            where "changedBy" >= pg_snapshot_xmin(${mark})
-              and "changedBy" < pg_snapshot_xmax(pg_current_snapshot())
-              and not pg_visible_in_snapshot("changedBy", ${mark})
-          ),
-          'friends', array(
-            select json_build_array(person, array${selectFriendIds(db, sql.ref<string>('person'))})
-            from unnest(${userIds}::uuid[]) person
-          ))`;
+          'changedEventIds', array(select "eventId" from "answerChanges" where ${changedSince(mark)}),
+          'friends', ${friendIdsOfEach(db, userIds)})`;
         return (await db.selectNoFrom(news.as('news')).executeTakeFirstOrThrow()).news;
       },
 
