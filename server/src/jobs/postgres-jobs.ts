@@ -1,5 +1,7 @@
 import { msOf } from '@debei/core/time';
-import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import type pg from 'pg';
 import type { Clock } from '../clock';
 import type { Log } from '../log';
@@ -10,8 +12,36 @@ export const workerLogger = (log: Log): Logger =>
     if (level === 'error' || level === 'warning') log.warn(message);
   });
 
+const RESTART_MS = 1000;
+
+/** Workers give up when they cannot record a job's outcome, as in any outage of the database. */
+async function keepRunning(options: RunnerOptions, log: Log): Promise<() => Promise<void>> {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const stopped = once(signal, 'abort');
+  let runner = await run(options);
+
+  async function supervise(): Promise<void> {
+    for (;;) {
+      await Promise.race([runner.promise.catch(() => undefined), stopped]);
+      // This rejects if the runner has stopped by itself.
+      await runner.stop().catch(() => undefined);
+      await setTimeout(RESTART_MS, null, { signal }).catch(() => undefined);
+      if (signal.aborted) return;
+      log.warn('Starting the job workers again');
+      runner = await run(options).catch(() => runner);
+    }
+  }
+
+  const supervising = supervise();
+  return () => {
+    stopping.abort();
+    return supervising;
+  };
+}
+
 export function createPostgresJobs(pool: pg.Pool, clock: Clock, log: Log): Jobs {
-  let runner: Runner | undefined;
+  let stop: (() => Promise<void>) | undefined;
 
   /** Left alone, the jobs of a killed process would stay locked for four hours. */
   const releaseAbandoned: AnyJob = {
@@ -47,11 +77,13 @@ export function createPostgresJobs(pool: pg.Pool, clock: Clock, log: Log): Jobs 
 
     async start(featureJobs, ctx) {
       const jobs = [...featureJobs, releaseAbandoned, dropFailed];
-      runner = await run({
+      const options: RunnerOptions = {
         pgPool: pool,
         concurrency: 4,
         pollInterval: 1000,
         noHandleSignals: true,
+        // Unbatched, a failure to record an outcome is an unhandled rejection that ends the process.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
         logger: workerLogger(log),
         taskList: Object.fromEntries(
           jobs.map((job): [string, Task] => [
@@ -70,9 +102,10 @@ export function createPostgresJobs(pool: pg.Pool, clock: Clock, log: Log): Jobs 
             };
           }),
         ),
-      });
+      };
+      stop = await keepRunning(options, log);
     },
 
-    stop: async () => runner?.stop(),
+    stop: async () => stop?.(),
   };
 }
