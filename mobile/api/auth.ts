@@ -18,7 +18,6 @@ const authApi = api.injectEndpoints({
     logIn: build.mutation<NewSession, Credentials>({
       query: (body) => ({ url: '/auth/password', method: 'POST', body }),
     }),
-    logOut: build.mutation<void, void>({ query: () => ({ url: '/auth/logout', method: 'POST' }) }),
     legalLinks: build.query<LegalLinks, void>({
       query: () => '/legal',
       extraOptions: { quiet: true },
@@ -30,6 +29,5 @@ export const {
   useSendSignInMailMutation,
   useVerifyMutation,
   useLogInMutation,
-  useLogOutMutation,
   useLegalLinksQuery,
 } = authApi;

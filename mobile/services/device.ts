@@ -9,7 +9,7 @@ import { notifications } from './notifications';
 import { serverOrigin } from './serverOrigin';
 import { sharing } from './sharing';
 import { createSocket } from './socket';
-import { tokenStorage } from './tokenStorage';
+import { tokenStorageAt } from './tokenStorage';
 import type { Services } from './types';
 
 const socket = createSocket(serverOrigin);
@@ -18,6 +18,7 @@ export const deviceServices: Services = {
   camera,
   connectivity,
   documents,
+  leftTokens: tokenStorageAt('debei.left'),
   location,
   mapsApp,
   notifications,
@@ -25,5 +26,5 @@ export const deviceServices: Services = {
   photos: { pick: async () => (await import('./photos')).pickPhoto() },
   sharing,
   socket,
-  tokenStorage,
+  tokenStorage: tokenStorageAt('debei.token'),
 };

@@ -1,13 +1,19 @@
+import { ANDROID_CHANNEL } from '@debei/core/push';
+import type { PushToken } from '@debei/core/schemas/push';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '@/locales/i18n';
 import { toPermission } from './permission';
 import type { NotificationService, PushData } from './types';
 
-const ANDROID_CHANNEL = 'default';
 const silencers = new Set<(data: PushData) => boolean>();
 
 const dataOf = ({ request }: Notifications.Notification): PushData => request.content.data ?? {};
+
+const toPushToken = ({ data }: Notifications.DevicePushToken): PushToken => ({
+  token: String(data),
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
+});
 
 Notifications.setNotificationHandler({
   async handleNotification(notification) {
@@ -39,13 +45,25 @@ export const notifications: NotificationService = {
   async pushToken() {
     try {
       await ensureChannel();
-      const { data } = await Notifications.getDevicePushTokenAsync();
-      return { token: String(data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
+      return toPushToken(await Notifications.getDevicePushTokenAsync());
     } catch {
       // Expo Go on Android, a build without push credentials, or no network.
       return null;
     }
   },
+  onPushToken(listener) {
+    try {
+      const subscription = Notifications.addPushTokenListener((token) =>
+        listener(toPushToken(token)),
+      );
+      return () => subscription.remove();
+    } catch {
+      // Expo Go on Android.
+      return () => {};
+    }
+  },
+  // Android needs a network for this.
+  unregister: () => void Notifications.unregisterForNotificationsAsync().catch(() => {}),
   onTap(listener) {
     function report(response: Notifications.NotificationResponse | null): void {
       if (!response) return;

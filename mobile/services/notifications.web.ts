@@ -7,6 +7,8 @@ export const notifications: NotificationService = {
   permission: async () => 'unsupported',
   request: async () => 'unsupported',
   pushToken: async () => null,
+  onPushToken: () => nothingToUndo,
+  unregister: nothingToUndo,
   onTap: () => nothingToUndo,
   silence: () => nothingToUndo,
   dismissAll: async () => {},

@@ -1,15 +1,13 @@
 import type { TokenStorage } from './types';
 
-const KEY = 'debei.token';
-
-export const tokenStorage: TokenStorage = {
-  load: async () => localStorage.getItem(KEY),
-  save: async (token) => (token ? localStorage.setItem(KEY, token) : localStorage.removeItem(KEY)),
+export const tokenStorageAt = (key: string): TokenStorage => ({
+  load: async () => localStorage.getItem(key),
+  save: async (token) => (token ? localStorage.setItem(key, token) : localStorage.removeItem(key)),
   onChange(listener) {
     const report = (event: StorageEvent): void => {
-      if (event.key === KEY) listener(event.newValue);
+      if (event.key === key) listener(event.newValue);
     };
     window.addEventListener('storage', report);
     return () => window.removeEventListener('storage', report);
   },
-};
+});

@@ -2,6 +2,7 @@
 import type { Outbox } from '@debei/core/chat/outbox';
 import type { Position } from '@debei/core/distance';
 import type { ClientSocket } from '@debei/core/live';
+import type { PushToken } from '@debei/core/schemas/push';
 import type { CameraViewProps } from 'expo-camera';
 import type { ComponentType } from 'react';
 
@@ -49,11 +50,6 @@ export interface LocationService {
   openSettings?(): Promise<void>;
 }
 
-export interface PushToken {
-  token: string;
-  platform: 'ios' | 'android';
-}
-
 export type PushData = Record<string, unknown>;
 
 export interface NotificationService {
@@ -61,6 +57,10 @@ export interface NotificationService {
   request(): Promise<Permission | 'unsupported'>;
   /** Null where this device or build cannot receive pushes. */
   pushToken(): Promise<PushToken | null>;
+  /** The system may replace the token at any time. */
+  onPushToken(listener: (token: PushToken) => void): Unsubscribe;
+  /** Asks the system to deliver no more pushes until `pushToken` is called again. */
+  unregister(): void;
   /** Also reports, once, the tap that started the app. */
   onTap(listener: (data: PushData) => void): Unsubscribe;
   /** Keeps matching pushes from showing while the app is open, such as the open chat's. */
@@ -99,6 +99,8 @@ export interface Services {
   documents: DocumentService;
   photos: PhotoService;
   tokenStorage: TokenStorage;
+  /** The tokens of sessions that the server has yet to end, with spaces between them. */
+  leftTokens: TokenStorage;
   connectivity: ConnectivityService;
   socket: SocketService;
   outbox: Outbox;

@@ -24,6 +24,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
+  addPushTokenListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -105,6 +106,18 @@ test('the push token is the device’s own, or null where there is none', async 
     .mockRejectedValueOnce(new Error('Expo Go'));
   expect(await notifications.pushToken()).toEqual({ token: 'abc', platform: Platform.OS });
   expect(await notifications.pushToken()).toBeNull();
+});
+
+test('a replaced push token is reported, and a build without pushes does not crash', () => {
+  const listener = jest.fn();
+  notifications.onPushToken(listener);
+  Notifications.addPushTokenListener.mock.lastCall[0]({ data: 'new' });
+  expect(listener).toHaveBeenCalledWith({ token: 'new', platform: Platform.OS });
+
+  Notifications.addPushTokenListener.mockImplementationOnce(() => {
+    throw new Error('Expo Go');
+  });
+  expect(() => notifications.onPushToken(listener)()).not.toThrow();
 });
 
 test('taps are reported and spent, the one that started the app included', () => {

@@ -39,6 +39,11 @@ function testSocket() {
   return socket;
 }
 
+export const testTokenStorage = (stored) => ({
+  load: async () => stored,
+  save: async (token) => void (stored = token),
+});
+
 /** A device that has been asked nothing yet. `overrides` replaces single methods of a service. */
 export function testServices(overrides = {}, storedToken = null) {
   const { on, fire } = emitter();
@@ -46,10 +51,8 @@ export function testServices(overrides = {}, storedToken = null) {
   const defaults = {
     socket: testSocket(),
     documents: { pick: resolves(null) },
-    tokenStorage: {
-      load: async () => storedToken,
-      save: async (token) => void (storedToken = token),
-    },
+    tokenStorage: testTokenStorage(storedToken),
+    leftTokens: testTokenStorage(null),
     camera: {
       permission: resolves('undetermined'),
       request: resolves('granted'),
@@ -74,6 +77,9 @@ export function testServices(overrides = {}, storedToken = null) {
       permission: resolves('undetermined'),
       request: resolves('granted'),
       pushToken: resolves(null),
+      onPushToken: (listener) => on('pushToken', listener),
+      replaceToken: (token) => fire('pushToken', token),
+      unregister: jest.fn(),
       onTap: (listener) => on('tap', listener),
       tap: (data) => fire('tap', data),
       silence: jest.fn(() => () => {}),

@@ -1,10 +1,12 @@
 import { SIGN_IN_MINUTES } from '@debei/core/sign-in';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useLogOutMutation, useVerifyMutation } from '@/api/auth';
+import { useVerifyMutation } from '@/api/auth';
 import { Button } from '@/components/ui/Button';
 import { useOptionalMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
+import { useAppDispatch } from '@/store/hooks';
+import { endSession, endSessionLater } from '@/store/leftSessions';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
 import { SignedInNotice } from './SignedInNotice';
@@ -15,10 +17,10 @@ export function VerifyScreen() {
   const { t } = useTranslation();
   const { token, invite } = useLocalSearchParams<{ token?: string; invite?: string }>();
   const me = useOptionalMe();
+  const dispatch = useAppDispatch();
   const write = useWrite();
   const enter = useEnter();
   const [verify, { error, isLoading, isSuccess, originalArgs }] = useVerifyMutation();
-  const [logOut] = useLogOutMutation();
   // On a phone, the next link can arrive while this screen is still open.
   const isSpent = !token || (error?.code === 'invalid_code' && originalArgs?.token === token);
   const state = isSpent ? 'spent' : 'ready';
@@ -27,7 +29,7 @@ export function VerifyScreen() {
     void write(() => verify({ token }), {
       async onSuccess(session) {
         // The earlier session would go on sending its pushes to this device.
-        if (me) await logOut();
+        if (!(await dispatch(endSession()))) await dispatch(endSessionLater());
         enter(session);
       },
       onError: ({ code }) => code === 'invalid_code',

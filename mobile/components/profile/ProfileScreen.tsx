@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useLegalPages } from '@/components/auth/useLegalPages';
 import { LocationSettings } from '@/components/location/LocationSettings';
+import { NotificationSettings } from '@/components/notifications/NotificationSettings';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -70,6 +71,9 @@ export function ProfileScreen() {
         <LocationSettings />
         <PersonaliseSwitch icon={Sparkles} />
       </RowGroup>
+
+      <SectionHeading title={t('notifications.title')} />
+      <NotificationSettings />
 
       <SectionHeading title={t('profile.sections.display')} />
       <DisplaySettings />

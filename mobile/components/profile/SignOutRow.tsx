@@ -1,11 +1,13 @@
 import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLogOutMutation } from '@/api/auth';
 import { useUnsentCount } from '@/components/chat/useUnsentCount';
 import { useConfirm } from '@/components/ui/Confirm';
 import { ListRow } from '@/components/ui/ListRow';
+import { useServices } from '@/context/ServicesContext';
 import { useOnline } from '@/hooks/useOnline';
 import { useAppDispatch } from '@/store/hooks';
+import { endSession, endSessionLater } from '@/store/leftSessions';
 import { signedOut } from '@/store/session';
 
 export function SignOutRow() {
@@ -13,29 +15,35 @@ export function SignOutRow() {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const online = useOnline();
-  const [logOut, { isLoading }] = useLogOutMutation();
+  const { notifications } = useServices();
+  const [isEnding, setEnding] = useState(false);
   const count = useUnsentCount();
   const label = t('account.signOut.label');
 
-  async function endSession(): Promise<boolean> {
-    const { error } = await logOut();
-    return !error || error.code === 'unauthorized';
+  function endNow(): Promise<boolean> {
+    setEnding(true);
+    return dispatch(endSession()).finally(() => setEnding(false));
+  }
+
+  /** Someone handing their phone on must be able to clear it without a connection too. */
+  async function endLater(): Promise<boolean> {
+    const confirmed = await confirm({
+      title: t('account.signOut.unreachable.title'),
+      message: t('account.signOut.unreachable.text'),
+      confirmLabel: t('account.signOut.unreachable.confirm'),
+      danger: true,
+    });
+    if (!confirmed) return false;
+    notifications.unregister();
+    await dispatch(endSessionLater());
+    return true;
   }
 
   async function signOut(): Promise<void> {
     const question = { title: t('account.signOut.question'), confirmLabel: label };
     const warning = count > 0 && { message: t('chat.unsent', { count }), danger: true };
     if (!(await confirm({ ...question, ...warning }))) return;
-    // Someone handing their phone on must be able to clear it without a connection too.
-    const mayLeave =
-      (online && (await endSession())) ||
-      (await confirm({
-        title: t('account.signOut.unreachable.title'),
-        message: t('account.signOut.unreachable.text'),
-        confirmLabel: t('account.signOut.unreachable.confirm'),
-        danger: true,
-      }));
-    if (mayLeave) dispatch(signedOut('requested'));
+    if ((online && (await endNow())) || (await endLater())) dispatch(signedOut('requested'));
   }
 
   return (
@@ -43,7 +51,7 @@ export function SignOutRow() {
       icon={LogOut}
       title={label}
       chevron={false}
-      disabled={isLoading}
+      disabled={isEnding}
       onPress={() => void signOut()}
     />
   );

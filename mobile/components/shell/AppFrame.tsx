@@ -10,6 +10,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { themedStyles } from '@/theme/themedStyles';
 import { useConnectionWatch } from './useConnectionWatch';
 import { useFailureToasts } from './useFailureToasts';
+import { useLeftSessions } from './useLeftSessions';
 
 interface Props {
   children: ReactNode;
@@ -22,6 +23,7 @@ export function AppFrame({ children }: Props) {
   const online = useOnline();
   useConnectionWatch();
   useFailureToasts();
+  useLeftSessions();
 
   return (
     <View style={styles.page}>

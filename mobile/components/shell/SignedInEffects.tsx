@@ -1,6 +1,8 @@
 import { sessionApi } from '@/api/session';
 import { useChatSession } from '@/components/chat/useChatSession';
 import { useDevicePosition } from '@/components/location/useDevicePosition';
+import { useDeviceRegistration } from '@/components/notifications/useDeviceRegistration';
+import { usePushTaps } from '@/components/notifications/usePushTaps';
 import { useLocaleSync } from '@/components/profile/useLocaleSync';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useScriptPreload } from './useScriptPreload';
@@ -11,6 +13,8 @@ export function SignedInEffects() {
   useDevicePosition();
   useLiveUpdates();
   useChatSession();
+  useDeviceRegistration();
+  usePushTaps();
   useLocaleSync();
   useScriptPreload();
   return null;

@@ -19,7 +19,7 @@ export const account: typeof english = {
     question: 'Auf diesem Gerät abmelden?',
     unreachable: {
       title: 'Debei ist nicht erreichbar',
-      text: 'Deine Daten lassen sich trotzdem von diesem Gerät entfernen. Mitteilungen für dein Konto können hier aber weiter ankommen.',
+      text: 'Deine Daten werden jetzt von diesem Gerät entfernt. Die Abmeldung wird abgeschlossen, sobald Debei hier mit Verbindung geöffnet ist. Bis dahin können noch Mitteilungen ankommen.',
       confirm: 'Trotzdem abmelden',
     },
   },

@@ -17,7 +17,7 @@ export const account = {
     question: 'Sign out on this device?',
     unreachable: {
       title: 'Debei can’t be reached',
-      text: 'Your data can still be cleared from this device, but notifications for your account may keep arriving here.',
+      text: 'Your data is cleared from this device now. The sign-out is completed as soon as Debei is open here with a connection. Until then, notifications may still arrive.',
       confirm: 'Sign out anyway',
     },
   },

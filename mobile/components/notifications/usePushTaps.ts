@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { TABS } from '@/components/shell/tabs';
+import { useServices } from '@/context/ServicesContext';
+import type { PushData } from '@/services/types';
+import { useAppSelector } from '@/store/hooks';
+
+const EVENT_PATH = /^\/events\/[\w-]+(\/chat|\?date=[\d-]+)?$/;
+
+/** Any other push, such as one that only a newer app knows, just opens the app. */
+function openPush({ path }: PushData): void {
+  if (typeof path !== 'string') return;
+  const isTab = TABS.some((tab) => tab.path === path);
+  if (isTab && router.canDismiss()) router.dismissTo(path);
+  else if (isTab || EVENT_PATH.test(path)) router.navigate(path);
+}
+
+/** Opens what a tapped push is about. A tap before the member is let in waits until they are. */
+export function usePushTaps(): void {
+  const { notifications } = useServices();
+  const isInside = useAppSelector(({ session }) => session.user?.setupDone && !session.changing);
+  useEffect(
+    () => (isInside ? notifications.onTap(openPush) : undefined),
+    [isInside, notifications],
+  );
+}
