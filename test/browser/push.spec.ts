@@ -44,6 +44,9 @@ test('the switches are saved, and a sign-out while offline ends the session late
 }) => {
   const mara = await memberWithPhone(server, 'Mara');
   const page = await open('/profile', { as: mara });
+  const signInPreloaded = page.waitForEvent('requestfinished', (request) =>
+    request.url().includes('/sign-in-'),
+  );
   await expect(shown(page, 'The browser gets no notifications')).toBeVisible();
   await page.getByRole('switch', { name: /Reminders/ }).click();
   await expect
@@ -51,6 +54,7 @@ test('the switches are saved, and a sign-out while offline ends the session late
     .toMatchObject({ notifications: { reminders: false, chat: true } });
   await expectAccessible(page);
 
+  await signInPreloaded;
   await page.context().setOffline(true);
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();

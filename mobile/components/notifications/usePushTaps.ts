@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
+import { redirectFrom } from '@/components/shell/access';
 import { TABS } from '@/components/shell/tabs';
 import { useServices } from '@/context/ServicesContext';
 import type { PushData } from '@/services/types';
@@ -18,7 +19,10 @@ function openPush({ path }: PushData): void {
 /** Opens what a tapped push is about. A tap before the member is let in waits until they are. */
 export function usePushTaps(): void {
   const { notifications } = useServices();
-  const isInside = useAppSelector(({ session }) => session.user?.setupDone && !session.changing);
+  const route = useSegments().join('/');
+  const isInside = useAppSelector(
+    ({ session }) => session.user?.setupDone && !redirectFrom(route, session),
+  );
   useEffect(
     () => (isInside ? notifications.onTap(openPush) : undefined),
     [isInside, notifications],

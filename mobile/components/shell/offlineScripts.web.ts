@@ -5,7 +5,7 @@ import { loadSchemas } from '@/forms/resolverFor';
 const screens = require.context(
   '../../app',
   true,
-  /^\.\/(\(tabs\)|events|chat|places|recommended).*\.tsx$/,
+  /^\.\/(\(auth\)\/sign-in|\(tabs\)|events|chat|places|recommended).*\.tsx$/,
   'lazy',
 );
 

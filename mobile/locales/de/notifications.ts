@@ -6,7 +6,7 @@ export const notifications: typeof english = {
   allow: 'Tippe, um sie auf diesem Handy zu erlauben.',
   openSettings: 'Schalte sie in den Einstellungen deines Handys ein.',
   browser:
-    'Im Browser gibt es keine Mitteilungen: Die Schalter gelten für die Handy-App. Ohne sie kommen Absagen per E-Mail.',
+    'Im Browser gibt es keine Mitteilungen: Die Schalter gelten für die Handy-App. Ohne App kommen Absagen per E-Mail.',
   chat: { title: 'Nachrichten', text: 'Aus Chats, die nicht stumm sind' },
   invitations: { title: 'Einladungen', text: 'Wenn Freunde dich dabeihaben wollen' },
   friendRequests: { title: 'Anfragen', text: 'Wenn dich jemand als Freund hinzufügt' },
