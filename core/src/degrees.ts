@@ -4,6 +4,9 @@ const DEGREES = /^([+-]?\d{1,3}(?:[.,]\d+)?(?:e[+-]?\d+)?)\s*°?\s*[NEO]?$/i;
 export const parseDegrees = (written: string): number =>
   Number(DEGREES.exec(written.normalize('NFKC').trim())?.[1]?.replace(',', '.'));
 
+/** To about a metre. */
+export const writeDegrees = (degrees: number): string => String(Number(degrees.toFixed(5)));
+
 /** The two halves of a pair as maps copy it, "49.235, 6.997", or null if it is none. */
 export function splitDegrees(written: string): [string, string] | null {
   const halves = written.match(/[+-]?\d+[.,]\d+\s*°?\s*[a-z]?/gi)?.map((half) => half.trim());

@@ -59,5 +59,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.row,
     borderBottomLeftRadius: radius.row,
   },
-  words: { flex: 1, justifyContent: 'center', paddingVertical: space.sm, paddingLeft: space.md },
+  words: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+  },
 });

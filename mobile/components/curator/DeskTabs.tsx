@@ -37,7 +37,7 @@ export function DeskTabs({ selected, onSelect }: Props) {
             key={section}
             role="tab"
             aria-label={count > 0 ? `${label}, ${t('curator.waiting', { count })}` : label}
-            selected={section === selected}
+            aria-selected={section === selected}
             onPress={() => onSelect(section)}
             style={[styles.tab, section === selected && styles.selected]}
           >

@@ -1,3 +1,4 @@
+import { writeDegrees } from '@debei/core/degrees';
 import { LIMITS } from '@debei/core/limits';
 import type { Place } from '@debei/core/schemas/place';
 import { PLACE_TYPES } from '@debei/core/vocabulary';
@@ -21,8 +22,8 @@ const draftOf = (place: Place | undefined): PlaceDraft => ({
   name: place?.name ?? '',
   type: place?.type ?? 'other',
   address: place?.address ?? '',
-  lat: String(place?.lat ?? ''),
-  lng: String(place?.lng ?? ''),
+  lat: place ? writeDegrees(place.lat) : '',
+  lng: place ? writeDegrees(place.lng) : '',
   note: place?.note ?? '',
   partner: place?.partner ?? false,
 });

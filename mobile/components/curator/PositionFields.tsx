@@ -1,4 +1,4 @@
-import { parseDegrees, splitDegrees } from '@debei/core/degrees';
+import { parseDegrees, splitDegrees, writeDegrees } from '@debei/core/degrees';
 import type { Position } from '@debei/core/distance';
 import { isFarFromRegion } from '@debei/core/region/towns';
 import House from 'lucide-react-native/icons/house';
@@ -21,8 +21,6 @@ import { PositionSheet } from './PositionSheet';
 import type { PlaceFormState } from './useSavePlace';
 
 const AXES = ['lat', 'lng'] as const;
-/** About a metre. */
-const DECIMALS = 5;
 
 interface Props {
   form: PlaceFormState;
@@ -45,7 +43,7 @@ export function PositionFields({ form: { control, setValue }, motif }: Props) {
   }
 
   function choose(chosen: Position): void {
-    fill(chosen.lat.toFixed(DECIMALS), chosen.lng.toFixed(DECIMALS));
+    fill(writeDegrees(chosen.lat), writeDegrees(chosen.lng));
     close();
   }
 

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useLiftSuspensionMutation, useSuspensionsInfiniteQuery } from '@/api/curation';
 import { itemsOf } from '@/api/paging';
 import { PagedList } from '@/components/cards/PagedList';
-import { dotted } from '@/components/cards/useCardWords';
 import { useConfirmedWrite } from '@/components/event/useConfirmedWrite';
 import { Avatar } from '@/components/ui/Avatar';
 import { BackHeader } from '@/components/ui/BackHeader';
@@ -49,12 +48,12 @@ export function SuspendedScreen() {
             <ListRow
               leading={<Avatar user={person} />}
               title={person.displayName}
-              subtitle={dotted(
+              subtitle={[
                 `@${person.username}`,
                 t('curator.suspended.since', {
                   date: format.dayAndMonth(dayOf(person.suspendedAt)),
                 }),
-              )}
+              ].join('\n')}
               trailing={
                 <Button
                   compact

@@ -4,12 +4,12 @@ import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useLegalPages } from '@/components/auth/useLegalPages';
+import { DeskLink } from '@/components/curator/DeskLink';
 import { LocationSettings } from '@/components/location/LocationSettings';
 import { NotificationSettings } from '@/components/notifications/NotificationSettings';
 import { IconButton } from '@/components/ui/IconButton';
@@ -49,16 +49,7 @@ export function ProfileScreen() {
       header={<TabHeader title={t('tabs.profile')} actions={myCode} />}
     >
       <IdentityCard />
-      {me.role === 'curator' && (
-        <RowGroup>
-          <ListRow
-            icon={Star}
-            title={t('profile.desk')}
-            subtitle={t('profile.deskHint')}
-            onPress={() => router.push('/curator')}
-          />
-        </RowGroup>
-      )}
+      {me.role === 'curator' && <DeskLink />}
 
       <SectionHeading title={t('profile.sections.forYou')} />
       <RowGroup>
