@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      /* Toasts wait below the frame, and a box that only hides its overflow can still be scrolled. */
+      #root main {
+        overflow: clip;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background-color: #1c1c1c;

@@ -86,6 +86,7 @@ export function Toasts({ position = 'bottom' }: { position?: 'top' | 'bottom' })
   return (
     <Toast
       config={config}
+      type="notice"
       position={position}
       topOffset={top + space.lg}
       bottomOffset={bottom + size.fabClearance}
