@@ -34,6 +34,7 @@ const items = [
   anItem('Football', 'own', '2027-06-01 20:00', { color: GROUP_COLORS.green, goingCount: 9 }),
   anItem('Camp', 'own', '2027-06-04 16:00', { endAt: atLocal('2027-06-06', '12:00') }),
   anItem('Football', 'own', '2027-06-08 20:00', { myAnswer: 'no' }),
+  anItem('Hike', 'own', '2027-07-17 10:00'),
 ];
 const readings = [1, 2, 3, 4, 5].map((n) => anItem(`Reading ${n}`, 'public', '2027-06-01 15:00'));
 
@@ -110,12 +111,12 @@ test('drags fold the month and turn its pages, and a new event starts on the sel
   await drag('month-fold', { translationY: 120 });
   expect(button('Wednesday, 30 June')).toBeOnTheScreen();
   await drag('month-swipe', { translationX: -120 });
-  await press('Saturday, 17 July');
+  await press(/, 17 July/);
   await press('Create event');
   expect(app.getPathnameWithParams()).toBe('/events/new?day=2027-07-17');
 });
 
-test('the toggles and the month are still there after a restart with no connection', async () => {
+test('toggles, this month and the next are there after a restart with no connection', async () => {
   const first = await openCalendar();
   await press('Public', 'checkbox');
   await pass(5000);
@@ -124,6 +125,10 @@ test('the toggles and the month are still there after a restart with no connecti
   await openCalendar({ reachable: false });
   expect(screen.getByRole('checkbox', { name: 'Public' })).not.toBeChecked();
   expectRows(/Football/, /Dinner/);
+  await press('Show the whole month');
+  await press('Next month');
+  await press(/, 17 July/);
+  expectRows(/Hike/);
 });
 
 test('an invitation to one date is answered for that date, and stays open if that fails', async () => {

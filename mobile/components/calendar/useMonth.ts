@@ -18,7 +18,8 @@ export interface DayContent {
 export function useMonth(day: Day) {
   const sources = useAppSelector(selectSources);
   const query = useCalendarQuery(gridOf(day));
-  const { data } = query;
+  // `data` stays the month before until a request succeeds, even if this one is kept on the device.
+  const data = query.currentData ?? query.data;
 
   // Fetched ahead, so that the coming weeks open at once, and offline too.
   const prefetch = useCalendarPrefetch('calendar');
