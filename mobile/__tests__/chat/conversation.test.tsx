@@ -62,10 +62,10 @@ test('the badge counts what arrives, and reading in the foreground clears it', a
   expect(marks()).toEqual([2, 3]);
 });
 
-test('a link opens on a tap, and a long press copies', async () => {
+test('a link opens on a tap, and a long press copies or reports', async () => {
   const chats = new ChatEmitter();
   chats.store(fromJonas('See example.org/map!'));
-  const { services } = await start(chats, FOOTBALL);
+  const { server, services } = await start(chats, FOOTBALL);
 
   fireEvent.press(screen.getByText('example.org/map'));
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.org/map');
@@ -73,6 +73,12 @@ test('a link opens on a tap, and a long press copies', async () => {
   fireEvent.press(screen.getByText('Copy text'));
   await screen.findByText('Text copied');
   expect(services.sharing.copy).toHaveBeenCalledWith('See example.org/map!');
+
+  fireEvent(screen.getByTestId('message'), 'longPress');
+  for (const step of ['Report message', 'Spam or scam', 'Send report'])
+    fireEvent.press(await screen.findByText(step));
+  await pass(500);
+  expect(JSON.stringify(server.requestsTo('POST /reports')[0].body)).toContain('"message-1"');
 });
 
 test.each([
