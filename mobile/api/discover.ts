@@ -8,20 +8,14 @@ import type {
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Page } from '@debei/core/schemas/fields';
 import { api } from './base';
-import { byCursor, pageRequest, type Cursor } from './paging';
-
-/** A page knows its order, because it stays on screen while another order loads. */
-export type EventPage = Page<EventCard> & Pick<EventsQuery, 'sort'>;
+import { byCursor, notingSort, pageRequest, type Cursor, type SortedPage } from './paging';
 
 const discoverApi = api.injectEndpoints({
   endpoints: (build) => ({
-    events: build.infiniteQuery<EventPage, Partial<EventsQuery>, Cursor>({
+    events: build.infiniteQuery<SortedPage<EventCard>, Partial<EventsQuery>, Cursor>({
       infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam }) => pageRequest('/events', pageParam, queryArg),
-      transformResponse: (page: Page<EventCard>, _meta, { queryArg: { sort } }) => ({
-        ...page,
-        sort,
-      }),
+      transformResponse: notingSort('soonest'),
       providesTags: ['EventList'],
     }),
     recommended: build.infiniteQuery<Page<RecommendedCard>, Partial<RecommendedQuery>, Cursor>({

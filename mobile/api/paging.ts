@@ -15,5 +15,17 @@ export const pageRequest = (url: string, cursor: Cursor, params?: object): Fetch
   params: { ...params, cursor: cursor ?? undefined },
 });
 
+/** A page knows its order, because it stays on screen while another order loads. */
+export type SortedPage<Item> = Page<Item> & { sort: string };
+
+/** The `transformResponse` of a list that comes in the `usual` order unless it asks for another. */
+export const notingSort =
+  (usual: string) =>
+  <Item>(
+    page: Page<Item>,
+    _meta: unknown,
+    { queryArg }: { queryArg: { sort?: string } },
+  ): SortedPage<Item> => ({ ...page, sort: queryArg.sort ?? usual });
+
 export const itemsOf = <Item>(pages: readonly Page<Item>[] | undefined): Item[] =>
   pages?.flatMap(({ items }) => items) ?? [];

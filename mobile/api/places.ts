@@ -3,16 +3,17 @@ import type { Page } from '@debei/core/schemas/fields';
 import type { PlaceCard, PlaceFilters, PlacePin, PlacesQuery } from '@debei/core/schemas/place';
 import type { PlaceDetail } from '@debei/core/schemas/place-detail';
 import { api } from './base';
-import { byCursor, pageRequest, type Cursor } from './paging';
+import { byCursor, notingSort, pageRequest, type Cursor, type SortedPage } from './paging';
 
 const pathOf = (id: string): string => `/places/${encodeURIComponent(id)}`;
 
 // A place counts its events, so it also goes stale with the lists of those.
 const placesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    places: build.infiniteQuery<Page<PlaceCard>, Partial<PlacesQuery>, Cursor>({
+    places: build.infiniteQuery<SortedPage<PlaceCard>, Partial<PlacesQuery>, Cursor>({
       infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam }) => pageRequest('/places', pageParam, queryArg),
+      transformResponse: notingSort('nearest'),
       providesTags: ['Place', 'EventList'],
     }),
     placePins: build.query<Page<PlacePin>, PlaceFilters>({

@@ -2,9 +2,13 @@
  * The last reply to each query, kept on the device. RTK Query forgets an entry once it is unused
  * or invalidated; this copy stays, and fills the entry while it is fetched again or cannot be.
  */
+import type { Position } from '@debei/core/distance';
 import { createSlice, isAction, type Middleware, type PayloadAction } from '@reduxjs/toolkit';
 import { api } from '@/api/base';
 import { isGone } from '@/api/errors';
+import { asksForRadius, holdsDistances, parseMeasured, stringifyUnmeasured } from './distances';
+import { selectOrigin } from './origin';
+import { positionChanged } from './position';
 import type { SessionState } from './session';
 
 /** Raise it when a reply's shape changes. */
@@ -71,6 +75,7 @@ function firstPages(data: unknown): unknown {
 interface State {
   api: ReturnType<typeof api.reducer>;
   offlineCache: typeof initialState;
+  position: Position | null;
   session: SessionState;
 }
 
@@ -87,9 +92,26 @@ export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, ge
     if (state.api.queries[queryCacheKey]) return;
     const reply = state.offlineCache.replies.find(({ key }) => key === queryCacheKey);
     if (!reply) return;
-    const entry = { endpointName, arg: originalArgs, value: JSON.parse(reply.json) as unknown };
+    const value = parseMeasured(reply.json, selectOrigin(state));
     // Endpoints are injected elsewhere, so the type of `api` knows none.
-    dispatch(api.util.upsertQueryEntries([entry] as never[]));
+    dispatch(api.util.upsertQueryEntries([{ endpointName, arg: originalArgs, value }] as never[]));
+  }
+
+  /** A fix needs no connection, so distances follow it even where no refetch can. */
+  function measureAgain(): void {
+    const state = getState();
+    for (const entry of Object.values(state.api.queries)) {
+      const json = JSON.stringify(entry?.data ?? null);
+      if (!entry || !holdsDistances(json)) continue;
+      const measure = () => parseMeasured(json, selectOrigin(state)) as never;
+      dispatch(
+        api.util.updateQueryData(
+          entry.endpointName as never,
+          entry.originalArgs as never,
+          measure,
+        ) as never,
+      );
+    }
   }
 
   function keepChanges(before: State['api']['queries']): void {
@@ -98,10 +120,11 @@ export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, ge
     for (const [key, entry] of Object.entries(state.api.queries)) {
       const old = before[key];
       if (entry === old || !entry?.endpointName || entry.data === undefined) continue;
+      if (asksForRadius(entry.originalArgs)) continue;
       if (isGone(entry.error)) {
         dispatch(replyDropped(key));
       } else if (entry.data !== old?.data || entry.fulfilledTimeStamp !== old?.fulfilledTimeStamp) {
-        const json = JSON.stringify(firstPages(entry.data));
+        const json = stringifyUnmeasured(firstPages(entry.data));
         dispatch(replyKept({ key, endpoint: entry.endpointName, json }));
       }
     }
@@ -112,6 +135,7 @@ export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, ge
     const before = getState().api.queries;
     const result = next(action);
     keepChanges(before);
+    if (positionChanged.match(action)) measureAgain();
     return result;
   };
 };

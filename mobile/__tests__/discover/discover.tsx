@@ -20,11 +20,13 @@ export async function openDiscover({
   routes = {},
   location = {},
   path = '/',
+  reachable = true,
 } = {}) {
   jest.setSystemTime(new Date(NOON));
   let user = aUser(me);
   const app = await renderApp(path, {
     user,
+    reachable,
     services: { location },
     routes: {
       'GET /me': () => user,

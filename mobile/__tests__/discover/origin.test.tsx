@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { selectPosition } from '@/store/position';
 import { signedOut } from '@/store/session';
+import { page } from '../support/server';
 import { pass } from '../support/time';
-import { openDiscover, tap } from './discover';
+import { aCard, openDiscover, tap } from './discover';
 
 const HERE = { lat: 49.235, lng: 6.997 };
 const me = { locationMode: 'device', homeTown: 'Merzig' };
@@ -102,6 +104,26 @@ test('a refusal may be asked about again, and one for good leads to the settings
   await returnToApp();
   expect(screen.getByText(/Near Saarbrücken/)).toBeOnTheScreen();
   expect(screen.queryByText('Location is blocked')).toBeNull();
+});
+
+test('stored lists tell nothing of the position, and are measured anew offline', async () => {
+  const aPlace = (name, lat, distanceKm) => ({ ...aCard().place, id: name, name, lat, distanceKm });
+  const places = [aPlace('Werft', 49.245, 1.112), aPlace('Autokino', 48.995, 26.687)];
+  const location = { permission: granted, freshFix: async () => HERE };
+  const routes = { 'GET /places': page(places) };
+  const first = await openDiscover({ me, location, routes, path: '/places' });
+  await pass(2000);
+  first.unmount();
+  const stored = await AsyncStorage.getItem('debei.offlineCache');
+  expect(stored).toMatch(/Autokino.*Werft/);
+  expect(stored).not.toMatch(/distanceKm\W+\d/);
+
+  const device = slowDevice();
+  await openDiscover({ me, location: device, path: '/places', reachable: false });
+  await device.answer({ ...HERE, lat: 49.265 });
+  const [nearest, next] = screen.getAllByTestId('place-row');
+  expect(nearest).toHaveTextContent(/Werft.*2\.2\skm/);
+  expect(next).toHaveTextContent(/Autokino.*30\skm/);
 });
 
 test('far from Saarland and without a home town, nothing is measured or sent', async () => {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Origin } from '@/components/location/useOrigin';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import type { Origin } from '@/store/origin';
 import { FilterSheet, type FilterProps } from './FilterSheet';
 import { StepSlider } from './StepSlider';
 

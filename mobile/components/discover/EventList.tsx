@@ -1,3 +1,4 @@
+import { LIMITS } from '@debei/core/limits';
 import type { EventsQuery } from '@debei/core/schemas/discover';
 import { dayOf, toInstant } from '@debei/core/time';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
@@ -17,8 +18,6 @@ import { PersonaliseOffer } from './PersonaliseOffer';
 import { RecommendedRow } from './RecommendedRow';
 import { useWhySheet } from './useWhySheet';
 
-const TOP_TEN = { limit: 10 };
-
 interface Props {
   request: Partial<EventsQuery>;
   /** The filters in force. They take the place of the Recommended row. */
@@ -32,7 +31,7 @@ export function EventList({ request, summary, noResults }: Props) {
   const why = useWhySheet();
   const list = useResultList<ListItem>(request);
   const events = useEventsInfiniteQuery(request);
-  const recommended = useRecommendedInfiniteQuery(TOP_TEN);
+  const recommended = useRecommendedInfiniteQuery({ limit: LIMITS.recommendedRow });
   const pages = events.data?.pages;
   const askedDay = request.from ? dayOf(toInstant(request.from)) : today;
   const firstDay = askedDay > today ? askedDay : today;

@@ -3,6 +3,7 @@ import type { RecommendedCard } from '@debei/core/schemas/discover';
 import { NEARBY_KM, reasonsFor } from '@debei/core/score';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDistanceText } from '@/components/event/useDistanceText';
 import { useOrigin } from '@/components/location/useOrigin';
 import { Card } from '@/components/ui/Card';
 import { RowContent } from '@/components/ui/RowContent';
@@ -22,7 +23,7 @@ export function ReasonList({ event }: { event: RecommendedCard }) {
   const reasons = reasonsFor({ category, recommended: event.reasons.includes('pick') }, me, km);
   const facts = {
     category: t(`vocabulary.categories.${category}`),
-    distance: km === null ? '' : format.distance(km),
+    distance: useDistanceText({ ...event, distanceKm: km }) ?? '',
     limit: format.distance(NEARBY_KM),
   };
 

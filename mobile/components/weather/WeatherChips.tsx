@@ -26,11 +26,13 @@ export function chipKey(event: Start & Venue): string | null {
 }
 
 function requestFor(events: readonly Listed[]): ChipRequest[] {
-  return events.flatMap((event) => {
+  const chips = events.flatMap((event) => {
     const eventKey = chipKey(event);
     const eventId = 'eventId' in event ? event.eventId : event.id;
     return eventKey ? { eventId, occurrenceDate: event.occurrenceDate, eventKey } : [];
   });
+  // Requests are stored, and a list's own order may tell how far each event is from the device.
+  return chips.sort((a, b) => dateKey(a).localeCompare(dateKey(b)));
 }
 
 const withinLimit = (page: readonly Listed[]): Listed[][] =>
