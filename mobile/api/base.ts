@@ -19,10 +19,18 @@ const tagTypes = [
 ] as const;
 export type Tag = TagDescription<(typeof tagTypes)[number]>;
 
+/** A refetch lets the writes under way go first, or its reply would take back what they show. */
+const writesFirst: typeof baseQuery = async (args, context, options) => {
+  if (context.forced) await Promise.all(context.dispatch(api.util.getRunningMutationsThunk()));
+  return baseQuery(args, context, options);
+};
+
 /** Each resource adds its endpoints from a file of its own, with `api.injectEndpoints`. */
 export const api = createApi({
-  baseQuery,
+  baseQuery: writesFirst,
   tagTypes,
+  // By default a refetch waits for every open request, even for a forecast that hangs.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: FRESH_SECONDS,
   refetchOnFocus: FRESH_SECONDS,
   refetchOnReconnect: true,

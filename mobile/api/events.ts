@@ -40,7 +40,7 @@ const changeCached =
     return () => patches.forEach((patch) => patch.undo());
   };
 
-/** Shows a write's reply at once, since a refetch waits for every other request, however slow. */
+/** Shows a write's reply at once, a round trip before the refetch would. */
 async function showReply(
   _input: unknown,
   request: {

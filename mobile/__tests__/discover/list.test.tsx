@@ -36,6 +36,7 @@ test('chips, sheets and the slider become one query', async () => {
     maxKm: '10',
     sort: 'nearest',
   });
+  expect(JSON.stringify(app.store.getState().offlineCache)).not.toContain('maxKm');
 });
 
 test('"Today" moves on at midnight', async () => {
@@ -54,6 +55,22 @@ test('a pull refreshes the list and the ranking', async () => {
   await pass(100);
   expect(screen.getByText('Flea market')).toBeOnTheScreen();
   expect(screen.getByText('Opera')).toBeOnTheScreen();
+});
+
+test('a change of settings ranks again while a forecast hangs', async () => {
+  const pick = (title) => page([aCard({ title, reasons: ['pick'] })]);
+  const { server } = await openDiscover({
+    routes: {
+      'GET /events/recommended': pick('Opera'),
+      'GET /weather/chips': () => new Promise(() => {}),
+    },
+  });
+  expect(server.requestsTo('GET /weather/chips')).not.toEqual([]);
+
+  server.routes['GET /events/recommended'] = pick('Flea market');
+  await tap('Why this? Opera');
+  await tap(/^Personal/, 'switch');
+  expect(screen.getByText('Flea market', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('a page that fails keeps the rows before it, and can be asked for again', async () => {
