@@ -1,6 +1,9 @@
+import { isWithin } from '@debei/core/region/shape';
+import { TOWNS } from '@debei/core/region/towns';
 import fc from 'fast-check';
 import {
   boundsSeen,
+  cameraOverAll,
   MAX_ZOOM,
   overviewOf,
   shifted,
@@ -28,15 +31,28 @@ const anyPins = fc
 
 const total = (items) => items.reduce((sum, { count }) => sum + count, 0);
 
-test('the overview shows each pin once, and loses no count', () => {
+test('the widest view shows each pin once, and loses no count', () => {
   fc.assert(
     fc.property(anyPins, anySize, (pins, size) => {
-      const camera = overviewOf(pins, size);
+      const camera = cameraOverAll(pins, size);
       const markers = indexMarkers(pins)(boundsSeen(camera, size), camera.zoom);
       expect(markers.flatMap((marker) => marker.pins).sort((a, b) => a.id - b.id)).toEqual(pins);
       expect(total(markers)).toBe(total(pins));
     }),
   );
+});
+
+test('a map opens on all of a few pins, and closer on most of many with the member’s town', () => {
+  const size = { width: 390, height: 640 };
+  const seenAtFirst = (pins, origin) =>
+    pins.filter((pin) => isWithin(pin, boundsSeen(overviewOf(pins, size, origin), size)));
+  expect(overviewOf(TOWNS, size).zoom).toBeGreaterThan(cameraOverAll(TOWNS, size).zoom + 0.5);
+  expect(seenAtFirst(TOWNS).length).toBeGreaterThan(TOWNS.length * 0.75);
+  for (const [index, town] of TOWNS.entries()) {
+    const few = TOWNS.slice(index, index + 12);
+    expect(seenAtFirst(few)).toEqual(few);
+    expect(seenAtFirst(TOWNS, town)).toContain(town);
+  }
 });
 
 test('zooming keeps the ground under the finger', () => {

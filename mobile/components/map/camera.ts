@@ -91,10 +91,36 @@ export function cameraFitting(positions: readonly Position[], size: Size, margin
 }
 
 /** All pins in sight, from no closer than where the region fills the view. */
-export function overviewOf(pins: readonly Position[], size: Size): Camera {
+export function cameraOverAll(pins: readonly Position[], size: Size): Camera {
   const fitting = cameraFitting(pins.length > 0 ? pins : REGION_CORNERS, size, PIN_ROOM);
   const filling = cameraFitting(REGION_CORNERS, { ...size, width: Infinity }, 2 * PIN_ROOM);
   return { ...fitting, zoom: Math.min(fitting.zoom, filling.zoom) };
+}
+
+/** Up to so many pins, each one is worth a view from further out. */
+const FEW_PINS = 12;
+/** The share of many pins that may lie beyond the left edge, and beyond the right. */
+const FRINGE = 0.12;
+
+/**
+ * The view that a map opens with. Saarland is wide and a phone is tall, so with many pins the far
+ * east and west are a swipe away, unless that is where the member is.
+ */
+export function overviewOf(
+  pins: readonly Position[],
+  size: Size,
+  origin?: Position | null,
+): Camera {
+  if (pins.length <= FEW_PINS) return cameraOverAll(pins, size);
+  const fringe = Math.floor(pins.length * FRINGE);
+  const middle = [...pins].sort((a, b) => a.lng - b.lng).slice(fringe, -fringe);
+  const all = boundsOf(pins);
+  const { west, east } = boundsOf(origin ? [...middle, origin] : middle);
+  const corners = [
+    { lat: all.south, lng: Math.max(west, all.west) },
+    { lat: all.north, lng: Math.min(east, all.east) },
+  ];
+  return cameraOverAll(corners, size);
 }
 
 /** Alike to the eye: a platform's map never comes to rest exactly where it was sent. */

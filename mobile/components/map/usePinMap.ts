@@ -66,7 +66,7 @@ export function usePinMap(
   const followPins = useEffectEvent(() => {
     if (pins.length === 0) return;
     const isUntouched = isSameView(camera, overview.current);
-    overview.current = overviewOf(pins, size);
+    overview.current = overviewOf(pins, size, origin);
     if (!isUntouched) bringIntoSight(pins);
     else if (!isSameView(camera, overview.current)) flyTo(overview.current);
   });
