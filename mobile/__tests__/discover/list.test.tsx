@@ -73,6 +73,20 @@ test('a change of settings ranks again while a forecast hangs', async () => {
   expect(screen.getByText('Flea market', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
+test('while a filter is slow, the answer to the one before does not pass for its own', async () => {
+  const { server } = await openDiscover();
+  server.routes['GET /events'] = ({ query }) => (query.from ? new Promise(() => {}) : page([]));
+  await tap('Today');
+  await pass(1000);
+  expect(screen.queryByText('Jazz night')).toBeNull();
+
+  await tap('Today');
+  await tap('Friends going');
+  expect(screen.getByText('No events match these filters')).toBeOnTheScreen();
+  await tap('Weekend');
+  expect(screen.queryByText('No events match these filters')).toBeNull();
+});
+
 test('a page that fails keeps the rows before it, and can be asked for again', async () => {
   let second = refusal('internal');
   const routes = {

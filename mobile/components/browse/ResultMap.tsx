@@ -26,7 +26,7 @@ export function ResultMap<Item>({ query, counts, toPin, renderPreview, empty }: 
   const pins = useMemo(() => items?.map(toPin) ?? [], [items, toPin]);
   const selected = pins.find(({ id }) => id === selectedId);
   if (selectedId && !selected) setSelectedId(undefined);
-  const card = selected ? renderPreview(selected) : pins.length === 0 && empty;
+  const card = selected ? renderPreview(selected) : query.currentData?.items.length === 0 && empty;
 
   return (
     <QueryState query={query} skeleton={<Skeleton height="100%" radius={0} />}>

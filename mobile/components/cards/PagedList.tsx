@@ -5,9 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/shell/QueryState';
 import { Button } from '@/components/ui/Button';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { useDebounced } from '@/hooks/useDebounced';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { size, space } from '@/theme/tokens';
 import { ListCell } from './ListCell';
+
+const BRIDGE_MS = 600;
 
 /** The result of an infinite query's hook. */
 export interface PagedQuery extends Omit<ComponentProps<typeof QueryState>['query'], 'refetch'> {
@@ -48,6 +51,9 @@ export function PagedList<Item extends { id: string }>({
     { isUninitialized, refetch: () => query.refetch({ refetchCachedPages: false }) },
     ...alsoRefresh,
   );
+  // The rows of an earlier search bridge a short wait, but must not pass for the answer.
+  const isAnswered = currentData !== undefined;
+  const wasAnswered = useDebounced(isAnswered, BRIDGE_MS);
   const loadMore = (): void => void query.fetchNextPage();
 
   const more =
@@ -60,13 +66,15 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       {...list}
-      // The rows of an earlier search may bridge a wait, but must not pass for the answer.
-      data={error && !currentData ? [] : items}
+      data={isAnswered || (!error && wasAnswered) ? items : []}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryState query={query} skeleton={<SkeletonRows style={styles.row} />}>
+        <QueryState
+          query={{ ...query, data: currentData }}
+          skeleton={<SkeletonRows style={styles.row} />}
+        >
           {empty}
         </QueryState>
       }
