@@ -37,6 +37,7 @@ export function PinEvents({ pin, filters }: Props) {
       {pin.count > 1 && (
         <Button
           compact
+          variant="secondary"
           icon={List}
           label={t('discover.pin.all', { number: format.number(pin.count) })}
           onPress={() => setShowingAll(true)}
@@ -54,7 +55,7 @@ export function PinEvents({ pin, filters }: Props) {
         <PagedList
           query={query}
           items={events}
-          renderRow={(event) => <EventRow event={event} />}
+          renderRow={(event) => <EventRow event={event} atPlace={event.placeName === pin.label} />}
           empty={null}
         />
       </Sheet>

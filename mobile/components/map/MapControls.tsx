@@ -32,5 +32,12 @@ export function MapControls({ map: { choice, select, showMyArea }, onZoom }: Pro
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  buttons: { position: 'absolute', top: space.md, right: space.gutter, gap: space.sm },
+  // In a row they stay above the region as the map opens.
+  buttons: {
+    position: 'absolute',
+    top: space.md,
+    right: space.gutter,
+    flexDirection: 'row',
+    gap: space.sm,
+  },
 }));

@@ -6,7 +6,7 @@ import { View, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/theme/themedStyles';
-import { overviewOf, REGION_CORNERS, shifted, toPlane, viewOf } from '../camera';
+import { cameraOverAll, overviewOf, REGION_CORNERS, shifted, toPlane, viewOf } from '../camera';
 import { MapControls } from '../MapControls';
 import { FACE_SIZE, MarkerFace, OriginFace } from '../MarkerFace';
 import { holdsPin, onlyPin, type MapMarker } from '../markers';
@@ -24,12 +24,12 @@ export function DrawnPinMap(props: Sized<PinMapProps>) {
   const { pins, selectedId, origin, size, onTap } = props;
   const styles = useStyles();
   const surface = useRef<View>(null);
-  const [camera, setCamera] = useState(() => overviewOf(pins, size));
+  const [camera, setCamera] = useState(() => overviewOf(pins, size, origin));
   const [rig] = useState(() => createCameraRig(camera, setCamera));
 
   useEffect(() => {
     const everything = [...REGION_CORNERS, ...pins];
-    const minZoom = overviewOf(everything, size).zoom;
+    const minZoom = cameraOverAll(everything, size).zoom;
     rig.limit({ bounds: boundsOf(everything), minZoom });
   }, [rig, pins, size]);
   useEffect(() => rig.stop, [rig]);
@@ -127,6 +127,8 @@ const useStyles = themedStyles(({ colors, radius, shadow, size, space }) => ({
     position: 'absolute',
     top: space.md,
     left: space.gutter,
+    // The buttons take the other half.
+    maxWidth: '42%',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.chip,

@@ -17,7 +17,7 @@ export function PlatformPinMap(props: Sized<PinMapProps>) {
   const { pins, selectedId, origin, bottomInset = 0, size, onTap } = props;
   const { t } = useTranslation();
   const view = useRef<MapView>(null);
-  const [camera, setCamera] = useState(() => overviewOf(pins, size));
+  const [camera, setCamera] = useState(() => overviewOf(pins, size, origin));
   const [isReady, setReady] = useState(false);
   const waitingFlight = useRef<Camera>(null);
 
