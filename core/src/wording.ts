@@ -94,6 +94,8 @@ export function dateWording(locale: Locale, today?: Day) {
     shortWeekday: (day: Day): string => write(day, 'cccccc'),
     /** "Heute 18:00", "Sa. 20:00", "Sa., 23. Jan., 20:00" */
     when,
+    /** "Sa. 20:00", in whichever week. */
+    weekdayAndTime: (at: Instant): string => `${write(dayOf(at), 'EEE')} ${timeOf(at)}`,
     /** "Samstag, 20:00 bis 23:00" */
     timeRange,
   };

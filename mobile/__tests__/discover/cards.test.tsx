@@ -1,6 +1,7 @@
 import { atLocal } from '@debei/core/time';
 import { screen } from '@testing-library/react-native';
 import { EventRow } from '@/components/cards/EventRow';
+import { RecommendedTile } from '@/components/discover/RecommendedTile';
 import { underDayHeadings } from '@/components/discover/listItems';
 import { aPerson } from '../support/events';
 import { renderScreen } from '../support/renderScreen';
@@ -23,7 +24,8 @@ test.each([
   ['Today, all day', { allDay: true, startAt: june(1), endAt: june(2) }],
   ['Until 6 Jun', { allDay: true, startAt: MAY, endAt: june(7) }],
   ['4 Jun to 6 Jun', { allDay: true, startAt: june(4), endAt: june(7) }],
-  [/about 1\.2\skm/, { approximate: true }],
+  [/about 1\skm/, { approximate: true, distanceKm: 0 }],
+  [/about 3\skm/, { approximate: true, distanceKm: 3.4 }],
   ['Lea is going', friends(1, 'Lea Klein')],
   ['Lea, Samir and 3 others are going', friends(5, 'Lea', 'Samir', 'Ida')],
   ['You and Lea are going', { myAnswer: 'going', ...friends(1, 'Lea') }],
@@ -31,6 +33,15 @@ test.each([
   jest.setSystemTime(new Date(NOON));
   renderScreen(<EventRow event={aCard({ lat: null, lng: null, ...fields })} />);
   expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test.each([
+  [/^Jun19.*Sat 20:00 · Alte Werft/i, { startAt: atLocal('2027-06-19', '20:00'), endAt: null }],
+  [/^Jun1Jazz.*Until 6 Jun/i, { allDay: true, startAt: MAY, endAt: june(7) }],
+])('a recommended card reads %s', (text, fields) => {
+  jest.setSystemTime(new Date(NOON));
+  renderScreen(<RecommendedTile event={aCard({ lat: null, lng: null, reasons: [], ...fields })} />);
+  expect(screen.getByTestId('recommended-card')).toHaveTextContent(text);
 });
 
 test('an event that is under way is listed on the first day that was asked for', () => {

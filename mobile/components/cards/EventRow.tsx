@@ -28,7 +28,7 @@ interface Props {
 
 export function EventRow({ event, underDay, atPlace, trailing, children }: Props) {
   const { t } = useTranslation();
-  const { isOnNow, when, venue, distance } = useCardWords(event, underDay);
+  const { isOnNow, when, venue, distance } = useCardWords(event, underDay ? 'heading' : undefined);
   const marks = [
     event.recommended && { icon: Star, label: t('event.tags.recommended') },
     event.recurrence === 'weekly' && { icon: Repeat, label: t('invite.link.weekly') },

@@ -1,11 +1,22 @@
 import type { EventCard } from '@debei/core/schemas/event';
-import { DAY, dayOf, isRunning, lastDayOf, plus, toInstant } from '@debei/core/time';
+import {
+  addDays,
+  DAY,
+  dayOf,
+  isRunning,
+  lastDayOf,
+  plus,
+  toInstant,
+  type Day,
+} from '@debei/core/time';
 import { useTranslation } from 'react-i18next';
 import { useDistanceText } from '@/components/event/useDistanceText';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 
 interface CardWords {
+  /** The first day on which one can still go. */
+  day: Day;
   isOnNow: boolean;
   when: string;
   venue: string | null;
@@ -16,8 +27,8 @@ interface CardWords {
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-/** What a card says of its event's time and place. Under a day's heading the day goes unsaid. */
-export function useCardWords(event: EventCard, underDay = false): CardWords {
+/** What a card says of its event's time and place. It leaves out what a heading or badge says. */
+export function useCardWords(event: EventCard, dayNamedBy?: 'heading' | 'badge'): CardWords {
   const { t } = useTranslation();
   const format = useFormat();
   const distance = useDistanceText(event);
@@ -26,11 +37,20 @@ export function useCardWords(event: EventCard, underDay = false): CardWords {
   const hasBegun = event.status === 'active' && isRunning(event, now);
   const lastDay = lastDayOf(event);
   const date = format.dayAndMonth(lastDay);
+  const firstDay = dayOf(startAt);
+  const underDay = dayNamedBy === 'heading';
+
+  function start(): string {
+    if (underDay) return format.time(startAt);
+    return dayNamedBy === 'badge' && firstDay > addDays(format.today, 1)
+      ? format.weekdayAndTime(startAt)
+      : format.when(event);
+  }
 
   function days(): string {
-    if (lastDay <= dayOf(startAt)) return underDay ? t('common.allDay') : format.when(event);
+    if (lastDay <= firstDay) return underDay ? t('common.allDay') : format.when(event);
     if (hasBegun) return t('discover.card.until', { date });
-    return t('discover.range', { from: format.dayAndMonth(dayOf(startAt)), to: date });
+    return t('discover.range', { from: format.dayAndMonth(firstDay), to: date });
   }
 
   function hours(): string {
@@ -38,10 +58,11 @@ export function useCardWords(event: EventCard, underDay = false): CardWords {
     const end =
       endAt && t('discover.card.ends', { end: endsAfterDays ? date : format.time(endAt) });
     if (hasBegun) return dotted(t('event.tags.onNow'), end);
-    return dotted(underDay ? format.time(startAt) : format.when(event), endsAfterDays && end);
+    return dotted(start(), endsAfterDays && end);
   }
 
   return {
+    day: hasBegun ? format.today : firstDay,
     isOnNow: hasBegun && !allDay,
     when: allDay ? days() : hours(),
     venue: event.placeName ?? event.freeAddress ?? event.town,

@@ -1,5 +1,4 @@
 import type { RecommendedCard } from '@debei/core/schemas/discover';
-import { dayOf } from '@debei/core/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { openEvent } from '@/components/cards/openEvent';
@@ -27,13 +26,13 @@ interface Props {
 
 export function RecommendedTile({ event, onExplain, style }: Props) {
   const { t } = useTranslation();
-  const { when, venue, distance } = useCardWords(event);
+  const { day, when, venue, distance } = useCardWords(event, 'badge');
   const isDistanceTagged = event.reasons.includes('nearby');
   return (
     <View style={style}>
       <Card flush testID="recommended-card" onPress={() => openEvent(event)} style={styles.grow}>
         <Artwork category={event.category} seed={event.id} iconSize={60} style={styles.picture}>
-          <DateBadge day={dayOf(event.startAt)} style={styles.date} />
+          <DateBadge day={day} style={styles.date} />
           <WeatherChip {...event} eventId={event.id} style={styles.weather} />
         </Artwork>
         <View style={[styles.grow, styles.words]}>

@@ -2,7 +2,7 @@ import type { EventCard } from '@debei/core/schemas/event';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 
-/** "1.2 km", or "about 1.2 km" where only the town is known. */
+/** "1.2 km", or "about 1 km" where only the town is known. */
 export function useDistanceText({
   distanceKm,
   approximate,
@@ -10,6 +10,6 @@ export function useDistanceText({
   const { t } = useTranslation();
   const format = useFormat();
   if (distanceKm === null) return undefined;
-  const distance = format.distance(distanceKm);
-  return approximate ? t('event.place.about', { distance }) : distance;
+  if (!approximate) return format.distance(distanceKm);
+  return t('event.place.about', { distance: format.distance(Math.round(distanceKm) || 1) });
 }

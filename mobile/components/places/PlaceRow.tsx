@@ -11,7 +11,10 @@ import { useFormat } from '@/hooks/useFormat';
 export function PlaceRow({ place }: { place: PlaceCard }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, type, distanceKm, eventCount: count } = place;
+  const { id, type, town, address, distanceKm, eventCount: count } = place;
+  // Namesakes differ by street. The town leads, because the end of a long line is cut.
+  const [street = address] = address.split(',');
+  const where = town && !street.includes(town) ? `${town}, ${street}` : address;
   return (
     <PictureRow
       testID="place-row"
@@ -25,7 +28,7 @@ export function PlaceRow({ place }: { place: PlaceCard }) {
       onPress={() => router.push(`/places/${id}`)}
     >
       <Whereabouts
-        where={place.town ?? place.address}
+        where={where}
         distance={distanceKm === null ? undefined : format.distance(distanceKm)}
       />
     </PictureRow>

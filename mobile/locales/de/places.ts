@@ -4,8 +4,8 @@ export const places: typeof english = {
   search: 'Name, Straße oder Ort suchen',
   partner: 'Partner',
   byName: 'A bis Z',
-  events_one: '{{number}} Event',
-  events_other: '{{number}} Events',
+  events_one: '{{number}}\u00A0Event',
+  events_other: '{{number}}\u00A0Events',
   noMatch: { title: 'Keine Orte passen zu diesen Filtern' },
   nothing: {
     title: 'Noch sind keine Orte eingetragen',

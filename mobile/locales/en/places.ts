@@ -2,8 +2,8 @@ export const places = {
   search: 'Search by name, street or town',
   partner: 'Partner',
   byName: 'A to Z',
-  events_one: '{{number}} event',
-  events_other: '{{number}} events',
+  events_one: '{{number}}\u00A0event',
+  events_other: '{{number}}\u00A0events',
   noMatch: { title: 'No places match these filters' },
   nothing: {
     title: 'No places are listed yet',
