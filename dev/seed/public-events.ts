@@ -14,7 +14,7 @@ export const madeUpEvents = (places: readonly Place[], now: Instant): EventRow[]
     const fitting = places.filter(({ type }) => venues.includes(type));
     return Object.entries(titles).flatMap(([title, about], index) => {
       const weekly = index === 0;
-      return (weekly ? [strand % 6] : [between(0, 12), between(13, 55)]).map((daysAhead) => {
+      return (weekly ? [strand % 5] : [between(0, 12), between(13, 55)]).map((daysAhead) => {
         const startAt = atLocal(addDays(dayOf(now), daysAhead), oneOf(starts));
         return newEventRow(
           {
