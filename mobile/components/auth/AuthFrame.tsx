@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
     marginHorizontal: -space.gutter,
   },
-  link: { justifyContent: 'center' },
+  link: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -9,6 +9,7 @@ import { showToast } from '@/components/ui/Toasts';
 import { useServices } from '@/context/ServicesContext';
 import { useMe } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
+import { useRoom } from '@/hooks/useRoom';
 import { useWrite } from '@/hooks/useWrite';
 import { useAppDispatch } from '@/store/hooks';
 import { userUpdated } from '@/store/session';
@@ -20,6 +21,7 @@ export function AvatarPicker({ displayName }: { displayName: string }) {
   const me = useMe();
   const { photos } = useServices();
   const online = useOnline();
+  const { isTall } = useRoom();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const write = useWrite();
@@ -43,9 +45,9 @@ export function AvatarPicker({ displayName }: { displayName: string }) {
   }
 
   return (
-    <View style={styles.picker}>
-      <Avatar user={{ ...me, displayName }} size={112} />
-      <View style={styles.actions}>
+    <View style={isTall ? styles.stacked : styles.inLine}>
+      <Avatar user={{ ...me, displayName }} size={isTall ? 112 : 72} />
+      <View style={[styles.actions, isTall && styles.centred]}>
         <Button
           compact
           variant="secondary"
@@ -70,11 +72,8 @@ export function AvatarPicker({ displayName }: { displayName: string }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center', gap: space.sm, paddingTop: space.md },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: space.md,
-  },
+  stacked: { alignItems: 'center', gap: space.sm, paddingTop: space.md },
+  inLine: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  centred: { justifyContent: 'center' },
 });

@@ -16,15 +16,16 @@ export function SetupScreen() {
   const write = useWrite();
   const finish = (): void => void write(() => updateMe({ setupDone: true }));
   const Step = STEPS[number - 1] ?? NameStep;
+  const isLast = number === STEPS.length;
 
   return (
     <Step
       number={number}
       total={STEPS.length}
       finishing={isLoading}
-      onNext={number < STEPS.length ? () => setNumber(number + 1) : finish}
+      onNext={isLast ? finish : () => setNumber(number + 1)}
       onBack={number > 1 ? () => setNumber(number - 1) : undefined}
-      onShortcut={isGuest ? finish : undefined}
+      onShortcut={isGuest && !isLast ? finish : undefined}
     />
   );
 }
