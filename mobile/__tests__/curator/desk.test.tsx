@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { ReportAction } from '@/components/safety/ReportAction';
 import { anEventDetail } from '../support/events';
 import { renderApp } from '../support/renderApp';
@@ -37,6 +38,7 @@ it('lights the star at once, and puts it out if saving fails', async () => {
 });
 
 it('moves a place by a tap on the platform’s map, and sends only what changed', async () => {
+  Constants.expoConfig.extra = { ...Constants.expoConfig.extra, hasAndroidMapsKey: true };
   const place = {
     id: '1',
     name: 'Alte Werft',
