@@ -14,7 +14,7 @@ function localServer(): string {
 }
 
 /** The address of a database on the server that DATABASE_URL names, or on the local one. */
-export function databaseUrl(name: string): string {
+function databaseUrl(name: string): string {
   const address = process.env.DATABASE_URL || localServer();
   if (!URL.canParse(address))
     throw new CommandError('DATABASE_URL must be an address like postgres://user@localhost');

@@ -6,8 +6,8 @@ import { place } from './place';
 import { person } from './user';
 
 export const answer = z.enum(ANSWERS);
-export const counts = z.object({ going: z.int(), maybe: z.int(), no: z.int() });
-export const occurrence = z.object({
+const counts = z.object({ going: z.int(), maybe: z.int(), no: z.int() });
+const occurrence = z.object({
   occurrenceDate: day,
   startAt: instant,
   endAt: instant.nullable(),
