@@ -3,7 +3,7 @@ import { Text } from '@/components/ui/Text';
 
 interface Props {
   where: string | null;
-  distance: string | undefined;
+  distance?: string;
 }
 
 /** "Alte Werft · 1,2 km" on one line. A long name gives way, the distance never does. */

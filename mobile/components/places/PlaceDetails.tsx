@@ -3,7 +3,6 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { usePlanEvent } from '@/components/browse/usePlanEvent';
@@ -13,7 +12,7 @@ import { MiniMap } from '@/components/map/MiniMap';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Fact } from '@/components/ui/Fact';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -79,21 +78,8 @@ export function PlaceDetails({ place, refreshControl }: Props) {
   );
 }
 
-function Fact({ icon, text }: { icon: LucideIcon; text: string }) {
-  return (
-    <View style={styles.fact}>
-      <Icon icon={icon} size={18} color="accent" />
-      <Text variant="small" selectable style={styles.factText}>
-        {text}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  fact: { flexDirection: 'row', gap: space.sm },
-  factText: { flex: 1 },
   map: { marginTop: space.xs },
   mapAction: { alignSelf: 'flex-start', marginBottom: -space.xs },
 });

@@ -12,9 +12,8 @@ export function PlaceRow({ place }: { place: PlaceCard }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, type, town, address, distanceKm, eventCount: count } = place;
-  // Namesakes differ by street. The town leads, because the end of a long line is cut.
+  // A town has many a "Sportplatz".
   const [street = address] = address.split(',');
-  const where = town && !street.includes(town) ? `${town}, ${street}` : address;
   return (
     <PictureRow
       testID="place-row"
@@ -27,8 +26,9 @@ export function PlaceRow({ place }: { place: PlaceCard }) {
       title={place.name}
       onPress={() => router.push(`/places/${id}`)}
     >
+      {town && !street.includes(town) && <Whereabouts where={street} />}
       <Whereabouts
-        where={where}
+        where={town ?? address}
         distance={distanceKm === null ? undefined : format.distance(distanceKm)}
       />
     </PictureRow>
