@@ -52,15 +52,17 @@ test('a guest opens the mail in another browser, late at first, and one tap in S
   const { link } = await askForLink(page, server, 'guest@example.org');
   await expectAccessible(page);
 
-  await page.goto(link);
-  await expect(button(page, 'Sign in')).toBeVisible();
-  await expectAccessible(page);
+  const tab = await page.context().newPage();
+  await tab.goto(link);
+  await expect(button(tab, 'Sign in')).toBeVisible();
+  await expectAccessible(tab);
   expect(await server.ctx.stores.users.byEmail('guest@example.org')).toBeUndefined();
-  await button(page, 'Sign in').click();
-  await field(page, 'Name').fill('Samir');
+  await button(tab, 'Sign in').click();
+  await expect(button(page, 'Straight to the event')).toBeVisible();
+  await field(tab, 'Name').fill('Samir');
   expect((await host.get(`/events/${id}`)).counts.going).toBe(2);
-  await button(page, 'Straight to the event').click();
-  await expect(page).toHaveURL(new RegExp(`/events/${id}`));
+  await button(tab, 'Straight to the event').click();
+  for (const each of [tab, page]) await expect(each).toHaveURL(new RegExp(`/events/${id}`));
   expect((await server.ctx.stores.users.byEmail('guest@example.org')).displayName).toBe('Samir');
 });
 

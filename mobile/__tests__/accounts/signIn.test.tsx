@@ -13,6 +13,7 @@ import { accountRoutes, bodiesOf, press, type } from './steps';
 const INVITE = 'A'.repeat(22);
 const user = aUser({ setupDone: false });
 const session = { token: 'fresh', user, invite: null, inviteGone: false };
+const joined = { ...session, invite: { eventId: 'party', changed: true, previousAnswer: null } };
 const screens = {
   '(tabs)/_layout': () => null,
   '(tabs)/index': () => null,
@@ -35,7 +36,7 @@ const visit = (path, routes = {}) =>
   });
 
 test('a whole code signs in by itself, and a new member goes on to Setup', async () => {
-  const app = await visit(`/sign-in?invite=${INVITE}`);
+  const app = await visit(`/sign-in?invite=${INVITE}`, { 'POST /auth/verify': joined });
   await type('E-mail address', ' Mara@Example.org ');
   await press('Send sign-in link');
   await type('Code from the e-mail', 'k7qm-2xh');
@@ -98,10 +99,7 @@ test("Back, on Android the system's, returns to the address to correct it", asyn
 
 test('a mailed link is spent by its button, and one tap takes a guest past Setup', async () => {
   const app = await visit('/verify?token=mailed', {
-    'POST /auth/verify': {
-      ...session,
-      invite: { eventId: 'party', changed: true, previousAnswer: null },
-    },
+    'POST /auth/verify': joined,
     ...accountRoutes(user),
   });
   expect(bodiesOf(app, 'POST /auth/verify')).toEqual([]);

@@ -23,8 +23,8 @@ export function redirectFrom(route: string, session: SessionState, invite?: stri
   const { user, destination, changing } = session;
   if (!user) return isOpen(route) ? null : '/sign-in';
   const isSignIn = route === '(auth)/sign-in';
-  // A link's page offers "Join" before it can know that its reader is already signed in.
-  if (isSignIn && invite && !changing) return `/i/${encodeURIComponent(invite)}`;
+  // Whoever pressed "Join" may have been signed in already, or have signed in from another tab.
+  if (isSignIn && invite && !(changing && destination)) return `/i/${encodeURIComponent(invite)}`;
   // A mailed link may be for another account, so its page stays until it has been used.
   const isDoneHere = isSignIn || (changing && areaOf(route) === '(auth)');
   if (maySee(route, user) && !isDoneHere) return null;
