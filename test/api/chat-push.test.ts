@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@debei/core/time';
+import { saveMessage } from '@debei/server/chat/send';
 import { chatPushJob } from '@debei/server/notices/chat-push';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { chatAmong, say, send } from '../support/chat';
@@ -90,6 +91,17 @@ describeApi('chat pushes', (server) => {
       await server.runJobs();
       await wait(MINUTE);
     }
+    expect(pushed(jonas)).toEqual(['Mara: Hello']);
+  });
+
+  it('pushes a resent message whose first process died right after the commit', async () => {
+    const { mara, jonas, chat } = await arrange();
+    const message = { channelId: chat.channelId, clientId: 'again', text: 'Hello' };
+    await saveMessage(server.ctx, mara, message);
+    const socket = await mara.connect();
+    await send(socket, message);
+    await socket.emitWithAck('join', message);
+    await server.runJobs();
     expect(pushed(jonas)).toEqual(['Mara: Hello']);
   });
 

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { loadPeople } from '../accounts/people';
 import type { Context } from '../context';
 import { requireEvent, type Actor } from '../events/access';
-import { pushChatMessage } from '../notices/chat-push';
 import { Refusal } from '../refusal';
 import { accessTo, chatRecipients, eventIdOfChannel } from './access';
 import { presentMessage } from './messages';
@@ -50,7 +49,4 @@ export async function deliverMessage(
   } catch (err) {
     log.warn({ err }, 'Could not deliver a message');
   }
-  await pushChatMessage(ctx, message.eventId).catch((err: unknown) =>
-    log.warn({ err }, 'Could not queue the pushes for a message'),
-  );
 }

@@ -3,6 +3,7 @@ import { joinRequest, newMessage } from '@debei/core/schemas/chat';
 import * as z from 'zod';
 import type { Context } from '../context';
 import type { Connection } from '../live/connections';
+import { pushChatMessage } from '../notices/chat-push';
 import { localLimiter, spend } from '../rate-limit';
 import { Refusal } from '../refusal';
 import { eventIdOfChannel, requireChat } from './access';
@@ -46,6 +47,8 @@ export function chatSocket(ctx: Context): (connection: Connection) => void {
         if (!saved) throw new Refusal('conflict');
         socket.emit('message:ack', { id: saved.id, clientId, channelId, seq: saved.seq });
         if (fresh) await deliverMessage(ctx, fresh, channelId);
+        // Also for a repeat: the process that committed it may have died before it got this far.
+        await pushChatMessage(ctx, saved.eventId);
       },
       refused({ code, details: { retryAfterMs } }, payload) {
         socket.emit('message:error', { ...namedMessage.parse(payload), code, retryAfterMs });

@@ -106,6 +106,11 @@ export const chatPushJob: Job<{ eventId: string }> = {
   },
 };
 
-/** After a message's commit. It only adds a job, which messages in quick succession share. */
-export const pushChatMessage = ({ jobs }: Pick<Parts, 'jobs'>, eventId: string): Promise<void> =>
-  jobs.add(chatPushJob, { eventId }, { key: `chat-push:${eventId}` });
+/** Adds a job, which messages in quick succession share. Never fails: they are committed by now. */
+export const pushChatMessage = (
+  { jobs, log }: Pick<Parts, 'jobs' | 'log'>,
+  eventId: string,
+): Promise<void> =>
+  jobs
+    .add(chatPushJob, { eventId }, { key: `chat-push:${eventId}` })
+    .catch((err: unknown) => log.warn({ err }, 'Could not queue the pushes for a message'));
