@@ -2,6 +2,7 @@ import type { RsvpRow } from '@debei/server/answers/tables';
 import type { Context } from '@debei/server/context';
 import { between, oneOf } from './dice';
 import { LOGINS, madeUpPeople } from './people';
+import { seedPhones } from './phones';
 import { madeUpPlaces } from './places';
 import { madeUpEvents } from './public-events';
 import { seedReport } from './reports';
@@ -36,6 +37,10 @@ export async function seedOnce(ctx: Context): Promise<void> {
     for (const { eventId, userId } of rsvps) await inside.chatMembers.join(eventId, userId);
   });
   await catalogue.refresh();
+  await seedPhones(
+    ctx,
+    Object.values(cast).map(({ id }) => id),
+  );
   await seedSocialLife(ctx, cast, places);
   const concert = events.find(
     ({ category, startAt, status }) =>
