@@ -2,6 +2,7 @@
  * The last reply to each query, kept on the device. RTK Query forgets an entry once it is unused
  * or invalidated; this copy stays, and fills the entry while it is fetched again or cannot be.
  */
+import { groupBy } from '@debei/core/collections';
 import type { Position } from '@debei/core/distance';
 import { createSlice, isAction, type Middleware, type PayloadAction } from '@reduxjs/toolkit';
 import { api } from '@/api/base';
@@ -18,7 +19,6 @@ export const CACHE_LIMITS = {
   /** In characters of JSON. Android reads no stored value above 2 MB. */
   totalSize: 1_000_000,
   replySize: 300_000,
-  /** So that searches and forecasts never push out chats and the calendar. */
   repliesPerEndpoint: 40,
   pages: 5,
 };
@@ -29,20 +29,21 @@ interface Reply {
   json: string;
 }
 
-/** Newest first. */
+/** Of each endpoint, the newest first. */
 const initialState: { replies: Reply[] } = { replies: [] };
 
+const sizeOf = (replies: Reply[]): number =>
+  replies.reduce((sum, { json }) => sum + json.length, 0);
+
+/** The endpoint that takes most room gives way, so maps and searches never push out the chats. */
 function withinLimits(replies: Reply[]): Reply[] {
-  const counts = new Map<string, number>();
-  let totalSize = 0;
-  return replies.filter(({ endpoint, json }) => {
-    const count = (counts.get(endpoint) ?? 0) + 1;
-    if (count > CACHE_LIMITS.repliesPerEndpoint || json.length > CACHE_LIMITS.replySize)
-      return false;
-    counts.set(endpoint, count);
-    totalSize += json.length;
-    return totalSize <= CACHE_LIMITS.totalSize;
-  });
+  const fitting = replies.filter(({ json }) => json.length <= CACHE_LIMITS.replySize);
+  const lists = [...groupBy(fitting, ({ endpoint }) => endpoint).values()].map((list) =>
+    list.slice(0, CACHE_LIMITS.repliesPerEndpoint),
+  );
+  while (sizeOf(lists.flat()) > CACHE_LIMITS.totalSize)
+    lists.reduce((largest, list) => (sizeOf(list) > sizeOf(largest) ? list : largest)).pop();
+  return lists.flat();
 }
 
 export const offlineCacheSlice = createSlice({

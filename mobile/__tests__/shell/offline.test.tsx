@@ -79,7 +79,7 @@ test('a cache of another version is dropped', async () => {
   await screen.findByText('No connection');
 });
 
-test('the cache keeps the newest replies within its limits', async () => {
+test('the cache keeps the newest replies within its limits, and large ones push out no others', async () => {
   let title = 'short';
   const { store } = renderScreen(<></>, { routes: { 'GET /plans/:id': () => ({ title }) } });
   const kept = () => store.getState().offlineCache.replies;
@@ -97,7 +97,13 @@ test('the cache keeps the newest replies within its limits', async () => {
   for (let id = 50; id < 58; id++) await load('plan', id);
   title = 'x'.repeat(CACHE_LIMITS.replySize);
   await load('plan', 58);
-  expect(kept().map(({ key }) => key)).toEqual(['plan(57)', 'plan(56)', 'plan(55)', 'plan(54)']);
+  expect(kept().map(({ key }) => key)).toEqual([
+    'plan(57)',
+    'plan(56)',
+    'plan(55)',
+    'plan(54)',
+    'quietPlan(0)',
+  ]);
 });
 
 test('the banner follows the device’s network', async () => {
