@@ -68,3 +68,17 @@ test('without the server, what was seen stays after a restart, and all refreshes
   await button(page, 'Back').click();
   await see('Night market');
 });
+
+test('a screen whose script cannot be fetched says so, and opens by itself on return', async ({
+  server,
+  open,
+}) => {
+  const page = await open('/profile', { as: await server.member('Mara') });
+  await expect(button(page, /^Blocked/)).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, /^Blocked/).click();
+  await expect(shown(page, 'No connection')).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^Blocked/ })).toHaveCount(0);
+  await page.context().setOffline(false);
+  await expect(page.getByRole('heading', { name: /^Blocked/ })).toBeVisible();
+});

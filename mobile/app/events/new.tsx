@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { Suspense } from 'react';
 import { FormFrame } from '@/components/eventForm/FormFrame';
-import { NewEvent } from '@/components/eventForm/lazyScreens';
+import { loadEventForm } from '@/components/eventForm/lazyScreens';
+import { ScriptGate } from '@/components/shell/ScriptGate';
 
 export default function NewEventRoute() {
   const params = useLocalSearchParams();
   return (
-    <Suspense fallback={<FormFrame />}>
-      <NewEvent params={params} />
-    </Suspense>
+    <ScriptGate load={loadEventForm} whileLoading={<FormFrame />}>
+      {({ NewEventScreen }) => <NewEventScreen params={params} />}
+    </ScriptGate>
   );
 }

@@ -1,9 +1,5 @@
-import { lazy } from 'react';
 import type * as AllScreens from './screens';
 
 /** One import for both routes, because Metro moves what two share into the first screen's scripts. */
 export const loadEventForm = (): Promise<typeof AllScreens.screens> =>
   import('./screens').then(({ screens }) => screens);
-
-export const NewEvent = lazy(async () => ({ default: (await loadEventForm()).NewEventScreen }));
-export const EditEvent = lazy(async () => ({ default: (await loadEventForm()).EditEventScreen }));

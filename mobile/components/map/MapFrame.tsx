@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useScript } from '@/hooks/useScript';
 import { themedStyles } from '@/theme/themedStyles';
 import type { Maps, Size } from './types';
 
@@ -13,23 +14,15 @@ interface Props {
   children: (maps: Maps, size: Size) => ReactNode;
 }
 
-/**
- * Measures a map's room and loads its code on first use. Both maps share this one import, because
- * Metro moves whatever two chunks have in common into the first screen's scripts.
- */
+/** One import for both, because Metro moves what two chunks share into the first screen's scripts. */
+const loadMaps = async (): Promise<Maps> => (await import('./maps')).availableMaps();
+
+/** Measures a map's room and loads its code on first use. */
 export function MapFrame({ decorative, style, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [maps, setMaps] = useState<Maps | 'loading' | 'failed'>('loading');
+  const [maps, retry] = useScript(loadMaps);
   const [size, setSize] = useState<Size>();
-
-  useEffect(() => {
-    if (maps !== 'loading') return;
-    import('./maps').then(
-      ({ availableMaps }) => setMaps(availableMaps()),
-      () => setMaps('failed'),
-    );
-  }, [maps]);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // In the browser a screen has no size while another covers it.
@@ -43,22 +36,18 @@ export function MapFrame({ decorative, style, children }: Props) {
       onLayout={measure}
       style={[styles.frame, style]}
     >
-      {maps === 'loading' && <Skeleton height="100%" radius={0} />}
-      {maps === 'failed' && (
+      {maps.status === 'loading' && <Skeleton height="100%" radius={0} />}
+      {(maps.status === 'failed' || maps.status === 'offline') && (
         <View style={styles.failed}>
           <Text color="softInk" align="center">
             {t('map.failed')}
           </Text>
           {!decorative && (
-            <Button
-              label={t('common.retry')}
-              variant="secondary"
-              onPress={() => setMaps('loading')}
-            />
+            <Button label={t('common.retry')} variant="secondary" onPress={() => void retry()} />
           )}
         </View>
       )}
-      {typeof maps === 'object' && size && children(maps, size)}
+      {maps.status === 'ready' && size && children(maps.code, size)}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 
 function Apology({ retry }: Partial<ErrorBoundaryProps>) {
   const { t } = useTranslation();
-  // In the browser the usual cause is a screen's script that failed to load, which React remembers.
+  // In the browser the usual cause is a script that a newer release has replaced.
   const restart = (): void => (Platform.OS === 'web' ? window.location.reload() : void retry?.());
   return (
     <EmptyState
@@ -23,7 +23,7 @@ function Apology({ retry }: Partial<ErrorBoundaryProps>) {
 }
 
 /** Takes the place of one screen, while the rest of the app goes on. */
-export function CrashedScreen({ retry }: ErrorBoundaryProps) {
+export function CrashedScreen({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
   // Reloading a page without a connection would end the app altogether.
   const canRetry = useOnline() || Platform.OS !== 'web';
   return (

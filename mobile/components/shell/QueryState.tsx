@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { isGone } from '@/api/errors';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useOnline } from '@/hooks/useOnline';
+import { NoConnection } from './NoConnection';
 
 interface Props<Data> {
   /** The result of a query hook, plain or infinite. */
@@ -40,15 +40,7 @@ export function QueryState<Data>({ query, skeleton, gone, children }: Props<Data
     );
   }
   if (data !== undefined) return typeof children === 'function' ? children(data) : children;
-  if (!online) {
-    return (
-      <EmptyState
-        icon={CloudOff}
-        title={t('shell.notSaved.title')}
-        text={t('shell.notSaved.text')}
-      />
-    );
-  }
+  if (!online) return <NoConnection />;
   if (!error || isFetching) return skeleton;
   return (
     <EmptyState

@@ -1,7 +1,8 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { CuratorsOnly } from '@/components/curator/CuratorsOnly';
 import { useOptionalMe } from '@/hooks/useMe';
 import { lacksRole, maySee } from './access';
+import { RouteScript } from './RouteScript';
 
 interface Props {
   route: string;
@@ -12,5 +13,10 @@ interface Props {
 export function RouteGate({ route, children }: Props) {
   const user = useOptionalMe();
   if (!maySee(route, user)) return null;
-  return lacksRole(route, user) ? <CuratorsOnly /> : <Fragment key={user?.id}>{children}</Fragment>;
+  if (lacksRole(route, user)) return <CuratorsOnly />;
+  return (
+    <RouteScript key={user?.id} route={route}>
+      {children}
+    </RouteScript>
+  );
 }

@@ -1,2 +1,6 @@
 /** A phone has all of the app's code on board. */
-export const offlineScripts: (() => Promise<unknown>)[] = [];
+import type { ScriptLoader } from '@/hooks/useScript';
+
+export const routeScripts = new Map<string, ScriptLoader>();
+
+export const offlineScripts: ScriptLoader[] = [];

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useOnline } from '@/hooks/useOnline';
+import { loadScript } from '@/hooks/useScript';
 import { offlineScripts } from './offlineScripts';
 
 const AFTER_FIRST_SCREEN_MS = 3000;
@@ -11,7 +12,7 @@ export function useScriptPreload(): void {
     if (!online) return undefined;
     const timer = setTimeout(async () => {
       // What fails now is tried again on the next return online.
-      for (const load of offlineScripts) await load().catch(() => undefined);
+      for (const load of offlineScripts) await loadScript(load).catch(() => undefined);
     }, AFTER_FIRST_SCREEN_MS);
     return () => clearTimeout(timer);
   }, [online]);

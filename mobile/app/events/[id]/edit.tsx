@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { Suspense } from 'react';
 import { FormFrame } from '@/components/eventForm/FormFrame';
-import { EditEvent } from '@/components/eventForm/lazyScreens';
+import { loadEventForm } from '@/components/eventForm/lazyScreens';
+import { ScriptGate } from '@/components/shell/ScriptGate';
 
 export default function EditEventRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Suspense fallback={<FormFrame />}>
-      <EditEvent key={id} id={id} />
-    </Suspense>
+    <ScriptGate load={loadEventForm} whileLoading={<FormFrame />}>
+      {({ EditEventScreen }) => <EditEventScreen key={id} id={id} />}
+    </ScriptGate>
   );
 }
