@@ -10,7 +10,7 @@ import { pageOfEvents } from './event-page';
 import { createLister } from './listing';
 import { byScore, nearest, soonest } from './orders';
 import { Programme } from './programme';
-import { gatherByPosition } from './totals';
+import { countMatches, gatherByPosition } from './totals';
 
 // Ten days before the clocks go back.
 const NOW = '2027-10-21T10:00:00.000Z';
@@ -224,6 +224,19 @@ test('pins count every match that has a position', () => {
         ({ lat, lng, count, soonest: { event } }) => `${lat},${lng} ${count} ${event.id}`,
       );
       expect(pins.sort()).toEqual(expected.sort());
+    }),
+  );
+});
+
+test('a place counts each event that is not over, once', () => {
+  fc.assert(
+    fc.property(someEvents, (some) => {
+      const events = some.map((event) => ({ ...event, placeId: event.town }));
+      const coming = events
+        .filter(({ placeId, status }) => placeId === 'Merzig' && status === 'active')
+        .filter((event) => occurrencesIn(event, ALWAYS, NOW).some((on) => effectiveEnd(on) > NOW));
+      const filter = { placeId: 'Merzig', origin: null };
+      expect(countMatches(save(new Programme(), events), filter, NOW)).toBe(coming.length);
     }),
   );
 });

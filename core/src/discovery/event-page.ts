@@ -81,10 +81,10 @@ export function pageOfEvents<Event extends Listable>(
     // No event of the source that is still to come has a better rank than this.
     const rank = sharedRank ?? reached;
     if (rank < reached || !wants(rank)) return;
-    const { to, categories, reach, wordClasses } = initial;
+    const { to, firstAfter, categories, reach, wordClasses } = initial;
     const from =
       after && sharedRank === reached ? Math.max(initial.from, after.start) : initial.from;
-    source.scan({ from, to, categories, reach, wordClasses }, (date) => {
+    source.scan({ from, to, firstAfter, categories, reach, wordClasses }, (date) => {
       if (!initial.shows(date)) return true;
       const { id } = date.event;
       if (shortlist.isFullBefore({ rank, start: date.start, id })) return false;
@@ -97,7 +97,7 @@ export function pageOfEvents<Event extends Listable>(
 
   const sources = narrowSources(programme, filter);
   if (sources) for (const source of sources) read(source);
-  else order.divide(programme, { read, wants }, filter);
+  else order.divide(programme, { read, wants }, initial);
 
   function offerListing(then: Listing<Event>, listing: Listing<Event> | undefined): void {
     const [placed, shown] = [initial.dateOf(then), present.dateOf(listing)];

@@ -6,6 +6,8 @@ import { Sieve } from './sieve';
 export interface Scope {
   from: number;
   to: number;
+  /** Leaves out a series' date if the one before it ends after this. */
+  firstAfter: number;
   /** From `categoryBits`. */
   categories: number;
   reach: Reach | null;
@@ -28,7 +30,21 @@ const END = 1;
 const CATEGORY = 2;
 const LAT = 3;
 const LNG = 4;
-const FACTS = 5;
+const PREVIOUS_END = 5;
+/** The latest end of this date and all before it. */
+const LATEST_END = 6;
+const FACTS = 7;
+
+/** By bisection: how many dates at the lane's head are all over at `time`. */
+function countOver(facts: Float64Array, time: number): number {
+  let [low, high] = [0, facts.length / FACTS];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((facts[middle * FACTS + LATEST_END] ?? 0) <= time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
 
 /** Dates with something in common, such as their day. Sorted and indexed when first read. */
 export class Lane<Event extends Listable> implements Scannable<Event> {
@@ -55,32 +71,37 @@ export class Lane<Event extends Listable> implements Scannable<Event> {
     return this.dates;
   }
 
-  scan({ from, to, categories, reach, wordClasses }: Scope, visit: Visitor<Event>): boolean {
+  scan(scope: Scope, visit: Visitor<Event>): boolean {
+    const { from, to, firstAfter, categories, reach, wordClasses } = scope;
     const facts = (this.facts ??= this.index());
     const { dates } = this;
     const sieve =
       wordClasses.length > 0 && (this.sieve ??= new Sieve(dates.map(({ text }) => text)));
-    for (let index = 0; index < dates.length; index++) {
+    for (let index = sieve ? 0 : countOver(facts, from); index < dates.length; index++) {
       if (sieve && (index = sieve.next(wordClasses, index)) >= dates.length) break;
       const row = index * FACTS;
       if ((facts[row + START] ?? 0) >= to) return false;
       if ((facts[row + END] ?? 0) <= from || !((facts[row + CATEGORY] ?? 0) & categories)) continue;
+      if ((facts[row + PREVIOUS_END] ?? 0) > firstAfter) continue;
       if (reach && !reach.mayHold(facts[row + LAT] ?? NaN, facts[row + LNG] ?? NaN)) continue;
       const date = dates[index];
-      if (date && !visit(date)) return false;
+      if (date !== undefined && !visit(date)) return false;
     }
     return true;
   }
 
   private index(): Float64Array {
     const facts = new Float64Array(this.dates.length * FACTS);
-    this.dates.sort(compareDates).forEach(({ start, end, categoryBit, event }, index) => {
+    let latestEnd = -Infinity;
+    this.dates.sort(compareDates).forEach(({ start, end, previous, categoryBit, event }, index) => {
       const row = index * FACTS;
       facts[row + START] = start;
       facts[row + END] = end;
       facts[row + CATEGORY] = categoryBit;
       facts[row + LAT] = event.lat ?? NaN;
       facts[row + LNG] = event.lng ?? NaN;
+      facts[row + PREVIOUS_END] = previous?.end ?? -Infinity;
+      facts[row + LATEST_END] = latestEnd = Math.max(latestEnd, end);
     });
     return facts;
   }

@@ -4,11 +4,10 @@ import { distanceKm, type MaybePositioned, type Position } from '../distance';
 import { NEARBY_KM, scoreOf, TOP_SCORE, type Taste } from '../score';
 import { CATEGORIES } from '../vocabulary';
 import { readNumber, readPosition } from './cursor';
-import type { Scannable } from './lane';
+import type { Scannable, Scope } from './lane';
 import { categoryBits, pinIdOf, type Listable } from './listing';
 import type { Programme } from './programme';
-import { Reach, reachOf } from './reach';
-import type { Filter } from './selection';
+import { Reach } from './reach';
 
 interface Reader<Event> {
   /** `rank` is that of every event in the part, where they have the same. */
@@ -30,7 +29,7 @@ export interface Order {
   divide<Event extends Listable>(
     programme: Programme<Event>,
     reader: Reader<Event>,
-    filter: Filter,
+    scope: Scope,
   ): void;
 }
 
@@ -46,7 +45,7 @@ export const soonest: Order = {
 /** Further than anything on earth, so that unknown distances come last. */
 const UNKNOWN_KM = 100_000;
 /** Positions are read in widening rings, and the last has no limit. */
-const RINGS_KM = [2, 4, 6, 9, 13, 20, 30, undefined];
+const RINGS_KM = [1.5, 5, 12, 25, Infinity];
 
 export const rankByDistance = (origin: Position | null, target: MaybePositioned): number =>
   distanceKm(origin, target) ?? UNKNOWN_KM;
@@ -56,19 +55,26 @@ export const nearest = (origin: Position): Order => ({
   rankOf: (event) => rankByDistance(origin, event),
   markOf: pinIdOf,
   rankAt: (mark) => rankByDistance(origin, readPosition(mark)),
-  divide(programme, { read, wants }, { q, maxKm = Infinity }) {
+  divide(programme, { read, wants }, scope) {
     // A search through each position would have each of them build a sieve of its own.
-    if (q) return read(programme);
-    let unread = [...programme.spots.values()];
+    if (scope.wordClasses.length > 0 || programme.hasFewerDatesThanSpots(scope)) {
+      return read(programme);
+    }
+    let done = -1;
     for (const radius of RINGS_KM) {
-      const ring = reachOf(origin, radius);
-      const outside: typeof unread = [];
-      for (const spot of unread) {
-        if (ring && !ring.holds(spot)) outside.push(spot);
-        else read(spot, rankByDistance(origin, spot));
+      const km = Math.min(radius, scope.reach?.km ?? Infinity);
+      const ring = (
+        km < Infinity ? programme.spotsAround(new Reach(origin, km)) : programme.allSpots
+      )
+        .map((spot) => ({ spot, rank: rankByDistance(origin, spot) }))
+        .filter(({ rank }) => rank > done && rank <= km)
+        .sort((a, b) => a.rank - b.rank);
+      for (const { spot, rank } of ring) {
+        if (!wants(rank)) return;
+        read(spot, rank);
       }
-      if (!radius || radius >= maxKm || !wants(radius)) return;
-      unread = outside;
+      if (km === scope.reach?.km || !wants(km)) return;
+      done = km;
     }
   },
 });
@@ -112,19 +118,17 @@ export function byScore(taste: Taste, origin: Position | null, minScore: number)
     rankAt: (mark) => TOP_SCORE - readNumber(mark),
     divide(programme, { read }) {
       const nearby = new Reach(origin, NEARBY_KM);
-      for (const tier of tiersFor(taste, programme.spotsIn(nearby, 1).length > 0)) {
+      for (const tier of tiersFor(taste, programme.spotsAround(nearby).length > 0)) {
         if (tier.score < minScore) return;
         const source = tier.recommended ? programme.picks : programme;
         const belongs = (event: Listable): boolean =>
           event.recommended === tier.recommended && scoreFor(event) === tier.score;
-        const scan: typeof source.scan = ({ from, to, categories, reach, wordClasses }, visit) =>
+        const scan: typeof source.scan = (scope, visit) =>
           source.scan(
             {
-              from,
-              to,
-              categories: categories & tier.categories,
-              reach: tier.onlyNearby ? nearby : reach,
-              wordClasses,
+              ...scope,
+              categories: scope.categories & tier.categories,
+              reach: tier.onlyNearby ? nearby : scope.reach,
             },
             (date) => !belongs(date.event) || visit(date),
           );

@@ -26,6 +26,12 @@ class Spot<Event extends Listable> extends Lane<Event> implements MaybePositione
   }
 }
 
+/** A day's margin covers the zone's offset and an assumed end that passes midnight. */
+const daysOf = ({ from, to }: Scope): { first: number; last: number } => ({
+  first: Math.floor(Math.min(from, to) / DAY) - 1,
+  last: Math.floor(to / DAY) + 1,
+});
+
 /** The dates of all public events, filed so that a query reads few and a change touches few. */
 export class Programme<Event extends Listable> implements Scannable<Event> {
   version = 0;
@@ -36,6 +42,10 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
   readonly spots = new Map<string, Spot<Event>>();
   readonly places = new Map<string, Lane<Event>>();
   readonly picks = new Lane<Event>();
+  /** From south to north. */
+  allSpots: readonly Spot<Event>[] = [];
+  /** The latitude and longitude of each of `allSpots`, side by side. */
+  private positions = new Float64Array();
   private replaced: Required<Revision<Event>>[] = [];
 
   revise(revisions: readonly Revision<Event>[], newVersion: number): void {
@@ -56,6 +66,10 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
     for (const lanes of [this.days, this.spots, this.places] as Map<unknown, Lane<Event>>[]) {
       for (const [key, lane] of lanes) if (lane.size === 0) lanes.delete(key);
     }
+    this.allSpots = [...this.spots.values()].sort((a, b) => (a.lat ?? 0) - (b.lat ?? 0));
+    this.positions = new Float64Array(
+      this.allSpots.flatMap(({ lat, lng }) => [lat ?? NaN, lng ?? NaN]),
+    );
     this.replaced = this.replaced.slice(-CHANGES_REMEMBERED);
     this.version = newVersion;
   }
@@ -67,18 +81,27 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
     return new Map(newestFirst.map(({ id, listing }) => [id, listing]));
   }
 
-  spotsIn(reach: Reach, most: number): Spot<Event>[] {
+  /** All spots within the reach, and some just outside it. */
+  spotsAround(reach: Reach): Spot<Event>[] {
+    const { allSpots, positions } = this;
     const spots: Spot<Event>[] = [];
-    for (const spot of this.spots.values()) {
-      if (reach.holds(spot) && spots.push(spot) === most) break;
+    for (let index = 0; index < allSpots.length; index++) {
+      if (reach.mayHold(positions[2 * index] ?? NaN, positions[2 * index + 1] ?? NaN)) {
+        spots.push(allSpots[index] as Spot<Event>);
+      }
     }
     return spots;
   }
 
+  hasFewerDatesThanSpots(scope: Scope): boolean {
+    const { first, last } = daysOf(scope);
+    let room = this.spots.size;
+    for (let day = first; day <= last && room > 0; day++) room -= this.days.get(day)?.size ?? 0;
+    return room > 0;
+  }
+
   scan(scope: Scope, visit: Visitor<Event>): boolean {
-    // A day's margin covers the zone's offset and an assumed end that passes midnight.
-    const first = Math.floor(Math.min(scope.from, scope.to) / DAY) - 1;
-    const last = Math.floor(scope.to / DAY) + 1;
+    const { first, last } = daysOf(scope);
     let day = first;
     const visitOnce: Visitor<Event> = (date) => (day > first && date.firstDay < day) || visit(date);
     for (; day <= last; day++) {

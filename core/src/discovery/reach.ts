@@ -12,7 +12,7 @@ export class Reach {
 
   constructor(
     private readonly origin: Position | null,
-    private readonly km: number,
+    readonly km: number,
   ) {
     const { lat = NaN, lng = NaN } = origin ?? {};
     const height = km / KM_PER_DEGREE;

@@ -30,6 +30,7 @@ export interface Filter {
 export class Selection<Event extends Listable> implements Scope {
   readonly from: number;
   readonly to: number;
+  readonly firstAfter: number;
   readonly categories: number;
   readonly reach: Reach | null;
   readonly wordClasses: readonly number[];
@@ -45,6 +46,7 @@ export class Selection<Event extends Listable> implements Scope {
     const pastWindow = placeId ? Infinity : now + WINDOW_DAYS * DAY + 1;
     this.from = from ? Math.max(asOf, msOf(from)) : asOf;
     this.to = to ? Math.min(pastWindow, msOf(to)) : pastWindow;
+    this.firstAfter = filter.only ? Infinity : this.from;
     this.categories = categories?.length ? categoryBits(categories) : ALL_CATEGORIES;
     this.reach = reachOf(origin, maxKm);
     this.words = q ? searchWords(q) : [];

@@ -46,11 +46,15 @@ export class Sieve {
   /** The index of the first text from `start` on that has all `classes`, else one past the end. */
   next(classes: readonly number[], start: number): number {
     const { bits, blocks } = this;
+    const rowOf = (index: number): number => (classes[index % classes.length] ?? 0) * blocks;
+    // Four classes at a stroke settle most blocks, without a branch for the processor to misguess.
+    const [a, b, c, d] = [rowOf(0), rowOf(1), rowOf(2), rowOf(3)];
     let passing = -1 << (start & 31);
     for (let block = start >> 5; block < blocks; block++, passing = -1) {
-      for (const runClass of classes) {
-        passing &= bits[runClass * blocks + block] ?? 0;
-        if (passing === 0) break;
+      passing &= (bits[a + block] ?? 0) & (bits[b + block] ?? 0);
+      passing &= (bits[c + block] ?? 0) & (bits[d + block] ?? 0);
+      for (let index = 4; passing !== 0 && index < classes.length; index++) {
+        passing &= bits[rowOf(index) + block] ?? 0;
       }
       const lowestBit = passing & -passing;
       if (lowestBit !== 0) return block * 32 + 31 - Math.clz32(lowestBit);

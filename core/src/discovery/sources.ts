@@ -22,6 +22,6 @@ export function narrowSources<Event extends Listable>(
     }));
   }
   if (maxKm === undefined) return null;
-  const spots = programme.spotsIn(new Reach(origin, maxKm), FEW_SPOTS + 1);
+  const spots = programme.spotsAround(new Reach(origin, maxKm));
   return spots.length > FEW_SPOTS ? null : spots;
 }

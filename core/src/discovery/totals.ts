@@ -1,34 +1,32 @@
 /** Figures over all of a filter's matches, not just a page. */
 import { msOf, type Instant } from '../time';
+import { ensure } from './ensure';
+import type { Scannable, Scope } from './lane';
 import { compareDates, type Listable, type ListedDate } from './listing';
 import type { Programme } from './programme';
 import { Selection, type Filter } from './selection';
 import { narrowSources } from './sources';
 
-function forEachMatch<Event extends Listable>(
-  programme: Programme<Event>,
-  filter: Filter,
-  now: Instant,
-  visit: (date: ListedDate<Event>) => void,
-): void {
-  const selection = new Selection<Event>(filter, msOf(now));
-  for (const source of narrowSources(programme, filter) ?? [programme]) {
-    source.scan(selection, (date) => {
-      if (selection.shows(date)) visit(date);
-      return true;
-    });
-  }
+/** Counts what a scan lets through, without reading the dates. */
+function tally<Event>(
+  lane: Scannable<Event> | undefined,
+  scope: Scope,
+): { count: number; soonest?: ListedDate<Event> } {
+  let count = 0;
+  let soonest: ListedDate<Event> | undefined;
+  lane?.scan(scope, (date) => {
+    if (count++ === 0) soonest = date;
+    return true;
+  });
+  return { count, soonest };
 }
 
-export function countMatches<Event extends Listable>(
-  programme: Programme<Event>,
-  filter: Filter,
+/** The coming events at a place. */
+export const countMatches = <Event extends Listable>(
+  { places }: Programme<Event>,
+  filter: Required<Pick<Filter, 'placeId' | 'origin'>>,
   now: Instant,
-): number {
-  let count = 0;
-  forEachMatch(programme, filter, now, () => count++);
-  return count;
-}
+): number => tally(places.get(filter.placeId), new Selection(filter, msOf(now))).count;
 
 interface Gathering<Event> {
   lat: number;
@@ -43,16 +41,27 @@ export function gatherByPosition<Event extends Listable>(
   filter: Filter,
   now: Instant,
 ): Gathering<Event>[] {
+  const selection = new Selection<Event>(filter, msOf(now));
   const byPin = new Map<string, Gathering<Event>>();
-  forEachMatch(programme, filter, now, (date) => {
-    const known = byPin.get(date.pin);
-    if (known) {
-      known.count++;
-      if (compareDates(date, known.soonest) < 0) known.soonest = date;
-    } else {
-      const { lat, lng } = date.event;
-      if (lat !== null && lng !== null) byPin.set(date.pin, { lat, lng, count: 1, soonest: date });
+  function gather(date: ListedDate<Event>, count = 1): true {
+    const { lat, lng } = date.event;
+    if (lat === null || lng === null || !selection.shows(date)) return true;
+    const gathering = ensure(byPin, date.pin, () => ({ lat, lng, count: 0, soonest: date }));
+    gathering.count += count;
+    if (compareDates(date, gathering.soonest) < 0) gathering.soonest = date;
+    return true;
+  }
+
+  const sources = narrowSources(programme, filter) ?? (filter.q ? [programme] : null);
+  if (sources) {
+    for (const source of sources) source.scan(selection, (date) => gather(date));
+  } else {
+    // The scan settles all but the distance, which a spot's dates share: the first speaks for all.
+    const { reach } = selection;
+    for (const spot of reach ? programme.spotsAround(reach) : programme.allSpots) {
+      const { count, soonest } = tally(spot, selection);
+      if (soonest) gather(soonest, count);
     }
-  });
+  }
   return [...byPin.values()];
 }
