@@ -12,6 +12,7 @@ import { older } from '@debei/core/weather/snapshot';
 import type { Context } from '../context';
 import type { AppSettings } from '../settings';
 import type { Snapshots } from './snapshots';
+import type { WeatherSnapshot } from './tables';
 
 export interface WeatherContext extends Context {
   snapshots: Snapshots;
@@ -21,6 +22,21 @@ function creditFrom(settings: AppSettings): EventForecast['credit'] {
   const url = settings.WEATHER_CREDIT_URL ?? null;
   const text = settings.WEATHER_CREDIT ?? (url && new URL(url).hostname);
   return text ? { text, url } : null;
+}
+
+/** The one hour that a chip shows. If it must be fetched, the card's other hours come along. */
+export async function headlineFor(
+  ctx: WeatherContext,
+  outing: Outing,
+): Promise<(WeatherSnapshot & { isDay: boolean }) | null> {
+  const { snapshots, clock } = ctx;
+  if (!isInForecastWindow(outing, clock.now())) return null;
+  const at = headlineHour(outing);
+  const stored = await snapshots.stored(outing, at);
+  const [snapshot] = stored
+    ? [stored]
+    : await Promise.all([at, ...watchedHours(outing)].map((hour) => snapshots.get(outing, hour)));
+  return snapshot ? { isDay: isDaylight(outing, at), ...snapshot } : null;
 }
 
 /** The headline's hour decides whether there is a forecast. Other hours that lack one are left out. */

@@ -7,16 +7,11 @@ import { forecastPosition, type Outing } from '@debei/core/weather/coverage';
 import { openEvent, visibleAmong, type Actor } from '../events/access';
 import type { EventRow } from '../events/tables';
 import { invalidInput, Refusal } from '../refusal';
-import { forecastFor, type WeatherContext } from './forecast';
+import { forecastFor, headlineFor, type WeatherContext } from './forecast';
 
-async function weatherOn(
-  ctx: WeatherContext,
-  event: EventRow,
-  { startAt, endAt }: Occurrence,
-): Promise<EventWeather> {
+function outingOf(event: EventRow, { startAt, endAt }: Occurrence): Outing | null {
   const position = forecastPosition(event);
-  if (!position) return { status: 'hidden' };
-  return forecastFor(ctx, { ...position, startAt, endAt, allDay: event.allDay });
+  return position && { startAt, endAt, allDay: event.allDay, ...position };
 }
 
 /** Without a `day`, for the event's next date. */
@@ -30,7 +25,8 @@ export async function getEventWeather(
   const now = ctx.clock.now();
   const occurrence = day ? occurrenceOn(event, day, now) : defaultOccurrence(event, now);
   if (!occurrence) throw new Refusal('not_an_occurrence');
-  return weatherOn(ctx, event, occurrence);
+  const outing = outingOf(event, occurrence);
+  return outing ? forecastFor(ctx, outing) : { status: 'hidden' };
 }
 
 /** Dates without a forecast are left out, and so are events that the viewer may not see. */
@@ -50,10 +46,9 @@ export async function listChips(
   const chips = dates.map(async (date) => {
     const event = catalogue.events.get(date.eventId) ?? visible.get(date.eventId);
     const occurrence = event && occurrenceOn(event, date.occurrenceDate, now);
-    const weather = occurrence && (await weatherOn(ctx, event, occurrence));
-    if (weather?.status !== 'ok') return [];
-    const { status, hours, hint, credit, ...headline } = weather;
-    return [{ ...date, ...headline }];
+    const outing = occurrence && outingOf(event, occurrence);
+    const headline = outing && (await headlineFor(ctx, outing));
+    return headline ? [Object.assign(headline, date)] : [];
   });
   return (await Promise.all(chips)).flat();
 }

@@ -60,6 +60,11 @@ export class Snapshots {
     return lookUp;
   }
 
+  /** Never asks the source. */
+  stored(position: Position, hour: Instant): Promise<WeatherSnapshot | undefined> {
+    return this.reads.load(snapshotKey(position, hour));
+  }
+
   private async readFresh(keys: readonly string[]): Promise<(WeatherSnapshot | undefined)[]> {
     const rows = await this.parts.stores.weatherSnapshots.byKeys(keys);
     const expiredUntil = plus(this.parts.clock.now(), -SNAPSHOT_LIFE);
