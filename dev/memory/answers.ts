@@ -8,8 +8,14 @@ export function memoryAnswerStores(db: MemoryDb): ReturnType<typeof answerStores
     .table('rsvps')
     .references('eventId', db.table('events'))
     .references('userId', db.table('users'));
-  const changedEventIds: string[] = [];
-  rsvps.onChange((...rows) => changedEventIds.push(...distinct(rows.map((row) => row?.eventId))));
+  const changes: { eventId?: string; userId?: string }[] = [];
+  rsvps.onChange((...rows) => changes.push(...rows.map((row) => ({ eventId: row?.eventId }))));
+  db.table('users').onChange((before) => changes.push({ userId: before?.id }));
+  db.table('availability').onChange((before, after) =>
+    changes.push({ userId: (before ?? after)?.userId }),
+  );
+  const changedSince = (mark: string | null, key: 'eventId' | 'userId'): string[] =>
+    mark ? distinct(changes.slice(Number(mark)).map((change) => change[key])) : [];
   return {
     rsvps: {
       add: async (rows) => rsvps.insert(rows),
@@ -25,8 +31,9 @@ export function memoryAnswerStores(db: MemoryDb): ReturnType<typeof answerStores
       // Waits its turn, because a transaction under way may yet be undone.
       news: (mark, userIds) =>
         db.transaction(async () => ({
-          mark: String(changedEventIds.length),
-          changedEventIds: mark ? changedEventIds.slice(Number(mark)) : [],
+          mark: String(changes.length),
+          changedEventIds: changedSince(mark, 'eventId'),
+          changedUserIds: changedSince(mark, 'userId'),
           friends: userIds.map((id) => [id, friendIdsIn(db, id)]),
         })),
       invitations: async (pairs) =>

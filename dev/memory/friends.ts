@@ -20,12 +20,6 @@ export function memoryFriendStores(db: MemoryDb): ReturnType<typeof friendStores
     friendships: {
       add: async (rows) => friendships.insert(rows),
       friendIds: async (userId) => friendIdsIn(db, userId),
-      // Nothing notes changes here, so everyone counts as changed.
-      news: async (_mark, userIds) => ({
-        mark: 'now',
-        changedUserIds: userIds.flatMap((id) => friendIdsIn(db, id)),
-        friends: userIds.map((id) => [id, friendIdsIn(db, id)]),
-      }),
       // Transactions take turns here anyway.
       lockPeople: async () => {},
       async put(row) {

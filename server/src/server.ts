@@ -3,6 +3,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { Server } from 'socket.io';
 import { createAuthenticator } from './accounts/viewer';
 import { Catalogue } from './catalogue/catalogue';
+import { crowdOf } from './catalogue/crowd';
 import type { Context, Parts } from './context';
 import { features } from './features';
 import { serveApi } from './http/api';
@@ -32,6 +33,8 @@ export function buildServer({ webApp, relay, ...parts }: ServerParts): {
     // Addresses hold link tokens and searches.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
+    // Reading a large catalogue on a slow machine can outlast the default of ten seconds.
+    pluginTimeout: 120_000,
     bodyLimit: LIMITS.jsonBytes,
     frameworkErrors: (error, _request, reply) =>
       void sendRefusal(reply, asRefusal(error, log, 'routing')),
@@ -56,8 +59,13 @@ export function buildServer({ webApp, relay, ...parts }: ServerParts): {
     await servePages(root, ctx, webApp);
   });
 
+  const closing = new AbortController();
+  let warming = Promise.resolve();
   app.addHook('onReady', async () => {
     await ctx.catalogue.refresh();
+    warming = crowdOf(ctx.stores)
+      .warmUp(ctx.catalogue.comingIds(), closing.signal)
+      .catch((err: unknown) => log.warn({ err }, 'Could not read answers ahead'));
     await jobs.start(
       Object.values(features).flatMap((feature) => feature.jobs ?? []),
       ctx,
@@ -71,6 +79,8 @@ export function buildServer({ webApp, relay, ...parts }: ServerParts): {
     app.server.once('close', () => clearInterval(sweep));
   });
   app.addHook('onClose', async () => {
+    closing.abort();
+    await warming;
     await jobs.stop();
     await io.of('/').adapter.close();
   });

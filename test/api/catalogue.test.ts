@@ -1,6 +1,6 @@
 /** What a process keeps in memory is never stale, and does not grow for ever. */
-import { addDays, DAY, HOUR } from '@debei/core/time';
-import { RollCache } from '@debei/server/answers/roll-cache';
+import { addDays, DAY, HOUR, SECOND } from '@debei/core/time';
+import { Crowd } from '@debei/server/catalogue/crowd';
 import { publicDays } from '@debei/server/catalogue/public-days';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { at, START } from '../support/clock';
@@ -47,10 +47,39 @@ describe('a second process', () => {
     expect(await picks()).toEqual([]);
   });
 
-  test('shows all of a large import to every request that follows it', async () => {
+  test('shows all of an import to every request that follows it', async () => {
     await first.publicEvents(Array(2500).fill({ title: 'Imported', lat: 49.3, lng: 7 }));
     const replies = await Promise.all([1, 2, 3].map(() => mara.get('/events/pins?q=imported')));
     expect(replies.map(({ items }) => items[0].count)).toEqual([2500, 2500, 2500]);
+  });
+
+  test('keeps members waiting for an edit, but for a large import only once it is overdue', async () => {
+    const curator = await second.member('Kim', { role: 'curator' });
+    const known = await first.publicEvent({ title: 'Organ recital' });
+    const count = async (viewer) => (await viewer.get('/events/pins?q=bulk')).items[0]?.count ?? 0;
+    await count(mara);
+    const bulk = await first.publicEvents(Array(2600).fill({ title: 'Bulk', lat: 49.4, lng: 7 }));
+    await first.ctx.stores.events.replace([{ ...known, title: 'Harp recital' }]);
+    const { catalogue } = second.ctx.stores;
+    const { events } = catalogue;
+    const mayRead = signal();
+    vi.spyOn(catalogue, 'events').mockImplementation(async (ids, from) => {
+      if (ids.length > 1) await mayRead;
+      return events(ids, from);
+    });
+
+    expect(await count(mara)).toBe(0);
+    expect((await mara.get('/events?q=recital')).items).toMatchObject([{ title: 'Harp recital' }]);
+    expect(await mara.get(`/events/${bulk[0].id}`)).toMatchObject({ title: 'Bulk' });
+
+    const catchUp = vi.spyOn(second.ctx.catalogue, 'catchUpTo');
+    const forCurator = count(curator);
+    await vi.waitFor(() => expect(catchUp).toHaveBeenCalledTimes(1), 10_000);
+    second.clock.advance(5 * SECOND);
+    const overdue = count(mara);
+    await vi.waitFor(() => expect(catchUp).toHaveBeenCalledTimes(2), 10_000);
+    mayRead.give();
+    expect([await forCurator, await overdue]).toEqual([2600, 2600]);
   });
 
   test('shows answers, friendships and names on the next request', async () => {
@@ -106,8 +135,11 @@ describe('a second process', () => {
   test('misses no answer between its first two readings', async () => {
     const event = await first.publicEvent();
     const { stores } = second.ctx;
-    const cache = new RollCache(stores);
-    const count = async () => (await cache.read([], [event.id])).rolls.get(event.id).going;
+    const crowd = new Crowd(stores);
+    async function count() {
+      await crowd.catchUp([]);
+      return (await crowd.rolls.read([event.id])).get(event.id).going;
+    }
     const { news } = stores.rsvps;
     const mayAsk = signal();
     vi.spyOn(stores.rsvps, 'news').mockImplementationOnce((...args) =>

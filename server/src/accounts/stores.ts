@@ -1,6 +1,7 @@
 import type { Instant } from '@debei/core/time';
 import { sql } from 'kysely';
 import pg from 'pg';
+import { compiledOnce } from '../db/compiled-once';
 import type { Database, Db } from '../db/database';
 import { anyOf, insertRows } from '../db/sql';
 import type {
@@ -86,7 +87,7 @@ export const accountStores = (db: Db) => ({
     add: (sessions: readonly SessionRow[]): Promise<void> => insertRows(db, 'sessions', sessions),
 
     /** All that a request needs to know before it starts, in one query. */
-    viewers: (tokenHashes: readonly string[]) =>
+    viewers: compiledOnce(db, (tokenHashes: readonly string[]) =>
       db
         .selectFrom('sessions')
         .innerJoin('users', 'users.id', 'sessions.userId')
@@ -107,8 +108,8 @@ export const accountStores = (db: Db) => ({
             .$notNull()
             .as('catalogueVersion'),
         )
-        .where('tokenHash', '=', anyOf(tokenHashes))
-        .execute(),
+        .where('tokenHash', '=', anyOf(tokenHashes)),
+    ),
 
     async idsOfUsers(userIds: readonly string[]): Promise<string[]> {
       const rows = await db

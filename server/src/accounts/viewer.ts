@@ -28,7 +28,7 @@ export function createAuthenticator({ stores, catalogue }: Context): Authenticat
   return async (token) => {
     const session = token ? await sessions.load(hashToken(token)) : undefined;
     if (!session) throw new Refusal('unauthorized');
-    await catalogue.catchUpTo(session.catalogueVersion);
+    await catalogue.catchUpTo(session.catalogueVersion, { inFull: session.role === 'curator' });
     const { id, role, interests, personalise, sessionId, locationMode, homeLat, homeLng } = session;
     const origin = locationMode === 'off' ? null : positionOf({ lat: homeLat, lng: homeLng });
     return { id, role, interests, personalise, sessionId, origin };

@@ -9,12 +9,7 @@ const ENTRY_SIZE = 25;
 
 type Reading = Promise<ReadonlyMap<string, Roll>>;
 
-interface Attendance {
-  rolls: ReadonlyMap<string, Roll>;
-  friendIds: ReadonlyMap<string, readonly string[]>;
-}
-
-/** Keeps events' answers. Every read first asks the database which have changed, so none is stale. */
+/** Keeps events' answers until it is told that they have changed. */
 export class RollCache {
   /** A reading stands in for its events from its start, so that a change meanwhile is not missed. */
   private readonly kept = new LRUCache<string, Roll | Reading>({
@@ -22,12 +17,10 @@ export class RollCache {
     sizeCalculation: () => ENTRY_SIZE,
   });
   readonly numbers = new MemberNumbers();
-  private mark: string | null = null;
 
   constructor(private readonly stores: Stores) {}
 
-  async read(userIds: readonly string[], eventIds: Iterable<string>): Promise<Attendance> {
-    const friendIds = await this.catchUp(userIds);
+  async read(eventIds: Iterable<string>): Reading {
     const rolls = new Map<string, Roll>();
     const awaited = new Map<string, Reading>();
     const missing: string[] = [];
@@ -45,17 +38,11 @@ export class RollCache {
       const read = await reading;
       for (const [id] of entries) rolls.set(id, read.get(id) ?? NOBODY);
     }
-    return { rolls, friendIds };
+    return rolls;
   }
 
-  private async catchUp(userIds: readonly string[]): Promise<Attendance['friendIds']> {
-    const since = this.mark;
-    const { mark, changedEventIds, friends } = await this.stores.rsvps.news(since, userIds);
-    for (const id of changedEventIds) this.kept.delete(id);
-    // A slower, older query may set the mark back. That only has changes reported twice.
-    // One that had no mark to ask from reported nothing, so it must not move it on.
-    if (since || !this.mark) this.mark = mark;
-    return new Map(friends);
+  forget(eventIds: readonly string[]): void {
+    for (const id of eventIds) this.kept.delete(id);
   }
 
   private startReading(ids: readonly string[]): Reading {

@@ -5,7 +5,7 @@ import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 /** Numbers stand for members in rolls: unlike ids, they lie side by side and compare at once. */
 export class MemberNumbers {
   private readonly numbers = new Map<string, number>();
-  private readonly ids: string[] = [];
+  readonly ids: string[] = [];
 
   /** Someone who is on no roll has none. */
   find(id: string): number | undefined {

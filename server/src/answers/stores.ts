@@ -1,5 +1,6 @@
 import type { Answered } from '@debei/core/answers';
 import { sql } from 'kysely';
+import { compiledOnce } from '../db/compiled-once';
 import type { Db } from '../db/database';
 import { anyOf, changedSince, insertRows } from '../db/sql';
 import { friendIdsOfEach, selectFriendIds } from '../friends/stores';
@@ -13,6 +14,14 @@ interface EventAnswers {
 
 export const answerStores = (db: Db) => {
   const all = db.selectFrom('rsvps').selectAll();
+  const readNews = compiledOnce(db, (mark: string | null, userIds: readonly string[]) => {
+    const news = sql<AnswerNews>`json_build_object(
+      'mark', pg_current_snapshot()::text,
+      'changedEventIds', array(select "eventId" from "answerChanges" where ${changedSince(mark)}),
+      'changedUserIds', array(select "userId" from "personChanges" where ${changedSince(mark)}),
+      'friends', ${friendIdsOfEach(db, userIds)})`;
+    return db.selectNoFrom(news.as('news'));
+  });
   return {
     rsvps: {
       add: (rsvps: readonly RsvpRow[]): Promise<void> => insertRows(db, 'rsvps', rsvps),
@@ -44,16 +53,11 @@ export const answerStores = (db: Db) => {
       },
 
       /**
-       * The events whose answers changed since an earlier `mark`, and some people's friends: in one
-       * query, because every list of events needs both.
+       * Which answers and profiles changed since an earlier `mark`, and some people's friends: in
+       * one query, because every list of events needs all three.
        */
-      async news(mark: string | null, userIds: readonly string[]): Promise<AnswerNews> {
-        const news = sql<AnswerNews>`json_build_object(
-          'mark', pg_current_snapshot()::text,
-          'changedEventIds', array(select "eventId" from "answerChanges" where ${changedSince(mark)}),
-          'friends', ${friendIdsOfEach(db, userIds)})`;
-        return (await db.selectNoFrom(news.as('news')).executeTakeFirstOrThrow()).news;
-      },
+      news: async (mark: string | null, userIds: readonly string[]): Promise<AnswerNews> =>
+        (await readNews(mark, userIds))[0]?.news as AnswerNews,
 
       /** At least the invitations of each of these people to the event beside them. */
       invitations: (pairs: readonly Pick<GuestRow, 'eventId' | 'userId'>[]): Promise<GuestRow[]> =>

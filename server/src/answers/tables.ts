@@ -10,6 +10,7 @@ export interface AnswerNews {
   /** Stands for this moment, to ask from next time. */
   mark: string;
   changedEventIds: string[];
+  changedUserIds: string[];
   friends: [userId: string, friendIds: string[]][];
 }
 

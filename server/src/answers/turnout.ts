@@ -2,10 +2,10 @@ import type { Counts } from '@debei/core/answers';
 import { distinct } from '@debei/core/collections';
 import type { Day } from '@debei/core/time';
 import type { Answer } from '@debei/core/vocabulary';
+import { crowdOf } from '../catalogue/crowd';
 import type { Context } from '../context';
-import { batched, perStores } from '../db/batched';
+import { batched } from '../db/batched';
 import type { EventRow } from '../events/tables';
-import { RollCache } from './roll-cache';
 import { answerAt, NOBODY, type Roll } from './rolls';
 
 /** Who comes on one date, as one member sees it. */
@@ -27,13 +27,13 @@ interface Turnouts {
   respondentsOn: (eventId: string, day: Day) => Respondent[];
 }
 
-const cacheOf = perStores((stores) => new RollCache(stores));
-
 const readAttendance = batched(
-  (stores, asked: readonly { userId: string; events: readonly EventRow[] }[]) => {
+  async (stores, asked: readonly { userId: string; events: readonly EventRow[] }[]) => {
     const eventIds = new Set<string>();
     for (const { events } of asked) for (const { id } of events) eventIds.add(id);
-    return cacheOf(stores).read(distinct(asked.map(({ userId }) => userId)), eventIds);
+    const crowd = crowdOf(stores);
+    const friendIds = await crowd.catchUp(distinct(asked.map(({ userId }) => userId)));
+    return { friendIds, rolls: await crowd.rolls.read(eventIds) };
   },
 );
 
@@ -43,7 +43,7 @@ export async function loadTurnouts(
   events: readonly EventRow[],
 ): Promise<Turnouts> {
   const attendance = await readAttendance(stores, { userId, events });
-  const { numbers } = cacheOf(stores);
+  const { numbers } = crowdOf(stores).rolls;
   const me = numbers.find(userId);
   const friends = new Set(attendance.friendIds.get(userId)?.map((id) => numbers.find(id)));
 

@@ -6,8 +6,8 @@ import type { Person } from '@debei/core/schemas/user';
 import { presentPerson } from '../accounts/people';
 import type { Viewer } from '../accounts/viewer';
 import { loadTurnouts, type Turnout } from '../answers/turnout';
+import { crowdOf } from '../catalogue/crowd';
 import type { Context } from '../context';
-import { batched } from '../db/batched';
 import type { EventRow } from './tables';
 
 const FRIENDS_SHOWN = 3;
@@ -20,14 +20,12 @@ export interface DatedEvent {
 /** Leaves out deleted accounts. */
 type People = (ids: readonly (string | null | undefined)[]) => Person[];
 
-const readPeople = batched((stores, lists: readonly string[][]) =>
-  stores.users.people(distinct(lists.flat())).then(byId),
-);
-
-/** Gives a way to present any of `wanted`. */
+/** Gives a way to present any of `wanted`, as they were at the last `loadTurnouts`. */
 export async function lookUpPeople(ctx: Context, wanted: string[]): Promise<People> {
   if (wanted.length === 0) return () => [];
-  const rows = await readPeople(ctx.stores, wanted);
+  const { profiles } = crowdOf(ctx.stores);
+  const found = await Promise.all(wanted.map((id) => profiles.load(id)));
+  const rows = byId(distinct(found.map(({ person }) => person)));
   return (ids) => {
     const people: Person[] = [];
     for (const id of ids) {

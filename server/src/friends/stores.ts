@@ -1,7 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import type { Db } from '../db/database';
-import { anyOf, changedSince, insertRows } from '../db/sql';
-import type { BlockRow, FriendNews, FriendshipRow } from './tables';
+import { anyOf, insertRows } from '../db/sql';
+import type { BlockRow, FriendshipRow } from './tables';
 
 /** The ids of someone's accepted friends, for use inside other queries. */
 export const selectFriendIds = (db: Db, userId: string | Expression<string>) => {
@@ -26,15 +26,6 @@ export const friendStores = (db: Db) => ({
 
     friendIds: async (userId: string): Promise<string[]> =>
       (await selectFriendIds(db, userId).execute()).map(({ id }) => id),
-
-    /** Whose name, picture or availability changed since an earlier `mark`, and some people's friends. */
-    async news(mark: string | null, userIds: readonly string[]): Promise<FriendNews> {
-      const news = sql<FriendNews>`json_build_object(
-        'mark', pg_current_snapshot()::text,
-        'changedUserIds', array(select "userId" from "personChanges" where ${changedSince(mark)}),
-        'friends', ${friendIdsOfEach(db, userIds)})`;
-      return (await db.selectNoFrom(news.as('news')).executeTakeFirstOrThrow()).news;
-    },
 
     /** In a transaction: whatever changes between these people takes turns. */
     async lockPeople(userIds: readonly string[]): Promise<void> {

@@ -6,13 +6,6 @@ export interface FriendshipRow extends Bond {
   createdAt: Instant;
 }
 
-export interface FriendNews {
-  /** Stands for this moment, to ask from next time. */
-  mark: string;
-  changedUserIds: string[];
-  friends: [userId: string, friendIds: string[]][];
-}
-
 export interface BlockRow {
   blockerId: string;
   blockedId: string;

@@ -54,7 +54,7 @@ export const events = /* sql */ `
     "updatedAt" timestamptz not null,
     unique nulls not distinct ("eventId", "userId", "occurrenceDate") include (answer)
   );
-  create index on rsvps ("userId") include ("eventId");
+  create index on rsvps ("userId") include ("eventId", answer);
 
   create table guests (
     "eventId" uuid references events on delete cascade,

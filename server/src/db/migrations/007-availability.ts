@@ -28,7 +28,8 @@ const personChanges = /* sql */ `
     return null;
   end $$;
 
-  create constraint trigger person_changed after update of username, "displayName", "avatarId" on users
+  create constraint trigger person_changed
+    after update of username, "displayName", "avatarId", "deletionRequestedAt" on users
     initially deferred for each row execute function note_person_change('id');
   create constraint trigger availability_changed after insert or update or delete on availability
     initially deferred for each row execute function note_person_change('userId');
