@@ -73,6 +73,15 @@ test('what version 1 stored is still read, and what cannot be read is left alone
   expect(Object.fromEntries(stored)).toMatchObject(unreadable);
 });
 
+test('the stored format changes only along with its version', async () => {
+  vi.setSystemTime('2027-06-01T10:00:00.000Z');
+  await startApp().outbox.add({ eventId: 'event', channelId: 'one', clientId: 'a', text: 'Hi' });
+  expect(Object.fromEntries(stored)).toEqual({
+    'debei.outbox.mara.a':
+      '{"version":1,"eventId":"event","channelId":"one","clientId":"a","text":"Hi","writtenAt":"2027-06-01T10:00:00.000Z","position":1,"refusal":null}',
+  });
+});
+
 test('a message that cannot be put on the device is not sent, and says so', async () => {
   const setItem = () => Promise.reject(new Error('Disk full'));
   const app = startApp('mara', { ...deviceStorage(), setItem });
