@@ -92,6 +92,13 @@ test.each([
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
+test('a run of empty lines shows as one', async () => {
+  const chats = new ChatEmitter();
+  chats.store(fromJonas(`One\nTwo${'\n '.repeat(900)}\nThree`));
+  await start(chats, FOOTBALL);
+  expect(screen.getByText('One\nTwo\n\nThree', { normalizer: (text) => text })).toBeVisible();
+});
+
 test('only web addresses become links, and no character is lost', () => {
   const text =
     'z.B. (https://example.org/ä?x=1), javascript:alert(1) file:///a ftp://example.org 🎉';

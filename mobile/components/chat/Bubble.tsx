@@ -14,6 +14,9 @@ const LOOKS = {
   failed: { text: 'ink', link: 'ink', detail: 'danger' },
 } as const;
 
+/** Or one message of empty lines would fill fifty screens. */
+const closeUp = (text: string): string => text.replace(/\n\s*\n/g, '\n\n');
+
 interface Props {
   row: Row;
   onOptions: () => void;
@@ -22,7 +25,7 @@ interface Props {
 export function Bubble({ row: { author, text, sentAt, status, startsRun }, onOptions }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pieces = useMemo(() => splitAtLinks(text), [text]);
+  const pieces = useMemo(() => splitAtLinks(closeUp(text)), [text]);
   const side = status ? 'mine' : 'theirs';
   const look = LOOKS[status === 'failed' ? status : side];
 

@@ -2,7 +2,7 @@ import type { Person } from '@debei/core/schemas/user';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { PersonSheet } from '@/components/people/PersonSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { themedStyles } from '@/theme/themedStyles';
@@ -21,6 +21,7 @@ export function MessageList({ rows, lastWritten, ...rest }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const list = useRef<EndAnchor>(null);
+  const height = useRef(0);
   const [person, setPerson] = useState<Person | null>(null);
   const [pressed, setPressed] = useState<Row | null>(null);
   /** While scrolled away from the end: the row that was the newest then. */
@@ -31,8 +32,14 @@ export function MessageList({ rows, lastWritten, ...rest }: Props) {
     if (lastWritten) list.current?.scrollToEnd();
   }, [lastWritten]);
 
+  /** A keyboard takes more room than still counts as near the end. */
+  function keepEndInView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < height.current && !leftAt) list.current?.scrollToEnd();
+    height.current = layout.height;
+  }
+
   return (
-    <View style={styles.fill}>
+    <View onLayout={keepEndInView} style={styles.fill}>
       <EndAnchoredList
         {...rest}
         ref={list}
