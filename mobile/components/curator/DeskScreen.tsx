@@ -33,7 +33,7 @@ export function DeskScreen() {
         (section === 'events' || section === 'places') && (
           <Fab
             label={t(`curator.${section}.create`)}
-            disabled={!online}
+            refusal={online ? undefined : t('errors.offlineWrite')}
             onPress={() => router.push(FORMS[section])}
           />
         )

@@ -54,8 +54,7 @@ export function AvatarPicker({ displayName }: { displayName: string }) {
           icon={Camera}
           label={t(me.avatarUrl ? 'profile.photo.change' : 'profile.photo.add')}
           busy={isLoading}
-          disabled={!online}
-          onPress={choose}
+          onPress={online ? choose : () => showToast({ message: t('errors.offlineWrite') })}
         />
         {me.avatarUrl && (
           <Button

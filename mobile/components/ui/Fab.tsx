@@ -3,18 +3,24 @@ import Plus from 'lucide-react-native/icons/plus';
 import { themedStyles } from '@/theme/themedStyles';
 import type { Action } from './Button';
 import { Icon } from './Icon';
+import { showToast } from './Toasts';
 import { Touchable } from './Touchable';
 
 interface Props extends Action {
   icon?: LucideIcon;
-  disabled?: boolean;
+  /** Why it cannot be used. It then turns grey, and answers a tap with this. */
+  refusal?: string;
 }
 
 /** A screen's main action. Hand it to `Screen`, which places it. */
-export function Fab({ label, icon = Plus, ...rest }: Props) {
+export function Fab({ label, icon = Plus, onPress, refusal }: Props) {
   const styles = useStyles();
   return (
-    <Touchable {...rest} aria-label={label} style={styles.fab}>
+    <Touchable
+      aria-label={label}
+      onPress={refusal ? () => showToast({ message: refusal }) : onPress}
+      style={[styles.fab, !!refusal && styles.unavailable]}
+    >
       <Icon icon={icon} size={26} color="onAccent" />
     </Touchable>
   );
@@ -30,4 +36,5 @@ const useStyles = themedStyles(({ colors, radius, shadow }) => ({
     backgroundColor: colors.accent,
     boxShadow: shadow.floating,
   },
+  unavailable: { backgroundColor: colors.grey },
 }));
