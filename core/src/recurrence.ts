@@ -22,6 +22,8 @@ export interface Schedule extends Timed {
   /** Dates fall before this day. */
   recurrenceUntil: Day | null;
   skippedDates: Day[];
+  /** A cancelled series keeps the dates that it had then, and gains no more. */
+  cancelledAt?: Instant | null;
 }
 
 export interface Occurrence extends Timed {
@@ -36,9 +38,10 @@ function weeksLater({ startAt: firstStart, endAt: firstEnd }: Timed, weeks: numb
   const occurrenceDate = dayOf(startAt);
   if (!firstEnd) return { occurrenceDate, startAt, endAt: null };
   const endAt = plusLocalDays(firstEnd, weeks * 7);
+  if (endAt > startAt) return { occurrenceDate, startAt, endAt };
   // Spring's missing hour can push a start past its end; the date then keeps its length.
   const length = msOf(firstEnd) - msOf(firstStart);
-  return { occurrenceDate, startAt, endAt: endAt > startAt ? endAt : plus(startAt, length) };
+  return { occurrenceDate, startAt, endAt: plus(startAt, length) };
 }
 
 function* expand(schedule: Schedule, span: Span, now: Instant): Generator<Occurrence, undefined> {
@@ -46,7 +49,7 @@ function* expand(schedule: Schedule, span: Span, now: Instant): Generator<Occurr
     if (overlaps(spanOf(schedule), span)) yield weeksLater(schedule, 0);
     return;
   }
-  const horizon = horizonOf(now);
+  const horizon = horizonOf(schedule.cancelledAt ?? now);
   const weeksOver = Math.floor(daysBetween(dayOf(effectiveEnd(schedule)), dayOf(span.from)) / 7);
   for (let week = Math.max(0, weeksOver); ; week++) {
     const occurrence = weeksLater(schedule, week);

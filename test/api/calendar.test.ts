@@ -113,7 +113,7 @@ describeApi('the calendar', (server) => {
     await answer(mara, await server.publicEvent(saturday), 'no');
     expect(await listed(mara, 'occurrenceDate', 'source', 'myAnswer')).toEqual([
       '2027-06-03 own going',
-      '2027-06-05 public no',
+      '2027-06-05 own no',
       '2027-06-10 own no',
       '2027-06-24 own going',
     ]);
@@ -145,6 +145,20 @@ describeApi('the calendar', (server) => {
     expect(await listed(mara, 'title', 'status')).toEqual(['Dinner cancelled', 'Gig cancelled']);
     const { items, publicCounts } = await jonas.get(JUNE);
     expect([items, publicCounts]).toEqual([[], {}]);
+  });
+
+  test('a cancelled endless series marks the dates that it had ahead, and neither past nor later ones', async () => {
+    const { mara, lea } = await friends();
+    const endless = { ...thursdays, recurrenceUntil: null, inviteeIds: [mara.id] };
+    const series = await lea.post('/events', endless);
+    await answer(mara, series, 'going');
+    server.clock.set(at('2027-06-12 12:00'));
+    await lea.post(`/events/${series.id}/cancel`);
+    expect(await listed(mara, 'status')).toEqual(['active', 'active', 'cancelled', 'cancelled']);
+
+    server.clock.set(at('2027-06-30 12:00'));
+    const { items } = await mara.get('/calendar?from=2027-09-01&to=2027-09-30');
+    expect(items).toMatchObject([{ occurrenceDate: '2027-09-02', status: 'cancelled' }]);
   });
 
   test('who sees both an event and its public copy gets the original, once', async () => {

@@ -66,6 +66,7 @@ test('each date shows once, as own before friends’ before public', () => {
       const entries = mergeDates(world.events, world, RANGE, NOW);
       const found = new Map(entries.map((entry) => [keyOf(entry), entry]));
       expect(found.size).toBe(entries.length);
+      expect(entries.map(({ source }) => source)).not.toContain('public');
 
       for (const event of world.events.filter(({ originalId }) => !originalId)) {
         const rsvps = world.rsvps.filter(({ eventId }) => eventId === event.id);

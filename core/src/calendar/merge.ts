@@ -38,8 +38,8 @@ export function preferOriginals<Event extends Mergeable>(
 }
 
 /**
- * Each date once, by start: as own before friends' before public. A public date is listed only
- * if the member answered it or is invited to it; the others are counted and paged by day.
+ * Each date once, by start: as own before friends'. A public date is listed only if the member
+ * answered it or is invited to it; the others are counted and paged by day.
  */
 export function mergeDates<Event extends Mergeable>(
   visible: readonly Event[],
@@ -66,7 +66,8 @@ export function mergeDates<Event extends Mergeable>(
       if (isHost || (answer && attendsSome)) return 'own';
       if (event.status === 'cancelled' && !answer) return null;
       if (event.visibility !== 'public' || isInvitedOn(day)) return 'friends';
-      return answer ? 'public' : null;
+      // A declined public date must not vanish with the public ones when those are switched off.
+      return answer ? 'own' : null;
     }
 
     return occurrencesIn(event, span, now).flatMap((occurrence) => {

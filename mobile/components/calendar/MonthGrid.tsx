@@ -34,7 +34,7 @@ export function MonthGrid({ selected, days, isOpen, onSelect }: Props) {
     const { items = [], publicCount = 0 } = days.get(day) ?? {};
     const present = SOURCES.flatMap((source) => {
       const listed = items.filter((item) => item.source === source && !isOff(item));
-      const count = listed.length + (source === 'public' ? publicCount : 0);
+      const count = source === 'public' ? publicCount : listed.length;
       const colors = source === 'own' ? distinct(listed.map(colorOf)) : [colorOf({ source })];
       return count > 0 ? { source, count, colors: colors.slice(0, DOTS_PER_SOURCE) } : [];
     });

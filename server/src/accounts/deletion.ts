@@ -69,6 +69,7 @@ async function withdraw(
         (event) => event.status === 'active' && (event.startAt > now || nextOccurrence(event, now)),
       )
       .map((before) => ({ before, after: { ...before, status: 'cancelled' } })),
+    now,
   );
   for (const event of hosted) await keepParticipants(stores, event, now);
   for (const event of events) await dropParticipant(stores, event.id, userId);

@@ -1,7 +1,7 @@
 import { distinct } from '@debei/core/collections';
 import type { Span } from '@debei/core/time';
 import type { RsvpRow } from '../answers/tables';
-import { visibleAmong, type Actor } from '../events/access';
+import { loadRelations, visibleBy, type Actor } from '../events/access';
 import type { EventRow } from '../events/tables';
 import type { GroupRow } from '../groups/tables';
 import type { GuestRow } from '../invites/tables';
@@ -20,11 +20,9 @@ interface Circle {
  * or are invited to.
  */
 export async function loadCircle(stores: Stores, actor: Actor, span: Span): Promise<Circle> {
-  const [friendIds, groups, rsvps, guests] = await Promise.all([
-    stores.friendships.friendIds(actor.id),
-    stores.groups.ofMember(actor.id),
+  const [{ friendIds, groups, guests, tiesTo }, rsvps] = await Promise.all([
+    loadRelations(stores, actor.id),
     stores.rsvps.ofUser(actor.id),
-    stores.guests.ofUser(actor.id),
   ]);
   const keys = {
     ids: distinct([...rsvps, ...guests].map(({ eventId }) => eventId)),
@@ -33,7 +31,7 @@ export async function loadCircle(stores: Stores, actor: Actor, span: Span): Prom
   };
   return {
     userId: actor.id,
-    events: await visibleAmong(stores, actor, await stores.calendar.eventsAround(keys, span)),
+    events: visibleBy(tiesTo, actor, await stores.calendar.eventsAround(keys, span)),
     rsvps,
     invitations: guests.filter(({ status }) => status === 'invited'),
     groups,

@@ -1,11 +1,19 @@
 import type { Entry } from '@debei/core/calendar/merge';
 import { byId } from '@debei/core/collections';
 import type { CalendarItem } from '@debei/core/schemas/calendar';
+import { effectiveEnd, type Timed } from '@debei/core/time';
 import { loadPeople } from '../accounts/people';
 import { loadTurnouts } from '../answers/turnout';
 import type { Context } from '../context';
 import type { EventRow } from '../events/tables';
 import type { GroupRow } from '../groups/tables';
+
+/** Cancelling a series does not undo the weeks that took place. */
+const statusOn = (
+  { status, recurrence, cancelledAt }: EventRow,
+  date: Timed,
+): EventRow['status'] =>
+  recurrence === 'weekly' && cancelledAt && effectiveEnd(date) <= cancelledAt ? 'active' : status;
 
 /** `ownGroups` are the member's: no other group's name or colour is given away. */
 export async function presentItems(
@@ -43,7 +51,7 @@ export async function presentItems(
       endAt: occurrence.endAt,
       allDay: event.allDay,
       recurrence: event.recurrence,
-      status: event.status,
+      status: statusOn(event, occurrence),
       source,
       color: source === 'own' && group ? group.color : null,
       myAnswer,

@@ -32,10 +32,12 @@ async function divide(ctx: Context, actor: Actor, range: DayRange) {
     ctx,
     actor,
     { first: range.from, last: range.to },
-    listed.map(({ event, occurrence: { occurrenceDate } }) => ({
-      eventId: event.id,
-      occurrenceDate,
-    })),
+    listed
+      .filter(({ event }) => event.visibility === 'public')
+      .map(({ event, occurrence: { occurrenceDate } }) => ({
+        eventId: event.id,
+        occurrenceDate,
+      })),
   );
   return { listed, remaining, groups: circle.groups };
 }

@@ -39,6 +39,7 @@ const compact = (row: EventRow, intern: Intern): EventRow => ({
   groupId: row.groupId,
   chatChannelId: row.chatChannelId,
   clientKey: row.clientKey,
+  cancelledAt: row.cancelledAt,
   createdAt: intern(row.createdAt),
 });
 

@@ -3,7 +3,7 @@ import { byId, distinct } from '@debei/core/collections';
 import { nextOccurrence } from '@debei/core/recurrence';
 import type { Approval, PublicRequest, Verdict } from '@debei/core/schemas/curation';
 import type { Page } from '@debei/core/schemas/fields';
-import { msOf } from '@debei/core/time';
+import { msOf, type Instant } from '@debei/core/time';
 import { hash } from 'node:crypto';
 import { presentPerson } from '../accounts/people';
 import type { UserRow } from '../accounts/tables';
@@ -91,6 +91,7 @@ async function saveVerdict(
   id: string,
   review: 'approved' | 'declined',
   { revision }: Verdict,
+  now: Instant,
 ): Promise<SavedChange[]> {
   const [before] = await stores.events.lock([id]);
   if (!before?.review) throw new Refusal('not_found');
@@ -98,7 +99,7 @@ async function saveVerdict(
   if (before.review !== 'pending') throw new Refusal('already_decided');
   if (before.status === 'cancelled') throw new Refusal('event_cancelled');
   if (revisionOf(before) !== revision) throw new Refusal('request_changed');
-  return saveChanges(stores, [{ before, after: { ...before, review } }]);
+  return saveChanges(stores, [{ before, after: { ...before, review } }], now);
 }
 
 export async function approveRequest(
@@ -109,7 +110,7 @@ export async function approveRequest(
 ): Promise<Approval> {
   const now = ctx.clock.now();
   const { saved, copyId } = await ctx.stores.transaction(async (stores) => {
-    const saved = await saveVerdict(stores, id, 'approved', verdict);
+    const saved = await saveVerdict(stores, id, 'approved', verdict, now);
     const original = saved[0]?.after;
     if (!original?.hostId) {
       const [earlier] = await stores.events.byKey('originalId', [id]);
@@ -136,7 +137,7 @@ export async function declineRequest(
   verdict: Verdict,
 ): Promise<void> {
   const saved = await ctx.stores.transaction((stores) =>
-    saveVerdict(stores, id, 'declined', verdict),
+    saveVerdict(stores, id, 'declined', verdict, ctx.clock.now()),
   );
   await announceChanges(ctx, saved, curator.id);
 }

@@ -2,6 +2,8 @@
 import { sightOf, type Sight, type Ties } from '@debei/core/visibility';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import type { GroupRow } from '../groups/tables';
+import type { GuestRow } from '../invites/tables';
 import { Refusal } from '../refusal';
 import type { Stores } from '../stores';
 import type { EventRow } from './tables';
@@ -10,42 +12,60 @@ export type Actor = Pick<Viewer, 'id' | 'role'>;
 
 const NO_TIES: Ties = { guest: null, friendOfHost: false, inGroup: false, blockedByHost: false };
 
-/** One person's ties to any number of events, in at most four queries. */
-export async function loadTies(
+type TiesTo = (event: EventRow) => Ties;
+
+interface Relations {
+  guests: GuestRow[];
+  friendIds: string[];
+  groups: GroupRow[];
+  tiesTo: TiesTo;
+}
+
+/** What ties one person to the given events, or to all. */
+export async function loadRelations(
   stores: Stores,
   userId: string,
-  events: readonly EventRow[],
-): Promise<(event: EventRow) => Ties> {
-  const guarded = events.filter(
-    (event) => event.visibility !== 'public' && event.hostId !== userId,
-  );
-  if (guarded.length === 0) return () => NO_TIES;
+  eventIds?: readonly string[],
+): Promise<Relations> {
   const [guests, friendIds, groups, blocks] = await Promise.all([
-    stores.guests.ofUser(
-      userId,
-      guarded.map(({ id }) => id),
-    ),
+    stores.guests.ofUser(userId, eventIds),
     stores.friendships.friendIds(userId),
     stores.groups.ofMember(userId),
     stores.blocks.involving(userId),
   ]);
   const statuses = new Map(guests.map(({ eventId, status }) => [eventId, status]));
   const friends = new Set<string | null>(friendIds);
-  return ({ id, hostId, groupId }) => ({
+  const tiesTo: TiesTo = ({ id, hostId, groupId }) => ({
     guest: statuses.get(id) ?? null,
     friendOfHost: friends.has(hostId),
     inGroup: groups.some((group) => group.id === groupId),
     blockedByHost: blocks.some((block) => block.blockerId === hostId && block.blockedId === userId),
   });
+  return { guests, friendIds, groups, tiesTo };
 }
+
+/** One person's ties to any number of events, in at most four queries. */
+export async function loadTies(
+  stores: Stores,
+  userId: string,
+  events: readonly EventRow[],
+): Promise<TiesTo> {
+  const guardedIds = events
+    .filter((event) => event.visibility !== 'public' && event.hostId !== userId)
+    .map(({ id }) => id);
+  if (guardedIds.length === 0) return () => NO_TIES;
+  return (await loadRelations(stores, userId, guardedIds)).tiesTo;
+}
+
+export const visibleBy = (tiesTo: TiesTo, actor: Actor, events: readonly EventRow[]): EventRow[] =>
+  events.filter((event) => sightOf(event, actor, tiesTo(event)) === 'full');
 
 export async function visibleAmong(
   stores: Stores,
   actor: Actor,
   events: readonly EventRow[],
 ): Promise<EventRow[]> {
-  const tiesTo = await loadTies(stores, actor.id, events);
-  return events.filter((event) => sightOf(event, actor, tiesTo(event)) === 'full');
+  return visibleBy(await loadTies(stores, actor.id, events), actor, events);
 }
 
 /** Everyone who sees a member's event. */

@@ -1,6 +1,7 @@
 /** The one way to change stored events, for hosts, curators, imports and account deletion. */
 import { carryAnswers, fallsOn } from '@debei/core/answers';
 import { groupBy } from '@debei/core/collections';
+import type { Instant } from '@debei/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { RsvpRow } from '../answers/tables';
 import type { Stores } from '../stores';
@@ -43,8 +44,10 @@ function follow(copy: EventRow, { before, after }: EventChange): EventRow {
     .reduce((event: EventRow, part) => ({ ...event, ...part(after) }), copy);
 }
 
-const withoutStraySkips = (event: EventRow): EventRow => ({
+/** Sets the fields that follow from others. */
+const settled = (event: EventRow, now: Instant): EventRow => ({
   ...event,
+  cancelledAt: event.status === 'cancelled' ? (event.cancelledAt ?? now) : null,
   skippedDates:
     event.recurrence === 'weekly' ? event.skippedDates.filter((day) => fallsOn(event, day)) : [],
 });
@@ -57,12 +60,14 @@ const withoutStraySkips = (event: EventRow): EventRow => ({
 export async function saveChanges(
   stores: Stores,
   wanted: readonly EventChange[],
+  now: Instant,
 ): Promise<SavedChange[]> {
-  const changes = wanted.map(({ before, after }) => ({ before, after: withoutStraySkips(after) }));
+  const changes = wanted.map(({ before, after }) => ({ before, after: settled(after, now) }));
   for (const change of changes.filter(({ before }) => before.review === 'approved')) {
     const copies = await stores.events.byKey('originalId', [change.before.id]);
     for (const copy of await stores.events.lock(copies.map(({ id }) => id))) {
-      if (copy.status === 'active') changes.push({ before: copy, after: follow(copy, change) });
+      if (copy.status === 'active')
+        changes.push({ before: copy, after: settled(follow(copy, change), now) });
     }
   }
   await stores.events.replace(changes.map(({ after }) => after));

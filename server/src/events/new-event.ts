@@ -22,6 +22,7 @@ export const newEventRow = (
   hostId: null,
   groupId: null,
   status: 'active',
+  cancelledAt: null,
   recommended: false,
   organiser: null,
   link: null,

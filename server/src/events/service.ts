@@ -53,7 +53,7 @@ type Change = (before: EventRow, stores: Stores) => EventRow | Promise<EventRow>
 async function commit(ctx: Context, actor: Actor, id: string, change: Change): Promise<void> {
   const saved = await ctx.stores.transaction(async (stores) => {
     const before = await lockActive(stores, id);
-    return saveChanges(stores, [{ before, after: await change(before, stores) }]);
+    return saveChanges(stores, [{ before, after: await change(before, stores) }], ctx.clock.now());
   });
   await announceChanges(ctx, saved, actor.id);
   await ctx.catalogue.refresh();

@@ -22,6 +22,7 @@ export interface EventRow extends Schedule, Guarded, Whereabouts {
   originalId: string | null;
   groupId: string | null;
   status: 'active' | 'cancelled';
+  cancelledAt: Instant | null;
   recommended: boolean;
   organiser: string | null;
   link: string | null;

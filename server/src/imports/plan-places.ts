@@ -7,6 +7,7 @@ import type { ImportOutcome, ImportReason } from '@debei/core/import-reasons';
 import { townAt } from '@debei/core/region/boundaries';
 import type { ImportLine } from '@debei/core/schemas/imports';
 import type { Place } from '@debei/core/schemas/place';
+import type { Instant } from '@debei/core/time';
 import type { SavedChange } from '../events/changes';
 import { updatePlace } from '../places/save';
 import type { Stores } from '../stores';
@@ -52,7 +53,7 @@ function valuesOf(row: FilePlace, earlier: PlaceValues | undefined): PlaceValues
   };
 }
 
-export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Plan> {
+export async function planPlaces(stores: Stores, rows: FilePlace[], now: Instant): Promise<Plan> {
   const stored = byId(await stores.imported.currentPlaces());
   const imported = byId(await stores.imported.places());
   // As last imported first: a curator may have renamed, moved or deleted the place since.
@@ -108,7 +109,7 @@ export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Pla
       // A curator may have edited it since it was planned.
       const place = await stores.places.lock(id);
       if (place)
-        saved.push(await updatePlace(stores, merge(GROUPS, place, earlier, values).values));
+        saved.push(await updatePlace(stores, merge(GROUPS, place, earlier, values).values, now));
       onProgress(saved.length / updated.length);
     }
     return saved.flat();

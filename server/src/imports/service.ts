@@ -37,7 +37,7 @@ async function read(
   }
   if (isCalendar(text)) throw new ImportRefusal('calendarForPlaces');
   const places = await readPlaceTable(text);
-  return [places, (stores) => planPlaces(stores, places.rows)];
+  return [places, (stores) => planPlaces(stores, places.rows, now)];
 }
 
 function reportOf({ rejections, remarks }: Reading<unknown>, plan: Plan): ImportReport {

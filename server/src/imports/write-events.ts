@@ -71,7 +71,7 @@ export async function writeEvents(
       const before = locked.get(id);
       return before ? { before, after: mergeEvent(before, imported, incoming).values } : [];
     });
-    saved.push(...(await saveChanges(stores, changes)));
+    saved.push(...(await saveChanges(stores, changes, now)));
   });
 
   const changeOf = new Map(saved.map((change) => [change.after.id, change]));

@@ -41,14 +41,14 @@ export async function editPlace(ctx: Context, id: string, changes: PlaceChanges)
   const saved = await ctx.stores.transaction(async (stores) => {
     const edited = { ...(await lockPlace(stores, id)), ...changes };
     const moved = changes.lat !== undefined || changes.lng !== undefined;
-    return updatePlace(stores, moved ? inItsTown(edited) : edited);
+    return updatePlace(stores, moved ? inItsTown(edited) : edited, ctx.clock.now());
   });
   await showChanges(ctx, saved);
 }
 
 export async function deletePlace(ctx: Context, id: string): Promise<void> {
   const saved = await ctx.stores.transaction(async (stores) =>
-    removePlace(stores, await lockPlace(stores, id)),
+    removePlace(stores, await lockPlace(stores, id), ctx.clock.now()),
   );
   await showChanges(ctx, saved);
 }

@@ -34,6 +34,7 @@ export const events = /* sql */ `
     "hostId" uuid references users on delete set null,
     "groupId" uuid references groups on delete set null,
     status text not null,
+    "cancelledAt" timestamptz,
     recommended boolean not null,
     organiser text,
     link text,
