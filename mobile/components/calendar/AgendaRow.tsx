@@ -10,7 +10,6 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { WeatherChip } from '@/components/weather/WeatherChip';
 import { useNow } from '@/hooks/useNow';
-import { useRoom } from '@/hooks/useRoom';
 import { space } from '@/theme/tokens';
 import { isOff, useRowWords } from './useRowWords';
 import { useSourceColor } from './useSourceColor';
@@ -34,13 +33,12 @@ export function AgendaRow({ item, day }: { item: CalendarItem; day: Day }) {
   const { t } = useTranslation();
   const colorOf = useSourceColor();
   const { fontScale } = useWindowDimensions();
-  const { isWide } = useRoom();
   const { times, details } = useRowWords(item, day);
   const mark = markOf(item, day, toInstant(useNow()));
   const ink = isOff(item) ? 'softInk' : 'ink';
-  const small = (text: string | undefined, lines = 2) =>
+  const small = (text?: string) =>
     text ? (
-      <Text variant="small" color="softInk" numberOfLines={lines}>
+      <Text variant="small" color="softInk" numberOfLines={2}>
         {text}
       </Text>
     ) : null;
@@ -52,7 +50,7 @@ export function AgendaRow({ item, day }: { item: CalendarItem; day: Day }) {
       onPress={() => openEvent({ ...item, id: item.eventId })}
       style={styles.row}
     >
-      <View style={{ width: TIME_WIDTH * Math.min(fontScale, 2) }}>
+      <View style={{ minWidth: TIME_WIDTH * Math.min(fontScale, 2) }}>
         {small(times.above)}
         {times.main ? (
           <Text variant="strong" color={ink}>
@@ -79,7 +77,7 @@ export function AgendaRow({ item, day }: { item: CalendarItem; day: Day }) {
           {day === item.occurrenceDate && <WeatherChip {...item} />}
         </View>
         <View style={styles.line}>
-          <View style={styles.fill}>{small(details, isWide && fontScale <= 1 ? 1 : 2)}</View>
+          <View style={styles.fill}>{small(details)}</View>
           {item.recurrence === 'weekly' && (
             <View accessible role="img" aria-label={t('calendar.weekly')} style={styles.weekly}>
               <Icon icon={Repeat} size={16} color="softInk" />
@@ -98,7 +96,8 @@ const styles = StyleSheet.create({
   row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: 0 },
   bar: { alignSelf: 'stretch', width: 4, borderRadius: 2, marginLeft: 6, marginRight: space.md },
   faded: { opacity: 0.35 },
-  fill: { flex: 1 },
+  // A browser otherwise lets one long word push the weather off the card.
+  fill: { flex: 1, minWidth: 0 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   struck: { textDecorationLine: 'line-through' },
   mark: { marginTop: space.xs },

@@ -13,7 +13,7 @@ export const calendar: typeof english = {
     public_one: '1 öffentliches Event',
     public_other: '{{count}} öffentliche Events',
   },
-  allDay: 'Ganzer Tag',
+  allDay: 'Ganzer\nTag',
   from: 'ab',
   until: 'bis',
   untilDate: 'Bis {{date}}',
