@@ -65,7 +65,7 @@ const VENUES: Record<PlaceType, { note: string; towns: Record<string, string> }>
       'Café Würfel': 'Saarbrücken',
       'Bar Hemmlisch': 'Saarbrücken',
       'Zur Grubenlampe': 'Püttlingen',
-      'Unn?': 'Saarlouis',
+      Altstadtkeller: 'Saarlouis',
       Kaffeeküch: 'Ottweiler',
       Hopfenhafen: 'Homburg',
       'Eckkneipe Ei jo': 'Lebach',

@@ -6,7 +6,7 @@ interface Strand {
   starts: string[];
   hours: number;
   organiser: string;
-  /** The first is weekly. */
+  /** The first is weekly, and the second is the curator's pick. */
   titles: Record<string, string>;
 }
 

@@ -14,8 +14,11 @@ export const madeUpEvents = (places: readonly Place[], now: Instant): EventRow[]
     const fitting = places.filter(({ type }) => venues.includes(type));
     return Object.entries(titles).flatMap(([title, about], index) => {
       const weekly = index === 0;
-      return (weekly ? [strand % 5] : [between(0, 12), between(13, 55)]).map((daysAhead) => {
+      // Picks fall within the forecast's reach, so that their cards show the weather.
+      const soon = index === 1 ? 1 + (strand % 6) : between(0, 12);
+      return (weekly ? [strand % 5] : [soon, between(13, 55)]).map((daysAhead) => {
         const startAt = atLocal(addDays(dayOf(now), daysAhead), oneOf(starts));
+        const recommended = index === 1 && daysAhead === soon;
         return newEventRow(
           {
             title,
@@ -26,8 +29,8 @@ export const madeUpEvents = (places: readonly Place[], now: Instant): EventRow[]
             endAt: between(1, 8) === 1 ? null : plus(startAt, hours * HOUR),
             recurrence: weekly ? 'weekly' : 'none',
             visibility: 'public',
-            recommended: index === 1 && daysAhead <= 12,
-            ...atPlace(oneOf(fitting)),
+            recommended,
+            ...atPlace(oneOf(recommended ? fitting.slice(0, 2) : fitting)),
           },
           now,
         );
