@@ -1,7 +1,7 @@
 /** The programme as a calendar reads it: any day, past or beyond Discover's window. */
 import { horizonOf } from '../recurrence';
 import { dayOf, msOf, type Day, type Instant } from '../time';
-import { dayNumber, type Listable, type ListedDate } from './listing';
+import { dayNumber, dueAt, type Listable, type ListedDate } from './listing';
 import type { Programme } from './programme';
 
 interface DayReader<Event> {
@@ -15,11 +15,9 @@ export function dayReader<Event extends Listable>(
   hidden: ReadonlySet<ListedDate<Event>>,
   now: Instant,
 ): DayReader<Event> {
-  // Series are listed a little beyond their horizon, so that the programme lasts a while.
   const horizonDay = dayOf(horizonOf(now));
   const horizon = msOf(horizonOf(now));
-  const exists = ({ start, event, occurrence }: ListedDate<Event>): boolean =>
-    start < horizon || occurrence.startAt === event.startAt;
+  const exists = (date: ListedDate<Event>): boolean => dueAt(date) < horizon;
 
   const datesOn = (day: Day): ListedDate<Event>[] =>
     (days.get(dayNumber(day))?.inOrder() ?? []).filter((date) => exists(date) && !hidden.has(date));

@@ -81,10 +81,10 @@ export function pageOfEvents<Event extends Listable>(
     // No event of the source that is still to come has a better rank than this.
     const rank = sharedRank ?? reached;
     if (rank < reached || !wants(rank)) return;
-    const { to, firstAfter, categories, reach, wordClasses } = initial;
+    const { to, firstAfter, horizon, categories, reach, wordClasses } = initial;
     const from =
       after && sharedRank === reached ? Math.max(initial.from, after.start) : initial.from;
-    source.scan({ from, to, firstAfter, categories, reach, wordClasses }, (date) => {
+    source.scan({ from, to, firstAfter, horizon, categories, reach, wordClasses }, (date) => {
       if (!initial.shows(date)) return true;
       const { id } = date.event;
       if (shortlist.isFullBefore({ rank, start: date.start, id })) return false;

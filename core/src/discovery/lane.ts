@@ -1,4 +1,4 @@
-import { compareDates, type Listable, type ListedDate } from './listing';
+import { compareDates, dueAt, type Listable, type ListedDate } from './listing';
 import type { Reach } from './reach';
 import { Sieve } from './sieve';
 
@@ -8,6 +8,8 @@ export interface Scope {
   to: number;
   /** Leaves out a series' date if the one before it ends after this. */
   firstAfter: number;
+  /** Compared with `dueAt`. */
+  horizon: number;
   /** From `categoryBits`. */
   categories: number;
   reach: Reach | null;
@@ -33,7 +35,8 @@ const LNG = 4;
 const PREVIOUS_END = 5;
 /** The latest end of this date and all before it. */
 const LATEST_END = 6;
-const FACTS = 7;
+const DUE_AT = 7;
+const FACTS = 8;
 
 /** By bisection: how many dates at the lane's head are all over at `time`. */
 function countOver(facts: Float64Array, time: number): number {
@@ -72,7 +75,7 @@ export class Lane<Event extends Listable> implements Scannable<Event> {
   }
 
   scan(scope: Scope, visit: Visitor<Event>): boolean {
-    const { from, to, firstAfter, categories, reach, wordClasses } = scope;
+    const { from, to, firstAfter, horizon, categories, reach, wordClasses } = scope;
     const facts = (this.facts ??= this.index());
     const { dates } = this;
     const sieve =
@@ -83,6 +86,7 @@ export class Lane<Event extends Listable> implements Scannable<Event> {
       if ((facts[row + START] ?? 0) >= to) return false;
       if ((facts[row + END] ?? 0) <= from || !((facts[row + CATEGORY] ?? 0) & categories)) continue;
       if ((facts[row + PREVIOUS_END] ?? 0) > firstAfter) continue;
+      if ((facts[row + DUE_AT] ?? 0) >= horizon) continue;
       if (reach && !reach.mayHold(facts[row + LAT] ?? NaN, facts[row + LNG] ?? NaN)) continue;
       const date = dates[index];
       if (date !== undefined && !visit(date)) return false;
@@ -93,7 +97,8 @@ export class Lane<Event extends Listable> implements Scannable<Event> {
   private index(): Float64Array {
     const facts = new Float64Array(this.dates.length * FACTS);
     let latestEnd = -Infinity;
-    this.dates.sort(compareDates).forEach(({ start, end, previous, categoryBit, event }, index) => {
+    this.dates.sort(compareDates).forEach((date, index) => {
+      const { start, end, previous, categoryBit, event } = date;
       const row = index * FACTS;
       facts[row + START] = start;
       facts[row + END] = end;
@@ -102,6 +107,7 @@ export class Lane<Event extends Listable> implements Scannable<Event> {
       facts[row + LNG] = event.lng ?? NaN;
       facts[row + PREVIOUS_END] = previous?.end ?? -Infinity;
       facts[row + LATEST_END] = latestEnd = Math.max(latestEnd, end);
+      facts[row + DUE_AT] = dueAt(date);
     });
     return facts;
   }

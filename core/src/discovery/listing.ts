@@ -50,6 +50,13 @@ export const compareText = (a: string, b: string): number => (a < b ? -1 : Numbe
 export const compareDates = (a: ListedDate<Listable>, b: ListedDate<Listable>): number =>
   a.start - b.start || compareText(a.event.id, b.event.id);
 
+/**
+ * Series are listed a little beyond their horizon, so that a listing lasts a while. A date exists
+ * once the horizon lies after this.
+ */
+export const dueAt = ({ start, event, occurrence }: ListedDate<Listable>): number =>
+  occurrence.startAt === event.startAt ? -Infinity : start;
+
 type Slot = Pick<ListedDate<never>, 'occurrence' | 'start' | 'end' | 'firstDay' | 'lastDay'>;
 
 const slotOf = (occurrence: Occurrence): Slot => ({

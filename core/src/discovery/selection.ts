@@ -1,10 +1,11 @@
 /** Which events a filter lets through, and at which of their dates. */
 import type { Position } from '../distance';
+import { horizonOf } from '../recurrence';
 import { matchesSearch, searchWords } from '../text';
-import { DAY, msOf, type Day, type Instant } from '../time';
+import { DAY, msOf, toInstant, type Day, type Instant } from '../time';
 import { CATEGORIES, type Category } from '../vocabulary';
 import type { Scope } from './lane';
-import { categoryBits, type Listable, type ListedDate, type Listing } from './listing';
+import { categoryBits, dueAt, type Listable, type ListedDate, type Listing } from './listing';
 import { reachOf, type Reach } from './reach';
 import { classesOf } from './sieve';
 import { WINDOW_DAYS } from './window';
@@ -34,6 +35,8 @@ export class Selection<Event extends Listable> implements Scope {
   readonly categories: number;
   readonly reach: Reach | null;
   readonly wordClasses: readonly number[];
+  /** Only a place's list reaches as far as the horizon of a series. */
+  readonly horizon: number;
   private readonly words: readonly string[];
 
   /** Dates that were over at `asOf` are left out. */
@@ -46,6 +49,7 @@ export class Selection<Event extends Listable> implements Scope {
     const pastWindow = placeId ? Infinity : now + WINDOW_DAYS * DAY + 1;
     this.from = from ? Math.max(asOf, msOf(from)) : asOf;
     this.to = to ? Math.min(pastWindow, msOf(to)) : pastWindow;
+    this.horizon = placeId ? msOf(horizonOf(toInstant(now))) : Infinity;
     this.firstAfter = filter.only ? Infinity : this.from;
     this.categories = categories?.length ? categoryBits(categories) : ALL_CATEGORIES;
     this.reach = reachOf(origin, maxKm);
@@ -56,6 +60,7 @@ export class Selection<Event extends Listable> implements Scope {
   /** Whether a list shows the event at this date: a series appears at its first that matches. */
   shows(date: ListedDate<Event>): boolean {
     if (!this.admitsDate(date)) return false;
+    if (date.start >= this.horizon && dueAt(date) >= this.horizon) return false;
     for (let other = date.previous; other && other.end > this.from; other = other.previous) {
       if (this.admitsDate(other)) return false;
     }
