@@ -1,13 +1,6 @@
-import { useEffect, useState } from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  Platform,
-  type DimensionValue,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
+import { Pulse } from './Pulse';
 
 interface Props {
   width?: DimensionValue;
@@ -16,36 +9,13 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A pulsing block where content is about to appear. It holds still for those who ask for less motion. */
+/** A pulsing block where content is about to appear. */
 export function Skeleton({ width = '100%', height = 14, radius = 7, style }: Props) {
   const { colors } = useTheme();
-  const [phase] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    const pulse = Animated.loop(
-      Animated.timing(phase, {
-        toValue: 1,
-        duration: 1400,
-        isInteraction: false,
-        useNativeDriver: Platform.OS !== 'web',
-      }),
-    );
-    async function respectReducedMotion(): Promise<void> {
-      if (await AccessibilityInfo.isReduceMotionEnabled()) pulse.stop();
-    }
-    pulse.start();
-    void respectReducedMotion();
-    return () => pulse.stop();
-  }, [phase]);
-
-  const opacity = phase.interpolate({ inputRange: [0, 0.5, 1], outputRange: [0.9, 0.4, 0.9] });
   return (
-    <Animated.View
+    <Pulse
       aria-hidden
-      style={[
-        { width, height, opacity, borderRadius: radius, backgroundColor: colors.skeleton },
-        style,
-      ]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }, style]}
     />
   );
 }
