@@ -18,5 +18,5 @@ export function Fact({ icon, text }: { icon: LucideIcon; text: string }) {
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: space.sm },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -99,7 +99,7 @@ const useStyles = themedStyles(({ colors, radius, size }) => ({
     backgroundColor: colors.ground,
     boxShadow: `0 0 0 1px ${colors.line}`,
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -111,6 +111,6 @@ const useStyles = themedStyles(({ colors, radius, shadow }) => ({
   danger: { backgroundColor: colors.danger },
   passive: { pointerEvents: 'none' },
   withAction: { paddingRight: space.sm },
-  message: { flexShrink: 1, paddingVertical: space.md },
+  message: { flexShrink: 1, minWidth: 0, paddingVertical: space.md },
   action: { maxWidth: '50%' },
 }));
