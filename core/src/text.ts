@@ -12,6 +12,10 @@ export function shorten(text: string, max: number): string {
   return `${kept.trimEnd()}…`;
 }
 
+/** "Alte Werft · 1,2 km", without the parts that are unknown. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
 export const firstName = (displayName: string): string => tidy(displayName).split(/\s/)[0] ?? '';
 
 /** One spelling for comparing: no case or accents, ü, ue and u alike, ß as ss. */

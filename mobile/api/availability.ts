@@ -1,6 +1,6 @@
 import type { Availability, AvailabilityInput, Suggestion } from '@debei/core/schemas/availability';
 import { api } from './base';
-import { itemsOf } from './friends';
+import { bareItems } from './paging';
 
 export const {
   useGetAvailabilityQuery,
@@ -16,7 +16,7 @@ export const {
     /** Keyed by a friend's whole availability, so that a new time or mood asks again. */
     getSuggestions: build.query<Suggestion[], Availability>({
       query: ({ userId }) => `/friends/${userId}/suggestions`,
-      transformResponse: itemsOf<Suggestion>,
+      transformResponse: bareItems<Suggestion>,
       providesTags: ['EventList'],
       extraOptions: { quiet: true },
     }),

@@ -5,17 +5,15 @@ import type { AppDispatch } from '@/store/createStore';
 import type { RootState } from '@/store/rootReducer';
 import { selectUser } from '@/store/session';
 import { api, type Tag } from './base';
+import { byCursor, itemsOf, pageRequest, type Cursor } from './paging';
 
 const CHAT_LIST: Tag = { type: 'Chats', id: 'list' };
 
 const chatsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    chats: build.infiniteQuery<Page<ChatSummary>, void, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (last) => last.nextCursor },
-      query: ({ pageParam }) => ({
-        url: '/chats',
-        params: { cursor: pageParam ?? undefined, limit: 50 },
-      }),
+    chats: build.infiniteQuery<Page<ChatSummary>, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam }) => pageRequest('/chats', pageParam, { limit: 50 }),
       providesTags: [CHAT_LIST],
       // Mostly it only feeds a badge.
       extraOptions: { quiet: true },
@@ -26,7 +24,7 @@ const chatsApi = api.injectEndpoints({
 export const { useChatsInfiniteQuery } = chatsApi;
 
 export const chatsIn = (list?: { pages: Page<ChatSummary>[] }): ChatSummary[] =>
-  list?.pages.flatMap(({ items }) => items) ?? [];
+  itemsOf(list?.pages);
 
 /** A reply that is on its way may be older than a change, and would write over it. */
 const runningRequest = chatsApi.util.getRunningQueryThunk('chats', undefined);

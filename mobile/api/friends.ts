@@ -1,31 +1,29 @@
-import type { Page } from '@debei/core/schemas/fields';
 import type { Friend, FriendCode, FriendRequest, Friendship } from '@debei/core/schemas/friend';
 import type { Person } from '@debei/core/schemas/user';
 import { api, type Tag } from './base';
+import { bareItems } from './paging';
 
 /** Friends and groups decide which events someone sees, and whose names. */
 export const SEEN_THROUGH_TIES: Tag[] = ['Event', 'EventList', 'Calendar', 'Chats'];
 const FRIENDSHIP: Tag[] = ['Friends', ...SEEN_THROUGH_TIES];
 
-export const itemsOf = <Item>({ items }: Page<Item>): Item[] => items;
-
 const queries = api.injectEndpoints({
   endpoints: (build) => ({
     getFriends: build.query<Friend[], void>({
       query: () => '/friends',
-      transformResponse: itemsOf<Friend>,
+      transformResponse: bareItems<Friend>,
       providesTags: ['Friends'],
     }),
     getFriendRequests: build.query<FriendRequest[], void>({
       query: () => '/friends/requests',
-      transformResponse: itemsOf<FriendRequest>,
+      transformResponse: bareItems<FriendRequest>,
       providesTags: ['Friends'],
       // The tab bar's badge asks from every screen, where a toast about it would only puzzle.
       extraOptions: { quiet: true },
     }),
     getBlocked: build.query<Person[], void>({
       query: () => '/blocks',
-      transformResponse: itemsOf<Person>,
+      transformResponse: bareItems<Person>,
       providesTags: ['Blocks'],
     }),
     getPerson: build.query<Person, string>({

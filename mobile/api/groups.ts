@@ -1,6 +1,7 @@
 import type { Group, GroupLook, NewGroup } from '@debei/core/schemas/group';
 import { api, type Tag } from './base';
-import { itemsOf, SEEN_THROUGH_TIES } from './friends';
+import { SEEN_THROUGH_TIES } from './friends';
+import { bareItems } from './paging';
 
 const GROUPS: Tag[] = ['Groups', ...SEEN_THROUGH_TIES];
 
@@ -8,7 +9,7 @@ const queries = api.injectEndpoints({
   endpoints: (build) => ({
     getGroups: build.query<Group[], void>({
       query: () => '/groups',
-      transformResponse: itemsOf<Group>,
+      transformResponse: bareItems<Group>,
       providesTags: ['Groups'],
     }),
   }),

@@ -27,5 +27,8 @@ export const notingSort =
     { queryArg }: { queryArg: { sort?: string } },
   ): SortedPage<Item> => ({ ...page, sort: queryArg.sort ?? usual });
 
+/** The `transformResponse` of a list that always comes whole. */
+export const bareItems = <Item>({ items }: Page<Item>): Item[] => items;
+
 export const itemsOf = <Item>(pages: readonly Page<Item>[] | undefined): Item[] =>
   pages?.flatMap(({ items }) => items) ?? [];

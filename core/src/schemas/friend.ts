@@ -28,7 +28,6 @@ export type FriendRequest = z.infer<typeof friendRequest>;
 export const byUsername = z.object({
   username: text(LIMITS.search).overwrite(plainUsername).min(1, 'required'),
 });
-export type ByUsername = z.infer<typeof byUsername>;
 
 /** The link in one's own QR code, and the origin that all such links have. */
 export const friendCode = z.object({ url: z.string(), origin: z.string() });

@@ -14,15 +14,15 @@ import { fonts, type } from '@/theme/tokens';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
 import type { StepProps } from './steps';
-import { useEnter } from './useEnter';
 import { useSendMail } from './useSendMail';
+import { useStartSession } from './useStartSession';
 
 const isWhole = (typed: string): boolean => bareCode(typed).length === CODE_LENGTH;
 
 export function CodeStep({ progress, inviteToken, goTo }: StepProps) {
   const { t } = useTranslation();
   const write = useWrite();
-  const enter = useEnter();
+  const startSession = useStartSession();
   const errorText = useErrorText();
   const [verify, { isLoading }] = useVerifyMutation();
   const [sendMail, isSending] = useSendMail();
@@ -35,7 +35,7 @@ export function CodeStep({ progress, inviteToken, goTo }: StepProps) {
     if (isLoading) return;
     if (!isWhole(code)) return setProblem(t('auth.code.incomplete', { length: CODE_LENGTH }));
     void write(() => verify({ email, code, password }), {
-      onSuccess: enter,
+      onSuccess: startSession,
       onError(error) {
         if (isTransient(error)) return false;
         setProblem(error.code === 'invalid_code' ? t('auth.code.wrong') : errorText(error));

@@ -14,8 +14,8 @@ import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
 import { EmailField } from './EmailField';
 import type { Progress, StepProps } from './steps';
-import { useEnter } from './useEnter';
 import { useSendMail } from './useSendMail';
+import { useStartSession } from './useStartSession';
 
 interface Props extends StepProps {
   form: Exclude<Progress['form'], 'welcome'>;
@@ -25,7 +25,7 @@ interface Props extends StepProps {
 export function PasswordStep({ form, progress, inviteToken, goTo }: Props) {
   const { t } = useTranslation();
   const write = useWrite();
-  const enter = useEnter();
+  const startSession = useStartSession();
   const errorText = useErrorText();
   const [logIn, { error }] = useLogInMutation();
   const [sendMail] = useSendMail();
@@ -46,7 +46,7 @@ export function PasswordStep({ form, progress, inviteToken, goTo }: Props) {
             goTo({ form, email, password, mailed: true }),
           )
         : write(() => logIn({ email, password, inviteToken }), {
-            onSuccess: enter,
+            onSuccess: startSession,
             onError: (refusal) => !isTransient(refusal),
           }),
     )();

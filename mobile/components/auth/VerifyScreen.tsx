@@ -10,7 +10,7 @@ import { endSession, endSessionLater } from '@/store/leftSessions';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
 import { SignedInNotice } from './SignedInNotice';
-import { useEnter } from './useEnter';
+import { useStartSession } from './useStartSession';
 
 /** Mail scanners open links, and some run their scripts. So only the button spends the link. */
 export function VerifyScreen() {
@@ -19,7 +19,7 @@ export function VerifyScreen() {
   const me = useOptionalMe();
   const dispatch = useAppDispatch();
   const write = useWrite();
-  const enter = useEnter();
+  const startSession = useStartSession();
   const [verify, { error, isLoading, isSuccess, originalArgs }] = useVerifyMutation();
   // On a phone, the next link can arrive while this screen is still open.
   const isSpent = !token || (error?.code === 'invalid_code' && originalArgs?.token === token);
@@ -30,7 +30,7 @@ export function VerifyScreen() {
       async onSuccess(session) {
         // The earlier session would go on sending its pushes to this device.
         if (!(await dispatch(endSession()))) await dispatch(endSessionLater());
-        enter(session);
+        startSession(session);
       },
       onError: ({ code }) => code === 'invalid_code',
     });

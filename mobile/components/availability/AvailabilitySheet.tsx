@@ -1,6 +1,5 @@
 import { presetOf, PRESETS, proposeTime, type Preset } from '@debei/core/availability';
 import { LIMITS } from '@debei/core/limits';
-import type { Availability } from '@debei/core/schemas/availability';
 import { DAY, plus, timeOf, type Instant, type Span } from '@debei/core/time';
 import { MOODS } from '@debei/core/vocabulary';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -32,18 +31,9 @@ const CHOICES: readonly When[] = ['today', 'tonight', 'range'];
 const spanFor = (when: When, now: Instant): Span =>
   when === 'range' ? proposeTime({ from: now, to: plus(now, DAY) }, now) : PRESETS[when](now);
 
-interface Props {
-  onClose: () => void;
-  visible?: boolean;
-}
-
-export function AvailabilitySheet({ visible = true, onClose }: Props) {
-  const { mine, now } = useMyAvailability();
-  return visible ? <OpenSheet mine={mine} now={now} onClose={onClose} /> : null;
-}
-
-function OpenSheet({ mine, now, onClose }: Props & { mine: Availability | null; now: Instant }) {
+export function AvailabilitySheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
+  const { mine, now } = useMyAvailability();
   const word = useFreeWording();
   const fieldError = useFieldErrorText();
   const write = useWrite();

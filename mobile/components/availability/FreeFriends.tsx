@@ -1,13 +1,13 @@
 import type { Person } from '@debei/core/schemas/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useBatches } from '@/components/people/useBatches';
+import { useShowMore } from '@/components/people/useShowMore';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { FreeFriendRow } from './FreeFriendRow';
 import { Suggestions } from './Suggestions';
 import { useFreeFriends } from './useFreeFriends';
-import { usePlan } from './usePlan';
+import { usePlanWithPeople } from './usePlanWithPeople';
 
 /** Small, because each of them asks for suggestions. */
 const BATCH = 6;
@@ -15,9 +15,9 @@ const BATCH = 6;
 /** The friends who are free, each with the events that suit them, or nothing. */
 export function FreeFriends({ onOpen }: { onOpen: (person: Person) => void }) {
   const { t } = useTranslation();
-  const plan = usePlan();
+  const plan = usePlanWithPeople();
   const { free, now } = useFreeFriends();
-  const { shown, more } = useBatches(free, BATCH);
+  const { shown, more } = useShowMore(free, BATCH);
   if (free.length === 0) return null;
 
   return (

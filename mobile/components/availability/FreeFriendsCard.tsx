@@ -15,14 +15,14 @@ import { useFormat } from '@/hooks/useFormat';
 import { FreeFriendRow } from './FreeFriendRow';
 import { useFreeFriends } from './useFreeFriends';
 import { useFreeWording } from './useFreeWording';
-import { usePlan } from './usePlan';
+import { usePlanWithPeople } from './usePlanWithPeople';
 
 /** Who is free on a day, or nothing. Plan takes the time that suits the most of them. */
 export function FreeFriendsCard({ day }: { day: Day }) {
   const { t } = useTranslation();
   const format = useFormat();
   const word = useFreeWording();
-  const plan = usePlan();
+  const plan = usePlanWithPeople();
   const { free, now } = useFreeFriends();
   const [shown, setShown] = useState<'all' | Person | null>(null);
 

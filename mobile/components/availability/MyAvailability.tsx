@@ -50,7 +50,7 @@ export function MyAvailability() {
           style={styles.button}
         />
       </LinearGradient>
-      <AvailabilitySheet visible={open} onClose={() => setOpen(false)} />
+      {open && <AvailabilitySheet onClose={() => setOpen(false)} />}
     </>
   );
 }

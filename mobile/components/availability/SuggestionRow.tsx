@@ -1,5 +1,6 @@
 import type { Suggestion } from '@debei/core/schemas/availability';
 import type { Person } from '@debei/core/schemas/user';
+import { dotted } from '@debei/core/text';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,7 +37,7 @@ export function SuggestionRow({ event, friend }: Props) {
             {title}
           </Text>
           <Text variant="small" color="softInk" numberOfLines={2}>
-            {[format.when(event), event.placeName ?? event.town].filter(Boolean).join(' · ')}
+            {dotted(format.when(event), event.placeName ?? event.town)}
           </Text>
         </View>
       </Touchable>

@@ -1,5 +1,6 @@
 import { presetOf } from '@debei/core/availability';
 import { distinct } from '@debei/core/collections';
+import { dotted } from '@debei/core/text';
 import { addDays, dayOf, HOUR, plus, type Instant, type Span } from '@debei/core/time';
 import type { Mood } from '@debei/core/vocabulary';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,6 @@ export function useFreeWording(): FreeWording {
 
   return (span, moods, now) => {
     const wishes = distinct(moods).map((mood) => t(`vocabulary.mood.${mood}`));
-    return [wordSpan(span, now), wishes.join(', ')].filter(Boolean).join(' · ');
+    return dotted(wordSpan(span, now), wishes.join(', '));
   };
 }

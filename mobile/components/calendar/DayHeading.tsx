@@ -19,7 +19,7 @@ export function DayHeading({ day }: { day: Day }) {
   return (
     <>
       <SectionHeading title={format.longDate(day)} action={day < format.today ? undefined : ask} />
-      <AvailabilitySheet visible={isAsking} onClose={() => setAsking(false)} />
+      {isAsking && <AvailabilitySheet onClose={() => setAsking(false)} />}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import type { OpenInvitation } from '@debei/core/schemas/calendar';
+import { dotted } from '@debei/core/text';
 import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRsvpMutation, useWithdrawRsvpMutation } from '@/api/events';
 import { openEvent } from '@/components/cards/openEvent';
-import { dotted } from '@/components/cards/useCardWords';
 import { AnswerButton } from '@/components/event/AnswerButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';

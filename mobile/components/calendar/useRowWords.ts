@@ -1,7 +1,7 @@
 import type { CalendarItem } from '@debei/core/schemas/calendar';
+import { dotted } from '@debei/core/text';
 import { atLocal, addDays, DAY, lastDayOf, plus, type Day } from '@debei/core/time';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '@/components/cards/useCardWords';
 import { useFormat } from '@/hooks/useFormat';
 
 /** A date that stays in the agenda, but that the member will not be at. */

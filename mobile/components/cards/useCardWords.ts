@@ -1,4 +1,5 @@
 import type { EventCard } from '@debei/core/schemas/event';
+import { dotted } from '@debei/core/text';
 import {
   addDays,
   DAY,
@@ -10,7 +11,7 @@ import {
   type Day,
 } from '@debei/core/time';
 import { useTranslation } from 'react-i18next';
-import { useDistanceText } from '@/components/event/useDistanceText';
+import { useDistanceText } from '@/hooks/useDistanceText';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 
@@ -22,10 +23,6 @@ interface CardWords {
   venue: string | null;
   distance: string | undefined;
 }
-
-/** "Alte Werft · 1,2 km", without the parts that are unknown. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 /** What a card says of its event's time and place. It leaves out what a heading or badge says. */
 export function useCardWords(event: EventCard, dayNamedBy?: 'heading' | 'badge'): CardWords {

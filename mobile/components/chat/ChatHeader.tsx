@@ -1,4 +1,5 @@
 import type { ChatDetail, ChatSummary } from '@debei/core/schemas/chat';
+import { dotted } from '@debei/core/text';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -49,7 +50,7 @@ function EventLink({ chat }: Props) {
           {chat.title}
         </Text>
         <Text variant="small" color="softInk" numberOfLines={1}>
-          {facts.filter(Boolean).join(' · ')}
+          {dotted(...facts)}
         </Text>
       </View>
     </Touchable>

@@ -1,10 +1,11 @@
 import type { EventCard } from '@debei/core/schemas/event';
+import { dotted } from '@debei/core/text';
 import { effectiveEnd, msOf } from '@debei/core/time';
 import { whereInWords } from '@debei/core/where';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { useRecommendMutation } from '@/api/curation';
-import { dotted, useCardWords } from '@/components/cards/useCardWords';
+import { useCardWords } from '@/components/cards/useCardWords';
 import { IconButton } from '@/components/ui/IconButton';
 import { useNow } from '@/hooks/useNow';
 import { useWrite } from '@/hooks/useWrite';

@@ -1,4 +1,5 @@
 import type { PlaceCard } from '@debei/core/schemas/place';
+import { dotted } from '@debei/core/text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +7,8 @@ import { useDeletePlaceMutation } from '@/api/curation';
 import { itemsOf } from '@/api/paging';
 import { usePlacesInfiniteQuery } from '@/api/places';
 import { PagedList } from '@/components/cards/PagedList';
-import { dotted } from '@/components/cards/useCardWords';
-import { useConfirmedWrite } from '@/components/event/useConfirmedWrite';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useFormat } from '@/hooks/useFormat';
 import { DeskRow } from './DeskRow';

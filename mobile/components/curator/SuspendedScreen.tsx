@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useLiftSuspensionMutation, useSuspensionsInfiniteQuery } from '@/api/curation';
 import { itemsOf } from '@/api/paging';
 import { PagedList } from '@/components/cards/PagedList';
-import { useConfirmedWrite } from '@/components/event/useConfirmedWrite';
 import { Avatar } from '@/components/ui/Avatar';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +13,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useFormat } from '@/hooks/useFormat';
 
 export function SuspendedScreen() {

@@ -1,7 +1,7 @@
+import { dotted } from '@debei/core/text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Filtering } from '@/components/browse/useFilters';
-import { dotted } from '@/components/cards/useCardWords';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme/tokens';

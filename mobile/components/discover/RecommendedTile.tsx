@@ -1,9 +1,10 @@
 import type { RecommendedCard } from '@debei/core/schemas/discover';
+import { dotted } from '@debei/core/text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { openEvent } from '@/components/cards/openEvent';
 import { Turnout } from '@/components/cards/Turnout';
-import { dotted, useCardWords } from '@/components/cards/useCardWords';
+import { useCardWords } from '@/components/cards/useCardWords';
 import { Whereabouts } from '@/components/cards/Whereabouts';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';

@@ -1,16 +1,13 @@
 import type { RecommendedCard } from '@debei/core/schemas/discover';
-import { router } from 'expo-router';
-import Heart from 'lucide-react-native/icons/heart';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { LocationSettings } from '@/components/location/LocationSettings';
+import { InterestsRow } from '@/components/profile/InterestsRow';
 import { PersonaliseSwitch } from '@/components/profile/PersonaliseSwitch';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useMe } from '@/hooks/useMe';
 import { ReasonList } from './ReasonList';
 
 interface Props {
@@ -22,12 +19,6 @@ interface Props {
 /** Why an event is recommended, and the settings that decide it. */
 export function WhySheet({ event, onClose }: Props) {
   const { t } = useTranslation();
-  const interests = useMe().interests.map((category) => t(`vocabulary.categories.${category}`));
-
-  function editInterests(): void {
-    onClose();
-    router.push('/profile/interests');
-  }
 
   return (
     <Sheet title={t(event ? 'discover.why.title' : 'discover.why.settings')} onClose={onClose}>
@@ -39,12 +30,7 @@ export function WhySheet({ event, onClose }: Props) {
       )}
       <RowGroup>
         <PersonaliseSwitch icon={Sparkles} />
-        <ListRow
-          icon={Heart}
-          title={t('profile.interests')}
-          subtitle={interests.join(', ') || t('profile.noInterests')}
-          onPress={editInterests}
-        />
+        <InterestsRow onLeave={onClose} />
         <LocationSettings personalises={!event} />
       </RowGroup>
       <Text variant="small" color="softInk">

@@ -6,8 +6,8 @@ import { useRemoveGuestMutation } from '@/api/events';
 import { PersonSheet } from '@/components/people/PersonSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { isHosting } from './standing';
-import { useConfirmedWrite } from './useConfirmedWrite';
 
 interface Props {
   event: EventDetail;

@@ -8,10 +8,10 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDistanceText } from '@/hooks/useDistanceText';
 import { useShowOnMap } from '@/hooks/useShowOnMap';
 import { categoryMotifs } from '@/theme/motifs';
 import { space } from '@/theme/tokens';
-import { useDistanceText } from './useDistanceText';
 
 export function PlaceCard({ event }: { event: EventDetail }) {
   const { t } = useTranslation();

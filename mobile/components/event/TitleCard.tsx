@@ -1,4 +1,5 @@
 import type { EventDetail } from '@debei/core/schemas/event';
+import { dotted } from '@debei/core/text';
 import { isRunning, toInstant } from '@debei/core/time';
 import { whereInWords } from '@debei/core/where';
 import Ban from 'lucide-react-native/icons/ban';
@@ -11,9 +12,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useDistanceText } from '@/hooks/useDistanceText';
 import { useNow } from '@/hooks/useNow';
 import { categoryMotifs } from '@/theme/motifs';
-import { useDistanceText } from './useDistanceText';
 import { WhenAndWhere } from './WhenAndWhere';
 
 const visibilityIcons = { private: Lock, friends: Users };
@@ -50,7 +51,7 @@ export function TitleCard({ event }: { event: EventDetail }) {
       </Text>
       <WhenAndWhere
         when={{ ...occurrence, allDay: event.allDay }}
-        where={[whereInWords(event), distance].filter(Boolean).join(' · ')}
+        where={dotted(whereInWords(event), distance)}
       />
     </Card>
   );

@@ -4,10 +4,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCancelEventMutation, useDeleteEventMutation, useSkipDateMutation } from '@/api/events';
 import { useResetLinksMutation } from '@/api/invites';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useFormat } from '@/hooks/useFormat';
 import { useGoBack } from '@/hooks/useGoBack';
 import { isOpen } from './standing';
-import { useConfirmedWrite } from './useConfirmedWrite';
 
 interface HostActions {
   skipDate: (day: Day) => void;

@@ -13,7 +13,7 @@ import { FreeLine } from '@/components/availability/FreeLine';
 import { useFreeFriends } from '@/components/availability/useFreeFriends';
 import { PersonRow } from '@/components/people/PersonRow';
 import { PersonSheet } from '@/components/people/PersonSheet';
-import { useBatches } from '@/components/people/useBatches';
+import { useShowMore } from '@/components/people/useShowMore';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -36,7 +36,7 @@ export function GroupDetails({ group, isOwner }: Props) {
   const router = useRouter();
   const { removeMember, leave, dissolve } = useGroupActions(group);
   const { free, now } = useFreeFriends();
-  const { shown, more } = useBatches(group.members);
+  const { shown, more } = useShowMore(group.members);
   const [person, setPerson] = useState<Person | null>(null);
   const [adding, setAdding] = useState(false);
   const closePerson = (): void => setPerson(null);

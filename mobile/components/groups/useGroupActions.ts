@@ -2,10 +2,9 @@ import type { Group } from '@debei/core/schemas/group';
 import type { Person } from '@debei/core/schemas/user';
 import { useTranslation } from 'react-i18next';
 import { useDeleteGroupMutation, useRemoveGroupMemberMutation } from '@/api/groups';
-import { useConfirm } from '@/components/ui/Confirm';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useMe } from '@/hooks/useMe';
-import { useWrite } from '@/hooks/useWrite';
 
 interface GroupActions {
   removeMember: (member: Person, onSuccess: () => void) => Promise<void>;
@@ -17,35 +16,41 @@ interface GroupActions {
 export function useGroupActions({ id, name, ownerId, members }: Group): GroupActions {
   const { t } = useTranslation();
   const me = useMe();
-  const write = useWrite();
-  const confirm = useConfirm();
+  const ask = useConfirmedWrite();
   const goBack = useGoBack('/friends');
   const [remove] = useRemoveGroupMemberMutation();
   const [deleteGroup] = useDeleteGroupMutation();
 
-  const ask = (title: string, message: string, confirmLabel: string): Promise<boolean> =>
-    confirm({ title, message, confirmLabel, danger: true });
+  const heir = ownerId === me.id && members[1];
+  const succession = heir && t('groups.leaveAsOwner', { name: heir.displayName });
 
   return {
-    async removeMember(member, onSuccess) {
-      const title = t('groups.removeTitle', { name: member.displayName });
-      if (await ask(title, t('groups.removeText'), t('common.remove')))
-        await write(() => remove({ id, userId: member.id }), { onSuccess });
-    },
-    async leave() {
-      const heir = ownerId === me.id && members[1];
-      const message = [
-        t('groups.leaveText'),
-        heir && t('groups.leaveAsOwner', { name: heir.displayName }),
-      ]
-        .filter(Boolean)
-        .join(' ');
-      if (await ask(t('groups.leaveTitle', { name }), message, t('groups.leave')))
-        await write(() => remove({ id, userId: me.id }), { onSuccess: goBack });
-    },
-    async dissolve() {
-      if (await ask(t('groups.deleteTitle', { name }), t('groups.deleteText'), t('groups.delete')))
-        await write(() => deleteGroup(id), { onSuccess: goBack });
-    },
+    removeMember: (member, onSuccess) =>
+      ask({
+        title: t('groups.removeTitle', { name: member.displayName }),
+        message: t('groups.removeText'),
+        confirmLabel: t('common.remove'),
+        danger: true,
+        send: () => remove({ id, userId: member.id }),
+        onSuccess,
+      }),
+    leave: () =>
+      ask({
+        title: t('groups.leaveTitle', { name }),
+        message: [t('groups.leaveText'), succession].filter(Boolean).join(' '),
+        confirmLabel: t('groups.leave'),
+        danger: true,
+        send: () => remove({ id, userId: me.id }),
+        onSuccess: goBack,
+      }),
+    dissolve: () =>
+      ask({
+        title: t('groups.deleteTitle', { name }),
+        message: t('groups.deleteText'),
+        confirmLabel: t('groups.delete'),
+        danger: true,
+        send: () => deleteGroup(id),
+        onSuccess: goBack,
+      }),
   };
 }

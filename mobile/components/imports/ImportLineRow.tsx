@@ -1,4 +1,5 @@
 import type { ImportLine } from '@debei/core/schemas/imports';
+import { dotted } from '@debei/core/text';
 import { dayOf } from '@debei/core/time';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +27,7 @@ export function ImportLineRow({ line }: { line: ImportLine }) {
       onPress={eventId ? () => router.push(`/events/${eventId}`) : undefined}
     >
       <Text variant="small" color="softInk">
-        {facts.filter(Boolean).join(' · ')}
+        {dotted(...facts)}
       </Text>
       {reasons.length > 0 && (
         <Text variant="small" color={outcome === 'refused' ? 'danger' : 'accent'}>

@@ -20,7 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useMe';
 import { space } from '@/theme/tokens';
 import { SEARCHABLE_FROM, searchPeople } from './search';
-import { useBatches } from './useBatches';
+import { useShowMore } from './useShowMore';
 
 interface Props {
   selectedIds: readonly string[];
@@ -47,7 +47,7 @@ export function PeoplePicker({ selectedIds, onChange, lockedIds = [], friendsOnl
   ]);
   for (const { id } of [me, ...blocked]) candidates.delete(id);
   const found = searchPeople([...candidates.values()], query);
-  const { shown, more } = useBatches(found);
+  const { shown, more } = useShowMore(found);
   const freeById = byId(free);
   const groups = allGroups
     .map((group) => ({

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FreeLine } from '@/components/availability/FreeLine';
 import { useFreeFriends } from '@/components/availability/useFreeFriends';
-import { usePlan } from '@/components/availability/usePlan';
+import { usePlanWithPeople } from '@/components/availability/usePlanWithPeople';
 import { ReportAction } from '@/components/safety/ReportAction';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -39,7 +39,7 @@ export function PersonDetails({ person, onLeave, children }: Props) {
   const { t } = useTranslation();
   const relation = useRelation(person.id);
   const actions = usePersonActions();
-  const plan = usePlan();
+  const plan = usePlanWithPeople();
   const { free, now } = useFreeFriends();
   const availability = free.find(({ id }) => id === person.id)?.availability;
   const { kind } = relation;

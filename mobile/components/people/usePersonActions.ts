@@ -10,7 +10,7 @@ import {
   useUnblockMutation,
   useUnfriendMutation,
 } from '@/api/friends';
-import { useConfirm } from '@/components/ui/Confirm';
+import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useWrite } from '@/hooks/useWrite';
 
 const DOUBLE_TAP_MS = 500;
@@ -29,7 +29,7 @@ interface PersonActions {
 export function usePersonActions(): PersonActions {
   const { t } = useTranslation();
   const write = useWrite();
-  const confirm = useConfirm();
+  const confirmedWrite = useConfirmedWrite();
   const [ask, asking] = useRequestFriendshipMutation();
   const [accept] = useAcceptFriendRequestMutation();
   const [close] = useCloseFriendRequestMutation();
@@ -45,15 +45,14 @@ export function usePersonActions(): PersonActions {
     void write(send);
   }
 
-  async function part(way: 'unfriend' | 'block', { id, displayName }: Person): Promise<void> {
-    const confirmed = await confirm({
+  const part = (way: 'unfriend' | 'block', { id, displayName }: Person): Promise<void> =>
+    confirmedWrite({
       title: t(`friends.person.${way}Title`, { name: displayName }),
       message: t(`friends.person.${way}Text`),
       confirmLabel: t(`friends.person.${way}`),
       danger: true,
+      send: () => ({ unfriend, block })[way](id),
     });
-    if (confirmed) await write(() => ({ unfriend, block })[way](id));
-  }
 
   return {
     ask: ({ username }) => once(() => ask(username)),

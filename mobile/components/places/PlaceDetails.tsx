@@ -1,4 +1,5 @@
 import type { PlaceDetail } from '@debei/core/schemas/place-detail';
+import { dotted } from '@debei/core/text';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
@@ -6,7 +7,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { usePlanEvent } from '@/components/browse/usePlanEvent';
-import { dotted } from '@/components/cards/useCardWords';
 import { HeroScreen } from '@/components/event/HeroScreen';
 import { MiniMap } from '@/components/map/MiniMap';
 import { BackHeader } from '@/components/ui/BackHeader';

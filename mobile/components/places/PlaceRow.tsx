@@ -1,9 +1,9 @@
 import type { PlaceCard } from '@debei/core/schemas/place';
+import { dotted } from '@debei/core/text';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { PictureRow } from '@/components/cards/PictureRow';
-import { dotted } from '@/components/cards/useCardWords';
 import { Whereabouts } from '@/components/cards/Whereabouts';
 import { Tag } from '@/components/ui/Tag';
 import { useFormat } from '@/hooks/useFormat';

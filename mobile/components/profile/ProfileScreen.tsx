@@ -1,6 +1,5 @@
 import { router, useScrollToTop } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -23,6 +22,7 @@ import { AccountSection } from './AccountSection';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { DisplaySettings } from './DisplaySettings';
 import { IdentityCard } from './IdentityCard';
+import { InterestsRow } from './InterestsRow';
 import { PersonaliseSwitch } from './PersonaliseSwitch';
 import { SignOutRow } from './SignOutRow';
 
@@ -33,7 +33,6 @@ export function ProfileScreen() {
   const [deleting, setDeleting] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
-  const interests = me.interests.map((category) => t(`vocabulary.categories.${category}`));
   const myCode = (
     <IconButton
       icon={QrCode}
@@ -53,12 +52,7 @@ export function ProfileScreen() {
 
       <SectionHeading title={t('profile.sections.forYou')} />
       <RowGroup>
-        <ListRow
-          icon={Heart}
-          title={t('profile.interests')}
-          subtitle={interests.join(', ') || t('profile.noInterests')}
-          onPress={() => router.push('/profile/interests')}
-        />
+        <InterestsRow />
         <LocationSettings />
         <PersonaliseSwitch icon={Sparkles} />
       </RowGroup>

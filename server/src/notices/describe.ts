@@ -1,6 +1,7 @@
 /** Puts a notice into words, unless it is no longer true. */
 import { answersOn } from '@debei/core/answers';
 import { comingOccurrences, defaultOccurrence, occurrenceOn } from '@debei/core/recurrence';
+import { dotted } from '@debei/core/text';
 import { dayOf, type Instant } from '@debei/core/time';
 import type { Locale } from '@debei/core/vocabulary';
 import { whereInWords } from '@debei/core/where';
@@ -26,7 +27,7 @@ interface Facts {
 }
 
 const line = (label: string, ...details: (string | null)[]): string =>
-  `${label}: ${details.filter(Boolean).join(' · ')}`;
+  `${label}: ${dotted(...details)}`;
 
 function bodyOf(notice: EventNotice, facts: Facts, locale: Locale): string | null {
   const { event, where, actorName, now } = facts;

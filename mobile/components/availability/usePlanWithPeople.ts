@@ -4,7 +4,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 /** Opens Create event with these people invited. With their free time, it is ready to save. */
-export function usePlan(): (inviteeIds: readonly string[], free?: FreeTime) => void {
+export function usePlanWithPeople(): (inviteeIds: readonly string[], free?: FreeTime) => void {
   const { t } = useTranslation();
   const router = useRouter();
 

@@ -1,12 +1,12 @@
 import { useConfirm } from '@/components/ui/Confirm';
 import type { Question } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/Toasts';
-import { useWrite } from '@/hooks/useWrite';
+import { useWrite } from './useWrite';
 
 interface ConfirmedWrite extends Question {
   send: () => { unwrap(): Promise<unknown> };
-  /** What the toast says afterwards. */
-  done: string;
+  /** What a toast says afterwards, where the screen does not show it. */
+  done?: string;
   onSuccess?: () => void;
 }
 
@@ -18,7 +18,7 @@ export function useConfirmedWrite(): (write: ConfirmedWrite) => Promise<void> {
     if (!(await confirm(question))) return;
     await write(send, {
       onSuccess() {
-        showToast({ message: done, tone: 'positive' });
+        if (done) showToast({ message: done, tone: 'positive' });
         onSuccess?.();
       },
     });

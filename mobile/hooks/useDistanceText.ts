@@ -1,6 +1,6 @@
 import type { EventCard } from '@debei/core/schemas/event';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from './useFormat';
 
 /** "1.2 km", or "about 1 km" where only the town is known. */
 export function useDistanceText({

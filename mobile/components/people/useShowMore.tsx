@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 
 /** A list that is not virtualised starts short, and the button `more` lengthens it. */
-export function useBatches<Item>(
+export function useShowMore<Item>(
   items: readonly Item[],
   size = 40,
 ): { shown: Item[]; more: ReactNode } {

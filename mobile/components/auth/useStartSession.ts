@@ -6,7 +6,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { signedIn } from '@/store/session';
 
 /** Starts using a new session. A link's guest is led on to their event. */
-export function useEnter(): (session: NewSession) => void {
+export function useStartSession(): (session: NewSession) => void {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const announceJoined = useJoinedToast();
