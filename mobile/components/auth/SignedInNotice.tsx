@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUnsentCount } from '@/components/chat/useUnsentCount';
+import { useUnsent } from '@/components/chat/useOutgoing';
 import { Banner } from '@/components/ui/Banner';
 import { useMe } from '@/hooks/useMe';
 
@@ -7,7 +7,7 @@ import { useMe } from '@/hooks/useMe';
 export function SignedInNotice() {
   const { t } = useTranslation();
   const { email } = useMe();
-  const count = useUnsentCount();
+  const count = useUnsent().length;
   return (
     <>
       <Banner tone="positive" message={t('auth.link.signedInAs', { email })} />

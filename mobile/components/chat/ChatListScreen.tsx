@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/theme/tokens';
 import { ChatRow } from './ChatRow';
-import { useOutgoing } from './useOutgoing';
+import { useUnsent } from './useOutgoing';
 
 /** For the rare message whose broadcast is lost. */
 const RECHECK_MS = 30_000;
@@ -23,7 +23,7 @@ export function ChatListScreen() {
     pollingInterval: useIsFocused() ? RECHECK_MS : 0,
     skipPollingIfUnfocused: true,
   });
-  const unsent = useOutgoing().filter(({ seq }) => !seq);
+  const unsent = useUnsent();
   const lastUnsentIn = new Map(unsent.map((message) => [message.eventId, message]));
   // Their chat may be gone from the list, which is often why they were refused.
   const refused = unsent.filter(({ refusal }) => refusal);

@@ -1,3 +1,4 @@
+import { distinct } from '@debei/core/collections';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +43,7 @@ export function MessageSheet({ row, onClose }: Props) {
           chevron={false}
           onPress={() => void copy()}
         />
-        {[...new Set(links)].map((href) => (
+        {distinct(links).map((href) => (
           <ListRow
             key={href}
             icon={ExternalLink}

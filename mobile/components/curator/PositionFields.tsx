@@ -7,12 +7,11 @@ import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TownList } from '@/components/location/TownList';
+import { TownSheet } from '@/components/location/TownSheet';
 import { MiniMap } from '@/components/map/MiniMap';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useFieldErrorText } from '@/hooks/useErrorText';
 import type { Motif } from '@/theme/motifs';
@@ -90,9 +89,7 @@ export function PositionFields({ form: { control, setValue }, motif }: Props) {
         ))}
       </View>
       {sheet === 'town' && (
-        <Sheet tall title={t('curator.place.by.town')} onClose={close}>
-          <TownList onSelect={choose} />
-        </Sheet>
+        <TownSheet title={t('curator.place.by.town')} onClose={close} onSelect={choose} />
       )}
       {sheet === 'map' && (
         <PositionSheet start={position} motif={motif} onChoose={choose} onClose={close} />

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecommendedInfiniteQuery } from '@/api/discover';
 import { EventRow } from '@/components/cards/EventRow';
 import { ReasonTags } from '@/components/discover/ReasonTags';
-import { TownList } from '@/components/location/TownList';
+import { TownSheet } from '@/components/location/TownSheet';
 import { QueryState } from '@/components/shell/QueryState';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -15,7 +15,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SelectField } from '@/components/ui/SelectField';
-import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
 import { WeatherChips } from '@/components/weather/WeatherChips';
@@ -78,9 +77,12 @@ export function PreviewScreen() {
         )}
       </QueryState>
       {isChoosing && (
-        <Sheet tall title={t('curator.preview.town')} onClose={() => setChoosing(false)}>
-          <TownList selected={town} onSelect={chooseTown} />
-        </Sheet>
+        <TownSheet
+          title={t('curator.preview.town')}
+          onClose={() => setChoosing(false)}
+          selected={town}
+          onSelect={chooseTown}
+        />
       )}
     </Screen>
   );

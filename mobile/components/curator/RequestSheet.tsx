@@ -10,10 +10,9 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { useApproveRequestMutation, useDeclineRequestMutation } from '@/api/curation';
 import { isTransient, type RequestError } from '@/api/errors';
-import { Avatar } from '@/components/ui/Avatar';
+import { PersonRow } from '@/components/people/PersonRow';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
@@ -103,11 +102,7 @@ export function RequestSheet({ request, onOutdated, onClose }: Props) {
         {request.description ? <Text selectable>{request.description}</Text> : null}
       </Card>
       <RowGroup>
-        <ListRow
-          leading={<Avatar user={host} />}
-          title={host.displayName}
-          subtitle={`@${host.username}`}
-        />
+        <PersonRow person={host} />
       </RowGroup>
       <Text variant="small" color="softInk">
         {t('curator.requests.hint')}

@@ -4,17 +4,18 @@ import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ListCell } from '@/components/cards/ListCell';
 import { InviteButton } from '@/components/invite/InviteButton';
 import { PersonRow } from '@/components/people/PersonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { GroupedRow } from '@/components/ui/GroupedRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { themedStyles } from '@/theme/themedStyles';
+import { space } from '@/theme/tokens';
 import { EventSubscreen } from './EventSubscreen';
 import { guestItems, type GuestItem } from './guestItems';
 import { GuestSheet } from './GuestSheet';
@@ -40,7 +41,6 @@ export function GuestsScreen(address: { id: string; date?: string }) {
 function GuestList({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const [chosen, setChosen] = useState<Person | null>(null);
   const items = guestItems(event);
   const isPublic = event.visibility === 'public';
@@ -61,13 +61,13 @@ function GuestList({ event }: { event: EventDetail }) {
     }
     const { person, isFirst, isLast } = item;
     return (
-      <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      <GroupedRow isFirst={isFirst} isLast={isLast}>
         <PersonRow
           person={person}
           onPress={() => setChosen(person)}
           trailing={person.id === event.hostId && <Tag label={t('event.about.host')} />}
         />
-      </View>
+      </GroupedRow>
     );
   }
 
@@ -101,11 +101,8 @@ function GuestList({ event }: { event: EventDetail }) {
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, space }) => ({
+const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter, paddingBottom: space.xl },
   heading: { paddingTop: space.lg, paddingBottom: space.sm },
-  row: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.surface },
-  first: { borderTopWidth: 0, borderTopLeftRadius: radius.row, borderTopRightRadius: radius.row },
-  last: { borderBottomLeftRadius: radius.row, borderBottomRightRadius: radius.row },
   note: { paddingTop: space.md },
-}));
+});

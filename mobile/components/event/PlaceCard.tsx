@@ -1,3 +1,4 @@
+import { positionOf } from '@debei/core/distance';
 import type { EventDetail } from '@debei/core/schemas/event';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,8 @@ import { space } from '@/theme/tokens';
 export function PlaceCard({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
   const distance = useDistanceText(event);
-  const { place, lat, lng, approximate, town } = event;
-  const position = lat !== null && lng !== null ? { lat, lng } : null;
+  const { place, approximate, town } = event;
+  const position = positionOf(event);
   const address = place?.address ?? event.freeAddress ?? '';
   const showOnMap = useShowOnMap({ name: place?.name, address, position, approximate });
   if (!place && !address) return null;

@@ -5,10 +5,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TownList } from '@/components/location/TownList';
+import { TownSheet } from '@/components/location/TownSheet';
 import { Banner } from '@/components/ui/Banner';
 import { SelectField } from '@/components/ui/SelectField';
-import { Sheet } from '@/components/ui/Sheet';
 import { WeatherPreview } from '@/components/weather/WeatherPreview';
 import type { DraftProps } from './useDraft';
 import { useVenue } from './useVenue';
@@ -81,9 +80,11 @@ export function WhereField({
         />
       )}
       {sheet === 'towns' && freeAddress !== null && (
-        <Sheet tall title={t('eventForm.place.chooseTown')} onClose={() => setSheet(null)}>
-          <TownList onSelect={(town) => choose(null, inTown(freeAddress, town))} />
-        </Sheet>
+        <TownSheet
+          title={t('eventForm.place.chooseTown')}
+          onClose={() => setSheet(null)}
+          onSelect={(town) => choose(null, inTown(freeAddress, town))}
+        />
       )}
     </>
   );

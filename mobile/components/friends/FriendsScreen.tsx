@@ -7,7 +7,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useGetFriendRequestsQuery, useGetFriendsQuery } from '@/api/friends';
 import { useGetGroupsQuery } from '@/api/groups';
 import { FreeFriends } from '@/components/availability/FreeFriends';
@@ -18,7 +18,7 @@ import { PersonRow } from '@/components/people/PersonRow';
 import { PersonSheet } from '@/components/people/PersonSheet';
 import { SEARCHABLE_FROM, searchPeople } from '@/components/people/search';
 import { QueryState } from '@/components/shell/QueryState';
-import { Divider } from '@/components/ui/Divider';
+import { GroupedRow } from '@/components/ui/GroupedRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -27,14 +27,13 @@ import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { Text } from '@/components/ui/Text';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { themedStyles } from '@/theme/themedStyles';
+import { space } from '@/theme/tokens';
 import { Requests } from './Requests';
 import { useRequestCount } from './useRequestCount';
 import { Welcome } from './Welcome';
 
 export function FriendsScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const router = useRouter();
   const friends = useGetFriendsQuery();
   const refreshControl = usePullToRefresh(
@@ -101,16 +100,9 @@ export function FriendsScreen() {
         data={found}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.row,
-              index === 0 && styles.first,
-              index === found.length - 1 && styles.last,
-            ]}
-          >
-            {index > 0 && <Divider />}
+          <GroupedRow isFirst={index === 0} isLast={index === found.length - 1}>
             <PersonRow person={item} onPress={() => setPerson(item)} />
-          </View>
+          </GroupedRow>
         )}
         CellRendererComponent={ListCell}
         ListHeaderComponent={above}
@@ -125,11 +117,8 @@ export function FriendsScreen() {
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, space }) => ({
+const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter },
   above: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
   below: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
-  row: { backgroundColor: colors.surface },
-  first: { borderTopLeftRadius: radius.row, borderTopRightRadius: radius.row },
-  last: { borderBottomLeftRadius: radius.row, borderBottomRightRadius: radius.row },
-}));
+});

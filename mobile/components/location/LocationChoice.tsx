@@ -9,13 +9,12 @@ import { useUpdateMeMutation } from '@/api/me';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/context/ServicesContext';
 import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { useAppDispatch } from '@/store/hooks';
 import { locate } from '@/store/locating';
-import { TownList } from './TownList';
+import { TownSheet } from './TownSheet';
 import { TroubleBanner } from './TroubleBanner';
 import { useOrigin } from './useOrigin';
 
@@ -94,9 +93,12 @@ export function LocationChoice({ personalises }: LocationChoiceProps) {
         />
       )}
       {townFor && (
-        <Sheet tall title={t('location.home.choose')} onClose={() => setTownFor(undefined)}>
-          <TownList selected={homeTown} onSelect={chooseTown} />
-        </Sheet>
+        <TownSheet
+          title={t('location.home.choose')}
+          onClose={() => setTownFor(undefined)}
+          selected={homeTown}
+          onSelect={chooseTown}
+        />
       )}
     </>
   );

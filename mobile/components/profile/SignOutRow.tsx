@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnsentCount } from '@/components/chat/useUnsentCount';
+import { useUnsent } from '@/components/chat/useOutgoing';
 import { useConfirm } from '@/components/ui/Confirm';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/context/ServicesContext';
@@ -17,7 +17,7 @@ export function SignOutRow() {
   const online = useOnline();
   const { notifications } = useServices();
   const [isEnding, setEnding] = useState(false);
-  const count = useUnsentCount();
+  const count = useUnsent().length;
   const label = t('account.signOut.label');
 
   function endNow(): Promise<boolean> {

@@ -18,10 +18,9 @@ interface Props {
   close?: boolean;
   /** Where Back leads when the screen was opened by a link. */
   fallback?: Href;
-  onBack?: () => void;
 }
 
-export function BackHeader({ title, children, actions, close, fallback, onBack }: Props) {
+export function BackHeader({ title, children, actions, close, fallback }: Props) {
   const { t } = useTranslation();
   const goBack = useGoBack(fallback);
   return (
@@ -29,7 +28,7 @@ export function BackHeader({ title, children, actions, close, fallback, onBack }
       <IconButton
         icon={close ? X : ArrowLeft}
         label={t(close ? 'common.close' : 'common.back')}
-        onPress={onBack ?? goBack}
+        onPress={goBack}
       />
       <View style={styles.middle}>
         {title ? (

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import { themedStyles } from '@/theme/themedStyles';
 import type { Action } from './Button';
@@ -7,13 +6,12 @@ import { showToast } from './Toasts';
 import { Touchable } from './Touchable';
 
 interface Props extends Action {
-  icon?: LucideIcon;
   /** Why it cannot be used. It then turns grey, and answers a tap with this. */
   refusal?: string;
 }
 
 /** A screen's main action. Hand it to `Screen`, which places it. */
-export function Fab({ label, icon = Plus, onPress, refusal }: Props) {
+export function Fab({ label, onPress, refusal }: Props) {
   const styles = useStyles();
   return (
     <Touchable
@@ -21,7 +19,7 @@ export function Fab({ label, icon = Plus, onPress, refusal }: Props) {
       onPress={refusal ? () => showToast({ message: refusal }) : onPress}
       style={[styles.fab, !!refusal && styles.unavailable]}
     >
-      <Icon icon={icon} size={26} color="onAccent" />
+      <Icon icon={Plus} size={26} color="onAccent" />
     </Touchable>
   );
 }

@@ -5,15 +5,13 @@ import { Touchable } from './Touchable';
 interface Props extends RowContentProps {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...content }: Props) {
+export function SwitchRow({ value, onChange, ...content }: Props) {
   return (
     <Touchable
       role="switch"
       selected={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={rowStyles.row}
     >

@@ -44,4 +44,11 @@ export const location: typeof english = {
   },
   allow: 'Standort erlauben',
   openSettings: 'Einstellungen öffnen',
+  towns: {
+    search: 'Stadt oder Gemeinde suchen',
+    list: 'Städte und Gemeinden im Saarland',
+    none: 'Keine Gemeinde mit diesem Namen',
+    noneHint: 'Für einen Orts- oder Stadtteil wählst du die Gemeinde, zu der er gehört.',
+    showAll: 'Alle anzeigen',
+  },
 };

@@ -35,13 +35,6 @@ export const profile: typeof english = {
     light: 'Hell',
     dark: 'Dunkel',
   },
-  towns: {
-    search: 'Stadt oder Gemeinde suchen',
-    list: 'Städte und Gemeinden im Saarland',
-    none: 'Keine Gemeinde mit diesem Namen',
-    noneHint: 'Für einen Orts- oder Stadtteil wählst du die Gemeinde, zu der er gehört.',
-    showAll: 'Alle anzeigen',
-  },
   credits: {
     title: 'Quellen und Lizenzen',
     version: 'Version {{version}}',

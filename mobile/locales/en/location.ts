@@ -42,4 +42,11 @@ export const location = {
   },
   allow: 'Allow location',
   openSettings: 'Open settings',
+  towns: {
+    search: 'Search towns',
+    list: 'Towns in Saarland',
+    none: 'No town of that name',
+    noneHint: 'For a village or district, pick the municipality that it belongs to.',
+    showAll: 'Show all towns',
+  },
 };

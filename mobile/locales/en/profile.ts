@@ -33,13 +33,6 @@ export const profile = {
     light: 'Light',
     dark: 'Dark',
   },
-  towns: {
-    search: 'Search towns',
-    list: 'Towns in Saarland',
-    none: 'No town of that name',
-    noneHint: 'For a village or district, pick the municipality that it belongs to.',
-    showAll: 'Show all towns',
-  },
   credits: {
     title: 'Credits',
     version: 'Version {{version}}',

@@ -6,23 +6,26 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
 
 interface Props {
+  title: string;
   /** A town's name. */
   selected?: string | null;
   onSelect: (town: Town) => void;
+  onClose: () => void;
 }
 
-/** The region's municipalities under a search field, for a sheet or screen that scrolls. */
-export function TownList({ selected, onSelect }: Props) {
+/** The region's municipalities under a search field. */
+export function TownSheet({ selected, onSelect, ...sheet }: Props) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const towns = searchTowns(query);
   return (
-    <>
-      <SearchField label={t('profile.towns.search')} value={query} onChangeText={setQuery} />
+    <Sheet tall {...sheet}>
+      <SearchField label={t('location.towns.search')} value={query} onChangeText={setQuery} />
       {towns.length > 0 ? (
-        <RowGroup role="radiogroup" aria-label={t('profile.towns.list')}>
+        <RowGroup role="radiogroup" aria-label={t('location.towns.list')}>
           {towns.map((town) => (
             <ChoiceRow
               key={town.name}
@@ -35,11 +38,11 @@ export function TownList({ selected, onSelect }: Props) {
       ) : (
         <EmptyState
           icon={SearchX}
-          title={t('profile.towns.none')}
-          text={t('profile.towns.noneHint')}
-          action={{ label: t('profile.towns.showAll'), onPress: () => setQuery('') }}
+          title={t('location.towns.none')}
+          text={t('location.towns.noneHint')}
+          action={{ label: t('location.towns.showAll'), onPress: () => setQuery('') }}
         />
       )}
-    </>
+    </Sheet>
   );
 }
