@@ -99,7 +99,7 @@ export function bestOverlap<Free extends Span>(
 const LEAST_STAY = 30 * MINUTE;
 
 /** What an event must overlap to suit a free time: one that only touches its edge is no use. */
-export function heartOf({ from, to }: Span): Span {
+export function withoutEdges({ from, to }: Span): Span {
   const margin = Math.min(LEAST_STAY, (msOf(to) - msOf(from)) / 3);
   return { from: plus(from, margin), to: plus(to, -margin) };
 }

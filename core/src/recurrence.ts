@@ -76,6 +76,10 @@ export const comingOccurrences = (schedule: Schedule, now: Instant): Occurrence[
 export const nextOccurrence = (schedule: Schedule, now: Instant): Occurrence | null =>
   expand(schedule, { from: now, to: END_OF_TIME }, now).next().value ?? null;
 
+/** True too for a series that has not begun, even if none of its dates is in sight yet. */
+export const isComing = (schedule: Schedule, now: Instant): boolean =>
+  schedule.startAt > now || nextOccurrence(schedule, now) !== null;
+
 /** The date that starts on `day`, or null if there is none. */
 export const occurrenceOn = (schedule: Schedule, day: Day, now: Instant): Occurrence | null =>
   occurrencesIn(schedule, { from: atLocal(day), to: atLocal(addDays(day, 1)) }, now).find(

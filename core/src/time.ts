@@ -37,7 +37,7 @@ function offsetAtMidnight(utcDay: number): number {
 }
 
 /** Intl is slow, so it is asked once a day, and for each instant only where the clocks change. */
-function offsetAt(ms: number): number {
+export function offsetAt(ms: number): number {
   const utcDay = Math.floor(ms / DAY);
   const offset = offsetAtMidnight(utcDay);
   return offset === offsetAtMidnight(utcDay + 1) ? offset : askOffset(ms);

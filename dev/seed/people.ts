@@ -2,7 +2,7 @@
 import { townNamed } from '@debei/core/region/towns';
 import type { Instant } from '@debei/core/time';
 import { newUser } from '@debei/server/accounts/new-user';
-import { hashPassword } from '@debei/server/accounts/passwords';
+import { hashPassword } from '@debei/server/accounts/sign-in/passwords';
 import type { UserRow } from '@debei/server/accounts/tables';
 
 export const PASSWORD = 'saarschleife';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@debei/core/limits';
 import { MINUTE } from '@debei/core/time';
 import { GROUP_COLORS } from '@debei/core/vocabulary';
-import { leaveAllCircles } from '@debei/server/friends/departure';
+import { cutAllTies } from '@debei/server/friends/departure';
 import { expect, it } from 'vitest';
 import { at } from '../support/clock';
 import { describeApi } from '../support/use-server';
@@ -111,7 +111,7 @@ describeApi('groups', (server) => {
     await mara.put('/availability', { from: at('2027-06-01 18:00'), to: at('2027-06-01 22:00') });
 
     const { stores } = server.ctx;
-    const affected = await stores.transaction((inside) => leaveAllCircles(inside, mara.id));
+    const affected = await stores.transaction((inside) => cutAllTies(inside, mara.id));
     expect(affected).toEqual(expect.arrayContaining([jonas.id, lea.id]));
     expect(await lea.get(path)).toMatchObject({ ownerId: jonas.id, memberIds: [jonas.id, lea.id] });
     expect(await stores.friendships.involving(mara.id)).toEqual([]);

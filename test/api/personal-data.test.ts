@@ -1,6 +1,6 @@
 import { DAY } from '@debei/core/time';
-import { purgeDeletedAccounts } from '@debei/server/accounts/deletion';
-import { forgetExpiredRequests } from '@debei/server/accounts/mailbox';
+import { forgetExpiredRequests } from '@debei/server/accounts/sign-in/mailbox';
+import { purgeDeletedAccounts } from '@debei/server/accounts/purge';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { say } from '../support/chat';

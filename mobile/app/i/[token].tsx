@@ -1,4 +1,4 @@
-import { linkTokenIn } from '@debei/core/link-addresses';
+import { linkTokenIn } from '@debei/core/links/addresses';
 import { useLocalSearchParams } from 'expo-router';
 import { LinkScreen } from '@/components/invite/LinkScreen';
 

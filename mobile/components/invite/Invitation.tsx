@@ -1,4 +1,4 @@
-import { installedAppUrl } from '@debei/core/link-addresses';
+import { installedAppUrl } from '@debei/core/links/addresses';
 import type { InvitePreview } from '@debei/core/schemas/invite';
 import { whereInWords } from '@debei/core/where';
 import { openURL } from 'expo-linking';

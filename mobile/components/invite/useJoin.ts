@@ -1,4 +1,4 @@
-import { joinPath } from '@debei/core/link-addresses';
+import { joinPath } from '@debei/core/links/addresses';
 import type { AcceptedInvite } from '@debei/core/schemas/invite';
 import { router, useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';

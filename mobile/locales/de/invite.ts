@@ -1,4 +1,4 @@
-import { LINK_TEXTS } from '@debei/core/link-texts';
+import { LINK_TEXTS } from '@debei/core/links/texts';
 import type { invite as english } from '../en/invite';
 
 export const invite: typeof english = {

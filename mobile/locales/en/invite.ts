@@ -1,4 +1,4 @@
-import { LINK_TEXTS } from '@debei/core/link-texts';
+import { LINK_TEXTS } from '@debei/core/links/texts';
 
 export const invite = {
   link: LINK_TEXTS.en,

@@ -1,7 +1,7 @@
-/** Deleting an account: what happens at once, and the purge that follows. */
+/** Deleting an account: what happens at once. `purge.ts` follows a week later. */
 import { distinct } from '@debei/core/collections';
-import { nextOccurrence } from '@debei/core/recurrence';
-import { DAY, plus, type Instant } from '@debei/core/time';
+import { isComing } from '@debei/core/recurrence';
+import type { Instant } from '@debei/core/time';
 import { dropParticipant } from '../answers/record';
 import type { Context } from '../context';
 import { whoSees } from '../events/access';
@@ -9,19 +9,11 @@ import { announceChanges } from '../events/announce';
 import { saveChanges } from '../events/changes';
 import { markEventStale } from '../events/live-updates';
 import type { EventRow } from '../events/tables';
-import { NOWHERE } from '../events/whereabouts';
-import { announceDeparture, leaveAllCircles } from '../friends/departure';
-import type { Job } from '../jobs/jobs';
+import { announceDeparture, cutAllTies } from '../friends/departure';
 import type { Stores } from '../stores';
 import { newUser } from './new-user';
 import { lockUser } from './profile';
 import { removeSessions } from './sessions';
-import type { UserRow } from './tables';
-
-/** Long enough for guests to see which event was cancelled, and well within the promised 30 days. */
-const PURGE_AFTER_MS = 7 * DAY;
-
-const ERASED_TITLE = { de: 'Gelöschtes Event', en: 'Deleted event' };
 
 /** Those who came as the host's friends become guests, or they would lose the event and its chat. */
 async function keepParticipants(
@@ -47,7 +39,7 @@ async function keepParticipants(
 }
 
 /** In a transaction: takes someone out of all that others see. Call the result after the commit. */
-async function withdraw(
+export async function withdraw(
   ctx: Context,
   stores: Stores,
   userId: string,
@@ -65,9 +57,7 @@ async function withdraw(
   const cancelled = await saveChanges(
     stores,
     hosted
-      .filter(
-        (event) => event.status === 'active' && (event.startAt > now || nextOccurrence(event, now)),
-      )
+      .filter((event) => event.status === 'active' && isComing(event, now))
       .map((before) => ({ before, after: { ...before, status: 'cancelled' } })),
     now,
   );
@@ -76,7 +66,7 @@ async function withdraw(
   await stores.guests.remove(userId, attended);
   await stores.links.revoke({ inviterId: userId });
   await stores.chats.revise(await stores.chatMessages.disown(userId));
-  const acquaintances = await leaveAllCircles(stores, userId);
+  const acquaintances = await cutAllTies(stores, userId);
 
   return async () => {
     await announceChanges(ctx, cancelled, userId);
@@ -100,54 +90,3 @@ export async function deleteAccount(ctx: Context, id: string): Promise<void> {
   // The sockets go last, or the app would take that for an expired session while it waits.
   await announce().finally(() => ctx.live.closeSessions(sessionIds));
 }
-
-/** An event that others took part in holds their chat, so it stays, without its host's words. */
-async function eraseEvents(stores: Stores, { id, locale }: UserRow): Promise<void> {
-  const own = await stores.events.byKey('hostId', [id]);
-  const copies = await stores.publications.find({ authorId: id });
-  const events = await stores.events.lock([
-    ...own.map((event) => event.id),
-    ...copies.map(({ eventId }) => eventId),
-  ]);
-  const answers = await stores.rsvps.ofEvents(events.map((event) => event.id));
-  const shared = new Set(answers.map(({ eventId }) => eventId));
-  const erased = {
-    ...NOWHERE,
-    title: ERASED_TITLE[locale],
-    description: null,
-    organiser: null,
-    link: null,
-    clientKey: null,
-    review: null,
-  };
-  await stores.events.replace(
-    events.filter((event) => shared.has(event.id)).map((event) => ({ ...event, ...erased })),
-  );
-  await stores.events.remove(
-    events.map((event) => event.id).filter((eventId) => !shared.has(eventId)),
-  );
-}
-
-export const purgeDeletedAccounts: Job = {
-  name: 'purge-deleted-accounts',
-  everyMinutes: 60,
-  async run(ctx) {
-    for (const user of await ctx.stores.users.deletedBefore(
-      plus(ctx.clock.now(), -PURGE_AFTER_MS),
-    )) {
-      try {
-        const announce = await ctx.stores.transaction(async (stores) => {
-          // Once more, for what a request still under way at the deletion may have added.
-          const announce = await withdraw(ctx, stores, user.id);
-          await eraseEvents(stores, user);
-          await stores.users.remove(user.id);
-          return announce;
-        });
-        await announce();
-      } catch (err) {
-        // The next run tries again, and one account must not hold up the others.
-        ctx.log.error({ err }, 'Could not purge an account');
-      }
-    }
-  },
-};

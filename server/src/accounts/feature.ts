@@ -1,9 +1,9 @@
 import type { Feature } from '../feature';
 import { avatarRoutes } from './avatar-routes';
-import { purgeDeletedAccounts } from './deletion';
-import { forgetExpiredRequests } from './mailbox';
 import { profileRoutes } from './profile-routes';
-import { signInRoutes } from './sign-in-routes';
+import { purgeDeletedAccounts } from './purge';
+import { forgetExpiredRequests } from './sign-in/mailbox';
+import { signInRoutes } from './sign-in/routes';
 
 export const accounts: Feature = {
   async routes(api, ctx) {

@@ -1,4 +1,4 @@
-import { heartOf, MOOD_CATEGORIES, restOf } from '@debei/core/availability';
+import { withoutEdges, MOOD_CATEGORIES, restOf } from '@debei/core/availability';
 import type { Suggestion } from '@debei/core/schemas/availability';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -21,7 +21,7 @@ export async function suggestFor(
   if (!rest) return [];
 
   const ranked = await suggestEvents(ctx, viewer, {
-    span: heartOf(rest),
+    span: withoutEdges(rest),
     categories: free.mood ? MOOD_CATEGORIES[free.mood] : undefined,
     limit: 2 * SUGGESTIONS,
   });

@@ -2,7 +2,7 @@
 import { answersOn, countAnswers } from '@debei/core/answers';
 import { chatAccess } from '@debei/core/chat/access';
 import { byId, distinct, groupBy } from '@debei/core/collections';
-import { defaultOccurrence, nextOccurrence } from '@debei/core/recurrence';
+import { defaultOccurrence, isComing } from '@debei/core/recurrence';
 import type { ChatDetail, ChatSummary } from '@debei/core/schemas/chat';
 import type { Page } from '@debei/core/schemas/fields';
 import { loadPeople } from '../accounts/people';
@@ -86,12 +86,12 @@ export async function listChats(
     stores.events.byIds(eventIds).then((all) => visibleAmong(stores, actor, all)),
     loadSummaries(ctx, actor.id, eventIds, memberships),
   ]);
-  const isComing = (event: EventRow): boolean =>
-    event.status === 'active' && (event.startAt > now || Boolean(nextOccurrence(event, now)));
 
   const listed = events
     .map((event) => ({ event, ...summarise(event) }))
-    .filter(({ event, chat }) => chat.lastMessage || isComing(event))
+    .filter(
+      ({ event, chat }) => chat.lastMessage || (event.status === 'active' && isComing(event, now)),
+    )
     .filter(({ rank }) => !cursor || rank <= cursor)
     .sort((a, b) => (a.rank < b.rank ? 1 : -1));
   return {

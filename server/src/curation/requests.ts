@@ -61,7 +61,10 @@ export async function openRequests({ stores, clock }: Context): Promise<OpenRequ
 }
 
 /** The one that takes place soonest comes first. */
-export async function listRequests(ctx: Context, wanted: PageWanted): Promise<Page<PublicRequest>> {
+export async function listPublicRequests(
+  ctx: Context,
+  wanted: PageWanted,
+): Promise<Page<PublicRequest>> {
   const { items, nextCursor } = rankedPage(await openRequests(ctx), wanted);
   return {
     items: items.map(({ event, occurrence, host }) => ({
@@ -102,7 +105,7 @@ async function saveVerdict(
   return saveChanges(stores, [{ before, after: { ...before, review } }], now);
 }
 
-export async function approveRequest(
+export async function approvePublicRequest(
   ctx: Context,
   curator: Actor,
   id: string,
@@ -130,7 +133,7 @@ export async function approveRequest(
   return { copyId };
 }
 
-export async function declineRequest(
+export async function declinePublicRequest(
   ctx: Context,
   curator: Actor,
   id: string,

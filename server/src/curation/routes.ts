@@ -3,7 +3,12 @@ import { eventCard } from '@debei/core/schemas/event';
 import { idParams as params, pageOf, pageQuery } from '@debei/core/schemas/fields';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { approveRequest, declineRequest, listRequests, openRequests } from './requests';
+import {
+  approvePublicRequest,
+  declinePublicRequest,
+  listPublicRequests,
+  openRequests,
+} from './requests';
 import { createDeskSearch } from './search';
 
 const config = { access: 'curator' } as const;
@@ -49,7 +54,7 @@ export function curationRoutes(api: Api, ctx: Context): void {
         response: { 200: pageOf(publicRequest) },
       },
     },
-    ({ query }) => listRequests(ctx, query),
+    ({ query }) => listPublicRequests(ctx, query),
   );
 
   api.post(
@@ -63,14 +68,14 @@ export function curationRoutes(api: Api, ctx: Context): void {
         response: { 200: approval },
       },
     },
-    ({ viewer, params: { id }, body }) => approveRequest(ctx, viewer, id, body),
+    ({ viewer, params: { id }, body }) => approvePublicRequest(ctx, viewer, id, body),
   );
 
   api.post(
     '/curation/requests/:id/decline',
     { config, schema: { summary: "Leave the event to its host's friends", params, body: verdict } },
     async ({ viewer, params: { id }, body }, reply) => {
-      await declineRequest(ctx, viewer, id, body);
+      await declinePublicRequest(ctx, viewer, id, body);
       return reply.code(204).send();
     },
   );

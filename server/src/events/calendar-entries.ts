@@ -1,12 +1,14 @@
 /** Turns a schedule into iCalendar times that every calendar reads as we do. */
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { TZDate } from '@date-fns/tz';
 import { fallsOn } from '@debei/core/answers';
 import { countDates, occurrencesIn, type Occurrence, type Schedule } from '@debei/core/recurrence';
 import {
   DAY,
   HOUR,
-  REGION_ZONE,
+  msOf,
+  offsetAt,
   plus,
+  REGION_ZONE,
   wallClockOf,
   type Day,
   type Instant,
@@ -19,11 +21,9 @@ type Entry = Pick<ICalEventData, 'id' | 'start' | 'end' | 'allDay' | 'timezone' 
 
 const LOOK_AHEAD = 366 * DAY;
 
-const offsetAt = (instant: Instant): number => tzOffset(REGION_ZONE, new Date(instant));
-
 /** Calendars disagree about local times around a clock change, so such a date is written in UTC. */
 const meetsClockChange = ({ startAt, endAt }: Timed): boolean =>
-  offsetAt(plus(startAt, -HOUR)) !== offsetAt(plus(endAt ?? startAt, HOUR));
+  offsetAt(msOf(startAt) - HOUR) !== offsetAt(msOf(endAt ?? startAt) + HOUR);
 
 const inUtc = (id: string, { startAt, endAt }: Timed): Entry => ({
   id,

@@ -2,7 +2,7 @@
 import { distinct } from '@debei/core/collections';
 import { otherSideOf } from '@debei/core/friendship';
 import type { Context } from '../context';
-import { lockCircle, takeOut } from '../groups/members';
+import { lockRoster, takeOut } from '../groups/members';
 import type { Stores } from '../stores';
 import { announceTies } from './lost-sight';
 
@@ -10,7 +10,7 @@ import { announceTies } from './lost-sight';
  * In a transaction: ends someone's friendships, requests, blocks and availability, and passes their
  * groups on. Gives the people to hand to `announceDeparture` after the commit.
  */
-export async function leaveAllCircles(stores: Stores, userId: string): Promise<string[]> {
+export async function cutAllTies(stores: Stores, userId: string): Promise<string[]> {
   await stores.friendships.lockPeople([userId]);
   const bonds = await stores.friendships.involving(userId);
   await stores.friendships.remove(bonds.map(({ id }) => id));
@@ -21,10 +21,10 @@ export async function leaveAllCircles(stores: Stores, userId: string): Promise<s
   const affected = bonds.map((bond) => otherSideOf(bond, userId));
   const groupIds = (await stores.groups.ofMember(userId)).map(({ id }) => id).sort();
   for (const groupId of groupIds) {
-    const circle = await lockCircle(stores, groupId);
-    if (!circle) continue;
-    await takeOut(stores, circle, userId);
-    affected.push(...circle.memberIds);
+    const roster = await lockRoster(stores, groupId);
+    if (!roster) continue;
+    await takeOut(stores, roster, userId);
+    affected.push(...roster.memberIds);
   }
   return distinct(affected);
 }

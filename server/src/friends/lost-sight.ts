@@ -1,6 +1,6 @@
 /** What follows when an unfriending, a block or a group's end hides events from someone. */
 import { distinct, groupBy } from '@debei/core/collections';
-import { nextOccurrence } from '@debei/core/recurrence';
+import { isComing } from '@debei/core/recurrence';
 import type { Instant } from '@debei/core/time';
 import { dropParticipant } from '../answers/record';
 import type { Context } from '../context';
@@ -13,15 +13,13 @@ import type { Stores } from '../stores';
  * In the transaction that cut a tie: takes `userIds` out of those coming `events` that they no
  * longer see. Gives the events that lost someone.
  */
-export async function dropUnsighted(
+export async function dropFromHiddenEvents(
   stores: Stores,
   userIds: readonly string[],
   events: readonly EventRow[],
   now: Instant,
 ): Promise<EventRow[]> {
-  const ids = events
-    .filter((event) => event.startAt > now || nextOccurrence(event, now))
-    .map(({ id }) => id);
+  const ids = events.filter((event) => isComing(event, now)).map(({ id }) => id);
   const coming = await stores.events.lock(ids);
   const answers = groupBy(
     (await stores.rsvps.ofEvents(ids)).filter(({ userId }) => userIds.includes(userId)),

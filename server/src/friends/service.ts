@@ -2,7 +2,7 @@ import type { Instant } from '@debei/core/time';
 import type { Context } from '../context';
 import type { EventRow } from '../events/tables';
 import type { Stores } from '../stores';
-import { announceTies, dropUnsighted } from './lost-sight';
+import { announceTies, dropFromHiddenEvents } from './lost-sight';
 
 /** In the transaction that parted two people: takes each out of the other's hidden events. */
 export const dropFromEachOthersEvents = async (
@@ -10,7 +10,7 @@ export const dropFromEachOthersEvents = async (
   pair: readonly string[],
   now: Instant,
 ): Promise<EventRow[]> =>
-  dropUnsighted(stores, pair, await stores.events.byKey('hostId', pair), now);
+  dropFromHiddenEvents(stores, pair, await stores.events.byKey('hostId', pair), now);
 
 export async function unfriend(ctx: Context, userId: string, friendId: string): Promise<void> {
   const pair = [userId, friendId] as const;

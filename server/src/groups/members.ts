@@ -6,27 +6,27 @@ import { Refusal } from '../refusal';
 import type { Stores } from '../stores';
 import type { GroupMemberRow, GroupRow } from './tables';
 
-export interface Circle extends GroupRow {
+export interface Roster extends GroupRow {
   /** The owner first, then the longest-standing. */
   memberIds: string[];
 }
 
-export function circleOf(group: GroupRow, members: readonly GroupMemberRow[]): Circle {
+export function rosterOf(group: GroupRow, members: readonly GroupMemberRow[]): Roster {
   const byStanding = [...members]
     .sort((a, b) => a.joinedAt.localeCompare(b.joinedAt) || a.userId.localeCompare(b.userId))
     .map(({ userId }) => userId);
   return { ...group, memberIds: distinct([group.ownerId, ...byStanding]) };
 }
 
-export async function lockCircle(stores: Stores, id: string): Promise<Circle | undefined> {
+export async function lockRoster(stores: Stores, id: string): Promise<Roster | undefined> {
   const group = await stores.groups.lock(id);
-  return group && circleOf(group, await stores.groupMembers.ofGroups([id]));
+  return group && rosterOf(group, await stores.groupMembers.ofGroups([id]));
 }
 
 /** Gives those who are new. All of them must be the owner's friends. */
 export async function takeIn(
   stores: Stores,
-  { id: groupId, ownerId, memberIds }: Circle,
+  { id: groupId, ownerId, memberIds }: Roster,
   userIds: readonly string[],
   joinedAt: Instant,
 ): Promise<string[]> {
@@ -39,9 +39,9 @@ export async function takeIn(
 }
 
 /** An owner's group passes to its longest-standing member, and ends with its last one. */
-export async function takeOut(stores: Stores, circle: Circle, userId: string): Promise<void> {
-  const ownerId = circle.memberIds.find((id) => id !== userId);
-  if (!ownerId) return stores.groups.remove(circle.id);
-  await stores.groupMembers.remove(circle.id, userId);
-  if (ownerId !== circle.ownerId) await stores.groups.update(circle.id, { ownerId });
+export async function takeOut(stores: Stores, roster: Roster, userId: string): Promise<void> {
+  const ownerId = roster.memberIds.find((id) => id !== userId);
+  if (!ownerId) return stores.groups.remove(roster.id);
+  await stores.groupMembers.remove(roster.id, userId);
+  if (ownerId !== roster.ownerId) await stores.groups.update(roster.id, { ownerId });
 }

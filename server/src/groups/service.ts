@@ -4,10 +4,10 @@ import type { Group, GroupLook, NewGroup } from '@debei/core/schemas/group';
 import { randomUUID } from 'node:crypto';
 import { loadPeople } from '../accounts/people';
 import type { Context } from '../context';
-import { announceTies, dropUnsighted } from '../friends/lost-sight';
+import { announceTies, dropFromHiddenEvents } from '../friends/lost-sight';
 import { Refusal } from '../refusal';
 import type { Stores } from '../stores';
-import { circleOf, lockCircle, takeIn, takeOut, type Circle } from './members';
+import { rosterOf, lockRoster, takeIn, takeOut, type Roster } from './members';
 import type { GroupRow } from './tables';
 
 async function presentGroups(ctx: Context, rows: readonly GroupRow[]): Promise<Group[]> {
@@ -18,7 +18,7 @@ async function presentGroups(ctx: Context, rows: readonly GroupRow[]): Promise<G
   );
   const byGroup = groupBy(memberships, ({ groupId }) => groupId);
   return rows.map((row) => {
-    const { id, name, ownerId, color, memberIds } = circleOf(row, byGroup.get(row.id) ?? []);
+    const { id, name, ownerId, color, memberIds } = rosterOf(row, byGroup.get(row.id) ?? []);
     const members = memberIds.flatMap((userId) => people.get(userId) ?? []);
     return { id, name, ownerId, color, memberIds, members };
   });
@@ -47,7 +47,7 @@ export async function createGroup(
   const added = await ctx.stores.transaction(async (stores) => {
     await stores.groups.add([group]);
     await stores.groupMembers.add([{ groupId: group.id, userId: ownerId, joinedAt: now }]);
-    return takeIn(stores, circleOf(group, []), memberIds, now);
+    return takeIn(stores, rosterOf(group, []), memberIds, now);
   });
   await ctx.live.markStale([ownerId, ...added], { topic: 'groups' });
   return getGroup(ctx, ownerId, group.id);
@@ -59,11 +59,11 @@ async function lockAs(
   role: 'owner' | 'member',
   userId: string,
   id: string,
-): Promise<Circle> {
-  const circle = await lockCircle(stores, id);
-  if (!circle?.memberIds.includes(userId)) throw new Refusal('not_found');
-  if (role === 'owner' && circle.ownerId !== userId) throw new Refusal('forbidden');
-  return circle;
+): Promise<Roster> {
+  const roster = await lockRoster(stores, id);
+  if (!roster?.memberIds.includes(userId)) throw new Refusal('not_found');
+  if (role === 'owner' && roster.ownerId !== userId) throw new Refusal('forbidden');
+  return roster;
 }
 
 export async function editGroup(
@@ -105,10 +105,13 @@ export async function removeMember(
   memberId: string,
 ): Promise<void> {
   const { memberIds, left } = await ctx.stores.transaction(async (stores) => {
-    const circle = await lockAs(stores, memberId === userId ? 'member' : 'owner', userId, id);
+    const roster = await lockAs(stores, memberId === userId ? 'member' : 'owner', userId, id);
     const events = await stores.events.byKey('groupId', [id]);
-    await takeOut(stores, circle, memberId);
-    return { ...circle, left: await dropUnsighted(stores, [memberId], events, ctx.clock.now()) };
+    await takeOut(stores, roster, memberId);
+    return {
+      ...roster,
+      left: await dropFromHiddenEvents(stores, [memberId], events, ctx.clock.now()),
+    };
   });
   await announceTies(ctx, 'groups', memberIds, left);
 }
@@ -116,12 +119,12 @@ export async function removeMember(
 /** Its events stay, without the group. */
 export async function deleteGroup(ctx: Context, userId: string, id: string): Promise<void> {
   const { memberIds, left } = await ctx.stores.transaction(async (stores) => {
-    const circle = await lockAs(stores, 'owner', userId, id);
+    const roster = await lockAs(stores, 'owner', userId, id);
     const events = await stores.events.byKey('groupId', [id]);
     await stores.groups.remove(id);
     return {
-      ...circle,
-      left: await dropUnsighted(stores, circle.memberIds, events, ctx.clock.now()),
+      ...roster,
+      left: await dropFromHiddenEvents(stores, roster.memberIds, events, ctx.clock.now()),
     };
   });
   await announceTies(ctx, 'groups', memberIds, left);

@@ -1,5 +1,5 @@
 /** Share links: making, previewing, accepting and resetting them. */
-import { linkExpiry } from '@debei/core/link-expiry';
+import { linkExpiry } from '@debei/core/links/expiry';
 import { defaultOccurrence, nextOccurrence } from '@debei/core/recurrence';
 import type { AcceptedInvite, InviteLink, InvitePreview } from '@debei/core/schemas/invite';
 import { firstName } from '@debei/core/text';

@@ -3,8 +3,8 @@
  * app removes it once its screen is ready.
  */
 import { CATEGORY_GRADIENTS } from '@debei/core/category-gradients';
-import { installedAppUrl, joinPath } from '@debei/core/link-addresses';
-import { LINK_TEXTS } from '@debei/core/link-texts';
+import { installedAppUrl, joinPath } from '@debei/core/links/addresses';
+import { LINK_TEXTS } from '@debei/core/links/texts';
 import type { InvitePreview } from '@debei/core/schemas/invite';
 import { dayOf, type Instant } from '@debei/core/time';
 import type { Locale } from '@debei/core/vocabulary';

@@ -1,5 +1,5 @@
 import { ERRORS } from '@debei/core/errors';
-import { linkTokenIn } from '@debei/core/link-addresses';
+import { linkTokenIn } from '@debei/core/links/addresses';
 import type { Locale } from '@debei/core/vocabulary';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';

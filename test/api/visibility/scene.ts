@@ -1,5 +1,5 @@
 /** One event, and a person for each way of being tied to it. */
-import { hashPassword } from '@debei/server/accounts/passwords';
+import { hashPassword } from '@debei/server/accounts/sign-in/passwords';
 import { randomUUID } from 'node:crypto';
 import type { Member } from '../../support/arrange';
 import { at } from '../../support/clock';

@@ -4,14 +4,14 @@ import { CODE_LENGTH, SIGN_IN_MINUTES } from '@debei/core/sign-in';
 import { MINUTE, plus, type Instant } from '@debei/core/time';
 import { customAlphabet } from 'nanoid';
 import { randomUUID } from 'node:crypto';
-import type { Context } from '../context';
-import type { Job } from '../jobs/jobs';
-import { Refusal } from '../refusal';
-import type { Stores } from '../stores';
-import { hashToken, newToken } from './sessions';
-import type { SignInLimits } from './sign-in-limits';
-import { signInMail } from './sign-in-mail';
-import type { SignInRequestRow } from './tables';
+import type { Context } from '../../context';
+import type { Job } from '../../jobs/jobs';
+import { Refusal } from '../../refusal';
+import type { Stores } from '../../stores';
+import { hashToken, newToken } from '../sessions';
+import type { SignInRequestRow } from '../tables';
+import type { SignInLimits } from './limits';
+import { signInMail } from './mail';
 
 const CODE_TRIES = 5;
 

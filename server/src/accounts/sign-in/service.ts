@@ -1,17 +1,17 @@
 import type { Credentials, MailboxProof, NewSession } from '@debei/core/schemas/auth';
 import type { Instant } from '@debei/core/time';
-import type { Context } from '../context';
-import { asRefusal } from '../http/errors';
-import { acceptLink } from '../invites/links';
-import { invalidInput, Refusal } from '../refusal';
-import type { Stores } from '../stores';
+import type { Context } from '../../context';
+import { asRefusal } from '../../http/errors';
+import { acceptLink } from '../../invites/links';
+import { invalidInput, Refusal } from '../../refusal';
+import type { Stores } from '../../stores';
+import { newUser } from '../new-user';
+import { presentUser } from '../profile';
+import { hashToken, startSession } from '../sessions';
+import type { SignInRequestRow, UserRow } from '../tables';
+import type { SignInLimits } from './limits';
 import { checkCode, spendRequest, type RequestKey } from './mailbox';
-import { newUser } from './new-user';
 import { checkPassword, hashPassword, storePassword } from './passwords';
-import { presentUser } from './profile';
-import { hashToken, startSession } from './sessions';
-import type { SignInLimits } from './sign-in-limits';
-import type { SignInRequestRow, UserRow } from './tables';
 
 /** The session exists by now, so nothing about the invitation may fail the sign-in. */
 async function welcome(

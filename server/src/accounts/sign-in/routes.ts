@@ -8,13 +8,13 @@ import {
 } from '@debei/core/schemas/auth';
 import { user } from '@debei/core/schemas/user';
 import type { FastifyRequest } from 'fastify';
-import type { Context } from '../context';
-import type { Api } from '../http/api';
+import type { Context } from '../../context';
+import type { Api } from '../../http/api';
+import { endSession } from '../sessions';
+import { createSignInLimits, networkOf } from './limits';
 import { sendSignInMail } from './mailbox';
 import { changePassword } from './passwords';
-import { endSession } from './sessions';
-import { signInByMail, signInByPassword } from './sign-in';
-import { createSignInLimits, networkOf } from './sign-in-limits';
+import { signInByMail, signInByPassword } from './service';
 
 export function signInRoutes(api: Api, ctx: Context): void {
   const limits = createSignInLimits(ctx);

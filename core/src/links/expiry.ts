@@ -1,5 +1,5 @@
-import { occurrencesIn, type Schedule } from './recurrence';
-import { atLocal, DAY, effectiveEnd, plus, type Instant } from './time';
+import { occurrencesIn, type Schedule } from '../recurrence';
+import { atLocal, DAY, effectiveEnd, plus, type Instant } from '../time';
 
 const SERIES_LINK_DAYS = 90;
 

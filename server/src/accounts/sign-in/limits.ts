@@ -1,10 +1,10 @@
 import type { ErrorCode } from '@debei/core/errors';
 import { RATES } from '@debei/core/limits';
 import { isIPv6 } from 'node:net';
-import type { Parts } from '../context';
-import { spend } from '../rate-limit';
-import { Refusal } from '../refusal';
-import { hashToken } from './sessions';
+import type { Parts } from '../../context';
+import { spend } from '../../rate-limit';
+import { Refusal } from '../../refusal';
+import { hashToken } from '../sessions';
 
 /** One IPv6 subscriber has a whole /64 to pick addresses from. */
 export function networkOf(ip: string): string {

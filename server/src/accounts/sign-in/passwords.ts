@@ -1,15 +1,15 @@
 import type { PasswordChange } from '@debei/core/schemas/auth';
 import type { User } from '@debei/core/schemas/user';
 import { hash, verify } from '@node-rs/argon2';
-import type { Context } from '../context';
-import { invalidInput, Refusal } from '../refusal';
-import type { Stores } from '../stores';
+import type { Context } from '../../context';
+import { invalidInput, Refusal } from '../../refusal';
+import type { Stores } from '../../stores';
+import { lockUser, presentUser, requireUser } from '../profile';
+import { removeSessions } from '../sessions';
+import type { UserRow } from '../tables';
+import type { Viewer } from '../viewer';
+import type { SignInLimits } from './limits';
 import { checkCode, spendRequest } from './mailbox';
-import { lockUser, presentUser, requireUser } from './profile';
-import { removeSessions } from './sessions';
-import type { SignInLimits } from './sign-in-limits';
-import type { UserRow } from './tables';
-import type { Viewer } from './viewer';
 
 /** The library's defaults: argon2id with 19 MiB and two passes. */
 export const hashPassword = (password: string): Promise<string> => hash(password);

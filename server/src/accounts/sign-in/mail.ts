@@ -1,8 +1,8 @@
 import type { MailRequest } from '@debei/core/schemas/auth';
 import { SIGN_IN_MINUTES } from '@debei/core/sign-in';
 import type { Locale } from '@debei/core/vocabulary';
-import { composeMail } from '../mail/compose';
-import type { Mail } from '../mail/mailer';
+import { composeMail } from '../../mail/compose';
+import type { Mail } from '../../mail/mailer';
 
 const en = {
   signIn: {

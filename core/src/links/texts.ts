@@ -1,5 +1,5 @@
 /** What a shared link says, first in the server's page and then in the app that takes over. */
-import type { Locale } from './vocabulary';
+import type { Locale } from '../vocabulary';
 
 const en = {
   invitedBy: '{{name}} invites you',
