@@ -6,7 +6,7 @@ import type { ImportField, ImportReason } from '@debei/core/import-reasons';
 import { LIMITS } from '@debei/core/limits';
 import { isFarFromRegion } from '@debei/core/region/towns';
 import { shorten, tidy } from '@debei/core/text';
-import { compile } from 'html-to-text';
+import { compile, type FormatCallback } from 'html-to-text';
 import { reason, ImportRefusal } from './rows';
 
 const TEXT_LIMITS = {
@@ -25,12 +25,25 @@ const HTML_TAG =
   /<\/?(a|b|i|u|p|br|hr|div|span|font|strong|em|h[1-6]|[uo]l|li|img|table|html|body|script|style|iframe)(\s[^<>]*)?\/?>/i;
 const HTML_BREAK = /<(p|br|div|li)\b/i;
 const HTML_ENTITY = /&(#\d+|#x[\da-f]+|[a-z]{2,8});/i;
+const BARE_ADDRESS = /^[\p{L}\d-]+(\.[\p{L}\d-]+)*\.[a-z]{2,}(\/|$)/iu;
+
+/** Calendars wrap their links in long redirects, so a link that shows an address keeps only that. */
+const formatLink: FormatCallback = (element, walk, builder, options) => {
+  const label = element.children[0]?.data?.trim() ?? '';
+  const ignoreHref = BARE_ADDRESS.test(label.replace(/^https?:\/\//i, ''));
+  builder.options.formatters?.anchor?.(element, walk, builder, { ...options, ignoreHref });
+};
 
 const htmlToText = compile({
+  formatters: { link: formatLink },
   wordwrap: false,
   limits: { maxDepth: 100 },
   selectors: [
-    { selector: 'a', options: { hideLinkHrefIfSameAsText: true, linkBrackets: ['(', ')'] } },
+    {
+      selector: 'a',
+      format: 'link',
+      options: { hideLinkHrefIfSameAsText: true, linkBrackets: ['(', ')'] },
+    },
     { selector: 'img', format: 'skip' },
     { selector: 'ul', options: { itemPrefix: '• ' } },
     ...['td', 'th'].map((selector) => ({ selector, format: 'block' })),
@@ -75,7 +88,7 @@ export function readRequiredText(raw: string, field: TextField, remarks: ImportR
 
 export function readLink(raw: string, remarks: ImportReason[]): string | null {
   if (!raw) return null;
-  const link = /^[\p{L}\d-]+(\.[\p{L}\d-]+)*\.[a-z]{2,}(\/|$)/iu.test(raw) ? `https://${raw}` : raw;
+  const link = BARE_ADDRESS.test(raw) ? `https://${raw}` : raw;
   if (link.length <= LIMITS.link && /^https?:\/\/\S+$/i.test(link) && URL.canParse(link))
     return link;
   remarks.push(reason('badLink', raw));

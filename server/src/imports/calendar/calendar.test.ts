@@ -176,6 +176,7 @@ describe('entries', () => {
       'Jazz & Wein\n\nEintritt frei',
     ],
     ['Eins\\n<a href="https://example.org/">Karten</a>', 'Eins\nKarten (https://example.org/)'],
+    ['<a href="https://example.com/url?q=example.org">www.example.org</a>', 'www.example.org'],
     [
       'Kinder <12 frei\\, Fragen an <info@example.org>',
       'Kinder <12 frei, Fragen an <info@example.org>',

@@ -37,6 +37,27 @@ describe('files as offices save them', () => {
   });
 
   test.each([
+    ['utf-8', false],
+    ['utf-8', true],
+    ['utf-16', true],
+    ['windows-1252', false],
+  ])('%s (byte-order mark: %s) is read right, however few and late its umlauts', (name, addBOM) => {
+    const roundTrip = (text) => fileText(iconv.encode(text, name, { addBOM }));
+    const words = ['Bühne', 'Café', 'à', 'crème', '„Fête“', 'Straße', 'Über', '5 €', '–', '7.1.27'];
+    fc.assert(
+      fc.property(
+        fc.constantFrom('Titel', 'BMX-Termine', 'MZG', 'Übersicht'),
+        fc.array(fc.constantFrom(...words), { maxLength: 4 }),
+        (first, rest) => {
+          const text = [first, ...rest].join(';');
+          expect(roundTrip(text)).toBe(text);
+        },
+      ),
+    );
+    expect(roundTrip(`${'Fest;7.1.27\n'.repeat(100_000)}Bühne`).slice(-5)).toBe('Bühne');
+  });
+
+  test.each([
     ['oversized', `Titel;Datum\n${'Fest'.repeat(100_000)};7.1.27`],
     ['workbook', 'PK\x03\x04workbook'],
     ['pdf', '%PDF-1.7'],
