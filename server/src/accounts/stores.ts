@@ -58,7 +58,7 @@ export const accountStores = (db: Db) => ({
     people: (ids: readonly string[]): Promise<PersonRow[]> =>
       db
         .selectFrom('users')
-        .select(['id', 'username', 'displayName', 'avatarId'])
+        .select(['id', 'username', 'displayName', 'avatarId', 'suspendedAt'])
         .where('id', '=', anyOf(ids))
         .where('deletionRequestedAt', 'is', null)
         .execute(),

@@ -10,7 +10,10 @@ export interface UserRow extends Omit<User, 'email' | 'avatarUrl' | 'hasPassword
   deletionRequestedAt: Instant | null;
 }
 
-export type PersonRow = Pick<UserRow, 'id' | 'username' | 'displayName' | 'avatarId'>;
+export type PersonRow = Pick<
+  UserRow,
+  'id' | 'username' | 'displayName' | 'avatarId' | 'suspendedAt'
+>;
 
 export interface SessionRow {
   id: string;

@@ -10,14 +10,14 @@ const readFriendIds = batched((stores, userIds: readonly string[]) =>
   crowdOf(stores).catchUp(userIds),
 );
 
-/** Those who are free first, then by name. */
+/** Those who are free first, then by name. A suspended friend returns with their account. */
 export async function listFriends(ctx: Context, userId: string): Promise<Friend[]> {
   const ids = (await readFriendIds(ctx.stores, userId)).get(userId) ?? [];
   const { profiles } = crowdOf(ctx.stores);
   const now = ctx.clock.now();
   const friends: Friend[] = [];
   for (const { person, availability } of await Promise.all(ids.map((id) => profiles.load(id)))) {
-    if (!person) continue;
+    if (!person || person.suspendedAt) continue;
     const { id, username, displayName, avatarUrl } = presentPerson(ctx, person);
     const current = availability && isCurrent(availability, now) ? availability : null;
     friends.push({ id, username, displayName, avatarUrl, availability: current });

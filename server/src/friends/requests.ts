@@ -1,8 +1,9 @@
+import { byId } from '@debei/core/collections';
 import { afterAsking, afterClosing, isOpenFor, otherSideOf } from '@debei/core/friendship';
 import type { FriendRequest, Friendship } from '@debei/core/schemas/friend';
 import type { Person } from '@debei/core/schemas/user';
 import { randomUUID } from 'node:crypto';
-import { loadPeople, presentPerson } from '../accounts/people';
+import { presentPerson } from '../accounts/people';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
 import { Refusal } from '../refusal';
@@ -35,14 +36,12 @@ export async function listRequests(ctx: Context, userId: string): Promise<Friend
   const open = (await ctx.stores.friendships.involving(userId))
     .filter((row) => isOpenFor(row, userId))
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt) || a.id.localeCompare(b.id));
-  const people = await loadPeople(
-    ctx,
-    open.map((row) => otherSideOf(row, userId)),
-  );
+  const people = byId(await ctx.stores.users.people(open.map((row) => otherSideOf(row, userId))));
   return open.flatMap((row) => {
     const person = people.get(otherSideOf(row, userId));
+    if (!person || person.suspendedAt) return [];
     const direction = row.requesterId === userId ? 'outgoing' : 'incoming';
-    return person ? { id: row.id, direction, person, createdAt: row.createdAt } : [];
+    return { id: row.id, direction, person: presentPerson(ctx, person), createdAt: row.createdAt };
   });
 }
 

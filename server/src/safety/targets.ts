@@ -1,5 +1,6 @@
 /** For each kind of thing that can be reported: what a report keeps of it, and how it is removed. */
 import type { ReportKind } from '@debei/core/vocabulary';
+import { announceProfile } from '../accounts/announce-profile';
 import { newUser } from '../accounts/new-user';
 import { requireChat } from '../chat/access';
 import { removeMessage } from '../chat/messages';
@@ -72,7 +73,7 @@ const person: Target = {
       await stores.users.update(id, { displayName, avatarId: null });
     });
     await ctx.live.markStale([id], { topic: 'me' });
-    await ctx.live.markStale(await ctx.stores.friendships.friendIds(id), { topic: 'friends' });
+    await announceProfile(ctx, id);
   },
 };
 

@@ -29,7 +29,7 @@ const personChanges = /* sql */ `
   end $$;
 
   create constraint trigger person_changed
-    after update of username, "displayName", "avatarId", "deletionRequestedAt" on users
+    after update of username, "displayName", "avatarId", "deletionRequestedAt", "suspendedAt" on users
     initially deferred for each row execute function note_person_change('id');
   create constraint trigger availability_changed after insert or update or delete on availability
     initially deferred for each row execute function note_person_change('userId');
