@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { agendaRows, dayButton } from './steps/calendar';
-import { button } from './steps/controls';
+import { button, tab } from './steps/controls';
 import { answerButton, choose, expectAnswer } from './steps/event';
 import { planEvent } from './steps/event-form';
 
@@ -72,7 +72,7 @@ test('acceptance 10: a friend sees "tonight, games" on Friends and Calendar unti
   const onFriends = button(his, 'Mara Tonight · Games');
   const onCalendar = button(his, 'Mara is free Tonight · Games');
   await expect(onFriends).toBeVisible();
-  await his.getByRole('tab', { name: 'Calendar' }).click();
+  await tab(his, 'Calendar').click();
   await expect(onCalendar).toBeVisible();
   await expect(button(his, 'Plan with Mara')).toBeVisible();
   await dayButton(his, '4 June').click();
@@ -85,7 +85,7 @@ test('acceptance 10: a friend sees "tonight, games" on Friends and Calendar unti
   await button(his, 'Today').click();
   await expect(heading(his, 'Wednesday, 2 June')).toBeVisible();
   await expect(onCalendar).toBeHidden();
-  await his.getByRole('tab', { name: 'Friends' }).click();
+  await tab(his, 'Friends').click();
   await expect(button(his, 'Mara @mara')).toBeVisible();
   await expect(onFriends).toBeHidden();
   await expect(button(hers, 'I’m free')).toBeVisible();
@@ -103,7 +103,7 @@ test('acceptance 11: an event of a green group shows green in the Calendar', asy
   await page.getByRole('radio', { name: 'Green' }).click();
   await button(page, 'Create group').click();
 
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await tab(page, 'Calendar').click();
   await dayButton(page, '5 June').click();
   await button(page, 'Create event').click();
   await planEvent(page, { title: 'Football', group: 'Kickers' });

@@ -4,7 +4,8 @@ import { chatAmong, say, textsOf } from '../support/chat';
 import type { TestServer } from '../support/test-server';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { bubble, composer, expectMessages, mark, write } from './steps/chat';
-import { CLIPBOARD, button, choose, expectAnswer } from './steps/event';
+import { button } from './steps/controls';
+import { CLIPBOARD, choose, expectAnswer } from './steps/event';
 import { signUp, skipSetup } from './steps/sign-up';
 
 async function football(server: TestServer) {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { button, field } from './steps/controls';
+import { button, field, tab } from './steps/controls';
 import { planEvent } from './steps/event-form';
 
 const rows = (page: Page) => page.getByTestId('desk-row').filter({ visible: true });
@@ -123,7 +123,7 @@ test('a request is published as the curator read it, and its host sees that', as
   await expect(shown(hosts, 'Waiting for review')).toBeVisible();
 
   const desk = await open('/curator', { as: await server.curator() });
-  await desk.getByRole('tab', { name: 'Requests, 1 waits for you' }).click();
+  await tab(desk, 'Requests, 1 waits for you').click();
   await rows(desk).click();
   await expect(shown(desk, 'We will teach you')).toBeVisible();
   await expectAccessible(desk);

@@ -2,7 +2,8 @@ import { HOUR, plus } from '@debei/core/time';
 import { at, START } from '../support/clock';
 import type { TestServer } from '../support/test-server';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { button, eventRows, expectTitles, livingIn, recommendedCards } from './steps/discover';
+import { button } from './steps/controls';
+import { eventRows, expectTitles, livingIn, recommendedCards } from './steps/discover';
 
 const ALL = ['Ausstellung', 'Spieleabend', 'Straßenfest Überherrn', 'Jazznacht', 'Nachtlauf'];
 

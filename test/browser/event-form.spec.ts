@@ -1,7 +1,8 @@
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { button, choose, expectAnswer } from './steps/event';
-import { field, pickVenue, planEvent, saveEvent, typeAddress } from './steps/event-form';
+import { button, field } from './steps/controls';
+import { choose, expectAnswer } from './steps/event';
+import { pickVenue, planEvent, saveEvent, typeAddress } from './steps/event-form';
 
 const forecast = (page) => page.getByRole('region', { name: 'Weather' });
 

@@ -1,14 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import {
-  CLIPBOARD,
-  answerButton,
-  button,
-  choose,
-  copyShareLink,
-  expectAnswer,
-} from './steps/event';
+import { button } from './steps/controls';
+import { CLIPBOARD, answerButton, choose, copyShareLink, expectAnswer } from './steps/event';
 
 test('a public event: answering, live changes, its address and its calendar file', async ({
   server,

@@ -1,12 +1,11 @@
 import { HOUR } from '@debei/core/time';
 import { GROUP_COLORS } from '@debei/core/vocabulary';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
+import { button, tab } from './steps/controls';
 import { saveEvent } from './steps/event-form';
 
-const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
 const dialog = (page: Page, name: string) => page.getByRole('dialog', { name, exact: true });
 
 test('a member asks by username, is accepted live, then blocks and unblocks', async ({
@@ -28,7 +27,7 @@ test('a member asks by username, is accepted live, then blocks and unblocks', as
   await expect(button(his, 'Withdraw request to Mara')).toBeVisible();
   await expectAccessible(his);
 
-  await expect(hers.getByRole('tab', { name: 'Friends, 1 new' })).toBeVisible();
+  await expect(tab(hers, 'Friends, 1 new')).toBeVisible();
   await button(hers, 'Accept Jonas').click();
   await expect(button(hers, 'Add friends')).toBeVisible();
   await expect(button(his, 'Withdraw request to Mara')).toBeHidden();

@@ -1,15 +1,10 @@
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { button } from './steps/controls';
+import { write } from './steps/chat';
+import { button, tab } from './steps/controls';
 import { askForLink, signUp, skipSetup } from './steps/sign-up';
 
-const tab = (page, name) => page.getByRole('tab', { name });
 const startAt = at('2027-06-05 18:00');
-
-async function write(page, text) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await button(page, 'Send').click();
-}
 
 test('acceptance 12: after deletion the same address starts afresh, and old messages show "Deleted user"', async ({
   server,

@@ -1,14 +1,8 @@
 import { at } from '../support/clock';
 import type { TestServer } from '../support/test-server';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import {
-  CLIPBOARD,
-  answerButton,
-  button,
-  choose,
-  copyShareLink,
-  expectAnswer,
-} from './steps/event';
+import { button, tab } from './steps/controls';
+import { CLIPBOARD, answerButton, choose, copyShareLink, expectAnswer } from './steps/event';
 import { signUp } from './steps/sign-up';
 
 async function barbecue(server: TestServer) {
@@ -51,7 +45,7 @@ test('acceptance 6: a guest opens a shared link, signs up, is going and can chat
   await button(guest, 'Back').click();
   await expect(guest).toHaveURL(path);
   await button(guest, 'Back').click();
-  await expect(guest.getByRole('tab', { name: 'Discover' })).toBeVisible();
+  await expect(tab(guest, 'Discover')).toBeVisible();
 });
 
 test('acceptance 7: the link of a cancelled event is no longer available', async ({
@@ -77,7 +71,7 @@ test('acceptance 7: the link of a cancelled event is no longer available', async
   await expect(shown(late, 'This event is no longer available')).toBeVisible();
   await expectAccessible(late);
   await button(late, 'Discover other events').click();
-  await expect(late.getByRole('tab', { name: 'Discover' })).toBeVisible();
+  await expect(tab(late, 'Discover')).toBeVisible();
 });
 
 test('a link reads without scripts, and never goes blank as the app takes over', async ({

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { button, eventRows, livingIn, locatedAt } from './steps/discover';
+import { button } from './steps/controls';
+import { eventRows, livingIn, locatedAt } from './steps/discover';
 
 test.beforeEach(async ({ server }) => {
   await server.publicEvent({ title: 'Jazznacht', place: await server.place() });

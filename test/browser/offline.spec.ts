@@ -2,7 +2,8 @@ import { chatAmong, say } from '../support/chat';
 import { at } from '../support/clock';
 import { expect, shown, test } from './fixtures';
 import { expectMessages, mark, write } from './steps/chat';
-import { answerButton, button, expectAnswer } from './steps/event';
+import { button } from './steps/controls';
+import { answerButton, expectAnswer } from './steps/event';
 
 test('without the server, what was seen stays after a restart, and all refreshes on return', async ({
   server,

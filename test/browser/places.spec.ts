@@ -1,7 +1,8 @@
 import { DAY, plus } from '@debei/core/time';
 import { START } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { button, eventRows, expectTitles, livingIn, placeRows } from './steps/discover';
+import { button } from './steps/controls';
+import { eventRows, expectTitles, livingIn, placeRows } from './steps/discover';
 
 test('places are found by type, name and distance, in the list and on the map', async ({
   server,

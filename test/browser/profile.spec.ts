@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { newestMail } from '../support/mailbox';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { button, field } from './steps/controls';
+import { button, field, tab } from './steps/controls';
 
 async function choosePhoto(page, name, buffer) {
   const chooser = page.waitForEvent('filechooser');
@@ -48,7 +48,7 @@ test('Setup saves a name, a photo, interests and a town, and Profile shows them'
   await expectAccessible(page);
   await button(page, 'Let’s go').click();
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tab(page, 'Profile').click();
   await expect(shown(page, '@mara.k')).toBeVisible();
   await button(page, 'Interests Concerts').click();
   await page.getByRole('checkbox', { name: 'Games' }).click();

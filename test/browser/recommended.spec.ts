@@ -1,6 +1,7 @@
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { button, eventRows, expectTitles, locatedAt, recommendedCards } from './steps/discover';
+import { button } from './steps/controls';
+import { eventRows, expectTitles, locatedAt, recommendedCards } from './steps/discover';
 import { signUp } from './steps/sign-up';
 
 test('acceptance 2: with concerts as an interest, the concert leads the picks', async ({

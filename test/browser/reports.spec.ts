@@ -1,7 +1,7 @@
 import { chatAmong, say } from '../support/chat';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { bubble, expectMessages } from './steps/chat';
-import { button } from './steps/controls';
+import { button, tab } from './steps/controls';
 
 test('a member reports, and a curator dismisses, removes, suspends and lifts', async ({
   server,
@@ -29,7 +29,7 @@ test('a member reports, and a curator dismisses, removes, suspends and lifts', a
   await report('message', 'Spam or scam', 'He asks everyone');
 
   const desk = await open('/curator', { as: await server.curator() });
-  await desk.getByRole('tab', { name: 'Reports, 3 wait for you' }).click();
+  await tab(desk, 'Reports, 3 wait for you').click();
   const about = (text: string) => desk.getByTestId('report-case').filter({ hasText: text });
   await expect(about('Send me money')).toContainText('He asks everyone');
   await expectAccessible(desk);

@@ -25,7 +25,7 @@ test('acceptance 1: signing up and skipping Setup opens Discover without persona
   await expect(page.getByRole('tab', { name: 'Discover', selected: true })).toBeVisible();
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tab(page, 'Profile').click();
   await expect(shown(page, 'No interests chosen yet')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Personal recommendations' })).not.toBeChecked();
 });
@@ -83,7 +83,7 @@ test('a password is chosen at sign-up, used after signing out, and reset', async
   await field(page, 'Code from the e-mail').fill(newestMail(server, email).code.toLowerCase());
   await skipSetup(page);
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tab(page, 'Profile').click();
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await button(page, 'Sign in with password').click();
@@ -104,7 +104,7 @@ test('a password is chosen at sign-up, used after signing out, and reset', async
   await button(laptop, 'Send code').click();
   await field(laptop, 'Code from the e-mail').waitFor();
   await field(laptop, 'Code from the e-mail').fill(newestMail(server, email).code);
-  await expect(laptop.getByRole('tab', { name: 'Discover' })).toBeVisible();
+  await expect(tab(laptop, 'Discover')).toBeVisible();
   await expect(button(page, 'Send sign-in link')).toBeVisible();
   await server.anonymous.post('/auth/password', { email, password: NEW });
 });
@@ -118,7 +118,7 @@ test("a link for another account replaces the browser's session, and ends the ea
   const page = await open((await askForMail(server, lea.email)).link, { as: mara });
   await expect(shown(page, `already signed in as ${mara.email}`)).toBeVisible();
   await button(page, 'Sign in with this link').click();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tab(page, 'Profile').click();
   await expect(shown(page, '@lea')).toBeVisible();
   expect((await mara.request('GET', '/me')).status).toBe(401);
   expect((await phone.request('GET', '/me')).status).toBe(200);

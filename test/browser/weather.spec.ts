@@ -2,6 +2,7 @@ import { HOUR, plus, SECOND } from '@debei/core/time';
 import type { Page } from '@playwright/test';
 import { at } from '../support/clock';
 import { expect, expectAccessible, test } from './fixtures';
+import { tab } from './steps/controls';
 
 const env = { WEATHER_CREDIT: 'Made-up weather', WEATHER_CREDIT_URL: 'https://weather.example' };
 test.use({ serverOptions: { env } });
@@ -75,7 +76,7 @@ test("Discover's chips cost one request a page, also while scrolling", async ({ 
     const dates = new URL(request.url()).searchParams.get('dates');
     if (dates) chipsAsked.push(dates.split(',').length);
   });
-  await page.getByRole('tab', { name: 'Discover' }).click();
+  await tab(page, 'Discover').click();
   const cardWithChip = (title: RegExp) =>
     page
       .locator('[role=button], [role=link]')

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { press } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { refusal } from '../support/server';
 import { pass } from '../support/time';
 import { aUser } from '../support/users';
-import { accountRoutes, bodiesOf, press } from './steps';
+import { accountRoutes, bodiesOf } from './steps';
 
 const openProfile = (routes = {}, user = aUser()) =>
   renderApp('/profile', { user, routes: { ...accountRoutes(user), ...routes } });

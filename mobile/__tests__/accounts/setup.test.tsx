@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SetupScreen } from '@/components/setup/SetupScreen';
 import { selectUser } from '@/store/session';
+import { press, type } from '../support/controls';
 import { renderScreen } from '../support/renderScreen';
 import { refusal } from '../support/server';
 import { pass } from '../support/time';
 import { aUser } from '../support/users';
-import { accountRoutes, bodiesOf, press, type } from './steps';
+import { accountRoutes, bodiesOf } from './steps';
 
 const user = aUser({ setupDone: false, locationMode: 'home' });
 const start = ({ routes, services } = {}) =>

@@ -4,11 +4,12 @@ import { BackHandler, Platform } from 'react-native';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { VerifyScreen } from '@/components/auth/VerifyScreen';
 import { SetupScreen } from '@/components/setup/SetupScreen';
+import { press, type } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { refusal } from '../support/server';
 import { pass } from '../support/time';
 import { aUser } from '../support/users';
-import { accountRoutes, bodiesOf, press, type } from './steps';
+import { accountRoutes, bodiesOf } from './steps';
 
 const INVITE = 'A'.repeat(22);
 const user = aUser({ setupDone: false });

@@ -5,6 +5,7 @@ import { Slot } from 'expo-router';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { CalendarScreen } from '@/components/calendar/CalendarScreen';
 import { palettes } from '@/theme/colors';
+import { button } from '../support/controls';
 import { aPerson } from '../support/events';
 import { renderApp } from '../support/renderApp';
 import { page, refusal } from '../support/server';
@@ -60,7 +61,6 @@ async function openCalendar({ routes, ...options } = {}) {
   return app;
 }
 
-const button = (name) => screen.queryByRole('button', { name });
 const expectRows = (...texts) => {
   const rows = screen.queryAllByTestId('agenda-row');
   expect(rows).toHaveLength(texts.length);

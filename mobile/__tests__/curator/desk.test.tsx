@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { ReportAction } from '@/components/safety/ReportAction';
+import { press } from '../support/controls';
 import { anEventDetail } from '../support/events';
 import { renderApp } from '../support/renderApp';
 import { renderScreen } from '../support/renderScreen';
@@ -9,7 +10,6 @@ import { showMap } from '../support/showMap';
 import { aUser } from '../support/users';
 
 const user = aUser({ role: 'curator' });
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 it('refuses a member without asking the server', async () => {
   const { server } = await renderApp('/curator');
@@ -31,7 +31,7 @@ it('lights the star at once, and puts it out if saving fails', async () => {
   });
   const name = 'Recommend Jazz night';
   expect(await screen.findByRole('tab', { name: 'Requests, 2 wait for you' })).toBeOnTheScreen();
-  await press('switch', name);
+  await press(name, 'switch');
   expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
   respond(refusal('internal'));
   expect(await screen.findByRole('switch', { name, checked: false })).toBeOnTheScreen();
@@ -54,13 +54,13 @@ it('moves a place by a tap on the platform’s map, and sends only what changed'
     routes: { 'GET /places/1': place, 'PATCH /places/1': refusal('internal') },
   });
   fireEvent.changeText(await screen.findByLabelText('Latitude'), '');
-  await press('button', 'Pick on map');
+  await press('Pick on map');
   await showMap();
   fireEvent.press(await screen.findByTestId('platform-map'), {
     nativeEvent: { coordinate: { latitude: 49.4412345, longitude: 6.64 } },
   });
-  await press('button', 'Use this position');
-  await press('button', 'Save');
+  await press('Use this position');
+  await press('Save');
 
   await screen.findByText('Something went wrong on our side.');
   expect(server.requestsTo('PATCH /places/1').map(({ body }) => body)).toEqual([
@@ -74,12 +74,12 @@ it('keeps a report that could not be sent', async () => {
   const { server } = renderScreen(<ReportAction target={target} />, {
     routes: { 'POST /reports': refusal('too_many_reports') },
   });
-  await press('button', 'Report person');
+  await press('Report person');
   expect(await screen.findByRole('button', { name: 'Send report' })).toBeDisabled();
-  await press('radio', 'Threat or danger');
+  await press('Threat or danger', 'radio');
   expect(screen.getByText(/call the police on 110/)).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText(/What should we know/), ' He waits outside ');
-  await press('button', 'Send report');
+  await press('Send report');
 
   await screen.findByText('You can send up to 10 reports an hour.');
   expect(server.requestsTo('POST /reports')[0].body).toEqual({

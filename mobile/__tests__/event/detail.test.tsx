@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
+import { button, press } from '../support/controls';
 import { EVENT_ID, aPerson, anEventDetail } from '../support/events';
 import { renderApp } from '../support/renderApp';
 import { refusal } from '../support/server';
@@ -16,13 +17,6 @@ async function show(event = {}, { routes, services, query = '' } = {}) {
   });
   await pass(100);
   return app;
-}
-
-const button = (name) => screen.queryByRole('button', { name });
-
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await pass(100);
 }
 
 test('shows what, when, where and who', async () => {

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 // After the testing library, which stands in for expo-linking.
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { signedIn, userUpdated } from '@/store/session';
+import { press } from '../support/controls';
 import { EVENT_ID, anEventDetail } from '../support/events';
 import { renderApp } from '../support/renderApp';
 import { refusal } from '../support/server';
@@ -32,11 +33,6 @@ async function start(path, { routes, ...options } = {}) {
   });
   await pass(100);
   return app;
-}
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await pass(100);
 }
 
 describe.each([`debei:/${LINK}`, `https://debei.example${LINK}`])('%s', (url) => {

@@ -2,12 +2,12 @@ import { addDays, atLocal, dayOf, HOUR, SECOND, toInstant } from '@debei/core/ti
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AvailabilitySheet } from '@/components/availability/AvailabilitySheet';
 import { FreeFriendsCard } from '@/components/availability/FreeFriendsCard';
+import { press } from '../support/controls';
 import { renderScreen } from '../support/renderScreen';
 import { refusal } from '../support/server';
 import { pass } from '../support/time';
 import { aFriend, circleRoutes, renderCircle } from './circle';
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 const fromNow = (ms) => toInstant(Date.now() + ms);
 
 describe('the sheet', () => {
@@ -22,17 +22,17 @@ describe('the sheet', () => {
 
   it('saves the night in progress, and keeps the note through a refusal and a failure', async () => {
     const { onClose, server } = openSheet({ 'PUT /availability': refusal('internal') });
-    await press('radio', 'Drinks');
+    await press('Drinks', 'radio');
     fireEvent.changeText(screen.getByLabelText('Note'), 'x'.repeat(81));
-    await press('button', 'Save');
+    await press('Save');
     expect(await screen.findByText('At most 80 characters')).toBeOnTheScreen();
 
     fireEvent.changeText(screen.getByLabelText('Note'), ' One more? ');
-    await press('button', 'Save');
+    await press('Save');
     await screen.findByRole('button', { name: 'Retry' });
     expect(onClose).not.toHaveBeenCalled();
     server.routes['PUT /availability'] = ({ body }) => body;
-    await press('button', 'Retry');
+    await press('Retry');
     await waitFor(() => expect(onClose).toHaveBeenCalled());
     expect(server.requestsTo('PUT /availability')[1].body).toEqual({
       from: '2027-06-01T16:00:00.000Z',
@@ -53,13 +53,15 @@ describe('the sheet', () => {
       'GET /availability': mine,
       'DELETE /availability': {},
     });
-    expect(await screen.findByText('This replaces: Until tomorrow, 03:00 · Food')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('This replaces: Until tomorrow, 03:00 · Food'),
+    ).toBeOnTheScreen();
     fireEvent.changeText(screen.getByLabelText('Note'), 'Pizza');
-    await press('button', 'Close');
-    await press('button', 'Cancel');
+    await press('Close');
+    await press('Cancel');
     expect(onClose).not.toHaveBeenCalled();
 
-    await press('button', 'Clear');
+    await press('Clear');
     await waitFor(() => expect(onClose).toHaveBeenCalled());
     expect(server.requestsTo('DELETE /availability')).toHaveLength(1);
   });
@@ -96,7 +98,7 @@ it('plans with those who are free together on a day', async () => {
     Home: () => <FreeFriendsCard day={day} />,
   });
   expect(await screen.findByText('3 friends are free')).toBeOnTheScreen();
-  await press('button', 'Plan with Jonas and Lea');
+  await press('Plan with Jonas and Lea');
   expect(app.getSearchParams()).toEqual({
     inviteeIds: 'jonas,lea',
     title: 'Out for drinks',

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PeoplePicker } from '@/components/people/PeoplePicker';
+import { press } from '../support/controls';
 import { renderScreen } from '../support/renderScreen';
 import { refusal } from '../support/server';
 import { pass } from '../support/time';
@@ -7,7 +8,6 @@ import { aUser } from '../support/users';
 import { aFriend, circleRoutes, renderCircle } from './circle';
 
 const [jonas, lea, samir, troll] = ['Jonas', 'Lea', 'Samir', 'Troll'].map((name) => aFriend(name));
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 it('takes a request off the tab at once, and puts it back if that fails', async () => {
   let respond;
@@ -18,7 +18,7 @@ it('takes a request off the tab at once, and puts it back if that fails', async 
   });
   await screen.findByRole('button', { name: 'Add friends, 1 new' });
 
-  await press('button', 'Accept Jonas');
+  await press('Accept Jonas');
   expect(await screen.findByText('All friends')).toBeOnTheScreen();
   expect(screen.queryByText('Requests')).toBeNull();
   respond(refusal('internal'));
@@ -36,11 +36,11 @@ it('answers only one request on a double tap', async () => {
   const { server } = await renderCircle('/', {
     routes: { ...circleRoutes({ requests }), [accepting]: () => new Promise(() => {}) },
   });
-  await press('button', 'Accept Jonas');
-  await press('button', 'Accept Troll');
+  await press('Accept Jonas');
+  await press('Accept Troll');
   await pass(1000);
   expect(server.requestsTo(accepting)).toHaveLength(1);
-  await press('button', 'Accept Troll');
+  await press('Accept Troll');
   await waitFor(() => expect(server.requestsTo(accepting)).toHaveLength(2));
 });
 
@@ -52,7 +52,7 @@ it('asks before ending a friendship', async () => {
       'DELETE /friends/jonas': {},
     },
   });
-  await press('button', 'Remove friend');
+  await press('Remove friend');
   await screen.findByText('Remove Jonas as a friend?');
   expect(server.requestsTo('DELETE /friends/jonas')).toEqual([]);
   fireEvent.press(screen.getAllByRole('button', { name: 'Remove friend' }).at(-1));
@@ -68,7 +68,7 @@ it('picks a whole group, without oneself, the blocked and those already in', asy
   });
   await screen.findByText('Samir');
   await waitFor(() => expect(screen.queryByText('Troll')).toBeNull());
-  await press('checkbox', 'Kickers');
+  await press('Kickers', 'checkbox');
   expect(onChange).toHaveBeenCalledWith([jonas.id, samir.id]);
   expect(screen.getByRole('checkbox', { name: /Lea/, checked: true })).toBeDisabled();
 });

@@ -1,5 +1,5 @@
-import { press } from '../accounts/steps';
 import { start } from '../shell/miniApp';
+import { press } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { refusal } from '../support/server';
 import { testTokenStorage } from '../support/services';

@@ -5,3 +5,5 @@ export const button = (within: Page | Locator, name: string | RegExp) =>
 
 export const field = (within: Page | Locator, label: string) =>
   within.getByLabel(label, { exact: true });
+
+export const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name });

@@ -13,9 +13,6 @@ export const locatedAt = (latitude: number, longitude: number) => ({
   permissions: ['geolocation'],
 });
 
-export const button = (scope: Page | Locator, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true });
-
 const visible = (testId: string) => (scope: Page | Locator) =>
   scope.getByTestId(testId).filter({ visible: true });
 export const eventRows = visible('event-row');

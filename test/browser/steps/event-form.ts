@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { button, choose } from './event';
-
-export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
+import { button, field } from './controls';
+import { choose } from './event';
 
 async function searchPlace(page: Page, text: string) {
   await button(page, /^Place: /).click();

@@ -1,9 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import { button } from './controls';
 
 export const CLIPBOARD = ['clipboard-read', 'clipboard-write'];
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 export const answerButton = (page: Page, name: string) =>
   page.getByRole('group', { name: 'Your answer' }).getByRole('button', { name });
