@@ -49,10 +49,7 @@ export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStor
       removeExpired: async (now) => void requests.remove(({ expiresAt }) => expiresAt <= now),
     },
     signInCodes: {
-      async put(row) {
-        codes.remove({ email: row.email });
-        codes.insert([row]);
-      },
+      put: async (row) => codes.put([row], 'email'),
       async spendTry(email) {
         const [code] = codes.find({ email });
         return code?.triesLeft

@@ -5,10 +5,7 @@ export function memoryAvailabilityStores(db: MemoryDb): ReturnType<typeof availa
   const availability = db.table('availability').references('userId', db.table('users'));
   return {
     availability: {
-      async put(row) {
-        availability.remove({ userId: row.userId });
-        availability.insert([row]);
-      },
+      put: async (row) => availability.put([row], 'userId'),
       remove: async (userId) => void availability.remove({ userId }),
       ofUsers: async (userId) => availability.find({ userId }),
     },

@@ -22,10 +22,7 @@ export function memoryFriendStores(db: MemoryDb): ReturnType<typeof friendStores
       friendIds: async (userId) => friendIdsIn(db, userId),
       // Transactions take turns here anyway.
       lockPeople: async () => {},
-      async put(row) {
-        friendships.remove({ id: row.id });
-        friendships.insert([row]);
-      },
+      put: async (row) => friendships.put([row], 'id'),
       remove: async (id) => void friendships.remove({ id }),
       byId: async (id) => friendships.find({ id })[0],
       between: async (pair) => friendships.find({ requesterId: pair, addresseeId: pair })[0],

@@ -11,15 +11,9 @@ export function memoryImportStores(db: MemoryDb): ReturnType<typeof importStores
       takeTurn: () => Promise.resolve(),
       sources: async () => distinct(events.find().map(({ source }) => source)),
       events: async (source) => events.find({ source }),
-      async putEvents(rows) {
-        events.remove({ id: rows.map(({ id }) => id) });
-        events.insert(rows);
-      },
+      putEvents: async (rows) => events.put(rows, 'id'),
       places: async () => places.find(),
-      async putPlaces(rows) {
-        places.remove({ id: rows.map(({ id }) => id) });
-        places.insert(rows);
-      },
+      putPlaces: async (rows) => places.put(rows, 'id'),
       currentPlaces: async () => db.table('places').find(),
     },
     importRuns: {

@@ -42,6 +42,13 @@ export class MemoryTable<Row extends object> {
     return taken.length === 0;
   }
 
+  /** Inserts the rows, in place of those with the same value in `key`. */
+  put(rows: readonly Row[], key: keyof Row): void {
+    const values = new Set(rows.map((row) => row[key]));
+    this.remove((row) => values.has(row[key]));
+    this.insert(rows);
+  }
+
   update(where: Where<Row>, changes: Partial<Row>): Row[] {
     const defined = Object.fromEntries(
       Object.entries(changes).filter(([, value]) => value !== undefined),

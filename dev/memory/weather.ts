@@ -6,10 +6,7 @@ export function memoryWeatherStores(db: MemoryDb): ReturnType<typeof weatherStor
   return {
     weatherSnapshots: {
       byKeys: async (eventKey) => snapshots.find({ eventKey }),
-      async put(rows) {
-        snapshots.remove({ eventKey: rows.map((row) => row.eventKey) });
-        snapshots.insert(rows);
-      },
+      put: async (rows) => snapshots.put(rows, 'eventKey'),
       removeFetchedUntil: async (instant) =>
         void snapshots.remove(({ fetchedAt }) => fetchedAt <= instant),
     },

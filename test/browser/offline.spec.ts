@@ -2,7 +2,7 @@ import { chatAmong, say } from '../support/chat';
 import { at } from '../support/clock';
 import { expect, shown, test } from './fixtures';
 import { expectMessages, mark, write } from './steps/chat';
-import { button } from './steps/controls';
+import { button, tab } from './steps/controls';
 import { answerButton, expectAnswer } from './steps/event';
 
 test('without the server, what was seen stays after a restart, and all refreshes on return', async ({
@@ -14,14 +14,13 @@ test('without the server, what was seen stays after a restart, and all refreshes
   await say(jonas, chat, 'Gate 3');
   await server.publicEvent({ title: 'Jazz by the river', place: await server.place() });
   const page = await open('/', { as: mara });
-  const tab = (name: string) => page.getByRole('tab', { name }).click();
   const see = (text: string | RegExp) => expect(shown(page, text).first()).toBeVisible();
 
   async function lookAround(onEachScreen = async () => {}) {
     const screens = [
-      [() => tab('Discover'), 'Jazz by the river'],
-      [() => tab('Places'), 'Alte Werft'],
-      [() => tab('Discover'), 'Jazz by the river'],
+      [() => tab(page, 'Discover').click(), 'Jazz by the river'],
+      [() => tab(page, 'Places').click(), 'Alte Werft'],
+      [() => tab(page, 'Discover').click(), 'Jazz by the river'],
       [() => button(page, /^Chats/).click(), 'Jonas: Gate 3'],
       [() => page.getByTestId('chat-row').click(), /^Gate 3$/],
       [() => button(page, /^Indoor football/).click(), 'Maybe'],

@@ -2,7 +2,7 @@ import { MINUTE } from '@debei/core/time';
 import { at } from '../support/clock';
 import { askForMail, newestMail, signIn } from '../support/mailbox';
 import { expect, expectAccessible, shown, test } from './fixtures';
-import { button, field } from './steps/controls';
+import { button, field, tab } from './steps/controls';
 import { askForLink, signUp, skipSetup } from './steps/sign-up';
 
 const [OLD, NEW] = ['lyoner im ring', 'dibbelabbes 66'];
@@ -52,17 +52,17 @@ test('a guest opens the mail in another browser, late at first, and one tap in S
   const { link } = await askForLink(page, server, 'guest@example.org');
   await expectAccessible(page);
 
-  const tab = await page.context().newPage();
-  await tab.goto(link);
-  await expect(button(tab, 'Sign in')).toBeVisible();
-  await expectAccessible(tab);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(link);
+  await expect(button(otherTab, 'Sign in')).toBeVisible();
+  await expectAccessible(otherTab);
   expect(await server.ctx.stores.users.byEmail('guest@example.org')).toBeUndefined();
-  await button(tab, 'Sign in').click();
+  await button(otherTab, 'Sign in').click();
   await expect(button(page, 'Straight to the event')).toBeVisible();
-  await field(tab, 'Name').fill('Samir');
+  await field(otherTab, 'Name').fill('Samir');
   expect((await host.get(`/events/${id}`)).counts.going).toBe(2);
-  await button(tab, 'Straight to the event').click();
-  for (const each of [tab, page]) await expect(each).toHaveURL(new RegExp(`/events/${id}`));
+  await button(otherTab, 'Straight to the event').click();
+  for (const each of [otherTab, page]) await expect(each).toHaveURL(new RegExp(`/events/${id}`));
   expect((await server.ctx.stores.users.byEmail('guest@example.org')).displayName).toBe('Samir');
 });
 

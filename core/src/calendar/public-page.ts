@@ -1,3 +1,4 @@
+import type { PageQuery } from '@debei/core/schemas/fields';
 import { readCursor, readNumber, writeCursor } from '../discovery/cursor';
 import { compareText, type ListedDate } from '../discovery/listing';
 import { Shortlist } from '../discovery/shortlist';
@@ -26,7 +27,7 @@ function readPlace(cursor: string, day: Day): Key & { asOf: number } {
 export function pageOfDay<Event extends { id: string }>(
   dates: readonly ListedDate<Event>[],
   day: Day,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
   now: Instant,
 ): Page<ListedDate<Event>> {
   const after = cursor ? readPlace(cursor, day) : null;

@@ -49,6 +49,7 @@ export const pageQuery = z.object({
   cursor: text(500).optional(),
   limit: z.coerce.number().int().min(1).max(LIMITS.page, `too_many:${LIMITS.page}`).default(20),
 });
+export type PageQuery = z.infer<typeof pageQuery>;
 
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });

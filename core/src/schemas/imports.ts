@@ -8,7 +8,7 @@ import {
   type ImportReason,
 } from '../import-reasons';
 import { CATEGORIES } from '../vocabulary';
-import { id, instant, text } from './fields';
+import { id, instant, pageOf, text } from './fields';
 
 const keyOf = <Key extends string>(record: Record<Key, string>) =>
   z.enum(Object.keys(record) as Key[]);
@@ -66,7 +66,7 @@ export const importRun = z.object({
 });
 export type ImportRun = z.infer<typeof importRun>;
 
-export const importSources = z.object({ items: z.array(z.string()), nextCursor: z.null() });
+export const importSources = pageOf(z.string());
 
 /** The API's error for a file that it cannot read at all. */
 export interface RefusedFile extends ApiError {

@@ -1,3 +1,4 @@
+import type { DayRange } from '@debei/core/calendar/days';
 import { WINDOW_DAYS } from '@debei/core/discovery/window';
 import { addDays, type Day } from '@debei/core/time';
 import { useState } from 'react';
@@ -7,7 +8,6 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DateField } from '@/components/ui/DateField';
 import { useFormat } from '@/hooks/useFormat';
-import type { DayRange } from './filters';
 
 const SHORTCUTS = [
   { name: 'nextWeek', days: 7 },

@@ -1,13 +1,8 @@
+import type { DayRange } from '@debei/core/calendar/days';
 import type { EventFilters } from '@debei/core/schemas/discover';
 import { atLocal, weekendSpan, type Day } from '@debei/core/time';
 import type { Category } from '@debei/core/vocabulary';
 import { commonQuery, type CommonFilters } from '@/components/browse/useFilters';
-
-/** Both days are included. */
-export interface DayRange {
-  from: Day;
-  to: Day;
-}
 
 export interface Filters extends CommonFilters {
   when: 'today' | 'weekend' | DayRange | null;

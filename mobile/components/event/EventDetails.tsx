@@ -8,15 +8,14 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
 import { useShareLink } from '@/components/invite/useShareLink';
 import { ReportAction } from '@/components/safety/ReportAction';
-import { BackHeader } from '@/components/ui/BackHeader';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
 import { WeatherCard } from '@/components/weather/WeatherCard';
 import { useNow } from '@/hooks/useNow';
 import { AboutCard } from './AboutCard';
 import { AnswerBar } from './AnswerBar';
 import { DateSwitcher } from './DateSwitcher';
 import { EventNotices } from './EventNotices';
+import { HeroHeader } from './HeroHeader';
 import { HeroScreen } from './HeroScreen';
 import { HostTools } from './HostTools';
 import { PlaceCard } from './PlaceCard';
@@ -59,13 +58,7 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
       seed={event.id}
       refreshControl={refreshControl}
       header={(collapsed) => (
-        <BackHeader actions={actions}>
-          {collapsed && (
-            <Text aria-hidden variant="heading" numberOfLines={1}>
-              {event.title}
-            </Text>
-          )}
-        </BackHeader>
+        <HeroHeader title={event.title} collapsed={collapsed} actions={actions} />
       )}
       footer={event.canTakePart && <AnswerBar event={event} isOver={isOver} />}
     >

@@ -7,9 +7,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { usePlanEvent } from '@/components/browse/usePlanEvent';
+import { HeroHeader } from '@/components/event/HeroHeader';
 import { HeroScreen } from '@/components/event/HeroScreen';
 import { MiniMap } from '@/components/map/MiniMap';
-import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
@@ -40,15 +40,7 @@ export function PlaceDetails({ place, refreshControl }: Props) {
       placeType={type}
       seed={id}
       refreshControl={refreshControl}
-      header={(collapsed) => (
-        <BackHeader fallback="/places">
-          {collapsed && (
-            <Text aria-hidden variant="heading" numberOfLines={1}>
-              {name}
-            </Text>
-          )}
-        </BackHeader>
-      )}
+      header={(collapsed) => <HeroHeader title={name} collapsed={collapsed} fallback="/places" />}
       footer={<Button icon={CalendarPlus} label={t('places.plan')} onPress={plan} />}
     >
       <Card>

@@ -3,7 +3,7 @@ import { mergeDates } from '@debei/core/calendar/merge';
 import { pageOfDay } from '@debei/core/calendar/public-page';
 import { LIMITS } from '@debei/core/limits';
 import type { Calendar, CalendarItem, CalendarQuery } from '@debei/core/schemas/calendar';
-import type { Page } from '@debei/core/schemas/fields';
+import type { Page, PageQuery } from '@debei/core/schemas/fields';
 import { dayOf, daysBetween, daySpan, plus, type Day } from '@debei/core/time';
 import { refusingBadCursor } from '../catalogue/paging';
 import { publicDays } from '../catalogue/public-days';
@@ -61,7 +61,7 @@ export async function listPublicDay(
   ctx: Context,
   actor: Actor,
   day: Day,
-  paging: { cursor?: string; limit: number },
+  paging: PageQuery,
 ): Promise<Page<CalendarItem>> {
   const { remaining } = await divide(ctx, actor, { from: day, to: day });
   const { items, nextCursor } = refusingBadCursor(() =>

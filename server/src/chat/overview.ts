@@ -4,7 +4,7 @@ import { chatAccess } from '@debei/core/chat/access';
 import { byId, distinct, groupBy } from '@debei/core/collections';
 import { defaultOccurrence, isComing } from '@debei/core/recurrence';
 import type { ChatDetail, ChatSummary } from '@debei/core/schemas/chat';
-import type { Page } from '@debei/core/schemas/fields';
+import type { Page, PageQuery } from '@debei/core/schemas/fields';
 import { loadPeople } from '../accounts/people';
 import type { Context } from '../context';
 import { requireEvent, visibleAmong, type Actor } from '../events/access';
@@ -75,7 +75,7 @@ export async function getChat(ctx: Context, actor: Actor, eventId: string): Prom
 export async function listChats(
   ctx: Context,
   actor: Actor,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ): Promise<Page<ChatSummary>> {
   const { stores, clock } = ctx;
   const now = clock.now();

@@ -1,7 +1,7 @@
 import { readCursor, readNumber, writeCursor } from '@debei/core/discovery/cursor';
 import { compareText } from '@debei/core/discovery/listing';
 import { Shortlist } from '@debei/core/discovery/shortlist';
-import type { Page } from '@debei/core/schemas/fields';
+import type { Page, PageQuery } from '@debei/core/schemas/fields';
 import { refusingBadCursor } from '../catalogue/paging';
 
 const ORDER = 'desk';
@@ -9,11 +9,6 @@ const ORDER = 'desk';
 export interface Ranked {
   id: string;
   rank: number;
-}
-
-export interface PageWanted {
-  cursor?: string;
-  limit: number;
 }
 
 const compare = (a: Ranked, b: Ranked): number => a.rank - b.rank || compareText(a.id, b.id);
@@ -26,7 +21,7 @@ function readKey(cursor: string): Ranked {
 /** One page of items that come in any order, lowest rank first. */
 export function rankedPage<Item extends Ranked>(
   items: Iterable<Item>,
-  { cursor, limit }: PageWanted,
+  { cursor, limit }: PageQuery,
 ): Page<Item> {
   const after = cursor ? refusingBadCursor(() => readKey(cursor)) : null;
   const shortlist = new Shortlist<Ranked, Item>(compare, limit, after);

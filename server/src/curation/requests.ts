@@ -2,7 +2,7 @@
 import { byId, distinct } from '@debei/core/collections';
 import { nextOccurrence } from '@debei/core/recurrence';
 import type { Approval, PublicRequest, Verdict } from '@debei/core/schemas/curation';
-import type { Page } from '@debei/core/schemas/fields';
+import type { Page, PageQuery } from '@debei/core/schemas/fields';
 import { msOf, type Instant } from '@debei/core/time';
 import { hash } from 'node:crypto';
 import { presentPerson } from '../accounts/people';
@@ -16,7 +16,7 @@ import { newEventRow } from '../events/new-event';
 import type { EventRow } from '../events/tables';
 import { Refusal } from '../refusal';
 import type { Stores } from '../stores';
-import { rankedPage, type PageWanted, type Ranked } from './ranked-page';
+import { rankedPage, type Ranked } from './ranked-page';
 
 /** All that a copy takes over. Host, group, guests, answers and chat stay with the original. */
 const PUBLISHED = [
@@ -63,7 +63,7 @@ export async function openRequests({ stores, clock }: Context): Promise<OpenRequ
 /** The one that takes place soonest comes first. */
 export async function listPublicRequests(
   ctx: Context,
-  wanted: PageWanted,
+  wanted: PageQuery,
 ): Promise<Page<PublicRequest>> {
   const { items, nextCursor } = rankedPage(await openRequests(ctx), wanted);
   return {

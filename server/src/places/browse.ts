@@ -5,7 +5,7 @@ import { countMatches } from '@debei/core/discovery/totals';
 import { distanceKm } from '@debei/core/distance';
 import { END_OF_TIME } from '@debei/core/recurrence';
 import type { EventCard } from '@debei/core/schemas/event';
-import type { Page } from '@debei/core/schemas/fields';
+import type { Page, PageQuery } from '@debei/core/schemas/fields';
 import type {
   Place,
   PlaceCard,
@@ -62,7 +62,7 @@ export async function listEventsAt(
   ctx: Context,
   viewer: Viewer,
   placeId: string,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ): Promise<Page<EventCard>> {
   requirePlace(ctx, placeId);
   const { stores, catalogue, clock } = ctx;

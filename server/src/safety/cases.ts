@@ -1,11 +1,11 @@
 /** Curators decide all the reports about one thing together. */
 import { byId, distinct, groupBy } from '@debei/core/collections';
-import type { Page } from '@debei/core/schemas/fields';
+import type { Page, PageQuery } from '@debei/core/schemas/fields';
 import type { Decision, ReportCase } from '@debei/core/schemas/safety';
 import { DAY, msOf, plus } from '@debei/core/time';
 import { presentPerson } from '../accounts/people';
 import type { Context } from '../context';
-import { rankedPage, type PageWanted } from '../curation/ranked-page';
+import { rankedPage } from '../curation/ranked-page';
 import type { Actor } from '../events/access';
 import type { Job } from '../jobs/jobs';
 import { Refusal } from '../refusal';
@@ -36,7 +36,7 @@ async function loadSubjects(ctx: Context, ids: string[]): Promise<Map<string, Su
 }
 
 /** The one that has waited longest comes first. */
-export async function listCases(ctx: Context, wanted: PageWanted): Promise<Page<ReportCase>> {
+export async function listCases(ctx: Context, wanted: PageQuery): Promise<Page<ReportCase>> {
   const cases = await ctx.stores.reports.cases();
   const { items, nextCursor } = rankedPage(
     cases.map(({ targetId, since }) => ({ id: targetId, rank: msOf(since) })),

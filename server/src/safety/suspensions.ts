@@ -1,11 +1,11 @@
 import { otherSideOf } from '@debei/core/friendship';
-import type { Page } from '@debei/core/schemas/fields';
+import type { Page, PageQuery } from '@debei/core/schemas/fields';
 import type { SuspendedPerson } from '@debei/core/schemas/safety';
 import { msOf } from '@debei/core/time';
 import { presentPerson } from '../accounts/people';
 import { endSessions } from '../accounts/sessions';
 import type { Context } from '../context';
-import { rankedPage, type PageWanted } from '../curation/ranked-page';
+import { rankedPage } from '../curation/ranked-page';
 import { Refusal } from '../refusal';
 
 /** A suspended member is missing from these people's friends and requests. */
@@ -36,7 +36,7 @@ export async function liftSuspension(ctx: Context, id: string): Promise<void> {
 /** The latest comes first. */
 export async function listSuspended(
   ctx: Context,
-  wanted: PageWanted,
+  wanted: PageQuery,
 ): Promise<Page<SuspendedPerson>> {
   const people = (await ctx.stores.suspensions.users()).flatMap((user) =>
     user.suspendedAt ? { ...presentPerson(ctx, user), suspendedAt: user.suspendedAt } : [],
