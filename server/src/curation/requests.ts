@@ -13,35 +13,29 @@ import { announceChanges } from '../events/announce';
 import type { DatedEvent } from '../events/cards';
 import { saveChanges, type SavedChange } from '../events/changes';
 import { newEventRow } from '../events/new-event';
-import type { EventRow } from '../events/tables';
+import { timingOf, whereaboutsOf, type Timing } from '../events/parts';
+import type { EventRow, Whereabouts } from '../events/tables';
 import { Refusal } from '../refusal';
 import type { Stores } from '../stores';
 import { rankedPage, type Ranked } from './ranked-page';
 
-/** All that a copy takes over. Host, group, guests, answers and chat stay with the original. */
-const PUBLISHED = [
-  'title',
-  'category',
-  'description',
-  'organiser',
-  'link',
-  'startAt',
-  'endAt',
-  'allDay',
-  'recurrence',
-  'recurrenceUntil',
-  'skippedDates',
-  'placeId',
-  'freeAddress',
-  'town',
-  'lat',
-  'lng',
-  'approximate',
-] as const;
-type Published = Pick<EventRow, (typeof PUBLISHED)[number]>;
+type Published = Timing &
+  Whereabouts &
+  Pick<EventRow, 'title' | 'category' | 'description' | 'organiser' | 'link'>;
 
-const publishedPartOf = (event: EventRow): Published =>
-  Object.fromEntries(PUBLISHED.map((field) => [field, event[field]])) as Published;
+/** All that a copy takes over. Host, group, guests, answers and chat stay with the original. */
+function publishedPartOf(event: EventRow): Published {
+  const { title, category, description, organiser, link } = event;
+  return {
+    title,
+    category,
+    description,
+    organiser,
+    link,
+    ...timingOf(event),
+    ...whereaboutsOf(event),
+  };
+}
 
 const revisionOf = (event: EventRow): string =>
   hash('sha256', JSON.stringify(publishedPartOf(event)), 'base64url');

@@ -5,6 +5,7 @@ import type { Instant } from '@debei/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { RsvpRow } from '../answers/tables';
 import type { Stores } from '../stores';
+import { timingOf, whereaboutsOf } from './parts';
 import type { EventRow } from './tables';
 
 export interface EventChange {
@@ -20,25 +21,7 @@ export interface SavedChange extends EventChange {
 function follow(copy: EventRow, { before, after }: EventChange): EventRow {
   // The host took the event back from the public, so nothing more about it may carry over.
   if (after.review !== 'approved') return { ...copy, status: 'cancelled', originalId: null };
-  const shared = [
-    ({ status }: EventRow) => ({ status }),
-    ({ startAt, endAt, allDay, recurrence, recurrenceUntil, skippedDates }: EventRow) => ({
-      startAt,
-      endAt,
-      allDay,
-      recurrence,
-      recurrenceUntil,
-      skippedDates,
-    }),
-    ({ placeId, freeAddress, town, lat, lng, approximate }: EventRow) => ({
-      placeId,
-      freeAddress,
-      town,
-      lat,
-      lng,
-      approximate,
-    }),
-  ];
+  const shared = [({ status }: EventRow) => ({ status }), timingOf, whereaboutsOf];
   return shared
     .filter((part) => !isDeepStrictEqual(part(before), part(after)))
     .reduce((event: EventRow, part) => ({ ...event, ...part(after) }), copy);

@@ -1,17 +1,17 @@
 /** The fields of an event that a file decides, and how a newer file changes them. */
 import type { ImportReason } from '@debei/core/import-reasons';
-import type { Schedule } from '@debei/core/recurrence';
 import { scheduleErrors } from '@debei/core/schemas/event-input';
 import type { Category } from '@debei/core/vocabulary';
+import { timingOf, type Timing } from '../events/parts';
 import type { EventRow, Whereabouts } from '../events/tables';
 import { agree, merge, type FieldGroups, type Merged } from './merge';
 import { reason, type FileEvent } from './rows';
 import { withinLimit } from './values';
 import type { Venue } from './venues';
 
-export type EventValues = Schedule &
+export type EventValues = Timing &
   Whereabouts &
-  Pick<EventRow, 'title' | 'category' | 'description' | 'allDay' | 'organiser' | 'link' | 'status'>;
+  Pick<EventRow, 'title' | 'category' | 'description' | 'organiser' | 'link' | 'status'>;
 
 const PLACE_KEYS = ['placeId', 'freeAddress'] satisfies (keyof EventValues)[];
 
@@ -33,30 +33,12 @@ export function valuesOf(
   defaultCategory: Category,
   remarks: ImportReason[],
 ): EventValues {
-  const {
-    title,
-    startAt,
-    endAt,
-    allDay,
-    recurrence,
-    recurrenceUntil,
-    skippedDates,
-    organiser,
-    link,
-  } = row;
   const room = venue.remark?.code === 'atDefaultPlace' ? row.location : null;
   return {
-    ...{
-      title,
-      startAt,
-      endAt,
-      allDay,
-      recurrence,
-      recurrenceUntil,
-      skippedDates,
-      organiser,
-      link,
-    },
+    title: row.title,
+    ...timingOf(row),
+    organiser: row.organiser,
+    link: row.link,
     ...venue.whereabouts,
     category: row.category ?? defaultCategory,
     description: room

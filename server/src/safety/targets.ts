@@ -46,7 +46,7 @@ const event: Target = {
 const message: Target = {
   async snapshot(ctx, reporter, id) {
     const [found] = await ctx.stores.chatMessages.byIds([id]);
-    if (!found || found.removed) throw new Refusal('not_found');
+    if (!found) throw new Refusal('not_found');
     await requireChat(ctx, reporter, found.eventId);
     return { subjectId: found.authorId, text: found.text };
   },
