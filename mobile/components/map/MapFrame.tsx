@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** One import for both, because Metro moves what two chunks share into the first screen's scripts. */
-const loadMaps = async (): Promise<Maps> => (await import('./maps')).availableMaps();
+const loadMaps = () => import('./maps');
 
 /** Measures a map's room and loads its code on first use. */
 export function MapFrame({ decorative, style, children }: Props) {
@@ -47,7 +47,7 @@ export function MapFrame({ decorative, style, children }: Props) {
           )}
         </View>
       )}
-      {maps.status === 'ready' && size && children(maps.code, size)}
+      {maps.status === 'ready' && size && children(maps.code.availableMaps(), size)}
     </View>
   );
 }
