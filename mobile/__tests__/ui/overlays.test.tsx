@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
@@ -68,6 +68,28 @@ test('declining a question leaves the sheet beneath it open', async () => {
   await press('Cancel');
   expect(screen.queryByText('Delete it?')).toBeNull();
   expect(sheet()).toBeOnTheScreen();
+});
+
+test('iOS is never given a modal on top of a modal', async () => {
+  await press('Delete');
+  expect(screen.getByText('Delete it?')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+});
+
+test('the keyboard makes way for what opens', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await press('Delete');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('a toast keeps clear of the keyboard', async () => {
+  await press('Close');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  act(() => showToast({ message: 'Not saved' }));
+  expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle({ top: 0 });
+  act(() => showToast({ message: 'Saved' }));
+  expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle({ bottom: 0 });
+  await pass(5000);
 });
 
 test('confirming goes ahead, and the toast outlives the sheet', async () => {

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { LazySheet, type Sheets } from './LazySheet';
 
@@ -23,10 +22,7 @@ export function SheetChip({ label, icon, value, children }: Props) {
         label={value ?? label}
         aria-label={value ? `${label}: ${value}` : label}
         selected={value !== null}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
       />
       {open && <LazySheet onClose={close}>{(sheets) => children(sheets, close)}</LazySheet>}
     </>

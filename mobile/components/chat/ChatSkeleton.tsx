@@ -13,7 +13,7 @@ const BUBBLES = [
 export function ChatSkeleton() {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.bubbles}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.bubbles}>
       {BUBBLES.map(({ alignItems, ...size }) => (
         <View key={size.width} style={{ alignItems }}>
           <Skeleton {...size} radius={radius.row} />

@@ -38,6 +38,8 @@ export function HeroScreen({ header, footer, refreshControl, children, ...subjec
       </View>
       <ScrollView
         refreshControl={refreshControl}
+        // Or it takes the first tap in a card's sheet while the keyboard is open.
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setCollapsed(nativeEvent.contentOffset.y > COLLAPSE_AT)}
       >

@@ -3,7 +3,6 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { PeoplePicker } from '@/components/people/PeoplePicker';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Button } from '@/components/ui/Button';
@@ -37,10 +36,6 @@ export function WhoFields({ event, ...parts }: DraftProps & { event?: EventDetai
   const audience = draft.visibility === 'public' ? 'public-request' : draft.visibility;
 
   const close = (): void => setSheet(null);
-  function open(name: SheetName): void {
-    Keyboard.dismiss();
-    setSheet(name);
-  }
   function pick(values: Partial<Draft>): void {
     change(values);
     close();
@@ -57,21 +52,21 @@ export function WhoFields({ event, ...parts }: DraftProps & { event?: EventDetai
             ? { leading: <AvatarStack users={invitees} size={32} max={2} />, subtitle: names }
             : { icon: UserRoundPlus, subtitle: t('eventForm.invitees.none') })}
           title={t('eventForm.invitees.label')}
-          onPress={() => open('invitees')}
+          onPress={() => setSheet('invitees')}
         />
         {groups.length > 0 && (
           <ListRow
             leading={<IconTile icon={UsersRound} groupColor={group?.color} />}
             title={t('groups.one')}
             subtitle={group?.name ?? t('eventForm.group.none')}
-            onPress={() => open('group')}
+            onPress={() => setSheet('group')}
           />
         )}
         <ListRow
           icon={audienceIcons[audience]}
           title={t('eventForm.visibility.label')}
           subtitle={t(`eventForm.visibility.${audience}.short`)}
-          onPress={() => open('visibility')}
+          onPress={() => setSheet('visibility')}
         />
       </RowGroup>
       {sheet === 'invitees' && (

@@ -1,5 +1,4 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmDialog, type Question } from './ConfirmDialog';
 
 type Confirm = (question: Question) => Promise<boolean>;
@@ -14,10 +13,10 @@ const ConfirmContext = createContext<Confirm | null>(null);
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [asked, setAsked] = useState<Asked | null>(null);
 
-  const confirm = useCallback<Confirm>((question) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setAsked({ question, resolve }));
-  }, []);
+  const confirm = useCallback<Confirm>(
+    (question) => new Promise((resolve) => setAsked({ question, resolve })),
+    [],
+  );
 
   // A question that goes away unanswered counts as declined.
   useEffect(() => () => asked?.resolve(false), [asked]);

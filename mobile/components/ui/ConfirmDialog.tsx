@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { ScrollView, View } from 'react-native';
 import { themedStyles } from '@/theme/themedStyles';
 import { Button } from './Button';
-import { Overlay, type OverlayProps } from './Overlay';
+import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -20,16 +19,6 @@ interface Props extends Question {
   onAnswer: (confirmed: boolean) => void;
 }
 
-/** iOS presents no modal beside an open sheet, but a window overlay covers both. */
-function TopLayer(props: OverlayProps) {
-  if (Platform.OS !== 'ios') return <Overlay {...props} />;
-  return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-      {props.children}
-    </FullWindowOverlay>
-  );
-}
-
 export function ConfirmDialog({
   title,
   message,
@@ -42,7 +31,7 @@ export function ConfirmDialog({
   const styles = useStyles();
   const cancel = (): void => onAnswer(false);
   return (
-    <TopLayer label={title} onClose={cancel}>
+    <Overlay label={title} onClose={cancel}>
       <View style={styles.stage} onAccessibilityEscape={cancel}>
         <Scrim onPress={cancel} />
         <ScrollView
@@ -70,7 +59,7 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </View>
-    </TopLayer>
+    </Overlay>
   );
 }
 

@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 export interface OverlayProps {
   label: string;
@@ -29,6 +30,23 @@ function useCovered(): boolean {
 /** A see-through modal over the whole window, system bars included. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const covered = useCovered();
+  const [isOverAnother] = useState(() => layers.length > 0);
+
+  // A keyboard that is open already would cover it. In a browser the focus moves by itself.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
+  // iOS presents no modal beside another, and of two nested ones that close together one stays.
+  if (Platform.OS === 'ios' && isOverAnother) {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          {children}
+        </View>
+      </FullWindowOverlay>
+    );
+  }
   return (
     <Modal
       transparent

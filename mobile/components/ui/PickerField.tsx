@@ -2,7 +2,7 @@ import { atLocal, dayOf, REGION_ZONE, timeOf, toInstant, type Day } from '@debei
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
 import { Button } from './Button';
 import { SelectField, type SelectFieldProps } from './SelectField';
@@ -50,7 +50,6 @@ export function PickerField({ mode, value, onChange, min, max, ...field }: Picke
     let start = value || current(toInstant(new Date()));
     if (min && start < min) start = min;
     if (max && start > max) start = max;
-    Keyboard.dismiss();
     if (Platform.OS === 'ios') return setDraft(toDate(start));
     DateTimePickerAndroid.open({
       ...options,

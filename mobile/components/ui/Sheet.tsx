@@ -27,7 +27,6 @@ interface Props {
   scroll?: boolean;
 }
 
-/** iOS shows a second sheet only if it is rendered inside the first. */
 export function Sheet({
   title,
   onClose,

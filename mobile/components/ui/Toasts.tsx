@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { themedStyles } from '@/theme/themedStyles';
@@ -27,6 +27,8 @@ function present(notice: Notice): void {
   Toast.show({
     type: 'notice',
     props: notice,
+    // On Android the library leaves a toast behind the keyboard.
+    position: Keyboard.isVisible() ? 'top' : undefined,
     visibilityTime: notice.action || notice.tone === 'danger' ? ACTING_MS : READING_MS,
     onShow: () => (showing = notice),
     onHide: () => {
