@@ -65,10 +65,16 @@ export default function appConfig(): ExpoConfig {
       // The offline cache holds private events and chats.
       allowBackup: false,
       googleServicesFile: process.env.ANDROID_GOOGLE_SERVICES_FILE,
+      // The template and libraries declare these for features that the app does not use.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
       ],
       intentFilters: linkHosts.map((host) => ({
         action: 'VIEW',
