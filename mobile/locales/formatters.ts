@@ -6,9 +6,13 @@ import type { TFunction } from 'i18next';
 /** A position is never exact, so nothing is said to be nearer than this. */
 const NEAREST_KM = 0.1;
 
+// Made once: that is slow, and every row has formatters of its own.
+const oneDecimalIn = (locale: Locale): Intl.NumberFormat =>
+  new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+const oneDecimal = { de: oneDecimalIn('de'), en: oneDecimalIn('en') };
+
 export function createFormatters(locale: Locale, t: TFunction, today: Day) {
-  const oneDecimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-  const number = (value: number): string => oneDecimal.format(value);
+  const number = (value: number): string => oneDecimal[locale].format(value);
 
   function names(known: readonly string[], total = known.length, mostNamed = 3): string {
     const parts = known.slice(0, mostNamed);

@@ -2,7 +2,7 @@ import type { EventCard } from '@debei/core/schemas/event';
 import { whereInWords } from '@debei/core/where';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Tag } from '@/components/ui/Tag';
@@ -26,7 +26,13 @@ interface Props {
   children?: ReactNode;
 }
 
-export function EventRow({ event, underDay, atPlace, trailing, children }: Props) {
+export const EventRow = memo(function EventRow({
+  event,
+  underDay,
+  atPlace,
+  trailing,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const { isOnNow, when, venue, distance } = useCardWords(event, underDay ? 'heading' : undefined);
   const marks = [
@@ -58,6 +64,6 @@ export function EventRow({ event, underDay, atPlace, trailing, children }: Props
       )}
     </PictureRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ cancelled: { marginTop: space.xs } });

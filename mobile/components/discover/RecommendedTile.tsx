@@ -1,5 +1,6 @@
 import type { RecommendedCard } from '@debei/core/schemas/discover';
 import { dotted } from '@debei/core/text';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { openEvent } from '@/components/cards/openEvent';
@@ -25,7 +26,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function RecommendedTile({ event, onExplain, style }: Props) {
+export const RecommendedTile = memo(function RecommendedTile({ event, onExplain, style }: Props) {
   const { t } = useTranslation();
   const { day, when, venue, distance } = useCardWords(event, 'badge');
   const isDistanceTagged = event.reasons.includes('nearby');
@@ -58,7 +59,7 @@ export function RecommendedTile({ event, onExplain, style }: Props) {
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },

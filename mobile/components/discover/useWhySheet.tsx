@@ -1,5 +1,5 @@
 import type { RecommendedCard } from '@debei/core/schemas/discover';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { LazySheet } from '@/components/browse/LazySheet';
 
 interface Why {
@@ -13,7 +13,7 @@ export function useWhySheet(): Why {
   const [subject, setSubject] = useState<{ event?: RecommendedCard }>();
   const close = (): void => setSubject(undefined);
   return {
-    explain: (event) => setSubject({ event }),
+    explain: useCallback((event) => setSubject({ event }), []),
     personalise: () => setSubject({}),
     sheet: subject && (
       <LazySheet onClose={close}>

@@ -2,13 +2,14 @@ import type { PlaceCard } from '@debei/core/schemas/place';
 import { dotted } from '@debei/core/text';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PictureRow } from '@/components/cards/PictureRow';
 import { Whereabouts } from '@/components/cards/Whereabouts';
 import { Tag } from '@/components/ui/Tag';
 import { useFormat } from '@/hooks/useFormat';
 
-export function PlaceRow({ place }: { place: PlaceCard }) {
+export const PlaceRow = memo(function PlaceRow({ place }: { place: PlaceCard }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, type, town, address, distanceKm, eventCount: count } = place;
@@ -33,4 +34,4 @@ export function PlaceRow({ place }: { place: PlaceCard }) {
       />
     </PictureRow>
   );
-}
+});

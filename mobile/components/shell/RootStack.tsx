@@ -8,11 +8,16 @@ import { RouteGate } from './RouteGate';
 import { SignedInEffects } from './SignedInEffects';
 import { useGatekeeper } from './useGatekeeper';
 
+/** Apart from the stack, so that following the route does not render every screen's frame again. */
+function Gatekeeper() {
+  useGatekeeper();
+  return null;
+}
+
 export function RootStack() {
   const { scheme, colors } = useTheme();
   const user = useOptionalMe();
   const dark = scheme === 'dark';
-  useGatekeeper();
 
   // The window and the navigator both show through while screens slide.
   useEffect(() => void setBackgroundColorAsync(colors.ground), [colors.ground]);
@@ -33,6 +38,7 @@ export function RootStack() {
         screenLayout={({ route, children }) => <RouteGate route={route.name}>{children}</RouteGate>}
       />
       {user && <SignedInEffects key={user.id} />}
+      <Gatekeeper />
     </NavigationTheme>
   );
 }

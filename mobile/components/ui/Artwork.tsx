@@ -1,5 +1,5 @@
 import type { Category, PlaceType } from '@debei/core/vocabulary';
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { categoryMotifs, placeMotifs } from '@/theme/motifs';
@@ -17,7 +17,13 @@ type Props = ({ category: Category } | { placeType: PlaceType }) & {
 };
 
 /** The picture of an event or place: a gradient and an icon over a sun and hills. */
-export function Artwork({ seed, iconSize = 40, style, children, ...subject }: Props) {
+export const Artwork = memo(function Artwork({
+  seed,
+  iconSize = 40,
+  style,
+  children,
+  ...subject
+}: Props) {
   // Unique per picture: a browser paints nothing from a gradient of that id on a hidden screen.
   const skyId = `sky${useId().replace(/\W/g, '')}`;
   const { icon, gradient } =
@@ -84,7 +90,7 @@ export function Artwork({ seed, iconSize = 40, style, children, ...subject }: Pr
       {children}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
