@@ -61,6 +61,25 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // Metro moves whatever two screens import into the scripts that every first visit downloads.
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: [...tests, 'mobile/forms/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(zod|@hookform/resolvers|@debei/core/schemas)(/|$)|^@/forms/(?!resolverFor)',
+              allowTypeImports: true,
+              message: 'Go through forms/resolverFor, or zod lands in the first download.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   prettier,
 );
