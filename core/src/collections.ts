@@ -19,3 +19,8 @@ export const byId = <Item extends { id: string }>(items: readonly Item[]): Map<s
 /** Each value once, without null and undefined. */
 export const distinct = <Value>(values: Iterable<Value>): NonNullable<Value>[] =>
   [...new Set(values)].filter((value) => value !== null && value !== undefined);
+
+export const chunksOf = <Item>(items: readonly Item[], size: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );

@@ -1,5 +1,5 @@
 /** The month's grid, and what lies on each of its days. */
-import { addDays, dayOf, daysBetween, lastDayOf, mondayOf, type Day, type Timed } from '../time';
+import { addDays, daysBetween, daysCovered, mondayOf, type Day, type Timed } from '../time';
 
 /** In the order of an agenda. */
 export const SOURCES = ['own', 'friends', 'public'] as const;
@@ -29,13 +29,11 @@ export const daysOf = ({ from, to }: DayRange): Day[] =>
 /** Each day's agenda: the items that cover it, source by source and otherwise in their order. */
 export function agendas<Item extends Timed & { source: Source }>(
   items: readonly Item[],
-  { from, to }: DayRange,
+  range: DayRange,
 ): Map<Day, Item[]> {
-  const byDay = new Map(daysOf({ from, to }).map((day) => [day, [] as Item[]]));
+  const byDay = new Map(daysOf(range).map((day) => [day, [] as Item[]]));
   for (const item of SOURCES.flatMap((source) => items.filter((each) => each.source === source))) {
-    const [first, last] = [dayOf(item.startAt), lastDayOf(item)];
-    const covered = { from: first > from ? first : from, to: last < to ? last : to };
-    for (const day of daysOf(covered)) byDay.get(day)?.push(item);
+    for (const day of daysCovered(item)) byDay.get(day)?.push(item);
   }
   return byDay;
 }

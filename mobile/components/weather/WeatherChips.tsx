@@ -1,3 +1,4 @@
+import { chunksOf } from '@debei/core/collections';
 import { LIMITS } from '@debei/core/limits';
 import type { EventDate } from '@debei/core/schemas/weather';
 import { MINUTE, plus, toInstant } from '@debei/core/time';
@@ -35,11 +36,6 @@ function requestFor(events: readonly Listed[]): ChipRequest[] {
   return chips.sort((a, b) => dateKey(a).localeCompare(dateKey(b)));
 }
 
-const withinLimit = (page: readonly Listed[]): Listed[][] =>
-  Array.from({ length: Math.ceil(page.length / LIMITS.page) }, (_, index) =>
-    page.slice(index * LIMITS.page, (index + 1) * LIMITS.page),
-  );
-
 interface Props {
   /** As an infinite query holds them. */
   pages: readonly { items: readonly Listed[] }[] | undefined;
@@ -51,7 +47,7 @@ export function WeatherChips({ pages, children }: Props) {
   const now = toInstant(useNow(MINUTE));
   const { batches, requests } = useMemo(() => {
     const batches = (pages ?? [])
-      .flatMap(({ items }) => withinLimit(items))
+      .flatMap(({ items }) => chunksOf(items, LIMITS.page))
       .map((events) => ({ events, request: requestFor(events) }));
     const entries = batches.flatMap(({ request }) =>
       request.map((chip) => [dateKey(chip), request] as const),

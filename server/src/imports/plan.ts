@@ -1,3 +1,4 @@
+import { chunksOf } from '@debei/core/collections';
 import type { ImportLine } from '@debei/core/schemas/imports';
 import type { SavedChange } from '../events/changes';
 
@@ -13,7 +14,4 @@ export interface Plan {
 /** Few enough rows to serialise without holding up other requests. */
 const BATCH_SIZE = 500;
 
-export const batchesOf = <Item>(items: Item[]): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
+export const batchesOf = <Item>(items: Item[]): Item[][] => chunksOf(items, BATCH_SIZE);

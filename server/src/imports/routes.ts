@@ -1,5 +1,6 @@
 import { ERRORS } from '@debei/core/errors';
 import { LIMITS } from '@debei/core/limits';
+import { alphabetically } from '@debei/core/name-order';
 import { idParams as params } from '@debei/core/schemas/fields';
 import {
   importOptions,
@@ -60,7 +61,7 @@ export async function importRoutes(api: Api, ctx: Context): Promise<void> {
       schema: { summary: 'The sources imported from so far', response: { 200: importSources } },
     },
     async () => ({
-      items: (await ctx.stores.imported.sources()).sort(new Intl.Collator('de').compare),
+      items: (await ctx.stores.imported.sources()).sort(alphabetically),
       nextCursor: null,
     }),
   );
