@@ -1,1 +1,1 @@
-export { ChatListScreen as default } from '@/components/chat/ChatListScreen';
+export { ChatListScreen as default } from '@/components/chat/list/ChatListScreen';

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { api } from '@/api/base';
-import { splitAtLinks } from '@/components/chat/links';
-import { rowsOf } from '@/components/chat/rows';
+import { splitAtLinks } from '@/components/chat/messages/links';
+import { rowsOf } from '@/components/chat/messages/rows';
 import { pass } from '../support/time';
 import { ChatEmitter, jonas, mara, start } from './chatApp';
 

@@ -1,1 +1,1 @@
-export { InterestsScreen as default } from '@/components/profile/InterestsScreen';
+export { InterestsScreen as default } from '@/components/interests/InterestsScreen';

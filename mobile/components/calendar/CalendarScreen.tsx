@@ -2,7 +2,7 @@ import type { Day } from '@debei/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { ChatsButton } from '@/components/chat/ChatsButton';
+import { ChatsButton } from '@/components/chat/list/ChatsButton';
 import { CreateButton } from '@/components/discover/CreateButton';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';

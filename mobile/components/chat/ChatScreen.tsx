@@ -11,9 +11,9 @@ import { ChatFooter } from './ChatFooter';
 import { ChatHeader } from './ChatHeader';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Conversation } from './Conversation';
-import { MessageList } from './MessageList';
+import { MessageList } from './messages/MessageList';
+import { rowsOf } from './messages/rows';
 import { Outside } from './Outside';
-import { rowsOf } from './rows';
 import { useOutgoing } from './useOutgoing';
 
 export function ChatScreen({ eventId }: { eventId: string }) {

@@ -14,8 +14,8 @@ import { useErrorText } from '@/hooks/useErrorText';
 import { useMe } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
 import { ChatSkeleton } from './ChatSkeleton';
-import { MessageList } from './MessageList';
-import { rowsOf } from './rows';
+import { MessageList } from './messages/MessageList';
+import { rowsOf } from './messages/rows';
 import { useTranscript } from './useTranscript';
 
 interface Props {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BrowseHeader } from '@/components/browse/BrowseHeader';
 import { isNarrowed, useFilters } from '@/components/browse/useFilters';
 import { useNoResults } from '@/components/browse/useNoResults';
-import { ChatsButton } from '@/components/chat/ChatsButton';
+import { ChatsButton } from '@/components/chat/list/ChatsButton';
 import { useOrigin } from '@/components/location/useOrigin';
 import { Chip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';

@@ -1,9 +1,9 @@
 import type { RecommendedCard } from '@debei/core/schemas/discover';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { InterestsRow } from '@/components/interests/InterestsRow';
+import { PersonaliseSwitch } from '@/components/interests/PersonaliseSwitch';
 import { LocationSettings } from '@/components/location/LocationSettings';
-import { InterestsRow } from '@/components/profile/InterestsRow';
-import { PersonaliseSwitch } from '@/components/profile/PersonaliseSwitch';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Sheet } from '@/components/ui/Sheet';

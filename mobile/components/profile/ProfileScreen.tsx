@@ -9,6 +9,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useLegalPages } from '@/components/auth/useLegalPages';
 import { DeskLink } from '@/components/curator/DeskLink';
+import { InterestsRow } from '@/components/interests/InterestsRow';
+import { PersonaliseSwitch } from '@/components/interests/PersonaliseSwitch';
 import { LocationSettings } from '@/components/location/LocationSettings';
 import { NotificationSettings } from '@/components/notifications/NotificationSettings';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,13 +20,11 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useMe } from '@/hooks/useMe';
-import { AccountSection } from './AccountSection';
-import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { AccountSection } from './account/AccountSection';
+import { DeleteAccountSheet } from './account/DeleteAccountSheet';
+import { SignOutRow } from './account/SignOutRow';
 import { DisplaySettings } from './DisplaySettings';
 import { IdentityCard } from './IdentityCard';
-import { InterestsRow } from './InterestsRow';
-import { PersonaliseSwitch } from './PersonaliseSwitch';
-import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { InterestsPicker } from '@/components/profile/InterestsPicker';
-import { useTasteForm } from '@/components/profile/useTasteForm';
+import { InterestsPicker } from '@/components/interests/InterestsPicker';
+import { useTasteForm } from '@/components/interests/useTasteForm';
 import { StepFrame, type StepProps } from './StepFrame';
 
 export function InterestsStep(step: StepProps) {

@@ -1,8 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PersonaliseSwitch } from '@/components/interests/PersonaliseSwitch';
 import { LocationChoice } from '@/components/location/LocationChoice';
-import { PersonaliseSwitch } from '@/components/profile/PersonaliseSwitch';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useMe } from '@/hooks/useMe';
 import { useRoom } from '@/hooks/useRoom';

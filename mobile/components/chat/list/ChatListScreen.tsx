@@ -10,8 +10,8 @@ import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/theme/tokens';
+import { useUnsent } from '../useOutgoing';
 import { ChatRow } from './ChatRow';
-import { useUnsent } from './useOutgoing';
 
 /** For the rare message whose broadcast is lost. */
 const RECHECK_MS = 30_000;

@@ -16,8 +16,8 @@ import { useMe } from '@/hooks/useMe';
 import type { Formatters } from '@/locales/formatters';
 import { useAppSelector } from '@/store/hooks';
 import { radius, space } from '@/theme/tokens';
-import { selectDrafts } from './drafts';
-import { StatusMark } from './StatusMark';
+import { selectDrafts } from '../drafts';
+import { StatusMark } from '../messages/StatusMark';
 
 interface Props {
   chat: ChatSummary;
