@@ -75,6 +75,14 @@ test('moving the start keeps the length and the number of dates', () => {
   );
 });
 
+test('an end that was picked before its earlier start stays as picked', () => {
+  const endFirst = withEndTime(timing(at('06-01 19:00')), '17:00');
+  expect(withStartTime(withStartDay(endFirst, '2027-06-05'), '14:00')).toMatchObject({
+    startAt: at('06-05 14:00'),
+    endAt: at('06-05 17:00'),
+  });
+});
+
 test('all day covers the same whole days wherever it moves, and can be taken back', () => {
   fc.assert(
     fc.property(anySeries, anyDay, (series, day) => {

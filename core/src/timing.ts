@@ -11,6 +11,7 @@ import {
   MINUTE,
   msOf,
   plus,
+  plusLocalDays,
   timeOf,
   toInstant,
   type Day,
@@ -38,6 +39,9 @@ export function suggestedStart(now: Instant, day: Day = dayOf(now)): Instant {
   return toInstant(Math.max(nextHour, msOf(atLocal(day, EVENING))));
 }
 
+export const comingDays = (today: Day): Day[] =>
+  Array.from({ length: 7 }, (_, ahead) => addDays(today, ahead));
+
 export const weeksOf = (startAt: Instant, recurrenceUntil: Day | null): SeriesWeeks | null =>
   SERIES_WEEKS.find((weeks) => untilAfterWeeks(startAt, weeks) === recurrenceUntil) ?? null;
 
@@ -46,13 +50,20 @@ function wholeDays(first: Day, last: Day): Timed {
   return { startAt: from, endAt: to };
 }
 
+/** An end that is too early keeps its time of day, so that an earlier start can put it right. */
+function movedEnd({ startAt, endAt }: Timed, newStart: Instant): Instant | null {
+  if (!endAt) return null;
+  if (endAt > startAt) return plus(newStart, msOf(endAt) - msOf(startAt));
+  return plusLocalDays(endAt, daysBetween(dayOf(startAt), dayOf(newStart)));
+}
+
 /** Moves the event, which keeps its length, and a series its number of weeks. */
 function withStart(timing: Timing, startAt: Instant): Timing {
-  const { endAt, allDay, weeks } = timing;
+  const { allDay, weeks } = timing;
   const day = dayOf(startAt);
   const times = allDay
     ? wholeDays(day, addDays(lastDayOf(timing), daysBetween(dayOf(timing.startAt), day)))
-    : { startAt, endAt: endAt && plus(startAt, msOf(endAt) - msOf(timing.startAt)) };
+    : { startAt, endAt: movedEnd(timing, startAt) };
   const recurrenceUntil = weeks ? untilAfterWeeks(startAt, weeks) : timing.recurrenceUntil;
   return { ...timing, ...times, recurrenceUntil };
 }

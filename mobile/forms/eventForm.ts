@@ -1,5 +1,6 @@
+import type { Schedule } from '@debei/core/recurrence';
 import { eventFields, scheduleErrors } from '@debei/core/schemas/event-input';
-import { effectiveEnd, toInstant } from '@debei/core/time';
+import { effectiveEnd, toInstant, type Timed } from '@debei/core/time';
 import { SERIES_WEEKS } from '@debei/core/timing';
 import * as z from 'zod';
 
@@ -15,12 +16,21 @@ const draft = eventFields.extend({
     .pipe(eventFields.shape.link),
 });
 
-/** An event that is over may still be corrected, but not made. */
-export const eventForm = (isNew: boolean) =>
+const isOver = (timed: Timed): boolean => effectiveEnd(timed) <= toInstant(Date.now());
+
+type Planned = Timed & Pick<Schedule, 'recurrence'>;
+
+/** A past event may be corrected and a series may have begun, but nothing else lands in the past. */
+function landsInPast(event: Planned, stored?: Planned): boolean {
+  const stopsRepeating = stored?.recurrence === 'weekly' && event.recurrence === 'none';
+  return isOver(event) && (!stored || !isOver(stored) || stopsRepeating);
+}
+
+export const eventForm = (stored?: Planned) =>
   draft
     .superRefine((event, context) => {
-      const isOver = isNew && effectiveEnd(event) <= toInstant(Date.now());
-      const errors = scheduleErrors(event) ?? (isOver ? { startAt: 'in_the_past' } : {});
+      const errors =
+        scheduleErrors(event) ?? (landsInPast(event, stored) ? { startAt: 'in_the_past' } : {});
       for (const [field, message] of Object.entries(errors)) {
         context.addIssue({ code: 'custom', path: [field], message });
       }

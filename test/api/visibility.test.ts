@@ -17,7 +17,7 @@ const REVEALING_NOTHING = `
   GET /api/blocks, PUT /api/blocks/:id, DELETE /api/blocks/:id
   GET /api/groups, POST /api/groups, GET /api/groups/:id, PATCH /api/groups/:id
   DELETE /api/groups/:id, POST /api/groups/:id/members, DELETE /api/groups/:id/members/:userId
-  POST /api/events, GET /api/weather/preview
+  POST /api/events, GET /api/weather/preview, GET /api/weather/week
   GET /api/places, GET /api/places/pins, POST /api/places
   PATCH /api/places/:id, DELETE /api/places/:id
   POST /api/imports, GET /api/imports/sources, GET /api/imports/:id, POST /api/imports/:id/confirm

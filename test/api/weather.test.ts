@@ -27,6 +27,8 @@ describeApi(
     const chips = (dates: string[]) => mara.get(`/weather/chips?dates=${dates.join()}`);
     const preview = (fields = {}, as = mara) =>
       as.get(`/weather/preview?${new URLSearchParams({ ...SAARBRUECKEN, ...EVENING, ...fields })}`);
+    const week = (fields = {}, as = mara) =>
+      as.get(`/weather/week?${new URLSearchParams({ ...SAARBRUECKEN, time: '19:00', ...fields })}`);
 
     test('a card has the start, the hours, one hint and the credit', async () => {
       expect(await card(await anEvent())).toEqual({
@@ -37,6 +39,7 @@ describeApi(
         code: 2,
         isDay: true,
         fetchedAt: START,
+        validForMs: HOUR,
         hours: [
           { at: at('2027-06-02 20:00'), tempC: 17, precipProb: 10, code: 2, isDay: true },
           { at: at('2027-06-02 21:00'), tempC: 16, precipProb: 25, code: 3, isDay: true },
@@ -142,7 +145,7 @@ describeApi(
       await card(await anEvent());
       server.clock.advance(40 * MINUTE);
       const earlier = await anEvent({ startAt: at('2027-06-02 19:00') });
-      expect((await card(earlier)).fetchedAt).toBe(START);
+      expect(await card(earlier)).toMatchObject({ fetchedAt: START, validForMs: 20 * MINUTE });
     });
 
     test('a job prunes expired snapshots and keeps the others', async () => {
@@ -205,10 +208,24 @@ describeApi(
       await expect(preview(input)).rejects.toMatchObject({ status: 400, fields });
     });
 
+    test('a week keeps its time of day over a clock change, and costs one request', async () => {
+      server.clock.set(at('2027-10-29 20:00'));
+      const { items } = await week({}, await server.member('Lea'));
+      expect(items.map(({ eventKey }) => eventKey.slice(-5)).join(' ')).toBe(
+        '30T17 31T18 01T18 02T18 03T18 04T18',
+      );
+      expect(server.weather.requests).toBe(1);
+    });
+
+    test.each([{ lat: 40.7 }, { time: '25:00' }])('refuses a week for %j', async (input) => {
+      await expect(week(input)).rejects.toMatchObject({ code: 'invalid_input' });
+    });
+
     test('bounds the previews of each member', async () => {
       for (let step = 0; step < PREVIEW_RATE.points; step++)
         await preview({ lng: 6.8 + step / 100 });
-      await expect(preview(MERZIG)).rejects.toMatchObject({ code: 'too_many_previews' });
+      for (const ask of [preview, week])
+        await expect(ask(MERZIG)).rejects.toMatchObject({ code: 'too_many_previews' });
       expect(server.weather.requests).toBe(PREVIEW_RATE.points);
       expect((await preview(MERZIG, await server.member('Lea'))).status).toBe('ok');
     });

@@ -41,7 +41,9 @@ test('acceptance 5: the weather card comes and goes with the place', async ({ se
   await field(page, 'Title').fill('Dancing');
   await expect(forecast(page)).toBeHidden();
   await pickVenue(page, 'Alte Werft');
-  await expect(forecast(page)).toContainText('°');
+  await button(page, 'Thursday, Sunny, 21°').click();
+  await expect(forecast(page)).toContainText('21°');
+  await button(page, /^Tomorrow, Partly cloudy/).click();
   await saveEvent(page);
   await expect(shown(page, 'Alte Werft, Saarbrücken')).toBeVisible();
   await expect(forecast(page)).toContainText('°');

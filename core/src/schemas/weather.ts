@@ -16,11 +16,14 @@ export type Conditions = z.infer<typeof conditions>;
 const weatherHour = conditions.extend({ at: instant });
 export type WeatherHour = z.infer<typeof weatherHour>;
 
-const headline = conditions.extend({
+export const headline = conditions.extend({
   /** The place and hour that this is for, so that a client can tell it from an earlier one's. */
   eventKey: z.string(),
   fetchedAt: instant,
+  /** How much longer it may be shown. A duration, because a client's clock may be off. */
+  validForMs: z.int(),
 });
+export type Headline = z.infer<typeof headline>;
 
 const eventForecast = headline.extend({
   status: z.literal('ok'),
@@ -57,11 +60,18 @@ export const chipsQuery = z.object({
 });
 
 const writtenNumber = z.string().trim().min(1, 'required').transform(Number);
+const writtenPosition = z.object({
+  lat: writtenNumber.pipe(latitude),
+  lng: writtenNumber.pipe(longitude),
+});
 
-export const previewQuery = z
-  .object({
-    lat: writtenNumber.pipe(latitude),
-    lng: writtenNumber.pipe(longitude),
+export const weekQuery = writtenPosition.extend({
+  time: z.iso.time({ precision: -1 }).describe('HH:mm in Saarland'),
+});
+export type WeekQuery = z.infer<typeof weekQuery>;
+
+export const previewQuery = writtenPosition
+  .extend({
     startAt: instant,
     endAt: instant.nullable().default(null),
     allDay: z.stringbool().default(false),

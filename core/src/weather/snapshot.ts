@@ -1,6 +1,6 @@
 /** A snapshot is the forecast for one square kilometre or so and one hour. Events share it. */
 import type { Position } from '../distance';
-import { HOUR, plus, SECOND, type Instant } from '../time';
+import { HOUR, msOf, SECOND, type Instant } from '../time';
 import { headlineHour, type Start } from './coverage';
 
 export const SNAPSHOT_LIFE = HOUR;
@@ -27,7 +27,8 @@ export const snapshotKey = (position: Position, hour: Instant): string =>
 export const headlineKey = (position: Position, start: Start): string =>
   snapshotKey(position, headlineHour(start));
 
-export const expiryOf = ({ fetchedAt }: Fetched): Instant => plus(fetchedAt, SNAPSHOT_LIFE);
+export const lifeLeft = ({ fetchedAt }: Fetched, now: Instant): number =>
+  msOf(fetchedAt) + SNAPSHOT_LIFE - msOf(now);
 
 export const older = <Item extends Fetched>(a: Item, b: Item): Item =>
   b.fetchedAt < a.fetchedAt ? b : a;

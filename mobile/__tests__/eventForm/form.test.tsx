@@ -158,6 +158,27 @@ test('an edit sends only what changed, and a refetch leaves the typing alone', a
   expect(sent(UPDATE)).toEqual([{ description: 'Bring cash' }]);
 });
 
+test.each([
+  ['a coming event cannot be moved into the past', '2027-06-03T05:00:00.000Z', 0],
+  ['a past event can be corrected', '2027-05-30T05:00:00.000Z', 1],
+])('%s', async (_, startAt, saves) => {
+  const { sent } = await open(EDIT, { [READ]: mine({ startAt, endAt: null }) });
+  await press('Today');
+  expect(screen.queryAllByText('Must not be in the past')).toHaveLength(1 - saves);
+  await press('Save');
+  expect(sent(UPDATE)).toHaveLength(saves);
+});
+
+test('a series that has begun needs a coming day to become a single event', async () => {
+  const series = mine({ startAt: '2027-05-20T17:00:00.000Z', endAt: null, recurrence: 'weekly' });
+  const { sent } = await open(EDIT, { [READ]: series });
+  await press('Weekly', 'checkbox');
+  expect(screen.getByText('Must not be in the past')).toBeOnTheScreen();
+  await press('Thursday');
+  await press('Save');
+  expect(sent(UPDATE)).toEqual([{ recurrence: 'none', startAt: '2027-06-03T17:00:00.000Z' }]);
+});
+
 test.each([{ canEdit: false }, { status: 'cancelled' }])('%j has no form', async (fields) => {
   await open(EDIT, { [READ]: mine(fields) });
   expect(screen.getByText('This event can’t be edited')).toBeOnTheScreen();

@@ -103,15 +103,22 @@ describe('the weather card', () => {
     expect(server.requestsTo(CARD)).toHaveLength(3);
   });
 
-  test('renews a forecast when it is an hour old', async () => {
-    const { server } = await show(card(), aForecast({ fetchedAt: plus(NOW, -59 * MINUTE) }));
-    server.routes[CARD] = () => aForecast({ tempC: 5 });
-    await pass(59 * SECOND);
-    expect(screen.getByText('As of 16:41')).toBeOnTheScreen();
-    await pass(2 * SECOND);
-    expect(screen.getByText('5°')).toBeOnTheScreen();
-    expect(server.requestsTo(CARD)).toHaveLength(2);
-  });
+  test.each([0, 10, 180, -180])(
+    "renews a forecast when it is an hour old, with the phone's clock %i minutes ahead",
+    async (minutes) => {
+      jest.setSystemTime(new Date(plus(NOW, minutes * MINUTE)));
+      const aged = { fetchedAt: plus(NOW, -59 * MINUTE), validForMs: MINUTE };
+      const { server } = await show(card(), aForecast(aged));
+      server.routes[CARD] = aForecast({ tempC: 5, fetchedAt: plus(NOW, MINUTE) });
+      await pass(59 * SECOND);
+      expect(screen.getByText('As of 16:41')).toBeOnTheScreen();
+      for (const wait of [2 * SECOND, 5 * MINUTE]) {
+        await pass(wait);
+        expect(screen.getByText('5°')).toBeOnTheScreen();
+      }
+      expect(server.requestsTo(CARD)).toHaveLength(2);
+    },
+  );
 
   test('offline, shows the kept forecast only within its hour', async () => {
     const { server, services } = await show(card());

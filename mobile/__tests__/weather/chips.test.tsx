@@ -70,6 +70,14 @@ test('a chip outside a list asks for itself', async () => {
   expect(server.requestsTo(CHIPS)).toMatchObject([{ query: { dates: 'a0:2027-01-09' } }]);
 });
 
+test("a phone's clock that is hours ahead neither hides chips nor repeats requests", async () => {
+  jest.setSystemTime(new Date(plus(NOW, 3 * HOUR)));
+  const { sizesAsked } = await show(list([aPage('a', 3)]), page([aForecast({ fetchedAt: NOW })]));
+  await pass(5 * MINUTE);
+  expect(shownChips()).toHaveLength(3);
+  expect(sizesAsked()).toEqual([3]);
+});
+
 test('a moved event loses its chip at once, while its neighbours keep theirs', async () => {
   const [first, ...others] = aPage('a', 3).items;
   const { sizesAsked } = await show(list([page([first, ...others])]));

@@ -1,4 +1,4 @@
-import { atLocal } from '@debei/core/time';
+import { atLocal, HOUR } from '@debei/core/time';
 
 export const NOW = atLocal('2027-01-07', '17:40');
 export const saturday = (time) => atLocal('2027-01-09', time);
@@ -19,6 +19,7 @@ export const aForecast = (fields = {}) => ({
   code: 2,
   isDay: false,
   fetchedAt: new Date().toISOString(),
+  validForMs: HOUR,
   hours: [
     { at: saturday('20:00'), tempC: 3.2, precipProb: 10, code: 2, isDay: false },
     { at: saturday('21:00'), tempC: -1.6, precipProb: null, code: 3, isDay: false },

@@ -1,30 +1,43 @@
-import { addDays, type Day } from '@debei/core/time';
+import type { Position } from '@debei/core/distance';
+import { dayOf, type Day } from '@debei/core/time';
+import { comingDays } from '@debei/core/timing';
+import type { Start } from '@debei/core/weather/coverage';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { degreesText, skyIcon, spokenText } from '@/components/weather/presentation';
+import { useWeekForecast } from '@/components/weather/useWeekForecast';
 import { useFormat } from '@/hooks/useFormat';
 
 interface Props {
-  value: Day;
+  start: Start;
+  position: Position | null;
   onChange: (day: Day) => void;
 }
 
-/** The coming week, a tap a day. */
-export function DayChips({ value, onChange }: Props) {
+/** The coming week, a tap a day. Once there is a place, each day shows its weather. */
+export function DayChips({ start, position, onChange }: Props) {
   const { t } = useTranslation();
-  const { today, weekday } = useFormat();
-  const days = Array.from({ length: 7 }, (_, ahead) => addDays(today, ahead));
+  const { today, weekday, shortWeekday } = useFormat();
+  const forecastOn = useWeekForecast(position, start);
   const nearNames = [t('common.today'), t('common.tomorrow')];
   return (
     <ChipRow role="group" aria-label={t('eventForm.comingDays')}>
-      {days.map((day, ahead) => (
-        <Chip
-          key={day}
-          label={nearNames[ahead] ?? weekday(day)}
-          selected={day === value}
-          onPress={() => onChange(day)}
-        />
-      ))}
+      {comingDays(today).map((day, ahead) => {
+        const name = nearNames[ahead] ?? weekday(day);
+        const shortName = nearNames[ahead] ?? shortWeekday(day);
+        const forecast = forecastOn(day);
+        return (
+          <Chip
+            key={day}
+            icon={forecast && skyIcon(forecast)}
+            label={forecast ? `${shortName} ${degreesText(forecast)}` : name}
+            aria-label={forecast && `${name}, ${spokenText(t, forecast)}`}
+            selected={day === dayOf(start.startAt)}
+            onPress={() => onChange(day)}
+          />
+        );
+      })}
     </ChipRow>
   );
 }

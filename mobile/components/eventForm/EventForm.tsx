@@ -20,6 +20,7 @@ import { TitleField } from './TitleField';
 import { useDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSave } from './useSave';
+import { useWhere } from './useWhere';
 import { WhenFields } from './WhenFields';
 import { WhereField } from './WhereField';
 import { WhoFields } from './WhoFields';
@@ -41,13 +42,14 @@ export function EventForm({ initial, event }: Props) {
   const isPublic = initial.visibility === 'public';
   const form = useForm<Draft, unknown, EventInput>({
     defaultValues: initial,
-    resolver: resolverFor((schemas) => schemas.eventForm(isNew)),
+    resolver: resolverFor((schemas) => schemas.eventForm(event)),
   });
   const {
     control,
     formState: { isDirty, dirtyFields },
   } = form;
   const parts = useDraft(form);
+  const where = useWhere(parts.draft, event?.place);
   const { save, isBusy, savedId } = useSave({
     form,
     initial,
@@ -93,8 +95,8 @@ export function EventForm({ initial, event }: Props) {
       {event?.recurrence === 'weekly' && <Banner message={t('eventForm.wholeSeries')} />}
       <TitleField control={control} draft={parts.draft} autoFocus={!initial.title} />
       <CategoryChips {...parts} />
-      <WhenFields {...parts} isNew={isNew} />
-      <WhereField {...parts} event={event} />
+      <WhenFields {...parts} isNew={isNew} position={where.position} />
+      <WhereField {...parts} where={where} />
       {!isPublic && <WhoFields {...parts} event={event} />}
       <FormTextField
         control={control}

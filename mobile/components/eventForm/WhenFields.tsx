@@ -1,3 +1,4 @@
+import type { Position } from '@debei/core/distance';
 import { dayOf, lastDayOf, timeOf, type Day, type Timed } from '@debei/core/time';
 import {
   asAllDay,
@@ -7,8 +8,8 @@ import {
   withStartDay,
   withStartTime,
 } from '@debei/core/timing';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +24,12 @@ import { DayChips } from './DayChips';
 import { SeriesFields } from './SeriesFields';
 import type { DraftProps } from './useDraft';
 
-export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean }) {
+interface Props extends DraftProps {
+  isNew: boolean;
+  position: Position | null;
+}
+
+export function WhenFields({ isNew, position, ...parts }: Props) {
   const { t } = useTranslation();
   const { today } = useFormat();
   const [timed, setTimed] = useState<Timed | null>(null);
@@ -44,7 +50,7 @@ export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean })
         label={t(isWeekly ? 'eventForm.firstStart' : 'eventForm.start')}
         error={errorOf('startAt')}
       >
-        {(isNew || !isWeekly) && <DayChips value={dayOf(startAt)} onChange={moveTo} />}
+        {(isNew || !isWeekly) && <DayChips start={draft} position={position} onChange={moveTo} />}
         <View style={styles.pair}>
           <DateField
             label={t('eventForm.startDate')}
@@ -97,7 +103,7 @@ export function WhenFields({ isNew, ...parts }: DraftProps & { isNew: boolean })
       <ChipRow wrap>
         <Chip
           role="checkbox"
-          icon={Sun}
+          icon={CalendarRange}
           label={t('common.allDay')}
           selected={allDay}
           onPress={toggleAllDay}

@@ -1,16 +1,15 @@
 import { locateAddress } from '@debei/core/region/address';
 import { TOWNS, type Town } from '@debei/core/region/towns';
-import type { EventDetail } from '@debei/core/schemas/event';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TownSheet } from '@/components/location/TownSheet';
 import { Banner } from '@/components/ui/Banner';
 import { SelectField } from '@/components/ui/SelectField';
 import { WeatherPreview } from '@/components/weather/WeatherPreview';
 import type { DraftProps } from './useDraft';
-import { useVenue } from './useVenue';
+import type { Where } from './useWhere';
 import { WhereSheet } from './WhereSheet';
 
 const inTown = (address: string, { name }: Town): string => `${address}, ${name}`;
@@ -20,18 +19,12 @@ const lacksTown = (address: string): boolean =>
   TOWNS.some((town) => locateAddress(inTown(address, town), []));
 
 /** The place, what was understood of it, and the forecast there. */
-export function WhereField({
-  draft,
-  change,
-  errorOf,
-  event,
-}: DraftProps & { event?: EventDetail }) {
+export function WhereField({ draft, change, errorOf, where }: DraftProps & { where: Where }) {
   const { t } = useTranslation();
-  const { placeId, freeAddress, startAt, endAt, allDay } = draft;
-  const { place, name, remember } = useVenue(placeId, event?.place);
+  const { freeAddress, startAt, endAt, allDay } = draft;
+  const { place, name, remember, located, position } = where;
   const [sheet, setSheet] = useState<'search' | 'towns' | null>(null);
   const [search, setSearch] = useState(freeAddress ?? '');
-  const located = useMemo(() => locateAddress(freeAddress ?? '', []), [freeAddress]);
 
   function choose(venueId: string | null, address: string | null): void {
     change({ placeId: venueId, freeAddress: address });
@@ -66,7 +59,7 @@ export function WhereField({
             : { message: t('eventForm.place.elsewhere') })}
         />
       ) : null}
-      <WeatherPreview position={place ?? located} {...{ startAt, endAt, allDay }} />
+      <WeatherPreview {...{ position, startAt, endAt, allDay }} />
       {sheet === 'search' && (
         <WhereSheet
           search={search}

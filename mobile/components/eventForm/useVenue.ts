@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetPlaceQuery } from '@/api/places';
 
-interface Venue {
+export interface Venue {
   place?: Place;
   /** What the field says, also while the place is not known. */
   name: string | null;

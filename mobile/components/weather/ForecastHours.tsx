@@ -60,6 +60,6 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     borderRadius: radius.chip,
     backgroundColor: colors.ground,
   },
-  threeInARow: { minWidth: '30%' },
+  threeInARow: { minWidth: '30%', maxWidth: '32.5%' },
   reading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

@@ -1,4 +1,3 @@
-import { expiryOf } from '@debei/core/weather/snapshot';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,10 +32,10 @@ function Reading({ style, ...event }: Props) {
   // The last reply bridges a change of the list. Matching by place and hour makes that safe.
   const { forecast } = weatherApi.endpoints.weatherChips.useQueryState(request ?? skipToken, {
     selectFromResult: ({ data }) => ({
-      forecast: data?.items.find(({ eventKey }) => eventKey === key),
+      forecast: data?.find(({ eventKey }) => eventKey === key),
     }),
   });
-  const hasExpired = useIsPast(forecast ? expiryOf(forecast) : null);
+  const hasExpired = useIsPast(forecast?.expiresAt ?? null);
   if (!forecast || hasExpired) return null;
   return (
     <View accessible role="img" aria-label={spokenText(t, forecast)} style={style}>

@@ -1,18 +1,18 @@
 import { chunksOf } from '@debei/core/collections';
 import { LIMITS } from '@debei/core/limits';
 import type { EventDate } from '@debei/core/schemas/weather';
-import { MINUTE, plus, toInstant } from '@debei/core/time';
+import { MINUTE, toInstant } from '@debei/core/time';
 import {
   forecastPosition,
   isInForecastWindow,
   type Start,
   type Venue,
 } from '@debei/core/weather/coverage';
-import { expiryOf, headlineKey, older } from '@debei/core/weather/snapshot';
+import { headlineKey } from '@debei/core/weather/snapshot';
 import { createContext, useMemo, type ReactNode } from 'react';
 import { dateKey, useWeatherChipsQuery, type ChipRequest } from '@/api/weather';
 import { useNow } from '@/hooks/useNow';
-import { useRefetchAt } from './useRefetchAt';
+import { useFreshForecasts } from './useFreshForecasts';
 
 export type ChipEvent = EventDate & Start & Venue;
 /** An item of the calendar, or an event's card. */
@@ -69,10 +69,6 @@ export function WeatherChips({ pages, children }: Props) {
 }
 
 function KeptFresh({ request }: { request: ChipRequest[] }) {
-  const { currentData, refetch } = useWeatherChipsQuery(request);
-  const expiry = currentData?.items.length ? expiryOf(currentData.items.reduce(older)) : null;
-  useRefetchAt(expiry, refetch);
-  // Where the phone's clock is a little ahead, the first try brings the same snapshots again.
-  useRefetchAt(expiry && plus(expiry, MINUTE), refetch);
+  useFreshForecasts(useWeatherChipsQuery(request));
   return null;
 }

@@ -1,7 +1,7 @@
-import type { EventForecast, EventWeather } from '@debei/core/schemas/weather';
 import { SECOND, toInstant } from '@debei/core/time';
 import type { Outing } from '@debei/core/weather/coverage';
-import { expiryOf, headlineKey, REST_AFTER_FAILURE } from '@debei/core/weather/snapshot';
+import { headlineKey, REST_AFTER_FAILURE } from '@debei/core/weather/snapshot';
+import type { WeatherReply } from '@/api/weather';
 import { useIsPast } from '@/hooks/useIsPast';
 import { useRefetchAt } from './useRefetchAt';
 
@@ -9,14 +9,14 @@ import { useRefetchAt } from './useRefetchAt';
 const RETRY_AFTER = REST_AFTER_FAILURE + 5 * SECOND;
 
 export interface WeatherQuery {
-  currentData?: EventWeather;
+  currentData?: WeatherReply;
   error?: unknown;
   isFetching: boolean;
   startedTimeStamp?: number;
   refetch: () => unknown;
 }
 
-type ForecastState = EventForecast | { status: 'loading' | 'unavailable' | 'hidden' };
+type ForecastState = WeatherReply | { status: 'loading' };
 
 function judge(query: WeatherQuery, outing: Outing, hasExpired: boolean): ForecastState {
   const { currentData: reply, error, isFetching } = query;
@@ -29,7 +29,7 @@ function judge(query: WeatherQuery, outing: Outing, hasExpired: boolean): Foreca
 /** What may be shown: nothing that is over an hour old or for another place. Renews itself. */
 export function useForecastState(query: WeatherQuery, outing: Outing): ForecastState {
   const { currentData: reply, startedTimeStamp: askedAt, refetch } = query;
-  const expiry = reply?.status === 'ok' ? expiryOf(reply) : null;
+  const expiry = reply?.status === 'ok' ? reply.expiresAt : null;
   const state = judge(query, outing, useIsPast(expiry));
   const hasFailed = state.status === 'unavailable' && askedAt !== undefined;
   useRefetchAt(expiry, refetch);

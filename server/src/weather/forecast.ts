@@ -1,4 +1,9 @@
-import type { EventForecast, EventWeather, WeatherHour } from '@debei/core/schemas/weather';
+import type {
+  EventForecast,
+  EventWeather,
+  Headline,
+  WeatherHour,
+} from '@debei/core/schemas/weather';
 import {
   headlineHour,
   isInForecastWindow,
@@ -8,11 +13,10 @@ import {
 } from '@debei/core/weather/coverage';
 import { isDaylight } from '@debei/core/weather/daylight';
 import { hintFor } from '@debei/core/weather/hint';
-import { older } from '@debei/core/weather/snapshot';
+import { lifeLeft, older } from '@debei/core/weather/snapshot';
 import type { Context } from '../context';
 import type { AppSettings } from '../settings';
 import type { Snapshots } from './snapshots';
-import type { WeatherSnapshot } from './tables';
 
 export interface WeatherContext extends Context {
   snapshots: Snapshots;
@@ -25,10 +29,7 @@ function creditFrom(settings: AppSettings): EventForecast['credit'] {
 }
 
 /** The one hour that a chip shows. If it must be fetched, the card's other hours come along. */
-export async function headlineFor(
-  ctx: WeatherContext,
-  outing: Outing,
-): Promise<(WeatherSnapshot & { isDay: boolean }) | null> {
+export async function headlineFor(ctx: WeatherContext, outing: Outing): Promise<Headline | null> {
   const { snapshots, clock } = ctx;
   if (!isInForecastWindow(outing, clock.now())) return null;
   const at = headlineHour(outing);
@@ -36,7 +37,12 @@ export async function headlineFor(
   const [snapshot] = stored
     ? [stored]
     : await Promise.all([at, ...watchedHours(outing)].map((hour) => snapshots.get(outing, hour)));
-  return snapshot ? { isDay: isDaylight(outing, at), ...snapshot } : null;
+  if (!snapshot) return null;
+  return {
+    isDay: isDaylight(outing, at),
+    validForMs: lifeLeft(snapshot, clock.now()),
+    ...snapshot,
+  };
 }
 
 /** The headline's hour decides whether there is a forecast. Other hours that lack one are left out. */
@@ -55,10 +61,12 @@ export async function forecastFor(ctx: WeatherContext, outing: Outing): Promise<
 
   const shown = shownAmong(watched, outing);
   const { at, ...conditions } = headline;
+  const oldest = known.reduce(older);
   return {
     status: 'ok',
     ...conditions,
-    fetchedAt: known.reduce(older).fetchedAt,
+    fetchedAt: oldest.fetchedAt,
+    validForMs: lifeLeft(oldest, ctx.clock.now()),
     hours: known
       .filter((hour) => shown.includes(hour.at))
       .map(({ eventKey, fetchedAt, ...hour }): WeatherHour => hour),

@@ -1,10 +1,17 @@
 import { dateQuery } from '@debei/core/schemas/event';
 import { idParams, pageOf } from '@debei/core/schemas/fields';
-import { chipForecast, chipsQuery, eventWeather, previewQuery } from '@debei/core/schemas/weather';
+import {
+  chipForecast,
+  chipsQuery,
+  eventWeather,
+  headline,
+  previewQuery,
+  weekQuery,
+} from '@debei/core/schemas/weather';
 import type { Api } from '../http/api';
 import { spend } from '../rate-limit';
 import type { WeatherContext } from './forecast';
-import { getEventWeather, listChips, previewWeather } from './service';
+import { getEventWeather, listChips, previewWeather, previewWeek } from './service';
 
 /** Any position can be previewed, so each preview may cost a request to the forecast server. */
 export const PREVIEW_RATE = { points: 30, seconds: 60 };
@@ -52,6 +59,21 @@ export function weatherRoutes(api: Api, ctx: WeatherContext): void {
     async ({ viewer, query }) => {
       await spend(previews, viewer.id, 'too_many_previews');
       return previewWeather(ctx, query);
+    },
+  );
+
+  api.get(
+    '/weather/week',
+    {
+      schema: {
+        summary: 'The forecasts for a place at one time of day, today and on the next six days',
+        querystring: weekQuery,
+        response: { 200: pageOf(headline) },
+      },
+    },
+    async ({ viewer, query }) => {
+      await spend(previews, viewer.id, 'too_many_previews');
+      return { items: await previewWeek(ctx, query), nextCursor: null };
     },
   );
 }

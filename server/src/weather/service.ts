@@ -1,8 +1,16 @@
 import { byId, distinct } from '@debei/core/collections';
+import type { Position } from '@debei/core/distance';
 import { defaultOccurrence, occurrenceOn, type Occurrence } from '@debei/core/recurrence';
 import { isFarFromRegion } from '@debei/core/region/towns';
-import type { ChipForecast, EventDate, EventWeather } from '@debei/core/schemas/weather';
-import type { Day } from '@debei/core/time';
+import type {
+  ChipForecast,
+  EventDate,
+  EventWeather,
+  Headline,
+  WeekQuery,
+} from '@debei/core/schemas/weather';
+import { atLocal, dayOf, type Day } from '@debei/core/time';
+import { comingDays } from '@debei/core/timing';
 import { forecastPosition, type Outing } from '@debei/core/weather/coverage';
 import { openEvent, visibleAmong, type Actor } from '../events/access';
 import type { EventRow } from '../events/tables';
@@ -53,8 +61,24 @@ export async function listChips(
   return (await Promise.all(chips)).flat();
 }
 
+function requireRegional(position: Position): void {
+  if (isFarFromRegion(position)) throw invalidInput({ lat: 'outside_region' });
+}
+
 /** For an event that is not saved yet. */
 export async function previewWeather(ctx: WeatherContext, outing: Outing): Promise<EventWeather> {
-  if (isFarFromRegion(outing)) throw invalidInput({ lat: 'outside_region' });
+  requireRegional(outing);
   return forecastFor(ctx, outing);
+}
+
+/** Days without a forecast are left out. */
+export async function previewWeek(
+  ctx: WeatherContext,
+  { time, ...position }: WeekQuery,
+): Promise<Headline[]> {
+  requireRegional(position);
+  const days = comingDays(dayOf(ctx.clock.now())).map((day) =>
+    headlineFor(ctx, { ...position, startAt: atLocal(day, time), endAt: null }),
+  );
+  return (await Promise.all(days)).filter((day) => day !== null);
 }

@@ -1,0 +1,24 @@
+import type { Position } from '@debei/core/distance';
+import type { Conditions } from '@debei/core/schemas/weather';
+import { atLocal, timeOf, type Day } from '@debei/core/time';
+import { headlineHour, type Start } from '@debei/core/weather/coverage';
+import { roundPosition, snapshotKey } from '@debei/core/weather/snapshot';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useWeatherWeekQuery } from '@/api/weather';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useFreshForecasts } from './useFreshForecasts';
+
+/** What the weather would be if the start were moved to another of the coming days. */
+export function useWeekForecast(
+  position: Position | null,
+  start: Start,
+): (day: Day) => Conditions | undefined {
+  const time = useDebounced(timeOf(headlineHour(start)));
+  const forecasts = useFreshForecasts(
+    useWeatherWeekQuery(position ? { ...roundPosition(position), time } : skipToken),
+  );
+  return (day) => {
+    const key = position && snapshotKey(position, atLocal(day, time));
+    return forecasts.find(({ eventKey }) => eventKey === key);
+  };
+}
