@@ -1,5 +1,6 @@
 import type { accountStores } from '@debei/server/accounts/stores';
 import { catalogueVersion } from './catalogue';
+import { friendIdsIn } from './friends';
 import type { MemoryDb } from './memory-db';
 
 export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStores> {
@@ -38,6 +39,9 @@ export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStor
             sessionId,
             tokenHash,
             catalogueVersion: catalogueVersion(db),
+            // A transaction under way may yet be undone, so only `rsvps.news` can tell.
+            hasNews: true,
+            friendIds: friendIdsIn(db, userId),
           })),
         ),
       idsOfUsers: async (userId) => sessions.find({ userId }).map(({ id }) => id),

@@ -38,7 +38,7 @@ export async function exportAccount(
     ),
     sessions: await rows('sessions', 'userId', ['createdAt']),
     devices: await rows('devices', 'userId', ['platform']),
-    friends: (await listFriends(ctx, id)).map(({ username, displayName }) => ({
+    friends: (await listFriends(ctx, { id })).map(({ username, displayName }) => ({
       username,
       displayName,
     })),

@@ -1,9 +1,11 @@
 import type { Instant } from '@debei/core/time';
 import { sql } from 'kysely';
 import pg from 'pg';
+import { hasNews } from '../answers/stores';
 import { compiledOnce } from '../db/compiled-once';
 import type { Database, Db } from '../db/database';
 import { anyOf, insertRows } from '../db/sql';
+import { selectFriendIds } from '../friends/stores';
 import type {
   AvatarRow,
   PersonRow,
@@ -87,7 +89,7 @@ export const accountStores = (db: Db) => ({
     add: (sessions: readonly SessionRow[]): Promise<void> => insertRows(db, 'sessions', sessions),
 
     /** All that a request needs to know before it starts, in one query. */
-    viewers: compiledOnce(db, (tokenHashes: readonly string[]) =>
+    viewers: compiledOnce(db, (tokenHashes: readonly string[], mark: string | null) =>
       db
         .selectFrom('sessions')
         .innerJoin('users', 'users.id', 'sessions.userId')
@@ -108,6 +110,12 @@ export const accountStores = (db: Db) => ({
             .$notNull()
             .as('catalogueVersion'),
         )
+        .select([
+          hasNews(mark).as('hasNews'),
+          sql<string[]>`to_json(array${selectFriendIds(db, sql.ref<string>('users.id'))})`.as(
+            'friendIds',
+          ),
+        ])
         .where('tokenHash', '=', anyOf(tokenHashes)),
     ),
 

@@ -1,5 +1,6 @@
-import { groupBy } from '@debei/core/collections';
+import { distinct, groupBy } from '@debei/core/collections';
 import { LRUCache } from 'lru-cache';
+import { batched } from '../db/batched';
 import type { Stores } from '../stores';
 import { MemberNumbers, NOBODY, rollOf, type Roll } from './rolls';
 
@@ -8,6 +9,11 @@ const CAPACITY = 3_000_000;
 const ENTRY_SIZE = 25;
 
 type Reading = Promise<ReadonlyMap<string, Roll>>;
+
+const readAnswers = batched(async (stores, lists: readonly (readonly string[])[]) => {
+  const rows = await stores.rsvps.byEvent(lists.flat());
+  return new Map(rows.map(({ eventId, rsvps }) => [eventId, rsvps]));
+});
 
 /** Keeps events' answers until it is told that they have changed. */
 export class RollCache {
@@ -31,7 +37,7 @@ export class RollCache {
       else rolls.set(id, kept);
     }
     if (missing.length > 0) {
-      const reading = this.startReading(missing);
+      const reading = this.startReading(distinct(missing));
       for (const id of missing) awaited.set(id, reading);
     }
     for (const [reading, entries] of groupBy(awaited, ([, itsReading]) => itsReading)) {
@@ -47,9 +53,8 @@ export class RollCache {
 
   private startReading(ids: readonly string[]): Reading {
     const isStillValid = (id: string): boolean => this.kept.peek(id) === reading;
-    const reading: Reading = this.stores.rsvps.byEvent(ids).then((rows) => {
+    const reading: Reading = readAnswers(this.stores, ids).then((rsvpsOf) => {
       const read = new Map<string, Roll>();
-      const rsvpsOf = new Map(rows.map(({ eventId, rsvps }) => [eventId, rsvps]));
       for (const id of ids) {
         const rsvps = rsvpsOf.get(id) ?? [];
         const roll = rollOf(rsvps, this.numbers);

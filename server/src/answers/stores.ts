@@ -1,5 +1,5 @@
 import type { Answered } from '@debei/core/answers';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { compiledOnce } from '../db/compiled-once';
 import type { Db } from '../db/database';
 import { anyOf, changedSince, insertRows } from '../db/sql';
@@ -12,13 +12,24 @@ interface EventAnswers {
   rsvps: Answered[];
 }
 
+const changedEventIds = (mark: string | null) =>
+  sql`select "eventId" from "answerChanges" where ${changedSince(mark)}`;
+const changedUserIds = (mark: string | null) =>
+  sql`select "userId" from "personChanges" where ${changedSince(mark)}`;
+/** Unlike `exists`, this keeps to the index even when the planner expects many changes. */
+const firstOf = (changes: RawBuilder<unknown>) => sql`(${changes} order by "changedBy" limit 1)`;
+
+/** Whether `rsvps.news` would report a change, for use inside other queries. */
+export const hasNews = (mark: string | null): RawBuilder<boolean> =>
+  sql`coalesce(${firstOf(changedEventIds(mark))}, ${firstOf(changedUserIds(mark))}) is not null`;
+
 export const answerStores = (db: Db) => {
   const all = db.selectFrom('rsvps').selectAll();
   const readNews = compiledOnce(db, (mark: string | null, userIds: readonly string[]) => {
     const news = sql<AnswerNews>`json_build_object(
       'mark', pg_current_snapshot()::text,
-      'changedEventIds', array(select "eventId" from "answerChanges" where ${changedSince(mark)}),
-      'changedUserIds', array(select "userId" from "personChanges" where ${changedSince(mark)}),
+      'changedEventIds', array(${changedEventIds(mark)}),
+      'changedUserIds', array(${changedUserIds(mark)}),
       'friends', ${friendIdsOfEach(db, userIds)})`;
     return db.selectNoFrom(news.as('news'));
   });

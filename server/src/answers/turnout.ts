@@ -1,10 +1,8 @@
 import type { Counts } from '@debei/core/answers';
-import { distinct } from '@debei/core/collections';
 import type { Day } from '@debei/core/time';
 import type { Answer } from '@debei/core/vocabulary';
-import { crowdOf } from '../catalogue/crowd';
+import { catchUpFor, crowdOf, type Onlooker } from '../catalogue/crowd';
 import type { Context } from '../context';
-import { batched } from '../db/batched';
 import type { EventRow } from '../events/tables';
 import { answerAt, NOBODY, type Roll } from './rolls';
 
@@ -27,28 +25,20 @@ interface Turnouts {
   respondentsOn: (eventId: string, day: Day) => Respondent[];
 }
 
-const readAttendance = batched(
-  async (stores, asked: readonly { userId: string; events: readonly EventRow[] }[]) => {
-    const eventIds = new Set<string>();
-    for (const { events } of asked) for (const { id } of events) eventIds.add(id);
-    const crowd = crowdOf(stores);
-    const friendIds = await crowd.catchUp(distinct(asked.map(({ userId }) => userId)));
-    return { friendIds, rolls: await crowd.rolls.read(eventIds) };
-  },
-);
-
 export async function loadTurnouts(
   { stores }: Context,
-  userId: string,
+  viewer: Onlooker,
   events: readonly EventRow[],
 ): Promise<Turnouts> {
-  const attendance = await readAttendance(stores, { userId, events });
-  const { numbers } = crowdOf(stores).rolls;
-  const me = numbers.find(userId);
-  const friends = new Set(attendance.friendIds.get(userId)?.map((id) => numbers.find(id)));
+  const friendIds = await catchUpFor(stores, viewer);
+  const { rolls: cache } = crowdOf(stores);
+  const rolls = await cache.read(events.map(({ id }) => id));
+  const { numbers } = cache;
+  const me = numbers.find(viewer.id);
+  const friends = new Set(friendIds.map((id) => numbers.find(id)));
 
   function rollOn(eventId: string, day: Day): Roll {
-    const roll = attendance.rolls.get(eventId) ?? NOBODY;
+    const roll = rolls.get(eventId) ?? NOBODY;
     return roll.dated?.get(day) ?? roll;
   }
 

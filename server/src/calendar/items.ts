@@ -25,7 +25,7 @@ export async function presentItems(
   if (entries.length === 0) return [];
   const { turnoutOn } = await loadTurnouts(
     ctx,
-    userId,
+    { id: userId },
     entries.map(({ event }) => event),
   );
   const attended = entries.map((entry) => {

@@ -1,10 +1,10 @@
-import { byId } from '@debei/core/collections';
+import { byId, distinct } from '@debei/core/collections';
 import type { Availability } from '@debei/core/schemas/availability';
 import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
 import type { PersonRow } from '../accounts/tables';
 import { RollCache } from '../answers/roll-cache';
-import { perStores } from '../db/batched';
+import { batched, perStores } from '../db/batched';
 import type { Stores } from '../stores';
 
 const PEOPLE_KEPT = 50_000;
@@ -17,7 +17,7 @@ interface Profile {
   availability?: Availability;
 }
 
-/** This process's copy of who answered what, and of their profiles. Read it after `catchUp`. */
+/** This process's copy of who answered what, and of profiles. Read it after `catchUpFor`. */
 export class Crowd {
   readonly rolls: RollCache;
   readonly profiles = new DataLoader((ids: readonly string[]) => this.readProfiles(ids), {
@@ -27,6 +27,12 @@ export class Crowd {
 
   constructor(private readonly stores: Stores) {
     this.rolls = new RollCache(stores);
+  }
+
+  /** Stands for the moment that all which is kept is current for. */
+  async lastMark(): Promise<string | null> {
+    if (!this.mark) await this.catchUp([]);
+    return this.mark;
   }
 
   /** Forgets what has changed, so that nothing is stale. The same query finds people's friends. */
@@ -43,7 +49,7 @@ export class Crowd {
 
   /** Reads ahead what lists of these events will need, so that a new process is soon quick. */
   async warmUp(eventIds: readonly string[], stop: AbortSignal): Promise<void> {
-    await this.catchUp([]);
+    await this.lastMark();
     const { ids } = this.rolls.numbers;
     for (let start = 0; start < eventIds.length && !stop.aborted; start += EVENTS_AT_ONCE) {
       const known = ids.length;
@@ -63,3 +69,20 @@ export class Crowd {
 }
 
 export const crowdOf = perStores((stores) => new Crowd(stores));
+
+export interface Onlooker {
+  id: string;
+  /** Set if the request changes nothing, and its session look-up found nothing to catch up with. */
+  currentFriendIds?: readonly string[];
+}
+
+const catchUpTogether = batched((stores, userIds: readonly string[]) =>
+  crowdOf(stores).catchUp(distinct(userIds)),
+);
+
+/** Makes sure that the crowd is current for a request, and gives the ids of the member's friends. */
+export const catchUpFor = async (
+  stores: Stores,
+  { id, currentFriendIds }: Onlooker,
+): Promise<readonly string[]> =>
+  currentFriendIds ?? (await catchUpTogether(stores, id)).get(id) ?? [];

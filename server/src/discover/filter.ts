@@ -25,7 +25,7 @@ async function whereFriendsGo(ctx: Context, viewer: Viewer): Promise<Filter['onl
   const shownAs = (event: EventRow): EventRow => originals.get(event.originalId ?? '') ?? event;
   const { turnoutOn } = await loadTurnouts(
     ctx,
-    viewer.id,
+    viewer,
     listed.filter(needsCloserLook).map(shownAs),
   );
   return new Map(

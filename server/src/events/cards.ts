@@ -79,7 +79,7 @@ export async function presentCards(
   if (dated.length === 0) return [];
   const { turnoutOn } = await loadTurnouts(
     ctx,
-    viewer.id,
+    viewer,
     dated.map(({ event }) => event),
   );
   const items = dated.map((item) => ({

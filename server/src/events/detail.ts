@@ -31,7 +31,7 @@ export async function getEvent(
     (day && occurrenceOn(event, day, now)) || coming[0] || defaultOccurrence(event, now);
 
   const [{ turnoutOn, respondentsOn }, guests, groups] = await Promise.all([
-    loadTurnouts(ctx, viewer.id, [event]),
+    loadTurnouts(ctx, viewer, [event]),
     isHost
       ? stores.guests.ofEvent(id)
       : readInvitations(stores, { eventId: id, userId: viewer.id }),

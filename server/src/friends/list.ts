@@ -2,17 +2,12 @@ import { isCurrent } from '@debei/core/availability';
 import { byName } from '@debei/core/name-order';
 import type { Friend } from '@debei/core/schemas/friend';
 import { presentPerson } from '../accounts/people';
-import { crowdOf } from '../catalogue/crowd';
+import { catchUpFor, crowdOf, type Onlooker } from '../catalogue/crowd';
 import type { Context } from '../context';
-import { batched } from '../db/batched';
-
-const readFriendIds = batched((stores, userIds: readonly string[]) =>
-  crowdOf(stores).catchUp(userIds),
-);
 
 /** Those who are free first, then by name. A suspended friend returns with their account. */
-export async function listFriends(ctx: Context, userId: string): Promise<Friend[]> {
-  const ids = (await readFriendIds(ctx.stores, userId)).get(userId) ?? [];
+export async function listFriends(ctx: Context, viewer: Onlooker): Promise<Friend[]> {
+  const ids = await catchUpFor(ctx.stores, viewer);
   const { profiles } = crowdOf(ctx.stores);
   const now = ctx.clock.now();
   const friends: Friend[] = [];

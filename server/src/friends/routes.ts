@@ -31,7 +31,7 @@ export function friendRoutes(api: Api, ctx: Context): void {
         response: { 200: pageOf(friend) },
       },
     },
-    async ({ viewer }) => ({ items: await listFriends(ctx, viewer.id), nextCursor: null }),
+    async ({ viewer }) => ({ items: await listFriends(ctx, viewer), nextCursor: null }),
   );
 
   api.get(

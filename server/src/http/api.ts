@@ -48,10 +48,11 @@ function guard(api: Api, authenticate: Authenticate): void {
     const { access } = request.routeOptions.config;
     if (access === 'anyone' || request.is404) return;
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    const viewer = await authenticate(token);
+    const onlyReads = request.method === 'GET';
+    const viewer = await authenticate(token, { onlyReads });
     viewer.origin = readGeoPosition(request.headers['geo-position']) ?? viewer.origin;
     if (access === 'curator' && viewer.role !== 'curator') throw new Refusal('forbidden');
-    if (request.method !== 'GET') await spend(writes, viewer.id, 'too_many_writes');
+    if (!onlyReads) await spend(writes, viewer.id, 'too_many_writes');
     request.viewer = viewer;
   });
 }
