@@ -24,3 +24,14 @@ export const chunksOf = <Item>(items: readonly Item[], size: number): Item[][] =
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
   );
+
+/** `Map.getOrInsertComputed`, which Node 20 lacks. */
+export function ensure<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  create: (key: Key) => Value,
+): Value {
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = create(key)));
+  return value;
+}

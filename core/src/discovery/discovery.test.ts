@@ -10,7 +10,7 @@ import { pageOfEvents } from './event-page';
 import { createLister } from './listing';
 import { byScore, nearest, soonest } from './orders';
 import { Programme } from './programme';
-import { countMatches, gatherByPosition } from './totals';
+import { countAtPlace, gatherByPosition } from './totals';
 
 // Ten days before the clocks go back.
 const NOW = '2027-10-21T10:00:00.000Z';
@@ -236,7 +236,7 @@ test('a place counts each event that is not over, once', () => {
         .filter(({ placeId, status }) => placeId === 'Merzig' && status === 'active')
         .filter((event) => occurrencesIn(event, ALWAYS, NOW).some((on) => effectiveEnd(on) > NOW));
       const filter = { placeId: 'Merzig', origin: null };
-      expect(countMatches(save(new Programme(), events), filter, NOW)).toBe(coming.length);
+      expect(countAtPlace(save(new Programme(), events), filter, NOW)).toBe(coming.length);
     }),
   );
 });

@@ -1,11 +1,11 @@
 /** An event with all that filtering and ranking need, worked out once. */
+import { ensure } from '../collections';
 import type { MaybePositioned } from '../distance';
 import { occurrencesIn, type Occurrence, type Schedule } from '../recurrence';
 import type { Scorable } from '../score';
 import { searchText } from '../text';
 import { DAY, effectiveEnd, lastDayOf, msOf, type Day, type Instant, type Span } from '../time';
 import { CATEGORIES, type Category } from '../vocabulary';
-import { ensure } from './ensure';
 
 export interface Listable extends Schedule, Scorable, MaybePositioned {
   id: string;

@@ -1,6 +1,6 @@
+import { ensure } from '../collections';
 import type { MaybePositioned } from '../distance';
 import { DAY } from '../time';
-import { ensure } from './ensure';
 import { Lane, type Scannable, type Scope, type Visitor } from './lane';
 import type { Listable, ListedDate, Listing } from './listing';
 import type { Reach } from './reach';

@@ -1,6 +1,6 @@
 /** Figures over all of a filter's matches, not just a page. */
+import { ensure } from '../collections';
 import { msOf, type Instant } from '../time';
-import { ensure } from './ensure';
 import type { Scannable, Scope } from './lane';
 import { compareDates, type Listable, type ListedDate } from './listing';
 import type { Programme } from './programme';
@@ -22,7 +22,7 @@ function tally<Event>(
 }
 
 /** The coming events at a place. */
-export const countMatches = <Event extends Listable>(
+export const countAtPlace = <Event extends Listable>(
   { places }: Programme<Event>,
   filter: Required<Pick<Filter, 'placeId' | 'origin'>>,
   now: Instant,

@@ -1,8 +1,9 @@
 /** Public events by calendar day, for any span. */
+import { daysOf } from '@debei/core/calendar/days';
 import { dayReader } from '@debei/core/discovery/by-day';
 import { createLister, dayNumber, type ListedDate } from '@debei/core/discovery/listing';
 import { Programme, type Revision } from '@debei/core/discovery/programme';
-import { addDays, daysBetween, daySpan, type Day, type Span } from '@debei/core/time';
+import { daySpan, type Day, type Span } from '@debei/core/time';
 import type { Context } from '../context';
 import type { Actor } from '../events/access';
 import type { EventRow } from '../events/tables';
@@ -66,9 +67,7 @@ export async function publicDays(
   ]);
 
   const { datesOn, countOn } = dayReader(programme, hidden, ctx.clock.now());
-  const days = Array.from({ length: daysBetween(first, last) + 1 }, (_, index) =>
-    addDays(first, index),
-  );
+  const days = daysOf({ from: first, to: last });
   return {
     on: datesOn,
     counts: () =>

@@ -1,7 +1,7 @@
 import { createLister } from '@debei/core/discovery/listing';
 import { soonest } from '@debei/core/discovery/orders';
 import { filterPlaces, pageOfPlaces } from '@debei/core/discovery/place-page';
-import { countMatches } from '@debei/core/discovery/totals';
+import { countAtPlace } from '@debei/core/discovery/totals';
 import { distanceKm } from '@debei/core/distance';
 import { END_OF_TIME } from '@debei/core/recurrence';
 import type { EventCard } from '@debei/core/schemas/event';
@@ -35,7 +35,7 @@ const presentPlace = (
   place: Place,
 ): PlaceCard => ({
   distanceKm: distanceKm(origin, place),
-  eventCount: countMatches(catalogue.programme, { placeId: place.id, origin }, clock.now()),
+  eventCount: countAtPlace(catalogue.programme, { placeId: place.id, origin }, clock.now()),
   ...place,
 });
 
