@@ -54,7 +54,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       navigationBarTranslucent
       aria-label={label}
       // In a browser only the top one is a dialog, so screen readers must skip the rest.
-      aria-hidden={covered}
+      aria-hidden={Platform.OS === 'web' && covered}
       // A browser's modal ignores the keyboard for as long as it animates.
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={() => onClose()}
