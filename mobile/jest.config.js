@@ -29,4 +29,9 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/eachTest.ts'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // Jest would leave one core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};

@@ -2,6 +2,9 @@
 require('@date-fns/tz');
 require('react-native-gesture-handler/jestSetup');
 
+// React records a stack for each element that it creates, and Jest makes those 100 frames deep.
+Error.stackTraceLimit = 10;
+
 process.env.EXPO_PUBLIC_API_URL = 'http://localhost';
 
 jest.mock('react-native-maps', () => require('./platformMap'));
