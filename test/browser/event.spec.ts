@@ -25,7 +25,7 @@ test('a public event: answering, live changes, its address and its calendar file
   await answerButton(page, 'Going').click();
   await expect.poll(() => me.get(path)).toMatchObject({ myAnswer: 'going' });
   await friend.post(`${path}/rsvp`, { answer: 'going' });
-  await expect(shown(page, '1 friend is going')).toBeVisible();
+  await expect(shown(page, 'You and Mara')).toBeVisible();
   await expectAccessible(page);
   await stranger.post(`${path}/rsvp`, { answer: 'going' });
   await expect(shown(page, 'You, Mara and 1 other')).toBeVisible();
@@ -46,6 +46,24 @@ test('a public event: answering, live changes, its address and its calendar file
   await button(page, /^Guest list/).click();
   await expect(button(page, /^Mara/)).toBeVisible();
   await expect(shown(page, 'Samir')).toBeHidden();
+});
+
+// Renders on every frame would keep a slow phone from ever finishing a lazily loaded screen.
+test('a skeleton pulses without a render', async ({ server, open }) => {
+  const { id } = await server.publicEvent();
+  const page = await open('/api/health', { as: await server.member() });
+  await page.route(`**/api/events/${id}*`, () => undefined);
+  await page.goto(`/events/${id}`);
+  await expect(button(page, 'Back')).toBeVisible();
+  const skeleton = page.getByRole('progressbar', { name: 'Loading' }).last();
+  const motion = () =>
+    skeleton.evaluate(async (element) => {
+      const before = element.innerHTML;
+      for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
+      const pulses = element.getAnimations({ subtree: true }).length > 0;
+      return { pulses, renders: element.innerHTML !== before };
+    });
+  await expect.poll(motion).toEqual({ pulses: true, renders: false });
 });
 
 test('a host invites, sees who answered, removes a guest and resets the links', async ({

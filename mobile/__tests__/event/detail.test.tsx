@@ -40,6 +40,19 @@ test('shows what, when, where and who', async () => {
   expect(button('Cancel event')).toBeNull();
 });
 
+test.each([
+  [4, 'Mara, Jonas, Lea and Samir', false],
+  [9, 'Mara, Jonas, Lea and 6 others', true],
+])('of %i going, friends are counted only if some go unnamed', async (going, names, isCounted) => {
+  const attendees = ['Mara', 'Jonas', 'Lea', 'Samir'].map((name) => ({
+    ...aPerson(name),
+    answer: 'going',
+  }));
+  await show({ counts: { going, maybe: 0, no: 0 }, attendees, friendsGoingCount: 4 });
+  expect(screen.getByText(names)).toBeOnTheScreen();
+  expect(screen.queryByText('4 friends are going') !== null).toBe(isCounted);
+});
+
 test('an answer shows at once, and is taken back if it fails', async () => {
   let reply;
   await show({}, { routes: { [RSVP]: () => new Promise((resolve) => (reply = resolve)) } });

@@ -18,6 +18,8 @@ import { useMe } from '@/hooks/useMe';
 import { space } from '@/theme/tokens';
 import { isHostAlone, mayInvite, screenOf } from './standing';
 
+const MOST_NAMED = 3;
+
 interface Props {
   event: EventDetail;
   isOver: boolean;
@@ -38,9 +40,13 @@ export function TurnoutCard({ event, isOver }: Props) {
   const names = going.map(({ id, displayName }) =>
     id === me.id ? t('common.you') : firstName(displayName),
   );
+  // One more name is shorter than "and 1 other".
+  const named = counts.going === MOST_NAMED + 1 ? counts.going : MOST_NAMED;
+  // The names start with one's own and go on with friends'.
+  const hidesFriends = friendsGoingCount + Number(event.myAnswer === 'going') > named;
 
   function summary(): string {
-    if (names.length > 0) return format.names(names, counts.going);
+    if (names.length > 0) return format.names(names, counts.going, named);
     if (counts.going === 0) return t(isAhead ? 'event.turnout.nobodyYet' : 'event.turnout.nobody');
     return t('event.turnout.people', { count: counts.going, number: format.number(counts.going) });
   }
@@ -62,9 +68,9 @@ export function TurnoutCard({ event, isOver }: Props) {
           <Text variant="small" color="softInk">
             {summary()}
           </Text>
-          {isAhead && friendsGoingCount > 0 && (
+          {isAhead && hidesFriends && (
             <Text variant="label" color="positive">
-              {t('event.turnout.friends', { count: friendsGoingCount })}
+              {t('event.turnout.friends', { number: format.number(friendsGoingCount) })}
             </Text>
           )}
         </View>

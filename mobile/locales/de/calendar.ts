@@ -18,7 +18,7 @@ export const calendar: typeof english = {
   until: 'bis',
   untilDate: 'Bis {{date}}',
   by: 'Von {{name}}',
-  going: '{{number}} dabei',
+  going: '{{number}}\u00A0dabei',
   friendsGoing_one: '{{names}} ist dabei',
   friendsGoing_other: '{{names}} sind dabei',
   weekly: 'Wöchentlich',

@@ -53,8 +53,7 @@ export const event: typeof english = {
     nobody: 'Niemand hat zugesagt',
     people_one: '{{number}} Person hat zugesagt',
     people_other: '{{number}} Leute haben zugesagt',
-    friends_one: 'Jemand von deinen Freunden ist dabei',
-    friends_other: '{{count}} Freunde sind dabei',
+    friends: '{{number}} Freunde sind dabei',
   },
   guests: {
     title: 'Gästeliste',

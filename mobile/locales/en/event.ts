@@ -51,8 +51,7 @@ export const event = {
     nobody: 'Nobody said yes',
     people_one: '{{number}} person said yes',
     people_other: '{{number}} people said yes',
-    friends_one: '{{count}} friend is going',
-    friends_other: '{{count}} friends are going',
+    friends: '{{number}} friends are going',
   },
   guests: {
     title: 'Guest list',
