@@ -20,19 +20,11 @@ interface Props {
   underDay?: boolean;
   /** The screen already names the place. */
   atPlace?: boolean;
-  /** A button at the right, outside the row's own target. */
-  trailing?: ReactNode;
   /** Further lines under the place. */
   children?: ReactNode;
 }
 
-export const EventRow = memo(function EventRow({
-  event,
-  underDay,
-  atPlace,
-  trailing,
-  children,
-}: Props) {
+export const EventRow = memo(function EventRow({ event, underDay, atPlace, children }: Props) {
   const { t } = useTranslation();
   const { isOnNow, when, venue, distance } = useCardWords(event, underDay ? 'heading' : undefined);
   const marks = [
@@ -49,7 +41,6 @@ export const EventRow = memo(function EventRow({
       marks={marks}
       badge={<WeatherChip {...event} eventId={event.id} />}
       title={event.title}
-      trailing={trailing}
       onPress={() => openEvent(event)}
     >
       {/* Without a distance, the town says how far it is. */}

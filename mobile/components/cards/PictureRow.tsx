@@ -19,8 +19,6 @@ interface Props {
   badge: ReactNode;
   title: string;
   onPress: () => void;
-  /** A button at the right, outside the row's own target. */
-  trailing?: ReactNode;
   testID: string;
   children: ReactNode;
 }
@@ -34,7 +32,6 @@ export function PictureRow({
   badge,
   title,
   onPress,
-  trailing,
   testID,
   children,
 }: Props) {
@@ -42,7 +39,7 @@ export function PictureRow({
     <Card compact style={styles.card}>
       <Touchable testID={testID} onPress={onPress} style={styles.target}>
         <Artwork {...picture} style={styles.picture} />
-        <View style={[styles.words, Boolean(trailing) && styles.beforeTrailing]}>
+        <View style={styles.words}>
           <View style={styles.top}>
             <View style={styles.lead}>
               <Text variant="label" weight="bold" color={kickerColor} style={styles.kicker}>
@@ -62,7 +59,6 @@ export function PictureRow({
           {children}
         </View>
       </Touchable>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </Card>
   );
 }
@@ -82,6 +78,4 @@ const styles = StyleSheet.create({
   top: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   lead: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   kicker: { flexShrink: 1 },
-  beforeTrailing: { paddingRight: 0 },
-  trailing: { justifyContent: 'center', paddingRight: space.xs },
 });
