@@ -4,7 +4,7 @@ import type { ChatMessage } from './schemas/chat';
 
 /** Says only that something changed. The app then asks the API, which checks access. */
 export interface Stale {
-  topic: 'event' | 'friends' | 'groups' | 'chats' | 'me';
+  topic: 'event' | 'catalogue' | 'friends' | 'groups' | 'chats' | 'me';
   /** The event, for the topics `event` and `chats`. */
   id?: string;
 }

@@ -48,7 +48,9 @@ describeApi('imports', (server) => {
         created: 300,
       });
       expect(await events()).toEqual([]);
+      const socket = await curator.connect();
       expect(nonZero(await run(table))).toEqual({ created: 300 });
+      await expect.poll(() => socket.heard('stale')).toEqual([{ topic: 'catalogue' }]);
       const again = await run(table.replace('19.30', '20.30'), { source: source.toUpperCase() });
       expect(nonZero(again)).toEqual({ updated: 1, unchanged: 299 });
       expect(await events()).toHaveLength(300);

@@ -17,6 +17,7 @@ const STALE_TAGS: Record<Stale['topic'], (id?: string) => Tag[]> = {
     'Chats',
     'Curation',
   ],
+  catalogue: () => ['Event', 'EventList', 'Place', 'Calendar', 'Curation'],
   friends: () => ['Friends', 'Availability', 'Blocks', 'Calendar'],
   groups: () => ['Groups', 'Calendar'],
   chats: () => ['Chats'],

@@ -85,6 +85,8 @@ export const applyRun: Job<{ id: string }> = {
       await importRuns.update(id, 'running', { state: 'failed' });
     }
     await noted;
+    // The curator may have gone back to the desk meanwhile.
+    await ctx.live.markStale([run.curatorId], { topic: 'catalogue' });
   },
 };
 
