@@ -84,7 +84,7 @@ export const IMPORT_REASONS = {
   badLink: '“{{value}}” is not a usable web address and was left out.',
   ignoredPosition: '“{{value}}” is not a position and was left out.',
   farAway: 'The position {{value}} is far outside Saarland.',
-  unlocated: '“{{value}}” was not found in Saarland, so the event has no pin.',
+  unlocated: '“{{value}}” matches no single place in Saarland, so the event has no pin.',
   atDefaultPlace:
     '“{{value}}” is no known place, so the default place applies and the description names it.',
   noPlace: 'It names no place.',

@@ -52,6 +52,8 @@ test('a curator creates, finds, recommends, previews, duplicates and deletes eve
   await button(page, 'Cancelled').click();
   await button(page, 'Show all').click();
   await choose(page, 'Regatta', 'Delete');
+  await expect(button(page, 'Delete event')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Delete event').click();
   await expect(rows(page)).toHaveCount(4);
   await expect(shown(page, 'Regatta')).toHaveCount(0);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { concertTable } from '../support/imports';
 import { expect, expectAccessible, shown, test } from './fixtures';
+import { button } from './steps/controls';
 
 async function chooseFile(page: Page, name: string, content: string) {
   const chooser = page.waitForEvent('filechooser');
@@ -20,8 +21,15 @@ test('a curator imports 300 events and recommends one, and a member sees it firs
   open,
 }) => {
   const curator = await server.curator();
-  const hall = await server.place({ name: 'Stadthalle' });
-  const desk = await open('/curator/import', { as: curator });
+  const desk = await open('/curator?section=places', { as: curator });
+  await button(desk, 'Import').click();
+  await chooseFile(desk, 'Orte.csv', 'Name;Art;Breite;Länge\r\nStadthalle;Bühne;49,443;6,639');
+  for (const step of ['Show preview', 'Import 1 change', 'Done']) await button(desk, step).click();
+  await expect(desk.getByTestId('desk-row')).toHaveText([/Theatre.*Stadthalle.*Merzig/]);
+  const [hall] = (await curator.get('/places')).items;
+
+  await desk.getByRole('tab', { name: 'Events' }).click();
+  await button(desk, 'Import').click();
   await chooseFile(desk, 'Sommer.xlsx', 'PK\x03\x04');
   await desk.getByRole('button', { name: 'Show preview' }).click();
   await expect(shown(desk, /Save As, CSV/)).toBeVisible();

@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { RowContent } from '@/components/ui/RowContent';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { Description } from '@/components/event/Description';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/theme/themedStyles';
@@ -63,7 +64,7 @@ export function CaseCard({ reported: { id, kind, subject, count, reports }, onAc
           <Text variant="caption" color="softInk">
             {t('curator.reports.asReported')}
           </Text>
-          <Text selectable>{text}</Text>
+          <Description text={text} />
         </View>
       ))}
       {reports.map((report) => (

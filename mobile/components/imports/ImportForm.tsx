@@ -59,7 +59,8 @@ export function ImportForm(start: Pick<ImportOptions, 'kind'>) {
     const bytes = await read().catch(() => refuseFile(t('imports.unopened')));
     if (!bytes) return;
     await write(() => previewImport({ file: bytes, options }), {
-      onSuccess: ({ id }) => router.push({ pathname: '/curator/import', params: { run: id } }),
+      onSuccess: ({ id }) =>
+        router.push({ pathname: '/curator/import', params: { run: id, kind: options.kind } }),
       onError(error) {
         const [reason, placeError] = [fileRefusalOf(error), error.fields?.placeId];
         if (reason) refuseFile(reasonText(reason));

@@ -44,7 +44,7 @@ export function ImportReportView({ report: { counts, remarks, lines } }: { repor
         ))}
       </View>
       {remarks.map((remark) => (
-        <Banner key={remark.code} icon={Info} tone="neutral" message={reasonText(remark)} />
+        <Banner key={remark.code} icon={Info} message={reasonText(remark)} />
       ))}
       <SectionHeading title={t(`imports.outcomes.${outcome}`)} />
       <Text variant="small" color="softInk" style={styles.meaning}>

@@ -1,4 +1,4 @@
-import type { ImportReport, ImportRun } from '@debei/core/schemas/imports';
+import type { ImportOptions, ImportReport, ImportRun } from '@debei/core/schemas/imports';
 import { useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Eye from 'lucide-react-native/icons/eye';
@@ -19,12 +19,14 @@ import { useWrite } from '@/hooks/useWrite';
 import { ImportProgress } from './ImportProgress';
 import { ImportReportView } from './ImportReportView';
 
+type Kind = ImportOptions['kind'];
+
 const POLL_MS = 500;
 
 const changesIn = ({ counts }: ImportReport): number =>
   counts.created + counts.updated + counts.cancelled;
 
-function NextStep({ run: { id, state, report } }: { run: ImportRun }) {
+function NextStep({ run: { id, state, report }, kind }: { run: ImportRun; kind: Kind }) {
   const { t } = useTranslation();
   const router = useRouter();
   const format = useFormat();
@@ -33,7 +35,12 @@ function NextStep({ run: { id, state, report } }: { run: ImportRun }) {
   const count = report ? changesIn(report) : 0;
 
   if (state === 'done' || (state === 'previewed' && count === 0)) {
-    return <Button label={t('common.done')} onPress={() => router.dismissTo('/curator')} />;
+    return (
+      <Button
+        label={t('common.done')}
+        onPress={() => router.dismissTo(`/curator?section=${kind}`)}
+      />
+    );
   }
   return (
     <Button
@@ -74,9 +81,10 @@ function RunState({ run: { state, percent, report } }: { run: ImportRun }) {
   );
 }
 
-export function ImportRunScreen({ id }: { id: string }) {
+export function ImportRunScreen({ id, kind }: { id: string; kind: Kind }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const form = `/curator/import?kind=${kind}` as const;
   const { data, error } = useImportState(id);
   const run = isGone(error) ? undefined : data;
   const isRunning = run?.state === 'running';
@@ -87,10 +95,10 @@ export function ImportRunScreen({ id }: { id: string }) {
       header={
         <BackHeader
           title={t(run?.state === 'previewed' ? 'imports.previewTitle' : 'imports.title')}
-          fallback="/curator/import"
+          fallback={form}
         />
       }
-      footer={run && !isRunning && <NextStep run={run} />}
+      footer={run && !isRunning && <NextStep run={run} kind={kind} />}
     >
       <QueryState
         query={query}
@@ -102,7 +110,7 @@ export function ImportRunScreen({ id }: { id: string }) {
             text={t('imports.gone.text')}
             action={{
               label: t('imports.choose'),
-              onPress: () => router.replace('/curator/import'),
+              onPress: () => router.replace(form),
             }}
           />
         }

@@ -64,12 +64,12 @@ export const imports: typeof english = {
     cancelled: 'Alle, die geantwortet haben, bekommen Bescheid.',
     skipped: 'Mit Absicht ausgelassen.',
     refused:
-      'Korrigiere diese Zeilen und importiere die Datei erneut. Die übrigen müssen nicht darauf warten.',
+      'Nur diese Zeilen bleiben außen vor. Korrigiere sie und importiere die Datei dann noch einmal.',
     left: 'Aus einer früheren Datei dieser Quelle. Sie bleiben sichtbar, bis du sie absagst oder löschst.',
   },
   row: 'Zeile {{row}}',
   weeklyFrom: 'Wöchentlich ab {{date}}',
-  untitled: 'Ohne Titel',
+  untitled: 'Unbenannt',
   showMore: 'Mehr anzeigen',
   unlisted: 'Und {{number}} weitere',
   fields: {
@@ -141,7 +141,7 @@ export const imports: typeof english = {
     ignoredPosition: '„{{value}}“ ist keine Position und wurde weggelassen.',
     farAway: 'Die Position {{value}} liegt weit außerhalb des Saarlands.',
     unlocated:
-      '„{{value}}“ wurde im Saarland nicht gefunden, deshalb fehlt das Event auf der Karte.',
+      '„{{value}}“ passt zu keinem Ort im Saarland eindeutig, deshalb fehlt das Event auf der Karte.',
     atDefaultPlace:
       '„{{value}}“ ist kein bekannter Ort. Es gilt der Standard-Ort, und die Angabe steht in der Beschreibung.',
     noPlace: 'Kein Ort angegeben.',
