@@ -2,9 +2,8 @@ import type { Locale } from '@debei/core/vocabulary';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-
-import { de } from './de';
-import { en } from './en';
+import { bundledTexts } from './bundledTexts';
+import type { en } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,10 +19,17 @@ export function deviceLanguage(locales = getLocales()): Locale {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { de: { translation: de }, en: { translation: en } },
+  resources: bundledTexts,
   lng: deviceLanguage(),
   fallbackLng: 'en',
   initAsync: false,
   // React escapes what it renders.
   interpolation: { escapeValue: false },
 });
+
+export const hasTexts = (locale: Locale): boolean => i18n.hasResourceBundle(locale, 'translation');
+
+export async function loadTexts(locale: Locale): Promise<void> {
+  const texts = locale === 'de' ? (await import('./de')).de : (await import('./en')).en;
+  i18n.addResourceBundle(locale, 'translation', texts);
+}

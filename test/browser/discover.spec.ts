@@ -1,5 +1,6 @@
 import { HOUR, plus } from '@debei/core/time';
 import { at, START } from '../support/clock';
+import { SCRIPT_BUDGET_KB, weighScripts } from '../support/first-screen';
 import type { TestServer } from '../support/test-server';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { button } from './steps/controls';
@@ -190,4 +191,12 @@ test('a long list loads in order as one tabs through it, mounts few rows and kee
 
   await button(page, 'Show map').click();
   await expect(button(page, 'Alte Werft, 70 events')).toBeVisible();
+});
+
+test('the first screen’s scripts stay within their budget', async ({ server, open }) => {
+  await aWeekInSaarland(server);
+  const page = await open('about:blank', { as: await server.member() });
+  const { gzip } = await weighScripts(page, '/', eventRows(page));
+  expect(gzip).toBeGreaterThan(0);
+  expect(gzip).toBeLessThan(SCRIPT_BUDGET_KB);
 });

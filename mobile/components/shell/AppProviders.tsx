@@ -1,14 +1,12 @@
-import { useLayoutEffect, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { ServicesContext } from '@/context/ServicesContext';
-import { useLanguage } from '@/hooks/useLanguage';
-import { i18n } from '@/locales/i18n';
 import type { Services } from '@/services/types';
 import type { AppStore } from '@/store/createStore';
 import { useAppSelector } from '@/store/hooks';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { AppFrame } from './AppFrame';
+import { useTexts } from './useTexts';
 
 interface Props {
   services: Services;
@@ -18,13 +16,7 @@ interface Props {
 
 function WithPreferences({ children }: Pick<Props, 'children'>) {
   const appearance = useAppSelector((state) => state.preferences.appearance);
-  const language = useLanguage();
-
-  useLayoutEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-    if (Platform.OS === 'web') document.documentElement.lang = language;
-  }, [language]);
-
+  if (!useTexts()) return null;
   return <ThemeProvider appearance={appearance}>{children}</ThemeProvider>;
 }
 

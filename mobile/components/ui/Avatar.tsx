@@ -1,11 +1,11 @@
 import { GROUP_COLORS } from '@debei/core/vocabulary';
-import { Image } from 'expo-image';
 import User from 'lucide-react-native/icons/user';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius } from '@/theme/tokens';
 import { fractionOf } from '@/theme/variation';
 import { Icon } from './Icon';
+import { Photo } from './Photo';
 import { Text } from './Text';
 
 export interface AvatarUser {
@@ -44,14 +44,7 @@ export function Avatar({ user, size = 40 }: Props) {
       ) : (
         <Icon icon={User} size={size * 0.55} color="onArtwork" />
       )}
-      {user?.avatarUrl ? (
-        <Image
-          source={user.avatarUrl}
-          recyclingKey={user.id}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {user?.avatarUrl ? <Photo uri={user.avatarUrl} /> : null}
     </View>
   );
 }
