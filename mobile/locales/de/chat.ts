@@ -19,7 +19,7 @@ export const chat: typeof english = {
   viewEvent: 'Zum Event',
   mute: {
     label: 'Chat stummschalten',
-    hint: 'Du bekommst keine Mitteilungen',
+    hint: 'Mitlesen ohne Mitteilungen',
     muted: 'Stummgeschaltet',
     on: 'Chat stummgeschaltet',
     off: 'Mitteilungen für diesen Chat sind an',
