@@ -3,6 +3,7 @@ import { byId } from '@debei/core/collections';
 import type { CalendarItem } from '@debei/core/schemas/calendar';
 import { effectiveEnd, type Timed } from '@debei/core/time';
 import { loadPeople } from '../accounts/people';
+import type { Viewer } from '../accounts/viewer';
 import { loadTurnouts } from '../answers/turnout';
 import type { Context } from '../context';
 import type { EventRow } from '../events/tables';
@@ -18,14 +19,14 @@ const statusOn = (
 /** `ownGroups` are the member's: no other group's name or colour is given away. */
 export async function presentItems(
   ctx: Context,
-  userId: string,
+  viewer: Viewer,
   entries: readonly Entry<EventRow>[],
   ownGroups: readonly GroupRow[] = [],
 ): Promise<CalendarItem[]> {
   if (entries.length === 0) return [];
   const { turnoutOn } = await loadTurnouts(
     ctx,
-    { id: userId },
+    viewer,
     entries.map(({ event }) => event),
   );
   const attended = entries.map((entry) => {
@@ -56,7 +57,7 @@ export async function presentItems(
       color: source === 'own' && group ? group.color : null,
       myAnswer,
       groupName: group?.name ?? null,
-      hostName: event.hostId === userId ? null : nameOf(event.hostId),
+      hostName: event.hostId === viewer.id ? null : nameOf(event.hostId),
       venue: ctx.catalogue.places.get(event.placeId ?? '')?.name ?? event.freeAddress,
       lat: event.lat,
       lng: event.lng,

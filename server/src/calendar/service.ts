@@ -5,10 +5,10 @@ import { LIMITS } from '@debei/core/limits';
 import type { Calendar, CalendarItem, CalendarQuery } from '@debei/core/schemas/calendar';
 import type { Page, PageQuery } from '@debei/core/schemas/fields';
 import { dayOf, daysBetween, daySpan, plus, type Day } from '@debei/core/time';
+import type { Viewer } from '../accounts/viewer';
 import { refusingBadCursor } from '../catalogue/paging';
 import { publicDays } from '../catalogue/public-days';
 import type { Context } from '../context';
-import type { Actor } from '../events/access';
 import { invalidInput } from '../refusal';
 import { loadCircle } from './circle';
 import { presentItems } from './items';
@@ -25,12 +25,12 @@ function rangeOf(query: CalendarQuery): DayRange {
 }
 
 /** The dates that are listed by name, and the public ones that remain. */
-async function divide(ctx: Context, actor: Actor, range: DayRange) {
-  const circle = await loadCircle(ctx.stores, actor, daySpan(range.from, range.to));
+async function divide(ctx: Context, viewer: Viewer, range: DayRange) {
+  const circle = await loadCircle(ctx.stores, viewer, daySpan(range.from, range.to));
   const listed = mergeDates(circle.events, circle, range, ctx.clock.now());
   const remaining = await publicDays(
     ctx,
-    actor,
+    viewer,
     { first: range.from, last: range.to },
     listed
       .filter(({ event }) => event.visibility === 'public')
@@ -44,26 +44,26 @@ async function divide(ctx: Context, actor: Actor, range: DayRange) {
 
 export async function getCalendar(
   ctx: Context,
-  actor: Actor,
+  viewer: Viewer,
   query: CalendarQuery,
 ): Promise<Calendar> {
   const range = rangeOf(query);
-  const { listed, remaining, groups } = await divide(ctx, actor, range);
+  const { listed, remaining, groups } = await divide(ctx, viewer, range);
   return {
     ...range,
     publicCounts: remaining.counts(),
-    items: await presentItems(ctx, actor.id, listed, groups),
+    items: await presentItems(ctx, viewer, listed, groups),
     nextCursor: null,
   };
 }
 
 export async function listPublicDay(
   ctx: Context,
-  actor: Actor,
+  viewer: Viewer,
   day: Day,
   paging: PageQuery,
 ): Promise<Page<CalendarItem>> {
-  const { remaining } = await divide(ctx, actor, { from: day, to: day });
+  const { remaining } = await divide(ctx, viewer, { from: day, to: day });
   const { items, nextCursor } = refusingBadCursor(() =>
     pageOfDay(remaining.on(day), day, paging, ctx.clock.now()),
   );
@@ -73,5 +73,5 @@ export async function listPublicDay(
     source: 'public' as const,
     myAnswer: null,
   }));
-  return { items: await presentItems(ctx, actor.id, entries), nextCursor };
+  return { items: await presentItems(ctx, viewer, entries), nextCursor };
 }
