@@ -144,8 +144,7 @@ test('a full day keeps own plans first, an invitation takes one tap, and toggles
   await expectAccessible(page);
   await button(invitations, 'No').click();
   await expect(agendaRows(page, 'Dinner')).toContainText('You declined');
-  // By key, because the toast may still be sliding in under the mouse.
-  await button(page, 'Undo').press('Enter');
+  await button(page, 'Undo').click();
   await button(invitations, 'Going').click();
   await expect(agendaRows(page, 'Dinner')).toContainText('2 going');
   await expect(invitations).toBeHidden();

@@ -98,6 +98,8 @@ it('plans with those who are free together on a day', async () => {
     Home: () => <FreeFriendsCard day={day} />,
   });
   expect(await screen.findByText('3 friends are free')).toBeOnTheScreen();
+  // No time holds for all three, so the line names none.
+  expect(screen.getByText('Drinks')).toBeOnTheScreen();
   await press('Plan with Jonas and Lea');
   expect(app.getSearchParams()).toEqual({
     inviteeIds: 'jonas,lea',

@@ -39,6 +39,7 @@ export function FreeFriendsCard({ day }: { day: Day }) {
   const sharedMood = (moods.length === 1 && moods[0]) || null;
   // Their own spans rather than this day's part, so that "tonight" keeps its name.
   const named = bestOverlap(invitees.map(({ availability }) => availability))?.span ?? best.span;
+  const everyonesTime = invitees.length === times.length ? named : null;
   const isAlone = times.length === 1;
   const title = isAlone
     ? t('availability.oneFree', { name: first.displayName })
@@ -58,7 +59,11 @@ export function FreeFriendsCard({ day }: { day: Day }) {
       <ListRow
         leading={<AvatarStack users={times.map(({ friend }) => friend)} size={isAlone ? 32 : 24} />}
         title={title}
-        subtitle={word(named, moods, now)}
+        subtitle={word(
+          everyonesTime,
+          times.map(({ mood }) => mood),
+          now,
+        )}
         onPress={() => setShown(isAlone ? first : 'all')}
         trailing={
           <Button

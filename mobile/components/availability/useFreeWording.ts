@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 /** An end this close needs no day, even after midnight. */
 const SAME_OUTING = 12 * HOUR;
 
-type FreeWording = (span: Span, moods: readonly (Mood | null)[], now: Instant) => string;
+type FreeWording = (span: Span | null, moods: readonly (Mood | null)[], now: Instant) => string;
 
 /** "Tonight · Games", "Until 22:00 · Food, Drinks" or "Tomorrow 15:00–18:00". */
 export function useFreeWording(): FreeWording {
@@ -30,6 +30,6 @@ export function useFreeWording(): FreeWording {
 
   return (span, moods, now) => {
     const wishes = distinct(moods).map((mood) => t(`vocabulary.mood.${mood}`));
-    return dotted(wordSpan(span, now), wishes.join(', '));
+    return dotted(span && wordSpan(span, now), wishes.join(', '));
   };
 }

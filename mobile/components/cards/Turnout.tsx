@@ -53,5 +53,5 @@ export function Turnout({ event }: { event: EventCard }) {
 
 const styles = StyleSheet.create({
   line: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 4 },
-  words: { flex: 1, lineHeight: 17 },
+  words: { flex: 1, minWidth: 0, lineHeight: 17 },
 });

@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.gutter,
     paddingRight: space.md,
   },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });

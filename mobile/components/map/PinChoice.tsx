@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.sm },
-  title: { flex: 1, paddingLeft: space.sm },
-  name: { flex: 1 },
+  title: { flex: 1, minWidth: 0, paddingLeft: space.sm },
+  name: { flex: 1, minWidth: 0 },
 });

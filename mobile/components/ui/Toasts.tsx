@@ -30,6 +30,8 @@ function present(notice: Notice): void {
     // On Android the library leaves a toast behind the keyboard.
     position: Keyboard.isVisible() ? 'top' : undefined,
     visibilityTime: notice.action || notice.tone === 'danger' ? ACTING_MS : READING_MS,
+    // A button that is still bouncing into place gets missed.
+    animationConfig: notice.action && { type: 'timing', duration: 0 },
     onShow: () => (showing = notice),
     onHide: () => {
       if (showing === notice) showing = null;
@@ -58,6 +60,8 @@ function NoticeToast({ message, tone = 'neutral', action }: Notice) {
           compact
           variant="secondary"
           label={action.label}
+          // Otherwise the toast's swipe takes over a tap that moves by two points.
+          cancelable={false}
           style={styles.action}
           onPress={() => {
             Toast.hide();
