@@ -2,19 +2,21 @@ import { answersOn, countAnswers, type Answered, type Counts } from '@debei/core
 import type { Day } from '@debei/core/time';
 import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 
+/** An id's first 32 bits, which tell nearly any two members apart. */
+export const fingerprintOf = (id: string): number => parseInt(id, 16) | 0;
+
 /** Numbers stand for members in rolls: unlike ids, they lie side by side and compare at once. */
 export class MemberNumbers {
   private readonly numbers = new Map<string, number>();
   readonly ids: string[] = [];
-
-  /** Someone who is on no roll has none. */
-  find(id: string): number | undefined {
-    return this.numbers.get(id);
-  }
+  readonly fingerprints: number[] = [];
 
   assign(id: string): number {
     let number = this.numbers.get(id);
-    if (number === undefined) this.numbers.set(id, (number = this.ids.push(id) - 1));
+    if (number === undefined) {
+      this.numbers.set(id, (number = this.ids.push(id) - 1));
+      this.fingerprints.push(fingerprintOf(id));
+    }
     return number;
   }
 

@@ -4,7 +4,7 @@ import type { Answer } from '@debei/core/vocabulary';
 import { catchUpFor, crowdOf, type Onlooker } from '../catalogue/crowd';
 import type { Context } from '../context';
 import type { EventRow } from '../events/tables';
-import { answerAt, NOBODY, type Roll } from './rolls';
+import { answerAt, fingerprintOf, NOBODY, type Roll } from './rolls';
 
 /** Who comes on one date, as one member sees it. */
 export interface Turnout {
@@ -34,8 +34,9 @@ export async function loadTurnouts(
   const { rolls: cache } = crowdOf(stores);
   const rolls = await cache.read(events.map(({ id }) => id));
   const { numbers } = cache;
-  const me = numbers.find(viewer.id);
-  const friends = new Set(friendIds.map((id) => numbers.find(id)));
+  // Most people on a roll are strangers, and are passed over without comparing ids.
+  const known = new Set<number | undefined>([viewer.id, ...friendIds].map(fingerprintOf));
+  const mayBeKnown = (member: number): boolean => known.has(numbers.fingerprints[member]);
 
   function rollOn(eventId: string, day: Day): Roll {
     const roll = rolls.get(eventId) ?? NOBODY;
@@ -47,9 +48,10 @@ export async function loadTurnouts(
     const { going, maybe, no, members } = roll;
     const turnout: Turnout = { counts: { going, maybe, no }, myAnswer: null, friendIdsGoing: [] };
     members.forEach((member, index) => {
-      if (member === me) turnout.myAnswer = answerAt(roll, index);
-      else if (index < going && friends.has(member))
-        turnout.friendIdsGoing.push(numbers.idOf(member));
+      if (!mayBeKnown(member)) return;
+      const userId = numbers.idOf(member);
+      if (userId === viewer.id) turnout.myAnswer = answerAt(roll, index);
+      else if (index < going && friendIds.includes(userId)) turnout.friendIdsGoing.push(userId);
     });
     return turnout;
   }
@@ -59,8 +61,8 @@ export async function loadTurnouts(
     return roll.members.map((member, index) => ({
       userId: numbers.idOf(member),
       answer: answerAt(roll, index),
-      isViewer: member === me,
-      isFriend: friends.has(member),
+      isViewer: mayBeKnown(member) && numbers.idOf(member) === viewer.id,
+      isFriend: mayBeKnown(member) && friendIds.includes(numbers.idOf(member)),
     }));
   }
 

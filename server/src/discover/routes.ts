@@ -8,6 +8,7 @@ import {
 import { eventCard } from '@debei/core/schemas/event';
 import { pageOf } from '@debei/core/schemas/fields';
 import type { Context } from '../context';
+import { writeCardPage } from '../events/card-json';
 import type { Api } from '../http/api';
 import { listRecommended } from './ranking';
 import { listEvents, listPins } from './service';
@@ -21,6 +22,7 @@ export function discoverRoutes(api: Api, ctx: Context): void {
         querystring: eventsQuery,
         response: { 200: pageOf(eventCard) },
       },
+      serializerCompiler: () => writeCardPage,
     },
     ({ viewer, query }) => listEvents(ctx, viewer, query),
   );
@@ -33,6 +35,7 @@ export function discoverRoutes(api: Api, ctx: Context): void {
         querystring: recommendedQuery,
         response: { 200: pageOf(recommendedCard) },
       },
+      serializerCompiler: () => writeCardPage,
     },
     ({ viewer, query }) => listRecommended(ctx, viewer, query),
   );

@@ -8,6 +8,7 @@ import type { Viewer } from '../accounts/viewer';
 import { loadTurnouts, type Turnout } from '../answers/turnout';
 import { crowdOf } from '../catalogue/crowd';
 import type { Context } from '../context';
+import { SOURCE, type SourcedCard } from './card-json';
 import type { EventRow } from './tables';
 
 const FRIENDS_SHOWN = 3;
@@ -39,10 +40,11 @@ export async function lookUpPeople(ctx: Context, wanted: string[]): Promise<Peop
 export function presentCard(
   { catalogue }: Context,
   viewer: Viewer,
-  { event, occurrence }: DatedEvent,
+  dated: DatedEvent,
   { counts, myAnswer, friendIdsGoing }: Turnout,
   people: People,
-): EventCard {
+): SourcedCard {
+  const { event, occurrence } = dated;
   return {
     id: event.id,
     title: event.title,
@@ -67,6 +69,7 @@ export function presentCard(
     myAnswer,
     friendsGoing: people(friendIdsGoing.slice(0, FRIENDS_SHOWN)),
     friendsGoingCount: friendIdsGoing.length,
+    [SOURCE]: dated,
   };
 }
 
