@@ -41,12 +41,17 @@ const COMMON_FIELDS = Object.keys({
   approximate: true,
 } satisfies Record<Exclude<keyof RecommendedCard, keyof ReturnType<typeof ownPart>>, true>);
 
-const commonParts = new WeakMap<object, string>();
+/** About 10 MB. When that is full, starting over is cheaper than tracking what was used last. */
+const CARDS_KEPT = 20_000;
+const commonParts = new Map<object, string>();
 
 function writeCard(card: Card): string {
   let common = commonParts.get(card[SOURCE]);
-  if (!common)
-    commonParts.set(card[SOURCE], (common = JSON.stringify(card, COMMON_FIELDS).slice(0, -1)));
+  if (!common) {
+    if (commonParts.size === CARDS_KEPT) commonParts.clear();
+    common = JSON.stringify(card, COMMON_FIELDS).slice(0, -1);
+    commonParts.set(card[SOURCE], common);
+  }
   return `${common},${JSON.stringify(ownPart(card)).slice(1)}`;
 }
 
