@@ -1,6 +1,8 @@
 import { useConfirm } from '@/components/ui/Confirm';
 import type { Question } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/Toasts';
+import { selectOnline } from '@/store/connection';
+import { useAppStore } from '@/store/hooks';
 import { useWrite } from './useWrite';
 
 interface ConfirmedWrite extends Question {
@@ -14,8 +16,10 @@ interface ConfirmedWrite extends Question {
 export function useConfirmedWrite(): (write: ConfirmedWrite) => Promise<void> {
   const confirm = useConfirm();
   const write = useWrite();
+  const store = useAppStore();
   return async ({ send, done, onSuccess, ...question }) => {
-    if (!(await confirm(question))) return;
+    // Offline there is nothing to ask: `write` refuses and says why.
+    if (selectOnline(store.getState()) && !(await confirm(question))) return;
     await write(send, {
       onSuccess() {
         if (done) showToast({ message: done, tone: 'positive' });
