@@ -15,15 +15,6 @@ const steps = Object.fromEntries(
   ]),
 );
 
-/**
- * A dump from another PostgreSQL server holds transaction ids that this one has yet to give out.
- * Left in place, they would count as fresh changes on every request.
- */
-const FORGET_FOREIGN_TRANSACTIONS = /* sql */ `
-  delete from "answerChanges" where "changedBy" > pg_current_xact_id();
-  delete from "personChanges" where "changedBy" > pg_current_xact_id();
-  update catalogue set "changedBy" = null where "changedBy" > pg_current_xact_id()`;
-
 /** Processes that start together take turns, so each migration runs once. */
 export async function migrate(db: Db, pool: pg.Pool, log: Log): Promise<void> {
   const turn = await pool.connect();
@@ -33,7 +24,6 @@ export async function migrate(db: Db, pool: pg.Pool, log: Log): Promise<void> {
     const { error, results = [] } = await migrator.migrateToLatest();
     if (error) throw new Error('The database could not be migrated', { cause: error });
     if (results.length > 0) log.info(`Applied ${results.length} migrations`);
-    await turn.query(FORGET_FOREIGN_TRANSACTIONS);
     await runMigrations({ pgPool: pool, logger: workerLogger(log) });
   } finally {
     // Closing the connection gives up the lock.
