@@ -25,6 +25,8 @@ const project = (platform) => ({
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
+  // Each test starts then, so that the real date and hour never matter.
+  fakeTimers: { now: Date.parse('2027-06-01T10:00:00Z') },
   setupFiles: ['<rootDir>/__tests__/support/setup.ts'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/eachTest.ts'],
 });
