@@ -78,6 +78,7 @@ test('from the badge into a chat: read, write, copy, mute, leave and return', as
   await button(page, 'Chat options').click();
   await expectAccessible(page);
   await choose(page, 'Leave chat');
+  await expect(page.getByRole('dialog', { name: 'Leave this chat?' })).toBeVisible();
   await choose(page, 'Leave chat');
   await expect(shown(page, 'No chats yet')).toBeVisible();
 

@@ -27,8 +27,9 @@ export function createPool(connectionString: string, max: number, log: Log): pg.
 }
 
 const OUTAGE_CODE = /^(08|53|57P|ECONN|ENOTFOUND|EAI_AGAIN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH)/;
+// At shutdown, a request whose client has left can find the pool ended.
 const OUTAGE_MESSAGE =
-  /Connection terminated|not queryable|when trying to connect|read timeout|^connect /;
+  /Connection terminated|not queryable|when trying to connect|read timeout|end on the pool|^connect /;
 
 /** Whether the database could not be reached, as opposed to a fault in a query. */
 export const isOutage = ({ code = '', message }: NodeJS.ErrnoException): boolean =>

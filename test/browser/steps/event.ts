@@ -10,8 +10,11 @@ export const expectAnswer = (page: Page, name: string) =>
   expect(answerButton(page, name)).toHaveAttribute('aria-pressed', 'true');
 
 /** Presses a button of the topmost question or sheet. */
-export const choose = (page: Page, name: string) =>
-  page.getByRole('dialog').last().getByRole('button', { name }).click();
+export async function choose(page: Page, name: string) {
+  // A new overlay gets its role a moment late, and the one below may have the same button.
+  const topmost = page.locator('[aria-modal]').filter({ visible: true }).last();
+  await topmost.and(page.getByRole('dialog')).getByRole('button', { name }).click();
+}
 
 /** From Event detail, in a browser that has the `CLIPBOARD` permissions. */
 export async function copyShareLink(page: Page, name = 'Share link') {
