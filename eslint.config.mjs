@@ -1,9 +1,37 @@
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import typescript from 'typescript-eslint';
 
 const tests = ['test/**', '**/*.test.{ts,tsx}', 'mobile/__tests__/**'];
+
+const SERVER = path.join(import.meta.dirname, 'server/src');
+const registry = readFileSync(path.join(SERVER, 'features.ts'), 'utf8');
+const featureOrder = [...registry.matchAll(/^ {2}(\w+)Feature,/gm)].map(([, name]) =>
+  name.toLowerCase(),
+);
+
+/** The platform is lowest, then the features in their registry's order, then the wiring. */
+function layerOf(file) {
+  const [folder, feature = ''] = path.relative(SERVER, file).split(path.sep);
+  if (folder === 'platform') return -1;
+  const index = folder === 'features' ? featureOrder.indexOf(feature.replaceAll('-', '')) : -1;
+  return index < 0 ? Infinity : index;
+}
+
+const importsDownwards = {
+  create: (context) => ({
+    'ImportDeclaration, ImportExpression, ExportNamedDeclaration, ExportAllDeclaration'({
+      source,
+    }) {
+      if (!source?.value?.startsWith('.')) return;
+      if (layerOf(path.join(context.filename, '..', source.value)) > layerOf(context.filename))
+        context.report({ node: source, message: 'Import only downwards. Raise a hook instead.' });
+    },
+  }),
+};
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'mobile/{ios,android,public}', '**/test-results']),
@@ -77,6 +105,18 @@ export default defineConfig(
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['server/src/**/*.ts'],
+    plugins: { layers: { rules: { downwards: importsDownwards } } },
+    rules: {
+      'layers/downwards': 'error',
+      // That is how a feature adds its stores to the shared type.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
       ],
     },
   },

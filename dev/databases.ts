@@ -1,6 +1,6 @@
 /** Development and tests make databases of their own, so that test logins never reach a real one. */
-import { CommandError } from '@debei/server/command';
-import { unreachable } from '@debei/server/db/postgres';
+import { CommandError } from '@debei/server/platform/command';
+import { unreachable } from '@debei/server/postgres';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';

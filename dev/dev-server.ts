@@ -1,9 +1,10 @@
-import { systemClock as clock } from '@debei/server/clock';
-import { CommandError } from '@debei/server/command';
-import type { Storage } from '@debei/server/db/postgres';
-import { createLog, type Log } from '@debei/server/log';
+import { startReaderProcess } from '@debei/server/features/imports/reader-process';
+import { systemClock as clock } from '@debei/server/platform/clock';
+import { CommandError } from '@debei/server/platform/command';
+import type { Storage } from '@debei/server/platform/context';
+import { createLog, type Log } from '@debei/server/platform/log';
+import { appSettings, readSettings } from '@debei/server/platform/settings';
 import { buildServer } from '@debei/server/server';
-import { appSettings, readSettings } from '@debei/server/settings';
 import closeWithGrace from 'close-with-grace';
 import { expoAnswers, expoWebApp, requireFreePort, startExpo } from './expo';
 import { buildInboxPage } from './inbox-page';
@@ -28,10 +29,15 @@ export async function runDevServer(
   const storage = await openStorage(log, dev);
   const standIns = {
     mailer: new MailInbox(),
-    push: new PushRecorder(storage.stores, createLog()),
+    push: new PushRecorder(storage),
     weather: new FixedWeather(),
   };
+  const reader = startReaderProcess(
+    new URL(import.meta.resolve('@debei/server/reader')),
+    process.execArgv,
+  );
   const { app, ctx } = buildServer({
+    readImport: reader.read,
     ...storage,
     ...standIns,
     settings: readSettings(appSettings, {
@@ -59,7 +65,7 @@ export async function runDevServer(
     if (err) console.error(err);
     expo.removeAllListeners('exit').kill();
     for (const { server } of [app, inbox]) server.closeAllConnections();
-    await Promise.all([app.close(), inbox.close()]);
+    await Promise.all([app.close(), inbox.close(), reader.close()]);
     await storage.close();
   });
   // In a terminal Expo reads the keys, so it alone sees Ctrl-C.
@@ -78,4 +84,5 @@ ${LOGINS.map(({ email, about }) => `    ${email.padEnd(22)}${about}`).join('\n')
 
 The first page takes a moment while Expo bundles it. dev/README.md lists the logins too.
 `);
+  standIns.push.onPush = ({ path }) => console.log(`  A push for ${path} is in the inbox.`);
 }

@@ -1,5 +1,5 @@
 /** Runs Expo's bundler and serves its browser app on the API's port, as production does. */
-import type { WebApp } from '@debei/server/web/web-app';
+import type { WebApp } from '@debei/server/platform/http/web-app';
 import { createProxyServer } from 'httpxy';
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';

@@ -1,6 +1,6 @@
 /** One page for the three stand-ins: the mails and pushes they caught, and the weather's mode. */
 import { byId } from '@debei/core/collections';
-import type { Stores } from '@debei/server/stores';
+import type { Stores } from '@debei/server/platform/context';
 import escape from 'escape-html';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { FixedWeather } from './stand-ins/fixed-weather';

@@ -11,7 +11,7 @@ const libraries = [...(await dependenciesOf('.')), ...(await dependenciesOf('../
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/admin.ts'],
+  entryPoints: ['src/main.ts', 'src/admin.ts', 'src/reader.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,

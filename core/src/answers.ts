@@ -1,5 +1,5 @@
-import { dayOf, daysBetween, type Day } from './time';
 import type { Schedule } from './recurrence';
+import { dayOf, daysBetween, type Day } from './time';
 import type { Answer } from './vocabulary';
 
 export interface Answered {
@@ -15,14 +15,14 @@ export const isAttending = (answer: Answer | null | undefined): boolean =>
   answer === 'going' || answer === 'maybe';
 
 /** Each person's answer for one date: a dated answer beats the one for the series. */
-export function answersOn(rsvps: readonly Answered[], date: Day): Map<string, Answer> {
-  const answers = new Map<string, Answer>();
-  for (const { userId, occurrenceDate, answer } of rsvps) {
-    if (occurrenceDate === date || (occurrenceDate === null && !answers.has(userId))) {
-      answers.set(userId, answer);
+export function answersOn(answers: readonly Answered[], date: Day): Map<string, Answer> {
+  const byUser = new Map<string, Answer>();
+  for (const { userId, occurrenceDate, answer } of answers) {
+    if (occurrenceDate === date || (occurrenceDate === null && !byUser.has(userId))) {
+      byUser.set(userId, answer);
     }
   }
-  return answers;
+  return byUser;
 }
 
 export function countAnswers(answers: Iterable<Answer>): Counts {
@@ -39,21 +39,21 @@ export function fallsOn({ startAt, recurrence, recurrenceUntil }: Schedule, day:
 }
 
 /** The answers that still hold after an event's time or repetition changed. */
-export function carryAnswers<Rsvp extends Answered>(
-  rsvps: readonly Rsvp[],
+export function carryAnswers<Row extends Answered>(
+  answers: readonly Row[],
   before: Schedule,
   after: Schedule & { hostId: string | null },
-): Rsvp[] {
+): Row[] {
   if (before.recurrence === 'none' && after.recurrence === 'weekly') {
     // A guest who agreed to one evening has not agreed to every week.
     const occurrenceDate = dayOf(after.startAt);
-    return rsvps.map((rsvp) => (rsvp.userId === after.hostId ? rsvp : { ...rsvp, occurrenceDate }));
+    return answers.map((row) => (row.userId === after.hostId ? row : { ...row, occurrenceDate }));
   }
-  const kept = rsvps.filter((rsvp) => !rsvp.occurrenceDate || fallsOn(after, rsvp.occurrenceDate));
+  const kept = answers.filter((row) => !row.occurrenceDate || fallsOn(after, row.occurrenceDate));
   if (after.recurrence === 'weekly') return kept;
-  const dated = new Set(kept.filter((rsvp) => rsvp.occurrenceDate).map((rsvp) => rsvp.userId));
-  return kept.flatMap((rsvp) => {
-    if (rsvp.occurrenceDate) return { ...rsvp, occurrenceDate: null };
-    return dated.has(rsvp.userId) ? [] : rsvp;
+  const dated = new Set(kept.filter((row) => row.occurrenceDate).map((row) => row.userId));
+  return kept.flatMap((row) => {
+    if (row.occurrenceDate) return { ...row, occurrenceDate: null };
+    return dated.has(row.userId) ? [] : row;
   });
 }

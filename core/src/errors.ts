@@ -29,7 +29,10 @@ export const ERRORS = {
   already_decided: [409, 'This has already been decided'],
   link_gone: [410, 'This event is no longer available'],
   body_too_large: [413, 'A request body has at most 64 kB'],
-  image_too_large: [413, 'A picture has at most 10 MB and 50 megapixels'],
+  image_too_large: [
+    413,
+    'A picture has at most 10 MB and 50 megapixels, or 13 if progressive, interlaced or WebP',
+  ],
   file_too_large: [413, 'An import has at most 10 MB and 20,000 events'],
   too_many_mails: [429, 'At most 5 sign-in mails per address in 15 minutes'],
   too_many_passwords: [429, 'At most 10 wrong passwords per address in 15 minutes'],

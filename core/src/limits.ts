@@ -19,6 +19,10 @@ export const LIMITS = {
   importBytes: 10 * 1024 * 1024,
   importEvents: 20_000,
   page: 100,
+  /** Friends, requests and blocks. */
+  peoplePage: 500,
+  groupPage: 30,
+  guestPage: 100,
   recommendedRow: 10,
   calendarDays: 100,
   invitees: 500,

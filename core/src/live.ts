@@ -2,11 +2,15 @@
 import type { ErrorCode } from './errors';
 import type { ChatMessage } from './schemas/chat';
 
+export const STALE_TOPICS = ['event', 'catalogue', 'friends', 'groups', 'chats', 'me'] as const;
+
 /** Says only that something changed. The app then asks the API, which checks access. */
 export interface Stale {
-  topic: 'event' | 'catalogue' | 'friends' | 'groups' | 'chats' | 'me';
+  topic: (typeof STALE_TOPICS)[number];
   /** The event, for the topics `event` and `chats`. */
   id?: string;
+  /** Nothing about the event changed but other people's answers. */
+  only?: 'answers';
 }
 
 export type SocketReply = { ok: true } | { ok: false; code: ErrorCode };

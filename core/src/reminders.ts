@@ -23,14 +23,14 @@ export function dateToRemindOf(
 
 /** Those who are going. Whoever said so only after the reminder was due needs none. */
 export function whoToRemind(
-  rsvps: readonly (Answered & { updatedAt: Instant })[],
+  answers: readonly (Answered & { updatedAt: Instant })[],
   { occurrenceDate, dueAt }: DueDate,
 ): string[] {
   const earlier = answersOn(
-    rsvps.filter(({ updatedAt }) => updatedAt < dueAt),
+    answers.filter(({ updatedAt }) => updatedAt < dueAt),
     occurrenceDate,
   );
-  return [...answersOn(rsvps, occurrenceDate)]
+  return [...answersOn(answers, occurrenceDate)]
     .filter(([userId, answer]) => answer === 'going' && earlier.get(userId) === 'going')
     .map(([userId]) => userId);
 }

@@ -29,3 +29,13 @@ export function sightOf(event: Guarded, person: { id: string; role: Role }, ties
   if (!isShutOut(ties) && (ties.guest || inCircle)) return 'full';
   return person.role === 'curator' && event.review === 'pending' ? 'review' : 'none';
 }
+
+/** Besides their own: everyone's, those going or maybe, only friends among those, or none. */
+export type NamesShown = 'all' | 'attending' | 'friends' | 'none';
+
+/** Whose names someone sees on an event's guest list. */
+export function namesShown(event: Guarded, person: { id: string }, sight: Sight): NamesShown {
+  if (event.hostId === person.id) return 'all';
+  if (sight !== 'full') return 'none';
+  return event.visibility === 'public' ? 'friends' : 'attending';
+}

@@ -38,8 +38,8 @@ export type Role = (typeof ROLES)[number];
 export const REVIEW_STATES = ['pending', 'approved', 'declined'] as const;
 export type ReviewState = (typeof REVIEW_STATES)[number];
 
-export const DESK_FILTERS = ['recommended', 'cancelled', 'past'] as const;
-export type DeskFilter = (typeof DESK_FILTERS)[number];
+export const CURATION_FILTERS = ['recommended', 'cancelled', 'past'] as const;
+export type CurationFilter = (typeof CURATION_FILTERS)[number];
 
 export const REPORT_KINDS = ['event', 'message', 'person'] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];

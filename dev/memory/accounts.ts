@@ -1,9 +1,15 @@
-import type { accountStores } from '@debei/server/accounts/stores';
+import type { accountStores } from '@debei/server/features/accounts/stores';
+import type { PersonRow } from '@debei/server/features/accounts/tables';
+import type { signInStores } from '@debei/server/features/sign-in/stores';
 import { catalogueVersion } from './catalogue';
-import { friendIdsIn } from './friends';
 import type { MemoryDb } from './memory-db';
 
-export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStores> {
+export const personIn = (db: MemoryDb, id: string | null | undefined): PersonRow | null =>
+  db.table('users').find({ id: id ?? [], deletionRequestedAt: null })[0] ?? null;
+
+export function memoryAccountStores(
+  db: MemoryDb,
+): ReturnType<typeof accountStores> & ReturnType<typeof signInStores> {
   const users = db.table('users');
   const sessions = db.table('sessions').references('userId', users);
   const requests = db.table('signInRequests');
@@ -25,7 +31,7 @@ export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStor
       byUsername: async (username) => users.find({ username })[0],
       people: async (id) => users.find({ id, deletionRequestedAt: null }),
       update: async (id, changes) => users.update({ id }, changes)[0],
-      lock: async (id) => users.find({ id })[0],
+      lock: async (id) => users.find({ id }),
       rename: async (id, username) =>
         users.find({ username }).every((holder) => holder.id === id) &&
         users.update({ id }, { username }).length > 0,
@@ -39,9 +45,6 @@ export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStor
             sessionId,
             tokenHash,
             catalogueVersion: catalogueVersion(db),
-            // A transaction under way may yet be undone, so only `rsvps.news` can tell.
-            hasNews: true,
-            friendIds: friendIdsIn(db, userId),
           })),
         ),
       idsOfUsers: async (userId) => sessions.find({ userId }).map(({ id }) => id),

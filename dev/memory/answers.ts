@@ -1,50 +1,96 @@
-import { distinct, groupBy } from '@debei/core/collections';
-import type { answerStores } from '@debei/server/answers/stores';
+import { answersOn, countAnswers, isAttending } from '@debei/core/answers';
+import { distinct } from '@debei/core/collections';
+import { compareText } from '@debei/core/discovery/listing';
+import type { answerStores } from '@debei/server/features/events/answers/stores';
+import {
+  FRIENDS_SHOWN,
+  type AnsweredDate,
+  type Guest,
+  type GuestQuery,
+  type Turnout,
+  type turnoutStores,
+} from '@debei/server/features/events/answers/turnout-stores';
+import { personIn } from './accounts';
+import { tiesIn } from './events';
 import { friendIdsIn } from './friends';
 import type { MemoryDb } from './memory-db';
 
-export function memoryAnswerStores(db: MemoryDb): ReturnType<typeof answerStores> {
-  const rsvps = db
-    .table('rsvps')
+export function memoryAnswerStores(
+  db: MemoryDb,
+): ReturnType<typeof answerStores> & ReturnType<typeof turnoutStores> {
+  const answers = db
+    .table('answers')
     .references('eventId', db.table('events'))
     .references('userId', db.table('users'));
-  const changes: { eventId?: string; userId?: string }[] = [];
-  rsvps.onChange((...rows) => changes.push(...rows.map((row) => ({ eventId: row?.eventId }))));
-  db.table('users').onChange((before) => changes.push({ userId: before?.id }));
-  db.table('availability').onChange((before, after) =>
-    changes.push({ userId: (before ?? after)?.userId }),
-  );
-  const changedSince = (mark: string | null, key: 'eventId' | 'userId'): string[] =>
-    mark ? distinct(changes.slice(Number(mark)).map((change) => change[key])) : [];
+  const given = ({ eventId, day }: AnsweredDate) => answersOn(answers.find({ eventId }), day ?? '');
+
+  function turnoutOf(viewerId: string, date: AnsweredDate): Turnout {
+    const byUser = given(date);
+    const friendIds = friendIdsIn(db, viewerId)
+      .filter((id) => byUser.get(id) === 'going')
+      .sort();
+    return {
+      ...countAnswers(byUser.values()),
+      myAnswer: byUser.get(viewerId) ?? null,
+      friendsGoingCount: friendIds.length,
+      friendsGoing: distinct(friendIds.slice(0, FRIENDS_SHOWN).map((id) => personIn(db, id))),
+    };
+  }
+
+  function guestsOf({ viewerId, names, offset, limit, ...date }: GuestQuery): Guest[] {
+    const byUser = given(date);
+    const friendIds = friendIdsIn(db, viewerId);
+    const guests = db
+      .table('guests')
+      .find({ eventId: date.eventId, status: ['invited', 'joined'] });
+    const isNamed = (id: string): boolean =>
+      names === 'all' ||
+      (id === viewerId && byUser.has(id)) ||
+      (isAttending(byUser.get(id)) &&
+        (names === 'attending' || (names === 'friends' && friendIds.includes(id))));
+    const distance = (id: string): number =>
+      !byUser.has(id) ? 3 : [id === viewerId, friendIds.includes(id), true].indexOf(true);
+    return distinct([...byUser.keys(), ...guests.map(({ userId }) => userId)])
+      .filter(isNamed)
+      .sort((a, b) => distance(a) - distance(b) || compareText(a, b))
+      .slice(offset, offset + limit)
+      .flatMap((id) => personIn(db, id) ?? [])
+      .map((person) => ({ ...person, answer: byUser.get(person.id) ?? null }));
+  }
+
   return {
-    rsvps: {
-      add: async (rows) => rsvps.insert(rows),
-      async replace(scope, rows) {
-        rsvps.remove(scope);
-        rsvps.insert(rows);
+    answers: {
+      put: async (rows) => answers.put(rows, 'eventId', 'userId', 'occurrenceDate'),
+      remove: async (participant, occurrenceDate) =>
+        void answers.remove({ ...participant, occurrenceDate }),
+      removeAll: async (people) =>
+        people.forEach(({ eventId, userId }) => answers.remove({ eventId, userId })),
+      async replace(eventId, rows) {
+        answers.remove({ eventId });
+        answers.insert(rows);
       },
-      ofEvents: async (eventId) => rsvps.find({ eventId }),
-      byEvent: async (ids) =>
-        [...groupBy(rsvps.find({ eventId: ids }), (rsvp) => rsvp.eventId)].map(
-          ([eventId, rows]) => ({ eventId, rsvps: rows }),
-        ),
-      // Waits its turn, because a transaction under way may yet be undone.
-      news: (mark, userIds) =>
-        db.transaction(async () => ({
-          mark: String(changes.length),
-          changedEventIds: changedSince(mark, 'eventId'),
-          changedUserIds: changedSince(mark, 'userId'),
-          friends: userIds.map((id) => [id, friendIdsIn(db, id)]),
-        })),
-      invitations: async (pairs) =>
-        pairs.flatMap((pair) => db.table('guests').find({ ...pair, status: 'invited' })),
-      eventIdsOfFriendsGoing: async (userId) =>
-        distinct(
-          rsvps
-            .find({ userId: friendIdsIn(db, userId), answer: 'going' })
-            .map((rsvp) => rsvp.eventId),
-        ),
-      ofUser: async (userId, eventId) => rsvps.find({ userId, eventId }),
+      ofEvents: async (eventId, userId) => answers.find({ eventId, userId }),
+      ofFriends: async (userId) => ({
+        eventIds: [],
+        bySeries: answers.find({ userId: friendIdsIn(db, userId) }),
+      }),
+    },
+    turnouts: {
+      of: async (viewerId, dates) => dates.map((date) => turnoutOf(viewerId, date)),
+      async withCompany(query, days) {
+        const { viewerId: userId, eventId } = query;
+        const [event] = db.table('events').find({ id: eventId });
+        if (!event) return undefined;
+        const [invitation] = db.table('guests').find({ eventId, userId, status: 'invited' });
+        const [group] = db.table('groups').find({ id: event.groupId ?? [] });
+        return {
+          turnouts: days.map((day) => turnoutOf(userId, { eventId, day })),
+          guests: guestsOf(query),
+          host: personIn(db, event.hostId),
+          inviter: personIn(db, invitation?.inviterId),
+          group: group && tiesIn(db, event, userId).inGroup ? group : null,
+        };
+      },
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { availabilityStores } from '@debei/server/availability/stores';
+import type { availabilityStores } from '@debei/server/features/availability/stores';
 import type { MemoryDb } from './memory-db';
 
 export function memoryAvailabilityStores(db: MemoryDb): ReturnType<typeof availabilityStores> {

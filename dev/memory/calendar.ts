@@ -1,14 +1,28 @@
-import type { calendarStores } from '@debei/server/calendar/stores';
+import type { calendarStores } from '@debei/server/features/calendar/stores';
+import type { GuestRow } from '@debei/server/features/events/tables';
+import { personIn } from './accounts';
+import { groupsIn } from './groups';
 import type { MemoryDb } from './memory-db';
 
-export const memoryCalendarStores = (db: MemoryDb): ReturnType<typeof calendarStores> => ({
-  calendar: {
-    eventsAround: async ({ ids, hostIds, groupIds }) =>
-      db
-        .table('events')
-        .find(
-          ({ id, hostId, groupId }) =>
-            ids.includes(id) || hostIds.includes(hostId ?? '') || groupIds.includes(groupId ?? ''),
-        ),
-  },
-});
+export function memoryCalendarStores(db: MemoryDb): ReturnType<typeof calendarStores> {
+  const invitationsOf = (userId: string): GuestRow[] =>
+    db.table('guests').find({ userId, status: 'invited' });
+  return {
+    calendar: {
+      involvement: async (userId) => ({
+        eventIds: db
+          .table('events')
+          .find()
+          .map(({ id }) => id),
+        answers: db.table('answers').find({ userId }),
+        invitations: invitationsOf(userId),
+        groups: groupsIn(db, userId),
+      }),
+      invitations: async (userId) =>
+        invitationsOf(userId).map((guest) => ({
+          ...guest,
+          inviter: personIn(db, guest.inviterId),
+        })),
+    },
+  };
+}

@@ -1,5 +1,5 @@
-import { byId } from '@debei/core/collections';
-import type { catalogueStores } from '@debei/server/catalogue/stores';
+import { distinct } from '@debei/core/collections';
+import type { catalogueStores } from '@debei/server/features/events/catalogue/stores';
 import type { MemoryDb } from './memory-db';
 
 export const catalogueVersion = (db: MemoryDb): number =>
@@ -21,9 +21,14 @@ export function memoryCatalogueStores(db: MemoryDb): ReturnType<typeof catalogue
   return {
     catalogue: {
       version: async () => catalogueVersion(db),
-      changesSince: async (version) => [
-        ...byId(changes.find((change) => change.version > version)).values(),
-      ],
+      since: async (version) => ({
+        version: catalogueVersion(db),
+        changedIds: distinct(
+          changes.find((change) => change.version > version).map(({ id }) => id),
+        ),
+      }),
+      prune: async () => {},
+      ids: async () => distinct(changes.find().map(({ id }) => id)),
       events: async (id) => db.table('events').find({ id, visibility: 'public' }),
       eventsAround: async () => db.table('events').find({ visibility: 'public' }),
       places: async (id) => db.table('places').find({ id }),

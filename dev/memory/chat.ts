@@ -1,8 +1,33 @@
-import { UNREAD_COUNTED, type chatStores } from '@debei/server/chat/stores';
-import type { ChatMessageRow } from '@debei/server/chat/tables';
+import { isAttending } from '@debei/core/answers';
+import { distinct } from '@debei/core/collections';
+import { compareText } from '@debei/core/discovery/listing';
+import {
+  UNREAD_COUNTED,
+  type chatMemberStores,
+  type Overview,
+  type Standing,
+} from '@debei/server/features/chat/member-stores';
+import type { chatMessageStores } from '@debei/server/features/chat/message-stores';
+import type { ChatMessageRow } from '@debei/server/features/chat/tables';
+import type { EventRow, Participant } from '@debei/server/features/events/tables';
+import { onlyRow } from '@debei/server/platform/db/sql';
+import { personIn } from './accounts';
+import { tiesIn } from './events';
+import { blockedIn } from './friends';
 import type { MemoryDb } from './memory-db';
 
-export function memoryChatStores(db: MemoryDb): ReturnType<typeof chatStores> {
+export const standingIn = (db: MemoryDb, event: EventRow, userId: string): Standing => ({
+  ties: tiesIn(db, event, userId),
+  attends: db
+    .table('answers')
+    .find({ eventId: event.id, userId })
+    .some(({ answer }) => isAttending(answer)),
+  joined: db.table('chatMembers').find({ eventId: event.id, userId }).length > 0,
+});
+
+export function memoryChatStores(
+  db: MemoryDb,
+): ReturnType<typeof chatMemberStores> & ReturnType<typeof chatMessageStores> {
   const events = db.table('events');
   const users = db.table('users');
   const chats = db.table('chats').references('eventId', events);
@@ -17,6 +42,24 @@ export function memoryChatStores(db: MemoryDb): ReturnType<typeof chatStores> {
       .find({ eventId, removed: false })
       .filter(({ authorId }) => !authorId || !hiddenAuthorIds.includes(authorId));
 
+  function overviewOf({ eventId, userId }: Participant): Overview | undefined {
+    const [[event], [member]] = [events.find({ id: eventId }), members.find({ eventId, userId })];
+    if (!event) return undefined;
+    const { muted = false, joinedAt = null, readSeq = 0 } = member ?? {};
+    const all = member ? shown(eventId, blockedIn(db, userId)) : [];
+    const unread = all.filter(({ seq, authorId }) => seq > readSeq && authorId !== userId);
+    const last = all.at(-1);
+    return {
+      ...event,
+      ...standingIn(db, event, userId),
+      muted,
+      joinedAt,
+      activeAt: chats.find({ eventId })[0]?.lastSentAt ?? joinedAt,
+      unread: Math.min(unread.length, UNREAD_COUNTED),
+      last: last ? { ...last, author: personIn(db, last.authorId) } : null,
+    };
+  }
+
   return {
     chats: {
       ofEvent: async (eventId) => chats.find({ eventId })[0],
@@ -26,40 +69,51 @@ export function memoryChatStores(db: MemoryDb): ReturnType<typeof chatStores> {
       },
     },
     chatMembers: {
-      async join(eventId, userId) {
-        members.insertUnique({ eventId, userId, muted: false, readSeq: 0 }, ['eventId', 'userId']);
+      async join(people, joinedAt) {
+        for (const { eventId, userId } of people)
+          members.insertUnique({ eventId, userId, muted: false, readSeq: 0, joinedAt }, [
+            'eventId',
+            'userId',
+          ]);
       },
-      leave: async (eventId, userId) => void members.remove({ eventId, userId }),
-      find: async (key) => members.find(key),
-      overview: async (key, hiddenAuthorIds) =>
-        members.find(key).map((member) => {
-          const all = shown(member.eventId, hiddenAuthorIds);
-          const unread = all.filter(
-            ({ seq, authorId }) => seq > member.readSeq && authorId !== member.userId,
-          );
-          return {
-            ...member,
-            unread: Math.min(unread.length, UNREAD_COUNTED),
-            lastMessageId: all.at(-1)?.id ?? null,
-          };
-        }),
-      setMuted: async (eventId, userId, muted) =>
-        void members.update({ eventId, userId }, { muted }),
-      async markRead(eventId, userId, readSeq) {
-        const [member] = members.find({ eventId, userId });
-        if (member && member.readSeq < readSeq) members.update({ eventId, userId }, { readSeq });
+      leave: async (people) =>
+        people.forEach(({ eventId, userId }) => members.remove({ eventId, userId })),
+      overview: async (member) => overviewOf(member),
+      async latest(userId, _now, before, limit) {
+        const rankOf = ({ activeAt, id }: Pick<Overview, 'activeAt' | 'id'>): string =>
+          `${activeAt}${id}`;
+        return distinct(members.find({ userId }).map(overviewOf))
+          .filter((chat) => rankOf(chat) < rankOf(before))
+          .sort((a, b) => compareText(rankOf(b), rankOf(a)))
+          .slice(0, limit);
+      },
+      sender: async ({ eventId, userId }, clientId) => ({
+        ...standingIn(db, onlyRow(events.find({ id: eventId })), userId),
+        earlier: messages.find({ authorId: userId, clientId })[0] ?? null,
+      }),
+      online: async (eventId, authorId) =>
+        events.find({ id: eventId }).flatMap((event) =>
+          db
+            .table('presence')
+            .find({ userId: members.find({ eventId }).map(({ userId }) => userId) })
+            .filter(({ userId }) => !blockedIn(db, userId).includes(authorId ?? ''))
+            .map((online) => ({ ...online, ties: tiesIn(db, event, online.userId) })),
+        ),
+      setMuted: async (member, muted) => void members.update(member, { muted }),
+      async markRead(member, readSeq) {
+        if (members.find(member).some((row) => row.readSeq < readSeq))
+          members.update(member, { readSeq });
       },
     },
     chatMessages: {
       async append(message) {
-        const { eventId } = message;
-        chats.insertUnique({ eventId, lastSeq: 0, revision: 0 }, ['eventId']);
-        const row = { ...message, seq: (chats.find({ eventId })[0]?.lastSeq ?? 0) + 1 };
-        if (!messages.insertUnique(row, ['authorId', 'clientId'])) return undefined;
-        chats.update({ eventId }, { lastSeq: row.seq });
+        const { eventId, sentAt: lastSentAt } = message;
+        const { lastSeq = 0, revision = 0 } = chats.find({ eventId })[0] ?? {};
+        const row = { ...message, seq: lastSeq + 1 };
+        chats.put([{ eventId, lastSeq: row.seq, revision, lastSentAt }], 'eventId');
+        messages.insert([row]);
         return row;
       },
-      byClientId: async (authorId, clientId) => messages.find({ authorId, clientId })[0],
       byIds: async (id) => messages.find({ id, removed: false }),
       async within(eventId, { after, upTo, order, limit }, hiddenAuthorIds) {
         const rows = shown(eventId, hiddenAuthorIds).filter(

@@ -1,4 +1,4 @@
-import type { curationStores } from '@debei/server/curation/stores';
+import type { curationStores } from '@debei/server/features/curation/stores';
 import type { MemoryDb } from './memory-db';
 
 export function memoryCurationStores(db: MemoryDb): ReturnType<typeof curationStores> {
@@ -12,7 +12,7 @@ export function memoryCurationStores(db: MemoryDb): ReturnType<typeof curationSt
       add: async (row) => publications.insert([row]),
       find: async (key) => publications.find(key),
     },
-    desk: {
+    curation: {
       cancelledEvents: async () => events.find({ status: 'cancelled', visibility: 'public' }),
     },
   };

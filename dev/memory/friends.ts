@@ -1,4 +1,4 @@
-import type { friendStores } from '@debei/server/friends/stores';
+import type { friendStores } from '@debei/server/features/friends/stores';
 import type { MemoryDb } from './memory-db';
 
 export function friendIdsIn(db: MemoryDb, userId: string): string[] {
@@ -8,6 +8,12 @@ export function friendIdsIn(db: MemoryDb, userId: string): string[] {
     ...friendships.find({ addresseeId: userId, status: 'accepted' }).map((row) => row.requesterId),
   ];
 }
+
+export const blockedIn = (db: MemoryDb, blockerId: string): string[] =>
+  db
+    .table('blocks')
+    .find({ blockerId })
+    .map(({ blockedId }) => blockedId);
 
 export function memoryFriendStores(db: MemoryDb): ReturnType<typeof friendStores> {
   const users = db.table('users');
@@ -20,8 +26,13 @@ export function memoryFriendStores(db: MemoryDb): ReturnType<typeof friendStores
     friendships: {
       add: async (rows) => friendships.insert(rows),
       friendIds: async (userId) => friendIdsIn(db, userId),
-      // Transactions take turns here anyway.
-      lockPeople: async () => {},
+      friends: async (userId) =>
+        users
+          .find({ id: friendIdsIn(db, userId), suspendedAt: null, deletionRequestedAt: null })
+          .map((person) => ({
+            person,
+            availability: db.table('availability').find({ userId: person.id })[0] ?? null,
+          })),
       put: async (row) => friendships.put([row], 'id'),
       remove: async (id) => void friendships.remove({ id }),
       byId: async (id) => friendships.find({ id })[0],

@@ -1,5 +1,14 @@
-import type { groupStores } from '@debei/server/groups/stores';
+import type { groupStores } from '@debei/server/features/groups/stores';
+import type { GroupRow } from '@debei/server/features/groups/tables';
 import type { MemoryDb } from './memory-db';
+
+export const groupsIn = (db: MemoryDb, userId: string): GroupRow[] =>
+  db.table('groups').find({
+    id: db
+      .table('groupMembers')
+      .find({ userId })
+      .map(({ groupId }) => groupId),
+  });
 
 export function memoryGroupStores(db: MemoryDb): ReturnType<typeof groupStores> {
   const groups = db.table('groups');
@@ -9,12 +18,13 @@ export function memoryGroupStores(db: MemoryDb): ReturnType<typeof groupStores> 
     .references('userId', db.table('users'));
   return {
     groups: {
-      add: async (rows) => groups.insert(rows),
-      update: async (id, changes) => void groups.update({ id }, changes),
+      put: async (rows) =>
+        rows.forEach(
+          (row) => groups.insertUnique(row, ['id']) || groups.update({ id: row.id }, row),
+        ),
       remove: async (id) => void groups.remove({ id }),
-      lock: async (id) => groups.find({ id })[0],
-      ofMember: async (userId) =>
-        groups.find({ id: members.find({ userId }).map(({ groupId }) => groupId) }),
+      lock: async (id) => groups.find({ id }),
+      ofMember: async (userId) => groupsIn(db, userId),
     },
     groupMembers: {
       add: async (rows) => members.insert(rows),

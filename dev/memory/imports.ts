@@ -1,5 +1,5 @@
 import { distinct } from '@debei/core/collections';
-import type { importStores } from '@debei/server/imports/stores';
+import type { importStores } from '@debei/server/features/imports/stores';
 import type { MemoryDb } from './memory-db';
 
 export function memoryImportStores(db: MemoryDb): ReturnType<typeof importStores> {
@@ -17,7 +17,7 @@ export function memoryImportStores(db: MemoryDb): ReturnType<typeof importStores
       currentPlaces: async () => db.table('places').find(),
     },
     importRuns: {
-      add: async (run) => runs.insert([run]),
+      add: async (run) => void runs.insertUnique(run, ['id']),
       find: async (id, curatorId) =>
         runs
           .find({ id, curatorId })

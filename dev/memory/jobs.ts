@@ -1,17 +1,23 @@
 import { MINUTE, plus, SECOND, type Instant } from '@debei/core/time';
-import type { Clock } from '@debei/server/clock';
-import type { Context } from '@debei/server/context';
-import { MAX_ATTEMPTS, type AnyJob, type Jobs } from '@debei/server/jobs/jobs';
+import type { Clock } from '@debei/server/platform/clock';
+import type { Context } from '@debei/server/platform/context';
+import {
+  MAX_ATTEMPTS,
+  type AnyJob,
+  type JobRunner,
+  type QueuedJob,
+} from '@debei/server/platform/jobs/jobs';
 import { randomUUID } from 'node:crypto';
 
 interface Waiting {
-  job: AnyJob;
+  name: string;
   payload: unknown;
   runAt: Instant;
   attempts: number;
 }
 
-export interface MemoryJobs extends Jobs {
+export interface MemoryJobs extends JobRunner {
+  add(jobs: readonly QueuedJob[]): void;
   /** Runs every job that is due by the clock, and those that they add. */
   runDue(): Promise<void>;
 }
@@ -27,7 +33,9 @@ export function createMemoryJobs(clock: Clock, pollMs?: number): MemoryJobs {
     // A Map's iterator also visits what is added on the way.
     for (const [key, entry] of waiting) {
       if (!started || entry.runAt > clock.now()) continue;
-      const { job, payload, attempts } = entry;
+      const { name, payload, attempts } = entry;
+      const job = started.jobs.find((known) => known.name === name);
+      if (!job) throw new Error(`No feature lists the job ${name}`);
       const later = (ms: number): Waiting => ({
         ...entry,
         attempts: attempts + 1,
@@ -48,15 +56,19 @@ export function createMemoryJobs(clock: Clock, pollMs?: number): MemoryJobs {
 
   return {
     runDue,
-    async add(job, payload, { runAt = clock.now(), key = randomUUID() } = {}) {
-      if (started && !started.jobs.includes(job))
-        throw new Error(`No feature lists the job ${job.name}`);
-      waiting.set(key, { job, payload: structuredClone(payload), runAt, attempts: 1 });
+    add(jobs) {
+      for (const { name, payload, delayMs, key = randomUUID() } of jobs)
+        waiting.set(key, {
+          name,
+          payload: structuredClone(payload),
+          runAt: plus(clock.now(), delayMs),
+          attempts: 1,
+        });
     },
     async start(jobs, ctx) {
       started = { ctx, jobs };
       for (const job of jobs.filter(({ everyMinutes }) => everyMinutes)) {
-        waiting.set(job.name, { job, payload: null, runAt: clock.now(), attempts: 1 });
+        waiting.set(job.name, { name: job.name, payload: null, runAt: clock.now(), attempts: 1 });
       }
       if (pollMs) timer = setInterval(() => void runDue(), pollMs);
     },

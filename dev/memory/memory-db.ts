@@ -1,4 +1,4 @@
-import type { Database } from '@debei/server/db/database';
+import type { Database } from '@debei/server/platform/db/database';
 import { AsyncLocalStorage } from 'node:async_hooks';
 
 type TableName = keyof Database;
@@ -42,10 +42,11 @@ export class MemoryTable<Row extends object> {
     return taken.length === 0;
   }
 
-  /** Inserts the rows, in place of those with the same value in `key`. */
-  put(rows: readonly Row[], key: keyof Row): void {
-    const values = new Set(rows.map((row) => row[key]));
-    this.remove((row) => values.has(row[key]));
+  /** Inserts the rows, in place of those with the same values in `key`. */
+  put(rows: readonly Row[], ...key: (keyof Row)[]): void {
+    const keyOf = (row: Row): string => JSON.stringify(key.map((column) => row[column]));
+    const keys = new Set(rows.map(keyOf));
+    this.remove((row) => keys.has(keyOf(row)));
     this.insert(rows);
   }
 

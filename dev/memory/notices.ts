@@ -1,14 +1,16 @@
-import type { noticeStores } from '@debei/server/notices/stores';
+import type { noticeStores } from '@debei/server/features/notices/stores';
+import type { reminderStores } from '@debei/server/features/reminders/stores';
+import { blockedIn } from './friends';
 import type { MemoryDb } from './memory-db';
 
-export function memoryNoticeStores(db: MemoryDb): ReturnType<typeof noticeStores> {
+export function memoryNoticeStores(
+  db: MemoryDb,
+): ReturnType<typeof noticeStores> & ReturnType<typeof reminderStores> {
   const events = db.table('events');
   const users = db.table('users');
   const sessions = db.table('sessions');
-  const blocks = db.table('blocks');
+
   const devices = db.table('devices').references('sessionId', sessions);
-  const marks = db.table('pushMarks').references('eventId', events);
-  const windows = db.table('pushWindows').references('eventId', events).references('userId', users);
   const reminders = db.table('reminders').references('eventId', events).references('userId', users);
 
   return {
@@ -26,21 +28,8 @@ export function memoryNoticeStores(db: MemoryDb): ReturnType<typeof noticeStores
       byIds: async (id) =>
         users.find({ id, deletionRequestedAt: null }).map((user) => ({
           ...user,
-          blockedIds: blocks.find({ blockerId: user.id }).map(({ blockedId }) => blockedId),
-          hasDevice: devices.find({ userId: user.id }).length > 0,
+          blockedIds: blockedIn(db, user.id),
         })),
-    },
-    pushWindows: {
-      async lock(eventId) {
-        marks.insertUnique({ eventId, seenSeq: 0 }, ['eventId']);
-        const seenSeq = marks.find({ eventId })[0]?.seenSeq ?? 0;
-        return { seenSeq, windows: windows.find({ eventId }) };
-      },
-      markSeen: async (eventId, seenSeq) => void marks.update({ eventId }, { seenSeq }),
-      async replace(eventId, rows) {
-        windows.remove({ eventId });
-        windows.insert(rows);
-      },
     },
     reminders: {
       candidates: async ({ from, to }) =>

@@ -1,27 +1,28 @@
-import type { Storage } from '@debei/server/db/postgres';
-import type { Jobs } from '@debei/server/jobs/jobs';
-import { localLimiter } from '@debei/server/rate-limit';
-import type { Stores } from '@debei/server/stores';
-import { MemoryDb } from './memory-db';
+import type { Storage, Stores } from '@debei/server/platform/context';
+import { localLimiter } from '@debei/server/platform/rate-limit';
 import { memoryAccountStores } from './accounts';
 import { memoryAnswerStores } from './answers';
 import { memoryAvailabilityStores } from './availability';
 import { memoryCalendarStores } from './calendar';
 import { memoryCatalogueStores } from './catalogue';
 import { memoryChatStores } from './chat';
+import { memoryChatPushStores } from './chat-pushes';
 import { memoryCurationStores } from './curation';
 import { memoryEventStores } from './events';
 import { memoryFriendStores } from './friends';
 import { memoryGroupStores } from './groups';
 import { memoryImportStores } from './imports';
-import { memoryInviteStores } from './invites';
+import { memoryLinkStores } from './invitations';
+import type { MemoryJobs } from './jobs';
+import { MemoryDb } from './memory-db';
+import { memoryModerationStores } from './moderation';
 import { memoryNoticeStores } from './notices';
 import { memoryPlaceStores } from './places';
-import { memorySafetyStores } from './safety';
+import { memoryPlatformStores } from './platform';
 import { memoryWeatherStores } from './weather';
 
 /** The server's storage without PostgreSQL. It is gone when the process ends. */
-export function openMemory(jobs: Jobs): Storage {
+export function openMemory(jobs: MemoryJobs): Storage {
   const db = new MemoryDb();
   const stores: Stores = {
     ...memoryAccountStores(db),
@@ -30,19 +31,22 @@ export function openMemory(jobs: Jobs): Storage {
     ...memoryCalendarStores(db),
     ...memoryCatalogueStores(db),
     ...memoryChatStores(db),
+    ...memoryChatPushStores(db),
     ...memoryCurationStores(db),
     ...memoryEventStores(db),
     ...memoryFriendStores(db),
     ...memoryGroupStores(db),
     ...memoryImportStores(db),
-    ...memoryInviteStores(db),
+    ...memoryLinkStores(db),
     ...memoryNoticeStores(db),
     ...memoryPlaceStores(db),
-    ...memorySafetyStores(db),
+    ...memoryModerationStores(db),
+    ...memoryPlatformStores(db, jobs),
     ...memoryWeatherStores(db),
   };
   return {
-    stores: { ...stores, transaction: (work) => db.transaction(() => work(stores)) },
+    stores,
+    transaction: (work) => db.transaction(() => work(stores)),
     jobs,
     limiters: (_name, rate) => localLimiter(rate),
     close: () => Promise.resolve(),

@@ -1,4 +1,4 @@
-import type { weatherStores } from '@debei/server/weather/stores';
+import type { weatherStores } from '@debei/server/features/weather/stores';
 import type { MemoryDb } from './memory-db';
 
 export function memoryWeatherStores(db: MemoryDb): ReturnType<typeof weatherStores> {

@@ -1,7 +1,8 @@
 import { MINUTE, plus } from '@debei/core/time';
-import { saveMessage } from '@debei/server/chat/send';
-import type { Context } from '@debei/server/context';
-import { requireEvent, type Actor } from '@debei/server/events/access';
+import { write } from '@debei/server/features/accounts/write';
+import { sendMessage } from '@debei/server/features/chat/send';
+import { requireEvent } from '@debei/server/features/events/access';
+import type { Actor, Context } from '@debei/server/platform/context';
 import { randomUUID } from 'node:crypto';
 
 const PAUSE_MS = 7 * MINUTE;
@@ -15,7 +16,9 @@ export async function seedConversation(
   for (const [index, [author, text]] of lines.entries()) {
     const { chatChannelId: channelId } = await requireEvent(ctx, author, eventId);
     const clock = { now: () => plus(ctx.clock.now(), (index - lines.length) * PAUSE_MS) };
-    await saveMessage({ ...ctx, clock }, author, { channelId, clientId: randomUUID(), text });
-    await ctx.stores.chatMembers.markRead(eventId, author.id, index + 1);
+    await sendMessage({ ...ctx, clock }, author, { channelId, clientId: randomUUID(), text });
+    await write(ctx, author, ({ stores }) =>
+      stores.chatMembers.markRead({ eventId, userId: author.id }, index + 1),
+    );
   }
 }

@@ -1,9 +1,9 @@
 /** Made-up members. */
 import { townNamed } from '@debei/core/region/towns';
 import type { Instant } from '@debei/core/time';
-import { newUser } from '@debei/server/accounts/new-user';
-import { hashPassword } from '@debei/server/accounts/sign-in/passwords';
-import type { UserRow } from '@debei/server/accounts/tables';
+import { newUser } from '@debei/server/features/accounts/new-user';
+import type { UserRow } from '@debei/server/features/accounts/tables';
+import { hashPassword } from '@debei/server/features/sign-in/passwords';
 
 export const PASSWORD = 'saarschleife';
 export const LOGINS = [

@@ -1,9 +1,9 @@
 import type { Place } from '@debei/core/schemas/place';
 import { addDays, atLocal, dayOf, HOUR, plus, type Instant } from '@debei/core/time';
 import { CATEGORIES } from '@debei/core/vocabulary';
-import { newEventRow } from '@debei/server/events/new-event';
-import type { EventRow } from '@debei/server/events/tables';
-import { atPlace } from '@debei/server/events/whereabouts';
+import { newEventRow } from '@debei/server/features/events/new-event';
+import type { EventRow } from '@debei/server/features/events/tables';
+import { atPlace } from '@debei/server/features/events/whereabouts';
 import { between, oneOf } from './dice';
 import { PROGRAMME } from './programme';
 

@@ -1,9 +1,8 @@
-import type { Context } from '@debei/server/context';
-import { answerEvent } from '@debei/server/answers/service';
-import { saveMessage } from '@debei/server/chat/send';
-import type { Actor } from '@debei/server/events/access';
-import type { EventRow } from '@debei/server/events/tables';
-import { fileReport } from '@debei/server/safety/report';
+import { sendMessage } from '@debei/server/features/chat/send';
+import { answerEvent } from '@debei/server/features/events/answers/service';
+import type { EventRow } from '@debei/server/features/events/tables';
+import { fileReport } from '@debei/server/features/moderation/report';
+import type { Actor, Context } from '@debei/server/platform/context';
 import { randomUUID } from 'node:crypto';
 
 /** A made-up scam in a public event's chat, and its report for the curator's desk. */
@@ -14,12 +13,12 @@ export async function seedReport(
 ): Promise<void> {
   for (const guest of [author, reporter])
     await answerEvent(ctx, guest, event.id, { answer: 'going' });
-  const message = await saveMessage(ctx, author, {
+  const message = await sendMessage(ctx, author, {
     channelId: event.chatChannelId,
     clientId: randomUUID(),
     text: 'Verkaufe Karten zum halben Preis, nur gegen Vorkasse per Gutscheincode!',
   });
-  if (!message) return;
+
   await fileReport(ctx, reporter, {
     target: { kind: 'message', id: message.id },
     reason: 'spam',

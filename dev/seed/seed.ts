@@ -1,5 +1,7 @@
-import type { RsvpRow } from '@debei/server/answers/tables';
-import type { Context } from '@debei/server/context';
+import { write } from '@debei/server/features/accounts/write';
+import { saveAnswers } from '@debei/server/features/events/answers/record';
+import type { AnswerRow } from '@debei/server/features/events/tables';
+import type { Context } from '@debei/server/platform/context';
 import { between, oneOf } from './dice';
 import { LOGINS, madeUpPeople } from './people';
 import { seedPhones } from './phones';
@@ -16,11 +18,11 @@ export async function seedOnce(ctx: Context): Promise<void> {
   const { cast, crowd } = await madeUpPeople(now);
   const places = madeUpPlaces();
   const events = madeUpEvents(places, now);
-  const rsvps = events.flatMap((event) => {
+  const answers = events.flatMap((event) => {
     const appeal = event.recommended ? 45 : between(0, 25);
     return [cast.mara, cast.lea, cast.samir, ...crowd]
       .filter(() => between(1, 100) <= appeal)
-      .map(({ id }): RsvpRow => ({
+      .map(({ id }): AnswerRow => ({
         eventId: event.id,
         userId: id,
         occurrenceDate: null,
@@ -29,12 +31,11 @@ export async function seedOnce(ctx: Context): Promise<void> {
       }));
   });
 
-  await stores.transaction(async (inside) => {
-    await inside.users.add([...Object.values(cast), ...crowd]);
-    await inside.places.add(places);
-    await inside.events.add(events);
-    await inside.rsvps.add(rsvps);
-    for (const { eventId, userId } of rsvps) await inside.chatMembers.join(eventId, userId);
+  await write(ctx, null, async (tx) => {
+    await tx.stores.users.add([...Object.values(cast), ...crowd]);
+    await tx.stores.places.add(places);
+    await tx.stores.events.add(events);
+    await saveAnswers(tx, answers);
   });
   await catalogue.refresh();
   await seedPhones(

@@ -2,12 +2,12 @@
 import type { Place } from '@debei/core/schemas/place';
 import { addDays, atLocal, dayOf, HOUR, plus, tonightSpan, type Instant } from '@debei/core/time';
 import { GROUP_COLORS } from '@debei/core/vocabulary';
-import { answerEvent } from '@debei/server/answers/service';
-import { setAvailability } from '@debei/server/availability/service';
-import type { Context } from '@debei/server/context';
-import { createEvent } from '@debei/server/events/service';
-import { requestFriendship } from '@debei/server/friends/requests';
-import { createGroup } from '@debei/server/groups/service';
+import { setAvailability } from '@debei/server/features/availability/service';
+import { answerEvent } from '@debei/server/features/events/answers/service';
+import { createEvent } from '@debei/server/features/events/service';
+import { requestFriendship } from '@debei/server/features/friends/requests';
+import { createGroup } from '@debei/server/features/groups/service';
+import type { Context } from '@debei/server/platform/context';
 import { seedConversation } from './conversations';
 import type { People } from './people';
 

@@ -1,5 +1,5 @@
 import { dayOf, SECOND, timeOf, toInstant } from '@debei/core/time';
-import type { Forecast, WeatherSource } from '@debei/server/weather/weather-source';
+import type { Forecast, WeatherSource } from '@debei/server/features/weather/weather-source';
 import { setTimeout } from 'node:timers/promises';
 
 /** Longer than the server waits. */

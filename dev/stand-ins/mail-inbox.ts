@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from '@debei/server/mail/mailer';
+import type { Mail, Mailer } from '@debei/server/platform/mail/mailer';
 
 /** Keeps mails instead of sending them. */
 export class MailInbox implements Mailer {

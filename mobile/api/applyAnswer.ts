@@ -1,12 +1,12 @@
 import type { EventDetail } from '@debei/core/schemas/event';
-import type { RsvpInput } from '@debei/core/schemas/event-input';
+import type { AnswerInput } from '@debei/core/schemas/event-input';
 import type { Person } from '@debei/core/schemas/user';
 
 /** Changes a cached event as the server is about to, so that a tap shows at once. */
 export function applyAnswer(
   event: EventDetail,
   { id, username, displayName, avatarUrl }: Person,
-  { answer, occurrenceDate }: RsvpInput,
+  { answer, occurrenceDate }: AnswerInput,
 ): void {
   const covers = (date: EventDetail['occurrence']): boolean =>
     !occurrenceDate || date.occurrenceDate === occurrenceDate;

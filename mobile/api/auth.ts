@@ -5,6 +5,7 @@ import type {
   MailRequest,
   NewSession,
 } from '@debei/core/schemas/auth';
+import { keepOffline } from '@/store/offlineCache';
 import { api } from './base';
 
 const authApi = api.injectEndpoints({
@@ -24,6 +25,8 @@ const authApi = api.injectEndpoints({
     }),
   }),
 });
+
+keepOffline(authApi.endpoints.legalLinks);
 
 export const {
   useSendSignInMailMutation,

@@ -1,13 +1,10 @@
 import type { Availability, AvailabilityInput, Suggestion } from '@debei/core/schemas/availability';
+import { keepOffline } from '@/store/offlineCache';
 import { api } from './base';
+import { measureCards } from './distances';
 import { bareItems } from './paging';
 
-export const {
-  useGetAvailabilityQuery,
-  useGetSuggestionsQuery,
-  useSetAvailabilityMutation,
-  useClearAvailabilityMutation,
-} = api.injectEndpoints({
+const availabilityApi = api.injectEndpoints({
   endpoints: (build) => ({
     getAvailability: build.query<Availability | null, void>({
       query: () => '/availability',
@@ -30,3 +27,13 @@ export const {
     }),
   }),
 });
+
+keepOffline(availabilityApi.endpoints.getAvailability);
+keepOffline(availabilityApi.endpoints.getSuggestions, { measure: measureCards });
+
+export const {
+  useGetAvailabilityQuery,
+  useGetSuggestionsQuery,
+  useSetAvailabilityMutation,
+  useClearAvailabilityMutation,
+} = availabilityApi;

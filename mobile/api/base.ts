@@ -1,3 +1,4 @@
+import { createAction } from '@reduxjs/toolkit';
 import { createApi, type TagDescription } from '@reduxjs/toolkit/query/react';
 import { baseQuery } from './baseQuery';
 
@@ -7,6 +8,8 @@ const tagTypes = [
   'Me',
   'Event',
   'EventList',
+  /** By event: a list that shows who comes to it. */
+  'Turnout',
   'Place',
   'Calendar',
   'Friends',
@@ -38,4 +41,7 @@ export const api = createApi({
 });
 
 /** Fetches again whatever is on screen, and everything else when it is next shown. */
-export const refreshEverything = api.internalActions.onOnline;
+export const refreshEverything = createAction('refreshEverything');
+
+export const turnoutTags = (items: readonly ({ id: string } | { eventId: string })[] = []): Tag[] =>
+  items.map((item) => ({ type: 'Turnout', id: 'id' in item ? item.id : item.eventId }));

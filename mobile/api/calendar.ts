@@ -2,14 +2,16 @@ import type { DayRange } from '@debei/core/calendar/days';
 import type { Calendar, CalendarItem, OpenInvitation } from '@debei/core/schemas/calendar';
 import type { Page } from '@debei/core/schemas/fields';
 import type { Day } from '@debei/core/time';
-import { api } from './base';
+import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
+import { api, turnoutTags } from './base';
+import { measurePage } from './distances';
 import { byCursor, pageRequest, type Cursor } from './paging';
 
 const calendarApi = api.injectEndpoints({
   endpoints: (build) => ({
     calendar: build.query<Calendar, DayRange>({
       query: (params) => ({ url: '/calendar', params }),
-      providesTags: ['Calendar', 'EventList'],
+      providesTags: (month) => ['Calendar', 'EventList', ...turnoutTags(month?.items)],
     }),
     publicDay: build.infiniteQuery<Page<CalendarItem>, Day, Cursor>({
       infiniteQueryOptions: byCursor,
@@ -18,10 +20,14 @@ const calendarApi = api.injectEndpoints({
     }),
     openInvitations: build.query<Page<OpenInvitation>, void>({
       query: () => ({ url: '/calendar/invitations' }),
-      providesTags: ['Calendar'],
+      providesTags: (list) => ['Calendar', ...turnoutTags(list?.items)],
     }),
   }),
 });
+
+keepOffline(calendarApi.endpoints.calendar);
+keepPagesOffline(calendarApi.endpoints.publicDay);
+keepOffline(calendarApi.endpoints.openInvitations, { measure: measurePage });
 
 export const {
   useCalendarQuery,

@@ -4,6 +4,7 @@ import type { Page } from '@debei/core/schemas/fields';
 import type { AppDispatch } from '@/store/createStore';
 import type { RootState } from '@/store/rootReducer';
 import { selectUser } from '@/store/session';
+import { keepPagesOffline } from '@/store/offlineCache';
 import { api, type Tag } from './base';
 import { byCursor, itemsOf, pageRequest, type Cursor } from './paging';
 
@@ -20,6 +21,8 @@ const chatsApi = api.injectEndpoints({
     }),
   }),
 });
+
+keepPagesOffline(chatsApi.endpoints.chats);
 
 export const { useChatsInfiniteQuery } = chatsApi;
 

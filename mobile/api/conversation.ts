@@ -4,6 +4,7 @@ import { transcriptOf, withPage, type Transcript } from '@debei/core/chat/transc
 import type { ChatDetail, MessagePage, MessageQuery } from '@debei/core/schemas/chat';
 import { current } from '@reduxjs/toolkit';
 import type { AppStore } from '@/store/createStore';
+import { keepOffline } from '@/store/offlineCache';
 import { api, type Tag } from './base';
 import { changeListedChat } from './chats';
 
@@ -19,7 +20,10 @@ const conversationApi = api.injectEndpoints({
   endpoints: (build) => ({
     chat: build.query<ChatDetail, string>({
       query: (eventId) => `${pathOf(eventId)}/chat`,
-      providesTags,
+      providesTags: (_chat, _error, id) => [
+        { type: 'Chats', id },
+        { type: 'Turnout', id },
+      ],
     }),
     /** Fetches the newest page; `storedChat` adds to it. */
     transcript: build.query<Transcript, string>({
@@ -58,6 +62,9 @@ const conversationApi = api.injectEndpoints({
     }),
   }),
 });
+
+keepOffline(conversationApi.endpoints.chat);
+keepOffline(conversationApi.endpoints.transcript);
 
 export const {
   useChatQuery,

@@ -1,9 +1,9 @@
-import type { Approval, DeskQuery, PublicRequest, Waiting } from '@debei/core/schemas/curation';
+import type { Approval, CurationQuery, PublicRequest, Waiting } from '@debei/core/schemas/curation';
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Page } from '@debei/core/schemas/fields';
 import type { NewPlace, PlaceChanges } from '@debei/core/schemas/place';
 import type { PlaceDetail } from '@debei/core/schemas/place-detail';
-import type { Decision, ReportCase, SuspendedPerson } from '@debei/core/schemas/safety';
+import type { Decision, ReportCase, SuspendedPerson } from '@debei/core/schemas/moderation';
 import { api, type Tag } from './base';
 import { tagsOfEvent } from './events';
 import { byCursor, itemsOf, pageRequest, type Cursor } from './paging';
@@ -19,7 +19,7 @@ const curationApi = api.injectEndpoints({
       query: () => '/curation/waiting',
       providesTags: ['Curation'],
     }),
-    deskEvents: build.infiniteQuery<Page<EventCard>, Partial<DeskQuery>, Cursor>({
+    deskEvents: build.infiniteQuery<Page<EventCard>, Partial<CurationQuery>, Cursor>({
       infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam }) => pageRequest('/curation/events', pageParam, queryArg),
       providesTags: ['Curation', 'EventList'],

@@ -7,8 +7,10 @@ import type {
 } from '@debei/core/schemas/discover';
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Page } from '@debei/core/schemas/fields';
-import { api } from './base';
-import { byCursor, notingSort, pageRequest, type Cursor, type SortedPage } from './paging';
+import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
+import { api, turnoutTags } from './base';
+import { asksForRadius, measurePages } from './distances';
+import { byCursor, itemsOf, notingSort, pageRequest, type Cursor, type SortedPage } from './paging';
 
 const discoverApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -16,12 +18,12 @@ const discoverApi = api.injectEndpoints({
       infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam }) => pageRequest('/events', pageParam, queryArg),
       transformResponse: notingSort('soonest'),
-      providesTags: ['EventList'],
+      providesTags: (list) => ['EventList', ...turnoutTags(itemsOf(list?.pages))],
     }),
     recommended: build.infiniteQuery<Page<RecommendedCard>, Partial<RecommendedQuery>, Cursor>({
       infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam }) => pageRequest('/events/recommended', pageParam, queryArg),
-      providesTags: ['EventList'],
+      providesTags: (list) => ['EventList', ...turnoutTags(itemsOf(list?.pages))],
     }),
     eventPins: build.query<Page<EventPin>, EventFilters>({
       query: (params) => ({ url: '/events/pins', params }),
@@ -29,6 +31,10 @@ const discoverApi = api.injectEndpoints({
     }),
   }),
 });
+
+keepPagesOffline(discoverApi.endpoints.events, { measure: measurePages, unless: asksForRadius });
+keepPagesOffline(discoverApi.endpoints.recommended, { measure: measurePages });
+keepOffline(discoverApi.endpoints.eventPins, { unless: asksForRadius });
 
 export const { useEventsInfiniteQuery, useRecommendedInfiniteQuery, useEventPinsQuery } =
   discoverApi;

@@ -1,15 +1,18 @@
-import type { EventDetail } from '@debei/core/schemas/event';
+import type { EventDetail, GuestPage } from '@debei/core/schemas/event';
 import type {
   EventChanges,
   Invitation,
   NewEvent,
-  RsvpInput,
+  AnswerInput,
 } from '@debei/core/schemas/event-input';
 import type { Day } from '@debei/core/time';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { selectUser } from '@/store/session';
 import { applyAnswer } from './applyAnswer';
+import { keepOffline } from '@/store/offlineCache';
 import { api, type Tag } from './base';
+import { measureCard } from './distances';
+import { pageRequest, type Cursor } from './paging';
 
 type ForEvent<Input = unknown> = { id: string } & Input;
 type EventDate = ForEvent<{ occurrenceDate?: Day }>;
@@ -65,6 +68,17 @@ const eventsApi = api.injectEndpoints({
       query: ({ id, ...params }) => ({ url: `/events/${encodeURIComponent(id)}`, params }),
       providesTags: (_event, _error, { id }) => [{ type: 'Event', id }],
     }),
+    /** Goes on where the first page, which comes with the event, has ended. */
+    laterGuests: build.infiniteQuery<GuestPage, EventDate & { after: string }, Cursor>({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (page) => page.guestsCursor,
+      },
+      query: ({ queryArg: { id, after, ...date }, pageParam }) =>
+        pageRequest(`/events/${id}/guests`, pageParam ?? after, date),
+      providesTags: (_pages, _error, { id }) => [{ type: 'Event', id }],
+    }),
+
     createEvent: build.mutation<EventDetail, NewEvent>({
       query: (body) => ({ url: '/events', method: 'POST', body }),
       invalidatesTags: LISTS,
@@ -90,7 +104,7 @@ const eventsApi = api.injectEndpoints({
       }),
       invalidatesTags,
     }),
-    rsvp: build.mutation<EventDetail, ForEvent<RsvpInput>>({
+    answerEvent: build.mutation<EventDetail, ForEvent<AnswerInput>>({
       queryFn({ id, ...body }, _context, _options, send) {
         const sent = lastAnswer.then(() =>
           send({ url: `/events/${id}/rsvp`, method: 'POST', body }),
@@ -106,7 +120,7 @@ const eventsApi = api.injectEndpoints({
       },
       invalidatesTags,
     }),
-    withdrawRsvp: build.mutation<EventDetail, EventDate>({
+    withdrawAnswer: build.mutation<EventDetail, EventDate>({
       query: ({ id, ...params }) => ({ url: `/events/${id}/rsvp`, method: 'DELETE', params }),
       onQueryStarted: showReply,
       invalidatesTags,
@@ -128,15 +142,18 @@ const eventsApi = api.injectEndpoints({
   }),
 });
 
+keepOffline(eventsApi.endpoints.getEvent, { measure: measureCard });
+
 export const {
   useGetEventQuery,
+  useLaterGuestsInfiniteQuery,
   useCreateEventMutation,
   useUpdateEventMutation,
   useDeleteEventMutation,
   useCancelEventMutation,
   useSkipDateMutation,
-  useRsvpMutation,
-  useWithdrawRsvpMutation,
+  useAnswerEventMutation,
+  useWithdrawAnswerMutation,
   useInviteGuestsMutation,
   useRemoveGuestMutation,
   useCalendarFileMutation,

@@ -1,7 +1,8 @@
 import type { Friend, FriendCode, FriendRequest, Friendship } from '@debei/core/schemas/friend';
 import type { Person } from '@debei/core/schemas/user';
+import { keepOffline } from '@/store/offlineCache';
 import { api, type Tag } from './base';
-import { bareItems } from './paging';
+import { allPages } from './paging';
 
 /** Friends and groups decide which events someone sees, and whose names. */
 export const SEEN_THROUGH_TIES: Tag[] = ['Event', 'EventList', 'Calendar', 'Chats'];
@@ -10,20 +11,17 @@ const FRIENDSHIP: Tag[] = ['Friends', ...SEEN_THROUGH_TIES];
 const queries = api.injectEndpoints({
   endpoints: (build) => ({
     getFriends: build.query<Friend[], void>({
-      query: () => '/friends',
-      transformResponse: bareItems<Friend>,
+      queryFn: allPages<Friend>('/friends'),
       providesTags: ['Friends'],
     }),
     getFriendRequests: build.query<FriendRequest[], void>({
-      query: () => '/friends/requests',
-      transformResponse: bareItems<FriendRequest>,
+      queryFn: allPages<FriendRequest>('/friends/requests'),
       providesTags: ['Friends'],
       // The tab bar's badge asks from every screen, where a toast about it would only puzzle.
       extraOptions: { quiet: true },
     }),
     getBlocked: build.query<Person[], void>({
-      query: () => '/blocks',
-      transformResponse: bareItems<Person>,
+      queryFn: allPages<Person>('/blocks'),
       providesTags: ['Blocks'],
     }),
     getPerson: build.query<Person, string>({
@@ -33,6 +31,11 @@ const queries = api.injectEndpoints({
     getFriendCode: build.query<FriendCode, string>({ query: () => '/friends/code' }),
   }),
 });
+
+keepOffline(queries.endpoints.getFriends);
+keepOffline(queries.endpoints.getFriendRequests);
+keepOffline(queries.endpoints.getBlocked);
+keepOffline(queries.endpoints.getFriendCode);
 
 const mutations = queries.injectEndpoints({
   endpoints: (build) => ({

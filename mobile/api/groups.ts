@@ -1,19 +1,27 @@
 import type { Group, GroupLook, NewGroup } from '@debei/core/schemas/group';
+import { keepOffline } from '@/store/offlineCache';
 import { api, type Tag } from './base';
 import { SEEN_THROUGH_TIES } from './friends';
-import { bareItems } from './paging';
+import { allPages } from './paging';
 
 const GROUPS: Tag[] = ['Groups', ...SEEN_THROUGH_TIES];
 
 const queries = api.injectEndpoints({
   endpoints: (build) => ({
     getGroups: build.query<Group[], void>({
-      query: () => '/groups',
-      transformResponse: bareItems<Group>,
+      queryFn: allPages<Group>('/groups'),
+      providesTags: ['Groups'],
+    }),
+    /** With all its members. */
+    getGroup: build.query<Group, string>({
+      query: (id) => `/groups/${encodeURIComponent(id)}`,
       providesTags: ['Groups'],
     }),
   }),
 });
+
+keepOffline(queries.endpoints.getGroups);
+keepOffline(queries.endpoints.getGroup);
 
 const withGroup = (group: Group) =>
   queries.util.updateQueryData('getGroups', undefined, (groups) => {
@@ -36,6 +44,7 @@ function showWhenSaved(_input: unknown, { dispatch, queryFulfilled }: Saving): v
 
 export const {
   useGetGroupsQuery,
+  useGetGroupQuery,
   useCreateGroupMutation,
   useEditGroupMutation,
   useAddGroupMembersMutation,

@@ -1,5 +1,6 @@
 import type { Page } from '@debei/core/schemas/fields';
 import type { FetchArgs } from '@reduxjs/toolkit/query';
+import type { RequestError } from './errors';
 
 /** Null asks for the first page. */
 export type Cursor = string | null;
@@ -32,3 +33,26 @@ export const bareItems = <Item>({ items }: Page<Item>): Item[] => items;
 
 export const itemsOf = <Item>(pages: readonly Page<Item>[] | undefined): Item[] =>
   pages?.flatMap(({ items }) => items) ?? [];
+
+type Fetched<Data> = { data: Data; error?: undefined } | { data?: undefined; error: RequestError };
+
+/** The `queryFn` of a list that the app needs whole, and that seldom has a second page. */
+export const allPages =
+  <Item>(url: string) =>
+  async (
+    _args: void,
+    _context: unknown,
+    _options: unknown,
+    send: (request: FetchArgs) => Fetched<unknown> | PromiseLike<Fetched<unknown>>,
+  ): Promise<Fetched<Item[]>> => {
+    const items: Item[] = [];
+    let cursor: Cursor = null;
+    do {
+      const reply: Fetched<unknown> = await send(pageRequest(url, cursor));
+      if (reply.error) return reply;
+      const page = reply.data as Page<Item>;
+      items.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+    return { data: items };
+  };

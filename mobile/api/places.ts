@@ -2,7 +2,9 @@ import type { EventCard } from '@debei/core/schemas/event';
 import type { Page } from '@debei/core/schemas/fields';
 import type { PlaceCard, PlaceFilters, PlacePin, PlacesQuery } from '@debei/core/schemas/place';
 import type { PlaceDetail } from '@debei/core/schemas/place-detail';
+import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
 import { api } from './base';
+import { asksForRadius, measureCard, measurePage, measurePages } from './distances';
 import { byCursor, notingSort, pageRequest, type Cursor, type SortedPage } from './paging';
 
 const pathOf = (id: string): string => `/places/${encodeURIComponent(id)}`;
@@ -33,6 +35,16 @@ const placesApi = api.injectEndpoints({
     }),
   }),
 });
+
+keepPagesOffline(placesApi.endpoints.places, { measure: measurePages, unless: asksForRadius });
+keepOffline(placesApi.endpoints.placePins, { unless: asksForRadius });
+keepOffline(placesApi.endpoints.getPlace, {
+  measure: (place, origin) => ({
+    ...measureCard(place, origin),
+    events: measurePage(place.events, origin),
+  }),
+});
+keepPagesOffline(placesApi.endpoints.laterAtPlace, { measure: measurePages });
 
 export const {
   usePlacesInfiniteQuery,

@@ -1,4 +1,4 @@
-import type { NewReport } from '@debei/core/schemas/safety';
+import type { NewReport } from '@debei/core/schemas/moderation';
 import { api } from './base';
 
 const safetyApi = api.injectEndpoints({

@@ -8,6 +8,7 @@ import type {
 } from '@debei/core/schemas/weather';
 import { toInstant, type Instant } from '@debei/core/time';
 import type { Outing } from '@debei/core/weather/coverage';
+import { keepOffline } from '@/store/offlineCache';
 import { api } from './base';
 
 export interface ChipRequest extends EventDate {
@@ -72,6 +73,9 @@ export const weatherApi = api.injectEndpoints({
     }),
   }),
 });
+
+keepOffline(weatherApi.endpoints.eventWeather);
+keepOffline(weatherApi.endpoints.weatherChips);
 
 export const {
   useEventWeatherQuery,

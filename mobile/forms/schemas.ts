@@ -11,5 +11,5 @@ export { names } from '@debei/core/schemas/user';
 export { accountForms } from './accountForms';
 export { importOptions } from '@debei/core/schemas/imports';
 export { eventForm } from './eventForm';
-export { complaint } from '@debei/core/schemas/safety';
+export { complaint } from '@debei/core/schemas/moderation';
 export { placeForm } from './placeForm';

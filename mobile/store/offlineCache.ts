@@ -1,19 +1,20 @@
 /**
- * The last reply to each query, kept on the device. RTK Query forgets an entry once it is unused
- * or invalidated; this copy stays, and fills the entry while it is fetched again or cannot be.
+ * The last replies of the endpoints that ask for it, kept on the device. RTK Query forgets an entry
+ * once it is unused or invalidated; this copy fills it while it is fetched again or cannot be.
  */
 import { groupBy } from '@debei/core/collections';
 import type { Position } from '@debei/core/distance';
-import { createSlice, isAction, type Middleware, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type Middleware, type PayloadAction } from '@reduxjs/toolkit';
 import { api } from '@/api/base';
 import { isGone } from '@/api/errors';
-import { asksForRadius, holdsDistances, parseMeasured, stringifyUnmeasured } from './distances';
+import type { InfiniteData } from '@reduxjs/toolkit/query';
+import type { Cursor } from '@/api/paging';
 import { selectOrigin } from './origin';
 import { positionChanged } from './position';
 import type { SessionState } from './session';
 
 /** Raise it when a reply's shape changes. */
-export const CACHE_VERSION = 1;
+export const CACHE_VERSION = 2;
 
 export const CACHE_LIMITS = {
   /** In characters of JSON. Android reads no stored value above 2 MB. */
@@ -63,14 +64,44 @@ export const offlineCacheSlice = createSlice({
 const { replyKept, replyDropped } = offlineCacheSlice.actions;
 export const { offlineCacheCleared } = offlineCacheSlice.actions;
 
-/** Every page that is restored is fetched again, so a long scroll keeps only its start. */
-function firstPages(data: unknown): unknown {
-  const { pages, pageParams } = Object(data) as Record<string, unknown>;
-  if (!Array.isArray(pages) || !Array.isArray(pageParams)) return data;
-  return {
+interface Keeping<Data, Args> {
+  /** Such queries are not kept. */
+  unless?(args: Args): boolean;
+  /** The part of a reply to keep, if not all of it. */
+  trim?(data: Data): Data;
+  /** For replies with distances. They are stored as from nowhere, and measured anew when read. */
+  measure?(data: Data, origin: Position | null): Data;
+}
+
+interface Endpoint<Data, Args> {
+  name: string;
+  Types: { ResultType: Data; QueryArg: Args };
+  matchPending(action: unknown): boolean;
+}
+
+const kept = new Map<
+  string | undefined,
+  Keeping<unknown, unknown> & { endpoint: Endpoint<unknown, unknown> }
+>();
+
+/** Has an endpoint's replies readable offline and after a restart. No others are. */
+export function keepOffline<Data, Args>(
+  endpoint: Endpoint<Data, Args>,
+  keeping?: NoInfer<Keeping<Data, Args>>,
+): void {
+  kept.set(endpoint.name, { ...keeping, endpoint });
+}
+
+/** For an infinite query. Each restored page is fetched again, so a long scroll keeps its start. */
+export function keepPagesOffline<Data, Args>(
+  endpoint: Endpoint<Data, Args>,
+  keeping?: NoInfer<Keeping<InfiniteData<Data, Cursor>, Args>>,
+): void {
+  const trim = ({ pages, pageParams }: InfiniteData<Data, Cursor>) => ({
     pages: pages.slice(0, CACHE_LIMITS.pages),
     pageParams: pageParams.slice(0, CACHE_LIMITS.pages),
-  };
+  });
+  kept.set(endpoint.name, { trim, ...keeping, endpoint });
 }
 
 interface State {
@@ -85,7 +116,7 @@ interface QueryStart {
 }
 
 const isQueryStart = (action: unknown): action is QueryStart =>
-  isAction(action) && action.type === `${api.reducerPath}/executeQuery/pending`;
+  [...kept.values()].some(({ endpoint }) => endpoint.matchPending(action));
 
 export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, getState }) => {
   function restore({ endpointName, queryCacheKey, originalArgs }: QueryStart['meta']['arg']): void {
@@ -93,7 +124,8 @@ export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, ge
     if (state.api.queries[queryCacheKey]) return;
     const reply = state.offlineCache.replies.find(({ key }) => key === queryCacheKey);
     if (!reply) return;
-    const value = parseMeasured(reply.json, selectOrigin(state));
+    const stored: unknown = JSON.parse(reply.json);
+    const value = kept.get(endpointName)?.measure?.(stored, selectOrigin(state)) ?? stored;
     // Endpoints are injected elsewhere, so the type of `api` knows none.
     dispatch(api.util.upsertQueryEntries([{ endpointName, arg: originalArgs, value }] as never[]));
   }
@@ -102,9 +134,9 @@ export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, ge
   function measureAgain(): void {
     const state = getState();
     for (const entry of Object.values(state.api.queries)) {
-      const json = JSON.stringify(entry?.data ?? null);
-      if (!entry || !holdsDistances(json)) continue;
-      const measure = () => parseMeasured(json, selectOrigin(state)) as never;
+      const keeping = kept.get(entry?.endpointName);
+      if (!entry?.data || !keeping?.measure) continue;
+      const measure = () => keeping.measure?.(entry.data, selectOrigin(state)) as never;
       dispatch(
         api.util.updateQueryData(
           entry.endpointName as never,
@@ -121,11 +153,13 @@ export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, ge
     for (const [key, entry] of Object.entries(state.api.queries)) {
       const old = before[key];
       if (entry === old || !entry?.endpointName || entry.data === undefined) continue;
-      if (asksForRadius(entry.originalArgs)) continue;
+      const keeping = kept.get(entry.endpointName);
+      if (!keeping || keeping.unless?.(entry.originalArgs)) continue;
       if (isGone(entry.error)) {
         dispatch(replyDropped(key));
       } else if (entry.data !== old?.data || entry.fulfilledTimeStamp !== old?.fulfilledTimeStamp) {
-        const json = stringifyUnmeasured(firstPages(entry.data));
+        const data = keeping.trim?.(entry.data) ?? entry.data;
+        const json = JSON.stringify(keeping.measure?.(data, null) ?? data);
         dispatch(replyKept({ key, endpoint: entry.endpointName, json }));
       }
     }

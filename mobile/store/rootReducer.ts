@@ -22,7 +22,7 @@ export function createRootReducer() {
     positionSlice,
     persisted(preferencesSlice, { version: 1 }),
     // The token belongs in secure storage.
-    persisted(sessionSlice, { version: CACHE_VERSION, whitelist: ['user', 'destination'] }),
+    persisted(sessionSlice, { version: 1, whitelist: ['user', 'destination'] }),
     persisted(offlineCacheSlice, { version: CACHE_VERSION, throttle: 500 }),
   );
   injectAddedSlice = reducer.inject;

@@ -1,12 +1,15 @@
-import { parseArgs } from 'node:util';
 import { tidy } from '@debei/core/text';
-import { systemClock as clock } from './clock';
-import { CommandError, runCommand } from './command';
-import { openPostgres } from './db/postgres';
-import { importCommand } from './imports/command';
-import { createLog } from './log';
-import { databaseSettings, readSettings } from './settings';
-import type { Stores } from './stores';
+import { parseArgs } from 'node:util';
+import { features } from './features';
+import { write } from './features/accounts/write';
+import { importCommand } from './features/imports/command';
+import { readImport } from './features/imports/read';
+import { systemClock as clock } from './platform/clock';
+import { CommandError, runCommand } from './platform/command';
+import { createLog } from './platform/log';
+import { databaseSettings, readSettings } from './platform/settings';
+import type { WriteContext } from './platform/write';
+import { openPostgres } from './postgres';
 
 const COMMANDS = ['grant-curator', 'import-places', 'import-events'];
 const USAGE = `Usage: npm run admin -- COMMAND
@@ -31,13 +34,13 @@ function readArguments() {
   }
 }
 
-async function grantCurator({ users }: Stores, email: string): Promise<void> {
-  const user = await users.byEmail(email);
+async function grantCurator(ctx: WriteContext, email: string): Promise<void> {
+  const user = await ctx.stores.users.byEmail(email);
   if (!user)
     throw new CommandError(
       `No account has the address ${email}. Sign up in the app first, then run this again.`,
     );
-  await users.update(user.id, { role: 'curator' });
+  await write(ctx, null, ({ stores }) => stores.users.update(user.id, { role: 'curator' }));
   console.log(`${email} is ${user.role === 'curator' ? 'already' : 'now'} a curator.`);
 }
 
@@ -51,20 +54,13 @@ await runCommand(async () => {
   flags['dry-run'] ||= process.env.npm_config_dry_run === 'true';
 
   const { DATABASE_URL } = readSettings(databaseSettings, process.env);
-  const storage = await openPostgres(DATABASE_URL, {
-    clock,
-    log: createLog('warn', process.stderr),
-  });
+  const log = createLog('warn', process.stderr);
+  const storage = await openPostgres(DATABASE_URL, { log });
+  const ctx = { ...storage, features, clock, log, readImport };
   try {
-    if (command === 'grant-curator')
-      await grantCurator(storage.stores, tidy(subject).toLowerCase());
+    if (command === 'grant-curator') await grantCurator(ctx, tidy(subject).toLowerCase());
     else
-      await importCommand(
-        { ...storage, clock },
-        command === 'import-places' ? 'places' : 'events',
-        subject,
-        flags,
-      );
+      await importCommand(ctx, command === 'import-places' ? 'places' : 'events', subject, flags);
   } finally {
     await storage.close();
   }

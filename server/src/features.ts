@@ -1,36 +1,41 @@
-import { accounts } from './accounts/feature';
-import { answers } from './answers/feature';
-import { availability } from './availability/feature';
-import { calendar } from './calendar/feature';
-import { chat } from './chat/feature';
-import { curation } from './curation/feature';
-import { discover } from './discover/feature';
-import { events } from './events/feature';
-import { friends } from './friends/feature';
-import { groups } from './groups/feature';
-import { imports } from './imports/feature';
-import { invites } from './invites/feature';
-import { notices } from './notices/feature';
-import { places } from './places/feature';
-import { safety } from './safety/feature';
-import { weather } from './weather/feature';
-import type { Feature } from './feature';
+import { accountsFeature } from './features/accounts/feature';
+import { availabilityFeature } from './features/availability/feature';
+import { calendarFeature } from './features/calendar/feature';
+import { chatFeature } from './features/chat/feature';
+import { curationFeature } from './features/curation/feature';
+import { discoverFeature } from './features/discover/feature';
+import { eventsFeature } from './features/events/feature';
+import { friendsFeature } from './features/friends/feature';
+import { groupsFeature } from './features/groups/feature';
+import { importsFeature } from './features/imports/feature';
+import { invitationsFeature } from './features/invitations/feature';
+import { moderationFeature } from './features/moderation/feature';
+import { noticesFeature } from './features/notices/feature';
+import { placesFeature } from './features/places/feature';
+import { privacyFeature } from './features/privacy/feature';
+import { remindersFeature } from './features/reminders/feature';
+import { signInFeature } from './features/sign-in/feature';
+import { weatherFeature } from './features/weather/feature';
+import type { Feature } from './platform/feature';
 
-export const features: Record<string, Feature> = {
-  accounts,
-  answers,
-  availability,
-  calendar,
-  chat,
-  curation,
-  discover,
-  events,
-  friends,
-  groups,
-  imports,
-  invites,
-  notices,
-  places,
-  safety,
-  weather,
-};
+/** The lowest first. A feature imports only those before it; the lint rule reads this list. */
+export const features: readonly Feature[] = [
+  accountsFeature,
+  noticesFeature,
+  friendsFeature,
+  groupsFeature,
+  eventsFeature,
+  weatherFeature,
+  remindersFeature,
+  placesFeature,
+  chatFeature,
+  invitationsFeature,
+  discoverFeature,
+  availabilityFeature,
+  calendarFeature,
+  signInFeature,
+  importsFeature,
+  moderationFeature,
+  curationFeature,
+  privacyFeature,
+];

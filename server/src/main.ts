@@ -1,21 +1,23 @@
 import closeWithGrace from 'close-with-grace';
 import { fileURLToPath } from 'node:url';
-import { systemClock as clock } from './clock';
-import { CommandError, runCommand } from './command';
-import { openPostgres } from './db/postgres';
-import { createLog } from './log';
-import { createSmtpMailer } from './mail/smtp-mailer';
-import { createGatewayPush } from './notices/gateway-push';
+import { startReaderProcess } from './features/imports/reader-process';
+import { createGatewayPush } from './features/notices/gateway-push';
+import { createForecastSource } from './features/weather/forecast-source';
+import { systemClock as clock } from './platform/clock';
+import { CommandError, runCommand } from './platform/command';
+import { exportedWebApp } from './platform/http/web-app';
+import { createLog } from './platform/log';
+import { createSmtpMailer } from './platform/mail/smtp-mailer';
+import { readSettings, serverSettings } from './platform/settings';
+import { openPostgres } from './postgres';
 import { buildServer } from './server';
-import { readSettings, serverSettings } from './settings';
-import { createForecastSource } from './weather/forecast-source';
-import { exportedWebApp } from './web/web-app';
 
 await runCommand(async () => {
   const settings = readSettings(serverSettings, process.env);
   const log = createLog();
   const webApp = await exportedWebApp(fileURLToPath(new URL('../../mobile/dist', import.meta.url)));
-  const storage = await openPostgres(settings.DATABASE_URL, { clock, log });
+  const storage = await openPostgres(settings.DATABASE_URL, { log });
+  const reader = startReaderProcess(new URL('reader.js', import.meta.url));
   const { app } = buildServer({
     ...storage,
     settings,
@@ -23,7 +25,8 @@ await runCommand(async () => {
     log,
     webApp,
     mailer: createSmtpMailer(settings),
-    push: createGatewayPush(settings, { stores: storage.stores, clock, log }),
+    push: createGatewayPush(settings, { ...storage, clock, log }),
+    readImport: reader.read,
     weather: createForecastSource(settings),
   });
   await app.ready();
@@ -33,6 +36,6 @@ await runCommand(async () => {
   closeWithGrace({ delay: 20_000, logger: log }, async ({ err }) => {
     if (err) log.fatal({ err }, 'Stopping after an uncaught error');
     await app.close();
-    await storage.close();
+    await Promise.all([storage.close(), reader.close()]);
   });
 });

@@ -1,32 +1,24 @@
 import { LIMITS } from '@debei/core/limits';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
-import { createAuthenticator } from './accounts/viewer';
-import { Catalogue } from './catalogue/catalogue';
-import { crowdOf } from './catalogue/crowd';
-import type { Context, Parts } from './context';
 import { features } from './features';
-import { serveApi } from './http/api';
-import { asRefusal, sendRefusal } from './http/errors';
-import { secureTransport } from './http/transport';
-import { acceptConnections } from './live/connections';
-import { createLive, type SocketServer } from './live/live';
-import type { Relay } from './live/relay';
-import { servePages } from './web/pages';
-import type { WebApp } from './web/web-app';
-
-export interface ServerParts extends Parts {
-  webApp: WebApp;
-  /** A single process needs none. */
-  relay?: Relay;
-}
+import { createSessionFinder } from './features/accounts/viewer';
+import { Catalogue } from './features/events/catalogue/catalogue';
+import type { Authenticate, Context, Parts } from './platform/context';
+import { serveApi } from './platform/http/api';
+import { serveAppLinks } from './platform/http/app-links';
+import { asRefusal, sendRefusal } from './platform/http/errors';
+import { secureTransport } from './platform/http/transport';
+import { acceptConnections } from './platform/sockets/connections';
+import { createLive, type SocketServer } from './platform/sockets/live';
+import { keepPresence } from './platform/sockets/presence';
 
 /** The API, the socket and the browser app on one port, from the parts handed in. */
-export function buildServer({ webApp, relay, ...parts }: ServerParts): {
+export function buildServer(parts: Parts): {
   app: FastifyInstance;
   ctx: Context;
 } {
-  const { settings, jobs, log } = parts;
+  const { settings, jobs, relay, webApp, log } = parts;
   const loggerInstance: FastifyBaseLogger = log;
   const app = Fastify({
     loggerInstance,
@@ -44,30 +36,36 @@ export function buildServer({ webApp, relay, ...parts }: ServerParts): {
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBytes,
   });
-  const ctx: Context = { ...parts, catalogue: new Catalogue(parts), live: createLive(io, parts) };
-  const authenticate = createAuthenticator(ctx);
+  const catalogue = new Catalogue(parts);
+  const ctx: Context = { ...parts, features, catalogue, live: createLive(io, parts) };
+
+  const findSession = createSessionFinder(ctx);
+  const authenticate: Authenticate = async (token) => {
+    const { viewer, catalogueVersion } = await findSession(token);
+    await catalogue.catchUpTo(catalogueVersion);
+    return viewer;
+  };
 
   relay?.attach(io);
-  acceptConnections(io, ctx, authenticate, Object.values(features));
+  acceptConnections(io, ctx, authenticate);
+  const presence = keepPresence(io, parts);
 
   app.setErrorHandler((error, { method, routeOptions }, reply) =>
     sendRefusal(reply, asRefusal(error, log, `${method} ${routeOptions.url}`)),
   );
   app.register(async (root) => {
     await secureTransport(root, settings, webApp);
-    await root.register((api) => serveApi(api, ctx, authenticate, features), { prefix: '/api' });
-    await servePages(root, ctx, webApp);
+    await root.register((api) => serveApi(api, ctx, authenticate), { prefix: '/api' });
+    serveAppLinks(root, settings);
+    for (const { pages } of features) pages?.(root, ctx);
+    await webApp.serve(root);
   });
 
-  const closing = new AbortController();
-  let warming = Promise.resolve();
   app.addHook('onReady', async () => {
     await ctx.catalogue.refresh();
-    warming = crowdOf(ctx.stores)
-      .warmUp(ctx.catalogue.comingIds(), closing.signal)
-      .catch((err: unknown) => log.warn({ err }, 'Could not read answers ahead'));
+
     await jobs.start(
-      Object.values(features).flatMap((feature) => feature.jobs ?? []),
+      features.flatMap((feature) => feature.jobs ?? []),
       ctx,
     );
   });
@@ -79,8 +77,7 @@ export function buildServer({ webApp, relay, ...parts }: ServerParts): {
     app.server.once('close', () => clearInterval(sweep));
   });
   app.addHook('onClose', async () => {
-    closing.abort();
-    await warming;
+    clearInterval(presence);
     await jobs.stop();
     await io.of('/').adapter.close();
   });

@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '@debei/core/time';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { at } from '../support/clock';
 import { askForMail, signIn } from '../support/mailbox';
 import { describeApi } from '../support/use-server';
@@ -30,7 +30,7 @@ describeApi('deleting an account', (server) => {
     await expect(
       server.anonymous.post('/auth/password', { email, password }),
     ).rejects.toMatchObject({ code: 'wrong_credentials' });
-    const [remains] = await server.ctx.stores.users.byIds([leaver.id]);
+    const [remains] = await server.stores.users.byIds([leaver.id]);
     expect(remains).toMatchObject({
       deletionRequestedAt: server.clock.now(),
       passwordHash: null,
@@ -67,10 +67,10 @@ describeApi('deleting an account', (server) => {
       await friend.post(`/events/${id}/rsvp`, { answer: 'going' });
     const { token } = await leaver.post(`/events/${coming.id}/invite-link`);
     server.clock.advance(DAY);
-    const addJob = vi.spyOn(server.ctx.jobs, 'add');
+    const notices = server.watchNotices();
 
     await leaver.delete('/me');
-    expect(addJob.mock.calls.map(([, payload]) => payload)).toMatchObject([
+    expect(notices()).toMatchObject([
       { notice: { kind: 'cancelled', eventId: coming.id }, userIds: [friend.id] },
     ]);
     expect(await friend.get(`/events/${coming.id}`)).toMatchObject({
@@ -86,7 +86,7 @@ describeApi('deleting an account', (server) => {
     const { id: groupId } = await server.group(leaver, [friend]);
     server.clock.advance(HOUR);
     const newcomer = await server.member('Lea');
-    await server.ctx.stores.groupMembers.add([
+    await server.stores.groupMembers.add([
       { groupId, userId: newcomer.id, joinedAt: server.clock.now() },
     ]);
 
@@ -107,8 +107,8 @@ describeApi('deleting an account', (server) => {
 
     server.clock.advance(29 * DAY);
     await server.runJobs();
-    expect(await server.ctx.stores.users.byIds([leaver.id])).toEqual([]);
-    expect(await server.ctx.stores.events.byIds([lone.id])).toEqual([]);
+    expect(await server.stores.users.byIds([leaver.id])).toEqual([]);
+    expect(await server.stores.events.byIds([lone.id])).toEqual([]);
     expect(await friend.get(`/events/${shared.id}`)).toMatchObject({
       title: 'Deleted event',
       description: null,

@@ -117,9 +117,11 @@ describeApi('answers', (server) => {
     await strangerSocket.emitWithAck('watch', { eventId: open.id });
     await answer('going');
     await guest.post(`/events/${open.id}/rsvp`, { answer: 'going' });
-    await expect.poll(() => hostSocket.heard('stale')).toEqual([{ topic: 'event', id }]);
+    await expect
+      .poll(() => hostSocket.heard('stale'))
+      .toEqual([{ topic: 'event', id, only: 'answers' }]);
     await expect
       .poll(() => strangerSocket.heard('stale'))
-      .toEqual([{ topic: 'event', id: open.id }]);
+      .toEqual([{ topic: 'event', id: open.id, only: 'answers' }]);
   });
 });

@@ -113,7 +113,7 @@ describe('the friend list', () => {
     await server.befriend(member, ...others);
     await Promise.all(
       others.map(({ id }) =>
-        server.ctx.stores.availability.put({ userId: id, ...tonight, mood: 'food', note: null }),
+        server.stores.availability.put({ userId: id, ...tonight, mood: 'food', note: null }),
       ),
     );
     const query = vi.spyOn(pg.Client.prototype, 'query');
@@ -124,7 +124,7 @@ describe('the friend list', () => {
   }
 
   it('takes as many queries at 300 friends as at 30', async () => {
-    expect([await queriesAt(30), await queriesAt(300)]).toEqual([4, 4]);
+    expect([await queriesAt(30), await queriesAt(300)]).toEqual([2, 2]);
   });
 
   it('shows at once what another process changed, in whatever order changes commit', async () => {

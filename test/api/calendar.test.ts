@@ -24,7 +24,7 @@ const answer = (person, { id }, answer, occurrenceDate?) =>
 describeApi('the calendar', (server) => {
   // Public events are in everyone's calendar, so none may outlast its test.
   afterEach(async () => {
-    const { catalogue, events } = server.ctx.stores;
+    const { catalogue, events } = server.stores;
     const left = await catalogue.eventsAround(daySpan('2026-01-01', '2029-01-01'));
     await events.remove(left.map(({ id }) => id));
   });

@@ -1,7 +1,7 @@
-import { DAY, plus } from '@debei/core/time';
-import { chatRecipients } from '@debei/server/chat/access';
+import { DAY, MINUTE, plus } from '@debei/core/time';
 import { expect, test } from 'vitest';
 import { chatAmong, say, textsOf } from '../support/chat';
+import { secondPhone } from '../support/phones';
 import { describeApi } from '../support/use-server';
 
 describeApi('who is in a chat', (server) => {
@@ -19,8 +19,15 @@ describeApi('who is in a chat', (server) => {
   }
 
   async function pushedTo(chat, author) {
-    const recipients = await chatRecipients(server.ctx.stores, chat.id, author.id);
-    return recipients.filter(({ mayPush }) => mayPush).map(({ userId }) => userId);
+    for (const { userId } of await server.stores.users.rowsIn('chatMembers', 'eventId', chat.id))
+      await secondPhone(server, { id: userId });
+    await server.runJobs();
+    server.clock.advance(MINUTE);
+    await server.runJobs();
+    const before = server.push.pushes.length;
+    await say(author, chat, 'Anyone there?');
+    await server.runJobs();
+    return server.push.pushes.slice(before).map(({ userId }) => userId);
   }
 
   test('going and maybe write; "no" leaves reading without pushes, until one leaves', async () => {
@@ -108,7 +115,7 @@ describeApi('who is in a chat', (server) => {
 
     await guest.put(`${chat.path}/chat/membership`);
     await say(host, chat, 'Back');
-    await expect.poll(() => textsOf(socket.heard('message:new'))).toEqual(['Muted', 'Back']);
+    await expect.poll(() => textsOf(socket.heard('message:new'))).toEqual(['Anyone there?', 'Muted', 'Back']);
   });
 
   test('my chats come latest first, and silent ones only until they are over', async () => {
@@ -151,7 +158,7 @@ describeApi('who is in a chat', (server) => {
 
     server.clock.advance(30 * DAY);
     await server.runJobs();
-    expect(await server.ctx.stores.users.byIds([guest.id])).toEqual([]);
+    expect(await server.stores.users.byIds([guest.id])).toEqual([]);
     expect((await host.get(`${chat.path}/messages`)).items).toEqual(after.items);
   });
 });

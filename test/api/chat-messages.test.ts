@@ -1,5 +1,5 @@
-import { removeMessage } from '@debei/server/chat/messages';
-import { saveMessage } from '@debei/server/chat/send';
+import { removeMessage } from '@debei/server/features/chat/messages';
+import { sendMessage } from '@debei/server/features/chat/send';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { chatAmong, say, send, textsOf } from '../support/chat';
@@ -117,7 +117,7 @@ describeApi('chat messages', (server) => {
     const [, rude] = await say(host, chat, 'Fine', 'Rude');
     const [before, socket] = [await read(), await guest.connect()];
 
-    await removeMessage(server.ctx, rude.id);
+    await server.write((tx) => removeMessage(tx, rude.id));
     await send(await host.connect(), { channelId, clientId: rude.clientId, text: 'Rude' });
 
     const after = await read();
@@ -168,7 +168,7 @@ describeApi('chat messages', (server) => {
 
     await guest.put(`${chat.path}/chat/read`, { seq: 9999 });
     for (const number of numbers(101))
-      await saveMessage(server.ctx, host, { channelId, clientId: `${number}`, text: 'More' });
+      await sendMessage(server.ctx, host, { channelId, clientId: `${number}`, text: 'More' });
     expect(await unread()).toBe(100);
   });
 });

@@ -29,7 +29,7 @@ describe('a socket that is already open, on either of two servers', () => {
     'signs out': ({ leaver }) => leaver.post('/auth/logout'),
     'deletes their account': ({ leaver }) => leaver.delete('/me'),
     'is signed out without the sockets being told': async ({ leaver }) => {
-      const { sessions } = first.ctx.stores;
+      const { sessions } = first.stores;
       await sessions.remove(await sessions.idsOfUsers([leaver.id]));
     },
   };

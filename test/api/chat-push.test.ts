@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@debei/core/time';
-import { saveMessage } from '@debei/server/chat/send';
-import { chatPushJob } from '@debei/server/notices/chat-push';
+import { chatPushJob } from '@debei/server/features/chat/push';
+import { sendMessage } from '@debei/server/features/chat/send';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { chatAmong, say, send } from '../support/chat';
 import { createClient } from '../support/client';
@@ -97,7 +97,7 @@ describeApi('chat pushes', (server) => {
   it('pushes a resent message whose first process died right after the commit', async () => {
     const { mara, jonas, chat } = await arrange();
     const message = { channelId: chat.channelId, clientId: 'again', text: 'Hello' };
-    await saveMessage(server.ctx, mara, message);
+    await sendMessage(server.ctx, mara, message);
     const socket = await mara.connect();
     await send(socket, message);
     await socket.emitWithAck('join', message);
@@ -143,7 +143,7 @@ describeApi('chat pushes', (server) => {
     const { mara, jonas, lea, chat, write } = await arrange();
     await write(mara, 'one');
     const [, rude] = await write(mara, 'two', 'rude');
-    await server.ctx.stores.chatMessages.remove(rude.id);
+    await server.stores.chatMessages.remove(rude.id);
     await jonas.put(`${chat.path}/chat/read`, { seq: 2 });
     await wait(30 * SECOND);
     expect([pushed(jonas), pushed(lea)]).toEqual([['Mara: one'], ['Mara: one', 'Mara: two']]);

@@ -20,7 +20,7 @@ describeApi('Discover', (server) => {
   beforeAll(async () => void (mara = await server.member('Mara')));
   beforeEach(async () => {
     await server.ctx.catalogue.refresh();
-    await server.ctx.stores.events.remove([...server.ctx.catalogue.events.keys()]);
+    await server.stores.events.remove([...server.ctx.catalogue.events.keys()]);
   });
 
   test('lists public events that end after now and start within 60 days', async () => {

@@ -86,7 +86,7 @@ describeApi('creating and editing events', (server) => {
     await expect(
       host.post('/events', { ...plan, inviteeIds: [stranger.id] }),
     ).rejects.toMatchObject({ code: 'not_friends' });
-    expect(await server.ctx.stores.events.byKey('hostId', [host.id])).toEqual([]);
+    expect(await server.stores.events.byKey('hostId', [host.id])).toEqual([]);
   });
 
   test('only curators publish and recommend, and public events have no host', async () => {

@@ -1,4 +1,3 @@
-import { noticeJob } from '@debei/server/notices/notify';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import type { Member } from '../support/arrange';
 import { at } from '../support/clock';
@@ -31,15 +30,10 @@ describeApi('friends', (server) => {
     });
   const go = (member: Member, { id }) => member.post(`/events/${id}/rsvp`, { answer: 'going' });
 
-  function watchNotices() {
-    const add = vi.spyOn(server.ctx.jobs, 'add');
-    return () => add.mock.calls.filter(([job]) => job === noticeJob).map(([, payload]) => payload);
-  }
-
   describe('requests', () => {
     it('finds a username as people type it, notifies once, and makes friends on accepting', async () => {
       const [mara, jonas] = await pair();
-      const notices = watchNotices();
+      const notices = server.watchNotices();
       const socket = await jonas.connect();
       const request = await mara.post('/friends/requests', {
         username: ` @${jonas.username.toUpperCase()} `,
@@ -100,7 +94,7 @@ describeApi('friends', (server) => {
       const [mara, jonas] = await pair();
       const request = await ask(mara, jonas);
       const before = await list(mara, '/friends/requests');
-      const notices = watchNotices();
+      const notices = server.watchNotices();
       const markStale = vi.spyOn(server.ctx.live, 'markStale');
 
       await jonas.post(`/friends/requests/${request.id}/decline`);
@@ -117,7 +111,7 @@ describeApi('friends', (server) => {
     it('withdraws a request, and a new one shows without a second notice', async () => {
       const [mara, jonas] = await pair();
       const { id } = await ask(mara, jonas);
-      const notices = watchNotices();
+      const notices = server.watchNotices();
       await mara.delete(`/friends/requests/${id}`);
       expect([await requestsOf(mara), await requestsOf(jonas)]).toEqual([[], []]);
       await expect(jonas.post(`/friends/requests/${id}/accept`)).rejects.toMatchObject({
@@ -194,7 +188,7 @@ describeApi('friends', (server) => {
       const [mara, jonas] = await friends();
       await mara.put(`/blocks/${jonas.id}`);
       await mara.put(`/blocks/${jonas.id}`);
-      const notices = watchNotices();
+      const notices = server.watchNotices();
       expect([await friendsOf(mara), await friendsOf(jonas)]).toEqual([[], []]);
       expect([await list(mara, '/blocks'), await list(jonas, '/blocks')]).toMatchObject([
         [{ id: jonas.id }],

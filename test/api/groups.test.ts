@@ -1,7 +1,6 @@
 import { LIMITS } from '@debei/core/limits';
 import { MINUTE } from '@debei/core/time';
 import { GROUP_COLORS } from '@debei/core/vocabulary';
-import { cutAllTies } from '@debei/server/friends/departure';
 import { expect, it } from 'vitest';
 import { at } from '../support/clock';
 import { describeApi } from '../support/use-server';
@@ -74,7 +73,7 @@ describeApi('groups', (server) => {
     await mara.delete(`${path}/members/${mara.id}`);
     expect(await lea.get(path)).toMatchObject({ ownerId: jonas.id, memberIds: [jonas.id, lea.id] });
     await Promise.all([jonas, lea].map((member) => member.delete(`${path}/members/${member.id}`)));
-    expect(await server.ctx.stores.groups.lock(id)).toBeUndefined();
+    expect(await server.stores.groups.lock([id])).toEqual([]);
   });
 
   it.each(['leaving', 'being removed', 'its deletion'])(
@@ -110,9 +109,10 @@ describeApi('groups', (server) => {
     await mara.put(`/blocks/${samir.id}`);
     await mara.put('/availability', { from: at('2027-06-01 18:00'), to: at('2027-06-01 22:00') });
 
-    const { stores } = server.ctx;
-    const affected = await stores.transaction((inside) => cutAllTies(inside, mara.id));
-    expect(affected).toEqual(expect.arrayContaining([jonas.id, lea.id]));
+    const { stores } = server;
+    const socket = await lea.connect();
+    await mara.delete('/me');
+    await expect.poll(() => socket.heard('stale')).toContainEqual({ topic: 'groups' });
     expect(await lea.get(path)).toMatchObject({ ownerId: jonas.id, memberIds: [jonas.id, lea.id] });
     expect(await stores.friendships.involving(mara.id)).toEqual([]);
     expect(await stores.blocks.involving(mara.id)).toEqual([]);

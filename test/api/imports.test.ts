@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@debei/core/time';
-import { forgetRuns } from '@debei/server/imports/runs';
+import { forgetRuns } from '@debei/server/features/imports/runs';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { at } from '../support/clock';
 import { calendar, concertTable, entry, previewFile } from '../support/imports';
@@ -13,11 +13,11 @@ const nonZero = ({ counts }) =>
   Object.fromEntries(Object.entries(counts).filter(([, count]) => count));
 
 describeApi('imports', (server) => {
-  let curator, source, jobs;
+  let curator, source, queued;
   beforeEach(async () => {
     curator = await server.curator();
     source = `Stadt ${randomUUID()}`;
-    jobs = vi.spyOn(server.ctx.jobs, 'add');
+    queued = server.watchNotices();
     return () => vi.restoreAllMocks();
   });
 
@@ -28,7 +28,7 @@ describeApi('imports', (server) => {
     return (await curator.get(`/imports/${id}`)).report;
   }
   async function events() {
-    const { imported, events: store } = server.ctx.stores;
+    const { imported, events: store } = server.stores;
     const stored = await store.byIds((await imported.events(source)).map(({ id }) => id));
     return stored.sort((a, b) => a.startAt.localeCompare(b.startAt));
   }
@@ -38,8 +38,7 @@ describeApi('imports', (server) => {
     await mara.post(`/events/${event.id}/rsvp`, { answer: 'going', ...answer });
     return { event, mara, path: `/events/${event.id}` };
   }
-  const notices = () =>
-    jobs.mock.calls.filter(([job]) => job.name === 'notice').map(([, { notice }]) => notice);
+  const notices = () => queued().map(({ notice }) => notice);
 
   describe('of events', () => {
     test('300 events imported twice, one moved by an hour: 300 events, one updated', async () => {
@@ -140,7 +139,7 @@ describeApi('imports', (server) => {
 
     test('a date that the file excludes is skipped beside the one that a curator skipped', async () => {
       const { event } = await attend(calendar(weekly()));
-      await server.ctx.stores.events.replace([{ ...event, skippedDates: ['2027-06-25'] }]);
+      await server.stores.events.replace([{ ...event, skippedDates: ['2027-06-25'] }]);
       await run(calendar(weekly('EXDATE:20270618T190000')));
       expect((await events())[0].skippedDates).toEqual(['2027-06-18', '2027-06-25']);
       expect(notices()).toMatchObject([{ kind: 'skipped', occurrenceDate: '2027-06-18' }]);
@@ -172,7 +171,7 @@ describeApi('imports', (server) => {
   });
 
   test('places match by name and position, and keep what a curator did', async () => {
-    const { places, imported } = server.ctx.stores;
+    const { places, imported } = server.stores;
     const table = [
       'Name;Art;Adresse;Breite;Länge;Hinweis',
       'Bolzplatz;Sportplatz;Merzig;49,44;6,64;',
@@ -200,7 +199,7 @@ describeApi('imports', (server) => {
     const placeIn = async (town) =>
       (await imported.currentPlaces()).find((place) => place.town === town);
     await places.remove((await placeIn('Merzig')).id);
-    await places.update((await placeIn('Homburg')).id, { name: 'Waldplatz', partner: true });
+    await places.put([{ ...(await placeIn('Homburg')), name: 'Waldplatz', partner: true }]);
 
     expect(nonZero(await run(table.replace('8 Uhr', '9 Uhr'), { kind: 'places' }))).toEqual({
       updated: 1,
@@ -219,11 +218,10 @@ describeApi('imports', (server) => {
 
   describe('as a whole', () => {
     test('a failure saves nothing, and the import can be confirmed again', async () => {
-      const { stores } = server.ctx;
-      const { transaction } = stores;
+      const { transaction } = server.ctx;
       const { id } = await previewFile(curator, concertTable(600, '2027-06-02'), { source });
       await server.runJobs();
-      vi.spyOn(stores, 'transaction').mockImplementationOnce((work) =>
+      const failing = vi.spyOn(server.ctx, 'transaction').mockImplementation((work) =>
         transaction((inner) =>
           work({
             ...inner,
@@ -245,6 +243,7 @@ describeApi('imports', (server) => {
         expect((await curator.get(`/imports/${id}`)).state).toBe(state);
         await server.ctx.catalogue.refresh();
         expect(server.ctx.catalogue.events.size).toBe(listed + added);
+        failing.mockRestore();
       }
     });
 

@@ -1,5 +1,6 @@
 /** The limits that no single feature's tests cover. */
-import { newUser } from '@debei/server/accounts/new-user';
+import { byId } from '@debei/core/collections';
+import { newUser } from '@debei/server/features/accounts/new-user';
 import { expect, test } from 'vitest';
 import { at } from '../support/clock';
 import { describeApi } from '../support/use-server';
@@ -20,7 +21,7 @@ describeApi('limits', (server) => {
       ...newUser(`friend${n}@example.org`, 'en', server.clock.now()),
       username: `friend${n}`,
     }));
-    await server.ctx.stores.users.add(friends);
+    await server.stores.users.add(friends);
     await server.befriend(host, ...friends);
     const ids = friends.map(({ id }) => id);
     await expect(host.post('/events', { ...plan, inviteeIds: ids })).rejects.toMatchObject({
@@ -30,7 +31,11 @@ describeApi('limits', (server) => {
     await expect(host.post(`/events/${id}/guests`, { inviteeIds: [ids[0]] })).rejects.toMatchObject(
       { code: 'too_many_invitees' },
     );
-    expect((await host.get(`/events/${id}`)).unanswered).toHaveLength(500);
+    const pages = [await host.get(`/events/${id}`)];
+    while (pages.at(-1).guestsCursor)
+      pages.push(await host.get(`/events/${id}/guests?cursor=${pages.at(-1).guestsCursor}`));
+    expect(pages.map(({ unanswered }) => unanswered.length)).toEqual([99, 100, 100, 100, 100, 1]);
+    expect(byId(pages.flatMap(({ unanswered }) => unanswered)).size).toBe(500);
   });
 
   test("a member's 301st write in a minute waits, while their reads and others' writes go on", async () => {

@@ -102,7 +102,7 @@ describeApi('share links', (server) => {
 
   test('no link lets in someone whom the host blocked', async () => {
     const { host, guest, accept } = await shared();
-    await server.ctx.stores.blocks.add({
+    await server.stores.blocks.add({
       blockerId: host.id,
       blockedId: guest.id,
       createdAt: server.clock.now(),

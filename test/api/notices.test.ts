@@ -1,5 +1,5 @@
 import { MINUTE } from '@debei/core/time';
-import { reminderJob } from '@debei/server/notices/reminders';
+import { reminderJob } from '@debei/server/features/reminders/job';
 import { describe, expect, it, vi } from 'vitest';
 import { chatAmong } from '../support/chat';
 import { at } from '../support/clock';

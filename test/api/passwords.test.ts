@@ -18,7 +18,7 @@ describeApi('passwords', (server) => {
     const { user } = await verify({ email, code, password: OLD });
     expect(user.hasPassword).toBe(true);
     expect((await logIn(' NEW@example.org', OLD)).user).toEqual(user);
-    expect((await server.ctx.stores.users.byEmail(email)).passwordHash).toMatch(
+    expect((await server.stores.users.byEmail(email)).passwordHash).toMatch(
       /^\$argon2id\$v=19\$m=19456,t=2/,
     );
   });
@@ -91,7 +91,7 @@ describeApi('passwords', (server) => {
 
   test('only the right password learns of a suspension', async () => {
     const { user } = await signIn(server, 'troll@example.org', OLD);
-    await server.ctx.stores.users.update(user.id, { suspendedAt: server.clock.now() });
+    await server.stores.users.update(user.id, { suspendedAt: server.clock.now() });
     await expect(logIn(user.email, NEW)).rejects.toMatchObject(wrong);
     await expect(logIn(user.email, OLD)).rejects.toMatchObject({
       status: 403,

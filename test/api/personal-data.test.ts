@@ -1,6 +1,7 @@
 import { DAY } from '@debei/core/time';
-import { forgetExpiredRequests } from '@debei/server/accounts/sign-in/mailbox';
-import { purgeDeletedAccounts } from '@debei/server/accounts/purge';
+import { features } from '@debei/server/features';
+import { purgeDeletedAccounts } from '@debei/server/features/privacy/purge';
+import { forgetExpiredRequests } from '@debei/server/features/sign-in/mailbox';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { say } from '../support/chat';
@@ -75,7 +76,7 @@ async function busyMember(name: string) {
   await member.put('/me/push-token', { token: `phone-of-${name}`, platform: 'ios' });
   await say(friend, { channelId: party.chatChannelId }, 'Looking forward to it');
   await expect.poll(() => server.push.to(id), { timeout: 15_000 }).toHaveLength(1);
-  await server.ctx.stores.reminders.claim([
+  await server.stores.reminders.claim([
     { eventId: quiz.id, userId: id, dueAt: at('2027-06-05 16:00'), startAt },
   ]);
   await report(member, 'person', pest, { note: `He follows ${name}` });
@@ -180,7 +181,22 @@ test('after the purge no table knows the member, and their new account is untouc
     status: 'active',
     myAnswer: 'going',
   });
-  await server.ctx.stores.users.update(again.user.id, { email: 'successor@example.org' });
+  await server.stores.users.update(again.user.id, { email: 'successor@example.org' });
   expect(await traces()).toEqual([]);
   expect(await tablesHolding('See you all there')).toEqual(['chatMessages']);
+});
+
+test('every column that names a member is known to the download, and goes with the account', async () => {
+  const columns = await server.database.query(`
+    select relname || '.' || attname as name, confdeltype as "onDelete"
+    from pg_attribute join pg_class on pg_class.oid = attrelid
+    left join pg_constraint on conrelid = attrelid and conkey = array[attnum] and confrelid = 'users'::regclass
+    where relkind = 'r' and relnamespace = 'public'::regnamespace
+      and (confrelid is not null or attname ~* '(user|author|actor|host|member)Id$')`);
+  const declared = features.flatMap(({ personalData = {} }) => Object.keys(personalData));
+  expect(['users.id', ...columns.map(({ name }) => name)].sort()).toEqual(declared.sort());
+
+  // A group passes to another member, and presence goes with the session.
+  const staying = columns.filter(({ onDelete }) => !['c', 'n'].includes(onDelete));
+  expect(staying.map(({ name }) => name).sort()).toEqual(['groups.ownerId', 'presence.userId']);
 });

@@ -90,7 +90,7 @@ describeApi(
     test("the device's position is neither stored nor logged", async () => {
       const member = await server.member();
       await member.patch('/me', { locationMode: 'device' }, { 'geo-position': '49.31415;6.92653' });
-      const traces = [await server.ctx.stores.users.byIds([member.id]), server.logs];
+      const traces = [await server.stores.users.byIds([member.id]), server.logs];
       expect(JSON.stringify(traces)).not.toContain('49.31');
     });
 
@@ -168,7 +168,7 @@ describeApi('the avatar', (server) => {
     await upload(guest, await plain(50, 50).png().toBuffer());
     await guest.patch('/me', { personalise: true });
     await guest.patch('/me', { displayName: 'Samir' });
-    const news = [{ topic: 'friends' }, { topic: 'event', id }];
+    const news = [{ topic: 'event', id }, { topic: 'friends' }];
     await expect.poll(() => socket.heard('stale')).toEqual([...news, ...news]);
     socket.close();
   });

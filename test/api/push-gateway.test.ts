@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@debei/core/time';
-import { createGatewayPush } from '@debei/server/notices/gateway-push';
+import { createGatewayPush } from '@debei/server/features/notices/gateway-push';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { chatAmong, say, textsOf } from '../support/chat';
 import { at } from '../support/clock';
@@ -145,7 +145,7 @@ it.each(['failing', 'garbled', 'ok'] as const)(
 );
 
 it('tells 500 people in a few requests, and tries again only for those it missed', async () => {
-  const { stores } = server.ctx;
+  const { stores } = server;
   const { id: eventId } = await server.publicEvent();
   const crowd = await Promise.all(Array.from({ length: 500 }, () => server.member('Fan')));
   await server.database.query(
@@ -153,7 +153,7 @@ it('tells 500 people in a few requests, and tries again only for those it missed
     [crowd.map(({ id }) => id)],
   );
   const going = { eventId, occurrenceDate: null, answer: 'going', updatedAt: server.clock.now() };
-  await stores.rsvps.add(crowd.map(({ id: userId }) => ({ ...going, userId })));
+  await stores.answers.put(crowd.map(({ id: userId }) => ({ ...going, userId })));
   for (const { id } of crowd.slice(0, 30)) gateway.errors.set(id, 'TooManyRequests');
 
   await (await server.curator()).patch(`/events/${eventId}`, { startAt: at('2027-06-05 19:00') });

@@ -17,7 +17,7 @@ describeApi('signing in by mail', (server) => {
     const { token, link } = await askForMail(server, email, { locale: 'en' });
     expect(link).toBe(`${server.url}/verify?token=${token}`);
     await fetch(link);
-    expect(await server.ctx.stores.users.byEmail(email)).toBeUndefined();
+    expect(await server.stores.users.byEmail(email)).toBeUndefined();
 
     const { user, token: session } = await verify({ token });
     expect(user).toMatchObject({

@@ -2,7 +2,7 @@ import { HOUR, MINUTE, plus, SECOND } from '@debei/core/time';
 import {
   createForecastSource,
   MOST_CONCURRENT_REQUESTS,
-} from '@debei/server/weather/forecast-source';
+} from '@debei/server/features/weather/forecast-source';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import type { Member } from '../support/arrange';
 import { createClient } from '../support/client';
@@ -110,7 +110,7 @@ async function expectRecovery(mend: () => unknown) {
   const event = await anEvent();
   expect(await card(event)).toEqual(UNAVAILABLE);
   const eventKey = `${event.lat},7@2027-06-02T18`;
-  expect(await server.ctx.stores.weatherSnapshots.byKeys([eventKey])).toEqual([]);
+  expect(await server.stores.weatherSnapshots.byKeys([eventKey])).toEqual([]);
 
   await mend();
   upstream.requests = [];

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, plus, SECOND } from '@debei/core/time';
-import { PREVIEW_RATE } from '@debei/server/weather/routes';
+import { PREVIEW_RATE } from '@debei/server/features/weather/routes';
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import type { Member } from '../support/arrange';
@@ -18,7 +18,7 @@ describeApi(
     beforeEach(async () => {
       mara = await server.member('Mara');
       Object.assign(server.weather, { mode: 'ok', requests: 0 });
-      await server.ctx.stores.weatherSnapshots.removeFetchedUntil(at('2099-01-01 00:00'));
+      await server.stores.weatherSnapshots.removeFetchedUntil(at('2099-01-01 00:00'));
     });
     afterEach(() => void vi.restoreAllMocks());
 
@@ -154,7 +154,7 @@ describeApi(
       const young = await card(await anEvent(MERZIG));
       server.clock.advance(20 * MINUTE);
       await server.runJobs();
-      const kept = await server.ctx.stores.weatherSnapshots.byKeys([old.eventKey, young.eventKey]);
+      const kept = await server.stores.weatherSnapshots.byKeys([old.eventKey, young.eventKey]);
       expect(kept).toMatchObject([{ eventKey: young.eventKey }]);
     });
 

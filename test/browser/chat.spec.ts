@@ -1,11 +1,11 @@
-import { removeMessage } from '@debei/server/chat/messages';
-import { saveMessage } from '@debei/server/chat/send';
+import { removeMessage } from '@debei/server/features/chat/messages';
+import { sendMessage } from '@debei/server/features/chat/send';
 import { chatAmong, say, textsOf } from '../support/chat';
 import type { TestServer } from '../support/test-server';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { bubble, composer, expectMessages, mark, write } from './steps/chat';
 import { button } from './steps/controls';
-import { CLIPBOARD, choose } from './steps/event';
+import { choose, CLIPBOARD } from './steps/event';
 
 async function football(server: TestServer) {
   const [jonas, mara] = [await server.member('Jonas'), await server.member('Mara')];
@@ -54,7 +54,7 @@ test('from the badge into a chat: read, write, copy, mute, leave and return', as
   await page.getByTestId('chat-row').click();
   await expectMessages(page, ['<b>Rude</b>', 'Gate 3']);
 
-  await removeMessage(server.ctx, rude.id);
+  await server.write((tx) => removeMessage(tx, rude.id));
   await composer(page).click();
   for (const key of ['O', 'K', 'Shift+Enter', '!', 'Enter', 'B', 'y', 'e'])
     await page.keyboard.press(key);
@@ -98,7 +98,7 @@ test('a long chat opens at its end, loads older pages on scroll and holds still'
   const { jonas, mara, chat, path } = await football(server);
   const texts = Array.from({ length: 120 }, (_, index) => `Message ${index + 1}`);
   for (const text of texts)
-    await saveMessage(server.ctx, jonas, { channelId: chat.channelId, clientId: text, text });
+    await sendMessage(server.ctx, jonas, { channelId: chat.channelId, clientId: text, text });
   const page = await open(path, { as: mara });
   await expect(bubble(page, 'Message 120')).toBeInViewport({ ratio: 1 });
   await expectMessages(page, texts.slice(-50));

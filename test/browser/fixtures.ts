@@ -1,8 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { exportedWebApp } from '@debei/server/web/web-app';
+import { exportedWebApp } from '@debei/server/platform/http/web-app';
 import {
-  test as base,
   expect,
+  test as base,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,

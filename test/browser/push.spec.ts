@@ -60,7 +60,7 @@ test('the switches are saved, and a sign-out while offline ends the session late
   await button(page.getByRole('dialog'), 'Sign out').click();
   await button(page, 'Sign out anyway').click();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
-  const devices = () => server.ctx.stores.devices.ofUsers([mara.id]);
+  const devices = () => server.stores.devices.ofUsers([mara.id]);
   expect(await devices()).toHaveLength(1);
 
   await page.context().setOffline(false);

@@ -56,14 +56,14 @@ test('a guest opens the mail in another browser, late at first, and one tap in S
   await otherTab.goto(link);
   await expect(button(otherTab, 'Sign in')).toBeVisible();
   await expectAccessible(otherTab);
-  expect(await server.ctx.stores.users.byEmail('guest@example.org')).toBeUndefined();
+  expect(await server.stores.users.byEmail('guest@example.org')).toBeUndefined();
   await button(otherTab, 'Sign in').click();
   await expect(button(page, 'Straight to the event')).toBeVisible();
   await field(otherTab, 'Name').fill('Samir');
   expect((await host.get(`/events/${id}`)).counts.going).toBe(2);
   await button(otherTab, 'Straight to the event').click();
   for (const each of [otherTab, page]) await expect(each).toHaveURL(new RegExp(`/events/${id}`));
-  expect((await server.ctx.stores.users.byEmail('guest@example.org')).displayName).toBe('Samir');
+  expect((await server.stores.users.byEmail('guest@example.org')).displayName).toBe('Samir');
 });
 
 test('a password is chosen at sign-up, used after signing out, and reset', async ({

@@ -1,8 +1,10 @@
+import { dayOf } from '@debei/core/time';
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { freePort } from '../support/free-port';
+import { concertTable, previewFile } from '../support/imports';
 import { ROOT } from '../support/production';
-import { aDatabase, aProcess } from './stage';
+import { aDatabase, aMailServer, aProcess, nextWeek, signUp } from './stage';
 
 test('every wrong or missing setting is named', async () => {
   const failure = await aProcess('mysql://localhost', {
@@ -61,4 +63,14 @@ test('the built server holds nothing from dev/ or test/', () => {
     .flatMap((name) => JSON.parse(readFileSync(`${dist}/${name}`, 'utf8')).sources);
   expect(sources).toContain('../src/main.ts');
   expect(sources.filter((source) => !/^\.\.\/(\.\.\/core\/)?src\//.test(source))).toEqual([]);
+});
+
+test('the built server reads an import in a process of its own', async () => {
+  const [database, smtp] = [await aDatabase(), await aMailServer()];
+  const curator = await signUp(await aProcess(database.url, { SMTP_URL: smtp.url }), smtp);
+  await database.query(`update users set role = 'curator'`);
+  const preview = (file: string) => previewFile(curator, file, { source: 'Town' });
+
+  expect((await preview(concertTable(3, dayOf(nextWeek())))).report.counts.created).toBe(3);
+  await expect(preview('%PDF-1.7')).rejects.toMatchObject({ code: 'unreadable_file' });
 });

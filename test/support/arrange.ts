@@ -2,13 +2,13 @@
 import type { Place } from '@debei/core/schemas/place';
 import { DAY, plus } from '@debei/core/time';
 import { GROUP_COLORS } from '@debei/core/vocabulary';
-import { newUser } from '@debei/server/accounts/new-user';
-import { startSession } from '@debei/server/accounts/sessions';
-import type { UserRow } from '@debei/server/accounts/tables';
-import type { Parts } from '@debei/server/context';
-import { newEventRow } from '@debei/server/events/new-event';
-import type { EventRow } from '@debei/server/events/tables';
-import { atPlace } from '@debei/server/events/whereabouts';
+import { newUser } from '@debei/server/features/accounts/new-user';
+import { startSession } from '@debei/server/features/accounts/sessions';
+import type { UserRow } from '@debei/server/features/accounts/tables';
+import { newEventRow } from '@debei/server/features/events/new-event';
+import type { EventRow } from '@debei/server/features/events/tables';
+import { atPlace } from '@debei/server/features/events/whereabouts';
+import type { Parts } from '@debei/server/platform/context';
 import { randomUUID } from 'node:crypto';
 import { createClient } from './client';
 
@@ -33,7 +33,7 @@ export function arrangeFor(url: string, { stores, clock }: Pick<Parts, 'stores' 
       ...fields,
     };
     await stores.users.add([user]);
-    const token = await startSession({ stores, clock }, user.id);
+    const token = await startSession({ stores, now: clock.now() }, user.id);
     return { ...user, token, ...createClient(url, token) };
   }
 
@@ -98,7 +98,7 @@ export function arrangeFor(url: string, { stores, clock }: Pick<Parts, 'stores' 
         createdAt: clock.now(),
         ...fields,
       };
-      await stores.groups.add([group]);
+      await stores.groups.put([group]);
       await stores.groupMembers.add(
         [owner, ...members].map(({ id }) => ({
           groupId: group.id,

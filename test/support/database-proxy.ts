@@ -34,6 +34,8 @@ export async function startDatabaseProxy(databaseUrl: string) {
     url: url.href,
     /** Drops the open connections; new ones get through. */
     cut,
+    /** The open connections pass nothing on any more, and nobody is told. */
+    freeze: () => sockets.forEach((socket) => socket.unpipe().pause()),
     shut() {
       proxy.close();
       cut();

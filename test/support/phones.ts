@@ -1,4 +1,4 @@
-import { startSession } from '@debei/server/accounts/sessions';
+import { startSession } from '@debei/server/features/accounts/sessions';
 import { randomUUID } from 'node:crypto';
 import type { Member } from './arrange';
 import { createClient } from './client';
@@ -18,6 +18,6 @@ export async function memberWithPhone(server: TestServer, name: string, fields =
 
 /** The same member, signed in on one more phone. */
 export async function secondPhone(server: TestServer, { id }: Member, platform = 'android') {
-  const client = createClient(server.url, await startSession(server.ctx, id));
+  const client = createClient(server.url, await server.write((tx) => startSession(tx, id)));
   return { ...client, phone: await registerPhone(client, platform) };
 }

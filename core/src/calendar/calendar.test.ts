@@ -28,7 +28,7 @@ const sketch = fc.record({
 });
 
 function worldOf(sketches) {
-  const world = { userId: 'me', events: [], rsvps: [], invitations: [] };
+  const world = { userId: 'me', events: [], answers: [], invitations: [] };
   for (const [index, each] of sketches.entries()) {
     const id = `event${index}`;
     const startAt = plus(NOW, each.hour * HOUR);
@@ -51,10 +51,10 @@ function worldOf(sketches) {
     }
     const mine = { eventId: id, userId: 'me', occurrenceDate: null };
     if (each.invited) world.invitations.push(mine);
-    if (each.usual) world.rsvps.push({ ...mine, answer: each.usual });
+    if (each.usual) world.answers.push({ ...mine, answer: each.usual });
     if (each.second && each.recurrence === 'weekly') {
       const occurrenceDate = addDays(daysCovered(event)[0], 7);
-      world.rsvps.push({ ...mine, occurrenceDate, answer: each.second });
+      world.answers.push({ ...mine, occurrenceDate, answer: each.second });
     }
   }
   return world;
@@ -69,12 +69,12 @@ test('each date shows once, as own before friends’ before public', () => {
       expect(entries.map(({ source }) => source)).not.toContain('public');
 
       for (const event of world.events.filter(({ originalId }) => !originalId)) {
-        const rsvps = world.rsvps.filter(({ eventId }) => eventId === event.id);
+        const answers = world.answers.filter(({ eventId }) => eventId === event.id);
         for (const occurrence of occurrencesIn(event, daySpan('2027-03-01', '2027-05-01'), NOW)) {
           const key = keyOf({ event, occurrence });
           const { source, myAnswer } = found.get(key) ?? {};
           found.delete(key);
-          const answer = answersOn(rsvps, occurrence.occurrenceDate).get('me');
+          const answer = answersOn(answers, occurrence.occurrenceDate).get('me');
           const isInRange = daysCovered(occurrence).some((day) => daysOf(RANGE).includes(day));
 
           if (!isInRange) expect(source).toBeUndefined();

@@ -18,7 +18,7 @@ interface Mergeable extends Schedule {
 /** One member's own answers and invitations. */
 interface Involvement {
   userId: string;
-  rsvps: readonly (Answered & { eventId: string })[];
+  answers: readonly (Answered & { eventId: string })[];
   invitations: readonly { eventId: string; occurrenceDate: Day | null }[];
 }
 
@@ -43,14 +43,14 @@ export function preferOriginals<Event extends Mergeable>(
  */
 export function mergeDates<Event extends Mergeable>(
   visible: readonly Event[],
-  { userId, rsvps, invitations }: Involvement,
+  { userId, answers, invitations }: Involvement,
   range: DayRange,
   now: Instant,
 ): Entry<Event>[] {
   const shown = preferOriginals(visible);
   const shownId = ({ eventId }: { eventId: string }): string | undefined => shown.get(eventId)?.id;
-  const answersTo = groupBy(rsvps, ({ eventId }) => eventId);
-  const answersWithCopy = groupBy(rsvps, shownId);
+  const answersTo = groupBy(answers, ({ eventId }) => eventId);
+  const answersWithCopy = groupBy(answers, shownId);
   const invitationsTo = groupBy(invitations, shownId);
   const span = daySpan(range.from, range.to);
 

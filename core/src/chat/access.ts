@@ -1,5 +1,3 @@
-import { isAttending, type Answered } from '../answers';
-
 export const CHAT_ACCESS = ['write', 'read', 'closed', 'none'] as const;
 export type ChatAccess = (typeof CHAT_ACCESS)[number];
 
@@ -11,14 +9,16 @@ interface ChatEvent {
 /** Someone who sees the event. */
 interface Standing {
   userId: string;
-  /** Theirs, for the series and for single dates. */
-  answers: readonly Pick<Answered, 'answer'>[];
+  /** They are going or maybe, for the series or for any date. */
+  attends: boolean;
   /** They have been going or maybe, and have not left the chat since. */
   joined: boolean;
 }
 
-export const takesPart = (event: ChatEvent, { userId, answers }: Standing): boolean =>
-  userId === event.hostId || answers.some(({ answer }) => isAttending(answer));
+export const takesPart = (
+  event: ChatEvent,
+  { userId, attends }: Omit<Standing, 'joined'>,
+): boolean => userId === event.hostId || attends;
 
 /** `closed` is a cancelled event's chat, which can still be read. */
 export function chatAccess(event: ChatEvent, standing: Standing): ChatAccess {

@@ -5,7 +5,7 @@
 import type { Page } from '../schemas/fields';
 import { DAY, msOf, type Instant } from '../time';
 import { readCursor, readNumber, writeCursor } from './cursor';
-import type { Scannable } from './lane';
+import type { Scannable } from './date-index';
 import { compareText, type Listable, type ListedDate, type Listing } from './listing';
 import type { Order } from './orders';
 import type { Programme } from './programme';

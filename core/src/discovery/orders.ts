@@ -4,7 +4,7 @@ import { distanceKm, type MaybePositioned, type Position } from '../distance';
 import { NEARBY_KM, scoreOf, TOP_SCORE, type Taste } from '../score';
 import { CATEGORIES } from '../vocabulary';
 import { readNumber, readPosition } from './cursor';
-import type { Scannable, Scope } from './lane';
+import type { Scannable, Scope } from './date-index';
 import { categoryBits, pinIdOf, type Listable } from './listing';
 import type { Programme } from './programme';
 import { Reach } from './reach';
@@ -56,7 +56,7 @@ export const nearest = (origin: Position): Order => ({
   markOf: pinIdOf,
   rankAt: (mark) => rankByDistance(origin, readPosition(mark)),
   divide(programme, { read, wants }, scope) {
-    // A search through each position would have each of them build a sieve of its own.
+    // A search through each position would have each of them build a textIndex of its own.
     if (scope.wordClasses.length > 0 || programme.hasFewerDatesThanSpots(scope)) {
       return read(programme);
     }

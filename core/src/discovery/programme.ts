@@ -1,7 +1,7 @@
 import { ensure } from '../collections';
 import type { MaybePositioned } from '../distance';
 import { DAY } from '../time';
-import { Lane, type Scannable, type Scope, type Visitor } from './lane';
+import { DateIndex, type Scannable, type Scope, type Visitor } from './date-index';
 import type { Listable, ListedDate, Listing } from './listing';
 import type { Reach } from './reach';
 
@@ -17,7 +17,7 @@ export interface Revision<Event> {
 }
 
 /** The dates at one position, or at none. */
-class Spot<Event extends Listable> extends Lane<Event> implements MaybePositioned {
+class Spot<Event extends Listable> extends DateIndex<Event> implements MaybePositioned {
   constructor(
     readonly lat: number | null,
     readonly lng: number | null,
@@ -37,11 +37,11 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
   version = 0;
   readonly listings = new Map<string, Listing<Event>>();
   /** By `dayNumber`. A date is under every day that it covers. */
-  readonly days = new Map<number, Lane<Event>>();
+  readonly days = new Map<number, DateIndex<Event>>();
   /** By pin id. */
   readonly spots = new Map<string, Spot<Event>>();
-  readonly places = new Map<string, Lane<Event>>();
-  readonly picks = new Lane<Event>();
+  readonly places = new Map<string, DateIndex<Event>>();
+  readonly picks = new DateIndex<Event>();
   /** From south to north. */
   allSpots: readonly Spot<Event>[] = [];
   /** The latitude and longitude of each of `allSpots`, side by side. */
@@ -50,21 +50,24 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
 
   revise(revisions: readonly Revision<Event>[], newVersion: number): void {
     const outdated = new Set<ListedDate<Event>>();
-    const touched = new Set<Lane<Event>>();
+    const touched = new Set<DateIndex<Event>>();
     for (const { id, listing, version } of revisions) {
       const before = this.listings.get(id);
       if (before && version) this.replaced.push({ id, listing: before, version });
-      this.file(before ?? [], (lane, date) => {
+      this.file(before ?? [], (index, date) => {
         outdated.add(date);
-        touched.add(lane);
+        touched.add(index);
       });
-      this.file(listing, (lane, date) => lane.add(date));
+      this.file(listing, (index, date) => index.add(date));
       if (listing.length > 0) this.listings.set(id, listing);
       else this.listings.delete(id);
     }
-    for (const lane of touched) lane.remove(outdated);
-    for (const lanes of [this.days, this.spots, this.places] as Map<unknown, Lane<Event>>[]) {
-      for (const [key, lane] of lanes) if (lane.size === 0) lanes.delete(key);
+    for (const index of touched) index.remove(outdated);
+    for (const indexes of [this.days, this.spots, this.places] as Map<
+      unknown,
+      DateIndex<Event>
+    >[]) {
+      for (const [key, index] of indexes) if (index.size === 0) indexes.delete(key);
     }
     this.allSpots = [...this.spots.values()].sort((a, b) => (a.lat ?? 0) - (b.lat ?? 0));
     this.positions = new Float64Array(
@@ -110,21 +113,23 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
     return true;
   }
 
-  /** Calls `put` for each date with each lane that it belongs in. */
+  /** Calls `put` for each date with each index that it belongs in. */
   private file(
     listing: Listing<Event>,
-    put: (lane: Lane<Event>, date: ListedDate<Event>) => void,
+    put: (index: DateIndex<Event>, date: ListedDate<Event>) => void,
   ): void {
     if (!listing[0]) return;
     const { event, pin } = listing[0];
-    const newLane = (): Lane<Event> => new Lane();
-    const lanes: Lane<Event>[] = [ensure(this.spots, pin, () => new Spot(event.lat, event.lng))];
-    if (event.placeId) lanes.push(ensure(this.places, event.placeId, newLane));
-    if (event.recommended) lanes.push(this.picks);
+    const newIndex = (): DateIndex<Event> => new DateIndex();
+    const indexes: DateIndex<Event>[] = [
+      ensure(this.spots, pin, () => new Spot(event.lat, event.lng)),
+    ];
+    if (event.placeId) indexes.push(ensure(this.places, event.placeId, newIndex));
+    if (event.recommended) indexes.push(this.picks);
     for (const date of listing) {
-      for (const lane of lanes) put(lane, date);
+      for (const index of indexes) put(index, date);
       for (let day = date.firstDay; day <= date.lastDay; day++) {
-        put(ensure(this.days, day, newLane), date);
+        put(ensure(this.days, day, newIndex), date);
       }
     }
   }

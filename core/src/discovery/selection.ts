@@ -4,10 +4,10 @@ import { horizonOf } from '../recurrence';
 import { matchesSearch, searchWords } from '../text';
 import { DAY, msOf, toInstant, type Day, type Instant } from '../time';
 import { CATEGORIES, type Category } from '../vocabulary';
-import type { Scope } from './lane';
+import type { Scope } from './date-index';
 import { categoryBits, dueAt, type Listable, type ListedDate, type Listing } from './listing';
 import { reachOf, type Reach } from './reach';
-import { classesOf } from './sieve';
+import { classesOf } from './text-index';
 import { WINDOW_DAYS } from './window';
 
 const ALL_CATEGORIES = categoryBits(CATEGORIES);

@@ -1,5 +1,5 @@
 /** Where to look for a selection's matches. The choice changes the effort, never the result. */
-import { Lane, type Scannable } from './lane';
+import { DateIndex, type Scannable } from './date-index';
 import type { Listable } from './listing';
 import type { Programme } from './programme';
 import { Reach } from './reach';
@@ -14,8 +14,8 @@ export function narrowSources<Event extends Listable>(
   filter: Filter,
 ): Scannable<Event>[] | null {
   const { only, pin, placeId, origin, maxKm } = filter;
-  if (placeId) return [programme.places.get(placeId) ?? new Lane()];
-  if (pin) return [programme.spots.get(pin) ?? new Lane()];
+  if (placeId) return [programme.places.get(placeId) ?? new DateIndex()];
+  if (pin) return [programme.spots.get(pin) ?? new DateIndex()];
   if (only) {
     return Array.from(only.keys(), (id) => ({
       scan: (_scope, visit) => programme.listings.get(id)?.every(visit) ?? true,

@@ -1,7 +1,7 @@
 /** Figures over all of a filter's matches, not just a page. */
 import { ensure } from '../collections';
 import { msOf, type Instant } from '../time';
-import type { Scannable, Scope } from './lane';
+import type { Scannable, Scope } from './date-index';
 import { compareDates, type Listable, type ListedDate } from './listing';
 import type { Programme } from './programme';
 import { Selection, type Filter } from './selection';
@@ -9,12 +9,12 @@ import { narrowSources } from './sources';
 
 /** Counts what a scan lets through, without reading the dates. */
 function tally<Event>(
-  lane: Scannable<Event> | undefined,
+  index: Scannable<Event> | undefined,
   scope: Scope,
 ): { count: number; soonest?: ListedDate<Event> } {
   let count = 0;
   let soonest: ListedDate<Event> | undefined;
-  lane?.scan(scope, (date) => {
+  index?.scan(scope, (date) => {
     if (count++ === 0) soonest = date;
     return true;
   });

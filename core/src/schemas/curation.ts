@@ -1,17 +1,17 @@
 /** The curator's desk. */
-import * as z from 'zod';
-import { DESK_FILTERS } from '../vocabulary';
+import { CURATION_FILTERS } from '../vocabulary';
 import { eventDetail } from './event';
 import { id, pageQuery, requiredText } from './fields';
 import { omittable, searchQuery } from './query';
 import { person } from './user';
+import * as z from 'zod';
 
-export const deskQuery = pageQuery.extend({
+export const curationQuery = pageQuery.extend({
   /** Words of the title, venue, town or organiser, in any order. */
   q: searchQuery,
-  only: omittable(z.enum(DESK_FILTERS)),
+  only: omittable(z.enum(CURATION_FILTERS)),
 });
-export type DeskQuery = z.infer<typeof deskQuery>;
+export type CurationQuery = z.infer<typeof curationQuery>;
 
 export const waiting = z.object({ requests: z.int(), reports: z.int() });
 export type Waiting = z.infer<typeof waiting>;

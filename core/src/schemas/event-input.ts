@@ -1,5 +1,4 @@
 /** What hosts, guests and curators send about an event. */
-import * as z from 'zod';
 import type { FieldError } from '../errors';
 import { LIMITS } from '../limits';
 import type { Schedule } from '../recurrence';
@@ -7,6 +6,7 @@ import { dayOf, plusLocalDays } from '../time';
 import { CATEGORIES, VISIBILITIES } from '../vocabulary';
 import { answer } from './event';
 import { clientId, day, id, instant, optionalText, requiredText, webLink } from './fields';
+import * as z from 'zod';
 
 const LONGEST_DAYS = { none: 366, weekly: 7 };
 
@@ -59,13 +59,13 @@ export function scheduleErrors({
   return null;
 }
 
-export const rsvpInput = z.object({
+export const answerInput = z.object({
   answer,
   occurrenceDate: day.nullish(),
   /** With an answer for the series: also drops one's answers for single coming dates. */
   replaceDates: z.boolean().optional(),
 });
-export type RsvpInput = z.infer<typeof rsvpInput>;
+export type AnswerInput = z.infer<typeof answerInput>;
 
 export const invitation = z.object({ inviteeIds, occurrenceDate: day.optional() });
 export type Invitation = z.infer<typeof invitation>;

@@ -1,9 +1,9 @@
 /** Events as the API gives them. */
-import * as z from 'zod';
 import { ANSWERS, CATEGORIES, REVIEW_STATES, VISIBILITIES } from '../vocabulary';
-import { day, id, instant } from './fields';
+import { day, id, instant, offsetQuery } from './fields';
 import { place } from './place';
 import { person } from './user';
+import * as z from 'zod';
 
 export const answer = z.enum(ANSWERS);
 const counts = z.object({ going: z.int(), maybe: z.int(), no: z.int() });
@@ -40,6 +40,16 @@ export const eventCard = occurrence.extend({
 });
 export type EventCard = z.infer<typeof eventCard>;
 
+export const guestPage = z.object({
+  /** Those whose names the viewer may see: the viewer first, then friends. */
+  attendees: z.array(person.extend({ answer })),
+  /** Invitees who have not answered, for the host. They follow the last attendee. */
+  unanswered: z.array(person),
+  /** Set if there are more of either. */
+  guestsCursor: z.string().nullable(),
+});
+export type GuestPage = z.infer<typeof guestPage>;
+
 /**
  * `startAt` and `endAt` are a series' first date. The date being viewed is `occurrence`, and
  * `counts`, `myAnswer` and the people are for that date.
@@ -63,10 +73,7 @@ export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
   occurrence,
   /** The dates that have not ended. */
   occurrences: z.array(occurrence.extend({ counts, myAnswer: answer.nullable() })),
-  /** Those whose names the viewer may see: the viewer first, then friends. */
-  attendees: z.array(person.extend({ answer })),
-  /** Invitees who have not answered, for the host. */
-  unanswered: z.array(person),
+  ...guestPage.shape,
   invitedBy: person.nullable(),
   canEdit: z.boolean(),
   /** False for a curator who sees the event only to review it. */
@@ -75,3 +82,6 @@ export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
 export type EventDetail = z.infer<typeof eventDetail>;
 
 export const dateQuery = z.object({ occurrenceDate: day.optional() });
+
+export const guestsQuery = dateQuery.extend(offsetQuery.shape);
+export type GuestsQuery = z.infer<typeof guestsQuery>;

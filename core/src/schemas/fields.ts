@@ -1,8 +1,8 @@
 /** Building blocks of the schemas. Their messages are the keys of `FIELD_ERRORS`. */
-import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { lengthOf, tidy } from '../text';
 import { toInstant } from '../time';
+import * as z from 'zod';
 
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -58,3 +58,7 @@ export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
+
+/** For lists whose pages have a fixed size. */
+export const offsetQuery = z.object({ cursor: z.coerce.number().int().min(0).max(1e9).default(0) });
+export type OffsetQuery = z.infer<typeof offsetQuery>;

@@ -1,8 +1,8 @@
-import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { GROUP_COLORS } from '../vocabulary';
-import { id, requiredText } from './fields';
+import { clientId, id, requiredText } from './fields';
 import { person } from './user';
+import * as z from 'zod';
 
 const color = z.enum(Object.values(GROUP_COLORS));
 
@@ -13,6 +13,7 @@ export const group = z.object({
   color,
   /** The owner first, then by how long they have been in it. */
   memberIds: z.array(id),
+  /** In a list of groups, only the first five. */
   members: z.array(person),
 });
 export type Group = z.infer<typeof group>;
@@ -25,5 +26,8 @@ export type GroupLook = z.infer<typeof groupLook>;
 
 export const newMembers = z.object({ memberIds: z.array(id) });
 
-export const newGroup = groupLook.extend({ memberIds: newMembers.shape.memberIds.default([]) });
+export const newGroup = groupLook.extend({
+  memberIds: newMembers.shape.memberIds.default([]),
+  clientId: clientId.optional(),
+});
 export type NewGroup = z.infer<typeof newGroup>;

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import type { ApiError } from '../errors';
 import {
   IMPORT_FIELDS,
@@ -8,7 +7,8 @@ import {
   type ImportReason,
 } from '../import-reasons';
 import { CATEGORIES } from '../vocabulary';
-import { id, instant, pageOf, text } from './fields';
+import { clientId, id, instant, pageOf, text } from './fields';
+import * as z from 'zod';
 
 const keyOf = <Key extends string>(record: Record<Key, string>) =>
   z.enum(Object.keys(record) as Key[]);
@@ -72,3 +72,6 @@ export const importSources = pageOf(z.string());
 export interface RefusedFile extends ApiError {
   reason: ImportReason;
 }
+
+export const newImport = importOptions.safeExtend({ clientId: clientId.optional() });
+export type NewImport = z.infer<typeof newImport>;

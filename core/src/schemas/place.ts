@@ -1,8 +1,8 @@
-import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { PLACE_TYPES } from '../vocabulary';
-import { id, latitude, longitude, optionalText, pageQuery, requiredText } from './fields';
+import { clientId, id, latitude, longitude, optionalText, pageQuery, requiredText } from './fields';
 import { listOf, maxKm, omittable, searchQuery } from './query';
+import * as z from 'zod';
 
 export const place = z.object({
   id,
@@ -53,7 +53,9 @@ export const placeFields = z.object({
   partner: z.boolean(),
 });
 
-export const newPlace = placeFields.partial({ note: true, partner: true });
+export const newPlace = placeFields
+  .partial({ note: true, partner: true })
+  .extend({ clientId: clientId.optional() });
 export type NewPlace = z.infer<typeof newPlace>;
 
 export const placeChanges = placeFields.partial();

@@ -51,7 +51,10 @@ it('moves a place by a tap on the platform’s map, and sends only what changed'
   };
   const { server } = await renderApp('/curator/place?id=1', {
     user,
-    routes: { 'GET /places/1': place, 'PATCH /places/1': refusal('internal') },
+    routes: {
+      'GET /places/1': { ...place, events: page([]) },
+      'PATCH /places/1': refusal('internal'),
+    },
   });
   fireEvent.changeText(await screen.findByLabelText('Latitude'), '');
   await press('Pick on map');
@@ -84,6 +87,7 @@ it('keeps a report that could not be sent', async () => {
   await screen.findByText('You can send up to 10 reports an hour.');
   expect(server.requestsTo('POST /reports')[0].body).toEqual({
     target,
+    clientId: expect.any(String),
     reason: 'danger',
     note: 'He waits outside',
   });

@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { refusal } from '../support/server';
 import { pass } from '../support/time';
 import { aUser } from '../support/users';
-import { start } from './miniApp';
+import { miniApi, start } from './miniApp';
 
 async function startConnected(path) {
   const app = await start(path, { routes: { 'GET /plans/1': { title: 'Picnic' } } });
@@ -45,4 +45,17 @@ test('a session that the server ends is noticed without a tap', async () => {
   app.server.routes['GET /me'] = refusal('unauthorized');
   await app.receive(['disconnect']);
   expect(app.getPathname()).toBe('/sign-in');
+});
+
+test("other people's answers fetch the event again, but no list that lacks it", async () => {
+  const app = await startConnected('/events/1');
+  app.server.routes['GET /plans/month'] = { title: 'June' };
+  act(() => void app.store.dispatch(miniApi.endpoints.month.initiate()));
+  await pass(100);
+
+  await app.receive(['stale', { topic: 'event', id: '1', only: 'answers' }]);
+  expect(screen.getByText(/Barbecue/i)).toBeVisible();
+  expect(app.server.requestsTo('GET /plans/month')).toHaveLength(1);
+  await app.receive(['stale', { topic: 'event', id: '1' }]);
+  expect(app.server.requestsTo('GET /plans/month')).toHaveLength(2);
 });

@@ -7,6 +7,7 @@ import TabsLayout from '@/app/(tabs)/_layout';
 import { QueryState } from '@/components/shell/QueryState';
 import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
+import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
 import { renderApp } from '../support/renderApp';
 
 export const miniApi = api.injectEndpoints({
@@ -16,6 +17,8 @@ export const miniApi = api.injectEndpoints({
       providesTags: (_result, _error, id) => [{ type: 'Event', id }],
     }),
     quietPlan: build.query({ query: (id) => `/plans/${id}`, extraOptions: { quiet: true } }),
+    privatePlan: build.query({ query: (id) => `/plans/${id}` }),
+    month: build.query({ query: () => '/plans/month', providesTags: ['Calendar'] }),
     plans: build.infiniteQuery({
       infiniteQueryOptions: { initialPageParam: '0', getNextPageParam: (page) => page.nextCursor },
       query: ({ pageParam }) => `/plans?cursor=${pageParam}`,
@@ -25,6 +28,10 @@ export const miniApi = api.injectEndpoints({
     }),
   }),
 });
+
+keepOffline(miniApi.endpoints.plan);
+keepOffline(miniApi.endpoints.quietPlan);
+keepPagesOffline(miniApi.endpoints.plans);
 
 export const onJoined = jest.fn();
 

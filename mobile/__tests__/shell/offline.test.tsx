@@ -155,3 +155,13 @@ test('a write is refused offline, and a failed one can be retried', async () => 
   await pass(100);
   expect(onJoined.mock.calls).toEqual([[{ joined: true }]]);
 });
+
+test('an endpoint that does not ask for it is not kept', async () => {
+  const { store } = renderScreen(<></>, { routes });
+  act(() => void store.dispatch(miniApi.endpoints.privatePlan.initiate(1)));
+  await pass(10);
+  expect(miniApi.endpoints.privatePlan.select(1)(store.getState()).data).toEqual({
+    title: 'Picnic',
+  });
+  expect(store.getState().offlineCache.replies).toEqual([]);
+});

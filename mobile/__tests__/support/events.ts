@@ -52,6 +52,7 @@ export function anEventDetail({ days = ['2027-06-05'], ...overrides } = {}) {
     friendsGoingCount: 0,
     attendees: [],
     unanswered: [],
+    guestsCursor: null,
     invitedBy: null,
     canEdit: false,
     canTakePart: true,

@@ -4,7 +4,7 @@ import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRsvpMutation, useWithdrawRsvpMutation } from '@/api/events';
+import { useAnswerEventMutation, useWithdrawAnswerMutation } from '@/api/events';
 import { openEvent } from '@/components/cards/openEvent';
 import { AnswerButton } from '@/components/event/AnswerButton';
 import { Avatar } from '@/components/ui/Avatar';
@@ -20,8 +20,8 @@ export function InvitationCard({ invitation }: { invitation: OpenInvitation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const write = useWrite();
-  const [rsvp] = useRsvpMutation();
-  const [withdraw] = useWithdrawRsvpMutation();
+  const [answerEvent] = useAnswerEventMutation();
+  const [withdraw] = useWithdrawAnswerMutation();
   const [chosen, setChosen] = useState<Answer | null>(null);
   const { id, title, invitedBy, invitedDate, recurrence } = invitation;
   const date = { id, occurrenceDate: invitedDate ?? undefined };
@@ -38,7 +38,7 @@ export function InvitationCard({ invitation }: { invitation: OpenInvitation }) {
         message: t(`calendar.invitations.answered.${answer}`, { title }),
         action: { label: t('common.undo'), onPress: undo },
       });
-    if (!(await write(() => rsvp({ ...date, answer }), { onSuccess }))) setChosen(null);
+    if (!(await write(() => answerEvent({ ...date, answer }), { onSuccess }))) setChosen(null);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { distinct } from '@debei/core/collections';
-import type { ReportCase } from '@debei/core/schemas/safety';
+import type { ReportCase } from '@debei/core/schemas/moderation';
 import { dotted } from '@debei/core/text';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';

@@ -1,5 +1,5 @@
 import type { EventCard } from '@debei/core/schemas/event';
-import { DESK_FILTERS, type DeskFilter } from '@debei/core/vocabulary';
+import { CURATION_FILTERS, type CurationFilter } from '@debei/core/vocabulary';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -25,7 +25,7 @@ export function DeskEvents() {
   const ask = useConfirmedWrite();
   const [deleteEvent] = useDeleteEventMutation();
   const [search, setSearch] = useState('');
-  const [only, setOnly] = useState<DeskFilter>();
+  const [only, setOnly] = useState<CurationFilter>();
   const [chosen, setChosen] = useState<EventCard>();
   const q = useDebounced(search.trim());
   const query = useDeskEventsInfiniteQuery({ q, only });
@@ -69,7 +69,7 @@ export function DeskEvents() {
         header={
           <DeskTools kind="events" search={search} onSearch={setSearch} button={preview}>
             <ChipRow>
-              {DESK_FILTERS.map((filter) => (
+              {CURATION_FILTERS.map((filter) => (
                 <Chip
                   key={filter}
                   label={t(`curator.events.only.${filter}`)}

@@ -1,4 +1,4 @@
-import type { ReportCase } from '@debei/core/schemas/safety';
+import type { ReportCase } from '@debei/core/schemas/moderation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDecideCaseMutation } from '@/api/curation';

@@ -1,4 +1,4 @@
-import type { ReportCase } from '@debei/core/schemas/safety';
+import type { ReportCase } from '@debei/core/schemas/moderation';
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';

@@ -1,4 +1,4 @@
-import type { SuspendedPerson } from '@debei/core/schemas/safety';
+import type { SuspendedPerson } from '@debei/core/schemas/moderation';
 import { dayOf } from '@debei/core/time';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo } from 'react';

@@ -6,6 +6,7 @@ import { useCreatePlaceMutation, useUpdatePlaceMutation } from '@/api/curation';
 import { useLeaveGuard } from '@/components/eventForm/useLeaveGuard';
 import { showToast } from '@/components/ui/Toasts';
 import type { PlaceDraft, PlaceValues } from '@/forms/placeForm';
+import { useClientId } from '@/hooks/useClientId';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useWrite } from '@/hooks/useWrite';
 
@@ -20,6 +21,7 @@ export function useSavePlace(
 ): { save: () => void; isSaving: boolean } {
   const { t } = useTranslation();
   const write = useWrite();
+  const clientId = useClientId();
   const [create] = useCreatePlaceMutation();
   const [update] = useUpdatePlaceMutation();
   const [isSaved, setSaved] = useState(false);
@@ -39,7 +41,7 @@ export function useSavePlace(
     );
 
   const submit = handleSubmit((values) =>
-    write(() => (id ? update({ id, ...changesIn(values) }) : create(values)), {
+    write(() => (id ? update({ id, ...changesIn(values) }) : create({ ...values, clientId })), {
       onSuccess() {
         showToast({ message: t('common.saved'), tone: 'positive' });
         setSaved(true);

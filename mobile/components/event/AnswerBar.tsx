@@ -1,10 +1,10 @@
 import type { EventDetail } from '@debei/core/schemas/event';
-import type { RsvpInput } from '@debei/core/schemas/event-input';
+import type { AnswerInput } from '@debei/core/schemas/event-input';
 import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRsvpMutation } from '@/api/events';
+import { useAnswerEventMutation } from '@/api/events';
 import { EventChatButton } from '@/components/chat/EventChatButton';
 import { Text } from '@/components/ui/Text';
 import { useWrite } from '@/hooks/useWrite';
@@ -20,14 +20,14 @@ interface Props {
 export function AnswerBar({ event, isOver }: Props) {
   const { t } = useTranslation();
   const write = useWrite();
-  const [rsvp] = useRsvpMutation();
+  const [answerEvent] = useAnswerEventMutation();
   const [undecided, setUndecided] = useState<Answer | null>(null);
   const isSeries = event.recurrence === 'weekly';
   const isCancelled = event.status === 'cancelled';
 
-  function send(input: RsvpInput): void {
+  function send(input: AnswerInput): void {
     setUndecided(null);
-    void write(() => rsvp({ id: event.id, ...input }));
+    void write(() => answerEvent({ id: event.id, ...input }));
   }
 
   function choose(answer: Answer): void {

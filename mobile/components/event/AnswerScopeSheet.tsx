@@ -1,4 +1,4 @@
-import type { RsvpInput } from '@debei/core/schemas/event-input';
+import type { AnswerInput } from '@debei/core/schemas/event-input';
 import type { Day } from '@debei/core/time';
 import type { Answer } from '@debei/core/vocabulary';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 interface Props {
   answer: Answer;
   day: Day;
-  onChoose: (input: RsvpInput) => void;
+  onChoose: (input: AnswerInput) => void;
   onClose: () => void;
 }
 

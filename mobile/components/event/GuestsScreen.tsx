@@ -20,6 +20,7 @@ import { EventSubscreen } from './EventSubscreen';
 import { guestItems, type GuestItem } from './guestItems';
 import { GuestSheet } from './GuestSheet';
 import { isHosting, mayInvite } from './standing';
+import { useGuests } from './useGuests';
 
 export function GuestsScreen(address: { id: string; date?: string }) {
   const { t } = useTranslation();
@@ -42,7 +43,8 @@ function GuestList({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [chosen, setChosen] = useState<Person | null>(null);
-  const items = guestItems(event);
+  const [withGuests, loadMore] = useGuests(event);
+  const items = guestItems(withGuests);
   const isPublic = event.visibility === 'public';
   const hidesNames = isPublic ? items.length > 0 : !isHosting(event) && event.counts.no > 0;
 
@@ -76,6 +78,7 @@ function GuestList({ event }: { event: EventDetail }) {
       <FlashList
         CellRendererComponent={ListCell}
         data={items}
+        onEndReached={loadMore}
         renderItem={renderItem}
         keyExtractor={(item) => (item.type === 'heading' ? item.name : item.person.id)}
         getItemType={(item) => item.type}

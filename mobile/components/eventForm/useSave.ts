@@ -1,10 +1,10 @@
 import type { EventDetail } from '@debei/core/schemas/event';
-import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTransient, type RequestError } from '@/api/errors';
 import { useCreateEventMutation, useUpdateEventMutation } from '@/api/events';
 import { showToast } from '@/components/ui/Toasts';
+import { useClientId } from '@/hooks/useClientId';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useWrite } from '@/hooks/useWrite';
 import { changesSince, type Draft, type DraftForm, type EventInput } from './draft';
@@ -29,7 +29,7 @@ export function useSave({ form, initial, event, onRefused }: Options): Saving {
   const write = useWrite();
   const [create] = useCreateEventMutation();
   const [update] = useUpdateEventMutation();
-  const [clientId] = useState(() => nanoid());
+  const clientId = useClientId();
   const [savedId, setSavedId] = useState<string>();
   const [isSending, setSending] = useState(false);
   const isBusy = isSending || savedId !== undefined;

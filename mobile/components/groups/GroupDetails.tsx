@@ -9,6 +9,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useGetGroupQuery } from '@/api/groups';
 import { FreeLine } from '@/components/availability/FreeLine';
 import { useFreeFriends } from '@/components/availability/useFreeFriends';
 import { PersonRow } from '@/components/people/PersonRow';
@@ -36,7 +37,9 @@ export function GroupDetails({ group, isOwner }: Props) {
   const router = useRouter();
   const { removeMember, leave, dissolve } = useGroupActions(group);
   const { free, now } = useFreeFriends();
-  const { shown, more } = useShowMore(group.members);
+  const isWhole = group.members.length === group.memberIds.length;
+  const { currentData: whole = group } = useGetGroupQuery(group.id, { skip: isWhole });
+  const { shown, more } = useShowMore(whole.members);
   const [person, setPerson] = useState<Person | null>(null);
   const [adding, setAdding] = useState(false);
   const closePerson = (): void => setPerson(null);
@@ -50,7 +53,9 @@ export function GroupDetails({ group, isOwner }: Props) {
             <Text variant="heading" level={2}>
               {group.name}
             </Text>
-            <Text color="softInk">{t('groups.memberCount', { count: group.members.length })}</Text>
+            <Text color="softInk">
+              {t('groups.memberCount', { count: group.memberIds.length })}
+            </Text>
           </View>
         </View>
         <Button
@@ -88,7 +93,7 @@ export function GroupDetails({ group, isOwner }: Props) {
       </RowGroup>
 
       <RowGroup>
-        {group.members.length > 1 && (
+        {group.memberIds.length > 1 && (
           <ListRow
             danger
             icon={LogOut}

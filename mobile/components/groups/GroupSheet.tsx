@@ -11,6 +11,7 @@ import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { resolverFor } from '@/forms/resolverFor';
+import { useClientId } from '@/hooks/useClientId';
 import { useGuardedClose } from '@/hooks/useGuardedClose';
 import { useWrite } from '@/hooks/useWrite';
 import { ColorField } from './ColorField';
@@ -32,6 +33,7 @@ export function GroupSheet({ group, onClose }: Props) {
   const { t } = useTranslation();
   const write = useWrite();
   const { data: groups = [] } = useGetGroupsQuery();
+  const clientId = useClientId();
   const [create] = useCreateGroupMutation();
   const [edit] = useEditGroupMutation();
   const [memberIds, setMemberIds] = useState<string[]>([]);
@@ -42,9 +44,12 @@ export function GroupSheet({ group, onClose }: Props) {
   const close = useGuardedClose(formState.isDirty || memberIds.length > 0, onClose);
 
   const submit = handleSubmit((look) =>
-    write(() => (group ? edit({ id: group.id, ...look }) : create({ ...look, memberIds })), {
-      onSuccess: onClose,
-    }),
+    write(
+      () => (group ? edit({ id: group.id, ...look }) : create({ ...look, memberIds, clientId })),
+      {
+        onSuccess: onClose,
+      },
+    ),
   );
 
   return (

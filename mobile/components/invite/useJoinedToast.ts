@@ -1,6 +1,6 @@
 import type { AcceptedInvite } from '@debei/core/schemas/invite';
 import { useTranslation } from 'react-i18next';
-import { useRsvpMutation, useWithdrawRsvpMutation } from '@/api/events';
+import { useAnswerEventMutation, useWithdrawAnswerMutation } from '@/api/events';
 import { showToast } from '@/components/ui/Toasts';
 import { useWrite } from '@/hooks/useWrite';
 
@@ -8,13 +8,13 @@ import { useWrite } from '@/hooks/useWrite';
 export function useJoinedToast(): (accepted: AcceptedInvite) => void {
   const { t } = useTranslation();
   const write = useWrite();
-  const [rsvp] = useRsvpMutation();
-  const [withdraw] = useWithdrawRsvpMutation();
+  const [answerEvent] = useAnswerEventMutation();
+  const [withdraw] = useWithdrawAnswerMutation();
 
   return ({ eventId: id, changed, previousAnswer: answer }) => {
     if (!changed) return;
     const undo = (): void =>
-      void write(() => (answer ? rsvp({ id, answer }) : withdraw({ id })), {
+      void write(() => (answer ? answerEvent({ id, answer }) : withdraw({ id })), {
         onSuccess: () => showToast({ message: t('invite.undone') }),
       });
     const action = { label: t('common.undo'), onPress: undo };

@@ -1,4 +1,4 @@
-import type { ReportTarget } from '@debei/core/schemas/safety';
+import type { ReportTarget } from '@debei/core/schemas/moderation';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

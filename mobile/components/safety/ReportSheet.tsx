@@ -1,5 +1,5 @@
 import { LIMITS } from '@debei/core/limits';
-import type { Complaint, ReportTarget } from '@debei/core/schemas/safety';
+import type { Complaint, ReportTarget } from '@debei/core/schemas/moderation';
 import { REPORT_REASONS } from '@debei/core/vocabulary';
 import Siren from 'lucide-react-native/icons/siren';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -15,6 +15,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toasts';
 import { resolverFor } from '@/forms/resolverFor';
+import { useClientId } from '@/hooks/useClientId';
 import { useGuardedClose } from '@/hooks/useGuardedClose';
 import { useWrite } from '@/hooks/useWrite';
 
@@ -26,6 +27,7 @@ interface Props {
 export function ReportSheet({ target, onClose }: Props) {
   const { t } = useTranslation();
   const write = useWrite();
+  const clientId = useClientId();
   const [report] = useReportMutation();
   const { control, handleSubmit, formState } = useForm<Complaint>({
     defaultValues: { note: '' },
@@ -35,7 +37,7 @@ export function ReportSheet({ target, onClose }: Props) {
   const close = useGuardedClose(Boolean(useWatch({ control, name: 'note' })), onClose);
 
   const send = handleSubmit((complaint) =>
-    write(() => report({ target, ...complaint }), {
+    write(() => report({ target, clientId, ...complaint }), {
       onSuccess() {
         onClose();
         showToast({ message: t('safety.sent'), tone: 'positive' });

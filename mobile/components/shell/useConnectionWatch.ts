@@ -1,6 +1,8 @@
+import { addListener } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { refreshEverything } from '@/api/base';
 import { useServices } from '@/context/ServicesContext';
 import { useOnline } from '@/hooks/useOnline';
 import { checkConnection, connectionChanged, selectOnline } from '@/store/connection';
@@ -31,11 +33,20 @@ export function useConnectionWatch(): void {
 
   useEffect(
     () =>
-      setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost }) => {
+      setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline }) => {
         const subscription = AppState.addEventListener('change', (state) =>
           dispatch(state === 'active' ? onFocus() : onFocusLost()),
         );
-        return () => subscription.remove();
+        const stopListening = dispatch(
+          addListener({
+            actionCreator: refreshEverything,
+            effect: () => void dispatch(onOnline()),
+          }),
+        );
+        return () => {
+          subscription.remove();
+          stopListening();
+        };
       }),
     [dispatch],
   );

@@ -44,6 +44,15 @@ const AFTER_A_GAP: Tag[] = [
   'Curation',
 ];
 
+/** A newer server may know topics that this version of the app does not. */
+const tagsFor = ({ topic, id, only }: Stale): Tag[] =>
+  only === 'answers'
+    ? [
+        { type: 'Event', id },
+        { type: 'Turnout', id },
+      ]
+    : (STALE_TAGS[topic]?.(id) ?? AFTER_A_GAP);
+
 /** Holds the socket open, and fetches again what the server says has changed. */
 export function useLiveUpdates(): void {
   const dispatch = useAppDispatch();
@@ -65,8 +74,7 @@ export function useLiveUpdates(): void {
     }
 
     const stops = [
-      // A newer server may know topics that this version of the app does not.
-      socket.on('stale', ({ topic, id }) => invalidate(STALE_TAGS[topic]?.(id) ?? AFTER_A_GAP)),
+      socket.on('stale', (stale) => invalidate(tagsFor(stale))),
       socket.on('connect', () => invalidate(missed)),
       socket.on('disconnect', () => {
         missed = AFTER_A_GAP;

@@ -32,7 +32,8 @@ export const errors: typeof english = {
     already_decided: 'Darüber wurde schon entschieden.',
     link_gone: 'Dieses Event ist nicht mehr verfügbar.',
     body_too_large: 'Das ist zu viel auf einmal.',
-    image_too_large: 'Ein Bild darf bis zu 10 MB und 50 Megapixel haben.',
+    image_too_large:
+      'Ein Bild darf bis zu 10 MB und 50 Megapixel haben, als progressives JPEG, Interlaced-PNG oder WebP bis zu 13.',
     file_too_large: 'Ein Import darf bis zu 10 MB und 20.000 Events haben.',
     too_many_mails: `Wir haben schon ${RATES.signInMails.points} E-Mails an diese Adresse geschickt. Nimm die neueste oder warte 15 Minuten.`,
     too_many_passwords:

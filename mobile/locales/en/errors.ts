@@ -32,7 +32,8 @@ export const errors = {
     already_decided: 'This has already been decided.',
     link_gone: 'This event is no longer available.',
     body_too_large: 'That’s too much to send at once.',
-    image_too_large: 'A picture can have up to 10 MB and 50 megapixels.',
+    image_too_large:
+      'A picture can have up to 10 MB and 50 megapixels, or 13 as a progressive JPEG, interlaced PNG or WebP.',
     file_too_large: 'An import can have up to 10 MB and 20,000 events.',
     too_many_mails: `We’ve already sent ${RATES.signInMails.points} e-mails to this address. Use the newest, or wait 15 minutes.`,
     too_many_passwords: 'Too many wrong passwords. Wait 15 minutes, or sign in by e-mail.',

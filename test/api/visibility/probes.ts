@@ -101,6 +101,7 @@ const finding: Probes = {
   ],
   'GET /api/weather/chips': [shownToAudience, list(`?dates=:id:${DAY}`)],
   'GET /api/events/:id': [readers, call()],
+  'GET /api/events/:id/guests': [readers, call()],
   'GET /api/events/:id/weather': [readers, call()],
   'GET /api/events/:id/calendar.ics': [audience, call()],
   watch: [readers, emit(({ event }) => ({ eventId: event.id }))],

@@ -1,5 +1,5 @@
 /** One event, and a person for each way of being tied to it. */
-import { hashPassword } from '@debei/server/accounts/sign-in/passwords';
+import { hashPassword } from '@debei/server/features/sign-in/passwords';
 import { randomUUID } from 'node:crypto';
 import type { Member } from '../../support/arrange';
 import { at } from '../../support/clock';
@@ -82,7 +82,7 @@ export async function setScene(server: TestServer, kind: Kind) {
   );
   async function strike() {
     for (const role of ROLES) sockets[role].close();
-    await server.ctx.stores.events.remove([...copies, event].map(({ id }) => id));
+    await server.stores.events.remove([...copies, event].map(({ id }) => id));
   }
   return { server, people, sockets, editor, bystander, place, event, secret, token, strike };
 }

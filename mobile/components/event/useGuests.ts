@@ -1,0 +1,20 @@
+import { byId } from '@debei/core/collections';
+import type { EventDetail } from '@debei/core/schemas/event';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useLaterGuestsInfiniteQuery } from '@/api/events';
+
+/** The event with as many of its guests as are loaded, and the way to load more. */
+export function useGuests(event: EventDetail): [EventDetail, loadMore: () => void] {
+  const { id, occurrence, guestsCursor: after } = event;
+  const later = useLaterGuestsInfiniteQuery(
+    after ? { id, occurrenceDate: occurrence.occurrenceDate, after } : skipToken,
+  );
+  const pages = [event, ...(later.currentData?.pages ?? [])];
+  // An answer between two pages moves the others by one.
+  const attendees = [...byId(pages.flatMap((page) => page.attendees)).values()];
+  const unanswered = [...byId(pages.flatMap((page) => page.unanswered)).values()];
+  return [
+    { ...event, attendees, unanswered },
+    () => void (later.hasNextPage && later.fetchNextPage()),
+  ];
+}

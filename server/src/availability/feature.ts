@@ -1,4 +1,0 @@
-import type { Feature } from '../feature';
-import { availabilityRoutes } from './routes';
-
-export const availability: Feature = { routes: availabilityRoutes };

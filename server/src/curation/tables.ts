@@ -1,9 +1,0 @@
-/** Whose words a public copy holds. It outlasts the copy's link to its original. */
-export interface PublicationRow {
-  eventId: string;
-  authorId: string;
-}
-
-export interface CurationTables {
-  publications: PublicationRow;
-}

@@ -1,4 +1,0 @@
-import type { Feature } from '../feature';
-import { discoverRoutes } from './routes';
-
-export const discover: Feature = { routes: discoverRoutes };

@@ -1,0 +1,64 @@
+import { answersOn } from '@debei/core/answers';
+import { preferOriginals } from '@debei/core/calendar/merge';
+import { groupBy } from '@debei/core/collections';
+import { compareText } from '@debei/core/discovery/listing';
+import { nextOccurrence, occurrenceOn, type Occurrence } from '@debei/core/recurrence';
+import type { OpenInvitation } from '@debei/core/schemas/calendar';
+import { effectiveEnd, type Instant } from '@debei/core/time';
+import type { Context, Viewer } from '../../platform/context';
+import { presentPerson } from '../accounts/people';
+import { findVisible } from '../events/access';
+import { presentCards, type DatedEvent } from '../events/cards';
+import { visibleOriginals } from '../events/catalogue/originals';
+import type { AnswerRow, EventRow } from '../events/tables';
+import type { PendingInvitation } from './stores';
+
+/** The date that an invitation still waits for an answer to. */
+function awaitedDate(
+  event: EventRow,
+  { occurrenceDate: day, createdAt }: PendingInvitation,
+  answers: readonly AnswerRow[],
+  now: Instant,
+): Occurrence | null {
+  const date = day ? occurrenceOn(event, day, now) : nextOccurrence(event, now);
+  if (!date || effectiveEnd(date) <= now || event.status === 'cancelled') return null;
+  // Whoever picks single dates of a series has replied, and is not asked again every week.
+  const hasReplied = !day && answers.some(({ updatedAt }) => updatedAt >= createdAt);
+  return hasReplied || answersOn(answers, date.occurrenceDate).size > 0 ? null : date;
+}
+
+/** The soonest first. */
+export async function listOpenInvitations(ctx: Context, viewer: Viewer): Promise<OpenInvitation[]> {
+  const { stores } = ctx;
+  const now = ctx.clock.now();
+  const guests = await stores.calendar.invitations(viewer.id, now);
+  if (guests.length === 0) return [];
+
+  const visible = await findVisible(
+    ctx,
+    viewer,
+    guests.map(({ eventId }) => eventId),
+  );
+  const originals = await visibleOriginals(ctx, viewer, visible);
+  const shown = preferOriginals([...visible, ...originals.values()]);
+  const answers = groupBy(
+    await stores.answers.ofEvents([...shown.keys()], [viewer.id]),
+    ({ eventId }) => eventId,
+  );
+
+  const open = new Map<string, DatedEvent & { guest: PendingInvitation }>();
+  for (const guest of guests) {
+    const event = shown.get(guest.eventId);
+    const occurrence = event && awaitedDate(event, guest, answers.get(event.id) ?? [], now);
+    if (event && occurrence) open.set(event.id, { event, occurrence, guest });
+  }
+  return (await presentCards(ctx, viewer, [...open.values()]))
+    .map((card) => {
+      const guest = open.get(card.id)?.guest;
+      return Object.assign(card, {
+        invitedBy: guest?.inviter ? presentPerson(ctx, guest.inviter) : null,
+        invitedDate: guest?.occurrenceDate ?? null,
+      });
+    })
+    .sort((a, b) => compareText(a.startAt, b.startAt) || compareText(a.id, b.id));
+}

@@ -1,0 +1,55 @@
+import type { Entry } from '@debei/core/calendar/merge';
+import { byId } from '@debei/core/collections';
+import type { CalendarItem } from '@debei/core/schemas/calendar';
+import { effectiveEnd, type Timed } from '@debei/core/time';
+import type { Context, Viewer } from '../../platform/context';
+import { loadPeople } from '../accounts/people';
+import { withTurnouts } from '../events/cards';
+import type { EventRow } from '../events/tables';
+import type { Involvement } from './stores';
+
+/** Cancelling a series does not undo the weeks that took place. */
+const statusOn = (
+  { status, recurrence, cancelledAt }: EventRow,
+  date: Timed,
+): EventRow['status'] =>
+  recurrence === 'weekly' && cancelledAt && effectiveEnd(date) <= cancelledAt ? 'active' : status;
+
+/** `ownGroups` are the member's: no other group's name or colour is given away. */
+export async function presentItems(
+  ctx: Context,
+  viewer: Viewer,
+  entries: readonly Entry<EventRow>[],
+  ownGroups: Involvement['groups'] = [],
+): Promise<CalendarItem[]> {
+  const hosts = await loadPeople(
+    ctx,
+    entries.map(({ event }) => (event.hostId === viewer.id ? null : event.hostId)),
+  );
+  const groups = byId(ownGroups);
+
+  return withTurnouts(ctx, viewer, entries, ({ event, occurrence, source, myAnswer }, turnout) => {
+    const group = groups.get(event.groupId ?? '');
+    const friend = event.visibility === 'public' && turnout.friendsGoing?.[0];
+    return {
+      eventId: event.id,
+      title: event.title,
+      occurrenceDate: occurrence.occurrenceDate,
+      startAt: occurrence.startAt,
+      endAt: occurrence.endAt,
+      allDay: event.allDay,
+      recurrence: event.recurrence,
+      status: statusOn(event, occurrence),
+      source,
+      color: source === 'own' && group ? group.color : null,
+      myAnswer,
+      groupName: group?.name ?? null,
+      hostName: hosts.get(event.hostId ?? '')?.displayName ?? null,
+      venue: ctx.catalogue.places.get(event.placeId ?? '')?.name ?? event.freeAddress,
+      lat: event.lat,
+      lng: event.lng,
+      goingCount: turnout.going,
+      friendsGoing: friend ? { name: friend.displayName, count: turnout.friendsGoingCount } : null,
+    };
+  });
+}

@@ -1,0 +1,50 @@
+import {
+  calendar,
+  calendarItem,
+  calendarQuery,
+  dayParams,
+  openInvitation,
+} from '@debei/core/schemas/calendar';
+import { pageOf, pageQuery } from '@debei/core/schemas/fields';
+import type { Context } from '../../platform/context';
+import type { Api } from '../../platform/http/api';
+import { listOpenInvitations } from './invitations';
+import { getCalendar, listPublicDay } from './service';
+
+export function calendarRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/calendar',
+    {
+      schema: {
+        summary: 'Your own and your friends’ dates, and how many public ones each day has',
+        querystring: calendarQuery,
+        response: { 200: calendar },
+      },
+    },
+    ({ viewer, query }) => getCalendar(ctx, viewer, query),
+  );
+
+  api.get(
+    '/calendar/:day/public',
+    {
+      schema: {
+        summary: 'A day’s public events, without those that your calendar lists',
+        params: dayParams,
+        querystring: pageQuery,
+        response: { 200: pageOf(calendarItem) },
+      },
+    },
+    ({ viewer, params, query }) => listPublicDay(ctx, viewer, params.day, query),
+  );
+
+  api.get(
+    '/calendar/invitations',
+    {
+      schema: {
+        summary: 'The invitations that wait for your answer',
+        response: { 200: pageOf(openInvitation) },
+      },
+    },
+    async ({ viewer }) => ({ items: await listOpenInvitations(ctx, viewer), nextCursor: null }),
+  );
+}

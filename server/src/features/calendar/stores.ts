@@ -1,0 +1,81 @@
+import type { Answered } from '@debei/core/answers';
+import type { Instant, Span } from '@debei/core/time';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database';
+import { prepared } from '../../platform/db/prepared';
+import { onlyRow } from '../../platform/db/sql';
+import { personJson } from '../accounts/stores';
+import type { PersonRow } from '../accounts/tables';
+import { mayLastUntil } from '../events/may-last';
+import type { GuestRow, Participant } from '../events/tables';
+import { friendIdsOf } from '../friends/stores';
+import type { GroupRow } from '../groups/tables';
+
+export interface Involvement {
+  /** The events that they answered, are a guest of or host, and those of their friends and groups. */
+  eventIds: string[];
+  /** Of their answers for dates before the span, only one that says they took part. */
+  answers: (Answered & Participant)[];
+  invitations: Pick<GuestRow, 'eventId' | 'occurrenceDate'>[];
+  groups: Pick<GroupRow, 'id' | 'name' | 'color'>[];
+}
+
+const involvement = prepared(
+  (userId: string, from: Instant, to: Instant) => sql<Involvement>`
+    with own_group as (
+      select id, name, color from groups join "groupMembers" on "groupId" = id where "userId" = ${userId}),
+    near as (
+      select id from events
+      where id = any(array(
+          select "eventId" from answers where "userId" = ${userId}
+          union select "eventId" from guests where "userId" = ${userId}))
+        and "startAt" < ${to} and ${mayLastUntil(from)}
+      union
+      select id from events
+      where ("hostId" = any(${userId}::uuid || array(${friendIdsOf(userId)}))
+          or "groupId" = any(array(select id from own_group)))
+        and "startAt" < ${to} and ${mayLastUntil(from)}),
+    given as (
+      select "eventId", "userId", "occurrenceDate", answer,
+        "occurrenceDate" < ${from}::timestamptz - interval '9 days' as past
+      from answers where "userId" = ${userId} and ("eventId" in (table near)) is true)
+    select to_json(array(table near)) as "eventIds",
+      to_json(array(
+        select given from given where past is not true
+        union all select distinct on ("eventId") given from given where past and answer <> 'no')) as answers,
+      to_json(array(
+        select json_build_object('eventId', "eventId", 'occurrenceDate', "occurrenceDate") from guests
+        where "userId" = ${userId} and status = 'invited' and "eventId" in (table near))) as invitations,
+      to_json(array(select own_group from own_group)) as groups`,
+);
+
+export interface PendingInvitation extends Pick<
+  GuestRow,
+  'eventId' | 'occurrenceDate' | 'createdAt'
+> {
+  inviter: PersonRow | null;
+}
+
+const invitations = prepared(
+  (userId: string, now: Instant) => sql<PendingInvitation>`
+    select "eventId", "occurrenceDate", guests."createdAt", ${personJson(sql`"inviterId"`)} as inviter
+    from guests join events on id = "eventId"
+    where "userId" = ${userId} and guests.status = 'invited' and events.status = 'active' and ${mayLastUntil(now)}
+      and not exists(select from answers
+        where "eventId" = id and "userId" = ${userId} and "occurrenceDate" is null)`,
+);
+
+export const calendarStores = (db: Db) => ({
+  calendar: {
+    /** At least for the events with a date in the span. */
+    involvement: async (userId: string, { from, to }: Span): Promise<Involvement> =>
+      onlyRow(await involvement(db, userId, from, to)),
+    /** At least those that still wait for an answer. */
+    invitations: (userId: string, now: Instant): Promise<PendingInvitation[]> =>
+      invitations(db, userId, now),
+  },
+});
+
+declare module '../../platform/context' {
+  interface Stores extends ReturnType<typeof calendarStores> {}
+}

@@ -1,0 +1,153 @@
+import type { Schedule } from '@debei/core/recurrence';
+import type { Instant } from '@debei/core/time';
+import type { Guarded, Ties } from '@debei/core/visibility';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../platform/db/database';
+import { prepared } from '../../platform/db/prepared';
+import { onlyRow, type Operand } from '../../platform/db/sql';
+import type { Online } from '../../platform/sockets/presence';
+import { personJson } from '../accounts/stores';
+import type { PersonRow } from '../accounts/tables';
+import { mayLastUntil } from '../events/may-last';
+import type { EventRow, Participant } from '../events/tables';
+import { participantsIn, tiesJson } from '../events/tie-stores';
+import type { ChatMessageRow } from './tables';
+
+export const UNREAD_COUNTED = 100;
+
+/** Whether someone is going or maybe on any date, for use inside a query that reads `events`. */
+export const attendsAnyDate = (userId: Operand): RawBuilder<boolean> => sql`exists(
+  select from answers given where given."eventId" = events.id and given."userId" = ${userId} and answer <> 'no')`;
+
+/** The facts for core's rules on who sees an event and who may use its chat. */
+export interface Standing {
+  ties: Ties;
+  attends: boolean;
+  joined: boolean;
+}
+
+/** A chat as one member sees it. Only a member has unread messages and a last one. */
+export interface Overview
+  extends
+    Standing,
+    Guarded,
+    Schedule,
+    Pick<EventRow, 'id' | 'chatChannelId' | 'title' | 'category' | 'allDay' | 'status'> {
+  muted: boolean;
+  unread: number;
+  joinedAt: Instant | null;
+  /** When anyone last wrote, or else when they joined. */
+  activeAt: Instant | null;
+  last: (ChatMessageRow & { author: PersonRow | null }) | null;
+}
+
+export type ChatKey = { activeAt: Instant; id: string };
+
+const overviewOf = (userId: string) => {
+  const shown = sql`from "chatMessages" message
+    where "eventId" = member."eventId" and not removed
+      and not exists(select from blocks where "blockerId" = ${userId} and "blockedId" = "authorId")`;
+  return sql<Overview>`
+    select events.id, "chatChannelId", title, category, "allDay", status, visibility, "hostId", review,
+      "startAt", "endAt", recurrence, "recurrenceUntil", to_json("skippedDates") as "skippedDates", "cancelledAt",
+      ${tiesJson(userId)} as ties, ${attendsAnyDate(userId)} as attends,
+      member."eventId" is not null as joined, coalesce(muted, false) as muted, "joinedAt", "activeAt",
+      (select count(*) from (
+        select ${shown} and seq > "readSeq" and "authorId" is distinct from ${userId}
+        limit ${sql.lit(UNREAD_COUNTED)}) counted) as unread,
+      (select to_json(last) from (
+        select message.*, ${personJson(sql`"authorId"`)} as author ${shown} order by seq desc limit 1) last) as last`;
+};
+
+const memberships = (userId: string) => sql`
+  select "eventId", muted, "readSeq", "joinedAt", "lastSentAt", coalesce("lastSentAt", "joinedAt") as "activeAt"
+  from "chatMembers" left join chats using ("eventId") where "userId" = ${userId}`;
+
+const overview = prepared(
+  (eventId: string, userId: string) => sql<Overview>`
+    ${overviewOf(userId)}
+    from events left join (${memberships(userId)}) member on "eventId" = id where id = ${eventId}`,
+);
+
+// Only the chats on the page are looked into.
+const latest = prepared(
+  (userId: string, now: Instant, activeAt: Instant, id: string, limit: number) => sql<Overview>`
+    ${overviewOf(userId)}
+    from (
+      select * from (${memberships(userId)} order by "activeAt" desc, "eventId" desc offset 0) sorted
+      where ("activeAt", "eventId") < (${activeAt}, ${id}) and ("lastSentAt" is not null or
+        (select status = 'active' and ${mayLastUntil(now)} from events where id = "eventId"))
+      order by "activeAt" desc, "eventId" desc limit (select ${limit}::int)
+    ) member join events on id = "eventId"
+    order by "activeAt" desc, id desc`,
+);
+
+type Sender = Standing & { earlier: Pick<ChatMessageRow, 'id' | 'seq'> | null };
+
+const sender = prepared(
+  (eventId: string, userId: string, clientId: string) => sql<Sender>`
+    select ${tiesJson(userId)} as ties, ${attendsAnyDate(userId)} as attends,
+      exists(select from "chatMembers" where "eventId" = events.id and "userId" = ${userId}) as joined,
+      (select json_build_object('id', id, 'seq', seq) from "chatMessages"
+        where "authorId" = ${userId} and "clientId" = ${clientId}) as earlier
+    from events where id = ${eventId}`,
+);
+
+const online = prepared(
+  (eventId: string, authorId: string | null) => sql<Online & { ties: Ties }>`
+    select "sessionId", "userId", ${tiesJson(sql`presence."userId"`)} as ties
+    from events, "chatMembers" join presence using ("userId")
+    where id = ${eventId} and "eventId" = ${eventId}
+      and "userId" not in (select "blockerId" from blocks where "blockedId" = ${authorId})`,
+);
+
+const join = prepared(
+  (people: string, now: Instant) => sql`
+    insert into "chatMembers" ("eventId", "userId", muted, "readSeq", "joinedAt")
+    select *, false, 0, ${now}::timestamptz from ${participantsIn(people)} on conflict do nothing`,
+);
+
+export const chatMemberStores = (db: Db) => ({
+  chatMembers: {
+    join: async (people: readonly Participant[], now: Instant): Promise<void> =>
+      void (await join(db, JSON.stringify(people), now)),
+    async leave(people: readonly Participant[]): Promise<void> {
+      await sql`delete from "chatMembers" where ("eventId", "userId") in
+        (select * from ${participantsIn(JSON.stringify(people))})`.execute(db);
+    },
+    overview: async ({ eventId, userId }: Participant): Promise<Overview | undefined> =>
+      (await overview(db, eventId, userId))[0],
+    /** The latest before `key`. It may leave out a silent chat whose event is over or cancelled. */
+    latest: (
+      userId: string,
+      now: Instant,
+      { activeAt, id }: ChatKey,
+      limit: number,
+    ): Promise<Overview[]> => latest(db, userId, now, activeAt, id, limit),
+    /** With the message that they have sent under this `clientId` before, if any. */
+    sender: async ({ eventId, userId }: Participant, clientId: string): Promise<Sender> =>
+      onlyRow(await sender(db, eventId, userId, clientId)),
+    /** The members' sessions that are online, without those of people who blocked the author. */
+    online: (eventId: string, authorId: string | null) => online(db, eventId, authorId),
+    async setMuted(member: Participant, muted: boolean): Promise<void> {
+      await db
+        .updateTable('chatMembers')
+        .set({ muted })
+        .where((eb) => eb.and(member))
+        .execute();
+    },
+    /** The mark never moves back. */
+    async markRead(member: Participant, readSeq: number): Promise<void> {
+      await db
+        .updateTable('chatMembers')
+        .set({ readSeq })
+        .where((eb) => eb.and(member))
+        .where('readSeq', '<', readSeq)
+        .execute();
+    },
+  },
+});
+
+declare module '../../platform/context' {
+  interface Stores extends ReturnType<typeof chatMemberStores> {}
+}

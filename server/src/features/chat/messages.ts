@@ -1,0 +1,77 @@
+/** Reading a chat's messages, and taking one out. */
+import { distinct } from '@debei/core/collections';
+import type { ChatMessage, MessagePage, MessageQuery } from '@debei/core/schemas/chat';
+import type { Person } from '@debei/core/schemas/user';
+import { hash } from 'node:crypto';
+import type { Actor, Context, Stores } from '../../platform/context';
+import type { Write } from '../../platform/write';
+import { loadPeople } from '../accounts/people';
+import { readersOnline, requireChat } from './access';
+import type { ChatMessageRow } from './tables';
+
+export function presentMessage(
+  { id, seq, text, sentAt, clientId }: ChatMessageRow,
+  channelId: string,
+  author: Person | null,
+): ChatMessage {
+  return { id, channelId, seq, authorId: author && author.id, author, text, sentAt, clientId };
+}
+
+/** The authors whose messages someone does not get to see. */
+async function hiddenFrom(stores: Stores, userId: string): Promise<string[]> {
+  const blocks = await stores.blocks.involving(userId);
+  return blocks.filter(({ blockerId }) => blockerId === userId).map(({ blockedId }) => blockedId);
+}
+
+export async function listMessages(
+  ctx: Context,
+  actor: Actor,
+  eventId: string,
+  { after, cursor, limit }: MessageQuery,
+): Promise<MessagePage> {
+  const { stores } = ctx;
+  const event = await requireChat(stores, actor, eventId);
+  // The counter is read first: every message up to it is committed by then.
+  const [chat, hidden] = await Promise.all([
+    stores.chats.ofEvent(eventId),
+    hiddenFrom(stores, actor.id),
+  ]);
+  const { lastSeq = 0, revision = 0 } = chat ?? {};
+  const forwards = after !== undefined;
+  const start = Math.min(cursor ?? after ?? lastSeq, lastSeq);
+  const stretch = forwards
+    ? ({ after: start, upTo: lastSeq, order: 'asc' } as const)
+    : ({ after: 0, upTo: start, order: 'desc' } as const);
+
+  const rows = await stores.chatMessages.within(eventId, { ...stretch, limit: limit + 1 }, hidden);
+  const [beyond] = rows.splice(limit);
+  const fromSeq = (beyond && !forwards ? beyond.seq : stretch.after) + 1;
+  const toSeq = beyond && forwards ? beyond.seq - 1 : stretch.upTo;
+  const people = await loadPeople(
+    ctx,
+    rows.map(({ authorId }) => authorId),
+  );
+  return {
+    items: rows
+      .sort((a, b) => a.seq - b.seq)
+      .map((row) =>
+        presentMessage(row, event.chatChannelId, people.get(row.authorId ?? '') ?? null),
+      ),
+    nextCursor: beyond ? String(forwards ? toSeq : fromSeq - 1) : null,
+    fromSeq,
+    toSeq,
+    lastSeq,
+    edition: hash('sha256', [revision, ...hidden.sort()].join(), 'base64url').slice(0, 12),
+  };
+}
+
+/** For curators, whom the caller has checked. Open chats drop the message. */
+export async function removeMessage(tx: Write, id: string): Promise<void> {
+  const message = await tx.stores.chatMessages.remove(id);
+  const [event] = await tx.stores.events.lock(distinct([message?.eventId]));
+  if (!event) return;
+  await tx.stores.chats.revise([event.id]);
+  tx.signal(async (live, stores) =>
+    live.emit(await readersOnline(stores, event, null), 'stale', { topic: 'chats', id: event.id }),
+  );
+}

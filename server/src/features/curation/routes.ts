@@ -1,0 +1,88 @@
+import {
+  approval,
+  curationQuery,
+  publicRequest,
+  verdict,
+  waiting,
+} from '@debei/core/schemas/curation';
+import { eventCard } from '@debei/core/schemas/event';
+import { idParams as params, pageOf, pageQuery } from '@debei/core/schemas/fields';
+import type { Context } from '../../platform/context';
+import type { Api } from '../../platform/http/api';
+import {
+  approvePublicRequest,
+  declinePublicRequest,
+  listPublicRequests,
+  openRequests,
+} from './requests';
+import { createCurationSearch } from './search';
+
+const config = { access: 'curator' } as const;
+
+export function curationRoutes(api: Api, ctx: Context): void {
+  const search = createCurationSearch(ctx);
+
+  api.get(
+    '/curation/waiting',
+    {
+      config,
+      schema: {
+        summary: 'How many requests and reported things wait for a decision',
+        response: { 200: waiting },
+      },
+    },
+    async () => {
+      const [requests, cases] = await Promise.all([openRequests(ctx), ctx.stores.reports.cases()]);
+      return { requests: requests.length, reports: cases.length };
+    },
+  );
+
+  api.get(
+    '/curation/events',
+    {
+      config,
+      schema: {
+        summary: 'All public events: coming ones soonest first, then those of the last 60 days',
+        querystring: curationQuery,
+        response: { 200: pageOf(eventCard) },
+      },
+    },
+    ({ viewer, query }) => search(viewer, query),
+  );
+
+  api.get(
+    '/curation/requests',
+    {
+      config,
+      schema: {
+        summary: "Members' events that ask to be published, soonest first",
+        querystring: pageQuery,
+        response: { 200: pageOf(publicRequest) },
+      },
+    },
+    ({ query }) => listPublicRequests(ctx, query),
+  );
+
+  api.post(
+    '/curation/requests/:id/approve',
+    {
+      config,
+      schema: {
+        summary: 'Publish a copy of the event; 409 if its host has edited it since it was read',
+        params,
+        body: verdict,
+        response: { 200: approval },
+      },
+    },
+    ({ viewer, params: { id }, body }) => approvePublicRequest(ctx, viewer, id, body),
+  );
+
+  api.post(
+    '/curation/requests/:id/decline',
+    { config, schema: { summary: "Leave the event to its host's friends", params, body: verdict } },
+    async ({ viewer, params: { id }, body }, reply) => {
+      await declinePublicRequest(ctx, viewer, id, body);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,75 @@
+/** The desk's list: every public event that is coming, however far off, or was until recently. */
+import { createLister, type Listing } from '@debei/core/discovery/listing';
+import { END_OF_TIME } from '@debei/core/recurrence';
+import type { CurationQuery } from '@debei/core/schemas/curation';
+import type { EventCard } from '@debei/core/schemas/event';
+import type { Page } from '@debei/core/schemas/fields';
+import { matchesSearch, searchWords } from '@debei/core/text';
+import { msOf, type Instant } from '@debei/core/time';
+import type { CurationFilter } from '@debei/core/vocabulary';
+import type { Context, Viewer } from '../../platform/context';
+import { rankedPage, type Ranked } from '../../platform/http/paging';
+import { presentCards, type DatedEvent } from '../events/cards';
+import type { EventRow } from '../events/tables';
+
+const PASSES: Record<CurationFilter, (event: EventRow, isOver: boolean) => boolean> = {
+  recommended: ({ recommended, status }, isOver) => recommended && status === 'active' && !isOver,
+  cancelled: ({ status }) => status === 'cancelled',
+  past: (_event, isOver) => isOver,
+};
+
+const LAST_RANK = msOf(END_OF_TIME);
+
+/** What members are not offered: cancelled events, and series on a long break. */
+async function listUnlisted({ catalogue, stores, clock }: Context): Promise<Listing<EventRow>[]> {
+  const datesOf = (event: EventRow, from: Instant): Listing<EventRow> =>
+    createLister({ from, to: END_OF_TIME }, clock.now())<EventRow>(
+      { ...event, status: 'active' },
+      catalogue.places.get(event.placeId ?? '')?.name,
+    ).map((date) => ({ ...date, event }));
+
+  const cancelled = await stores.curation.cancelledEvents(catalogue.keptFrom);
+  const resting = [...catalogue.events.values()].filter(
+    ({ id, recurrence }) => recurrence === 'weekly' && !catalogue.programme.listings.has(id),
+  );
+  return [
+    ...cancelled
+      .filter(({ id }) => !catalogue.events.has(id))
+      .map((event) => datesOf(event, catalogue.keptFrom)),
+    ...resting.map((event) => datesOf(event, event.startAt)),
+  ];
+}
+
+/** Coming events by their next date, soonest first; then past ones by their last, latest first. */
+function* matching(
+  sources: Iterable<Listing<EventRow>>[],
+  { q = '', only }: CurationQuery,
+  now: number,
+): Generator<Ranked & DatedEvent> {
+  const words = searchWords(q);
+  for (const source of sources) {
+    for (const listing of source) {
+      const last = listing.at(-1);
+      if (!last || !matchesSearch(last.text, words)) continue;
+      const next = listing.find(({ end }) => end > now);
+      const { event, occurrence, start } = next ?? last;
+      if (only && !PASSES[only](event, !next)) continue;
+      yield { id: event.id, rank: next ? start : LAST_RANK - start, event, occurrence };
+    }
+  }
+}
+
+type CurationSearch = (viewer: Viewer, query: CurationQuery) => Promise<Page<EventCard>>;
+
+export function createCurationSearch(ctx: Context): CurationSearch {
+  const { catalogue, clock } = ctx;
+  let unlisted = { edition: '', listings: [] as Listing<EventRow>[] };
+
+  return async (viewer, query) => {
+    const edition = `${catalogue.programme.version} ${catalogue.keptFrom}`;
+    if (unlisted.edition !== edition) unlisted = { edition, listings: await listUnlisted(ctx) };
+    const sources = [catalogue.programme.listings.values(), unlisted.listings];
+    const { items, nextCursor } = rankedPage(matching(sources, query, msOf(clock.now())), query);
+    return { items: await presentCards(ctx, viewer, items), nextCursor };
+  };
+}

@@ -1,0 +1,4 @@
+import type { Feature } from '../../platform/feature';
+import { discoverRoutes } from './routes';
+
+export const discoverFeature: Feature = { routes: discoverRoutes };

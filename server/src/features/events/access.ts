@@ -1,0 +1,124 @@
+/** Gathers the facts that core's visibility rule needs. Every route and socket event asks here. */
+import { byId, distinct } from '@debei/core/collections';
+import { sightOf, type Guarded, type Sight, type Ties } from '@debei/core/visibility';
+import type { Actor, Context, Stores } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
+import type { Write } from '../../platform/write';
+import type { EventRow, Participant } from './tables';
+
+const NO_TIES: Ties = { guest: null, friendOfHost: false, inGroup: false, blockedByHost: false };
+
+export const sees = (event: Guarded, userId: string, ties: Ties): boolean =>
+  sightOf(event, { id: userId, role: 'member' }, ties) === 'full';
+
+/** Tells for any of these people and events whether the one sees the other, after one query at most. */
+export async function loadSights(
+  stores: Stores,
+  events: readonly EventRow[],
+  pairs: readonly Participant[],
+): Promise<(pair: Participant) => boolean> {
+  const eventWith = byId(events);
+  const known = new Map<string, Ties>();
+  function isSeen({ eventId, userId }: Participant): boolean {
+    const event = eventWith.get(eventId);
+    return event !== undefined && sees(event, userId, known.get(eventId + userId) ?? NO_TIES);
+  }
+  const open = eachOnce(pairs).filter((pair) => !isSeen(pair));
+  for (const { eventId, userId, ties } of open.length > 0 ? await stores.ties.of(open) : [])
+    known.set(eventId + userId, ties);
+  return isSeen;
+}
+
+export const eachOnce = (rows: readonly Participant[]): Participant[] => [
+  ...new Map(rows.map(({ eventId, userId }) => [eventId + userId, { eventId, userId }])).values(),
+];
+
+/** Those of `userIds` who see the event. */
+export async function whoSees(
+  stores: Stores,
+  event: EventRow,
+  userIds: readonly string[],
+): Promise<string[]> {
+  const pairs = userIds.map((userId) => ({ eventId: event.id, userId }));
+  return pairs.filter(await loadSights(stores, [event], pairs)).map(({ userId }) => userId);
+}
+
+/** Of the events with these ids, those that the actor sees. */
+export async function findVisible(
+  { stores, catalogue }: Context,
+  actor: Actor,
+  ids: readonly string[],
+): Promise<EventRow[]> {
+  const listed = distinct(ids.map((id) => catalogue.events.get(id)));
+  const otherIds = ids.filter((id) => !catalogue.events.has(id));
+  if (otherIds.length === 0) return listed;
+  const others = await stores.ties.withEvents(actor.id, otherIds);
+  return listed.concat(others.filter((event) => sees(event, actor.id, event.ties)));
+}
+
+export interface Opened<Event = EventRow> {
+  event: Event;
+  sight: Sight;
+}
+
+/** A hidden event and a missing one answer alike. */
+function open<Event extends Guarded>(
+  event: Event | undefined,
+  actor: Actor,
+  ties = NO_TIES,
+): Opened<Event> {
+  const sight = event ? sightOf(event, actor, ties) : 'none';
+  if (!event || sight === 'none') throw new Refusal('not_found');
+  return { event, sight };
+}
+
+/** Refuses an event that the actor may not take part in. */
+export function admit<Event extends Guarded>(
+  event: Event | undefined,
+  actor: Actor,
+  ties?: Ties,
+): Event {
+  const opened = open(event, actor, ties);
+  if (opened.sight !== 'full') throw new Refusal('forbidden');
+  return opened.event;
+}
+
+const findWithTies = async (
+  { stores, catalogue }: Context,
+  actor: Actor,
+  id: string,
+): Promise<(EventRow & { ties?: Ties }) | undefined> =>
+  catalogue.events.get(id) ?? (await stores.ties.withEvents(actor.id, [id]))[0];
+
+export async function openEvent(ctx: Context, actor: Actor, id: string): Promise<Opened> {
+  const event = await findWithTies(ctx, actor, id);
+  return open(event, actor, event?.ties);
+}
+
+/** For reading: an event that the actor may take part in. */
+export async function requireEvent(ctx: Context, actor: Actor, id: string): Promise<EventRow> {
+  const event = await findWithTies(ctx, actor, id);
+  return admit(event, actor, event?.ties);
+}
+
+/** For writing. The ties are read once the lock is held, so a removal just before it counts. */
+export async function lockEvent({ stores }: Write, actor: Actor, id: string): Promise<EventRow> {
+  const [event] = await stores.events.lock([id]);
+  const needsTies = event && !sees(event, actor.id, NO_TIES);
+  const [pair] = needsTies ? await stores.ties.of([{ eventId: id, userId: actor.id }]) : [];
+  return admit(event, actor, pair?.ties);
+}
+
+export const mayEdit = (event: EventRow, actor: Actor): boolean =>
+  event.visibility === 'public' ? actor.role === 'curator' : event.hostId === actor.id;
+
+export async function lockEditable(tx: Write, actor: Actor, id: string): Promise<EventRow> {
+  const event = await lockEvent(tx, actor, id);
+  if (!mayEdit(event, actor)) throw new Refusal('forbidden');
+  return event;
+}
+
+export function stillOn(event: EventRow): EventRow {
+  if (event.status === 'cancelled') throw new Refusal('event_cancelled');
+  return event;
+}

@@ -1,0 +1,71 @@
+import type { Answered } from '@debei/core/answers';
+import type { Day } from '@debei/core/time';
+import { sql } from 'kysely';
+import type { Db } from '../../../platform/db/database';
+import { prepared } from '../../../platform/db/prepared';
+import { anyOf, insertRows, onlyRow } from '../../../platform/db/sql';
+import { friendIdsOf } from '../../friends/stores';
+import type { AnswerRow, Participant } from '../tables';
+import { participantsIn } from '../tie-stores';
+
+const put = prepared(
+  (answers: string) => sql`
+    insert into answers select * from json_populate_recordset(null::answers, ${answers})
+    on conflict on constraint "answeredOnce"
+    do update set answer = excluded.answer, "updatedAt" = excluded."updatedAt"`,
+);
+
+interface FriendsAnswers {
+  /** The events to which a friend said going as a whole. */
+  eventIds: string[];
+  /** Friends' answers to those series of which a friend answered a single date. */
+  bySeries: (Answered & Participant)[];
+}
+
+const ofFriends = prepared(
+  (userId: string, from: Day) => sql<FriendsAnswers>`
+    with theirs as (
+      select "eventId", "userId", "occurrenceDate", answer
+      from (${friendIdsOf(userId)}) friend join answers on "userId" = friend.id
+      where "occurrenceDate" >= ${from} or ("occurrenceDate" is null and answer = 'going'))
+    select to_json(array(select distinct "eventId" from theirs where "occurrenceDate" is null)) as "eventIds",
+      to_json(array(select theirs from theirs where "eventId" in
+        (select "eventId" from theirs where "occurrenceDate" is not null))) as "bySeries"`,
+);
+
+export const answerStores = (db: Db) => ({
+  answers: {
+    /** Adds them, or writes over the same people's answers for the same dates. */
+    put: async (answers: readonly AnswerRow[]): Promise<void> =>
+      void (await put(db, JSON.stringify(answers))),
+    /** Null stands for the answer for all dates. */
+    async remove(participant: Participant, dates: readonly (Day | null)[]): Promise<void> {
+      await db
+        .deleteFrom('answers')
+        .where((eb) => eb.and(participant))
+        .where(sql<boolean>`array_position(${dates}::date[], "occurrenceDate") is not null`)
+        .execute();
+    },
+    async removeAll(participants: readonly Participant[]): Promise<void> {
+      await sql`delete from answers where ("eventId", "userId") in
+        (select * from ${participantsIn(JSON.stringify(participants))})`.execute(db);
+    },
+    /** Replaces all answers to these events. */
+    async replace(eventIds: readonly string[], answers: readonly AnswerRow[]): Promise<void> {
+      await db.deleteFrom('answers').where('eventId', '=', anyOf(eventIds)).execute();
+      await insertRows(db, 'answers', answers);
+    },
+    /** Everyone's, or only these people's. */
+    ofEvents(eventIds: readonly string[], userIds?: readonly string[]): Promise<AnswerRow[]> {
+      const all = db.selectFrom('answers').selectAll().where('eventId', '=', anyOf(eventIds));
+      return (userIds ? all.where('userId', '=', anyOf(userIds)) : all).execute();
+    },
+    /** Without those for single dates before `from`. */
+    ofFriends: async (userId: string, from: Day): Promise<FriendsAnswers> =>
+      onlyRow(await ofFriends(db, userId, from)),
+  },
+});
+
+declare module '../../../platform/context' {
+  interface Stores extends ReturnType<typeof answerStores> {}
+}

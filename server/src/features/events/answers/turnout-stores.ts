@@ -1,0 +1,159 @@
+/** Who comes, counted and named by the database. */
+import type { Counts } from '@debei/core/answers';
+import type { Day } from '@debei/core/time';
+import type { NamesShown } from '@debei/core/visibility';
+import type { Answer } from '@debei/core/vocabulary';
+import { sql } from 'kysely';
+import type { Db } from '../../../platform/db/database';
+import { prepared } from '../../../platform/db/prepared';
+import { eachOf, type Operand } from '../../../platform/db/sql';
+import { personJson } from '../../accounts/stores';
+import type { PersonRow } from '../../accounts/tables';
+import { friendIdsOf } from '../../friends/stores';
+import type { GroupRow } from '../../groups/tables';
+
+export const FRIENDS_SHOWN = 3;
+
+export interface AnsweredDate {
+  eventId: string;
+  /** Null for a single event. */
+  day: Day | null;
+}
+
+/** One date, as one member sees it. */
+export interface Turnout extends Counts {
+  myAnswer: Answer | null;
+  friendsGoingCount: number;
+  /** The first few, if there are any. */
+  friendsGoing: PersonRow[] | null;
+}
+
+/** A page of the people whom one member may see by name: those who answered, then those who did not. */
+export interface GuestQuery extends AnsweredDate {
+  viewerId: string;
+  names: NamesShown;
+  offset: number;
+  limit: number;
+}
+export type Guest = Omit<PersonRow, 'suspendedAt'> & { answer: Answer | null };
+
+/** All that an event's screen shows beside the event. */
+export interface Company {
+  turnouts: Turnout[];
+  guests: Guest[];
+  host: PersonRow | null;
+  inviter: PersonRow | null;
+  /** Only for the group's members. */
+  group: Pick<GroupRow, 'id' | 'name' | 'color'> | null;
+}
+
+/** Each person's answer for one date, as core's `answersOn` gives it. */
+const answersFor = (eventId: Operand, day: Operand<Day | null>) => sql`(
+  select "userId", answer from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day}
+  union all
+  select "userId", answer from answers where "eventId" = ${eventId} and "occurrenceDate" is null
+    and (${day}::date is null or "userId" not in
+      (select "userId" from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day})))`;
+
+const withFriends = (viewerId: string) =>
+  sql`with friend as materialized (${friendIdsOf(viewerId)})`;
+
+const turnoutsOf = (
+  viewerId: string,
+  eventIds: readonly string[],
+  days: readonly (Day | null)[],
+) => sql<Turnout>`
+  select going, maybe, no, "myAnswer", coalesce(cardinality(friends), 0) as "friendsGoingCount",
+    case when friends is not null then (
+      select json_agg(${personJson(sql`shown`)})
+      from (select unnest(friends) order by 1 limit ${sql.lit(FRIENDS_SHOWN)}) first (shown)
+    ) end as "friendsGoing"
+  from rows from (${eachOf(eventIds)}, ${eachOf(days, 'date')}) with ordinality wanted (id, day, position),
+  lateral (
+    select count(*) filter (where answer = 'going') as going,
+      count(*) filter (where answer = 'maybe') as maybe,
+      count(*) filter (where answer = 'no') as no,
+      min(answer) filter (where "userId" = ${viewerId}) as "myAnswer",
+      array_agg("userId") filter (where answer = 'going' and "userId" in (table friend)) as friends
+    from ${answersFor(sql`wanted.id`, sql`wanted.day`)} given
+  ) counted
+  order by position`;
+
+const guestsOf = (
+  viewerId: string,
+  eventId: string,
+  day: Day | null,
+  names: NamesShown,
+  offset: number,
+  limit: number,
+) => sql<Guest>`
+  select id, username, "displayName", "avatarId", answer
+  from (
+    with given as ${answersFor(eventId, day)}
+    select *, case when answer is null then 3 when "userId" = ${viewerId} then 0
+      when "userId" in (table friend) then 1 else 2 end as distance
+    from (
+      select * from given
+      where "userId" = ${viewerId} or ${names}::text = 'all' or (answer <> 'no' and
+        (${names}::text = 'attending' or (${names}::text = 'friends' and "userId" in (table friend))))
+      union all
+      select "userId", null from guests
+      where ${names}::text = 'all' and "eventId" = ${eventId} and status <> 'removed'
+        and "userId" not in (select "userId" from given)
+    ) everyone
+    order by distance, "userId" offset (select ${offset}::int) limit (select ${limit}::int)
+  ) named join users on id = "userId" and "deletionRequestedAt" is null
+  order by distance, id`;
+
+const turnouts = prepared(
+  (viewerId: string, eventIds: readonly string[], days: readonly (Day | null)[]) =>
+    sql<Turnout>`${withFriends(viewerId)} ${turnoutsOf(viewerId, eventIds, days)}`,
+);
+
+const company = prepared(
+  (
+    viewerId: string,
+    eventId: string,
+    day: Day | null,
+    names: NamesShown,
+    offset: number,
+    limit: number,
+    eventIds: readonly string[],
+    days: readonly (Day | null)[],
+  ) => sql<Company>`
+    ${withFriends(viewerId)}
+    select to_json(array(select turnout from (${turnoutsOf(viewerId, eventIds, days)}) turnout)) as turnouts,
+      to_json(array(select guest from (${guestsOf(viewerId, eventId, day, names, offset, limit)}) guest)) as guests,
+      ${personJson(sql`events."hostId"`)} as host,
+      (select ${personJson(sql`"inviterId"`)} from guests
+        where "eventId" = events.id and "userId" = ${viewerId} and guests.status = 'invited') as inviter,
+      (select json_build_object('id', groups.id, 'name', name, 'color', color)
+        from groups join "groupMembers" member on member."groupId" = groups.id
+        where groups.id = events."groupId" and "userId" = ${viewerId}) as group
+    from events where id = ${eventId}`,
+);
+
+export const turnoutStores = (db: Db) => ({
+  turnouts: {
+    /** In the order of `dates`. */
+    of: (viewerId: string, dates: readonly AnsweredDate[]): Promise<Turnout[]> =>
+      turnouts(
+        db,
+        viewerId,
+        dates.map(({ eventId }) => eventId),
+        dates.map(({ day }) => day),
+      ),
+    /** With a turnout for each of `days`. Nothing if the event is gone. */
+    async withCompany(
+      { viewerId, eventId, day, names, offset, limit }: GuestQuery,
+      days: readonly (Day | null)[],
+    ): Promise<Company | undefined> {
+      const eventIds = days.map(() => eventId);
+      return (await company(db, viewerId, eventId, day, names, offset, limit, eventIds, days))[0];
+    },
+  },
+});
+
+declare module '../../../platform/context' {
+  interface Stores extends ReturnType<typeof turnoutStores> {}
+}

@@ -1,0 +1,57 @@
+import type { Counts } from '@debei/core/answers';
+import { distinct } from '@debei/core/collections';
+import { distanceKm } from '@debei/core/distance';
+import type { Occurrence } from '@debei/core/recurrence';
+import type { EventCard } from '@debei/core/schemas/event';
+import type { Actor, Context, Viewer } from '../../platform/context';
+import { presentPerson } from '../accounts/people';
+import type { AnsweredDate, Turnout } from './answers/turnout-stores';
+import type { EventRow } from './tables';
+
+export interface DatedEvent {
+  event: EventRow;
+  occurrence: Occurrence;
+}
+
+export const answeredDateOf = ({ event, occurrence }: DatedEvent): AnsweredDate => ({
+  eventId: event.id,
+  day: event.recurrence === 'none' ? null : occurrence.occurrenceDate,
+});
+
+/** Presents each date with who comes to it, after one query. */
+export async function withTurnouts<Dated extends DatedEvent, Item>(
+  { stores }: Context,
+  viewer: Actor,
+  dates: readonly Dated[],
+  present: (date: Dated, turnout: Turnout) => Item,
+): Promise<Item[]> {
+  if (dates.length === 0) return [];
+  const turnouts = await stores.turnouts.of(viewer.id, dates.map(answeredDateOf));
+  return dates.map((date, index) => present(date, turnouts[index] as Turnout));
+}
+
+export const countsOf = ({ going, maybe, no }: Turnout): Counts => ({ going, maybe, no });
+
+/** It holds all of the event's columns. The reply's schema decides which of them are sent. */
+export const presentCard = (
+  ctx: Context,
+  viewer: Viewer,
+  { event, occurrence }: DatedEvent,
+  turnout: Turnout,
+): EventRow & EventCard =>
+  Object.assign({}, event, occurrence, {
+    placeName: (event.placeId && ctx.catalogue.places.get(event.placeId)?.name) ?? null,
+    distanceKm: distanceKm(viewer.origin, event),
+    counts: countsOf(turnout),
+    myAnswer: turnout.myAnswer,
+    friendsGoing: distinct(turnout.friendsGoing ?? []).map((friend) => presentPerson(ctx, friend)),
+    friendsGoingCount: turnout.friendsGoingCount,
+  });
+
+/** Cards for events that the viewer is known to see. */
+export const presentCards = (
+  ctx: Context,
+  viewer: Viewer,
+  dates: readonly DatedEvent[],
+): Promise<EventCard[]> =>
+  withTurnouts(ctx, viewer, dates, (date, turnout) => presentCard(ctx, viewer, date, turnout));

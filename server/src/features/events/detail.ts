@@ -1,0 +1,124 @@
+import { LIMITS } from '@debei/core/limits';
+import {
+  comingOccurrences,
+  defaultOccurrence,
+  occurrenceOn,
+  type Occurrence,
+} from '@debei/core/recurrence';
+import type { EventDetail, GuestPage, GuestsQuery } from '@debei/core/schemas/event';
+import type { Day, Instant } from '@debei/core/time';
+import { namesShown } from '@debei/core/visibility';
+import type { Actor, Context, Viewer } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
+import { presentPerson } from '../accounts/people';
+import { mayEdit, openEvent, type Opened } from './access';
+import type { Turnout } from './answers/turnout-stores';
+import { answeredDateOf, countsOf, presentCard } from './cards';
+import type { EventRow } from './tables';
+
+/** A `day` on which the event no longer takes place gives its next date, so old links still open. */
+const dateToShow = (event: EventRow, day: Day | null | undefined, now: Instant): Occurrence =>
+  (day && occurrenceOn(event, day, now)) || defaultOccurrence(event, now);
+
+/** The guests are those of the first of `dates`. */
+async function loadCompany(
+  ctx: Context,
+  viewer: Actor,
+  { event, sight }: Opened,
+  dates: readonly Occurrence[],
+  offset = 0,
+) {
+  const days = dates.map((occurrence) => answeredDateOf({ event, occurrence }).day);
+  const names = namesShown(event, viewer, sight);
+  const query = {
+    viewerId: viewer.id,
+    eventId: event.id,
+    day: days[0] ?? null,
+    names,
+    offset,
+    limit: LIMITS.guestPage + 1,
+  };
+  const company = await ctx.stores.turnouts.withCompany(query, days);
+  if (!company) throw new Refusal('not_found');
+
+  const hasMore = company.guests.splice(LIMITS.guestPage).length > 0;
+  const guests: GuestPage = {
+    attendees: [],
+    unanswered: [],
+    guestsCursor: hasMore ? String(offset + LIMITS.guestPage) : null,
+  };
+  for (const guest of company.guests) {
+    const [person, answer] = [presentPerson(ctx, guest), guest.answer];
+    if (answer) guests.attendees.push(Object.assign(person, { answer }));
+    else guests.unanswered.push(person);
+  }
+  return { company, guests };
+}
+
+export async function presentEvent(
+  ctx: Context,
+  viewer: Viewer,
+  opened: Opened,
+  day?: Day | null,
+): Promise<EventDetail> {
+  const { event, sight } = opened;
+  const now = ctx.clock.now();
+  const occurrence = dateToShow(event, day, now);
+  const coming = comingOccurrences(event, now);
+  const dates = [occurrence, ...coming.filter(({ startAt }) => startAt !== occurrence.startAt)];
+  const { company, guests } = await loadCompany(ctx, viewer, opened, dates);
+  const { turnouts, host, inviter, group } = company;
+  const turnoutOn = ({ startAt }: Occurrence): Turnout =>
+    turnouts[dates.findIndex((date) => date.startAt === startAt)] as Turnout;
+
+  return Object.assign(
+    presentCard(ctx, viewer, { event, occurrence }, turnoutOn(occurrence)),
+    guests,
+    {
+      startAt: event.startAt,
+      endAt: event.endAt,
+      place: ctx.catalogue.places.get(event.placeId ?? '') ?? null,
+      host: host && presentPerson(ctx, host),
+      groupId: group?.id ?? null,
+      group,
+      review: event.hostId === viewer.id || sight === 'review' ? event.review : null,
+      occurrence,
+      occurrences: coming.map((date) => {
+        const turnout = turnoutOn(date);
+        return { counts: countsOf(turnout), myAnswer: turnout.myAnswer, ...date };
+      }),
+      invitedBy: inviter && presentPerson(ctx, inviter),
+      canEdit: mayEdit(event, viewer),
+      canTakePart: sight === 'full',
+    },
+  );
+}
+
+export const getEvent = async (
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  day?: Day | null,
+): Promise<EventDetail> => presentEvent(ctx, viewer, await openEvent(ctx, viewer, id), day);
+
+export async function listGuests(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  { occurrenceDate, cursor }: GuestsQuery,
+): Promise<GuestPage> {
+  const opened = await openEvent(ctx, viewer, id);
+  const date = dateToShow(opened.event, occurrenceDate, ctx.clock.now());
+  return (await loadCompany(ctx, viewer, opened, [date], cursor)).guests;
+}
+
+/** For the reply to a change, which this process's catalogue does not know yet. */
+export async function getChangedEvent(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  day?: Day,
+): Promise<EventDetail> {
+  if (ctx.catalogue.events.has(id)) await ctx.catalogue.refresh();
+  return getEvent(ctx, viewer, id, day);
+}

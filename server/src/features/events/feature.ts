@@ -1,0 +1,55 @@
+import type { Feature } from '../../platform/feature';
+import { personalRows } from '../accounts/personal-rows';
+import { answerRoutes } from './answers/routes';
+import { answerStores } from './answers/stores';
+import { turnoutStores } from './answers/turnout-stores';
+import { calendarFileRoute } from './calendar-route';
+import { pruneCatalogueChanges } from './catalogue/catalogue';
+import { catalogueStores } from './catalogue/stores';
+import { guestStores } from './guest-stores';
+import { acceptWatchers } from './live-updates';
+import { EVENT_NOTICES } from './notices';
+import { eventReactions } from './reactions';
+import { eventRoutes } from './routes';
+import { eventStores } from './stores';
+import { tieStores } from './tie-stores';
+
+export const eventsFeature: Feature = {
+  stores: (db) => ({
+    ...eventStores(db),
+    ...tieStores(db),
+    ...guestStores(db),
+    ...answerStores(db),
+    ...turnoutStores(db),
+    ...catalogueStores(db),
+  }),
+  routes(api, ctx) {
+    eventRoutes(api, ctx);
+    answerRoutes(api, ctx);
+    calendarFileRoute(api, ctx);
+  },
+  socket: (ctx) => (connection) => acceptWatchers(ctx, connection),
+  jobs: [pruneCatalogueChanges],
+  reactions: eventReactions,
+  notices: EVENT_NOTICES,
+  personalData: {
+    'events.hostId': {
+      hostedEvents: async ({ stores }, id) =>
+        (await stores.events.byKey('hostId', [id])).map(({ clientKey, ...event }) => event),
+    },
+    'answers.userId': {
+      answers: personalRows('answers', 'userId', [
+        'eventId',
+        'occurrenceDate',
+        'answer',
+        'updatedAt',
+      ]),
+    },
+    'guests.userId': {
+      invitationsReceived: personalRows('guests', 'userId', ['eventId', 'inviterId', 'createdAt']),
+    },
+    'guests.inviterId': {
+      invitationsSent: personalRows('guests', 'inviterId', ['eventId', 'createdAt']),
+    },
+  },
+};

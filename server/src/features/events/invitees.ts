@@ -1,0 +1,73 @@
+import { distinct } from '@debei/core/collections';
+import { LIMITS } from '@debei/core/limits';
+import type { Invitation } from '@debei/core/schemas/event-input';
+import type { Actor, Stores } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
+import { markStale, type Write } from '../../platform/write';
+import { notify } from '../notices/notify';
+import { answerDate } from './answers/record';
+import type { EventNotice } from './notices';
+import type { EventRow, GuestRow } from './tables';
+
+/** Refuses strangers. Those on either side of a block drop out silently, so it stays unknown. */
+async function reachable(stores: Stores, inviterId: string, wanted: string[]): Promise<string[]> {
+  const groups = await stores.groups.ofMember(inviterId);
+  const members = await stores.groupMembers.ofGroups(groups.map(({ id }) => id));
+  const known = new Set([
+    ...(await stores.friendships.friendIds(inviterId)),
+    ...members.map(({ userId }) => userId),
+  ]);
+  if (!wanted.every((id) => known.has(id))) throw new Refusal('not_friends');
+  const blocks = await stores.blocks.involving(inviterId);
+  const blocked = new Set(blocks.flatMap(({ blockerId, blockedId }) => [blockerId, blockedId]));
+  return wanted.filter((id) => !blocked.has(id));
+}
+
+/** For a locked event. Only those whose invitation is new are notified. */
+export async function addInvitees(
+  tx: Write,
+  { id: inviterId }: Actor,
+  event: EventRow,
+  { inviteeIds, occurrenceDate: day }: Invitation,
+): Promise<void> {
+  const { stores, now } = tx;
+  const wanted = distinct(inviteeIds).filter((id) => id !== inviterId);
+  if (wanted.length === 0) return;
+  const occurrenceDate = answerDate(event, day, now);
+  const current = (await stores.guests.ofEvent(event.id)).filter(
+    ({ status }) => status !== 'removed',
+  );
+  const covered = new Set(
+    current
+      .filter((guest) => !guest.occurrenceDate || guest.occurrenceDate === occurrenceDate)
+      .map(({ userId }) => userId),
+  );
+  const fresh = (
+    await reachable(
+      stores,
+      inviterId,
+      wanted.filter((id) => !covered.has(id)),
+    )
+  ).map((userId): GuestRow => ({
+    eventId: event.id,
+    userId,
+    status: 'invited',
+    inviterId,
+    occurrenceDate,
+    createdAt: now,
+  }));
+  const invited = [...current, ...fresh].filter(
+    (guest) => guest.status === 'invited' && guest.inviterId === inviterId,
+  );
+  if (distinct(invited.map(({ userId }) => userId)).length > LIMITS.invitees)
+    throw new Refusal('too_many_invitees');
+  await stores.guests.put(fresh);
+  const userIds = fresh.map(({ userId }) => userId);
+  notify<EventNotice>(tx, userIds, {
+    kind: 'invitation',
+    eventId: event.id,
+    actorId: inviterId,
+    occurrenceDate,
+  });
+  markStale(tx, userIds, { topic: 'event', id: event.id });
+}

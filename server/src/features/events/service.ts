@@ -1,0 +1,110 @@
+/** What hosts, and curators for public events, do with an event. */
+import { fallsOn } from '@debei/core/answers';
+import { distinct } from '@debei/core/collections';
+import { comingOccurrences } from '@debei/core/recurrence';
+import type { EventChanges, NewEvent } from '@debei/core/schemas/event-input';
+import type { Day } from '@debei/core/time';
+import type { Actor, Context } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
+import { hashToken } from '../../platform/tokens';
+import type { Write } from '../../platform/write';
+import { write } from '../accounts/write';
+import { lockEditable, stillOn } from './access';
+import { recordAnswer } from './answers/record';
+import { applyInput } from './apply-input';
+import { changeEvents } from './changes';
+import { addInvitees } from './invitees';
+import { audienceOf, markEventsStale, tellAudience } from './live-updates';
+import { newEventRow } from './new-event';
+import type { EventRow } from './tables';
+
+/** Gives the event's id; for a repeated `clientId`, that of the event made the first time. */
+export const createEvent = (
+  ctx: Context,
+  actor: Actor,
+  { clientId, inviteeIds = [], ...input }: NewEvent,
+): Promise<string> =>
+  write(ctx, { id: actor.id, with: inviteeIds }, async (tx) => {
+    const { stores, now } = tx;
+    const clientKey = clientId ? hashToken(`${actor.id} ${clientId}`) : null;
+    const [earlier] = clientKey ? await stores.events.byKey('clientKey', [clientKey]) : [];
+    if (earlier) return earlier.id;
+
+    const owner =
+      input.visibility === 'public' ? { visibility: input.visibility } : { hostId: actor.id };
+    const blank = newEventRow(
+      { title: input.title, startAt: input.startAt, clientKey, ...owner },
+      now,
+    );
+    const event = await applyInput(ctx, stores, actor, blank, input);
+    await stores.events.add([event]);
+    if (event.hostId) await recordAnswer(tx, event, event.hostId, { answer: 'going' });
+    await addInvitees(tx, actor, event, { inviteeIds });
+    markEventsStale(tx, [event]);
+    return event.id;
+  });
+
+export const editEvent = (
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  { inviteeIds = [], ...input }: EventChanges,
+): Promise<void> =>
+  write(ctx, { id: actor.id, with: inviteeIds }, async (tx) => {
+    const before = stillOn(await lockEditable(tx, actor, id));
+    const after = await applyInput(ctx, tx.stores, actor, before, input);
+    await changeEvents(tx, [{ before, after }]);
+    await addInvitees(tx, actor, after, { inviteeIds });
+  });
+
+/** For a locked event. A second time it does nothing. */
+async function callOff(tx: Write, event: EventRow): Promise<void> {
+  if (event.status === 'cancelled') return;
+  // A public copy ends with its approval, so that the host sees where the event stands.
+  const [original] = await tx.stores.events.lock(distinct([event.originalId]));
+  await changeEvents(tx, [
+    original
+      ? { before: original, after: { ...original, review: 'declined' } }
+      : { before: event, after: { ...event, status: 'cancelled' } },
+  ]);
+}
+
+/** For a locked event. Cancels first, so that those who answered hear of it. */
+export async function removeEvent(tx: Write, event: EventRow): Promise<void> {
+  await callOff(tx, event);
+  const audience = await audienceOf(tx.stores, [event]);
+  await tx.stores.events.remove([event.id]);
+  tx.signal((live) => tellAudience(live, audience));
+}
+
+export const cancelEvent = (ctx: Context, actor: Actor, id: string): Promise<void> =>
+  write(ctx, actor, async (tx) => callOff(tx, await lockEditable(tx, actor, id)));
+
+export const deleteEvent = (ctx: Context, actor: Actor, id: string): Promise<void> =>
+  write(ctx, actor, async (tx) => removeEvent(tx, await lockEditable(tx, actor, id)));
+
+const changeEvent = (
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  change: (before: EventRow) => EventRow,
+): Promise<void> =>
+  write(ctx, actor, async (tx) => {
+    const before = stillOn(await lockEditable(tx, actor, id));
+    await changeEvents(tx, [{ before, after: change(before) }]);
+  });
+
+export const skipDate = (ctx: Context, actor: Actor, id: string, day: Day): Promise<void> =>
+  changeEvent(ctx, actor, id, (event) => {
+    if (event.skippedDates.includes(day)) return event;
+    const dates = comingOccurrences(event, ctx.clock.now());
+    if (!dates.some((date) => date.occurrenceDate === day)) throw new Refusal('not_an_occurrence');
+    if (dates.length === 1) throw new Refusal('only_date');
+    return { ...event, skippedDates: [...event.skippedDates, day].sort() };
+  });
+
+export const restoreDate = (ctx: Context, actor: Actor, id: string, day: Day): Promise<void> =>
+  changeEvent(ctx, actor, id, (event) => {
+    if (!fallsOn(event, day)) throw new Refusal('not_an_occurrence');
+    return { ...event, skippedDates: event.skippedDates.filter((skipped) => skipped !== day) };
+  });

@@ -1,0 +1,62 @@
+import { distinct } from '@debei/core/collections';
+import type { Instant } from '@debei/core/time';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database';
+import { prepared } from '../../platform/db/prepared';
+import { anyOf, eachOf, insertRows, rowsOf } from '../../platform/db/sql';
+import { mayLastUntil } from './may-last';
+import type { EventRow } from './tables';
+
+type EventKey =
+  'clientKey' | 'chatChannelId' | 'originalId' | 'placeId' | 'hostId' | 'groupId' | 'review';
+
+const lock = prepared(
+  (ids: readonly string[]) => sql<EventRow>`
+    select events.* from ${eachOf(ids)} id join events using (id) order by id for no key update of events`,
+);
+
+const lockByChannel = prepared(
+  (channelId: string) =>
+    sql<EventRow>`select * from events where "chatChannelId" = ${channelId} for no key update`,
+);
+
+const all = (db: Db) => db.selectFrom('events').selectAll();
+
+export const eventStores = (db: Db) => ({
+  events: {
+    add: (events: readonly EventRow[]): Promise<void> => insertRows(db, 'events', events),
+    /** Writes whole rows over those with the same ids. */
+    async replace(events: readonly EventRow[]): Promise<void> {
+      if (!events[0]) return;
+      const assignments = Object.keys(events[0]).map(
+        (column) => sql`${sql.id(column)} = ${sql.id('saved', column)}`,
+      );
+      await sql`update events set ${sql.join(assignments)}
+        from (${rowsOf('events', events)}) saved where events.id = saved.id`.execute(db);
+    },
+    async remove(ids: readonly string[]): Promise<void> {
+      await db.deleteFrom('events').where('id', '=', anyOf(ids)).execute();
+    },
+    byIds: (ids: readonly string[]): Promise<EventRow[]> =>
+      all(db).where('id', '=', anyOf(ids)).execute(),
+    /** With `from`, it may leave out those that were over by then. */
+    byKey: (column: EventKey, values: readonly string[], from?: Instant): Promise<EventRow[]> =>
+      (from ? all(db).where(mayLastUntil(from)) : all(db))
+        .where(column, '=', anyOf(values))
+        .execute(),
+    /** At least those that are not over at `now`. */
+    answeredBy: (userId: string, now: Instant): Promise<EventRow[]> =>
+      all(db)
+        .where('id', 'in', db.selectFrom('answers').select('eventId').where('userId', '=', userId))
+        .where(mayLastUntil(now))
+        .execute(),
+    /** Changes to these events, their answers and their chats take turns. */
+    lock: async (ids: readonly string[]): Promise<EventRow[]> =>
+      ids.length > 0 ? lock(db, distinct(ids)) : [],
+    lockByChannel: (channelId: string): Promise<EventRow[]> => lockByChannel(db, channelId),
+  },
+});
+
+declare module '../../platform/context' {
+  interface Stores extends ReturnType<typeof eventStores> {}
+}

@@ -1,0 +1,57 @@
+import { distinct } from '@debei/core/collections';
+import type { Ties } from '@debei/core/visibility';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../platform/db/database';
+import { prepared } from '../../platform/db/prepared';
+import { eachOf, type Operand } from '../../platform/db/sql';
+import type { Online } from '../../platform/sockets/presence';
+import { areFriends, friendIdsOf } from '../friends/stores';
+import type { EventRow, Participant } from './tables';
+
+/** The facts for core's visibility rule, for use inside a query that reads `events`. */
+export const tiesJson = (userId: Operand): RawBuilder<Ties> => sql`json_build_object(
+  'guest', (select tie.status from guests tie where tie."eventId" = events.id and tie."userId" = ${userId}),
+  'friendOfHost', ${areFriends(sql`events."hostId"`, userId)},
+  'inGroup', exists(select from "groupMembers" tie where tie."groupId" = events."groupId" and tie."userId" = ${userId}),
+  'blockedByHost', exists(select from blocks where "blockerId" = events."hostId" and "blockedId" = ${userId}))`;
+
+const withEvents = prepared(
+  (userId: string, eventIds: readonly string[]) => sql<EventRow & { ties: Ties }>`
+    select events.*, ${tiesJson(userId)} as ties from ${eachOf(eventIds)} id join events using (id)`,
+);
+
+const ofPairs = prepared(
+  (pairs: string) => sql<Participant & { ties: Ties }>`
+    select pair.*, ${tiesJson(sql`pair."userId"`)} as ties
+    from ${participantsIn(pairs)} join events on id = pair."eventId"`,
+);
+
+const online = prepared(
+  (eventIds: readonly string[]) => sql<Online & Participant & { ties: Ties }>`
+    select events.id as "eventId", "sessionId", "userId", ${tiesJson(sql`near."userId"`)} as ties
+    from ${eachOf(eventIds)} id join events using (id), lateral (
+      select events."hostId" as "userId"
+      union select "userId" from guests where "eventId" = events.id
+      union select "userId" from answers where "eventId" = events.id and visibility = 'public'
+      union select "userId" from "groupMembers" where "groupId" = events."groupId"
+      union select * from (${friendIdsOf(sql`events."hostId"`)}) friend where visibility = 'friends'
+    ) near join presence using ("userId")`,
+);
+
+/** Participants in JSON as the table `pair`. */
+export const participantsIn = (json: string): RawBuilder<Participant> =>
+  sql`json_to_recordset(${json}) pair ("eventId" uuid, "userId" uuid)`;
+
+export const tieStores = (db: Db) => ({
+  ties: {
+    withEvents: (userId: string, eventIds: readonly string[]) =>
+      withEvents(db, userId, distinct(eventIds)),
+    of: (pairs: readonly Participant[]) => ofPairs(db, JSON.stringify(pairs)),
+    /** The sessions online of those who are in some way near these events. Not all of them see them. */
+    online: (eventIds: readonly string[]) => online(db, distinct(eventIds)),
+  },
+});
+
+declare module '../../platform/context' {
+  interface Stores extends ReturnType<typeof tieStores> {}
+}

@@ -1,0 +1,22 @@
+import type { Feature } from '../../platform/feature';
+import { accountDeleted } from '../accounts/hooks';
+import { personalRows } from '../accounts/personal-rows';
+import { serveLinkPages } from './link-route';
+import { inviteRoutes } from './routes';
+import { linkStores } from './stores';
+
+export const invitationsFeature: Feature = {
+  stores: linkStores,
+  routes: inviteRoutes,
+  pages: serveLinkPages,
+  reactions: [
+    accountDeleted.on(({ stores }, { userId }) => stores.links.revoke({ inviterId: userId })),
+  ],
+  personalData: {
+    'links.inviterId': {
+      sharedLinks: personalRows('links', 'inviterId', ['eventId', 'revoked', 'createdAt']),
+    },
+    'linkUses.userId':
+      "It holds another person's link; the visit is among the invitations received",
+  },
+};

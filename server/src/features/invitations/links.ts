@@ -1,0 +1,112 @@
+/** Share links: making, previewing, accepting and resetting them. */
+import { linkExpiry } from '@debei/core/links/expiry';
+import { defaultOccurrence, nextOccurrence } from '@debei/core/recurrence';
+import type { AcceptedInvite, InviteLink, InvitePreview } from '@debei/core/schemas/invite';
+import { firstName } from '@debei/core/text';
+import { dayOf, type Instant } from '@debei/core/time';
+import { isShutOut } from '@debei/core/visibility';
+import { customAlphabet } from 'nanoid';
+import type { Actor, Context, Stores } from '../../platform/context';
+import { onlyRow } from '../../platform/db/sql';
+import { Refusal } from '../../platform/refusal';
+import { write } from '../accounts/write';
+import { lockEditable, lockEvent, sees, stillOn } from '../events/access';
+import { recordAnswer } from '../events/answers/record';
+import { markAnswersStale } from '../events/live-updates';
+import type { EventRow } from '../events/tables';
+import type { LinkRow } from './tables';
+
+const newToken = customAlphabet(
+  '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz',
+  22,
+);
+
+export const shareLink = (ctx: Context, actor: Actor, eventId: string): Promise<InviteLink> =>
+  write(ctx, actor, async (tx) => {
+    const { stores, now } = tx;
+    const event = stillOn(await lockEvent(tx, actor, eventId));
+    if (!nextOccurrence(event, now)) throw new Refusal('event_over');
+
+    const mine = { eventId, inviterId: actor.id, revoked: false };
+    // A series' link ages, so one from an earlier day is not handed out again.
+    let link = (await stores.links.find(mine)).find(
+      ({ createdAt }) => event.recurrence === 'none' || dayOf(createdAt) === dayOf(now),
+    );
+    if (!link) await stores.links.add((link = { ...mine, token: newToken(), createdAt: now }));
+    return {
+      token: link.token,
+      url: `${ctx.settings.PUBLIC_URL}/i/${link.token}`,
+      expiresAt: linkExpiry(event, link.createdAt),
+      uses: await stores.links.countUses(link.token),
+    };
+  });
+
+export const resetLinks = (ctx: Context, actor: Actor, eventId: string): Promise<void> =>
+  write(ctx, actor, async (tx) => {
+    await lockEditable(tx, actor, eventId);
+    await tx.stores.links.revoke({ eventId });
+  });
+
+async function findLink(stores: Stores, token: string): Promise<LinkRow> {
+  const [link] = await stores.links.find({ token });
+  if (!link) throw new Refusal('not_found');
+  return link;
+}
+
+async function followLink(stores: Stores, token: string, now: Instant): Promise<EventRow> {
+  const { eventId, inviterId, revoked, createdAt } = await findLink(stores, token);
+  const [event] = await stores.ties.withEvents(inviterId, [eventId]);
+  // A link opens no door that has closed for the person who shared it.
+  const isOpen = event?.status === 'active' && sees(event, inviterId, event.ties);
+  if (revoked || !isOpen || linkExpiry(event, createdAt) <= now) throw new Refusal('link_gone');
+  return event;
+}
+
+/** Changes nothing, since messengers fetch links by themselves. */
+export async function previewLink(ctx: Context, token: string): Promise<InvitePreview> {
+  const event = await followLink(ctx.stores, token, ctx.clock.now());
+  const [[host], [place]] = await Promise.all([
+    event.hostId ? ctx.stores.users.people([event.hostId]) : [],
+    event.placeId ? ctx.stores.catalogue.places([event.placeId]) : [],
+  ]);
+  const { startAt, endAt } = defaultOccurrence(event, ctx.clock.now());
+  return {
+    eventId: event.id,
+    title: event.title,
+    category: event.category,
+    startAt,
+    endAt,
+    allDay: event.allDay,
+    recurrence: event.recurrence,
+    placeName: place?.name ?? null,
+    freeAddress: event.freeAddress,
+    town: event.town,
+    hostFirstName: host ? firstName(host.displayName) : null,
+  };
+}
+
+export async function acceptLink(
+  ctx: Context,
+  userId: string,
+  token: string,
+): Promise<AcceptedInvite> {
+  const { eventId, inviterId } = await findLink(ctx.stores, token);
+  return write(ctx, { id: userId, with: [inviterId] }, async (tx) => {
+    const { stores, now } = tx;
+    await stores.events.lock([eventId]);
+    const event = await followLink(stores, token, now);
+    const { ties } = onlyRow(await stores.ties.of([{ eventId, userId }]));
+    if (event.visibility !== 'public' && isShutOut(ties)) throw new Refusal('link_gone');
+
+    if (userId !== event.hostId && userId !== inviterId) {
+      await stores.links.addUse(token, userId);
+      const guest = { eventId, userId, inviterId, occurrenceDate: null, createdAt: now };
+      if (!ties.guest) await stores.guests.put([{ ...guest, status: 'joined' }]);
+    }
+    const earlier = await stores.answers.ofEvents([eventId], [userId]);
+    const previousAnswer = earlier.find(({ occurrenceDate }) => !occurrenceDate)?.answer ?? null;
+    await recordAnswer(tx, event, userId, { answer: 'going' });
+    markAnswersStale(tx, event, userId);
+    return { eventId, changed: previousAnswer !== 'going', previousAnswer };
+  });
+}

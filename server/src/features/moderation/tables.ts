@@ -1,0 +1,26 @@
+import type { Instant } from '@debei/core/time';
+import type { ReportKind, ReportReason } from '@debei/core/vocabulary';
+
+export interface ReportRow {
+  id: string;
+  kind: ReportKind;
+  /** No foreign key: deleting what was reported does not end the case. */
+  targetId: string;
+  reporterId: string;
+  /** The host, author or person who is reported. */
+  subjectId: string | null;
+  reason: ReportReason;
+  note: string | null;
+  /** What the target said when it was reported. */
+  text: string;
+  state: 'open' | 'upheld' | 'dismissed';
+  /** Set while it is open, so that the same report sent twice counts once. */
+  fingerprint: string | null;
+  createdAt: Instant;
+}
+
+declare module '../../platform/db/database' {
+  interface Database {
+    reports: ReportRow;
+  }
+}

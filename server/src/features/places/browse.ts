@@ -1,0 +1,87 @@
+import { createLister } from '@debei/core/discovery/listing';
+import { soonest } from '@debei/core/discovery/orders';
+import { filterPlaces, pageOfPlaces } from '@debei/core/discovery/place-page';
+import { countAtPlace } from '@debei/core/discovery/totals';
+import { distanceKm } from '@debei/core/distance';
+import { END_OF_TIME } from '@debei/core/recurrence';
+import type { EventCard } from '@debei/core/schemas/event';
+import type { Page, PageQuery } from '@debei/core/schemas/fields';
+import type {
+  Place,
+  PlaceCard,
+  PlaceFilters,
+  PlacePin,
+  PlacesQuery,
+} from '@debei/core/schemas/place';
+import type { PlaceDetail } from '@debei/core/schemas/place-detail';
+import { DAY, plus } from '@debei/core/time';
+import type { Context, Viewer } from '../../platform/context';
+import { refusingBadCursor } from '../../platform/http/paging';
+import { Refusal } from '../../platform/refusal';
+import { findVisible } from '../events/access';
+import { findDates, presentPage } from '../events/catalogue/paging';
+
+const FIRST_EVENTS = 20;
+
+function requirePlace({ catalogue }: Context, id: string): Place {
+  const place = catalogue.places.get(id);
+  if (!place) throw new Refusal('not_found');
+  return place;
+}
+
+const presentPlace = (
+  { catalogue, clock }: Context,
+  { origin }: Viewer,
+  place: Place,
+): PlaceCard => ({
+  distanceKm: distanceKm(origin, place),
+  eventCount: countAtPlace(catalogue.programme, { placeId: place.id, origin }, clock.now()),
+  ...place,
+});
+
+export function listPlaces(ctx: Context, viewer: Viewer, query: PlacesQuery): Page<PlaceCard> {
+  const { items, nextCursor } = refusingBadCursor(() =>
+    pageOfPlaces(ctx.catalogue.listedPlaces, query, viewer.origin),
+  );
+  return { items: items.map((place) => presentPlace(ctx, viewer, place)), nextCursor };
+}
+
+export const listPlacePins = (
+  { catalogue }: Context,
+  { origin }: Viewer,
+  filters: PlaceFilters,
+): Page<PlacePin> => ({
+  items: filterPlaces(catalogue.listedPlaces, filters, origin).map(
+    ({ place: { id, name, type, lat, lng } }) => ({ id, name, type, lat, lng }),
+  ),
+  nextCursor: null,
+});
+
+/** The coming events that the viewer may see, members' among the public ones. */
+export async function listEventsAt(
+  ctx: Context,
+  viewer: Viewer,
+  placeId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<EventCard>> {
+  requirePlace(ctx, placeId);
+  const { stores, catalogue, clock } = ctx;
+  const now = clock.now();
+  // An event with a public copy comes in by taking that copy's place.
+  const uncopied = (await stores.places.memberEventIds(placeId, now)).filter(
+    (id) => !catalogue.copies.has(id),
+  );
+  const list = createLister({ from: plus(now, -DAY), to: END_OF_TIME }, now);
+  const extras = (await findVisible(ctx, viewer, uncopied)).map((event) => list(event));
+  const filter = { placeId, origin: viewer.origin };
+  return presentPage(
+    ctx,
+    viewer,
+    findDates(ctx, { filter, order: soonest, cursor, limit, extras }),
+  );
+}
+
+export const getPlace = async (ctx: Context, viewer: Viewer, id: string): Promise<PlaceDetail> => ({
+  ...presentPlace(ctx, viewer, requirePlace(ctx, id)),
+  events: await listEventsAt(ctx, viewer, id, { limit: FIRST_EVENTS }),
+});

@@ -1,0 +1,6 @@
+import type { Feature } from '../../platform/feature';
+import { purgeDeletedAccounts } from './purge';
+import { privacyRoutes } from './routes';
+
+/** A member's copy of their data, and the end of their account. */
+export const privacyFeature: Feature = { routes: privacyRoutes, jobs: [purgeDeletedAccounts] };

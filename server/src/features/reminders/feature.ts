@@ -1,0 +1,12 @@
+import type { Feature } from '../../platform/feature';
+import { personalRows } from '../accounts/personal-rows';
+import { reminderJob } from './job';
+import { reminderStores } from './stores';
+
+export const remindersFeature: Feature = {
+  stores: reminderStores,
+  jobs: [reminderJob],
+  personalData: {
+    'reminders.userId': { reminders: personalRows('reminders', 'userId', ['eventId', 'dueAt']) },
+  },
+};

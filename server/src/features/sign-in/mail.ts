@@ -1,0 +1,58 @@
+import type { MailRequest } from '@debei/core/schemas/auth';
+import { SIGN_IN_MINUTES } from '@debei/core/sign-in';
+import type { Locale } from '@debei/core/vocabulary';
+import { composeMail } from '../../platform/mail/compose';
+import type { Mail } from '../../platform/mail/mailer';
+
+const en = {
+  signIn: {
+    subject: 'Sign in to Debei',
+    heading: 'Good to see you',
+    intro: 'One tap and you’re in.',
+    button: 'Sign in to Debei',
+    orCode: 'Or enter this code where you asked for it:',
+    validity: `The link and the code work once, for ${SIGN_IN_MINUTES} minutes. Don’t pass them on.`,
+  },
+  password: {
+    subject: 'Confirm your Debei password',
+    heading: 'Nearly there',
+    intro: 'Enter this code in Debei to confirm your new password:',
+    validity: `The code works once, for ${SIGN_IN_MINUTES} minutes. Don’t pass it on.`,
+  },
+  footnote:
+    'Someone entered this address in Debei. If that wasn’t you, ignore this e-mail and nothing will happen.',
+};
+
+const de: typeof en = {
+  signIn: {
+    subject: 'Deine Anmeldung bei Debei',
+    heading: 'Schön, dass du da bist',
+    intro: 'Einmal tippen, und du bist dabei.',
+    button: 'Bei Debei anmelden',
+    orCode: 'Oder gib diesen Code dort ein, wo du ihn angefordert hast:',
+    validity: `Link und Code gelten einmal und für ${SIGN_IN_MINUTES} Minuten. Gib sie nicht weiter.`,
+  },
+  password: {
+    subject: 'Bestätige dein Passwort für Debei',
+    heading: 'Fast geschafft',
+    intro: 'Gib diesen Code in Debei ein, um dein neues Passwort zu bestätigen:',
+    validity: `Der Code gilt einmal und für ${SIGN_IN_MINUTES} Minuten. Gib ihn nicht weiter.`,
+  },
+  footnote:
+    'Jemand hat diese Adresse in Debei eingegeben. Warst du das nicht, ignoriere diese E-Mail. Dann passiert nichts.',
+};
+
+interface Details extends Pick<MailRequest, 'purpose'> {
+  to: string;
+  locale: Locale;
+  url: string;
+  code: string;
+}
+
+export function signInMail({ to, locale, purpose, url, code }: Details): Mail {
+  const { signIn, password, footnote } = { de, en }[locale];
+  const { subject, heading, intro, validity } = purpose === 'password' ? password : signIn;
+  const link = purpose === 'password' ? [] : [{ button: signIn.button, url }, signIn.orCode];
+  const blocks = [intro, ...link, { code: `${code.slice(0, 4)}-${code.slice(4)}` }, validity];
+  return composeMail({ to, locale, subject, heading, blocks, footnote });
+}

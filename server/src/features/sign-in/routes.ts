@@ -1,0 +1,96 @@
+import {
+  credentials,
+  legalLinks,
+  mailboxProof,
+  mailRequest,
+  newSession,
+  passwordChange,
+} from '@debei/core/schemas/auth';
+import { user } from '@debei/core/schemas/user';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../../platform/context';
+import type { Api } from '../../platform/http/api';
+import { endSessions } from '../accounts/sessions';
+import { write } from '../accounts/write';
+import { createSignInLimits, networkOf } from './limits';
+import { sendSignInMail } from './mailbox';
+import { changePassword } from './passwords';
+import { signInByMail, signInByPassword } from './service';
+
+export function signInRoutes(api: Api, ctx: Context): void {
+  const limits = createSignInLimits(ctx);
+  const config = { access: 'anyone' } as const;
+  const onRequest = async ({ ip }: FastifyRequest): Promise<void> =>
+    limits.requests.spend(networkOf(ip));
+
+  api.post(
+    '/auth/magic-link',
+    { config, onRequest, schema: { summary: 'Mail a sign-in link and code', body: mailRequest } },
+    async ({ body }, reply) => {
+      await sendSignInMail(ctx, limits, body);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/auth/verify',
+    {
+      config,
+      onRequest,
+      schema: {
+        summary:
+          "Sign in or up with a link's token, or with e-mail, code and optionally a new password",
+        body: mailboxProof,
+        response: { 200: newSession },
+      },
+    },
+    ({ body }) => signInByMail(ctx, limits, body),
+  );
+
+  api.post(
+    '/auth/password',
+    {
+      config,
+      onRequest,
+      schema: {
+        summary: 'Sign in with a password',
+        body: credentials,
+        response: { 200: newSession },
+      },
+    },
+    ({ body }) => signInByPassword(ctx, limits, body),
+  );
+
+  api.post(
+    '/auth/logout',
+    { schema: { summary: 'End this session' } },
+    async ({ viewer }, reply) => {
+      await write(ctx, viewer, (tx) => endSessions(tx, [viewer.sessionId]));
+      return reply.code(204).send();
+    },
+  );
+
+  api.put(
+    '/me/password',
+    {
+      schema: {
+        summary:
+          'Set your password, or change it with the current one or a mailed code; ends other sessions',
+        body: passwordChange,
+        response: { 200: user },
+      },
+    },
+    ({ viewer, body }) => changePassword(ctx, limits, viewer, body),
+  );
+
+  const {
+    TERMS_URL: terms = null,
+    PRIVACY_URL: privacy = null,
+    IMPRINT_URL: imprint = null,
+  } = ctx.settings;
+  api.get(
+    '/legal',
+    { config, schema: { summary: "The operator's legal pages", response: { 200: legalLinks } } },
+    async () => ({ terms, privacy, imprint }),
+  );
+}

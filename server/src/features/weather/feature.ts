@@ -1,0 +1,24 @@
+import { plus } from '@debei/core/time';
+import { SNAPSHOT_LIFE } from '@debei/core/weather/snapshot';
+import type { Feature } from '../../platform/feature';
+import { chore } from '../accounts/write';
+import { weatherRoutes } from './routes';
+import { Snapshots } from './snapshots';
+import { weatherStores } from './stores';
+import type { WeatherSource } from './weather-source';
+
+declare module '../../platform/context' {
+  interface Parts {
+    weather: WeatherSource;
+  }
+}
+
+const pruneSnapshots = chore('prune-weather-snapshots', 30, ({ stores, now }) =>
+  stores.weatherSnapshots.removeFetchedUntil(plus(now, -SNAPSHOT_LIFE)),
+);
+
+export const weatherFeature: Feature = {
+  stores: weatherStores,
+  routes: (api, ctx) => weatherRoutes(api, { ...ctx, snapshots: new Snapshots(ctx) }),
+  jobs: [pruneSnapshots],
+};

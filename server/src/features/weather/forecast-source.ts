@@ -1,0 +1,75 @@
+/** Speaks the protocol of the self-hostable Open-Meteo server. */
+import type { Position } from '@debei/core/distance';
+import { HOUR, SECOND } from '@debei/core/time';
+import { placeKey, roundPosition } from '@debei/core/weather/snapshot';
+import pLimit from 'p-limit';
+import type { ServerSettings } from '../../platform/settings';
+import { askUpstream } from '../../platform/upstream';
+import { MissingHour, WEATHER_TIMEOUT, type Forecast, type WeatherSource } from './weather-source';
+import * as z from 'zod';
+
+export const MOST_CONCURRENT_REQUESTS = 8;
+/** Days count from midnight, so seven of them end before an event that is 168 hours away. */
+const FORECAST_DAYS = 9;
+
+/** A value that cannot be true counts as missing. */
+const seriesOf = (value: z.ZodNumber) => z.array(value.nullable().catch(null));
+
+const hourlySeries = z
+  .object({
+    time: z.array(z.number()),
+    temperature_2m: seriesOf(z.number().min(-90).max(60)),
+    weather_code: seriesOf(z.int32()),
+    precipitation_probability: seriesOf(z.number().min(0).max(100)).optional(),
+  })
+  .refine(
+    (hourly) => Object.values(hourly).every(({ length }) => length === hourly.time.length),
+    'The series differ in length',
+  );
+type HourlySeries = z.infer<typeof hourlySeries>;
+const forecastReply = z.object({ hourly: hourlySeries });
+
+async function download(address: string, signal: AbortSignal): Promise<HourlySeries> {
+  const reply = await askUpstream(address, { name: 'forecast server', signal });
+  return forecastReply.parse(reply).hourly;
+}
+
+function readHour(hourly: HourlySeries, date: Date): Forecast {
+  const hour = Math.floor(date.getTime() / HOUR) * HOUR;
+  const slotAt = (ms: number): number => hourly.time.indexOf(ms / SECOND);
+  const tempC = hourly.temperature_2m[slotAt(hour)] ?? null;
+  const code = hourly.weather_code[slotAt(hour)] ?? null;
+  if (tempC === null || code === null)
+    throw new MissingHour(`The forecast lacks a temperature or code for ${date.toISOString()}`);
+  // A slot holds the probability for the hour before it.
+  const chance = hourly.precipitation_probability?.[slotAt(hour + HOUR)] ?? null;
+  return { tempC, code, precipProb: chance === null ? null : Math.round(chance) };
+}
+
+export function createForecastSource({
+  WEATHER_URL,
+}: Pick<ServerSettings, 'WEATHER_URL'>): WeatherSource {
+  if (!WEATHER_URL) return { get: () => Promise.reject(new Error('WEATHER_URL is not set')) };
+  const limit = pLimit(MOST_CONCURRENT_REQUESTS);
+  const inFlight = new Map<string, Promise<HourlySeries>>();
+
+  function request({ lat, lng }: Position): Promise<HourlySeries> {
+    const url =
+      `${WEATHER_URL}/v1/forecast?latitude=${lat}&longitude=${lng}` +
+      '&hourly=temperature_2m,precipitation_probability,weather_code' +
+      `&timeformat=unixtime&forecast_days=${FORECAST_DAYS}`;
+    // The time runs while the request waits its turn. Those ahead of it run out earlier.
+    return limit(download, url, AbortSignal.timeout(WEATHER_TIMEOUT));
+  }
+
+  return {
+    async get(lat, lng, date) {
+      const position = roundPosition({ lat, lng });
+      const key = placeKey(position);
+      // One reply holds all hours of a place.
+      const hourly = inFlight.get(key) ?? request(position).finally(() => inFlight.delete(key));
+      inFlight.set(key, hourly);
+      return readHour(await hourly, date);
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import type {
+  EventForecast,
+  EventWeather,
+  Headline,
+  WeatherHour,
+} from '@debei/core/schemas/weather';
+import {
+  headlineHour,
+  isInForecastWindow,
+  shownAmong,
+  watchedHours,
+  type Outing,
+} from '@debei/core/weather/coverage';
+import { isDaylight } from '@debei/core/weather/daylight';
+import { hintFor } from '@debei/core/weather/hint';
+import { lifeLeft, older } from '@debei/core/weather/snapshot';
+import type { Context } from '../../platform/context';
+import type { AppSettings } from '../../platform/settings';
+import type { Snapshots } from './snapshots';
+
+export interface WeatherContext extends Context {
+  snapshots: Snapshots;
+}
+
+function creditFrom(settings: AppSettings): EventForecast['credit'] {
+  const url = settings.WEATHER_CREDIT_URL ?? null;
+  const text = settings.WEATHER_CREDIT ?? (url && new URL(url).hostname);
+  return text ? { text, url } : null;
+}
+
+/** The one hour that a chip shows. If it must be fetched, the card's other hours come along. */
+export async function headlineFor(ctx: WeatherContext, outing: Outing): Promise<Headline | null> {
+  const { snapshots, clock } = ctx;
+  if (!isInForecastWindow(outing, clock.now())) return null;
+  const at = headlineHour(outing);
+  const stored = await snapshots.stored(outing, at);
+  const [snapshot] = stored
+    ? [stored]
+    : await Promise.all([at, ...watchedHours(outing)].map((hour) => snapshots.get(outing, hour)));
+  if (!snapshot) return null;
+  return {
+    isDay: isDaylight(outing, at),
+    validForMs: lifeLeft(snapshot, clock.now()),
+    ...snapshot,
+  };
+}
+
+/** The headline's hour decides whether there is a forecast. Other hours that lack one are left out. */
+export async function forecastFor(ctx: WeatherContext, outing: Outing): Promise<EventWeather> {
+  if (!isInForecastWindow(outing, ctx.clock.now())) return { status: 'hidden' };
+
+  const watched = watchedHours(outing);
+  const lookUps = watched.map(async (at) => {
+    const snapshot = await ctx.snapshots.get(outing, at);
+    return snapshot && { ...snapshot, at, isDay: isDaylight(outing, at) };
+  });
+  const known = (await Promise.all(lookUps)).filter((hour) => hour !== null);
+  const headlineAt = headlineHour(outing);
+  const headline = known.find((hour) => hour.at === headlineAt);
+  if (!headline) return { status: 'unavailable' };
+
+  const shown = shownAmong(watched, outing);
+  const { at, ...conditions } = headline;
+  const oldest = known.reduce(older);
+  return {
+    status: 'ok',
+    ...conditions,
+    fetchedAt: oldest.fetchedAt,
+    validForMs: lifeLeft(oldest, ctx.clock.now()),
+    hours: known
+      .filter((hour) => shown.includes(hour.at))
+      .map(({ eventKey, fetchedAt, ...hour }): WeatherHour => hour),
+    hint: hintFor(known),
+    credit: creditFrom(ctx.settings),
+  };
+}

@@ -1,4 +1,0 @@
-import type { Feature } from '../feature';
-import { groupRoutes } from './routes';
-
-export const groups: Feature = { routes: groupRoutes };

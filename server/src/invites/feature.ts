@@ -1,4 +1,0 @@
-import type { Feature } from '../feature';
-import { inviteRoutes } from './routes';
-
-export const invites: Feature = { routes: inviteRoutes };

@@ -1,5 +1,0 @@
-import type { Place } from '@debei/core/schemas/place';
-
-export interface PlaceTables {
-  places: Place;
-}

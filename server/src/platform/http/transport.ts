@@ -1,0 +1,48 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
+import type { AppSettings } from '../settings';
+import type { WebApp } from './web-app';
+
+/** Encryption, browser protections and compression, for every reply. */
+export async function secureTransport(
+  app: FastifyInstance,
+  { PUBLIC_URL }: AppSettings,
+  { scriptSources = [], otherOrigins = [] }: WebApp,
+): Promise<void> {
+  const https = PUBLIC_URL.startsWith('https:');
+  if (https) {
+    app.addHook('onRequest', (request, reply, done) => {
+      if (request.headers['x-forwarded-proto'] === 'http')
+        reply.redirect(PUBLIC_URL + request.url, 308);
+      else done();
+    });
+  }
+  // Fastify's plugin for helmet would work all this out again on every request.
+  const protect = helmet({
+    // Browsers complain about these two over plain http, as on a developer's own network.
+    crossOriginOpenerPolicy: https,
+    originAgentCluster: https,
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        // The QR reader is WebAssembly, and react-native-web writes its styles into the page.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...scriptSources],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        imgSrc: ["'self'", 'data:', 'blob:', PUBLIC_URL],
+        connectSrc: ["'self'", 'data:', 'blob:', PUBLIC_URL.replace('http', 'ws')],
+        upgradeInsecureRequests: https ? [] : null,
+      },
+    },
+  });
+  app.addHook('onRequest', (request, reply, done) =>
+    protect(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+  );
+  await app.register(cors, {
+    origin: [PUBLIC_URL, ...otherOrigins],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+}

@@ -1,0 +1,54 @@
+/** Which sessions have a socket, on any process. Deliveries are addressed to these alone. */
+import { distinct } from '@debei/core/collections';
+import { MINUTE, type Instant } from '@debei/core/time';
+import { sql } from 'kysely';
+import type { Parts } from '../context';
+import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
+import { anyOf, eachOf } from '../db/sql';
+import type { SocketServer } from './live';
+
+export interface PresenceRow {
+  sessionId: string;
+  userId: string;
+  seenAt: Instant;
+}
+export type Online = Omit<PresenceRow, 'seenAt'>;
+
+const RENEW_MS = MINUTE;
+
+const ofUsers = prepared(
+  (userIds: readonly string[]) => sql<Online>`
+    select "sessionId", "userId" from ${eachOf(userIds)} "userId" join presence using ("userId")`,
+);
+
+export const presenceStores = (db: Db) => ({
+  presence: {
+    /** Passes over sessions that have ended. */
+    async renew(sessionIds: readonly string[]): Promise<void> {
+      await sql`
+        insert into presence
+        select id, "userId", now() from sessions where id = ${anyOf(sessionIds)} order by id for key share
+        on conflict ("sessionId") do update set "seenAt" = excluded."seenAt"`.execute(db);
+    },
+    async removeLapsed(): Promise<void> {
+      await sql`delete from presence where "seenAt" < now() - interval '5 minutes'`.execute(db);
+    },
+    ofUsers: (userIds: readonly string[]): Promise<Online[]> => ofUsers(db, distinct(userIds)),
+  },
+});
+
+/** A row outlasts its socket by a few minutes, so a killed process leaves nothing to clean up. */
+export function keepPresence(io: SocketServer, { transaction, log }: Parts): NodeJS.Timeout {
+  let renewals = 0;
+  return setInterval(() => {
+    transaction(async ({ presence }) => {
+      await presence.renew([...io.sockets.sockets.values()].map(({ data }) => data.sessionId));
+      // Right after an outage, the other processes have yet to renew theirs.
+      if (++renewals > 2) await presence.removeLapsed();
+    }).catch((err: unknown) => {
+      renewals = 0;
+      log.warn({ err }, 'Could not note who is online');
+    });
+  }, RENEW_MS).unref();
+}

@@ -1,0 +1,154 @@
+/** The writes that notify or that reach many rows. `size` scales all that an action has to do with. */
+import { sendMessage } from '@debei/server/features/chat/send';
+import { saveAnswers } from '@debei/server/features/events/answers/record';
+import { applyImport } from '@debei/server/features/imports/service';
+import { randomUUID } from 'node:crypto';
+import { at } from '../../support/clock';
+import { report } from '../../support/curation';
+import { concertCalendar } from '../../support/imports';
+import type { TestServer } from '../../support/test-server';
+
+const startAt = at('2027-06-05 18:00');
+const times = <Item>(count: number, make: (index: number) => Promise<Item>) =>
+  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
+
+/** A host whose friends go to all of their series, and are in all of their groups. */
+export async function circleOf(server: TestServer, size: number) {
+  const host = await server.member('Host');
+  const friends = await times(size, () => server.member('Friend'));
+  await server.befriend(host, ...friends);
+  const [group] = await times(size, () => server.group(host, friends));
+  const place = await server.place();
+  const events = await server.publicEvents(
+    Array(size).fill({
+      hostId: host.id,
+      visibility: 'friends',
+      recurrence: 'weekly',
+      groupId: group.id,
+      startAt,
+      place,
+    }),
+  );
+  await allGoing(server, [host, ...friends], events);
+  const [friend] = friends;
+  return {
+    server,
+    size,
+    host,
+    friends,
+    friend,
+    group,
+    place,
+    event: events[0],
+    path: `/events/${events[0].id}`,
+  };
+}
+
+const allGoing = (server: TestServer, people, events) =>
+  server.write((tx) =>
+    saveAnswers(
+      tx,
+      events.flatMap(({ id: eventId }) =>
+        people.map(({ id: userId }) => ({
+          eventId,
+          userId,
+          occurrenceDate: null,
+          answer: 'going',
+          updatedAt: tx.now,
+        })),
+      ),
+    ),
+  );
+
+type Circle = Awaited<ReturnType<typeof circleOf>>;
+type Act = () => Promise<unknown>;
+const idsOf = (people) => people.map(({ id }) => id);
+
+/** Each arranges what it needs, and gives the action itself. */
+export const NOTIFYING: Record<string, (circle: Circle) => Act | Promise<Act>> = {
+  'creating an event':
+    ({ host, friends }) =>
+    () =>
+      host.post('/events', { title: 'Party', startAt, inviteeIds: idsOf(friends) }),
+  inviting:
+    ({ host, friends, path }) =>
+    () =>
+      host.post(`${path}/guests`, { inviteeIds: idsOf(friends) }),
+  'moving an event':
+    ({ host, path }) =>
+    () =>
+      host.patch(path, { startAt: at('2027-06-06 18:00') }),
+  'skipping a date':
+    ({ host, path }) =>
+    () =>
+      host.put(`${path}/skipped-dates/2027-06-12`),
+  cancelling:
+    ({ host, path }) =>
+    () =>
+      host.post(`${path}/cancel`),
+  'deleting an event':
+    ({ host, path }) =>
+    () =>
+      host.delete(path),
+  'deleting an account':
+    ({ host }) =>
+    () =>
+      host.delete('/me'),
+  'sending a message':
+    ({ server, host, event }) =>
+    () =>
+      sendMessage(server.ctx, host, {
+        channelId: event.chatChannelId,
+        clientId: 'one',
+        text: 'Hi',
+      }),
+  async 'asking for friendship'({ server, host }) {
+    const { username } = await server.member('Stranger');
+    return () => host.post('/friends/requests', { username });
+  },
+  async 'removing an event and suspending its host'({ server, friend, event }) {
+    const curator = await server.curator();
+    await report(friend, 'event', event);
+    return () =>
+      curator.post(`/curation/reports/${event.id}/decision`, { remove: true, suspend: true });
+  },
+  async 'importing cancellations'({ server, size, friends }) {
+    const options = { kind: 'events', source: randomUUID() } as const;
+    const file = concertCalendar(size, '2027-06-05');
+    await applyImport(server.ctx, Buffer.from(file), options);
+    await allGoing(server, friends, await server.stores.imported.events(options.source));
+    const cancelled = file.replaceAll('END:VEVENT', 'STATUS:CANCELLED\r\nEND:VEVENT');
+    return () => applyImport(server.ctx, Buffer.from(cancelled), options);
+  },
+};
+
+export const QUIET: typeof NOTIFYING = {
+  answering:
+    ({ friend, path }) =>
+    () =>
+      friend.post(`${path}/rsvp`, { answer: 'maybe' }),
+  renaming:
+    ({ friend }) =>
+    () =>
+      friend.patch('/me', { displayName: 'Mo' }),
+  blocking:
+    ({ host, friend }) =>
+    () =>
+      host.put(`/blocks/${friend.id}`),
+  unfriending:
+    ({ host, friend }) =>
+    () =>
+      host.delete(`/friends/${friend.id}`),
+  'removing a guest':
+    ({ host, friend, path }) =>
+    () =>
+      host.delete(`${path}/guests/${friend.id}`),
+  'deleting a group':
+    ({ host, group }) =>
+    () =>
+      host.delete(`/groups/${group.id}`),
+  async 'moving a place'({ server, place }) {
+    const curator = await server.curator();
+    return () => curator.patch(`/places/${place.id}`, { lat: 49.3 });
+  },
+};

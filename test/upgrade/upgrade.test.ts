@@ -1,0 +1,121 @@
+/**
+ * `version-1.json` holds the rows, waiting jobs and some replies of a server at version 1, with
+ * made-up people. It never changes. A change to what is stored adds its checks here.
+ */
+import { MINUTE, plus } from '@debei/core/time';
+import { migrations } from '@debei/server/migrations/index';
+import { migrate } from '@debei/server/platform/db/migrate';
+import { createLog } from '@debei/server/platform/log';
+import { readFileSync } from 'node:fs';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { say, textsOf } from '../support/chat';
+import { createClient } from '../support/client';
+import { at, START, TestClock } from '../support/clock';
+import { createTestDatabase } from '../support/database';
+import { previewFile } from '../support/imports';
+import { startServer, type TestServer } from '../support/test-server';
+
+const { known, tables, jobs, replies } = JSON.parse(
+  readFileSync(new URL('version-1.json', import.meta.url), 'utf8'),
+);
+const { ids } = known;
+
+let server: TestServer;
+const as = (name: string) => createClient(server.url, known.tokens[name]);
+
+beforeAll(async () => {
+  const database = await createTestDatabase();
+  await migrate(
+    database.url,
+    Object.fromEntries(Object.entries(migrations).slice(0, 12)),
+    createLog('error'),
+  );
+  for (const [table, rows] of Object.entries(tables))
+    await database.query(
+      `insert into "${table}" select * from json_populate_recordset(null::"${table}", $1)`,
+      [JSON.stringify(rows)],
+    );
+  for (const { name, payload } of jobs)
+    await database.query('select graphile_worker.add_job($1, $2)', [name, payload]);
+
+  server = await startServer({
+    database,
+    realJobs: true,
+    clock: new TestClock(plus(START, MINUTE)),
+    env: { PUBLIC_URL: 'http://localhost:3000' },
+  });
+  return async () => {
+    await server.close();
+    await database.drop();
+  };
+});
+
+describe('what version 1 stored', () => {
+  test.each(replies)('reads as before at $path', async ({ who, path, body }) => {
+    expect(await as(who).get(path)).toMatchObject(body);
+  });
+
+  test('has its waiting notices sent', async () => {
+    await expect
+      .poll(() => server.mailer.mails.map(({ to, subject }) => `${to} ${subject}`), {
+        timeout: 15_000,
+      })
+      .toEqual(
+        expect.arrayContaining([
+          expect.stringMatching(/^mara@.*Garden party/),
+          expect.stringMatching(/^lea@.*Picnic/),
+        ]),
+      );
+    await expect
+      .poll(() => server.push.pushes.map(({ body }) => body), { timeout: 15_000 })
+      .toContainEqual(expect.stringContaining('18:30'));
+  });
+
+  test('keeps passwords, mailed codes, pictures and links', async () => {
+    const { user } = await server.anonymous.post('/auth/password', {
+      email: 'mara@example.org',
+      password: 'made-up password',
+    });
+    expect((await fetch(server.url + new URL(user.avatarUrl).pathname)).status).toBe(200);
+    const { token } = await server.anonymous.post('/auth/verify', {
+      email: 'newcomer@example.org',
+      code: known.code,
+    });
+    expect(
+      await createClient(server.url, token).post(`/invites/${known.link}/accept`),
+    ).toMatchObject({ eventId: ids.game });
+  });
+
+  test('lists its chats in their order, and takes a message from its outbox', async () => {
+    const { items } = await as('mara').get('/chats');
+    expect(items.slice(0, 2).map(({ eventId }) => eventId)).toEqual([ids.cards, ids.game]);
+    await say(as('mara'), items[1], 'Written offline');
+    const messages = (await as('jonas').get(`/events/${ids.game}/messages`)).items;
+    expect(textsOf(messages)).toEqual(['Who brings the ball?', 'I do', 'Written offline']);
+  });
+
+  test('keeps a suggested event apart from strangers', async () => {
+    expect(textsOf((await as('samir').get(`/events/${ids.cardsCopy}/messages`)).items)).toEqual([
+      'Said in public',
+    ]);
+    expect(await as('mara').get(`/events/${ids.cards}`)).toMatchObject({ myAnswer: 'maybe' });
+  });
+
+  test('makes nothing twice for a repeated request or file', async () => {
+    const again = await as('mara').post('/events', {
+      title: 'Football',
+      startAt: at('2027-06-02 18:00'),
+      clientId: 'football',
+    });
+    expect(again.id).toBe(ids.game);
+    for (const [file, options] of [
+      [known.files.places, { kind: 'places' }],
+      [known.files.calendar, { source: 'Stadt Merzig' }],
+      [known.files.table, { source: 'Bücherei' }],
+    ]) {
+      const { counts } = (await previewFile(as('kim'), file, options)).report;
+      expect(counts).toMatchObject({ created: 0, cancelled: 0 });
+    }
+    expect(await as('kim').get(`/imports/${ids.preview}`)).toMatchObject({ state: 'previewed' });
+  });
+});
