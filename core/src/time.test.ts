@@ -84,3 +84,12 @@ test.each(['2027-06-11 04:00', '2027-06-11 23:00', '2027-06-12 03:59'])(
       to: at('2027-06-12 04:00'),
     }),
 );
+
+test('an instant is written as `toISOString` writes it', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: -9e13, max: 9e14 }),
+      (ms) => toInstant(ms) === new Date(ms).toISOString(),
+    ),
+  );
+});

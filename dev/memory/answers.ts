@@ -76,7 +76,8 @@ export function memoryAnswerStores(
       }),
     },
     turnouts: {
-      of: async (viewerId, dates) => dates.map((date) => turnoutOf(viewerId, date)),
+      of: async (requests) =>
+        requests.map(({ viewerId, dates }) => dates.map((date) => turnoutOf(viewerId, date))),
       async withCompany(query, days) {
         const { viewerId: userId, eventId } = query;
         const [event] = db.table('events').find({ id: eventId });

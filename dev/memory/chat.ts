@@ -63,6 +63,12 @@ export function memoryChatStores(
   return {
     chats: {
       ofEvent: async (eventId) => chats.find({ eventId })[0],
+      stateFor: async ({ eventId, userId }) => ({
+        lastSeq: 0,
+        revision: 0,
+        ...chats.find({ eventId })[0],
+        hidden: blockedIn(db, userId),
+      }),
       async revise(eventIds) {
         for (const { eventId, revision } of chats.find({ eventId: eventIds }))
           chats.update({ eventId }, { revision: revision + 1 });
@@ -119,7 +125,9 @@ export function memoryChatStores(
         const rows = shown(eventId, hiddenAuthorIds).filter(
           ({ seq }) => seq > after && seq <= upTo,
         );
-        return (order === 'asc' ? rows : rows.reverse()).slice(0, limit);
+        return (order === 'asc' ? rows : rows.reverse())
+          .slice(0, limit)
+          .map((row) => ({ ...row, author: personIn(db, row.authorId) }));
       },
       remove: async (id) => messages.update({ id }, { removed: true, text: '' })[0],
       disown: async (authorId) =>

@@ -2,7 +2,7 @@ import { LIMITS } from '@debei/core/limits';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 import { features } from './features';
-import { createSessionFinder } from './features/accounts/viewer';
+import { findSession } from './features/accounts/viewer';
 import { Catalogue } from './features/events/catalogue/catalogue';
 import type { Authenticate, Context, Parts } from './platform/context';
 import { serveApi } from './platform/http/api';
@@ -39,9 +39,8 @@ export function buildServer(parts: Parts): {
   const catalogue = new Catalogue(parts);
   const ctx: Context = { ...parts, features, catalogue, live: createLive(io, parts) };
 
-  const findSession = createSessionFinder(ctx);
   const authenticate: Authenticate = async (token) => {
-    const { viewer, catalogueVersion } = await findSession(token);
+    const { viewer, catalogueVersion } = await findSession(ctx.stores, token);
     await catalogue.catchUpTo(catalogueVersion);
     return viewer;
   };

@@ -115,7 +115,9 @@ describeApi('who is in a chat', (server) => {
 
     await guest.put(`${chat.path}/chat/membership`);
     await say(host, chat, 'Back');
-    await expect.poll(() => textsOf(socket.heard('message:new'))).toEqual(['Anyone there?', 'Muted', 'Back']);
+    await expect
+      .poll(() => textsOf(socket.heard('message:new')))
+      .toEqual(['Anyone there?', 'Muted', 'Back']);
   });
 
   test('my chats come latest first, and silent ones only until they are over', async () => {

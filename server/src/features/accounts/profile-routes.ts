@@ -2,7 +2,6 @@ import { user, userChanges } from '@debei/core/schemas/user';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { presentUser, requireUser, updateProfile } from './profile';
-import * as z from 'zod';
 
 export function profileRoutes(api: Api, ctx: Context): void {
   api.get(

@@ -7,10 +7,10 @@ import { prepared } from '../../platform/db/prepared';
 import { onlyRow, type Operand } from '../../platform/db/sql';
 import type { Online } from '../../platform/sockets/presence';
 import { personJson } from '../accounts/stores';
-import type { PersonRow } from '../accounts/tables';
 import { mayLastUntil } from '../events/may-last';
 import type { EventRow, Participant } from '../events/tables';
 import { participantsIn, tiesJson } from '../events/tie-stores';
+import type { AuthoredMessage } from './message-stores';
 import type { ChatMessageRow } from './tables';
 
 export const UNREAD_COUNTED = 100;
@@ -38,7 +38,7 @@ export interface Overview
   joinedAt: Instant | null;
   /** When anyone last wrote, or else when they joined. */
   activeAt: Instant | null;
-  last: (ChatMessageRow & { author: PersonRow | null }) | null;
+  last: AuthoredMessage | null;
 }
 
 export type ChatKey = { activeAt: Instant; id: string };

@@ -2,6 +2,9 @@ import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
 import { anyOf, onlyRow } from '../../platform/db/sql';
+import { personJson } from '../accounts/stores';
+import type { PersonRow } from '../accounts/tables';
+import type { Participant } from '../events/tables';
 import type { ChatMessageRow, ChatRow } from './tables';
 
 /** Numbers above `after` and up to `upTo`; of these, the first `limit` in the given order. */
@@ -25,17 +28,41 @@ const append = prepared(
     returning *`,
 );
 
-const selectShown = (db: Db, hiddenAuthorIds: readonly string[]) =>
-  db
-    .selectFrom('chatMessages')
-    .where('removed', '=', false)
-    .where(sql<boolean>`("authorId" = ${anyOf(hiddenAuthorIds)}) is not true`);
+export type AuthoredMessage = ChatMessageRow & { author: PersonRow | null };
+
+const inOrder = (order: Stretch['order']) =>
+  prepared(
+    (
+      eventId: string,
+      after: number,
+      upTo: number,
+      limit: number,
+      hidden: readonly string[],
+    ) => sql<AuthoredMessage>`
+      select *, ${personJson(sql`"authorId"`)} as author from "chatMessages"
+      where "eventId" = ${eventId} and seq > ${after} and seq <= ${upTo}
+        and not removed and ("authorId" = any(${hidden})) is not true
+      order by seq ${sql.raw(order)} limit (select ${limit}::int)`,
+  );
+const within = { asc: inOrder('asc'), desc: inOrder('desc') };
+
+type ChatState = Pick<ChatRow, 'lastSeq' | 'revision'> & { hidden: string[] };
+
+const stateFor = prepared(
+  (eventId: string, userId: string) => sql<ChatState>`
+    select coalesce(max("lastSeq"), 0) as "lastSeq", coalesce(max(revision), 0) as revision,
+      to_json(array(select "blockedId" from blocks where "blockerId" = ${userId})) as hidden
+    from chats where "eventId" = ${eventId}`,
+);
 
 export const chatMessageStores = (db: Db) => ({
   chats: {
     ofEvent: (eventId: string): Promise<ChatRow | undefined> =>
       db.selectFrom('chats').selectAll().where('eventId', '=', eventId).executeTakeFirst(),
 
+    /** With the authors whose messages this reader does not get to see. */
+    stateFor: async ({ eventId, userId }: Participant): Promise<ChatState> =>
+      onlyRow(await stateFor(db, eventId, userId)),
     async revise(eventIds: readonly string[]): Promise<void> {
       await db
         .updateTable('chats')
@@ -54,22 +81,20 @@ export const chatMessageStores = (db: Db) => ({
       onlyRow(await append(db, JSON.stringify(message))),
     /** Leaves out removed ones. */
     byIds: (ids: readonly string[]): Promise<ChatMessageRow[]> =>
-      selectShown(db, []).selectAll().where('id', '=', anyOf(ids)).execute(),
+      db
+        .selectFrom('chatMessages')
+        .selectAll()
+        .where('removed', '=', false)
+        .where('id', '=', anyOf(ids))
+        .execute(),
 
     /** Leaves out removed ones. */
     within: (
       eventId: string,
       { after, upTo, order, limit }: Stretch,
       hiddenAuthorIds: readonly string[],
-    ): Promise<ChatMessageRow[]> =>
-      selectShown(db, hiddenAuthorIds)
-        .selectAll()
-        .where('eventId', '=', eventId)
-        .where('seq', '>', after)
-        .where('seq', '<=', upTo)
-        .orderBy('seq', order)
-        .limit(limit)
-        .execute(),
+    ): Promise<AuthoredMessage[]> =>
+      within[order](db, eventId, after, upTo, limit, hiddenAuthorIds),
 
     remove: (id: string): Promise<ChatMessageRow | undefined> =>
       db

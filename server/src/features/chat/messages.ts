@@ -3,9 +3,9 @@ import { distinct } from '@debei/core/collections';
 import type { ChatMessage, MessagePage, MessageQuery } from '@debei/core/schemas/chat';
 import type { Person } from '@debei/core/schemas/user';
 import { hash } from 'node:crypto';
-import type { Actor, Context, Stores } from '../../platform/context';
+import type { Actor, Context } from '../../platform/context';
 import type { Write } from '../../platform/write';
-import { loadPeople } from '../accounts/people';
+import { presentPerson } from '../accounts/people';
 import { readersOnline, requireChat } from './access';
 import type { ChatMessageRow } from './tables';
 
@@ -17,12 +17,6 @@ export function presentMessage(
   return { id, channelId, seq, authorId: author && author.id, author, text, sentAt, clientId };
 }
 
-/** The authors whose messages someone does not get to see. */
-async function hiddenFrom(stores: Stores, userId: string): Promise<string[]> {
-  const blocks = await stores.blocks.involving(userId);
-  return blocks.filter(({ blockerId }) => blockerId === userId).map(({ blockedId }) => blockedId);
-}
-
 export async function listMessages(
   ctx: Context,
   actor: Actor,
@@ -32,11 +26,7 @@ export async function listMessages(
   const { stores } = ctx;
   const event = await requireChat(stores, actor, eventId);
   // The counter is read first: every message up to it is committed by then.
-  const [chat, hidden] = await Promise.all([
-    stores.chats.ofEvent(eventId),
-    hiddenFrom(stores, actor.id),
-  ]);
-  const { lastSeq = 0, revision = 0 } = chat ?? {};
+  const { lastSeq, revision, hidden } = await stores.chats.stateFor({ eventId, userId: actor.id });
   const forwards = after !== undefined;
   const start = Math.min(cursor ?? after ?? lastSeq, lastSeq);
   const stretch = forwards
@@ -47,15 +37,12 @@ export async function listMessages(
   const [beyond] = rows.splice(limit);
   const fromSeq = (beyond && !forwards ? beyond.seq : stretch.after) + 1;
   const toSeq = beyond && forwards ? beyond.seq - 1 : stretch.upTo;
-  const people = await loadPeople(
-    ctx,
-    rows.map(({ authorId }) => authorId),
-  );
+
   return {
     items: rows
       .sort((a, b) => a.seq - b.seq)
       .map((row) =>
-        presentMessage(row, event.chatChannelId, people.get(row.authorId ?? '') ?? null),
+        presentMessage(row, event.chatChannelId, row.author && presentPerson(ctx, row.author)),
       ),
     nextCursor: beyond ? String(forwards ? toSeq : fromSeq - 1) : null,
     fromSeq,

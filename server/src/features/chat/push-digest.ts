@@ -1,4 +1,3 @@
-import { byId, distinct } from '@debei/core/collections';
 import { MINUTE, plus, type Instant } from '@debei/core/time';
 import type { Stores } from '../../platform/context';
 import type { Push } from '../../platform/push/push-sender';
@@ -28,9 +27,7 @@ export async function digestChat(
   if (lowest === upTo) return [];
   const stretch = { after: lowest, upTo, order: 'desc', limit: MOST_READ } as const;
   const rows = await stores.chatMessages.within(event.id, stretch, []);
-  const authors = byId(await stores.users.people(distinct(rows.map(({ authorId }) => authorId))));
-  const messages = rows.flatMap(({ seq, text, sentAt, authorId }) => {
-    const author = authorId && authors.get(authorId);
+  const messages = rows.flatMap(({ seq, text, sentAt, author }) => {
     return author && sentAt > plus(now, -FRESH_MS) ? { seq, text, author } : [];
   });
   const target = { path: `/events/${event.id}/chat`, channelId: event.chatChannelId };

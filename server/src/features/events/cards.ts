@@ -4,8 +4,9 @@ import { distanceKm } from '@debei/core/distance';
 import type { Occurrence } from '@debei/core/recurrence';
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Actor, Context, Viewer } from '../../platform/context';
+import { together } from '../../platform/db/together';
 import { presentPerson } from '../accounts/people';
-import type { AnsweredDate, Turnout } from './answers/turnout-stores';
+import type { AnsweredDate, Turnout, TurnoutRequest } from './answers/turnout-stores';
 import type { EventRow } from './tables';
 
 export interface DatedEvent {
@@ -18,6 +19,10 @@ export const answeredDateOf = ({ event, occurrence }: DatedEvent): AnsweredDate 
   day: event.recurrence === 'none' ? null : occurrence.occurrenceDate,
 });
 
+export const readTurnouts = together(6, (stores, requests: readonly TurnoutRequest[]) =>
+  stores.turnouts.of(requests),
+);
+
 /** Presents each date with who comes to it, after one query. */
 export async function withTurnouts<Dated extends DatedEvent, Item>(
   { stores }: Context,
@@ -26,27 +31,45 @@ export async function withTurnouts<Dated extends DatedEvent, Item>(
   present: (date: Dated, turnout: Turnout) => Item,
 ): Promise<Item[]> {
   if (dates.length === 0) return [];
-  const turnouts = await stores.turnouts.of(viewer.id, dates.map(answeredDateOf));
+  const turnouts = await readTurnouts(stores, {
+    viewerId: viewer.id,
+    dates: dates.map(answeredDateOf),
+  });
   return dates.map((date, index) => present(date, turnouts[index] as Turnout));
 }
 
 export const countsOf = ({ going, maybe, no }: Turnout): Counts => ({ going, maybe, no });
 
-/** It holds all of the event's columns. The reply's schema decides which of them are sent. */
 export const presentCard = (
   ctx: Context,
   viewer: Viewer,
   { event, occurrence }: DatedEvent,
   turnout: Turnout,
-): EventRow & EventCard =>
-  Object.assign({}, event, occurrence, {
-    placeName: (event.placeId && ctx.catalogue.places.get(event.placeId)?.name) ?? null,
-    distanceKm: distanceKm(viewer.origin, event),
-    counts: countsOf(turnout),
-    myAnswer: turnout.myAnswer,
-    friendsGoing: distinct(turnout.friendsGoing ?? []).map((friend) => presentPerson(ctx, friend)),
-    friendsGoingCount: turnout.friendsGoingCount,
-  });
+): EventCard => ({
+  id: event.id,
+  title: event.title,
+  category: event.category,
+  occurrenceDate: occurrence.occurrenceDate,
+  startAt: occurrence.startAt,
+  endAt: occurrence.endAt,
+  allDay: event.allDay,
+  recurrence: event.recurrence,
+  status: event.status,
+  visibility: event.visibility,
+  recommended: event.recommended,
+  placeId: event.placeId,
+  freeAddress: event.freeAddress,
+  town: event.town,
+  lat: event.lat,
+  lng: event.lng,
+  approximate: event.approximate,
+  placeName: (event.placeId && ctx.catalogue.places.get(event.placeId)?.name) ?? null,
+  distanceKm: distanceKm(viewer.origin, event),
+  counts: countsOf(turnout),
+  myAnswer: turnout.myAnswer,
+  friendsGoing: distinct(turnout.friendsGoing ?? []).map((friend) => presentPerson(ctx, friend)),
+  friendsGoingCount: turnout.friendsGoingCount,
+});
 
 /** Cards for events that the viewer is known to see. */
 export const presentCards = (

@@ -71,27 +71,23 @@ export async function presentEvent(
   const turnoutOn = ({ startAt }: Occurrence): Turnout =>
     turnouts[dates.findIndex((date) => date.startAt === startAt)] as Turnout;
 
-  return Object.assign(
-    presentCard(ctx, viewer, { event, occurrence }, turnoutOn(occurrence)),
-    guests,
-    {
-      startAt: event.startAt,
-      endAt: event.endAt,
-      place: ctx.catalogue.places.get(event.placeId ?? '') ?? null,
-      host: host && presentPerson(ctx, host),
-      groupId: group?.id ?? null,
-      group,
-      review: event.hostId === viewer.id || sight === 'review' ? event.review : null,
-      occurrence,
-      occurrences: coming.map((date) => {
-        const turnout = turnoutOn(date);
-        return { counts: countsOf(turnout), myAnswer: turnout.myAnswer, ...date };
-      }),
-      invitedBy: inviter && presentPerson(ctx, inviter),
-      canEdit: mayEdit(event, viewer),
-      canTakePart: sight === 'full',
-    },
-  );
+  const card = presentCard(ctx, viewer, { event, occurrence }, turnoutOn(occurrence));
+  // The reply's schema decides which of the event's columns are sent.
+  return Object.assign(card, event, guests, {
+    place: ctx.catalogue.places.get(event.placeId ?? '') ?? null,
+    host: host && presentPerson(ctx, host),
+    groupId: group?.id ?? null,
+    group,
+    review: event.hostId === viewer.id || sight === 'review' ? event.review : null,
+    occurrence,
+    occurrences: coming.map((date) => {
+      const turnout = turnoutOn(date);
+      return { counts: countsOf(turnout), myAnswer: turnout.myAnswer, ...date };
+    }),
+    invitedBy: inviter && presentPerson(ctx, inviter),
+    canEdit: mayEdit(event, viewer),
+    canTakePart: sight === 'full',
+  });
 }
 
 export const getEvent = async (

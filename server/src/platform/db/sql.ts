@@ -48,7 +48,7 @@ export type Operand<Value = string> = Value | Expression<unknown>;
  * would otherwise plan the statement anew for each short list.
  */
 export const eachOf = (
-  values: readonly unknown[],
+  values: Operand<readonly unknown[]>,
   type: 'uuid' | 'text' | 'date' = 'uuid',
 ): RawBuilder<unknown> => sql`unnest((select ${values}::${sql.raw(type)}[]))`;
 

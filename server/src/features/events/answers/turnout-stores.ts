@@ -55,13 +55,13 @@ const answersFor = (eventId: Operand, day: Operand<Day | null>) => sql`(
     and (${day}::date is null or "userId" not in
       (select "userId" from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day})))`;
 
-const withFriends = (viewerId: string) =>
+const withFriends = (viewerId: Operand) =>
   sql`with friend as materialized (${friendIdsOf(viewerId)})`;
 
 const turnoutsOf = (
-  viewerId: string,
-  eventIds: readonly string[],
-  days: readonly (Day | null)[],
+  viewerId: Operand,
+  eventIds: Operand<readonly string[]>,
+  days: Operand<readonly (Day | null)[]>,
 ) => sql<Turnout>`
   select going, maybe, no, "myAnswer", coalesce(cardinality(friends), 0) as "friendsGoingCount",
     case when friends is not null then (
@@ -105,9 +105,19 @@ const guestsOf = (
   ) named join users on id = "userId" and "deletionRequestedAt" is null
   order by distance, id`;
 
+/** One member's page of dates. */
+export interface TurnoutRequest {
+  viewerId: string;
+  dates: readonly AnsweredDate[];
+}
+
 const turnouts = prepared(
-  (viewerId: string, eventIds: readonly string[], days: readonly (Day | null)[]) =>
-    sql<Turnout>`${withFriends(viewerId)} ${turnoutsOf(viewerId, eventIds, days)}`,
+  (requests: string) => sql<{ page: Turnout[] }>`
+    select (
+      ${withFriends(sql`viewer`)}
+      select to_json(array(select turnout from (${turnoutsOf(sql`viewer`, sql`ids`, sql`days`)}) turnout))
+    ) as page
+    from json_to_recordset(${requests}) request (viewer uuid, ids uuid[], days date[])`,
 );
 
 const company = prepared(
@@ -135,14 +145,15 @@ const company = prepared(
 
 export const turnoutStores = (db: Db) => ({
   turnouts: {
-    /** In the order of `dates`. */
-    of: (viewerId: string, dates: readonly AnsweredDate[]): Promise<Turnout[]> =>
-      turnouts(
-        db,
-        viewerId,
-        dates.map(({ eventId }) => eventId),
-        dates.map(({ day }) => day),
-      ),
+    /** In the order of the requests, and of their dates. */
+    async of(requests: readonly TurnoutRequest[]): Promise<Turnout[][]> {
+      const columns = requests.map(({ viewerId, dates }) => ({
+        viewer: viewerId,
+        ids: dates.map(({ eventId }) => eventId),
+        days: dates.map(({ day }) => day),
+      }));
+      return (await turnouts(db, JSON.stringify(columns))).map(({ page }) => page);
+    },
     /** With a turnout for each of `days`. Nothing if the event is gone. */
     async withCompany(
       { viewerId, eventId, day, names, offset, limit }: GuestQuery,

@@ -57,6 +57,16 @@ function hasSpilled({ freq, parts }: ICAL.Recur, start: ICAL.Time, date: ICAL.Ti
 
 /** A series that began years ago is taken up a whole number of periods later. */
 function lateStart(rule: ICAL.Recur, start: Wall, from: Wall): Wall {
+  if (rule.freq === 'MONTHLY' && !rule.count && (rule.parts.BYDAY ?? rule.parts.BYMONTHDAY)) {
+    const [date, wanted] = [new Date(start), new Date(from)];
+    const months =
+      (wanted.getUTCFullYear() - date.getUTCFullYear()) * 12 +
+      wanted.getUTCMonth() -
+      date.getUTCMonth();
+    const skipped = (Math.floor(months / rule.interval) - 1) * rule.interval;
+    // The rule names its days, so any day of an earlier month will do as the start.
+    return skipped > 0 ? date.setUTCMonth(date.getUTCMonth() + skipped, 1) : start;
+  }
   const period = (PERIODS[rule.freq] ?? 0) * rule.interval;
   if (rule.count || !period) return start;
   return start + Math.max(0, Math.floor((from - start) / period) - 1) * period;
