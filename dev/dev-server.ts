@@ -1,10 +1,10 @@
-import { startReaderProcess } from '@debei/server/features/imports/reader-process';
 import { systemClock as clock } from '@debei/server/platform/clock';
 import { CommandError } from '@debei/server/platform/command';
 import type { Storage } from '@debei/server/platform/context';
 import { createLog, type Log } from '@debei/server/platform/log';
 import { appSettings, readSettings } from '@debei/server/platform/settings';
 import { buildServer } from '@debei/server/server';
+import { startSideProcesses } from '@debei/server/side/processes';
 import closeWithGrace from 'close-with-grace';
 import { expoAnswers, expoWebApp, requireFreePort, startExpo } from './expo';
 import { buildInboxPage } from './inbox-page';
@@ -32,12 +32,12 @@ export async function runDevServer(
     push: new PushRecorder(storage),
     weather: new FixedWeather(),
   };
-  const reader = startReaderProcess(
-    new URL(import.meta.resolve('@debei/server/reader')),
+  const side = startSideProcesses(
+    (name) => new URL(import.meta.resolve(`@debei/server/side/${name}`)),
     process.execArgv,
   );
   const { app, ctx } = buildServer({
-    readImport: reader.read,
+    ...side.parts,
     ...storage,
     ...standIns,
     settings: readSettings(appSettings, {
@@ -65,7 +65,7 @@ export async function runDevServer(
     if (err) console.error(err);
     expo.removeAllListeners('exit').kill();
     for (const { server } of [app, inbox]) server.closeAllConnections();
-    await Promise.all([app.close(), inbox.close(), reader.close()]);
+    await Promise.all([app.close(), inbox.close(), side.close()]);
     await storage.close();
   });
   // In a terminal Expo reads the keys, so it alone sees Ctrl-C.

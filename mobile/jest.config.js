@@ -17,6 +17,7 @@ const untranspiled = [
 ];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   transform: { '\\.mjs$': 'babel-jest' },

@@ -11,7 +11,12 @@ const libraries = [...(await dependenciesOf('.')), ...(await dependenciesOf('../
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/admin.ts', 'src/reader.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/admin.ts',
+    'src/side/read-import.ts',
+    'src/side/scale-picture.ts',
+  ],
   outdir: 'dist',
   bundle: true,
   splitting: true,

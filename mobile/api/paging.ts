@@ -48,7 +48,7 @@ export const allPages =
     const items: Item[] = [];
     let cursor: Cursor = null;
     do {
-      const reply: Fetched<unknown> = await send(pageRequest(url, cursor));
+      const reply: Fetched<unknown> = await send(cursor ? pageRequest(url, cursor) : { url });
       if (reply.error) return reply;
       const page = reply.data as Page<Item>;
       items.push(...page.items);

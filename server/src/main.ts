@@ -1,6 +1,5 @@
 import closeWithGrace from 'close-with-grace';
 import { fileURLToPath } from 'node:url';
-import { startReaderProcess } from './features/imports/reader-process';
 import { createGatewayPush } from './features/notices/gateway-push';
 import { createForecastSource } from './features/weather/forecast-source';
 import { systemClock as clock } from './platform/clock';
@@ -11,13 +10,14 @@ import { createSmtpMailer } from './platform/mail/smtp-mailer';
 import { readSettings, serverSettings } from './platform/settings';
 import { openPostgres } from './postgres';
 import { buildServer } from './server';
+import { startSideProcesses } from './side/processes';
 
 await runCommand(async () => {
   const settings = readSettings(serverSettings, process.env);
   const log = createLog();
   const webApp = await exportedWebApp(fileURLToPath(new URL('../../mobile/dist', import.meta.url)));
   const storage = await openPostgres(settings.DATABASE_URL, { log });
-  const reader = startReaderProcess(new URL('reader.js', import.meta.url));
+  const side = startSideProcesses((name) => new URL(`side/${name}.js`, import.meta.url));
   const { app } = buildServer({
     ...storage,
     settings,
@@ -26,7 +26,7 @@ await runCommand(async () => {
     webApp,
     mailer: createSmtpMailer(settings),
     push: createGatewayPush(settings, { ...storage, clock, log }),
-    readImport: reader.read,
+    ...side.parts,
     weather: createForecastSource(settings),
   });
   await app.ready();
@@ -36,6 +36,6 @@ await runCommand(async () => {
   closeWithGrace({ delay: 20_000, logger: log }, async ({ err }) => {
     if (err) log.fatal({ err }, 'Stopping after an uncaught error');
     await app.close();
-    await Promise.all([storage.close(), reader.close()]);
+    await Promise.all([storage.close(), side.close()]);
   });
 });

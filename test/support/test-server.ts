@@ -9,6 +9,7 @@ import { noticeJob } from '@debei/server/features/notices/notify';
 import type { Parts, Storage } from '@debei/server/platform/context';
 import type { QueuedJob } from '@debei/server/platform/jobs/jobs';
 import { createLog } from '@debei/server/platform/log';
+import { scalePicture } from '@debei/server/platform/pictures/scale';
 import { appSettings, readSettings } from '@debei/server/platform/settings';
 import type { Write } from '@debei/server/platform/write';
 import { openPostgres } from '@debei/server/postgres';
@@ -81,6 +82,7 @@ export async function startServer(options: ServerOptions = {}) {
     ...standIns,
     ...(!realJobs && { jobs, transaction: withManualJobs }),
     readImport,
+    scalePicture,
     settings: readSettings(appSettings, { PUBLIC_URL: url, ...env }),
     webApp: { page: async () => BLANK_PAGE, serve: async () => {} },
     clock,

@@ -21,12 +21,13 @@ export function useMonth(day: Day) {
   // `data` stays the month before until a request succeeds, even if this one is kept on the device.
   const data = query.currentData ?? query.data;
 
-  // Fetched ahead, so that the coming weeks open at once, and offline too.
+  // Fetched ahead, so that the coming weeks open at once, and offline too. A change drops it with
+  // this month, so it is fetched again with it.
   const prefetch = useCalendarPrefetch('calendar');
   const nextMonth = query.isSuccess ? adjacentMonth(day, 1) : null;
   useEffect(() => {
     if (nextMonth) prefetch(gridOf(nextMonth));
-  }, [nextMonth, prefetch]);
+  }, [nextMonth, prefetch, query.fulfilledTimeStamp]);
 
   const days = useMemo(() => {
     const contents = new Map<Day, DayContent>();

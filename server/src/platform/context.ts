@@ -10,6 +10,7 @@ import type { JobRunner } from './jobs/jobs';
 import { jobStores } from './jobs/stores';
 import type { Log } from './log';
 import type { Mailer } from './mail/mailer';
+import type { PictureScaler } from './pictures/scaler';
 import type { PushSender } from './push/push-sender';
 import type { SharedLimiters } from './rate-limit';
 import type { AppSettings } from './settings';
@@ -44,6 +45,7 @@ export interface Parts extends Omit<Storage, 'close'> {
   settings: AppSettings;
   mailer: Mailer;
   push: PushSender;
+  scalePicture: PictureScaler;
   webApp: WebApp;
   clock: Clock;
   log: Log;

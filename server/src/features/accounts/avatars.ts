@@ -1,17 +1,12 @@
 import type { User } from '@debei/core/schemas/user';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../platform/context';
-import { reencode } from '../../platform/pictures';
+import type { PictureSize } from '../../platform/pictures/scaler';
 import { profileChanged } from './hooks';
 import { presentUser } from './profile';
 import { write } from './write';
 
-const EDGE = 384;
-
-const toAvatar = (upload: Buffer): Promise<Buffer> =>
-  reencode(upload, (picture) =>
-    picture.resize(EDGE, EDGE).flatten({ background: 'white' }).jpeg({ quality: 82 }).toBuffer(),
-  );
+const SIZE: PictureSize = { width: 384, height: 384, fit: 'cover', format: 'jpeg', quality: 82 };
 
 /** Null removes the picture. Each picture has an address of its own, so caches never go stale. */
 export async function setAvatar(
@@ -19,7 +14,8 @@ export async function setAvatar(
   userId: string,
   upload: Buffer | null,
 ): Promise<User> {
-  const avatar = upload && { id: randomUUID(), userId, image: await toAvatar(upload) };
+  const [scaled] = upload ? await ctx.scalePicture(upload, [SIZE]) : [];
+  const avatar = scaled && { id: randomUUID(), userId, image: scaled.image };
   const avatarId = avatar?.id ?? null;
   return write(ctx, { id: userId }, async (tx, user) => {
     await tx.stores.avatars.removeOfUser(userId);

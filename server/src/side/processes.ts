@@ -1,0 +1,34 @@
+import { ImportRefusal } from '../features/imports/rows';
+import type { Parts } from '../platform/context';
+import { Refusal } from '../platform/refusal';
+import { startSideProcess } from '../platform/side-process';
+import type { ReaderReply } from './read-import';
+import type { ScalerReply } from './scale-picture';
+
+/** The parts that run beside the server. `scriptOf` finds the other files of this folder. */
+export function startSideProcesses(
+  scriptOf: (name: string) => URL,
+  execArgv?: string[],
+): {
+  parts: Pick<Parts, 'readImport' | 'scalePicture'>;
+  close(): Promise<unknown>;
+} {
+  const reader = startSideProcess(scriptOf('read-import'), execArgv);
+  const scaler = startSideProcess(scriptOf('scale-picture'), execArgv);
+  return {
+    parts: {
+      async readImport(request) {
+        const reply = (await reader.run(request)) as ReaderReply;
+        if (!('refused' in reply)) return reply;
+        const { code, value, field } = reply.refused;
+        throw new ImportRefusal(code, value, field);
+      },
+      async scalePicture(...args) {
+        const reply = (await scaler.run(args)) as ScalerReply;
+        if ('refused' in reply) throw new Refusal(reply.refused);
+        return reply;
+      },
+    },
+    close: () => Promise.all([reader.close(), scaler.close()]),
+  };
+}
