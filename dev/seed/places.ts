@@ -128,6 +128,7 @@ export const madeUpPlaces = (): Place[] =>
         lng: town.lng + scatter(),
         note: VENUES[type].note,
         partner: index % 3 === 0,
+        approximate: false,
       };
     }),
   );

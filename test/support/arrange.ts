@@ -72,6 +72,7 @@ export function arrangeFor(url: string, { stores, clock }: Pick<Parts, 'stores' 
         lng: 6.997,
         note: null,
         partner: false,
+        approximate: false,
         ...fields,
       };
       await stores.places.add([place]);

@@ -7,6 +7,7 @@ export interface KnownPlace extends Position {
   readonly name: string;
   readonly address: string;
   readonly town: string | null;
+  readonly approximate?: boolean;
 }
 export interface LocatedAddress extends Position {
   town: string;
@@ -93,8 +94,11 @@ function traitsOfPlace(place: KnownPlace): Traits {
   return traits;
 }
 
-function findPlace(wanted: Traits, candidates: KnownPlace[]): KnownPlace | undefined {
-  const sharing = (places: KnownPlace[], trait: keyof Traits): KnownPlace[] =>
+function findPlace<Place extends KnownPlace>(
+  wanted: Traits,
+  candidates: Place[],
+): Place | undefined {
+  const sharing = (places: Place[], trait: keyof Traits): Place[] =>
     places.filter((place) => overlap(wanted[trait], traitsOfPlace(place)[trait]));
 
   const atAddress = sharing(candidates, 'streets');
@@ -110,21 +114,17 @@ function findPlace(wanted: Traits, candidates: KnownPlace[]): KnownPlace | undef
   return single(sharing(named, 'localities')) ?? unqualified;
 }
 
-/**
- * Where a free address lies: in the town of its postcode, else of a whole town or locality name,
- * and at one of `places` if that is the single match there. Null rather than a guess.
- */
-export function locateAddress(
+function lookUp<Place extends KnownPlace>(
   address: string,
-  places: Iterable<KnownPlace>,
-): LocatedAddress | null {
+  places: Iterable<Place>,
+): { located: LocatedAddress; place?: Place } | null {
   const reading = readMentions(address);
   const town = townNamed(findTown(reading) ?? '');
   if (!town) return null;
 
   const locality = findLocality(reading, town.name);
   const wanted = traitsOf(reading);
-  const candidates: KnownPlace[] = [];
+  const candidates: Place[] = [];
   for (const place of places) {
     if (place.town !== town.name) continue;
     const { names, streets, postcodes } = traitsOfPlace(place);
@@ -135,5 +135,24 @@ export function locateAddress(
 
   const place = findPlace(wanted, candidates);
   const { lat, lng } = place ?? locality ?? town;
-  return { lat, lng, town: town.name, approximate: !place };
+  const approximate = !place || Boolean(place.approximate);
+  return { located: { lat, lng, town: town.name, approximate }, place };
+}
+
+/**
+ * Where a free address lies: in the town of its postcode, else of a whole town or locality name,
+ * and at one of `places` if that is the single match there. Null rather than a guess.
+ */
+export const locateAddress = (
+  address: string,
+  places: Iterable<KnownPlace>,
+): LocatedAddress | null => lookUp(address, places)?.located ?? null;
+
+/** The one of `places` that an address names, not just one that shares its street or its position. */
+export function placeNamedIn<Place extends KnownPlace>(
+  address: string,
+  places: Iterable<Place>,
+): Place | null {
+  const place = lookUp(address, places)?.place;
+  return place && overlap(readMentions(address).phrases, traitsOfPlace(place).names) ? place : null;
 }

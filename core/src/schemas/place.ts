@@ -12,6 +12,8 @@ export const place = z.object({
   town: z.string().nullable(),
   lat: latitude,
   lng: longitude,
+  /** The position is only the town's or locality's. */
+  approximate: z.boolean(),
   note: z.string().nullable(),
   partner: z.boolean(),
 });

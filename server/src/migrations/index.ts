@@ -11,6 +11,7 @@ import { imports } from './010-imports';
 import { safety } from './011-safety';
 import { curation } from './012-curation';
 import { plainReads } from './013-plain-reads';
+import { discovery } from './018-discovery';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '011-safety': safety,
   '012-curation': curation,
   '013-plain-reads': plainReads,
+  '018-discovery': discovery,
 };

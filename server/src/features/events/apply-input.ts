@@ -37,6 +37,7 @@ export async function applyInput(
     input.placeId === undefined && !input.freeAddress ? before.placeId : (input.placeId ?? null);
   const merged = { ...before, ...input, ...audience(before, input.visibility), placeId };
   const event = { ...merged, ...locate(catalogue.places, merged) };
+  if (input.category) event.categoryInferred = false;
   if (event.recurrence === 'none') event.recurrenceUntil = null;
 
   const errors = scheduleErrors(event);

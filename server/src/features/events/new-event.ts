@@ -9,6 +9,7 @@ export const newEventRow = (
 ): EventRow => ({
   id: randomUUID(),
   category: 'other',
+  categoryInferred: false,
   description: null,
   endAt: null,
   allDay: false,

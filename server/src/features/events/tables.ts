@@ -17,6 +17,8 @@ export interface EventRow extends Schedule, Guarded, Whereabouts {
   id: string;
   title: string;
   category: Category;
+  /** An import guessed the category, and no curator has chosen one since. */
+  categoryInferred: boolean;
   description: string | null;
   allDay: boolean;
   /** On a public copy: the member's event that a curator approved. */

@@ -12,12 +12,13 @@ export const NOWHERE: Whereabouts = {
   approximate: false,
 };
 
-export const atPlace = ({ id, town, lat, lng }: Place): Whereabouts => ({
+export const atPlace = ({ id, town, lat, lng, approximate }: Place): Whereabouts => ({
   ...NOWHERE,
   placeId: id,
   town,
   lat,
   lng,
+  approximate,
 });
 
 /** Coordinates come from the place, else from the address. */

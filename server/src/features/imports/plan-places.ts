@@ -25,7 +25,7 @@ const GROUPS: FieldGroups<PlaceValues> = [
   ['name', ['name']],
   ['type', ['type']],
   ['address', ['address']],
-  ['position', ['lat', 'lng']],
+  ['position', ['lat', 'lng', 'approximate']],
   ['note', ['note']],
   ['partner', ['partner']],
 ];
@@ -38,7 +38,7 @@ const isAt = (row: FilePlace, place: Position & { address: string }): boolean =>
 
 /** What the row leaves open stays as it was. */
 function valuesOf(row: FilePlace, earlier: PlaceValues | undefined): PlaceValues {
-  const { lat, lng } = (row.approximate && earlier) || row;
+  const { lat, lng, approximate } = (row.approximate && earlier) || row;
   const town = townAt({ lat, lng })?.name ?? null;
   return {
     name: row.name,
@@ -47,6 +47,7 @@ function valuesOf(row: FilePlace, earlier: PlaceValues | undefined): PlaceValues
     town,
     lat,
     lng,
+    approximate,
     note: row.note ?? earlier?.note ?? null,
     partner: row.partner ?? earlier?.partner ?? false,
   };

@@ -1,6 +1,6 @@
 /** What curators do with places. */
 import type { Position } from '@debei/core/distance';
-import { townAt } from '@debei/core/region/boundaries';
+import { townNameAt } from '@debei/core/region/boundaries';
 import { isFarFromRegion } from '@debei/core/region/towns';
 import type { NewPlace, Place, PlaceChanges } from '@debei/core/schemas/place';
 import type { Actor, Context } from '../../platform/context';
@@ -12,7 +12,7 @@ import { removePlace, updatePlaces } from './save';
 
 function inItsTown<Located extends Position>(place: Located): Located & Pick<Place, 'town'> {
   if (isFarFromRegion(place)) throw invalidInput({ lat: 'outside_region', lng: 'outside_region' });
-  return { ...place, town: townAt(place)?.name ?? null };
+  return { ...place, town: townNameAt(place) };
 }
 
 async function lockPlace({ stores }: Write, id: string): Promise<Place> {
@@ -28,7 +28,7 @@ export async function createPlace(
   { clientId, ...input }: NewPlace,
 ): Promise<string> {
   const id = idFor('place', curator.id, clientId);
-  const place = inItsTown({ id, note: null, partner: false, ...input });
+  const place = inItsTown({ id, note: null, partner: false, approximate: false, ...input });
   await write(ctx, curator, ({ stores }) => stores.places.add([place]));
   await ctx.catalogue.refresh();
   return id;
@@ -41,8 +41,10 @@ export async function editPlace(
   changes: PlaceChanges,
 ): Promise<void> {
   await write(ctx, curator, async (tx) => {
-    const edited = { ...(await lockPlace(tx, id)), ...changes };
-    const moved = changes.lat !== undefined || changes.lng !== undefined;
+    const place = await lockPlace(tx, id);
+    const edited = { ...place, ...changes };
+    const moved = edited.lat !== place.lat || edited.lng !== place.lng;
+    if (moved) edited.approximate = false;
     await updatePlaces(tx, [moved ? inItsTown(edited) : edited]);
   });
   await ctx.catalogue.refresh();

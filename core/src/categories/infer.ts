@@ -1,0 +1,134 @@
+/** Guesses a category where nobody chose one. Each clue gives points, and a clear leader wins. */
+import { groupBy } from '../collections';
+import { fold } from '../text';
+import { CATEGORIES, type Category, type PlaceType } from '../vocabulary';
+import { SIGNS, USUAL_AT } from './words';
+
+export interface CategoryClues {
+  title: string;
+  /** The publisher's own word for the kind of event, where it is none of ours. */
+  label?: string | null;
+  /** The place's name, else the address as written. */
+  venue?: string | null;
+  venueType?: PlaceType | null;
+  description?: string | null;
+}
+
+/** How many events there are of each category. */
+export type CategoryCounts = Partial<Record<Category, number>>;
+
+export interface OtherEvents {
+  atVenue?: CategoryCounts;
+  ofSource?: CategoryCounts;
+}
+
+const POINTS = {
+  label: { sure: 12, likely: 6 },
+  title: { sure: 8, likely: 3 },
+  description: { sure: 3, likely: 1 },
+  venue: 4,
+  /** These two are shared out among the categories of the other events. */
+  atVenue: 5,
+  ofSource: 3,
+};
+const ENOUGH_POINTS = 2;
+/** A description says at its start what the event is, and goes on to biographies and parking. */
+const DESCRIPTION_START = 400;
+
+const plain = (text: string): string => fold(text).replace(/[^\p{L}\d]+/gu, ' ');
+
+function patternOf(list: string): RegExp {
+  const words = list.split(',').map((word) => {
+    const stem = plain(word).trim();
+    const start = word.trim().startsWith('*') ? '' : '\\b';
+    return start + stem + (word.endsWith('*') ? '' : '(?:e|en|n|s)?\\b');
+  });
+  return new RegExp(words.join('|'), 'g');
+}
+
+const PATTERNS = CATEGORIES.map((category) => {
+  const { sure, likely, venues } = SIGNS[category];
+  return { category, sure: patternOf(sure), likely: patternOf(likely), venues: patternOf(venues) };
+});
+
+/** 1 for one word, and half as much again for each further one. */
+const strength = (text: string, words: RegExp): number =>
+  2 - 2 ** (1 - new Set(text.match(words)).size);
+
+/** One event more is assumed, of no category, so that a single neighbour proves little. */
+const shareOf = (category: Category, counts: CategoryCounts = {}): number =>
+  (counts[category] ?? 0) / Object.values(counts).reduce((sum, count) => sum + count, 1);
+
+type Points = [Category, number][];
+
+function ownPoints(clues: CategoryClues): Points {
+  const venue = plain(clues.venue ?? '');
+  const texts = (['label', 'title', 'description'] as const).map((field) => ({
+    text: plain((clues[field] ?? '').slice(0, DESCRIPTION_START)),
+    worth: POINTS[field],
+  }));
+  const usual = clues.venueType && USUAL_AT[clues.venueType];
+  return PATTERNS.map(({ category, sure, likely, venues }) => [
+    category,
+    texts.reduce(
+      (sum, { text, worth }) =>
+        sum + worth.sure * strength(text, sure) + worth.likely * strength(text, likely),
+      usual === category || venue.match(venues) ? POINTS.venue : 0,
+    ),
+  ]);
+}
+
+/** Undefined without a clear leader. */
+function leaderOf(own: Points, { atVenue, ofSource }: OtherEvents = {}): Category | undefined {
+  const [first, second] = own
+    .map(([category, points]) => ({
+      category,
+      points:
+        points +
+        POINTS.atVenue * shareOf(category, atVenue) +
+        POINTS.ofSource * shareOf(category, ofSource),
+    }))
+    .sort((a, b) => b.points - a.points);
+  const isClear = first && first.points >= ENOUGH_POINTS && first.points !== second?.points;
+  return isClear ? first.category : undefined;
+}
+
+/** "other" when unsure. */
+export const inferCategory = (clues: CategoryClues, others?: OtherEvents): Category =>
+  leaderOf(ownPoints(clues), others) ?? 'other';
+
+export function countCategories(categories: Iterable<Category | undefined>): CategoryCounts {
+  const counts: CategoryCounts = {};
+  for (const category of categories) if (category) counts[category] = (counts[category] ?? 0) + 1;
+  return counts;
+}
+
+/**
+ * The categories of all of one source's events, in their order. One that is given stays. Those
+ * that are given or plain to see speak for the others, at the same venue and in the whole source.
+ * `listedAt` gives the categories of the catalogue's events at an event's venue.
+ */
+export function inferCategories<Event extends CategoryClues & { category?: Category | null }>(
+  events: readonly Event[],
+  listedAt: (event: Event) => readonly Category[] = () => [],
+): Category[] {
+  const read = events.map((event) => {
+    const points = event.category ? [] : ownPoints(event);
+    const venue = plain(event.venue ?? '').trim();
+    return { event, venue, points, alone: event.category ?? leaderOf(points) };
+  });
+  // Twenty showings of one play are one voice.
+  const voices = (all: typeof read): (Category | undefined)[] => [
+    ...new Map(all.map(({ event, alone }) => [event.title, alone])).values(),
+  ];
+  const ofSource = countCategories(voices(read));
+  const atVenues = new Map<string, CategoryCounts>();
+  for (const [venue, here] of groupBy(read, (each) => each.venue)) {
+    if (venue && here[0])
+      atVenues.set(venue, countCategories([...voices(here), ...listedAt(here[0].event)]));
+  }
+  return read.map(
+    ({ event, venue, points }) =>
+      event.category ?? leaderOf(points, { atVenue: atVenues.get(venue), ofSource }) ?? 'other',
+  );
+}
