@@ -9,6 +9,7 @@ import { serveApi } from './platform/http/api';
 import { serveAppLinks } from './platform/http/app-links';
 import { asRefusal, sendRefusal } from './platform/http/errors';
 import { secureTransport } from './platform/http/transport';
+import { admitVisitors } from './platform/http/visitors';
 import { acceptConnections } from './platform/sockets/connections';
 import { createLive, type SocketServer } from './platform/sockets/live';
 import { keepPresence } from './platform/sockets/presence';
@@ -45,6 +46,8 @@ export function buildServer(parts: Parts): {
     return viewer;
   };
 
+  const visitors = admitVisitors(() => catalogue.refresh());
+
   relay?.attach(io);
   acceptConnections(io, ctx, authenticate);
   const presence = keepPresence(io, parts);
@@ -54,9 +57,12 @@ export function buildServer(parts: Parts): {
   );
   app.register(async (root) => {
     await secureTransport(root, settings, webApp);
-    await root.register((api) => serveApi(api, ctx, authenticate), { prefix: '/api' });
+    await root.register((api) => serveApi(api, ctx, authenticate, visitors), { prefix: '/api' });
     serveAppLinks(root, settings);
-    for (const { pages } of features) pages?.(root, ctx);
+    await root.register(async (site) => {
+      site.addHook('onRequest', visitors.meter);
+      for (const { pages } of features) pages?.(site, ctx);
+    });
     await webApp.serve(root);
   });
 

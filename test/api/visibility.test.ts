@@ -3,6 +3,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { describeApi } from '../support/use-server';
 import { WITH_LINK, WITHOUT_LINK, type Probes } from './visibility/probes';
 import { AUDIENCES, ROLES, setScene, type Kind, type Role } from './visibility/scene';
+import { SIGNED_OUT, visit } from './visibility/signed-out';
 
 /** These neither take nor give a member's event, other than the one that the caller creates. */
 const REVEALING_NOTHING = `
@@ -43,15 +44,24 @@ describeApi('who learns of an event', (server) => {
     }
   }
 
+  const servedRoutes = () =>
+    server.routes.flatMap(({ method, url }) =>
+      [method].flat().flatMap((verb) => (verb === 'HEAD' ? [] : `${verb} ${url}`)),
+    );
+
   describe.each(Object.keys(AUDIENCES) as Kind[])('%s', (kind) => {
     it('without its link', () => tryAll(WITHOUT_LINK, kind));
     it('with its link', () => tryAll(WITH_LINK, kind));
+    it('signed out, by every route and page', async () => {
+      const scene = await setScene(server, kind);
+      onTestFinished(scene.strike);
+      for (const route of servedRoutes().filter((name) => name !== 'OPTIONS *'))
+        expect.soft(await visit(scene, route), route).toBe(SIGNED_OUT[route]?.(kind) ?? 401);
+    });
   });
 
   it('knows every route and socket event', () => {
-    const served = server.routes.flatMap(({ method, url }) =>
-      [method].flat().flatMap((verb) => (verb === 'HEAD' ? [] : `${verb} ${url}`)),
-    );
+    const served = servedRoutes();
     for (const { socket } of Object.values(features))
       socket?.(server.ctx)({ on: (name) => served.push(name) });
     const known = [

@@ -67,7 +67,7 @@ test('acceptance 7: the link of a cancelled event is no longer available', async
 
   const late = await open(url, { as: await server.member('Lea') });
   await expect(button(late, 'Discover other events')).toBeVisible();
-  await expect(late.locator('#link-page')).toHaveCount(0);
+  await expect(late.locator('#drawn-page')).toHaveCount(0);
   await expect(shown(late, 'This event is no longer available')).toBeVisible();
   await expectAccessible(late);
   await button(late, 'Discover other events').click();
@@ -94,7 +94,7 @@ test('a link reads without scripts, and never goes blank as the app takes over',
   });
   await page.goto(url);
   await expect(button(page, 'Join')).toBeVisible();
-  await expect(page.locator('#link-page')).toHaveCount(0);
+  await expect(page.locator('#drawn-page')).toHaveCount(0);
   expect(await page.evaluate(() => [...new Set(window.headings)])).toEqual(['Barbecue']);
 });
 

@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 import type { useTakeOver as onPhones } from './useTakeOver';
 
 function removeServerPage(): void {
-  const page = document.getElementById('link-page');
+  const page = document.getElementById('drawn-page');
   if (!page) return;
   page.remove();
   document.title = 'Debei';

@@ -18,7 +18,7 @@ export interface Feature {
   stores?: (db: Db) => Partial<Stores>;
   /** Routes under /api. They need a session unless their `config.access` says otherwise. */
   routes?: (api: Api, ctx: Context) => void | Promise<void>;
-  /** Addresses outside /api. */
+  /** Addresses outside /api. They count among their network's anonymous requests. */
   pages?: (app: FastifyInstance, ctx: Context) => void;
   /** Called once; its result is called for each signed-in socket. */
   socket?: (ctx: Context) => (connection: Connection) => void;

@@ -16,6 +16,7 @@ export function discoverRoutes(api: Api, ctx: Context): void {
   api.get(
     '/events',
     {
+      config: { access: 'catalogue' },
       schema: {
         summary: 'Public events that have not ended and start within 60 days',
         querystring: eventsQuery,
@@ -28,6 +29,7 @@ export function discoverRoutes(api: Api, ctx: Context): void {
   api.get(
     '/events/recommended',
     {
+      config: { access: 'catalogue' },
       schema: {
         summary: 'Public events with a score above 0, by score, start and id',
         querystring: recommendedQuery,
@@ -40,6 +42,7 @@ export function discoverRoutes(api: Api, ctx: Context): void {
   api.get(
     '/events/pins',
     {
+      config: { access: 'catalogue' },
       schema: {
         summary: 'All matching public events, as one pin per position',
         querystring: eventFilters,

@@ -7,7 +7,10 @@ import { calendarFile } from './calendar-file';
 export function calendarFileRoute(api: Api, ctx: Context): void {
   api.get(
     '/events/:id/calendar.ics',
-    { schema: { summary: 'An event with all its dates, as an iCalendar file', params: idParams } },
+    {
+      config: { access: 'catalogue' },
+      schema: { summary: 'An event with all its dates, as an iCalendar file', params: idParams },
+    },
     async ({ viewer, params: { id } }, reply) => {
       const event = await requireEvent(ctx, viewer, id);
       const file = calendarFile(event, {

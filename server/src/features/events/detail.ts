@@ -10,6 +10,7 @@ import type { Day, Instant } from '@debei/core/time';
 import { namesShown } from '@debei/core/visibility';
 import type { Actor, Context, Viewer } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
+import { isVisitor } from '../../platform/visitor';
 import { presentPerson } from '../accounts/people';
 import { mayEdit, openEvent, type Opened } from './access';
 import type { Turnout } from './answers/turnout-stores';
@@ -29,7 +30,7 @@ async function loadCompany(
   offset = 0,
 ) {
   const days = dates.map((occurrence) => answeredDateOf({ event, occurrence }).day);
-  const names = namesShown(event, viewer, sight);
+  const names = isVisitor(viewer) ? 'none' : namesShown(event, viewer, sight);
   const query = {
     viewerId: viewer.id,
     eventId: event.id,
@@ -75,7 +76,7 @@ export async function presentEvent(
   // The reply's schema decides which of the event's columns are sent.
   return Object.assign(card, event, guests, {
     place: ctx.catalogue.places.get(event.placeId ?? '') ?? null,
-    host: host && presentPerson(ctx, host),
+    host: host && !isVisitor(viewer) ? presentPerson(ctx, host) : null,
     groupId: group?.id ?? null,
     group,
     review: event.hostId === viewer.id || sight === 'review' ? event.review : null,

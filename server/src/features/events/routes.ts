@@ -20,6 +20,7 @@ export function eventRoutes(api: Api, ctx: Context): void {
   api.get(
     '/events/:id',
     {
+      config: { access: 'catalogue' },
       schema: {
         summary: 'An event, at one of its dates',
         params,

@@ -61,7 +61,7 @@ export function inviteRoutes(api: Api, ctx: Context): void {
   api.get(
     '/invites/:token',
     {
-      config: { access: 'anyone' },
+      config: { access: 'anyone', metered: true },
       schema: {
         summary: 'Preview a link; 410 once it is gone',
         params: tokenParams,

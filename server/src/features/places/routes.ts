@@ -21,6 +21,7 @@ export function placeRoutes(api: Api, ctx: Context): void {
   api.get(
     '/places',
     {
+      config: { access: 'catalogue' },
       schema: {
         summary: 'Places, nearest first or by name',
         querystring: placesQuery,
@@ -33,6 +34,7 @@ export function placeRoutes(api: Api, ctx: Context): void {
   api.get(
     '/places/pins',
     {
+      config: { access: 'catalogue' },
       schema: {
         summary: 'All matching places, for the map',
         querystring: placeFilters,
@@ -44,13 +46,17 @@ export function placeRoutes(api: Api, ctx: Context): void {
 
   api.get(
     '/places/:id',
-    { schema: { summary: 'A place with its first coming events', params, response } },
+    {
+      config: { access: 'catalogue' },
+      schema: { summary: 'A place with its first coming events', params, response },
+    },
     ({ viewer, params: { id } }) => getPlace(ctx, viewer, id),
   );
 
   api.get(
     '/places/:id/events',
     {
+      config: { access: 'catalogue' },
       schema: {
         summary: 'The coming events at a place that one may see',
         params,

@@ -22,6 +22,7 @@ export function weatherRoutes(api: Api, ctx: WeatherContext): void {
   api.get(
     '/events/:id/weather',
     {
+      config: { access: 'catalogue' },
       schema: {
         summary: 'The forecast for a date of an event',
         params: idParams,
@@ -35,6 +36,7 @@ export function weatherRoutes(api: Api, ctx: WeatherContext): void {
   api.get(
     '/weather/chips',
     {
+      config: { access: 'catalogue' },
       schema: {
         summary: 'The forecasts for a page of events; dates without one are left out',
         querystring: chipsQuery,

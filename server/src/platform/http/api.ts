@@ -18,12 +18,18 @@ import { Refusal } from '../refusal';
 import { sendRefusal } from './errors';
 import { readGeoPosition } from './geo-position';
 import { serializerFor } from './serializer';
+import type { Visitors } from './visitors';
 import * as z from 'zod';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Unset, a route is for any signed-in member. */
-    access?: 'anyone' | 'curator';
+    /**
+     * Unset, a route is for any signed-in member. `catalogue` also takes a request with no token,
+     * whose viewer is a visitor. `anyone` reads no token at all.
+     */
+    access?: 'anyone' | 'catalogue' | 'curator';
+    /** Counts a route for `anyone` among its network's anonymous requests. */
+    metered?: true;
   }
   interface FastifyRequest {
     /** Not set on routes that are open to anyone. */
@@ -39,15 +45,19 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-function guard(api: Api, authenticate: Authenticate): void {
+function guard(api: Api, authenticate: Authenticate, visitors: Visitors): void {
   const writes = localLimiter(RATES.writes);
   api.decorateRequest('viewer');
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const { access } = request.routeOptions.config;
+    const { access, metered } = request.routeOptions.config;
+    if (metered) await visitors.meter(request);
     if (access === 'anyone' || request.is404) return;
-    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    const viewer = await authenticate(token);
+    const { authorization } = request.headers;
+    const viewer =
+      access === 'catalogue' && authorization === undefined
+        ? await visitors.admit(request)
+        : await authenticate(/^Bearer (.+)$/i.exec(authorization ?? '')?.[1] ?? '');
     viewer.origin = readGeoPosition(request.headers['geo-position']) ?? viewer.origin;
     if (access === 'curator' && viewer.role !== 'curator') throw new Refusal('forbidden');
     if (request.method !== 'GET') await spend(writes, viewer.id, 'too_many_writes');
@@ -55,12 +65,22 @@ function guard(api: Api, authenticate: Authenticate): void {
   });
 }
 
+const SECURITY: Partial<Record<string, Record<string, string[]>[]>> = {
+  anyone: [],
+  catalogue: [{}, { session: [] }],
+};
+
 /** Everything under /api. */
-export async function serveApi(api: Api, ctx: Context, authenticate: Authenticate): Promise<void> {
+export async function serveApi(
+  api: Api,
+  ctx: Context,
+  authenticate: Authenticate,
+  visitors: Visitors,
+): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   api.setNotFoundHandler((_request, reply) => sendRefusal(reply, new Refusal('not_found')));
-  guard(api, authenticate);
+  guard(api, authenticate, visitors);
 
   await api.register(swagger, {
     openapi: {
@@ -71,17 +91,19 @@ export async function serveApi(api: Api, ctx: Context, authenticate: Authenticat
     },
     transform: (document) => {
       const { schema, url } = jsonSchemaTransform(document);
-      const open = document.route.config?.access === 'anyone';
+      const security = SECURITY[document.route.config?.access ?? ''];
       return {
         url,
-        schema: { ...schema, tags: url.split('/').slice(2, 3), ...(open && { security: [] }) },
+        schema: { ...schema, tags: url.split('/').slice(2, 3), ...(security && { security }) },
       };
     },
   });
 
   const config = { access: 'anyone' } as const;
-  api.get('/openapi.json', { config, schema: { summary: 'This description' } }, async () =>
-    api.swagger(),
+  api.get(
+    '/openapi.json',
+    { config: { ...config, metered: true }, schema: { summary: 'This description' } },
+    async () => api.swagger(),
   );
   api.get(
     '/health',
