@@ -6,6 +6,9 @@ export const LIMITS = {
   address: 200,
   organiser: 120,
   link: 500,
+  price: 80,
+  pictureCredit: 120,
+  doorsMinutes: 720,
   placeName: 120,
   placeNote: 300,
   groupName: 40,
@@ -37,5 +40,6 @@ export const RATES = {
   signInRequests: { points: 300, seconds: 900 },
   messages: { points: 60, seconds: 10 },
   reports: { points: 10, seconds: 3600 },
+  pictures: { points: 120, seconds: 3600 },
   writes: { points: 300, seconds: 60 },
 } as const;

@@ -17,6 +17,7 @@ import type { MemoryJobs } from './jobs';
 import { MemoryDb } from './memory-db';
 import { memoryModerationStores } from './moderation';
 import { memoryNoticeStores } from './notices';
+import { memoryPictureStores } from './pictures';
 import { memoryPlaceStores } from './places';
 import { memoryPlatformStores } from './platform';
 import { memoryWeatherStores } from './weather';
@@ -39,6 +40,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
     ...memoryImportStores(db),
     ...memoryLinkStores(db),
     ...memoryNoticeStores(db),
+    ...memoryPictureStores(db),
     ...memoryPlaceStores(db),
     ...memoryModerationStores(db),
     ...memoryPlatformStores(db, jobs),

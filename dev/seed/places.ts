@@ -127,6 +127,8 @@ export const madeUpPlaces = (): Place[] =>
         lat: town.lat + scatter(),
         lng: town.lng + scatter(),
         note: VENUES[type].note,
+        website: null,
+        picture: null,
         partner: index % 3 === 0,
         approximate: false,
       };

@@ -11,6 +11,7 @@ import { importsFeature } from './features/imports/feature';
 import { invitationsFeature } from './features/invitations/feature';
 import { moderationFeature } from './features/moderation/feature';
 import { noticesFeature } from './features/notices/feature';
+import { picturesFeature } from './features/pictures/feature';
 import { placesFeature } from './features/places/feature';
 import { privacyFeature } from './features/privacy/feature';
 import { remindersFeature } from './features/reminders/feature';
@@ -30,6 +31,7 @@ export const features: readonly Feature[] = [
   placesFeature,
   chatFeature,
   invitationsFeature,
+  picturesFeature,
   discoverFeature,
   availabilityFeature,
   calendarFeature,

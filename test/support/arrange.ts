@@ -71,6 +71,8 @@ export function arrangeFor(url: string, { stores, clock }: Pick<Parts, 'stores' 
         lat: 49.235,
         lng: 6.997,
         note: null,
+        website: null,
+        picture: null,
         partner: false,
         approximate: false,
         ...fields,

@@ -6,6 +6,7 @@ import { dayOf, plusLocalDays } from '../time';
 import { CATEGORIES, VISIBILITIES } from '../vocabulary';
 import { answer } from './event';
 import { clientId, day, id, instant, optionalText, requiredText, webLink } from './fields';
+import { pictureChoice } from './picture';
 import * as z from 'zod';
 
 const LONGEST_DAYS = { none: 366, weekly: 7 };
@@ -30,6 +31,17 @@ export const eventFields = z.object({
   recommended: z.boolean(),
   organiser: optionalText(LIMITS.organiser),
   link: webLink,
+  picture: pictureChoice,
+  /** `free: true` removes the price, and a price alone ends `free`. */
+  free: z.boolean(),
+  price: optionalText(LIMITS.price),
+  ticketLink: webLink,
+  doorsMinutes: z
+    .int()
+    .min(1)
+    .max(LIMITS.doorsMinutes, `too_many:${LIMITS.doorsMinutes}`)
+    .nullable(),
+  soldOut: z.boolean(),
 });
 
 export const eventChanges = eventFields.partial();

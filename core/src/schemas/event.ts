@@ -1,6 +1,7 @@
 /** Events as the API gives them. */
 import { ANSWERS, CATEGORIES, REVIEW_STATES, VISIBILITIES } from '../vocabulary';
 import { day, id, instant, offsetQuery } from './fields';
+import { picture } from './picture';
 import { place } from './place';
 import { person } from './user';
 import * as z from 'zod';
@@ -23,6 +24,9 @@ export const eventCard = occurrence.extend({
   status: z.enum(['active', 'cancelled']),
   visibility: z.enum(VISIBILITIES),
   recommended: z.boolean(),
+  picture: picture.nullable(),
+  free: z.boolean(),
+  soldOut: z.boolean(),
   placeId: id.nullable(),
   placeName: z.string().nullable(),
   freeAddress: z.string().nullable(),
@@ -58,6 +62,10 @@ export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
   description: z.string().nullable(),
   organiser: z.string().nullable(),
   link: z.string().nullable(),
+  price: z.string().nullable(),
+  ticketLink: z.string().nullable(),
+  /** How long before each start the doors open. */
+  doorsMinutes: z.int().nullable(),
   place: place.nullable(),
   hostId: id.nullable(),
   host: person.nullable(),

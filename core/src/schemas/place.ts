@@ -1,6 +1,16 @@
 import { LIMITS } from '../limits';
 import { PLACE_TYPES } from '../vocabulary';
-import { clientId, id, latitude, longitude, optionalText, pageQuery, requiredText } from './fields';
+import {
+  clientId,
+  id,
+  latitude,
+  longitude,
+  optionalText,
+  pageQuery,
+  requiredText,
+  webLink,
+} from './fields';
+import { picture, pictureChoice } from './picture';
 import { listOf, maxKm, omittable, searchQuery } from './query';
 import * as z from 'zod';
 
@@ -15,6 +25,8 @@ export const place = z.object({
   /** The position is only the town's or locality's. */
   approximate: z.boolean(),
   note: z.string().nullable(),
+  website: z.string().nullable(),
+  picture: picture.nullable(),
   partner: z.boolean(),
 });
 export type Place = z.infer<typeof place>;
@@ -52,11 +64,13 @@ export const placeFields = z.object({
   lat: latitude,
   lng: longitude,
   note: optionalText(LIMITS.placeNote),
+  website: webLink,
+  picture: pictureChoice,
   partner: z.boolean(),
 });
 
 export const newPlace = placeFields
-  .partial({ note: true, partner: true })
+  .partial({ note: true, website: true, picture: true, partner: true })
   .extend({ clientId: clientId.optional() });
 export type NewPlace = z.infer<typeof newPlace>;
 

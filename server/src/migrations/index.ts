@@ -12,6 +12,7 @@ import { safety } from './011-safety';
 import { curation } from './012-curation';
 import { plainReads } from './013-plain-reads';
 import { discovery } from './018-discovery';
+import { pictures } from './019-pictures';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -29,4 +30,5 @@ export const migrations: Record<string, string> = {
   '012-curation': curation,
   '013-plain-reads': plainReads,
   '018-discovery': discovery,
+  '019-pictures': pictures,
 };

@@ -2,6 +2,7 @@ import { scheduleErrors, type EventChanges } from '@debei/core/schemas/event-inp
 import { dayOf, daySpan, lastDayOf } from '@debei/core/time';
 import type { Actor, Context, Stores } from '../../platform/context';
 import { invalidInput, Refusal } from '../../platform/refusal';
+import { chosenPicture } from './chosen-picture';
 import type { EventRow } from './tables';
 import { locate } from './whereabouts';
 
@@ -35,9 +36,12 @@ export async function applyInput(
 
   const placeId =
     input.placeId === undefined && !input.freeAddress ? before.placeId : (input.placeId ?? null);
-  const merged = { ...before, ...input, ...audience(before, input.visibility), placeId };
+  const picture = await chosenPicture(stores, actor, before.picture, input.picture);
+  const merged = { ...before, ...input, picture, ...audience(before, input.visibility), placeId };
   const event = { ...merged, ...locate(catalogue.places, merged) };
   if (input.category) event.categoryInferred = false;
+  event.free = input.free ?? (before.free && !input.price);
+  if (event.free) event.price = null;
   if (event.recurrence === 'none') event.recurrenceUntil = null;
 
   const errors = scheduleErrors(event);

@@ -1,3 +1,4 @@
+import { UNKNOWN_ADMISSION } from '@debei/core/admission';
 import type { Instant } from '@debei/core/time';
 import { randomUUID } from 'node:crypto';
 import type { EventRow } from './tables';
@@ -27,6 +28,8 @@ export const newEventRow = (
   recommended: false,
   organiser: null,
   link: null,
+  picture: null,
+  ...UNKNOWN_ADMISSION,
   chatChannelId: randomUUID(),
   clientKey: null,
   createdAt: now,

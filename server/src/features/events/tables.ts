@@ -1,3 +1,5 @@
+import type { Admission } from '@debei/core/admission';
+import type { Picture } from '@debei/core/schemas/picture';
 import type { Answered } from '@debei/core/answers';
 import type { Schedule } from '@debei/core/recurrence';
 import type { Day, Instant } from '@debei/core/time';
@@ -13,7 +15,7 @@ export interface Whereabouts {
   approximate: boolean;
 }
 
-export interface EventRow extends Schedule, Guarded, Whereabouts {
+export interface EventRow extends Admission, Schedule, Guarded, Whereabouts {
   id: string;
   title: string;
   category: Category;
@@ -29,6 +31,7 @@ export interface EventRow extends Schedule, Guarded, Whereabouts {
   recommended: boolean;
   organiser: string | null;
   link: string | null;
+  picture: Picture | null;
   chatChannelId: string;
   /** Stands for the request that made the event, so that a retry makes no second one. */
   clientKey: string | null;

@@ -78,7 +78,7 @@ export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Pla
     const match = known.get(key)?.find((place) => !matched.has(place.id) && isAt(row, place));
     if (!match) {
       const [id, values] = [randomUUID(), valuesOf(row, undefined)];
-      created.push({ id, ...values });
+      created.push({ id, website: null, picture: null, ...values });
       remembered.push({ id, values });
       return ['created', ...row.remarks];
     }

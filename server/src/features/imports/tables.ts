@@ -17,7 +17,7 @@ export interface ImportedEventRow {
 
 export interface ImportedPlaceRow {
   id: string;
-  values: Omit<Place, 'id'>;
+  values: Omit<Place, 'id' | 'website' | 'picture'>;
 }
 
 /** An upload, kept from its preview until it is applied, by whichever process. */

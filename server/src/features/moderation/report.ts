@@ -12,9 +12,18 @@ export async function fileReport(
   reporter: Actor,
   { target: { kind, id: targetId }, reason, note = null, clientId }: NewReport,
 ): Promise<void> {
-  const { subjectId, text } = await TARGETS[kind].snapshot(ctx, reporter, targetId);
+  const { subjectId, text, picture = null } = await TARGETS[kind].snapshot(ctx, reporter, targetId);
   if (subjectId === reporter.id) throw new Refusal('thats_you');
-  const content = { kind, targetId, reporterId: reporter.id, subjectId, reason, note, text };
+  const content = {
+    kind,
+    targetId,
+    reporterId: reporter.id,
+    subjectId,
+    reason,
+    note,
+    text,
+    picture,
+  };
   await write(ctx, reporter, ({ stores, now }) =>
     stores.reports.add({
       ...content,

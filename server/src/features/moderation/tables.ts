@@ -1,3 +1,4 @@
+import type { Picture } from '@debei/core/schemas/picture';
 import type { Instant } from '@debei/core/time';
 import type { ReportKind, ReportReason } from '@debei/core/vocabulary';
 
@@ -13,6 +14,8 @@ export interface ReportRow {
   note: string | null;
   /** What the target said when it was reported. */
   text: string;
+  /** An event's picture at that time. Its image is kept while the report is open. */
+  picture: Picture | null;
   state: 'open' | 'upheld' | 'dismissed';
   /** Set while it is open, so that the same report sent twice counts once. */
   fingerprint: string | null;

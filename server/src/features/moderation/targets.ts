@@ -17,7 +17,7 @@ interface Target {
     ctx: Context,
     reporter: Actor,
     id: string,
-  ): Promise<Pick<ReportRow, 'subjectId' | 'text'>>;
+  ): Promise<Pick<ReportRow, 'subjectId' | 'text'> & Partial<Pick<ReportRow, 'picture'>>>;
   /** Does nothing if it is gone already. */
   remove(tx: Write, id: string): Promise<void>;
 }
@@ -26,9 +26,19 @@ const event: Target = {
   async snapshot(ctx, reporter, id) {
     const { event } = await openEvent(ctx, reporter, id);
     const [publication] = await ctx.stores.users.rowsIn('publications', 'eventId', id);
-    const texts = [event.title, event.freeAddress, event.description, event.organiser, event.link];
+    const texts = [
+      event.title,
+      event.freeAddress,
+      event.description,
+      event.organiser,
+      event.link,
+      event.price,
+      event.ticketLink,
+      event.picture?.credit,
+    ];
     return {
       subjectId: publication?.authorId ?? event.hostId,
+      picture: event.picture,
       text: texts.filter(Boolean).join('\n'),
     };
   },

@@ -8,6 +8,7 @@ import { invalidInput, Refusal } from '../../platform/refusal';
 import { idFor } from '../../platform/tokens';
 import type { Write } from '../../platform/write';
 import { write } from '../accounts/write';
+import { chosenPicture } from '../events/chosen-picture';
 import { removePlace, updatePlaces } from './save';
 
 function inItsTown<Located extends Position>(place: Located): Located & Pick<Place, 'town'> {
@@ -28,8 +29,18 @@ export async function createPlace(
   { clientId, ...input }: NewPlace,
 ): Promise<string> {
   const id = idFor('place', curator.id, clientId);
-  const place = inItsTown({ id, note: null, partner: false, approximate: false, ...input });
-  await write(ctx, curator, ({ stores }) => stores.places.add([place]));
+  const place = inItsTown({
+    id,
+    note: null,
+    website: null,
+    partner: false,
+    approximate: false,
+    ...input,
+  });
+  await write(ctx, curator, async ({ stores }) => {
+    const picture = await chosenPicture(stores, curator, null, input.picture);
+    await stores.places.add([{ ...place, picture }]);
+  });
   await ctx.catalogue.refresh();
   return id;
 }
@@ -42,7 +53,8 @@ export async function editPlace(
 ): Promise<void> {
   await write(ctx, curator, async (tx) => {
     const place = await lockPlace(tx, id);
-    const edited = { ...place, ...changes };
+    const picture = await chosenPicture(tx.stores, curator, place.picture, changes.picture);
+    const edited = { ...place, ...changes, picture };
     const moved = edited.lat !== place.lat || edited.lng !== place.lng;
     if (moved) edited.approximate = false;
     await updatePlaces(tx, [moved ? inItsTown(edited) : edited]);

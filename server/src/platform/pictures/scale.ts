@@ -1,7 +1,7 @@
 import { LIMITS } from '@debei/core/limits';
 import sharp, { type Metadata } from 'sharp';
 import { Refusal } from '../refusal';
-import type { PictureScaler, Scaled } from './scaler';
+import type { PictureScaler, PictureSize, Scaled } from './scaler';
 
 // Uploads reach only these three decoders, and never that of SVG or TIFF.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -21,19 +21,35 @@ function isTooLarge({ format, width, height, channels, depth, isProgressive }: M
   );
 }
 
+async function scaleTo(
+  upload: Buffer,
+  { format, quality, mostBytes = Infinity, ...size }: PictureSize,
+): Promise<Scaled> {
+  const {
+    data: pixels,
+    info: { width, height, channels },
+  } = await sharp(upload, { autoOrient: true, failOn: 'error' })
+    .resize({ ...size, withoutEnlargement: size.fit === 'inside' })
+    .flatten({ background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  for (let attempt = 0; ; attempt++) {
+    const picture = sharp(pixels, { raw: { width, height, channels } });
+    if (attempt > 1) picture.resize(Math.ceil(width * 0.8 ** (attempt - 1)));
+    if (format === 'raw') picture.ensureAlpha();
+    const { data: image, info } = await picture
+      .toFormat(format, { quality: attempt > 0 ? quality - 20 : quality })
+      .toBuffer({ resolveWithObject: true });
+    if (image.length <= mostBytes) return { image, width: info.width, height: info.height };
+  }
+}
+
 export const scalePicture: PictureScaler = async (upload, sizes) => {
   try {
     if (isTooLarge(await sharp(upload, { limitInputPixels: false }).metadata()))
       throw new Refusal('image_too_large');
     const scaled: Scaled[] = [];
-    for (const { format, quality, ...size } of sizes) {
-      const { data: image, info } = await sharp(upload, { autoOrient: true, failOn: 'error' })
-        .resize({ ...size, withoutEnlargement: size.fit === 'inside' })
-        .flatten({ background: 'white' })
-        .toFormat(format, { quality })
-        .toBuffer({ resolveWithObject: true });
-      scaled.push({ image, width: info.width, height: info.height });
-    }
+    for (const size of sizes) scaled.push(await scaleTo(upload, size));
     return scaled;
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('unreadable_image');

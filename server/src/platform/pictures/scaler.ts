@@ -3,8 +3,11 @@ export interface PictureSize {
   height: number;
   /** `cover` crops to the size. `inside` keeps all of the picture, and never enlarges it. */
   fit: 'cover' | 'inside';
-  format: 'jpeg' | 'webp';
+  /** `raw` gives four bytes for each pixel. */
+  format: 'jpeg' | 'webp' | 'raw';
   quality: number;
+  /** A busy picture loses quality, and then pixels, until it fits. */
+  mostBytes?: number;
 }
 
 export interface Scaled {

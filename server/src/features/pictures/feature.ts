@@ -1,0 +1,18 @@
+import type { Feature } from '../../platform/feature';
+import { pictureStores } from './stores';
+
+export const picturesFeature: Feature = {
+  stores: pictureStores,
+  personalData: {
+    'pictures.uploaderId': {
+      uploadedPictures: async ({ stores }, userId) =>
+        (await stores.users.rowsIn('pictures', 'uploaderId', userId)).map(
+          ({ id, createdAt, screen }) => ({
+            id,
+            createdAt,
+            image: `data:image/jpeg;base64,${screen.toString('base64')}`,
+          }),
+        ),
+    },
+  },
+};
