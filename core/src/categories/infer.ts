@@ -2,7 +2,7 @@
 import { groupBy } from '../collections';
 import { fold } from '../text';
 import { CATEGORIES, type Category, type PlaceType } from '../vocabulary';
-import { SIGNS, USUAL_AT } from './words';
+import { LINE_UP, SIGNS, USUAL_AT } from './words';
 
 export interface CategoryClues {
   title: string;
@@ -25,13 +25,13 @@ export interface OtherEvents {
 const POINTS = {
   label: { sure: 12, likely: 6 },
   title: { sure: 8, likely: 3 },
-  description: { sure: 3, likely: 1 },
+  description: { sure: 3.5, likely: 1.5 },
   venue: 4,
   /** These two are shared out among the categories of the other events. */
-  atVenue: 5,
-  ofSource: 3,
+  atVenue: 7,
+  ofSource: 4,
 };
-const ENOUGH_POINTS = 2;
+const ENOUGH_POINTS = 2.25;
 /** A description says at its start what the event is, and goes on to biographies and parking. */
 const DESCRIPTION_START = 400;
 
@@ -55,9 +55,12 @@ const PATTERNS = CATEGORIES.map((category) => {
 const strength = (text: string, words: RegExp): number =>
   2 - 2 ** (1 - new Set(text.match(words)).size);
 
-/** One event more is assumed, of no category, so that a single neighbour proves little. */
+/**
+ * Squared, so that a mixed programme says next to nothing. One event more is assumed, of no
+ * category, so that a single neighbour proves little.
+ */
 const shareOf = (category: Category, counts: CategoryCounts = {}): number =>
-  (counts[category] ?? 0) / Object.values(counts).reduce((sum, count) => sum + count, 1);
+  ((counts[category] ?? 0) / Object.values(counts).reduce((sum, count) => sum + count, 1)) ** 2;
 
 type Points = [Category, number][];
 
@@ -68,14 +71,14 @@ function ownPoints(clues: CategoryClues): Points {
     worth: POINTS[field],
   }));
   const usual = clues.venueType && USUAL_AT[clues.venueType];
-  return PATTERNS.map(({ category, sure, likely, venues }) => [
-    category,
-    texts.reduce(
-      (sum, { text, worth }) =>
-        sum + worth.sure * strength(text, sure) + worth.likely * strength(text, likely),
-      usual === category || venue.match(venues) ? POINTS.venue : 0,
-    ),
-  ]);
+  const isLineUp = LINE_UP.test(clues.title);
+  return PATTERNS.map(({ category, sure, likely, venues }) => {
+    let points = usual === category || venue.match(venues) ? POINTS.venue : 0;
+    if (isLineUp && category === 'concert') points += POINTS.title.likely;
+    for (const { text, worth } of texts)
+      points += worth.sure * strength(text, sure) + worth.likely * strength(text, likely);
+    return [category, points];
+  });
 }
 
 /** Undefined without a clear leader. */
