@@ -1,5 +1,6 @@
-import type { Schedule } from './recurrence';
-import { dayOf, daysBetween, type Day } from './time';
+import { hasSeveralDates, isPoll, type Schedule } from './recurrence';
+import { dayAfterChange } from './series';
+import { dayOf, type Day } from './time';
 import type { Answer } from './vocabulary';
 
 export interface Answered {
@@ -14,14 +15,24 @@ export type Counts = Record<Answer, number>;
 export const isAttending = (answer: Answer | null | undefined): boolean =>
   answer === 'going' || answer === 'maybe';
 
-/** Each person's answer for one date: a dated answer beats the one for the series. */
+/** Each person's row for one date: a dated answer beats the one for the series. */
+export function rowsOn<Row extends Answered>(
+  answers: readonly Row[],
+  date: Day | null,
+): Map<string, Row> {
+  const byUser = new Map<string, Row>();
+  for (const row of answers) {
+    const { userId, occurrenceDate } = row;
+    if (occurrenceDate === date || (occurrenceDate === null && !byUser.has(userId)))
+      byUser.set(userId, row);
+  }
+  return byUser;
+}
+
+/** Each person's answer for one date. Whoever waits for a place has said going. */
 export function answersOn(answers: readonly Answered[], date: Day): Map<string, Answer> {
   const byUser = new Map<string, Answer>();
-  for (const { userId, occurrenceDate, answer } of answers) {
-    if (occurrenceDate === date || (occurrenceDate === null && !byUser.has(userId))) {
-      byUser.set(userId, answer);
-    }
-  }
+  for (const [userId, { answer }] of rowsOn(answers, date)) byUser.set(userId, answer);
   return byUser;
 }
 
@@ -31,26 +42,29 @@ export function countAnswers(answers: Iterable<Answer>): Counts {
   return counts;
 }
 
-/** Whether a schedule's pattern hits a day, skipped or not and however far ahead. */
-export function fallsOn({ startAt, recurrence, recurrenceUntil }: Schedule, day: Day): boolean {
-  const days = daysBetween(dayOf(startAt), day);
-  if (recurrence === 'none') return days === 0;
-  return days >= 0 && days % 7 === 0 && (!recurrenceUntil || day < recurrenceUntil);
-}
-
-/** The answers that still hold after an event's time or repetition changed. */
+/** The answers that still hold after an event's dates changed. A series' moved by `shift` days. */
 export function carryAnswers<Row extends Answered>(
   answers: readonly Row[],
   before: Schedule,
   after: Schedule & { hostId: string | null },
+  shift = 0,
 ): Row[] {
-  if (before.recurrence === 'none' && after.recurrence === 'weekly') {
-    // A guest who agreed to one evening has not agreed to every week.
-    const occurrenceDate = dayOf(after.startAt);
-    return answers.map((row) => (row.userId === after.hostId ? row : { ...row, occurrenceDate }));
+  if (!hasSeveralDates(before) && hasSeveralDates(after)) {
+    // A guest who agreed to one evening has not agreed to every week, nor to other days.
+    const occurrenceDate = isPoll(after)
+      ? dayAfterChange(before, after, 0, dayOf(before.startAt))
+      : dayOf(after.startAt);
+    return answers.flatMap((row) => {
+      if (row.userId === after.hostId) return row;
+      return occurrenceDate ? { ...row, occurrenceDate } : [];
+    });
   }
-  const kept = answers.filter((row) => !row.occurrenceDate || fallsOn(after, row.occurrenceDate));
-  if (after.recurrence === 'weekly') return kept;
+  const kept = answers.flatMap((row) => {
+    if (!row.occurrenceDate) return row;
+    const occurrenceDate = dayAfterChange(before, after, shift, row.occurrenceDate);
+    return occurrenceDate ? { ...row, occurrenceDate } : [];
+  });
+  if (hasSeveralDates(after)) return kept;
   const dated = new Set(kept.filter((row) => row.occurrenceDate).map((row) => row.userId));
   return kept.flatMap((row) => {
     if (row.occurrenceDate) return { ...row, occurrenceDate: null };

@@ -23,6 +23,8 @@ export const ERRORS = {
   person_blocked: [409, 'Unblock this person first'],
   event_cancelled: [409, 'This event is cancelled'],
   event_over: [409, 'This date is over'],
+  not_enough_places: [409, 'There are not enough places for that many'],
+  already_reminded: [429, 'You can remind guests once a day'],
   only_date: [409, 'This is the only date left; cancel the event instead'],
   chat_closed: [409, 'This chat is closed'],
   request_changed: [409, 'The host has edited this event; please read it again'],

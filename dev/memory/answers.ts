@@ -1,6 +1,7 @@
 import { answersOn, countAnswers, isAttending } from '@debei/core/answers';
 import { distinct } from '@debei/core/collections';
 import { compareText } from '@debei/core/discovery/listing';
+import { newAnswerRow } from '@debei/server/features/events/answers/new-answer';
 import type { answerStores } from '@debei/server/features/events/answers/stores';
 import {
   FRIENDS_SHOWN,
@@ -60,7 +61,14 @@ export function memoryAnswerStores(
 
   return {
     answers: {
-      put: async (rows) => answers.put(rows, 'eventId', 'userId', 'occurrenceDate'),
+      put: async (rows) =>
+        answers.put(rows.map(newAnswerRow), 'eventId', 'userId', 'occurrenceDate'),
+      removeRows: async (rows) =>
+        rows.forEach(({ eventId, userId, occurrenceDate }) =>
+          answers.remove({ eventId, userId, occurrenceDate: [occurrenceDate] }),
+        ),
+      since: async (eventId, from) =>
+        answers.find({ eventId }).filter((row) => (row.occurrenceDate ?? from) >= from),
       remove: async (participant, occurrenceDate) =>
         void answers.remove({ ...participant, occurrenceDate }),
       removeAll: async (people) =>

@@ -73,6 +73,11 @@ export function memoryEventStores(
       put: async (rows) => guests.put(rows, 'eventId', 'userId'),
       remove: async (userId, eventId) => void guests.remove({ userId, eventId }),
       ofEvent: async (eventId) => guests.find({ eventId }),
+      add: async (rows) =>
+        guests.insert(
+          rows.filter(({ eventId, userId }) => guests.find({ eventId, userId }).length === 0),
+        ),
+      ofEvents: async (eventId) => guests.find({ eventId }),
       ofUser: async (userId) => guests.find({ userId }),
     },
   };

@@ -1,6 +1,6 @@
 import { write } from '@debei/server/features/accounts/write';
+import type { NewAnswer } from '@debei/server/features/events/answers/new-answer';
 import { saveAnswers } from '@debei/server/features/events/answers/record';
-import type { AnswerRow } from '@debei/server/features/events/tables';
 import type { Context } from '@debei/server/platform/context';
 import { between, oneOf } from './dice';
 import { LOGINS, madeUpPeople } from './people';
@@ -22,7 +22,7 @@ export async function seedOnce(ctx: Context): Promise<void> {
     const appeal = event.recommended ? 45 : between(0, 25);
     return [cast.mara, cast.lea, cast.samir, ...crowd]
       .filter(() => between(1, 100) <= appeal)
-      .map(({ id }): AnswerRow => ({
+      .map(({ id }): NewAnswer => ({
         eventId: event.id,
         userId: id,
         occurrenceDate: null,

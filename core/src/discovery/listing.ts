@@ -4,7 +4,16 @@ import type { MaybePositioned } from '../distance';
 import { occurrencesIn, type Occurrence, type Schedule } from '../recurrence';
 import type { Scorable } from '../score';
 import { searchText } from '../text';
-import { DAY, effectiveEnd, lastDayOf, msOf, type Day, type Instant, type Span } from '../time';
+import {
+  DAY,
+  dayOf,
+  effectiveEnd,
+  lastDayOf,
+  msOf,
+  type Day,
+  type Instant,
+  type Span,
+} from '../time';
 import { CATEGORIES, type Category } from '../vocabulary';
 
 export interface Listable extends Schedule, Scorable, MaybePositioned {
@@ -63,7 +72,7 @@ const slotOf = (occurrence: Occurrence): Slot => ({
   occurrence,
   start: msOf(occurrence.startAt),
   end: msOf(effectiveEnd(occurrence)),
-  firstDay: dayNumber(occurrence.occurrenceDate),
+  firstDay: dayNumber(dayOf(occurrence.startAt)),
   lastDay: dayNumber(lastDayOf(occurrence)),
 });
 
@@ -77,7 +86,9 @@ export function createLister(span: Span, now: Instant): Lister {
   return <Event extends Listable>(event: Event, placeName?: string) => {
     if (event.status === 'cancelled') return [];
     const { startAt, endAt, recurrence, recurrenceUntil, skippedDates } = event;
-    const schedule = [startAt, endAt, recurrence, recurrenceUntil, ...skippedDates].join();
+    const schedule = event.ownDates?.length
+      ? event.id
+      : [startAt, endAt, recurrence, recurrenceUntil, ...skippedDates].join();
     const slots = ensure(slotsBySchedule, schedule, () =>
       occurrencesIn(event, span, now).map(slotOf),
     );

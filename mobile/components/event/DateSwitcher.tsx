@@ -1,5 +1,4 @@
-import { fallsOn } from '@debei/core/answers';
-import { lastDateOf } from '@debei/core/recurrence';
+import { fallsOn, lastDateOf } from '@debei/core/recurrence';
 import type { EventDetail } from '@debei/core/schemas/event';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';

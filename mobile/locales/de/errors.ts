@@ -26,6 +26,8 @@ export const errors: typeof english = {
     person_blocked: 'Hebe zuerst die Blockierung auf.',
     event_cancelled: 'Dieses Event ist abgesagt.',
     event_over: 'Dieser Termin ist vorbei.',
+    not_enough_places: 'So viele Plätze sind nicht frei.',
+    already_reminded: 'Du kannst einmal am Tag erinnern.',
     only_date: 'Das ist der letzte Termin. Sag stattdessen das Event ab.',
     chat_closed: 'Dieser Chat ist geschlossen.',
     request_changed: 'Das Event wurde gerade geändert. Bitte lies es noch einmal.',

@@ -26,6 +26,8 @@ export const errors = {
     person_blocked: 'Unblock this person first.',
     event_cancelled: 'This event is cancelled.',
     event_over: 'This date is over.',
+    not_enough_places: 'There are not enough places for that many.',
+    already_reminded: 'You can remind guests once a day.',
     only_date: 'This is the only date left. Cancel the event instead.',
     chat_closed: 'This chat is closed.',
     request_changed: 'The host has just edited this event. Please read it again.',

@@ -50,6 +50,7 @@ const overviewOf = (userId: string) => {
   return sql<Overview>`
     select events.id, "chatChannelId", title, category, "allDay", status, visibility, "hostId", review,
       "startAt", "endAt", recurrence, "recurrenceUntil", to_json("skippedDates") as "skippedDates", "cancelledAt",
+      "ownDates", "dateOptions",
       ${tiesJson(userId)} as ties, ${attendsAnyDate(userId)} as attends,
       member."eventId" is not null as joined, coalesce(muted, false) as muted, "joinedAt", "activeAt",
       (select count(*) from (

@@ -1,7 +1,12 @@
 /** Turns a schedule into iCalendar times that every calendar reads as we do. */
 import { TZDate } from '@date-fns/tz';
-import { fallsOn } from '@debei/core/answers';
-import { countDates, occurrencesIn, type Occurrence, type Schedule } from '@debei/core/recurrence';
+import {
+  countDates,
+  fallsOn,
+  occurrencesIn,
+  type Occurrence,
+  type Schedule,
+} from '@debei/core/recurrence';
 import {
   DAY,
   HOUR,

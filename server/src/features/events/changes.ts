@@ -1,10 +1,13 @@
 /** The one way to change stored events, for hosts, curators, imports and account deletion. */
-import { carryAnswers, fallsOn } from '@debei/core/answers';
 import { groupBy } from '@debei/core/collections';
+import { fallsOn } from '@debei/core/recurrence';
+import { weekdayShift } from '@debei/core/series';
 import type { Instant } from '@debei/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { Write } from '../../platform/write';
 import { announceChanges } from './announce';
+import { carryOver } from './answers/carry';
+import { keepAsGuests } from './keep-guests';
 import { audienceOf, markEventsStale, tellAudience } from './live-updates';
 import { timingOf, whereaboutsOf } from './parts';
 import type { AnswerRow, EventRow } from './tables';
@@ -12,9 +15,11 @@ import type { AnswerRow, EventRow } from './tables';
 export interface EventChange {
   before: EventRow;
   after: EventRow;
+  /** By how many days a series' dates moved, where that does not follow from its new start. */
+  shift?: number;
 }
 
-export interface SavedChange extends EventChange {
+export interface SavedChange extends Required<EventChange> {
   /** As they were before the change: those who lost their date must hear of it too. */
   answers: AnswerRow[];
 }
@@ -28,12 +33,19 @@ function follow(copy: EventRow, { before, after }: EventChange): EventRow {
     .reduce((event: EventRow, part) => ({ ...event, ...part(after) }), copy);
 }
 
+/** Whether some who answered may no longer see the event, or be asked about its dates, unless they are guests. */
+const narrowsCircle = ({ before, after }: EventChange): boolean =>
+  (after.confirmEachDate && !before.confirmEachDate) ||
+  (after.visibility !== 'public' &&
+    (before.visibility !== after.visibility || before.groupId !== after.groupId));
+
 /** Sets the fields that follow from others. */
 const settled = (event: EventRow, now: Instant): EventRow => ({
   ...event,
   cancelledAt: event.status === 'cancelled' ? (event.cancelledAt ?? now) : null,
   skippedDates:
     event.recurrence === 'weekly' ? event.skippedDates.filter((day) => fallsOn(event, day)) : [],
+  ownDates: event.recurrence === 'weekly' ? event.ownDates : [],
 });
 
 /** The changes that public copies take over from their originals. */
@@ -64,7 +76,7 @@ export async function saveChanges(
 ): Promise<SavedChange[]> {
   if (wanted.length === 0) return [];
   const { stores, now } = tx;
-  const changes = wanted.map(({ before, after }) => ({ before, after: settled(after, now) }));
+  const changes = wanted.map((change) => ({ ...change, after: settled(change.after, now) }));
   changes.push(...(await changesToCopies(tx, changes)));
 
   // Those who lose sight of an event need to drop it from their screens.
@@ -78,6 +90,11 @@ export async function saveChanges(
   );
   tx.signal((live) => tellAudience(live, formerAudience));
 
+  await keepAsGuests(
+    tx,
+    changes.filter(narrowsCircle).map(({ before }) => before),
+  );
+
   const events = changes.map(({ after }) => after);
   await stores.events.replace(events);
   markEventsStale(tx, events);
@@ -86,19 +103,13 @@ export async function saveChanges(
     await stores.answers.ofEvents(events.map(({ id }) => id)),
     ({ eventId }) => eventId,
   );
-  const saved = changes.map((change) => ({
-    ...change,
-    answers: answersTo.get(change.after.id) ?? [],
+  const saved = changes.map(({ before, after, shift }: EventChange) => ({
+    before,
+    after,
+    shift: shift ?? (before.recurrence === 'weekly' ? weekdayShift(before, after.startAt, now) : 0),
+    answers: answersTo.get(after.id) ?? [],
   }));
-  const carried = saved.flatMap(({ before, after, answers }) => {
-    const kept = carryAnswers(answers, before, after);
-    return isDeepStrictEqual(kept, answers) ? [] : { id: after.id, kept };
-  });
-  if (carried.length > 0)
-    await stores.answers.replace(
-      carried.map(({ id }) => id),
-      carried.flatMap(({ kept }) => kept),
-    );
+  await carryOver(tx, saved);
   return saved;
 }
 

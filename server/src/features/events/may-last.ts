@@ -3,10 +3,10 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 /**
  * Spares the reading of events that were certainly over before `from`. Core decides the rest. Eight
- * days is the longest that a series' last date can run past its bound.
+ * days is the longest that a series' last date can run past its bound, unless it was moved.
  */
 export const mayLastUntil = (
   from: Instant,
-): RawBuilder<SqlBool> => sql`case when recurrence = 'weekly'
-  then coalesce("recurrenceUntil" >= ${from}::timestamptz - interval '9 days', true)
+): RawBuilder<SqlBool> => sql`case when "ownDates" <> '[]' or "dateOptions" <> '[]' then true
+  when recurrence = 'weekly' then coalesce("recurrenceUntil" >= ${from}::timestamptz - interval '9 days', true)
   else coalesce("endAt", "startAt") >= ${from}::timestamptz - interval '1 day' end`;

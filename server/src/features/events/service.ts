@@ -1,7 +1,6 @@
 /** What hosts, and curators for public events, do with an event. */
-import { fallsOn } from '@debei/core/answers';
 import { distinct } from '@debei/core/collections';
-import { comingOccurrences } from '@debei/core/recurrence';
+import { comingOccurrences, fallsOn } from '@debei/core/recurrence';
 import type { EventChanges, NewEvent } from '@debei/core/schemas/event-input';
 import type { Day } from '@debei/core/time';
 import type { Actor, Context } from '../../platform/context';

@@ -1,19 +1,13 @@
 import type { Admission } from '@debei/core/admission';
+import type { OwnDate, Schedule } from '@debei/core/recurrence';
 import type { Picture } from '@debei/core/schemas/picture';
-import type { Answered } from '@debei/core/answers';
-import type { Schedule } from '@debei/core/recurrence';
+import type { Seated } from '@debei/core/seating';
 import type { Day, Instant } from '@debei/core/time';
 import type { Guarded, GuestStatus } from '@debei/core/visibility';
 import type { Category } from '@debei/core/vocabulary';
+import type { Whereabouts } from '@debei/core/whereabouts';
 
-export interface Whereabouts {
-  placeId: string | null;
-  freeAddress: string | null;
-  town: string | null;
-  lat: number | null;
-  lng: number | null;
-  approximate: boolean;
-}
+export type { Whereabouts };
 
 export interface EventRow extends Admission, Schedule, Guarded, Whereabouts {
   id: string;
@@ -23,6 +17,16 @@ export interface EventRow extends Admission, Schedule, Guarded, Whereabouts {
   categoryInferred: boolean;
   description: string | null;
   allDay: boolean;
+  ownDates: OwnDate[];
+  dateOptions: Instant[];
+  /** The places on each date, the host's included. */
+  capacity: number | null;
+  maxCompanions: number;
+  confirmEachDate: boolean;
+  /** The latest date for which guests were asked to confirm. */
+  askedFor: Day | null;
+  /** When the host last reminded those who have not answered. */
+  nudgedAt: Instant | null;
   /** On a public copy: the member's event that a curator approved. */
   originalId: string | null;
   groupId: string | null;
@@ -43,8 +47,9 @@ export interface Participant {
   userId: string;
 }
 
-export interface AnswerRow extends Answered, Participant {
-  updatedAt: Instant;
+export interface AnswerRow extends Seated, Participant {
+  /** The host entered it for them. */
+  byHost: boolean;
 }
 
 export interface GuestRow extends Participant {

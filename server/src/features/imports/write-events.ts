@@ -5,6 +5,7 @@ import type { Day, Instant } from '@debei/core/time';
 import { paced } from '../../platform/paced';
 import type { Write } from '../../platform/write';
 import { announceChanges } from '../events/announce';
+import { newAnswerRow } from '../events/answers/new-answer';
 import { saveAnswers } from '../events/answers/record';
 import { saveChanges, type SavedChange } from '../events/changes';
 import type { EventRow } from '../events/tables';
@@ -30,18 +31,20 @@ export interface EventWrites {
 function carryDate(series: SavedChange, { day, event }: DetachedDate, now: Instant): SavedChange[] {
   const date = occurrenceOn(series.before, day, now);
   if (!date) return [];
-  const answers = [...answersOn(series.answers, day)].map(([userId, answer]) => ({
-    eventId: event.id,
-    userId,
-    occurrenceDate: null,
-    answer,
-    updatedAt: now,
-  }));
+  const answers = [...answersOn(series.answers, day)].map(([userId, answer]) =>
+    newAnswerRow({
+      eventId: event.id,
+      userId,
+      occurrenceDate: null,
+      answer,
+      updatedAt: now,
+    }),
+  );
 
   const { placeId, freeAddress, skippedDates } = series.before;
   series.before = { ...series.before, skippedDates: [...skippedDates, day] };
   const before = { ...event, startAt: date.startAt, endAt: date.endAt, placeId, freeAddress };
-  return [{ before, after: event, answers }];
+  return [{ before, after: event, shift: 0, answers }];
 }
 
 export async function writeEvents(

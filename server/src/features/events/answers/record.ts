@@ -1,44 +1,109 @@
 /** Writes one person's answers, in a write that locked the event. */
-import { isAttending } from '@debei/core/answers';
-import { comingOccurrences, nextOccurrence, occurrenceOn } from '@debei/core/recurrence';
+import { isAttending, rowsOn } from '@debei/core/answers';
+import {
+  comingOccurrences,
+  hasSeveralDates,
+  nextOccurrence,
+  occurrenceOn,
+} from '@debei/core/recurrence';
 import type { AnswerInput } from '@debei/core/schemas/event-input';
 import { effectiveEnd, type Day, type Instant } from '@debei/core/time';
-import { Refusal } from '../../../platform/refusal';
+import { invalidInput, Refusal } from '../../../platform/refusal';
 import type { Write } from '../../../platform/write';
 import { eachOnce } from '../access';
 import { peopleJoined, peopleLeft } from '../hooks';
+import { joinedGuest } from '../keep-guests';
 import type { AnswerRow, EventRow, Participant } from '../tables';
+import { newAnswerRow, type NewAnswer } from './new-answer';
+import { currentAnswers, hasPlaces, refillPlaces, settlePlaces } from './places';
 
 /** The date that an answer is stored under: none for a single event or a whole series. */
 export function answerDate(event: EventRow, day: Day | null | undefined, now: Instant): Day | null {
   const occurrence = day ? occurrenceOn(event, day, now) : nextOccurrence(event, now);
   if (day && !occurrence) throw new Refusal('not_an_occurrence');
   if (!occurrence || effectiveEnd(occurrence) <= now) throw new Refusal('event_over');
-  return day && event.recurrence === 'weekly' ? day : null;
+  return day && hasSeveralDates(event) ? day : null;
 }
 
-export async function saveAnswers(tx: Write, answers: readonly AnswerRow[]): Promise<void> {
+export async function saveAnswers(tx: Write, answers: readonly NewAnswer[]): Promise<void> {
   if (answers.length > 0) await tx.stores.answers.put(answers);
+  await welcome(tx, answers);
+}
+
+async function welcome(tx: Write, answers: readonly NewAnswer[]): Promise<void> {
   const joining = eachOnce(answers.filter(({ answer }) => isAttending(answer)));
   if (joining.length > 0) await tx.raise(peopleJoined, joining);
 }
+
+/** Where guests confirm each date, what they say without naming one is about the next. */
+const dateToConfirm = (event: EventRow, userId: string, now: Instant): Day | null =>
+  event.confirmEachDate && userId !== event.hostId
+    ? (nextOccurrence(event, now)?.occurrenceDate ?? null)
+    : null;
+
+/** Left out, they stay as they were. Those who were allowed once may stay when the host allows fewer. */
+function companionsFor(event: EventRow, { answer, companions }: GivenAnswer, earlier = 0): number {
+  if (answer !== 'going') return 0;
+  if (companions === undefined || companions <= earlier) return companions ?? earlier;
+  if (companions > event.maxCompanions)
+    throw invalidInput({ companions: `too_many:${event.maxCompanions}` });
+  if (companions >= (event.capacity ?? Infinity)) throw new Refusal('not_enough_places');
+  return companions;
+}
+
+/** Only as many as a new answer depends on. */
+async function earlierAnswers(tx: Write, event: EventRow, userId: string): Promise<AnswerRow[]> {
+  if (hasPlaces(event)) return currentAnswers(tx, event);
+  return event.maxCompanions > 0 ? tx.stores.answers.ofEvents([event.id], [userId]) : [];
+}
+
+const without = (
+  answers: readonly AnswerRow[],
+  userId: string,
+  days: readonly (Day | null)[],
+): AnswerRow[] =>
+  answers.filter((row) => row.userId !== userId || !days.includes(row.occurrenceDate));
+
+type GivenAnswer = AnswerInput & Partial<Pick<AnswerRow, 'byHost' | 'companions'>>;
 
 export async function recordAnswer(
   tx: Write,
   event: EventRow,
   userId: string,
-  { answer, occurrenceDate: day, replaceDates }: AnswerInput,
+  input: GivenAnswer,
 ): Promise<void> {
   const { stores, now } = tx;
+  const { answer, replaceDates, byHost = false } = input;
   const participant = { eventId: event.id, userId };
-  const occurrenceDate = answerDate(event, day, now);
-  if (replaceDates && !occurrenceDate) {
-    await stores.answers.remove(
-      participant,
-      comingOccurrences(event, now).map((date) => date.occurrenceDate),
-    );
+  const named = answerDate(event, input.occurrenceDate, now);
+  const occurrenceDate = named ?? (isAttending(answer) ? dateToConfirm(event, userId, now) : null);
+  const replaced: (Day | null)[] = occurrenceDate === named ? [] : [null];
+  if (replaceDates && !occurrenceDate)
+    replaced.push(...comingOccurrences(event, now).map((date) => date.occurrenceDate));
+
+  const before = await earlierAnswers(tx, event, userId);
+  const companions = companionsFor(
+    event,
+    input,
+    rowsOn(before, occurrenceDate).get(userId)?.companions,
+  );
+  const row = newAnswerRow({
+    ...participant,
+    occurrenceDate,
+    answer,
+    companions,
+    byHost,
+    updatedAt: now,
+  });
+  if (hasPlaces(event)) {
+    const wanted = [...without(before, userId, [occurrenceDate, ...replaced]), row];
+    await settlePlaces(tx, [{ event, before, wanted }]);
+  } else {
+    if (replaced.length > 0) await stores.answers.remove(participant, replaced);
+    await stores.answers.put([row]);
   }
-  await saveAnswers(tx, [{ ...participant, occurrenceDate, answer, updatedAt: now }]);
+  if (dateToConfirm(event, userId, now)) await stores.guests.add([joinedGuest(participant, now)]);
+  await welcome(tx, [row]);
 }
 
 export async function eraseAnswer(
@@ -49,7 +114,12 @@ export async function eraseAnswer(
 ): Promise<void> {
   const { answers } = tx.stores;
   const participant = { eventId: event.id, userId };
-  await answers.remove(participant, [answerDate(event, day, tx.now)]);
+  const named = answerDate(event, day, tx.now);
+  const days = [named, named ?? dateToConfirm(event, userId, tx.now)];
+  if (hasPlaces(event)) {
+    const before = await currentAnswers(tx, event);
+    await settlePlaces(tx, [{ event, before, wanted: without(before, userId, days) }]);
+  } else await answers.remove(participant, days);
   if (userId !== event.hostId && (await answers.ofEvents([event.id], [userId])).length === 0)
     await tx.raise(peopleLeft, [participant]);
 }
@@ -61,5 +131,9 @@ export async function dropParticipants(
 ): Promise<void> {
   if (participants.length === 0) return;
   await tx.stores.answers.removeAll(participants);
+  await refillPlaces(
+    tx,
+    participants.map(({ eventId }) => eventId),
+  );
   await tx.raise(peopleLeft, participants);
 }

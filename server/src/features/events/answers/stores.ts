@@ -3,16 +3,27 @@ import type { Day } from '@debei/core/time';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database';
 import { prepared } from '../../../platform/db/prepared';
-import { anyOf, insertRows, onlyRow } from '../../../platform/db/sql';
+import { anyOf, insertRows, onlyRow, rowsOf } from '../../../platform/db/sql';
 import { friendIdsOf } from '../../friends/stores';
 import type { AnswerRow, Participant } from '../tables';
 import { participantsIn } from '../tie-stores';
+import { ANSWER_DEFAULTS, newAnswerRow, type NewAnswer } from './new-answer';
+
+const overwritten = ['answer', 'updatedAt', ...Object.keys(ANSWER_DEFAULTS)].map(
+  (column) => sql`${sql.id(column)} = ${sql.id('excluded', column)}`,
+);
 
 const put = prepared(
   (answers: string) => sql`
     insert into answers select * from json_populate_recordset(null::answers, ${answers})
     on conflict on constraint "answeredOnce"
-    do update set answer = excluded.answer, "updatedAt" = excluded."updatedAt"`,
+    do update set ${sql.join(overwritten)}`,
+);
+
+const since = prepared(
+  (eventId: string, from: Day) => sql<AnswerRow>`
+    select * from answers where "eventId" = ${eventId} and "occurrenceDate" is null
+    union all select * from answers where "eventId" = ${eventId} and "occurrenceDate" >= ${from}`,
 );
 
 interface FriendsAnswers {
@@ -36,8 +47,15 @@ const ofFriends = prepared(
 export const answerStores = (db: Db) => ({
   answers: {
     /** Adds them, or writes over the same people's answers for the same dates. */
-    put: async (answers: readonly AnswerRow[]): Promise<void> =>
-      void (await put(db, JSON.stringify(answers))),
+    put: async (answers: readonly NewAnswer[]): Promise<void> =>
+      void (await put(db, JSON.stringify(answers.map(newAnswerRow)))),
+    async removeRows(answers: readonly AnswerRow[]): Promise<void> {
+      await sql`delete from answers using (${rowsOf('answers', answers)}) gone
+        where (answers."eventId", answers."userId") = (gone."eventId", gone."userId")
+          and answers."occurrenceDate" is not distinct from gone."occurrenceDate"`.execute(db);
+    },
+    /** Those for all dates, and for single dates from a day on. */
+    since: (eventId: string, from: Day): Promise<AnswerRow[]> => since(db, eventId, from),
     /** Null stands for the answer for all dates. */
     async remove(participant: Participant, dates: readonly (Day | null)[]): Promise<void> {
       await db

@@ -1,0 +1,86 @@
+/** Keeps answers, places and invitations in step with an event that changed. */
+import { carryAnswers, isAttending } from '@debei/core/answers';
+import { groupBy } from '@debei/core/collections';
+import { hasSeveralDates, isPoll, nextOccurrence, occurrencesIn } from '@debei/core/recurrence';
+import type { Seating } from '@debei/core/seating';
+import { dayAfterChange } from '@debei/core/series';
+import { plus, type Instant } from '@debei/core/time';
+import { isDeepStrictEqual } from 'node:util';
+import type { Write } from '../../../platform/write';
+import type { SavedChange } from '../changes';
+import type { AnswerRow, EventRow } from '../tables';
+import { answerKey, hasPlaces, seatAnswers, tellMovedUp } from './places';
+
+/** A yes to all dates now holds for those that were, and the next. The host is not asked. */
+function onlyUpToNextDate(
+  event: EventRow,
+  answers: readonly AnswerRow[],
+  now: Instant,
+): AnswerRow[] {
+  const to = plus(nextOccurrence(event, now)?.startAt ?? now, 1);
+  const standing = answers.filter(
+    (row) => !row.occurrenceDate && isAttending(row.answer) && row.userId !== event.hostId,
+  );
+  const rows = new Map(
+    answers.filter((row) => !standing.includes(row)).map((row) => [answerKey(row), row]),
+  );
+  for (const row of standing) {
+    for (const { occurrenceDate } of occurrencesIn(event, { from: row.updatedAt, to }, now)) {
+      const dated = { ...row, occurrenceDate };
+      rows.set(answerKey(dated), { ...(rows.get(answerKey(dated)) ?? dated), inherited: false });
+    }
+  }
+  return [...rows.values()];
+}
+
+function carried({ before, after, shift, answers }: SavedChange, now: Instant): Seating<AnswerRow> {
+  const kept = carryAnswers(answers, before, after, shift).map((row) =>
+    row.inherited && !row.occurrenceDate ? { ...row, inherited: false } : row,
+  );
+  const rows =
+    after.confirmEachDate && !before.confirmEachDate ? onlyUpToNextDate(after, kept, now) : kept;
+  if (!hasPlaces(before) && !hasPlaces(after)) return { rows, movedUp: [], isOverbooked: false };
+  // Votes hold no places. They get them in the order in which they were cast.
+  return seatAnswers(after, isPoll(before) ? [] : kept, rows, now);
+}
+
+/** An invitation to one date follows that date. */
+async function carryInvitations({ stores }: Write, changes: readonly SavedChange[]): Promise<void> {
+  const renamed = changes.filter(
+    ({ before, after, shift }) =>
+      hasSeveralDates(before) && (shift !== 0 || !hasSeveralDates(after)),
+  );
+  if (renamed.length === 0) return;
+  const guestsOf = groupBy(
+    await stores.guests.ofEvents(renamed.map(({ after }) => after.id)),
+    ({ eventId }) => eventId,
+  );
+  await stores.guests.put(
+    renamed.flatMap(({ before, after, shift }) =>
+      (guestsOf.get(after.id) ?? []).flatMap(({ occurrenceDate: day, ...guest }) => {
+        if (!day) return [];
+        return {
+          ...guest,
+          occurrenceDate: hasSeveralDates(after)
+            ? (dayAfterChange(before, after, shift, day) ?? day)
+            : null,
+        };
+      }),
+    ),
+  );
+}
+
+export async function carryOver(tx: Write, changes: readonly SavedChange[]): Promise<void> {
+  const revised = changes.flatMap((change) => {
+    if (change.answers.length === 0) return [];
+    const { rows, movedUp } = carried(change, tx.now);
+    tellMovedUp(tx, change.after, movedUp);
+    return isDeepStrictEqual(rows, change.answers) ? [] : { id: change.after.id, rows };
+  });
+  if (revised.length > 0)
+    await tx.stores.answers.replace(
+      revised.map(({ id }) => id),
+      revised.flatMap(({ rows }) => rows),
+    );
+  await carryInvitations(tx, changes);
+}

@@ -1,0 +1,12 @@
+import type { AnswerRow } from '../tables';
+
+export const ANSWER_DEFAULTS = {
+  companions: 0,
+  queued: null,
+  inherited: false,
+  byHost: false,
+} satisfies Partial<AnswerRow>;
+
+export type NewAnswer = Omit<AnswerRow, keyof typeof ANSWER_DEFAULTS> & Partial<AnswerRow>;
+
+export const newAnswerRow = (fields: NewAnswer): AnswerRow => ({ ...ANSWER_DEFAULTS, ...fields });

@@ -1,0 +1,24 @@
+const events = /* sql */ `
+alter table events
+  add "ownDates" jsonb not null default '[]',
+  add "dateOptions" jsonb not null default '[]',
+  add capacity integer,
+  add "maxCompanions" integer not null default 0,
+  add "confirmEachDate" boolean not null default false,
+  add "askedFor" date,
+  add "nudgedAt" timestamptz;
+`;
+
+/** Places are counted from the index alone, as answers are. */
+const answers = /* sql */ `
+alter table answers
+  add companions smallint not null default 0,
+  add queued integer,
+  add inherited boolean not null default false,
+  add "byHost" boolean not null default false,
+  drop constraint "answeredOnce",
+  add constraint "answeredOnce"
+    unique nulls not distinct ("eventId", "occurrenceDate", "userId") include (answer, companions, queued);
+`;
+
+export const plans = events + answers;
