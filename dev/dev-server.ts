@@ -2,6 +2,7 @@ import { systemClock as clock } from '@debei/server/platform/clock';
 import { CommandError } from '@debei/server/platform/command';
 import type { Storage } from '@debei/server/platform/context';
 import { createLog, type Log } from '@debei/server/platform/log';
+import { createGuardedClient } from '@debei/server/platform/outgoing/guarded-client';
 import { appSettings, readSettings } from '@debei/server/platform/settings';
 import { buildServer } from '@debei/server/server';
 import { startSideProcesses } from '@debei/server/side/processes';
@@ -36,14 +37,17 @@ export async function runDevServer(
     (name) => new URL(import.meta.resolve(`@debei/server/side/${name}`)),
     process.execArgv,
   );
+  const settings = readSettings(appSettings, {
+    PUBLIC_URL: publicUrl,
+    WEATHER_CREDIT: 'Made-up weather',
+    FETCH_ALLOW_HOSTS: process.env.FETCH_ALLOW_HOSTS,
+  });
   const { app, ctx } = buildServer({
     ...side.parts,
     ...storage,
     ...standIns,
-    settings: readSettings(appSettings, {
-      PUBLIC_URL: publicUrl,
-      WEATHER_CREDIT: 'Made-up weather',
-    }),
+    settings,
+    http: createGuardedClient(settings),
     webApp: expoWebApp(dev.DEV_EXPO_PORT),
     clock,
     log,

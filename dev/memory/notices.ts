@@ -8,22 +8,9 @@ export function memoryNoticeStores(
 ): ReturnType<typeof noticeStores> & ReturnType<typeof reminderStores> {
   const events = db.table('events');
   const users = db.table('users');
-  const sessions = db.table('sessions');
-
-  const devices = db.table('devices').references('sessionId', sessions);
   const reminders = db.table('reminders').references('eventId', events).references('userId', users);
 
   return {
-    devices: {
-      async put(device) {
-        if (sessions.find({ id: device.sessionId }).length === 0) return;
-        devices.remove({ token: device.token });
-        devices.remove({ sessionId: device.sessionId });
-        devices.insert([device]);
-      },
-      ofUsers: async (userId) => devices.find({ userId }),
-      remove: async (token) => void devices.remove({ token }),
-    },
     recipients: {
       byIds: async (id) =>
         users.find({ id, deletionRequestedAt: null }).map((user) => ({

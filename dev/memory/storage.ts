@@ -8,6 +8,7 @@ import { memoryCatalogueStores } from './catalogue';
 import { memoryChatStores } from './chat';
 import { memoryChatPushStores } from './chat-pushes';
 import { memoryCurationStores } from './curation';
+import { memoryDeviceStores } from './devices';
 import { memoryEventStores } from './events';
 import { memoryFriendStores } from './friends';
 import { memoryGroupStores } from './groups';
@@ -34,6 +35,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
     ...memoryChatStores(db),
     ...memoryChatPushStores(db),
     ...memoryCurationStores(db),
+    ...memoryDeviceStores(db),
     ...memoryEventStores(db),
     ...memoryFriendStores(db),
     ...memoryGroupStores(db),

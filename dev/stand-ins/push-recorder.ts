@@ -1,4 +1,5 @@
-import { registerTokenIn } from '@debei/server/features/notices/gateway-push';
+import type { DevicePlatform } from '@debei/core/push';
+import { registerTokenIn } from '@debei/server/features/devices/push-sender';
 import type { Storage, Stores } from '@debei/server/platform/context';
 import type { Push, PushSender } from '@debei/server/platform/push/push-sender';
 
@@ -23,6 +24,11 @@ export class PushRecorder implements PushSender {
     this.pushes.push({ ...push, userId, tokens });
     this.onPush?.(push);
     return true;
+  }
+
+  async platformsOf(userId: string): Promise<DevicePlatform[]> {
+    const devices = await this.stores.devices.ofUsers([userId]);
+    return [...new Set(devices.map(({ platform }) => platform))].sort();
   }
 
   to(userId: string): Recorded[] {

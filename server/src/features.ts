@@ -3,6 +3,7 @@ import { availabilityFeature } from './features/availability/feature';
 import { calendarFeature } from './features/calendar/feature';
 import { chatFeature } from './features/chat/feature';
 import { curationFeature } from './features/curation/feature';
+import { devicesFeature } from './features/devices/feature';
 import { discoverFeature } from './features/discover/feature';
 import { eventsFeature } from './features/events/feature';
 import { friendsFeature } from './features/friends/feature';
@@ -22,6 +23,7 @@ import type { Feature } from './platform/feature';
 /** The lowest first. A feature imports only those before it; the lint rule reads this list. */
 export const features: readonly Feature[] = [
   accountsFeature,
+  devicesFeature,
   noticesFeature,
   friendsFeature,
   groupsFeature,

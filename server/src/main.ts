@@ -1,12 +1,14 @@
 import closeWithGrace from 'close-with-grace';
 import { fileURLToPath } from 'node:url';
-import { createGatewayPush } from './features/notices/gateway-push';
+import { ensurePushKeys } from './features/devices/keys';
+import { createPushSender } from './features/devices/push-sender';
 import { createForecastSource } from './features/weather/forecast-source';
 import { systemClock as clock } from './platform/clock';
 import { CommandError, runCommand } from './platform/command';
 import { exportedWebApp } from './platform/http/web-app';
 import { createLog } from './platform/log';
 import { createSmtpMailer } from './platform/mail/smtp-mailer';
+import { createGuardedClient } from './platform/outgoing/guarded-client';
 import { readSettings, serverSettings } from './platform/settings';
 import { openPostgres } from './postgres';
 import { buildServer } from './server';
@@ -18,6 +20,8 @@ await runCommand(async () => {
   const webApp = await exportedWebApp(fileURLToPath(new URL('../../mobile/dist', import.meta.url)));
   const storage = await openPostgres(settings.DATABASE_URL, { log });
   const side = startSideProcesses((name) => new URL(`side/${name}.js`, import.meta.url));
+  const http = createGuardedClient(settings);
+  await ensurePushKeys(storage);
   const { app } = buildServer({
     ...storage,
     settings,
@@ -25,7 +29,8 @@ await runCommand(async () => {
     log,
     webApp,
     mailer: createSmtpMailer(settings),
-    push: createGatewayPush(settings, { ...storage, clock, log }),
+    http,
+    push: createPushSender(settings, { ...storage, http, clock, log }),
     ...side.parts,
     weather: createForecastSource(settings),
   });

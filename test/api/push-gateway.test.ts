@@ -1,5 +1,5 @@
-import { MINUTE, SECOND } from '@debei/core/time';
-import { createGatewayPush } from '@debei/server/features/notices/gateway-push';
+import { MINUTE, plus, SECOND } from '@debei/core/time';
+import { createPushSender } from '@debei/server/features/devices/push-sender';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { chatAmong, say, textsOf } from '../support/chat';
 import { at } from '../support/clock';
@@ -14,7 +14,11 @@ let gateway: Awaited<ReturnType<typeof startPushGateway>>;
 
 function connect(settings = {}, timeoutMs?: number) {
   const { ctx } = server;
-  ctx.push = createGatewayPush({ PUSH_GATEWAY_URL: gateway.url, ...settings }, ctx, timeoutMs);
+  ctx.push = createPushSender(
+    { ...ctx.settings, PUSH_GATEWAY_URL: gateway.url, ...settings },
+    ctx,
+    timeoutMs,
+  );
 }
 const push = ({ id }, fields = {}) => server.ctx.push.send(id, { ...PUSH, ...fields });
 async function wait(ms: number) {
@@ -36,10 +40,11 @@ it('sends each platform its own shape, one token to an id', async () => {
   connect({ IOS_APP_ID: 'TEAM123.org.example.debei' });
   const jonas = await memberWithPhone(server, 'Jonas');
   const android = await secondPhone(server, jonas);
-  expect(await push(jonas)).toBe(true);
+  const expiresAt = plus(server.clock.now(), 10 * MINUTE);
+  expect(await push(jonas, { expiresAt })).toBe(true);
   const some = expect.any(String);
   const text = { title: 'Quiz', message: 'Mara: Hello' };
-  const sent = gateway.requests[0].sort((a, b) => a.platform - b.platform);
+  const sent = gateway.requests.flat().sort((a, b) => a.platform - b.platform);
   expect(sent).toEqual([
     {
       ...text,
@@ -48,6 +53,7 @@ it('sends each platform its own shape, one token to an id', async () => {
       tokens: [jonas.phone],
       topic: 'org.example.debei',
       sound: 'default',
+      expiration: Date.parse(expiresAt) / SECOND,
       collapse_id: some,
       'thread-id': 'c1',
       data: { body: TARGET },
@@ -57,10 +63,23 @@ it('sends each platform its own shape, one token to an id', async () => {
       platform: 2,
       tokens: [android.phone],
       priority: 'high',
+      android: { priority: 'high', ttl: '600s' },
       data: { ...text, tag: some, channelId: 'default', body: JSON.stringify(TARGET) },
     },
   ]);
-  expect(sent[0].notif_id).not.toBe(sent[1].notif_id);
+});
+
+it('does not count what the gateway drops for a platform that is not enabled', async () => {
+  const [jonas, lea] = [await memberWithPhone(server, 'Jonas'), await server.member('Lea')];
+  await secondPhone(server, lea);
+  const platforms = () =>
+    Promise.all([jonas, lea].map(({ id }) => server.ctx.push.platformsOf(id)));
+  gateway.enabled = [1];
+  expect(await Promise.all([push(jonas), push(lea)])).toEqual([true, false]);
+  expect(await platforms()).toEqual([['ios'], []]);
+  gateway.enabled = [1, 2];
+  expect(await push(lea)).toBe(true);
+  expect(await platforms()).toEqual([['ios'], ['android']]);
 });
 
 it('asks nothing for someone with no device', async () => {
@@ -82,7 +101,7 @@ it.each(['🎉', '<', '"'])('keeps the longest texts of %s within 4,096 bytes', 
   }
 });
 
-it.each(['Unregistered', 'Requested entity was not found.'])(
+it.each(['Unregistered', 'NotRegistered', 'ExpiredToken', 'Requested entity was not found.'])(
   'forgets a token on "%s"',
   async (error) => {
     const jonas = await memberWithPhone(server, 'Jonas');
@@ -98,7 +117,7 @@ it('keeps a token after another failure, and fails only if no device was reached
   await expect(push(jonas)).rejects.toThrow('ServiceUnavailable');
   await secondPhone(server, jonas);
   expect(await push(jonas)).toBe(true);
-  expect(gateway.requests[1]).toHaveLength(2);
+  expect(gateway.requests.flat()).toHaveLength(3);
 });
 
 it('gives up on a hanging gateway, and leaves it alone for a while', async () => {

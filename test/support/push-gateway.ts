@@ -13,13 +13,15 @@ export async function startPushGateway() {
     if (gateway.mode === 'hanging') return undefined;
     if (gateway.mode === 'failing') return response.writeHead(500).end();
     const logs = [];
-    for (const notification of notifications) {
+    const served = notifications.filter(({ platform }) => gateway.enabled.includes(platform));
+    for (const notification of served) {
       const { notif_id, tokens, message } = notification;
       const error = gateway.errors.get(tokens[0]);
       if (error) logs.push({ notif_id, type: 'failed-push', token: tokens[0], message, error });
       else gateway.delivered.push({ ...notification, at: performance.now() });
     }
-    const reply = JSON.stringify({ counts: notifications.length, logs, success: 'ok' });
+    const counts = served.length + served.filter(({ topic }) => topic).length;
+    const reply = JSON.stringify({ counts, logs, success: 'ok' });
     return response.end(
       gateway.mode === 'garbled' ? `${notifications[0].message} ${reply}` : reply,
     );
@@ -29,6 +31,8 @@ export async function startPushGateway() {
   const gateway = {
     url: `http://127.0.0.1:${(http.address() as AddressInfo).port}`,
     mode: 'ok' as 'ok' | 'hanging' | 'failing' | 'garbled',
+    /** 1 is iOS and 2 Android. */
+    enabled: [1, 2],
     /** What Apple or Google answer for these tokens. */
     errors: new Map<string, string>(),
     requests: [],

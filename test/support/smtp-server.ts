@@ -5,11 +5,15 @@ import { SMTPServer } from 'smtp-server';
 /** A loopback SMTP server. It accepts each mail once `beforeAccepting` has finished. */
 export async function startSmtpServer({ port = 0, beforeAccepting = async () => {} } = {}) {
   const mails: ParsedMail[] = [];
+  /** The name that each connection gave. */
+  const greetings = new Map<string, string>();
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
-    async onData(stream, _session, done) {
+    closeTimeout: 100,
+    async onData(stream, session, done) {
+      greetings.set(session.id, session.hostNameAppearsAs);
       mails.push(await simpleParser(stream));
       await beforeAccepting();
       done();
@@ -19,6 +23,7 @@ export async function startSmtpServer({ port = 0, beforeAccepting = async () => 
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     mails,
+    greetings,
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

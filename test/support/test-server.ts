@@ -9,6 +9,7 @@ import { noticeJob } from '@debei/server/features/notices/notify';
 import type { Parts, Storage } from '@debei/server/platform/context';
 import type { QueuedJob } from '@debei/server/platform/jobs/jobs';
 import { createLog } from '@debei/server/platform/log';
+import { createGuardedClient } from '@debei/server/platform/outgoing/guarded-client';
 import { scalePicture } from '@debei/server/platform/pictures/scale';
 import { appSettings, readSettings } from '@debei/server/platform/settings';
 import type { Write } from '@debei/server/platform/write';
@@ -77,13 +78,15 @@ export async function startServer(options: ServerOptions = {}) {
     weather: new FixedWeather(),
   };
 
+  const settings = readSettings(appSettings, { PUBLIC_URL: url, ...env });
   const { app, ctx } = buildServer({
     ...storage,
     ...standIns,
     ...(!realJobs && { jobs, transaction: withManualJobs }),
     readImport,
     scalePicture,
-    settings: readSettings(appSettings, { PUBLIC_URL: url, ...env }),
+    settings,
+    http: createGuardedClient(settings),
     webApp: { page: async () => BLANK_PAGE, serve: async () => {} },
     clock,
     log,

@@ -11,6 +11,7 @@ import { imports } from './010-imports';
 import { safety } from './011-safety';
 import { curation } from './012-curation';
 import { plainReads } from './013-plain-reads';
+import { webPush } from './017-web-push';
 import { plans } from './014-plans';
 import { discovery } from './018-discovery';
 import { pictures } from './019-pictures';
@@ -33,4 +34,5 @@ export const migrations: Record<string, string> = {
   '014-plans': plans,
   '018-discovery': discovery,
   '019-pictures': pictures,
+  '017-web-push': webPush,
 };

@@ -10,6 +10,7 @@ import type { JobRunner } from './jobs/jobs';
 import { jobStores } from './jobs/stores';
 import type { Log } from './log';
 import type { Mailer } from './mail/mailer';
+import type { HttpClient } from './outgoing/http-client';
 import type { PictureScaler } from './pictures/scaler';
 import type { PushSender } from './push/push-sender';
 import type { SharedLimiters } from './rate-limit';
@@ -45,6 +46,7 @@ export interface Parts extends Omit<Storage, 'close'> {
   settings: AppSettings;
   mailer: Mailer;
   push: PushSender;
+  http: HttpClient;
   scalePicture: PictureScaler;
   webApp: WebApp;
   clock: Clock;

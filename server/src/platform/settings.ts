@@ -18,8 +18,19 @@ export const databaseSettings = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must be an address like postgres://user@localhost/debei'),
 });
 
+export const fetchSettings = z.object({
+  FETCH_ALLOW_HOSTS: z
+    .string()
+    .toLowerCase()
+    .regex(/^[\w.:[\],\s-]*$/, 'must list hosts like calendar.intern or 10.0.0.7:8080')
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .default([]),
+});
+export type FetchSettings = z.infer<typeof fetchSettings>;
+
 /** What routes and services read. */
 export const appSettings = z.object({
+  ...fetchSettings.shape,
   PUBLIC_URL: baseAddress,
   TRUST_PROXY: z
     .string()

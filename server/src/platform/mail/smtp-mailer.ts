@@ -1,23 +1,44 @@
+import { MINUTE, SECOND } from '@debei/core/time';
+import { isIPv4 } from 'node:net';
 import nodemailer from 'nodemailer';
 import { isLoopback, type ServerSettings } from '../settings';
 import type { Mailer } from './mailer';
 
-const TIMEOUT_MS = 8000;
+const TIMEOUTS = {
+  connectionTimeout: 8 * SECOND,
+  greetingTimeout: 8 * SECOND,
+  // A server may check a mail at length and deliver it although we have hung up.
+  socketTimeout: 5 * MINUTE,
+};
+/** Mail servers allow a sender few connections at once. */
+const POOL = { pool: true, maxConnections: 4, idleTimeout: 5 * SECOND };
+
+/** SMTP greets with a name, or with an address in brackets. */
+function greetingName(publicUrl: string): string {
+  const { hostname } = new URL(publicUrl);
+  return isIPv4(hostname) ? `[${hostname}]` : hostname.replace('[', '[IPv6:');
+}
 
 export function createSmtpMailer({
   SMTP_URL,
   MAIL_FROM,
-}: Pick<ServerSettings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
-  // Given an address, nodemailer reads its other options from that address's query.
-  const url = new URL(SMTP_URL);
-  url.searchParams.set(isLoopback(SMTP_URL) ? 'ignoreTLS' : 'requireTLS', 'true');
-  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    url.searchParams.set(option, String(TIMEOUT_MS));
+  PUBLIC_URL,
+}: Pick<ServerSettings, 'SMTP_URL' | 'MAIL_FROM' | 'PUBLIC_URL'>): Mailer {
+  function transportWith(defaults: Record<string, string | number | boolean>) {
+    // Given an address, nodemailer reads its other options from that address's query.
+    const url = new URL(SMTP_URL);
+    for (const [option, value] of Object.entries(defaults))
+      if (!url.searchParams.has(option)) url.searchParams.set(option, String(value));
+    url.searchParams.set(isLoopback(SMTP_URL) ? 'ignoreTLS' : 'requireTLS', 'true');
+    return nodemailer.createTransport(url.href);
   }
-  const transport = nodemailer.createTransport(url.href);
+  const options = { ...TIMEOUTS, name: greetingName(PUBLIC_URL) };
+  const [direct, pooled] = [transportWith(options), transportWith({ ...options, ...POOL })];
+
   return {
-    async send({ to, ...mail }) {
-      await transport.sendMail({ ...mail, from: MAIL_FROM, to: { name: '', address: to } });
+    async send({ to, urgent, ...mail }) {
+      const addressed = { ...mail, from: MAIL_FROM, to: { name: '', address: to } };
+      await (urgent ? direct : pooled).sendMail(addressed);
     },
   };
 }
