@@ -40,6 +40,6 @@ export const RATES = {
   signInRequests: { points: 300, seconds: 900 },
   messages: { points: 60, seconds: 10 },
   reports: { points: 10, seconds: 3600 },
-  pictures: { points: 120, seconds: 3600 },
+  pictures: { points: 30, seconds: 3600 },
   writes: { points: 300, seconds: 60 },
 } as const;

@@ -7,10 +7,14 @@ export function memoryPictureStores(db: MemoryDb): ReturnType<typeof pictureStor
 
   function usesOf(id: string) {
     const hasIt = ({ picture }: { picture: Picture | null }): boolean => picture?.id === id;
+    const events = db.table('events').find(hasIt);
+    const isPublic =
+      db.table('places').find(hasIt).length > 0 ||
+      events.some(({ visibility }) => visibility === 'public');
     return {
-      events: db.table('events').find(hasIt),
-      places: db.table('places').find(hasIt),
-      reports: db.table('reports').find({ state: 'open' }).filter(hasIt),
+      events,
+      isPublic,
+      isReported: db.table('reports').find({ state: 'open' }).some(hasIt),
     };
   }
 
@@ -19,28 +23,33 @@ export function memoryPictureStores(db: MemoryDb): ReturnType<typeof pictureStor
       add: async (row) => void pictures.insertUnique(row, ['id']),
       async image(id, size) {
         const [picture] = pictures.find({ id });
-        const { events, places, reports } = usesOf(id);
+        const { events, ...flags } = usesOf(id);
         const hidden = events.filter(({ visibility }) => visibility !== 'public');
         return (
           picture && {
             image: picture[size],
-            isPublic: places.length > 0 || hidden.length < events.length,
+            ...flags,
             eventIds: hidden.map((event) => event.id),
-            isReported: reports.length > 0,
+
             draftOf: picture.isDraft ? picture.uploaderId : null,
           }
         );
       },
-      take: async (id, uploaderId) =>
-        pictures
-          .update({ id, uploaderId }, { isDraft: false })
-          .map(({ width, height, placeholder }) => ({ id, width, height, placeholder }))[0],
+      async take(id, actor) {
+        const { events, isPublic } = usesOf(id);
+        const editsIt =
+          (isPublic && actor.role === 'curator') ||
+          events.some(({ hostId }) => hostId === actor.id);
+        return pictures
+          .update({ id, uploaderId: editsIt ? undefined : actor.id }, { isDraft: false })
+          .map(({ width, height, placeholder }) => ({ id, width, height, placeholder }))[0];
+      },
       removeUnused: async (draftsFrom, uploaderId) =>
         void pictures.remove(
           (picture) =>
             (!uploaderId || picture.uploaderId === uploaderId) &&
             (!picture.isDraft || picture.createdAt <= draftsFrom) &&
-            Object.values(usesOf(picture.id)).flat().length === 0,
+            !Object.values(usesOf(picture.id)).flat().some(Boolean),
         ),
     },
   };

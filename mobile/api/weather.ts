@@ -1,8 +1,8 @@
-import type { Page } from '@debei/core/schemas/fields';
 import type {
   EventDate,
   EventForecast,
   EventWeather,
+  Forecasts,
   Headline,
   WeekQuery,
 } from '@debei/core/schemas/weather';
@@ -20,6 +20,7 @@ export const dateKey = ({ eventId, occurrenceDate }: EventDate): string =>
 
 /** `expiresAt` is on this device's clock, so it holds however far that is off. */
 export type Expiring<Forecast> = Forecast & { expiresAt: Instant };
+export type ForecastsReply = Forecasts<Expiring<Headline>>;
 export type WeatherReply = Expiring<EventForecast> | Exclude<EventWeather, EventForecast>;
 
 const expiring = <Forecast extends Headline>(forecast: Forecast): Expiring<Forecast> => ({
@@ -28,24 +29,36 @@ const expiring = <Forecast extends Headline>(forecast: Forecast): Expiring<Forec
 });
 const readOne = (reply: EventWeather): WeatherReply =>
   reply.status === 'ok' ? expiring(reply) : reply;
-const readMany = ({ items }: Page<Headline>): Expiring<Headline>[] => items.map(expiring);
+const readMany = (reply: Forecasts<Headline>): ForecastsReply => ({
+  ...reply,
+  items: reply.items.map(expiring),
+});
+
+/** A tap on Retry is sent along, but answers the same question. */
+type Retriable<Args> = Args & { retry?: true };
+const withoutRetry = <Args>({
+  queryArgs: { retry: _retry, ...args },
+}: {
+  queryArgs: Retriable<Args>;
+}): object => args;
 
 const extraOptions = { quiet: true };
 
 /** Arguments hold the place and time even where the server needs neither: an edit then asks anew. */
 export const weatherApi = api.injectEndpoints({
   endpoints: (build) => ({
-    eventWeather: build.query<WeatherReply, EventDate & Outing>({
-      query: ({ eventId, occurrenceDate }) => ({
+    eventWeather: build.query<WeatherReply, Retriable<EventDate & Outing>>({
+      serializeQueryArgs: withoutRetry,
+      query: ({ eventId, occurrenceDate, retry }) => ({
         url: `/events/${eventId}/weather`,
-        params: { occurrenceDate },
+        params: { occurrenceDate, retry },
       }),
       transformResponse: readOne,
       providesTags: (_reply, _error, { eventId }) => [{ type: 'Weather', id: eventId }],
       extraOptions,
     }),
 
-    weatherChips: build.query<Expiring<Headline>[], ChipRequest[]>({
+    weatherChips: build.query<ForecastsReply, ChipRequest[]>({
       query: (chips) => ({
         url: '/weather/chips',
         params: { dates: chips.map(dateKey).join() },
@@ -55,7 +68,8 @@ export const weatherApi = api.injectEndpoints({
       extraOptions,
     }),
 
-    weatherPreview: build.query<WeatherReply, Outing>({
+    weatherPreview: build.query<WeatherReply, Retriable<Outing>>({
+      serializeQueryArgs: withoutRetry,
       query: ({ endAt, ...outing }) => ({
         url: '/weather/preview',
         params: { ...outing, endAt: endAt ?? undefined },
@@ -65,7 +79,7 @@ export const weatherApi = api.injectEndpoints({
       extraOptions,
     }),
 
-    weatherWeek: build.query<Expiring<Headline>[], WeekQuery>({
+    weatherWeek: build.query<ForecastsReply, WeekQuery>({
       query: (params) => ({ url: '/weather/week', params }),
       transformResponse: readMany,
       providesTags: ['Weather'],

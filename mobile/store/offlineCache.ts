@@ -14,7 +14,7 @@ import { positionChanged } from './position';
 import type { SessionState } from './session';
 
 /** Raise it when a reply's shape changes. */
-export const CACHE_VERSION = 2;
+export const CACHE_VERSION = 3;
 
 export const CACHE_LIMITS = {
   /** In characters of JSON. Android reads no stored value above 2 MB. */

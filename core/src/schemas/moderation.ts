@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import { REPORT_KINDS, REPORT_REASONS } from '../vocabulary';
 import { clientId, id, instant, optionalText } from './fields';
+import { picture } from './picture';
 import { person } from './user';
 import * as z from 'zod';
 
@@ -28,9 +29,16 @@ export const reportCase = reportTarget.extend({
     })
     .nullable(),
   count: z.int(),
-  /** The first ones. `text` is what the target said at the time. */
+  /** The first ones. `text` and `picture` are what the target showed at the time. */
   reports: z.array(
-    z.object({ id, reason, note: z.string().nullable(), text: z.string(), createdAt: instant }),
+    z.object({
+      id,
+      reason,
+      note: z.string().nullable(),
+      text: z.string(),
+      picture: picture.nullable(),
+      createdAt: instant,
+    }),
   ),
 });
 export type ReportCase = z.infer<typeof reportCase>;

@@ -1,7 +1,7 @@
-import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { HINT_KINDS } from '../weather/hint';
-import { day, id, instant, latitude, longitude } from './fields';
+import { day, id, instant, latitude, longitude, pageOf, type Page } from './fields';
+import * as z from 'zod';
 
 const conditions = z.object({
   tempC: z.number(),
@@ -33,11 +33,31 @@ const eventForecast = headline.extend({
 });
 export type EventForecast = z.infer<typeof eventForecast>;
 
+/** `temporary` is worth asking again. `permanent` means that the server has no weather source. */
+const outage = z.enum(['temporary', 'permanent']);
+export type Outage = z.infer<typeof outage>;
+
+/** `outage` is set if a forecast that should be among them is missing. */
+export const forecastsOf = <Item extends z.ZodType>(item: Item) =>
+  pageOf(item).extend({ outage: outage.nullable() });
+export type Forecasts<Item> = Page<Item> & { outage: Outage | null };
+
 export const eventWeather = z.discriminatedUnion('status', [
   eventForecast,
-  z.object({ status: z.enum(['unavailable', 'hidden']) }),
+  z.object({
+    status: z.enum(['unavailable', 'hidden']),
+    outage: z.literal('permanent').optional(),
+  }),
 ]);
 export type EventWeather = z.infer<typeof eventWeather>;
+
+const retry = z
+  .stringbool()
+  .default(false)
+  .describe('Asks the source even if it has just failed for this place');
+
+export const cardQuery = z.object({ occurrenceDate: day.optional(), retry });
+export type CardQuery = z.infer<typeof cardQuery>;
 
 const eventDate = z.object({ eventId: id, occurrenceDate: day });
 export type EventDate = z.infer<typeof eventDate>;
@@ -75,6 +95,7 @@ export const previewQuery = writtenPosition
     startAt: instant,
     endAt: instant.nullable().default(null),
     allDay: z.stringbool().default(false),
+    retry,
   })
   .refine(({ startAt, endAt }) => !endAt || endAt > startAt, {
     path: ['endAt'],

@@ -59,6 +59,10 @@ export function watchedHours(timed: Timed & Start): Instant[] {
   return Array.from({ length }, (_, index) => plus(first, index * HOUR));
 }
 
+/** Every hour that a forecast can be about at `now`. An all-day event's last is 21 hours in. */
+export const forecastHours = (now: Instant): Instant[] =>
+  Array.from({ length: LEAD_TIME / HOUR + 23 }, (_, index) => plus(hourOf(now), index * HOUR));
+
 /** Those of the watched hours that get a tile: the first six, or every second of a whole day. */
 export const shownAmong = <Hour>(watched: readonly Hour[], { allDay }: Start): Hour[] =>
   watched.filter((_, index) => !allDay || index % 2 === 0).slice(0, MOST_SHOWN_HOURS);

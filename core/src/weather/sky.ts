@@ -26,8 +26,9 @@ const SKIES = {
   85: 'snowShowers',
   86: 'heavySnowShowers',
   95: 'thunderstorm',
-  96: 'hailstorm',
-  99: 'hailstorm',
+  // The WMO's table has hail for these two. Open-Meteo gives them without knowing of any.
+  96: 'thunderstorm',
+  99: 'heavyThunderstorm',
 } as const;
 const SKIES_BY_DAY = { ...SKIES, 0: 'sunny', 1: 'mostlySunny' } as const;
 

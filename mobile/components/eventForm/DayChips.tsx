@@ -19,7 +19,7 @@ interface Props {
 export function DayChips({ start, position, onChange }: Props) {
   const { t } = useTranslation();
   const { today, weekday, shortWeekday } = useFormat();
-  const forecastOn = useWeekForecast(position, start);
+  const { forecastOn } = useWeekForecast(position, start);
   const nearNames = [t('common.today'), t('common.tomorrow')];
   return (
     <ChipRow role="group" aria-label={t('eventForm.comingDays')}>

@@ -19,18 +19,29 @@ import { useForecastState, type WeatherQuery } from './useForecastState';
 interface Props {
   query: WeatherQuery;
   outing: Outing;
+  onRetry: () => void;
 }
 
 /** The weather card in each of its states. */
-export function ForecastPanel({ query, outing }: Props) {
+export function ForecastPanel({ query, outing, onRetry }: Props) {
   const { t } = useTranslation();
   const state = useForecastState(query, outing);
   const [expanded, setExpanded] = useState(false);
   if (state.status === 'hidden') return null;
+  if (state.status === 'unavailable' && state.outage === 'permanent') {
+    return (
+      <View role="region" aria-label={t('weather.name')} style={styles.quietLine}>
+        <Icon icon={CloudOff} size={16} color="softInk" />
+        <Text variant="small" color="softInk" style={styles.words}>
+          {t('weather.unavailable')}
+        </Text>
+      </View>
+    );
+  }
   return (
     <Card role="region" aria-label={t('weather.name')}>
       {state.status === 'loading' && <Loading />}
-      {state.status === 'unavailable' && <Unavailable query={query} />}
+      {state.status === 'unavailable' && <Unavailable query={query} onRetry={onRetry} />}
       {state.status === 'ok' && (
         <>
           <ForecastHeadline
@@ -64,7 +75,7 @@ function Loading() {
   );
 }
 
-function Unavailable({ query }: Pick<Props, 'query'>) {
+function Unavailable({ query, onRetry }: Omit<Props, 'outing'>) {
   const { t } = useTranslation();
   const online = useOnline();
   const errorText = useErrorText();
@@ -85,7 +96,7 @@ function Unavailable({ query }: Pick<Props, 'query'>) {
         variant="secondary"
         label={t('common.retry')}
         busy={query.isFetching}
-        onPress={query.refetch}
+        onPress={onRetry}
       />
     </View>
   );
@@ -93,6 +104,12 @@ function Unavailable({ query }: Pick<Props, 'query'>) {
 
 const styles = StyleSheet.create({
   row: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  quietLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
   bars: { flex: 1, gap: space.sm },
   footBar: { marginVertical: 2 },
   failure: {

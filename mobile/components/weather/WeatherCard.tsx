@@ -1,7 +1,7 @@
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { EventDate } from '@debei/core/schemas/weather';
 import { forecastPosition, type Outing } from '@debei/core/weather/coverage';
-import { useEventWeatherQuery } from '@/api/weather';
+import { useEventWeatherQuery, weatherApi } from '@/api/weather';
 import { ForecastPanel } from './ForecastPanel';
 import { useForecastPhase } from './useForecastPhase';
 
@@ -20,5 +20,9 @@ export function WeatherCard({ event }: Props) {
 }
 
 function DateForecast(date: EventDate & Outing) {
-  return <ForecastPanel query={useEventWeatherQuery(date)} outing={date} />;
+  const query = useEventWeatherQuery(date);
+  const ask = weatherApi.usePrefetch('eventWeather', { force: true });
+  return (
+    <ForecastPanel query={query} outing={date} onRetry={() => ask({ ...date, retry: true })} />
+  );
 }

@@ -32,7 +32,7 @@ function Reading({ style, ...event }: Props) {
   // The last reply bridges a change of the list. Matching by place and hour makes that safe.
   const { forecast } = weatherApi.endpoints.weatherChips.useQueryState(request ?? skipToken, {
     selectFromResult: ({ data }) => ({
-      forecast: data?.find(({ eventKey }) => eventKey === key),
+      forecast: data?.items.find(({ eventKey }) => eventKey === key),
     }),
   });
   const hasExpired = useIsPast(forecast?.expiresAt ?? null);

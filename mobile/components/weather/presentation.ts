@@ -47,7 +47,7 @@ const ICONS: Record<Sky, LucideIcon> = {
   snowShowers: CloudSnow,
   heavySnowShowers: Snowflake,
   thunderstorm: CloudLightning,
-  hailstorm: CloudLightning,
+  heavyThunderstorm: CloudLightning,
   unknown: Thermometer,
 };
 

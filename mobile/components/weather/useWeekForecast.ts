@@ -8,17 +8,22 @@ import { useWeatherWeekQuery } from '@/api/weather';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useFreshForecasts } from './useFreshForecasts';
 
-/** What the weather would be if the start were moved to another of the coming days. */
-export function useWeekForecast(
-  position: Position | null,
-  start: Start,
-): (day: Day) => Conditions | undefined {
+interface WeekForecast {
+  /** What the weather would be if the start were moved to another of the coming days. */
+  forecastOn: (day: Day) => Conditions | undefined;
+  /** The server has no weather source, so no forecast will ever come. */
+  isSwitchedOff: boolean;
+}
+
+export function useWeekForecast(position: Position | null, start: Start): WeekForecast {
   const time = useDebounced(timeOf(headlineHour(start)));
-  const forecasts = useFreshForecasts(
-    useWeatherWeekQuery(position ? { ...roundPosition(position), time } : skipToken),
-  );
-  return (day) => {
-    const key = position && snapshotKey(position, atLocal(day, time));
-    return forecasts.find(({ eventKey }) => eventKey === key);
+  const query = useWeatherWeekQuery(position ? { ...roundPosition(position), time } : skipToken);
+  const forecasts = useFreshForecasts(query);
+  return {
+    isSwitchedOff: query.data?.outage === 'permanent',
+    forecastOn(day) {
+      const key = position && snapshotKey(position, atLocal(day, time));
+      return forecasts.find(({ eventKey }) => eventKey === key);
+    },
   };
 }

@@ -55,7 +55,7 @@ export const weather: typeof english = {
     snowShowers: 'Schneeschauer',
     heavySnowShowers: 'Kräftige Schneeschauer',
     thunderstorm: 'Gewitter',
-    hailstorm: 'Gewitter mit Hagel',
+    heavyThunderstorm: 'Schweres Gewitter',
     unknown: 'Vorhersage',
   },
 };

@@ -53,7 +53,7 @@ export const weather = {
     snowShowers: 'Snow showers',
     heavySnowShowers: 'Heavy snow showers',
     thunderstorm: 'Thunderstorm',
-    hailstorm: 'Thunderstorm with hail',
+    heavyThunderstorm: 'Heavy thunderstorm',
     unknown: 'Forecast',
   },
 };

@@ -1,28 +1,13 @@
-import { LIMITS } from '@debei/core/limits';
 import { idParams as params } from '@debei/core/schemas/fields';
 import { user } from '@debei/core/schemas/user';
-import multipart from '@fastify/multipart';
-import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
-import { invalidInput, Refusal } from '../../platform/refusal';
+import { acceptPictures, readPicture } from '../../platform/pictures/upload';
+import { Refusal } from '../../platform/refusal';
 import { setAvatar } from './avatars';
 
-async function readPicture(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = request.isMultipart() && (await request.file({ throwFileSizeLimit: false }));
-    if (!part) throw invalidInput({ file: 'required' });
-    const picture = await part.toBuffer();
-    // The plugin's own error is missed when the limit falls between two chunks.
-    if (part.file.truncated) throw new Refusal('image_too_large');
-    return picture;
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('unreadable_image');
-  }
-}
-
 export async function avatarRoutes(api: Api, ctx: Context): Promise<void> {
-  await api.register(multipart, { limits: { fileSize: LIMITS.avatarBytes, files: 1, fields: 0 } });
+  await acceptPictures(api);
 
   api.put(
     '/me/avatar',

@@ -11,8 +11,8 @@ export async function chosenPicture(
 ): Promise<Picture | null> {
   if (!choice) return choice === null ? null : before;
   const kept = choice.id === before?.id ? before : null;
-  const picture = kept ?? (await stores.pictures.take(choice.id, actor.id));
-  if (!picture) throw invalidInput({ picture: 'invalid' });
+  const picture = kept ?? (await stores.pictures.take(choice.id, actor));
+  if (!picture) throw invalidInput({ picture: 'unknown_picture' });
   return {
     ...picture,
     credit: choice.credit === undefined ? (kept?.credit ?? null) : choice.credit,

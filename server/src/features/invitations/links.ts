@@ -53,7 +53,7 @@ async function findLink(stores: Stores, token: string): Promise<LinkRow> {
   return link;
 }
 
-async function followLink(stores: Stores, token: string, now: Instant): Promise<EventRow> {
+export async function followLink(stores: Stores, token: string, now: Instant): Promise<EventRow> {
   const { eventId, inviterId, revoked, createdAt } = await findLink(stores, token);
   const [event] = await stores.ties.withEvents(inviterId, [eventId]);
   // A link opens no door that has closed for the person who shared it.

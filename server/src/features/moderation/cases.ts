@@ -57,7 +57,14 @@ export async function listCases(ctx: Context, wanted: PageQuery): Promise<Page<R
         count: reports.length,
         reports: reports
           .slice(0, REPORTS_SHOWN)
-          .map(({ id, reason, note, text, createdAt }) => ({ id, reason, note, text, createdAt })),
+          .map(({ id, reason, note, text, picture, createdAt }) => ({
+            id,
+            reason,
+            note,
+            text,
+            picture,
+            createdAt,
+          })),
       };
     }),
     nextCursor,

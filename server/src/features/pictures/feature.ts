@@ -1,8 +1,13 @@
 import type { Feature } from '../../platform/feature';
+import { removePicturesOfAccount, removeUnusedPictures } from './removal';
+import { pictureRoutes } from './routes';
 import { pictureStores } from './stores';
 
 export const picturesFeature: Feature = {
   stores: pictureStores,
+  routes: pictureRoutes,
+  jobs: [removeUnusedPictures],
+  reactions: [removePicturesOfAccount],
   personalData: {
     'pictures.uploaderId': {
       uploadedPictures: async ({ stores }, userId) =>

@@ -2,6 +2,7 @@ import type { PictureSizeName } from '@debei/core/pictures';
 import type { Picture } from '@debei/core/schemas/picture';
 import type { Instant } from '@debei/core/time';
 import { sql } from 'kysely';
+import type { Actor } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
 import type { PictureRow } from './tables';
@@ -22,6 +23,8 @@ export interface ShownImage {
 const showing = (table: 'events' | 'places' | 'reports') =>
   sql`from ${sql.table(table)} where picture is not null and picture->>'id' = pictures.id::text`;
 
+const isPublic = sql`(exists(select ${showing('events')} and visibility = 'public')
+  or exists(select ${showing('places')}))`;
 const isReported = sql`exists(select ${showing('reports')} and state = 'open')`;
 const isUnused = sql<boolean>`not exists(select ${showing('events')})
   and not exists(select ${showing('places')}) and not ${isReported}`;
@@ -29,8 +32,7 @@ const isUnused = sql<boolean>`not exists(select ${showing('events')})
 const image = prepared(
   (id: string, size: PictureSizeName) => sql<ShownImage>`
     select case ${size}::text when 'row' then "row" when 'tile' then tile else screen end as image,
-      exists(select ${showing('events')} and visibility = 'public')
-        or exists(select ${showing('places')}) as "isPublic",
+      ${isPublic} as "isPublic",
       to_json(array(select id ${showing('events')} and visibility <> 'public')) as "eventIds",
       ${isReported} as "isReported", case when "isDraft" then "uploaderId" end as "draftOf"
     from pictures where id = ${id}`,
@@ -48,13 +50,16 @@ export const pictureStores = (db: Db) => ({
     },
     image: async (id: string, size: PictureSizeName): Promise<ShownImage | undefined> =>
       (await image(db, id, size))[0],
-    /** Ends its time as a draft. Gives nothing for someone else's upload. */
-    take: (id: string, uploaderId: string): Promise<Omit<Picture, 'credit'> | undefined> =>
+    /** Ends its time as a draft. It must be the actor's upload, or on something that is theirs to edit. */
+    take: (id: string, actor: Actor): Promise<Omit<Picture, 'credit'> | undefined> =>
       db
         .updateTable('pictures')
         .set({ isDraft: false })
         .where('id', '=', id)
-        .where('uploaderId', '=', uploaderId)
+        .where(
+          sql<boolean>`("uploaderId" = ${actor.id} or (${actor.role === 'curator'} and ${isPublic})
+            or exists(select ${showing('events')} and "hostId" = ${actor.id}))`,
+        )
         .returning(['id', 'width', 'height', 'placeholder'])
         .executeTakeFirst(),
     /** Spares the drafts that were made after `draftsFrom`. */

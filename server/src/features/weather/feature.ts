@@ -9,7 +9,8 @@ import type { WeatherSource } from './weather-source';
 
 declare module '../../platform/context' {
   interface Parts {
-    weather: WeatherSource;
+    /** Null where the operator has connected none. */
+    weather: WeatherSource | null;
   }
 }
 

@@ -1,6 +1,8 @@
 /** Speaks the protocol of the self-hostable Open-Meteo server. */
+import { ensure } from '@debei/core/collections';
 import type { Position } from '@debei/core/distance';
 import { HOUR, SECOND } from '@debei/core/time';
+import { isWet } from '@debei/core/weather/sky';
 import { placeKey, roundPosition } from '@debei/core/weather/snapshot';
 import pLimit from 'p-limit';
 import type { ServerSettings } from '../../platform/settings';
@@ -9,6 +11,8 @@ import { MissingHour, WEATHER_TIMEOUT, type Forecast, type WeatherSource } from 
 import * as z from 'zod';
 
 export const MOST_CONCURRENT_REQUESTS = 8;
+/** A forecast server that has to load a place's data first takes longer than anyone waits. */
+const DOWNLOAD_TIMEOUT = 15 * SECOND;
 /** Days count from midnight, so seven of them end before an event that is 168 hours away. */
 const FORECAST_DAYS = 9;
 
@@ -34,22 +38,29 @@ async function download(address: string, signal: AbortSignal): Promise<HourlySer
   return forecastReply.parse(reply).hourly;
 }
 
+/** A slot's code tells of the clouds at its moment, but of the rain in the hour before it. */
+function codeBetween(atStart: number | null, atEnd: number | null): number | null {
+  const rainsMeanwhile = atEnd !== null && isWet(atEnd);
+  return rainsMeanwhile || atStart === null || isWet(atStart) ? atEnd : atStart;
+}
+
 function readHour(hourly: HourlySeries, date: Date): Forecast {
   const hour = Math.floor(date.getTime() / HOUR) * HOUR;
-  const slotAt = (ms: number): number => hourly.time.indexOf(ms / SECOND);
-  const tempC = hourly.temperature_2m[slotAt(hour)] ?? null;
-  const code = hourly.weather_code[slotAt(hour)] ?? null;
+  const start = hourly.time.indexOf(hour / SECOND);
+  const end = hourly.time.indexOf((hour + HOUR) / SECOND);
+  const tempC = hourly.temperature_2m[start] ?? null;
+  const code = codeBetween(hourly.weather_code[start] ?? null, hourly.weather_code[end] ?? null);
   if (tempC === null || code === null)
     throw new MissingHour(`The forecast lacks a temperature or code for ${date.toISOString()}`);
   // A slot holds the probability for the hour before it.
-  const chance = hourly.precipitation_probability?.[slotAt(hour + HOUR)] ?? null;
+  const chance = hourly.precipitation_probability?.[end] ?? null;
   return { tempC, code, precipProb: chance === null ? null : Math.round(chance) };
 }
 
 export function createForecastSource({
   WEATHER_URL,
-}: Pick<ServerSettings, 'WEATHER_URL'>): WeatherSource {
-  if (!WEATHER_URL) return { get: () => Promise.reject(new Error('WEATHER_URL is not set')) };
+}: Pick<ServerSettings, 'WEATHER_URL'>): WeatherSource | null {
+  if (!WEATHER_URL) return null;
   const limit = pLimit(MOST_CONCURRENT_REQUESTS);
   const inFlight = new Map<string, Promise<HourlySeries>>();
 
@@ -59,17 +70,24 @@ export function createForecastSource({
       '&hourly=temperature_2m,precipitation_probability,weather_code' +
       `&timeformat=unixtime&forecast_days=${FORECAST_DAYS}`;
     // The time runs while the request waits its turn. Those ahead of it run out earlier.
-    return limit(download, url, AbortSignal.timeout(WEATHER_TIMEOUT));
+    return limit(download, url, AbortSignal.timeout(DOWNLOAD_TIMEOUT));
+  }
+
+  /** One reply holds all hours of a place. A request that seems to hang is joined no longer. */
+  function sharedRequest(position: Position): Promise<HourlySeries> {
+    const key = placeKey(position);
+    return ensure(inFlight, key, () => {
+      const release = (): void => void (inFlight.get(key) === hourly && inFlight.delete(key));
+      const timer = setTimeout(release, WEATHER_TIMEOUT);
+      const hourly = request(position).finally(() => {
+        clearTimeout(timer);
+        release();
+      });
+      return hourly;
+    });
   }
 
   return {
-    async get(lat, lng, date) {
-      const position = roundPosition({ lat, lng });
-      const key = placeKey(position);
-      // One reply holds all hours of a place.
-      const hourly = inFlight.get(key) ?? request(position).finally(() => inFlight.delete(key));
-      inFlight.set(key, hourly);
-      return readHour(await hourly, date);
-    },
+    get: async (lat, lng, date) => readHour(await sharedRequest(roundPosition({ lat, lng })), date),
   };
 }

@@ -1,6 +1,7 @@
 import type {
   EventForecast,
   EventWeather,
+  Forecasts,
   Headline,
   WeatherHour,
 } from '@debei/core/schemas/weather';
@@ -29,9 +30,10 @@ function creditFrom(settings: AppSettings): EventForecast['credit'] {
 }
 
 /** The one hour that a chip shows. If it must be fetched, the card's other hours come along. */
-export async function headlineFor(ctx: WeatherContext, outing: Outing): Promise<Headline | null> {
-  const { snapshots, clock } = ctx;
-  if (!isInForecastWindow(outing, clock.now())) return null;
+async function headlineFor(
+  { snapshots, clock }: WeatherContext,
+  outing: Outing,
+): Promise<Headline | null> {
   const at = headlineHour(outing);
   const stored = await snapshots.stored(outing, at);
   const [snapshot] = stored
@@ -45,9 +47,26 @@ export async function headlineFor(ctx: WeatherContext, outing: Outing): Promise<
   };
 }
 
+/** Leaves out those that have no forecast, and says whether any of them should have had one. */
+export async function headlinesFor<Wanted extends Outing, Item>(
+  ctx: WeatherContext,
+  outings: readonly Wanted[],
+  present: (headline: Headline, outing: Wanted) => Item,
+): Promise<Forecasts<Item>> {
+  if (!ctx.weather) return { items: [], nextCursor: null, outage: 'permanent' };
+  const now = ctx.clock.now();
+  const due = outings.filter((outing) => isInForecastWindow(outing, now));
+  const headlines = await Promise.all(due.map((outing) => headlineFor(ctx, outing)));
+  const items = due.flatMap((outing, index) =>
+    headlines[index] ? [present(headlines[index], outing)] : [],
+  );
+  return { items, nextCursor: null, outage: items.length < due.length ? 'temporary' : null };
+}
+
 /** The headline's hour decides whether there is a forecast. Other hours that lack one are left out. */
 export async function forecastFor(ctx: WeatherContext, outing: Outing): Promise<EventWeather> {
   if (!isInForecastWindow(outing, ctx.clock.now())) return { status: 'hidden' };
+  if (!ctx.weather) return { status: 'unavailable', outage: 'permanent' };
 
   const watched = watchedHours(outing);
   const lookUps = watched.map(async (at) => {

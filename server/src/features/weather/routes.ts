@@ -1,23 +1,39 @@
-import { dateQuery } from '@debei/core/schemas/event';
-import { idParams, pageOf } from '@debei/core/schemas/fields';
+import { idParams } from '@debei/core/schemas/fields';
 import {
+  cardQuery,
   chipForecast,
   chipsQuery,
   eventWeather,
+  forecastsOf,
   headline,
   previewQuery,
   weekQuery,
 } from '@debei/core/schemas/weather';
+import type { FastifyRequest } from 'fastify';
 import type { Api } from '../../platform/http/api';
+import { networkOf } from '../../platform/http/network';
 import { spend } from '../../platform/rate-limit';
+import { isVisitor } from '../../platform/visitor';
 import type { WeatherContext } from './forecast';
-import { getEventWeather, listChips, previewWeather, previewWeek } from './service';
+import { previewWeather, previewWeek, type Charge } from './previews';
+import { getEventWeather, listChips } from './service';
 
-/** Any position can be previewed, so each preview may cost a request to the forecast server. */
+/** Of previews for a place that is not cached, and of retries: each costs the source a request. */
 export const PREVIEW_RATE = { points: 30, seconds: 60 };
 
 export function weatherRoutes(api: Api, ctx: WeatherContext): void {
   const previews = ctx.limiters('weather-previews', PREVIEW_RATE);
+
+  /** At most once for each request. Visitors count by their network. */
+  function chargeFor({ viewer, ip }: FastifyRequest): Charge {
+    let spent: Promise<void> | undefined;
+    return () =>
+      (spent ??= spend(
+        previews,
+        isVisitor(viewer) ? networkOf(ip) : viewer.id,
+        'too_many_previews',
+      ));
+  }
 
   api.get(
     '/events/:id/weather',
@@ -26,11 +42,12 @@ export function weatherRoutes(api: Api, ctx: WeatherContext): void {
       schema: {
         summary: 'The forecast for a date of an event',
         params: idParams,
-        querystring: dateQuery,
+        querystring: cardQuery,
         response: { 200: eventWeather },
       },
     },
-    ({ viewer, params, query }) => getEventWeather(ctx, viewer, params.id, query.occurrenceDate),
+    (request) =>
+      getEventWeather(ctx, request.viewer, request.params.id, request.query, chargeFor(request)),
   );
 
   api.get(
@@ -40,13 +57,10 @@ export function weatherRoutes(api: Api, ctx: WeatherContext): void {
       schema: {
         summary: 'The forecasts for a page of events; dates without one are left out',
         querystring: chipsQuery,
-        response: { 200: pageOf(chipForecast) },
+        response: { 200: forecastsOf(chipForecast) },
       },
     },
-    async ({ viewer, query }) => ({
-      items: await listChips(ctx, viewer, query.dates),
-      nextCursor: null,
-    }),
+    ({ viewer, query }) => listChips(ctx, viewer, query.dates),
   );
 
   api.get(
@@ -58,10 +72,7 @@ export function weatherRoutes(api: Api, ctx: WeatherContext): void {
         response: { 200: eventWeather },
       },
     },
-    async ({ viewer, query }) => {
-      await spend(previews, viewer.id, 'too_many_previews');
-      return previewWeather(ctx, query);
-    },
+    (request) => previewWeather(ctx, request.query, chargeFor(request)),
   );
 
   api.get(
@@ -70,12 +81,9 @@ export function weatherRoutes(api: Api, ctx: WeatherContext): void {
       schema: {
         summary: 'The forecasts for a place at one time of day, today and on the next six days',
         querystring: weekQuery,
-        response: { 200: pageOf(headline) },
+        response: { 200: forecastsOf(headline) },
       },
     },
-    async ({ viewer, query }) => {
-      await spend(previews, viewer.id, 'too_many_previews');
-      return { items: await previewWeek(ctx, query), nextCursor: null };
-    },
+    (request) => previewWeek(ctx, request.query, chargeFor(request)),
   );
 }

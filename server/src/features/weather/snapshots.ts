@@ -12,7 +12,7 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../platform/context';
 import { write } from '../accounts/write';
 import type { WeatherSnapshot } from './tables';
-import { MissingHour, WEATHER_TIMEOUT } from './weather-source';
+import { MissingHour, WEATHER_TIMEOUT, type WeatherSource } from './weather-source';
 
 const MOST_RESTING = 10_000;
 
@@ -39,7 +39,8 @@ export class Snapshots {
   });
   private readonly writes = new DataLoader(
     async (rows: readonly WeatherSnapshot[]) => {
-      await write(this.ctx, null, ({ stores }) => stores.weatherSnapshots.put(rows));
+      const eachOnce = [...new Map(rows.map((row) => [row.eventKey, row])).values()];
+      await write(this.ctx, null, ({ stores }) => stores.weatherSnapshots.put(eachOnce));
       return rows;
     },
     { cache: false },
@@ -53,10 +54,7 @@ export class Snapshots {
     // Shared from the read to the write, so nobody misses a row that is just being written.
     const lookUp =
       this.underWay.get(key) ??
-      this.reads
-        .load(key)
-        .then((stored) => stored ?? this.renew(key, position, hour))
-        .finally(() => this.underWay.delete(key));
+      this.readOrFetch(position, hour).finally(() => this.underWay.delete(key));
     this.underWay.set(key, lookUp);
     return lookUp;
   }
@@ -64,6 +62,35 @@ export class Snapshots {
   /** Never asks the source. */
   stored(position: Position, hour: Instant): Promise<WeatherSnapshot | undefined> {
     return this.reads.load(snapshotKey(position, hour));
+  }
+
+  /** Whether getting these hours would cost a request to the source. */
+  async wouldAsk(position: Position, hours: readonly Instant[]): Promise<boolean> {
+    const awake = hours.filter((hour) => this.mayAsk(position, hour));
+    return !(await Promise.all(awake.map((hour) => this.stored(position, hour)))).every(Boolean);
+  }
+
+  /** Asks the source for these hours together, and gives those that came in time. */
+  async fetch(position: Position, hours: readonly Instant[]): Promise<WeatherSnapshot[]> {
+    const { weather } = this.ctx;
+    try {
+      return weather ? await inTime(this.download(weather, position, hours)) : [];
+    } catch (error) {
+      this.rest(placeKey(position), error);
+      return [];
+    }
+  }
+
+  /** Lets the next look-up for these hours reach the source, although it has just failed. */
+  endRest(position: Position, hours: readonly Instant[]): void {
+    this.restingUntil.delete(placeKey(position));
+    for (const hour of hours) this.restingUntil.delete(snapshotKey(position, hour));
+  }
+
+  private async readOrFetch(position: Position, hour: Instant): Promise<WeatherSnapshot | null> {
+    const stored = await this.stored(position, hour);
+    if (stored || !this.mayAsk(position, hour)) return stored ?? null;
+    return (await this.fetch(position, [hour]))[0] ?? null;
   }
 
   private async readFresh(keys: readonly string[]): Promise<(WeatherSnapshot | undefined)[]> {
@@ -75,26 +102,34 @@ export class Snapshots {
     return keys.map((key) => fresh.get(key));
   }
 
-  private async renew(
-    eventKey: string,
+  /** Goes on after its caller has given up, so that a slow source's reply serves the next one. */
+  private async download(
+    source: WeatherSource,
     position: Position,
-    hour: Instant,
-  ): Promise<WeatherSnapshot | null> {
-    const { weather, clock } = this.ctx;
-    const place = placeKey(position);
-    if (this.isResting(place) || this.isResting(eventKey)) return null;
-
-    const fetchedAt = clock.now();
+    hours: readonly Instant[],
+  ): Promise<WeatherSnapshot[]> {
+    const fetchedAt = this.ctx.clock.now();
     const { lat, lng } = roundPosition(position);
-    const forecast = await inTime(weather.get(lat, lng, new Date(hour))).catch((error: unknown) =>
-      this.rest(error instanceof MissingHour ? eventKey : place, error),
-    );
-    return forecast ? this.writes.load({ ...forecast, eventKey, fetchedAt }) : null;
+    const snapshots = hours.map(async (hour) => {
+      const forecast = await source.get(lat, lng, new Date(hour)).catch((error: unknown) => {
+        if (!(error instanceof MissingHour)) throw error;
+        this.rest(snapshotKey(position, hour), error);
+      });
+      return forecast
+        ? this.writes.load({ ...forecast, eventKey: snapshotKey(position, hour), fetchedAt })
+        : [];
+    });
+    const stored = (await Promise.all(snapshots)).flat();
+    this.endRest(position, []);
+    return stored;
   }
 
-  private isResting(key: string): boolean {
-    const until = this.restingUntil.get(key);
-    return until !== undefined && this.ctx.clock.now() < until;
+  private mayAsk(position: Position, hour: Instant): boolean {
+    const isOver = (key: string): boolean =>
+      (this.restingUntil.get(key) ?? '') <= this.ctx.clock.now();
+    return (
+      this.ctx.weather !== null && isOver(placeKey(position)) && isOver(snapshotKey(position, hour))
+    );
   }
 
   private rest(key: string, err: unknown): void {

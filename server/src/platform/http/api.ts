@@ -28,8 +28,8 @@ declare module 'fastify' {
      * whose viewer is a visitor. `anyone` reads no token at all.
      */
     access?: 'anyone' | 'catalogue' | 'curator';
-    /** Counts a route for `anyone` among its network's anonymous requests. */
-    metered?: true;
+    /** Whether a request with no session counts against its network. Unset, only a visitor's does. */
+    metered?: boolean;
   }
   interface FastifyRequest {
     /** Not set on routes that are open to anyone. */

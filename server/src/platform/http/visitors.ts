@@ -16,8 +16,10 @@ export function admitVisitors(prepare: () => Promise<void>): {
   return {
     meter,
     async admit(request) {
-      await meter(request);
-      await prepare();
+      if (request.routeOptions.config.metered !== false) {
+        await meter(request);
+        await prepare();
+      }
       return newVisitor();
     },
   };
