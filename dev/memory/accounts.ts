@@ -45,6 +45,9 @@ export function memoryAccountStores(
             sessionId,
             tokenHash,
             catalogueVersion: catalogueVersion(db),
+            blocks: db
+              .table('blocks')
+              .find((block) => [block.blockerId, block.blockedId].includes(userId)),
           })),
         ),
       idsOfUsers: async (userId) => sessions.find({ userId }).map(({ id }) => id),

@@ -29,8 +29,8 @@ export function memoryCatalogueStores(db: MemoryDb): ReturnType<typeof catalogue
       }),
       prune: async () => {},
       ids: async () => distinct(changes.find().map(({ id }) => id)),
-      events: async (id) => db.table('events').find({ id, visibility: 'public' }),
-      eventsAround: async () => db.table('events').find({ visibility: 'public' }),
+      events: async (id) => db.table('events').find({ id, visibility: 'public', paused: false }),
+      eventsAround: async () => db.table('events').find({ visibility: 'public', paused: false }),
       places: async (id) => db.table('places').find({ id }),
     },
   };

@@ -3,7 +3,7 @@ import type { guestStores } from '@debei/server/features/events/guest-stores';
 import type { eventStores } from '@debei/server/features/events/stores';
 import type { EventRow } from '@debei/server/features/events/tables';
 import type { tieStores } from '@debei/server/features/events/tie-stores';
-import { blockedIn, friendIdsIn } from './friends';
+import { friendIdsIn, hiddenIn } from './friends';
 import { groupsIn } from './groups';
 import type { MemoryDb } from './memory-db';
 
@@ -12,7 +12,7 @@ export function tiesIn(db: MemoryDb, { id, hostId, groupId }: EventRow, userId: 
     guest: db.table('guests').find({ eventId: id, userId })[0]?.status ?? null,
     friendOfHost: friendIdsIn(db, userId).includes(hostId ?? ''),
     inGroup: groupsIn(db, userId).some((group) => group.id === groupId),
-    blockedByHost: blockedIn(db, hostId ?? '').includes(userId),
+    blocked: hiddenIn(db, userId).includes(hostId ?? ''),
   };
 }
 
@@ -22,7 +22,7 @@ export function memoryEventStores(
   const users = db.table('users');
   const events = db
     .table('events')
-    .references('originalId', db.table('events'), 'set null')
+    .references('leadsToId', db.table('events'), 'set null')
     .references('hostId', users, 'set null')
     .references('groupId', db.table('groups'), 'set null');
   const guests = db
@@ -45,6 +45,7 @@ export function memoryEventStores(
       byKey: async (column, values) => events.find({ [column]: values }),
       answeredBy: async (userId) =>
         events.find({ id: answers.find({ userId }).map(({ eventId }) => eventId) }),
+      successorOf: async () => undefined,
       lock: async (id) => events.find({ id }),
       lockByChannel: async (chatChannelId) => events.find({ chatChannelId }),
     },
@@ -57,6 +58,10 @@ export function memoryEventStores(
             .find({ id: pair.eventId })
             .map((event) => ({ ...pair, ties: tiesIn(db, event, pair.userId) })),
         ),
+      knowsHost: async ({ eventId, userId }, hostId) =>
+        guests
+          .find({ eventId, userId })
+          .some(({ early, inviterId }) => early || inviterId === hostId),
       online: async (id) =>
         events.find({ id }).flatMap((event) =>
           db

@@ -15,6 +15,14 @@ export const blockedIn = (db: MemoryDb, blockerId: string): string[] =>
     .find({ blockerId })
     .map(({ blockedId }) => blockedId);
 
+export const hiddenIn = (db: MemoryDb, userId: string): string[] => [
+  ...blockedIn(db, userId),
+  ...db
+    .table('blocks')
+    .find({ blockedId: userId })
+    .map(({ blockerId }) => blockerId),
+];
+
 export function memoryFriendStores(db: MemoryDb): ReturnType<typeof friendStores> {
   const users = db.table('users');
   const friendships = db

@@ -21,7 +21,6 @@ const sketch = fc.record({
   visibility: fc.constantFrom(...VISIBILITIES),
   status: fc.constantFrom('active', 'active', 'cancelled'),
   hosts: fc.boolean(),
-  copied: fc.boolean(),
   invited: fc.boolean(),
   usual: fc.option(fc.constantFrom(...ANSWERS), { freq: 2 }),
   second: fc.option(fc.constantFrom(...ANSWERS), { freq: 2 }),
@@ -40,15 +39,9 @@ function worldOf(sketches) {
       endAt: each.hours && plus(startAt, each.hours * HOUR),
       recurrenceUntil: null,
       skippedDates: [],
-      originalId: null,
       hostId: isPublic ? null : each.hosts ? 'me' : 'friend',
     };
     world.events.push(event);
-    if (each.copied && !isPublic) {
-      const copy = { ...event, id: `copy${index}`, originalId: id };
-      world.events.unshift({ ...copy, visibility: 'public', hostId: null });
-      world.invitations.push({ eventId: copy.id, occurrenceDate: null });
-    }
     const mine = { eventId: id, userId: 'me', occurrenceDate: null };
     if (each.invited) world.invitations.push(mine);
     if (each.usual) world.answers.push({ ...mine, answer: each.usual });
@@ -68,7 +61,7 @@ test('each date shows once, as own before friends’ before public', () => {
       expect(found.size).toBe(entries.length);
       expect(entries.map(({ source }) => source)).not.toContain('public');
 
-      for (const event of world.events.filter(({ originalId }) => !originalId)) {
+      for (const event of world.events) {
         const answers = world.answers.filter(({ eventId }) => eventId === event.id);
         for (const occurrence of occurrencesIn(event, daySpan('2027-03-01', '2027-05-01'), NOW)) {
           const key = keyOf({ event, occurrence });
@@ -84,7 +77,7 @@ test('each date shows once, as own before friends’ before public', () => {
           else expect(source).toBe(event.hostId || event.invited ? 'friends' : undefined);
         }
       }
-      expect([...found.keys()], 'copies, and dates that do not exist').toEqual([]);
+      expect([...found.keys()], 'dates that do not exist').toEqual([]);
     }),
   );
 });

@@ -9,7 +9,6 @@ import type { DayRange, Source } from './days';
 
 interface Mergeable extends Schedule {
   id: string;
-  originalId: string | null;
   hostId: string | null;
   visibility: Visibility;
   status: 'active' | 'cancelled';
@@ -29,14 +28,6 @@ export interface Entry<Event> {
   myAnswer: Answer | null;
 }
 
-/** For each event's id, the event to show: itself, or its original where that is among them too. */
-export function preferOriginals<Event extends Mergeable>(
-  visible: readonly Event[],
-): Map<string, Event> {
-  const events = new Map<string | null, Event>(visible.map((event) => [event.id, event]));
-  return new Map(visible.map((event) => [event.id, events.get(event.originalId) ?? event]));
-}
-
 /**
  * Each date once, by start: as own before friends'. A public date is listed only if the member
  * answered it or is invited to it; the others are counted and paged by day.
@@ -47,24 +38,21 @@ export function mergeDates<Event extends Mergeable>(
   range: DayRange,
   now: Instant,
 ): Entry<Event>[] {
-  const shown = preferOriginals(visible);
-  const shownId = ({ eventId }: { eventId: string }): string | undefined => shown.get(eventId)?.id;
   const answersTo = groupBy(answers, ({ eventId }) => eventId);
-  const answersWithCopy = groupBy(answers, shownId);
-  const invitationsTo = groupBy(invitations, shownId);
+  const invitationsTo = groupBy(invitations, ({ eventId }) => eventId);
   const span = daySpan(range.from, range.to);
 
   function entriesOf(event: Event): Entry<Event>[] {
-    const answers = answersTo.get(event.id) ?? answersWithCopy.get(event.id) ?? [];
+    const answers = answersTo.get(event.id) ?? [];
     const isHost = event.hostId === userId;
     const attendsSome = answers.some(({ answer }) => isAttending(answer));
     const isInvitedOn = (day: Day): boolean =>
       (invitationsTo.get(event.id) ?? []).some((each) => (each.occurrenceDate ?? day) === day);
 
     function sourceOn(day: Day, answer: Answer | null): Source | null {
+      if (event.status === 'cancelled' && !answer) return null;
       // A week off from a series that one attends stays among one's own plans.
       if (isHost || (answer && attendsSome)) return 'own';
-      if (event.status === 'cancelled' && !answer) return null;
       if (event.visibility !== 'public' || isInvitedOn(day)) return 'friends';
       // A declined public date must not vanish with the public ones when those are switched off.
       return answer ? 'own' : null;
@@ -80,7 +68,7 @@ export function mergeDates<Event extends Mergeable>(
     });
   }
 
-  return [...new Set(shown.values())]
+  return visible
     .flatMap(entriesOf)
     .sort(
       (a, b) =>

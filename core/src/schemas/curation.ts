@@ -1,4 +1,5 @@
 /** The curator's desk. */
+import { LIMITS } from '../limits';
 import { CURATION_FILTERS } from '../vocabulary';
 import { eventDetail } from './event';
 import { id, pageQuery, requiredText } from './fields';
@@ -16,7 +17,7 @@ export type CurationQuery = z.infer<typeof curationQuery>;
 export const waiting = z.object({ requests: z.int(), reports: z.int() });
 export type Waiting = z.infer<typeof waiting>;
 
-/** A member's event that asks to be published, with all that its public copy would say. */
+/** A member's event that asks to be published, with all that strangers would read. */
 export const publicRequest = eventDetail
   .pick({
     id: true,
@@ -32,8 +33,15 @@ export const publicRequest = eventDetail
     placeName: true,
     freeAddress: true,
     town: true,
+    picture: true,
+    price: true,
+    ticketLink: true,
+    showHost: true,
+    wasPublic: true,
   })
   .extend({
+    /** Those of single dates of a series. */
+    otherAddresses: z.array(z.string()),
     host: person,
     /** Changes whenever the host edits any of this. */
     revision: z.string(),
@@ -44,5 +52,12 @@ export type PublicRequest = z.infer<typeof publicRequest>;
 export const verdict = z.object({ revision: requiredText(64) });
 export type Verdict = z.infer<typeof verdict>;
 
+export const refusalToPublish = verdict.extend({
+  /** For the host to read. */
+  reason: requiredText(LIMITS.reportNote).optional(),
+});
+export type RefusalToPublish = z.infer<typeof refusalToPublish>;
+
+/** The id of the public event, which is the request's own. */
 export const approval = z.object({ copyId: id });
 export type Approval = z.infer<typeof approval>;

@@ -23,7 +23,14 @@ export const eventFields = z.object({
   placeId: id.nullable(),
   freeAddress: optionalText(LIMITS.address),
   visibility: z.enum([...VISIBILITIES, 'public-request']),
+  /** Whether strangers see the host's name once a curator has approved the event. */
+  showHost: z.boolean(),
   groupId: id.nullable(),
+  /** Invites the group's members, present and future. */
+  wholeGroup: z.boolean(),
+  /** The public event that this one meets ahead of, and its date. */
+  leadsToId: id.nullable(),
+  leadsToDate: day.nullable(),
   recurrence: z.enum(['none', 'weekly']),
   recurrenceUntil: day.nullable(),
   /** Adds to those already invited. */

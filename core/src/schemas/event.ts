@@ -74,6 +74,17 @@ export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
   group: z.object({ id, name: z.string(), color: z.string() }).nullable(),
   /** Where a request to publish stands, for its host and curators. */
   review: z.enum(REVIEW_STATES).nullable(),
+  /** Why a curator declined it, for the host. */
+  reviewReason: z.string().nullable(),
+  /** A member's event that a curator has approved, now or earlier. */
+  wasPublic: z.boolean(),
+  /** Without it, strangers get no `host` or `hostId` of such an event. */
+  showHost: z.boolean(),
+  /** The group's members, present and future, are invited. */
+  wholeGroup: z.boolean(),
+  /** The public event that this one meets ahead of, and its date. */
+  leadsToId: id.nullable(),
+  leadsToDate: day.nullable(),
   recurrenceUntil: day.nullable(),
   skippedDates: z.array(day),
   chatChannelId: id,

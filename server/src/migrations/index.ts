@@ -11,8 +11,9 @@ import { imports } from './010-imports';
 import { safety } from './011-safety';
 import { curation } from './012-curation';
 import { plainReads } from './013-plain-reads';
-import { webPush } from './017-web-push';
 import { plans } from './014-plans';
+import { openMeetups } from './015-open-meetups';
+import { webPush } from './017-web-push';
 import { discovery } from './018-discovery';
 import { pictures } from './019-pictures';
 
@@ -32,7 +33,8 @@ export const migrations: Record<string, string> = {
   '012-curation': curation,
   '013-plain-reads': plainReads,
   '014-plans': plans,
+  '015-open-meetups': openMeetups,
+  '017-web-push': webPush,
   '018-discovery': discovery,
   '019-pictures': pictures,
-  '017-web-push': webPush,
 };

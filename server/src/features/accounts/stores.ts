@@ -2,6 +2,7 @@ import { distinct } from '@debei/core/collections';
 import type { Instant } from '@debei/core/time';
 import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
+import type { Viewer } from '../../platform/context';
 import type { Database, Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
 import { anyOf, eachOf, insertRows, type Operand } from '../../platform/db/sql';
@@ -20,13 +21,15 @@ type ViewerRow = Pick<
   tokenHash: string;
   sessionId: string;
   catalogueVersion: number;
+  blocks: Viewer['blocks'];
 };
 
 const viewers = prepared(
   (tokenHashes: readonly string[]) => sql<ViewerRow>`
     select "tokenHash", sessions.id as "sessionId", users.id, role, to_json(interests) as interests,
       personalise, "locationMode", "homeLat", "homeLng",
-      (select version from catalogue) as "catalogueVersion"
+      (select version from catalogue) as "catalogueVersion",
+      (select json_agg(blocks) from blocks where users.id in ("blockerId", "blockedId")) as blocks
     from ${eachOf(tokenHashes, 'text')} "tokenHash"
     join sessions using ("tokenHash") join users on users.id = "userId"`,
 );

@@ -20,7 +20,7 @@ export async function findSession(
   const { id, role, interests, personalise, sessionId, locationMode, homeLat, homeLng } = session;
   const origin = locationMode === 'off' ? null : positionOf({ lat: homeLat, lng: homeLng });
   return {
-    viewer: { id, role, interests, personalise, sessionId, origin },
+    viewer: { id, role, interests, personalise, sessionId, origin, blocks: session.blocks },
     catalogueVersion: session.catalogueVersion,
   };
 }

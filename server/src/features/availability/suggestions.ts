@@ -19,13 +19,11 @@ export async function suggestFor(
   const rest = free && restOf(free, clock.now());
   if (!rest) return [];
 
-  const ranked = await suggestEvents(ctx, viewer, {
+  const cards = await suggestEvents(ctx, viewer, {
     span: withoutEdges(rest),
     categories: free.mood ? MOOD_CATEGORIES[free.mood] : undefined,
-    limit: 2 * SUGGESTIONS,
+    limit: SUGGESTIONS,
   });
-  // A member's event may stand in for its public copy, and only its host could invite to that.
-  const cards = ranked.filter(({ visibility }) => visibility === 'public').slice(0, SUGGESTIONS);
   const invitations = await stores.guests.ofUser(friendId);
   return cards.map((card) => ({
     ...card,

@@ -1,6 +1,5 @@
 import { answersOn } from '@debei/core/answers';
-import { preferOriginals } from '@debei/core/calendar/merge';
-import { groupBy } from '@debei/core/collections';
+import { byId, groupBy } from '@debei/core/collections';
 import { compareText } from '@debei/core/discovery/listing';
 import { nextOccurrence, occurrenceOn, type Occurrence } from '@debei/core/recurrence';
 import type { OpenInvitation } from '@debei/core/schemas/calendar';
@@ -9,7 +8,6 @@ import type { Context, Viewer } from '../../platform/context';
 import { presentPerson } from '../accounts/people';
 import { findVisible } from '../events/access';
 import { presentCards, type DatedEvent } from '../events/cards';
-import { visibleOriginals } from '../events/catalogue/originals';
 import type { AnswerRow, EventRow } from '../events/tables';
 import type { PendingInvitation } from './stores';
 
@@ -31,7 +29,9 @@ function awaitedDate(
 export async function listOpenInvitations(ctx: Context, viewer: Viewer): Promise<OpenInvitation[]> {
   const { stores } = ctx;
   const now = ctx.clock.now();
-  const guests = await stores.calendar.invitations(viewer.id, now);
+  const guests = (await stores.calendar.invitations(viewer.id, now)).filter(
+    ({ inviter }) => !inviter?.suspendedAt,
+  );
   if (guests.length === 0) return [];
 
   const visible = await findVisible(
@@ -39,8 +39,7 @@ export async function listOpenInvitations(ctx: Context, viewer: Viewer): Promise
     viewer,
     guests.map(({ eventId }) => eventId),
   );
-  const originals = await visibleOriginals(ctx, viewer, visible);
-  const shown = preferOriginals([...visible, ...originals.values()]);
+  const shown = byId(visible);
   const answers = groupBy(
     await stores.answers.ofEvents([...shown.keys()], [viewer.id]),
     ({ eventId }) => eventId,

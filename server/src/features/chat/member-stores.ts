@@ -48,7 +48,7 @@ const overviewOf = (userId: string) => {
     where "eventId" = member."eventId" and not removed
       and not exists(select from blocks where "blockerId" = ${userId} and "blockedId" = "authorId")`;
   return sql<Overview>`
-    select events.id, "chatChannelId", title, category, "allDay", status, visibility, "hostId", review,
+    select events.id, "chatChannelId", title, category, "allDay", status, visibility, "hostId", review, paused,
       "startAt", "endAt", recurrence, "recurrenceUntil", to_json("skippedDates") as "skippedDates", "cancelledAt",
       "ownDates", "dateOptions",
       ${tiesJson(userId)} as ties, ${attendsAnyDate(userId)} as attends,

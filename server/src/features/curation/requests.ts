@@ -1,9 +1,15 @@
 /** Members' requests to publish their events. */
 import { byId, distinct } from '@debei/core/collections';
 import { nextOccurrence } from '@debei/core/recurrence';
-import type { Approval, PublicRequest, Verdict } from '@debei/core/schemas/curation';
+import type {
+  Approval,
+  PublicRequest,
+  RefusalToPublish,
+  Verdict,
+} from '@debei/core/schemas/curation';
 import type { Page, PageQuery } from '@debei/core/schemas/fields';
 import { msOf } from '@debei/core/time';
+import type { ReviewState } from '@debei/core/vocabulary';
 import { hash } from 'node:crypto';
 import type { Actor, Context } from '../../platform/context';
 import { rankedPage, type Ranked } from '../../platform/http/paging';
@@ -12,32 +18,19 @@ import type { Write } from '../../platform/write';
 import { presentPerson } from '../accounts/people';
 import type { UserRow } from '../accounts/tables';
 import { write } from '../accounts/write';
+import { stillOn } from '../events/access';
 import type { DatedEvent } from '../events/cards';
-import { saveChanges, type SavedChange } from '../events/changes';
-import { newEventRow } from '../events/new-event';
-import { timingOf, whereaboutsOf, type Timing } from '../events/parts';
-import type { EventRow, Whereabouts } from '../events/tables';
-
-type Published = Timing &
-  Whereabouts &
-  Pick<EventRow, 'title' | 'category' | 'description' | 'organiser' | 'link'>;
-
-/** All that a copy takes over. Host, group, guests, answers and chat stay with the original. */
-function publishedPartOf(event: EventRow): Published {
-  const { title, category, description, organiser, link } = event;
-  return {
-    title,
-    category,
-    description,
-    organiser,
-    link,
-    ...timingOf(event),
-    ...whereaboutsOf(event),
-  };
-}
+import { wordsOf } from '../events/meetups';
+import { timingOf, whereaboutsOf } from '../events/parts';
+import type { EventRow } from '../events/tables';
+import { keepUnpublished, publish } from '../events/verdicts';
 
 const revisionOf = (event: EventRow): string =>
-  hash('sha256', JSON.stringify(publishedPartOf(event)), 'base64url');
+  hash(
+    'sha256',
+    JSON.stringify([wordsOf(event), event.category, timingOf(event), whereaboutsOf(event)]),
+    'base64url',
+  );
 
 type OpenRequest = Ranked & DatedEvent & { host: UserRow };
 
@@ -74,6 +67,12 @@ export async function listPublicRequests(
       placeName: ctx.catalogue.places.get(event.placeId ?? '')?.name ?? null,
       freeAddress: event.freeAddress,
       town: event.town,
+      otherAddresses: distinct(event.ownDates.map(({ where }) => where?.freeAddress)),
+      picture: event.picture,
+      price: event.price,
+      ticketLink: event.ticketLink,
+      showHost: event.showHost,
+      wasPublic: event.wasPublic,
       host: presentPerson(ctx, host),
       revision: revisionOf(event),
     })),
@@ -81,53 +80,41 @@ export async function listPublicRequests(
   };
 }
 
-/** Saves nothing if another curator has just given the same verdict. */
-async function saveVerdict(
+/** Null if another curator has just given the same verdict. */
+async function lockRequest(
   tx: Write,
   id: string,
-  review: 'approved' | 'declined',
+  review: ReviewState,
   { revision }: Verdict,
-): Promise<SavedChange[]> {
-  const [before] = await tx.stores.events.lock([id]);
-  if (!before?.review) throw new Refusal('not_found');
-  if (before.review === review) return [];
-  if (before.review !== 'pending') throw new Refusal('already_decided');
-  if (before.status === 'cancelled') throw new Refusal('event_cancelled');
-  if (revisionOf(before) !== revision) throw new Refusal('request_changed');
-  return saveChanges(tx, [{ before, after: { ...before, review } }]);
+): Promise<EventRow | null> {
+  const [event] = await tx.stores.events.lock([id]);
+  if (!event?.review || event.paused) throw new Refusal('not_found');
+  if (event.review === review) return null;
+  if (event.review !== 'pending') throw new Refusal('already_decided');
+  if (revisionOf(stillOn(event)) !== revision) throw new Refusal('request_changed');
+  return event;
 }
 
-export async function approvePublicRequest(
+export const approvePublicRequest = (
   ctx: Context,
   curator: Actor,
   id: string,
   verdict: Verdict,
-): Promise<Approval> {
-  return write(ctx, curator, async (tx) => {
-    const { stores, now } = tx;
-    const saved = await saveVerdict(tx, id, 'approved', verdict);
-    const original = saved[0]?.after;
-    if (!original?.hostId) {
-      const [earlier] = await stores.events.byKey('originalId', [id]);
-      if (!earlier) throw new Refusal('already_decided');
-      return { copyId: earlier.id };
-    }
-    if (!nextOccurrence(original, now)) throw new Refusal('event_over');
-    const copy = newEventRow(
-      { ...publishedPartOf(original), visibility: 'public', originalId: id },
-      now,
-    );
-    await stores.events.add([copy]);
-    await stores.publications.add({ eventId: copy.id, authorId: original.hostId });
-    return { copyId: copy.id };
+): Promise<Approval> =>
+  write(ctx, curator, async (tx) => {
+    const event = await lockRequest(tx, id, 'approved', verdict);
+    if (event && !nextOccurrence(event, tx.now)) throw new Refusal('event_over');
+    if (event) await publish(tx, event);
+    return { copyId: id };
   });
-}
 
-export async function declinePublicRequest(
+export const declinePublicRequest = (
   ctx: Context,
   curator: Actor,
   id: string,
-  verdict: Verdict,
-): Promise<void> {
-  await write(ctx, curator, (tx) => saveVerdict(tx, id, 'declined', verdict));
-}
+  verdict: RefusalToPublish,
+): Promise<void> =>
+  write(ctx, curator, async (tx) => {
+    const event = await lockRequest(tx, id, 'declined', verdict);
+    if (event) await keepUnpublished(tx, event, verdict.reason);
+  });

@@ -2,6 +2,7 @@ import {
   approval,
   curationQuery,
   publicRequest,
+  refusalToPublish,
   verdict,
   waiting,
 } from '@debei/core/schemas/curation';
@@ -68,7 +69,7 @@ export function curationRoutes(api: Api, ctx: Context): void {
     {
       config,
       schema: {
-        summary: 'Publish a copy of the event; 409 if its host has edited it since it was read',
+        summary: 'Make the event public; 409 if its host has edited it since it was read',
         params,
         body: verdict,
         response: { 200: approval },
@@ -79,7 +80,10 @@ export function curationRoutes(api: Api, ctx: Context): void {
 
   api.post(
     '/curation/requests/:id/decline',
-    { config, schema: { summary: "Leave the event to its host's friends", params, body: verdict } },
+    {
+      config,
+      schema: { summary: "Leave the event to its host's friends", params, body: refusalToPublish },
+    },
     async ({ viewer, params: { id }, body }, reply) => {
       await declinePublicRequest(ctx, viewer, id, body);
       return reply.code(204).send();

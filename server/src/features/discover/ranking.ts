@@ -32,13 +32,11 @@ export async function listRecommended(
   const dates = findDates(ctx, { filter: { origin }, order, cursor, limit });
   const { items, nextCursor } = await presentPage(ctx, outlook, dates);
   return {
-    items: items.map((card, index) => {
-      // The card may be the original's, but it is the public copy that was ranked.
-      const event = dates.items[index]?.event ?? card;
-      const km = distanceKm(origin, event);
+    items: items.map((card) => {
+      const km = distanceKm(origin, card);
       return Object.assign(card, {
-        score: scoreOf(event, outlook, km),
-        reasons: reasonsFor(event, outlook, km),
+        score: scoreOf(card, outlook, km),
+        reasons: reasonsFor(card, outlook, km),
       });
     }),
     nextCursor,

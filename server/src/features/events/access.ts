@@ -1,15 +1,34 @@
 /** Gathers the facts that core's visibility rule needs. Every route and socket event asks here. */
 import { byId, distinct } from '@debei/core/collections';
-import { sightOf, type Guarded, type Sight, type Ties } from '@debei/core/visibility';
+import {
+  isForAll,
+  isMeetup,
+  sightOf,
+  type Guarded,
+  type Sight,
+  type Ties,
+} from '@debei/core/visibility';
 import type { Actor, Context, Stores } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
+import { isVisitor } from '../../platform/visitor';
 import type { Write } from '../../platform/write';
+import type { Catalogue } from './catalogue/catalogue';
 import type { EventRow, Participant } from './tables';
 
-const NO_TIES: Ties = { guest: null, friendOfHost: false, inGroup: false, blockedByHost: false };
+const NO_TIES: Ties = { guest: null, friendOfHost: false, inGroup: false, blocked: false };
 
 export const sees = (event: Guarded, userId: string, ties: Ties): boolean =>
   sightOf(event, { id: userId, role: 'member' }, ties) === 'full';
+
+const needsTies = (event: Guarded | undefined, userId: string): boolean =>
+  event !== undefined && !isForAll(event) && event.hostId !== userId;
+
+/** An event of the catalogue that needs no look at the database. A meetup can shut people out. */
+const listedFor = (
+  { events, meetups }: Catalogue,
+  actor: Actor,
+  id: string,
+): EventRow | undefined => (meetups.has(id) && !isVisitor(actor) ? undefined : events.get(id));
 
 /** Tells for any of these people and events whether the one sees the other, after one query at most. */
 export async function loadSights(
@@ -23,7 +42,9 @@ export async function loadSights(
     const event = eventWith.get(eventId);
     return event !== undefined && sees(event, userId, known.get(eventId + userId) ?? NO_TIES);
   }
-  const open = eachOnce(pairs).filter((pair) => !isSeen(pair));
+  const open = eachOnce(pairs).filter(({ eventId, userId }) =>
+    needsTies(eventWith.get(eventId), userId),
+  );
   for (const { eventId, userId, ties } of open.length > 0 ? await stores.ties.of(open) : [])
     known.set(eventId + userId, ties);
   return isSeen;
@@ -49,8 +70,8 @@ export async function findVisible(
   actor: Actor,
   ids: readonly string[],
 ): Promise<EventRow[]> {
-  const listed = distinct(ids.map((id) => catalogue.events.get(id)));
-  const otherIds = ids.filter((id) => !catalogue.events.has(id));
+  const listed = distinct(ids.map((id) => listedFor(catalogue, actor, id)));
+  const otherIds = ids.filter((id) => !listedFor(catalogue, actor, id));
   if (otherIds.length === 0) return listed;
   const others = await stores.ties.withEvents(actor.id, otherIds);
   return listed.concat(others.filter((event) => sees(event, actor.id, event.ties)));
@@ -83,12 +104,17 @@ export function admit<Event extends Guarded>(
   return opened.event;
 }
 
-const findWithTies = async (
-  { stores, catalogue }: Context,
+async function findWithTies(
+  ctx: Context,
   actor: Actor,
   id: string,
-): Promise<(EventRow & { ties?: Ties }) | undefined> =>
-  catalogue.events.get(id) ?? (await stores.ties.withEvents(actor.id, [id]))[0];
+): Promise<(EventRow & { ties?: Ties }) | undefined> {
+  const { stores, catalogue } = ctx;
+  const event =
+    listedFor(catalogue, actor, id) ?? (await stores.ties.withEvents(actor.id, [id]))[0];
+  const successorId = !event && (await stores.events.successorOf(id));
+  return successorId ? findWithTies(ctx, actor, successorId) : event;
+}
 
 export async function openEvent(ctx: Context, actor: Actor, id: string): Promise<Opened> {
   const event = await findWithTies(ctx, actor, id);
@@ -104,18 +130,32 @@ export async function requireEvent(ctx: Context, actor: Actor, id: string): Prom
 /** For writing. The ties are read once the lock is held, so a removal just before it counts. */
 export async function lockEvent({ stores }: Write, actor: Actor, id: string): Promise<EventRow> {
   const [event] = await stores.events.lock([id]);
-  const needsTies = event && !sees(event, actor.id, NO_TIES);
-  const [pair] = needsTies ? await stores.ties.of([{ eventId: id, userId: actor.id }]) : [];
+  const [pair] = needsTies(event, actor.id)
+    ? await stores.ties.of([{ eventId: id, userId: actor.id }])
+    : [];
   return admit(event, actor, pair?.ties);
 }
 
 export const mayEdit = (event: EventRow, actor: Actor): boolean =>
-  event.visibility === 'public' ? actor.role === 'curator' : event.hostId === actor.id;
+  isForAll(event) ? actor.role === 'curator' : event.hostId === actor.id;
 
 export async function lockEditable(tx: Write, actor: Actor, id: string): Promise<EventRow> {
   const event = await lockEvent(tx, actor, id);
   if (!mayEdit(event, actor)) throw new Refusal('forbidden');
   return event;
+}
+
+/** A curator may correct or recommend someone's meetup, or take it out of the catalogue. */
+export const curates = (event: EventRow, actor: Actor): boolean =>
+  isMeetup(event) && actor.role === 'curator' && event.hostId !== actor.id;
+
+export async function lockEditableOrCurated(
+  tx: Write,
+  actor: Actor,
+  id: string,
+): Promise<EventRow> {
+  const [event] = actor.role === 'curator' ? await tx.stores.events.lock([id]) : [];
+  return event?.visibility === 'public' ? event : lockEditable(tx, actor, id);
 }
 
 export function stillOn(event: EventRow): EventRow {

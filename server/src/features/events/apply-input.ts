@@ -1,7 +1,9 @@
 import { scheduleErrors, type EventChanges } from '@debei/core/schemas/event-input';
 import { dayOf, daySpan, lastDayOf } from '@debei/core/time';
+import { isForAll, isMeetup } from '@debei/core/visibility';
 import type { Actor, Context, Stores } from '../../platform/context';
 import { invalidInput, Refusal } from '../../platform/refusal';
+import { curates } from './access';
 import { chosenPicture } from './chosen-picture';
 import type { EventRow } from './tables';
 import { locate } from './whereabouts';
@@ -14,12 +16,11 @@ function audience(
 ): Pick<EventRow, 'visibility' | 'review'> {
   const { visibility, review } = event;
   if (!wanted) return { visibility, review };
-  // Publishing goes through a copy, so that the friends' chat stays theirs.
-  if ((wanted === 'public') !== (visibility === 'public'))
+  if (wanted === 'public' ? visibility !== 'public' : isForAll(event))
     throw invalidInput({ visibility: 'invalid' });
-  if (wanted === 'public-request') {
-    return { visibility: 'friends', review: review === 'approved' ? review : 'pending' };
-  }
+  if (wanted === 'public' || (wanted === 'public-request' && isMeetup(event)))
+    return { visibility, review };
+  if (wanted === 'public-request') return { visibility: 'friends', review: 'pending' };
   return { visibility: wanted, review: review === 'declined' ? review : null };
 }
 
@@ -31,8 +32,13 @@ export async function applyInput(
   before: EventRow,
   input: Input,
 ): Promise<EventRow> {
-  const curatorsOnly = input.visibility === 'public' || input.recommended;
+  const curatorsOnly =
+    (input.visibility === 'public' && !isMeetup(before)) ||
+    (input.recommended && !before.recommended);
   if (curatorsOnly && actor.role !== 'curator') throw new Refusal('forbidden');
+
+  const hostsOnly = input.visibility ?? input.showHost ?? input.wholeGroup ?? input.groupId;
+  if (curates(before, actor) && hostsOnly !== undefined) throw new Refusal('forbidden');
 
   const placeId =
     input.placeId === undefined && !input.freeAddress ? before.placeId : (input.placeId ?? null);
@@ -50,9 +56,17 @@ export async function applyInput(
     ({ from: event.startAt, to: event.endAt } = daySpan(dayOf(event.startAt), lastDayOf(event)));
 
   const isPublic = event.visibility === 'public';
-  if (event.recommended && !isPublic) throw invalidInput({ recommended: 'invalid' });
+  if (
+    input.leadsToId &&
+    input.leadsToId !== before.leadsToId &&
+    !catalogue.events.has(input.leadsToId)
+  )
+    throw invalidInput({ leadsToId: 'invalid' });
+  if (input.wholeGroup && !event.groupId) throw invalidInput({ groupId: 'required' });
+  if (!event.groupId) event.wholeGroup = false;
+  if (input.recommended && !isPublic) throw invalidInput({ recommended: 'invalid' });
   if (event.groupId && event.groupId !== before.groupId) {
-    const groups = isPublic ? [] : await stores.groups.ofMember(actor.id);
+    const groups = isForAll(event) ? [] : await stores.groups.ofMember(actor.id);
     if (!groups.some(({ id }) => id === event.groupId)) throw invalidInput({ groupId: 'invalid' });
   }
   return event;

@@ -15,6 +15,7 @@ import { presentPerson } from '../accounts/people';
 import { mayEdit, openEvent, type Opened } from './access';
 import type { Turnout } from './answers/turnout-stores';
 import { answeredDateOf, countsOf, presentCard } from './cards';
+import { knowsHost } from './host';
 import type { EventRow } from './tables';
 
 /** A `day` on which the event no longer takes place gives its next date, so old links still open. */
@@ -68,7 +69,8 @@ export async function presentEvent(
   const coming = comingOccurrences(event, now);
   const dates = [occurrence, ...coming.filter(({ startAt }) => startAt !== occurrence.startAt)];
   const { company, guests } = await loadCompany(ctx, viewer, opened, dates);
-  const { turnouts, host, inviter, group } = company;
+  const { turnouts, inviter, group } = company;
+  const host = company.host && (await knowsHost(ctx, viewer, opened)) ? company.host : null;
   const turnoutOn = ({ startAt }: Occurrence): Turnout =>
     turnouts[dates.findIndex((date) => date.startAt === startAt)] as Turnout;
 
@@ -76,7 +78,9 @@ export async function presentEvent(
   // The reply's schema decides which of the event's columns are sent.
   return Object.assign(card, event, guests, {
     place: ctx.catalogue.places.get(event.placeId ?? '') ?? null,
-    host: host && !isVisitor(viewer) ? presentPerson(ctx, host) : null,
+    hostId: host && host.id,
+    host: host && presentPerson(ctx, host),
+    reviewReason: event.hostId === viewer.id ? event.reviewReason : null,
     groupId: group?.id ?? null,
     group,
     review: event.hostId === viewer.id || sight === 'review' ? event.review : null,
@@ -85,7 +89,7 @@ export async function presentEvent(
       const turnout = turnoutOn(date);
       return { counts: countsOf(turnout), myAnswer: turnout.myAnswer, ...date };
     }),
-    invitedBy: inviter && presentPerson(ctx, inviter),
+    invitedBy: inviter && !inviter.suspendedAt ? presentPerson(ctx, inviter) : null,
     canEdit: mayEdit(event, viewer),
     canTakePart: sight === 'full',
   });

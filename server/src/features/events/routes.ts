@@ -3,7 +3,7 @@ import { eventChanges, newEvent } from '@debei/core/schemas/event-input';
 import { day, idParams as params } from '@debei/core/schemas/fields';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
-import { getChangedEvent, getEvent, listGuests } from './detail';
+import { getChangedEvent, getEvent, listGuests, presentEvent } from './detail';
 import { cancelEvent, createEvent, deleteEvent, editEvent, restoreDate, skipDate } from './service';
 
 const response = { 200: eventDetail };
@@ -73,7 +73,8 @@ export function eventRoutes(api: Api, ctx: Context): void {
     '/events/:id/cancel',
     { schema: { summary: 'Cancel an event with all its dates', params, response } },
     async ({ viewer, params: { id } }) => {
-      await cancelEvent(ctx, viewer, id);
+      const unlisted = await cancelEvent(ctx, viewer, id);
+      if (unlisted) return presentEvent(ctx, viewer, { event: unlisted, sight: 'review' });
       return getChangedEvent(ctx, viewer, id);
     },
   );

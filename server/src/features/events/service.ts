@@ -1,5 +1,4 @@
 /** What hosts, and curators for public events, do with an event. */
-import { distinct } from '@debei/core/collections';
 import { comingOccurrences, fallsOn } from '@debei/core/recurrence';
 import type { EventChanges, NewEvent } from '@debei/core/schemas/event-input';
 import type { Day } from '@debei/core/time';
@@ -8,7 +7,7 @@ import { Refusal } from '../../platform/refusal';
 import { hashToken } from '../../platform/tokens';
 import type { Write } from '../../platform/write';
 import { write } from '../accounts/write';
-import { lockEditable, stillOn } from './access';
+import { curates, lockEditable, lockEditableOrCurated, stillOn } from './access';
 import { recordAnswer } from './answers/record';
 import { applyInput } from './apply-input';
 import { changeEvents } from './changes';
@@ -16,6 +15,7 @@ import { addInvitees } from './invitees';
 import { audienceOf, markEventsStale, tellAudience } from './live-updates';
 import { newEventRow } from './new-event';
 import type { EventRow } from './tables';
+import { keepUnpublished } from './verdicts';
 
 /** Gives the event's id; for a repeated `clientId`, that of the event made the first time. */
 export const createEvent = (
@@ -50,7 +50,7 @@ export const editEvent = (
   { inviteeIds = [], ...input }: EventChanges,
 ): Promise<void> =>
   write(ctx, { id: actor.id, with: inviteeIds }, async (tx) => {
-    const before = stillOn(await lockEditable(tx, actor, id));
+    const before = stillOn(await lockEditableOrCurated(tx, actor, id));
     const after = await applyInput(ctx, tx.stores, actor, before, input);
     await changeEvents(tx, [{ before, after }]);
     await addInvitees(tx, actor, after, { inviteeIds });
@@ -59,13 +59,7 @@ export const editEvent = (
 /** For a locked event. A second time it does nothing. */
 async function callOff(tx: Write, event: EventRow): Promise<void> {
   if (event.status === 'cancelled') return;
-  // A public copy ends with its approval, so that the host sees where the event stands.
-  const [original] = await tx.stores.events.lock(distinct([event.originalId]));
-  await changeEvents(tx, [
-    original
-      ? { before: original, after: { ...original, review: 'declined' } }
-      : { before: event, after: { ...event, status: 'cancelled' } },
-  ]);
+  await changeEvents(tx, [{ before: event, after: { ...event, status: 'cancelled' } }]);
 }
 
 /** For a locked event. Cancels first, so that those who answered hear of it. */
@@ -76,11 +70,23 @@ export async function removeEvent(tx: Write, event: EventRow): Promise<void> {
   tx.signal((live) => tellAudience(live, audience));
 }
 
-export const cancelEvent = (ctx: Context, actor: Actor, id: string): Promise<void> =>
-  write(ctx, actor, async (tx) => callOff(tx, await lockEditable(tx, actor, id)));
+/** A curator ends only the listing of a member's meetup, and gets the event as it goes on. */
+const endEvent = (
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  end: (tx: Write, event: EventRow) => Promise<void>,
+): Promise<EventRow | void> =>
+  write(ctx, actor, async (tx) => {
+    const event = await lockEditableOrCurated(tx, actor, id);
+    return curates(event, actor) ? keepUnpublished(tx, event) : end(tx, event);
+  });
 
-export const deleteEvent = (ctx: Context, actor: Actor, id: string): Promise<void> =>
-  write(ctx, actor, async (tx) => removeEvent(tx, await lockEditable(tx, actor, id)));
+export const cancelEvent = (ctx: Context, actor: Actor, id: string): Promise<EventRow | void> =>
+  endEvent(ctx, actor, id, callOff);
+
+export const deleteEvent = (ctx: Context, actor: Actor, id: string): Promise<EventRow | void> =>
+  endEvent(ctx, actor, id, removeEvent);
 
 const changeEvent = (
   ctx: Context,

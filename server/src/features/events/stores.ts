@@ -7,8 +7,7 @@ import { anyOf, eachOf, insertRows, rowsOf } from '../../platform/db/sql';
 import { mayLastUntil } from './may-last';
 import type { EventRow } from './tables';
 
-type EventKey =
-  'clientKey' | 'chatChannelId' | 'originalId' | 'placeId' | 'hostId' | 'groupId' | 'review';
+type EventKey = 'clientKey' | 'chatChannelId' | 'placeId' | 'hostId' | 'groupId' | 'review';
 
 const lock = prepared(
   (ids: readonly string[]) => sql<EventRow>`
@@ -21,6 +20,11 @@ const lockByChannel = prepared(
 );
 
 const all = (db: Db) => db.selectFrom('events').selectAll();
+
+/** Addresses that were passed on, and unsent messages, may name an event or chat that was merged. */
+const successorOf = async (db: Db, formerId: string): Promise<string | undefined> =>
+  (await db.selectFrom('formerIds').select('eventId').where('id', '=', formerId).executeTakeFirst())
+    ?.eventId;
 
 export const eventStores = (db: Db) => ({
   events: {
@@ -53,7 +57,12 @@ export const eventStores = (db: Db) => ({
     /** Changes to these events, their answers and their chats take turns. */
     lock: async (ids: readonly string[]): Promise<EventRow[]> =>
       ids.length > 0 ? lock(db, distinct(ids)) : [],
-    lockByChannel: (channelId: string): Promise<EventRow[]> => lockByChannel(db, channelId),
+    async lockByChannel(channelId: string): Promise<EventRow[]> {
+      const found = await lockByChannel(db, channelId);
+      return found.length > 0 ? found : lock(db, distinct([await successorOf(db, channelId)]));
+    },
+
+    successorOf: (formerId: string): Promise<string | undefined> => successorOf(db, formerId),
   },
 });
 

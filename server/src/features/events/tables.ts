@@ -27,8 +27,13 @@ export interface EventRow extends Admission, Schedule, Guarded, Whereabouts {
   askedFor: Day | null;
   /** When the host last reminded those who have not answered. */
   nudgedAt: Instant | null;
-  /** On a public copy: the member's event that a curator approved. */
-  originalId: string | null;
+  reviewReason: string | null;
+  /** A member's event that a curator has approved, now or earlier. */
+  wasPublic: boolean;
+  showHost: boolean;
+  wholeGroup: boolean;
+  leadsToId: string | null;
+  leadsToDate: Day | null;
   groupId: string | null;
   status: 'active' | 'cancelled';
   cancelledAt: Instant | null;
@@ -55,6 +60,8 @@ export interface AnswerRow extends Seated, Participant {
 export interface GuestRow extends Participant {
   status: GuestStatus;
   inviterId: string | null;
+  /** They were a guest before the event became public. */
+  early?: boolean | null;
   /** The date of a series that the invitation points at. */
   occurrenceDate: Day | null;
   createdAt: Instant;
@@ -65,5 +72,6 @@ declare module '../../platform/db/database' {
     events: EventRow;
     answers: AnswerRow;
     guests: GuestRow;
+    formerIds: { id: string; eventId: string };
   }
 }

@@ -13,7 +13,8 @@ export const tiesJson = (userId: Operand): RawBuilder<Ties> => sql`json_build_ob
   'guest', (select tie.status from guests tie where tie."eventId" = events.id and tie."userId" = ${userId}),
   'friendOfHost', ${areFriends(sql`events."hostId"`, userId)},
   'inGroup', exists(select from "groupMembers" tie where tie."groupId" = events."groupId" and tie."userId" = ${userId}),
-  'blockedByHost', exists(select from blocks where "blockerId" = events."hostId" and "blockedId" = ${userId}))`;
+  'blocked', exists(select from blocks
+    where "blockerId" = any(array[events."hostId", ${userId}]) and "blockedId" = any(array[events."hostId", ${userId}])))`;
 
 const withEvents = prepared(
   (userId: string, eventIds: readonly string[]) => sql<EventRow & { ties: Ties }>`
@@ -47,6 +48,16 @@ export const tieStores = (db: Db) => ({
     withEvents: (userId: string, eventIds: readonly string[]) =>
       withEvents(db, userId, distinct(eventIds)),
     of: (pairs: readonly Participant[]) => ofPairs(db, JSON.stringify(pairs)),
+    /** Whether they came through the host, or before the event was public. */
+    async knowsHost(guest: Participant, hostId: string): Promise<boolean> {
+      const row = await db
+        .selectFrom('guests')
+        .select(['early', 'inviterId'])
+        .where((eb) => eb.and(guest))
+        .executeTakeFirst();
+      return row?.early === true || row?.inviterId === hostId;
+    },
+
     /** The sessions online of those who are in some way near these events. Not all of them see them. */
     online: (eventIds: readonly string[]) => online(db, distinct(eventIds)),
   },

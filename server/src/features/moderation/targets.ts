@@ -25,7 +25,6 @@ interface Target {
 const event: Target = {
   async snapshot(ctx, reporter, id) {
     const { event } = await openEvent(ctx, reporter, id);
-    const [publication] = await ctx.stores.users.rowsIn('publications', 'eventId', id);
     const texts = [
       event.title,
       event.freeAddress,
@@ -37,20 +36,15 @@ const event: Target = {
       event.picture?.credit,
     ];
     return {
-      subjectId: publication?.authorId ?? event.hostId,
+      subjectId: event.hostId,
       picture: event.picture,
       text: texts.filter(Boolean).join('\n'),
     };
   },
 
   async remove(tx, id) {
-    const { events } = tx.stores;
-    const copies = await events.byKey('originalId', [id]);
-    // Each is read in its turn, since removing the original cancels its copy.
-    for (const eventId of [id, ...copies.map((copy) => copy.id)]) {
-      const [found] = await events.lock([eventId]);
-      if (found) await removeEvent(tx, found);
-    }
+    const [found] = await tx.stores.events.lock([id]);
+    if (found) await removeEvent(tx, found);
   },
 };
 

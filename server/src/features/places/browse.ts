@@ -67,12 +67,11 @@ export async function listEventsAt(
   requirePlace(ctx, placeId);
   const { stores, catalogue, clock } = ctx;
   const now = clock.now();
-  // An event with a public copy comes in by taking that copy's place.
-  const uncopied = (await stores.places.memberEventIds(placeId, now)).filter(
-    (id) => !catalogue.copies.has(id),
+  const unlisted = (await stores.places.memberEventIds(placeId, now)).filter(
+    (id) => !catalogue.meetups.has(id),
   );
   const list = createLister({ from: plus(now, -DAY), to: END_OF_TIME }, now);
-  const extras = (await findVisible(ctx, viewer, uncopied)).map((event) => list(event));
+  const extras = (await findVisible(ctx, viewer, unlisted)).map((event) => list(event));
   const filter = { placeId, origin: viewer.origin };
   return presentPage(
     ctx,

@@ -15,11 +15,7 @@ const ERASED_TITLE = { de: 'Gelöschtes Event', en: 'Deleted event' };
 /** An event that others took part in holds their chat, so it stays, without its host's words. */
 async function eraseEvents(stores: Stores, { id, locale }: UserRow): Promise<void> {
   const own = await stores.events.byKey('hostId', [id]);
-  const copies = await stores.publications.find({ authorId: id });
-  const events = await stores.events.lock([
-    ...own.map((event) => event.id),
-    ...copies.map(({ eventId }) => eventId),
-  ]);
+  const events = await stores.events.lock(own.map((event) => event.id));
   const answers = await stores.answers.ofEvents(events.map((event) => event.id));
   const shared = new Set(answers.map(({ eventId }) => eventId));
   const erased = {
@@ -30,6 +26,7 @@ async function eraseEvents(stores: Stores, { id, locale }: UserRow): Promise<voi
     link: null,
     clientKey: null,
     review: null,
+    reviewReason: null,
   };
   await stores.events.replace(
     events.filter((event) => shared.has(event.id)).map((event) => ({ ...event, ...erased })),

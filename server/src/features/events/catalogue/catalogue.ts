@@ -41,8 +41,8 @@ export class Catalogue {
   readonly programme = new Programme<EventRow>();
   readonly places = new Map<string, Place>();
   listedPlaces: readonly ListedPlace[] = [];
-  /** The public copies of members' events, by the original's id. */
-  readonly copies = new Map<string, EventRow>();
+  /** Those of `events` that have a host. */
+  readonly meetups = new Map<string, EventRow>();
   /** Dates that ended before this are only in the database. */
   keptFrom: Instant = END_OF_TIME;
   private renewAt: Instant = END_OF_TIME;
@@ -135,14 +135,14 @@ export class Catalogue {
 
   private replaceEvents(revisions: readonly EventRevision[]): void {
     for (const { id } of revisions) {
-      this.copies.delete(this.events.get(id)?.originalId ?? '');
+      this.meetups.delete(id);
       this.events.delete(id);
     }
     const firstDay = dayOf(this.keptFrom);
     for (const { id, event, listing } of revisions) {
       if (!event || (listing.length === 0 && !mayResume(event, firstDay))) continue;
       this.events.set(id, event);
-      if (event.originalId) this.copies.set(event.originalId, event);
+      if (event.hostId) this.meetups.set(id, event);
     }
   }
 }

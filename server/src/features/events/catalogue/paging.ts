@@ -5,7 +5,6 @@ import type { Context, Viewer } from '../../../platform/context';
 import { refusingBadCursor } from '../../../platform/http/paging';
 import { presentCards, type DatedEvent } from '../cards';
 import type { EventRow } from '../tables';
-import { withOriginals } from './originals';
 
 export const findDates = (
   { catalogue, clock }: Context,
@@ -19,6 +18,6 @@ export const presentPage = async (
   viewer: Viewer,
   { items, nextCursor }: Page<DatedEvent>,
 ): Promise<Page<EventCard>> => ({
-  items: await presentCards(ctx, viewer, await withOriginals(ctx, viewer, items)),
+  items: await presentCards(ctx, viewer, items),
   nextCursor,
 });

@@ -6,7 +6,8 @@ import { anyOf, onlyRow } from '../../../platform/db/sql';
 import { mayLastUntil } from '../may-last';
 import type { EventRow } from '../tables';
 
-const publicEvents = (db: Db) => db.selectFrom('events').where('visibility', '=', 'public');
+const publicEvents = (db: Db) =>
+  db.selectFrom('events').where('visibility', '=', 'public').where('paused', '=', false);
 
 interface CatalogueNews {
   version: number;

@@ -1,0 +1,27 @@
+/** What a curator decides about a member's locked event. */
+import { Hook } from '../../platform/hooks';
+import type { Write } from '../../platform/write';
+import { saveChanges } from './changes';
+import type { EventRow } from './tables';
+
+export const eventPublished = new Hook<EventRow>();
+
+export async function publish(tx: Write, before: EventRow): Promise<void> {
+  const { guests } = tx.stores;
+  if (!before.wasPublic)
+    await guests.put((await guests.ofEvent(before.id)).map((guest) => ({ ...guest, early: true })));
+  const after: EventRow = { ...before, visibility: 'public', review: 'approved', wasPublic: true };
+  await saveChanges(tx, [{ before, after }]);
+  await tx.raise(eventPublished, after);
+}
+
+/** It goes on among the host's friends and those who have answered. */
+export async function keepUnpublished(
+  tx: Write,
+  before: EventRow,
+  reviewReason: string | null = null,
+): Promise<EventRow> {
+  const after: EventRow = { ...before, visibility: 'friends', review: 'declined', reviewReason };
+  await saveChanges(tx, [{ before, after }]);
+  return after;
+}
