@@ -29,6 +29,9 @@ export const LIMITS = {
   recommendedRow: 10,
   calendarDays: 100,
   invitees: 500,
+  dateOptions: 8,
+  capacity: 9999,
+  companions: 5,
   groupMembers: 200,
 } as const;
 

@@ -52,6 +52,9 @@ export interface Occurrence extends Timed, Partial<Whereabouts> {
   allDay?: boolean;
 }
 
+/** Whether a date has a time or place of its own. */
+export const isApart = (date: Occurrence): boolean => date.allDay !== undefined;
+
 /** Where one date takes place. */
 export const whereOn = (event: Whereabouts, date: Occurrence): Whereabouts =>
   date.placeId === undefined ? event : (date as Whereabouts);

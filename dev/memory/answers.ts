@@ -1,6 +1,7 @@
-import { answersOn, countAnswers, isAttending } from '@debei/core/answers';
+import { answersOn, countAnswers, isAttending, rowsOn } from '@debei/core/answers';
 import { distinct } from '@debei/core/collections';
 import { compareText } from '@debei/core/discovery/listing';
+import { hasPlace } from '@debei/core/seating';
 import { newAnswerRow } from '@debei/server/features/events/answers/new-answer';
 import type { answerStores } from '@debei/server/features/events/answers/stores';
 import {
@@ -25,13 +26,26 @@ export function memoryAnswerStores(
     .references('userId', db.table('users'));
   const given = ({ eventId, day }: AnsweredDate) => answersOn(answers.find({ eventId }), day ?? '');
 
+  const rowsFor = ({ eventId, day }: AnsweredDate) => rowsOn(answers.find({ eventId }), day);
+  const lineFor = (date: AnsweredDate): string[] =>
+    [...rowsFor(date).values()]
+      .filter(({ queued }) => queued)
+      .sort((a, b) => Number(a.queued) - Number(b.queued))
+      .map(({ userId }) => userId);
+
   function turnoutOf(viewerId: string, date: AnsweredDate): Turnout {
+    const [rows, line] = [rowsFor(date), lineFor(date)];
     const byUser = given(date);
     const friendIds = friendIdsIn(db, viewerId)
-      .filter((id) => byUser.get(id) === 'going')
+      .filter((id) => hasPlace(rows.get(id)))
       .sort();
     return {
       ...countAnswers(byUser.values()),
+      going: [...rows.values()].filter(hasPlace).reduce((sum, row) => sum + 1 + row.companions, 0),
+      waiting:
+        line.length > 0
+          ? { count: line.length, myPlace: line.indexOf(viewerId) + 1 || null }
+          : null,
       myAnswer: byUser.get(viewerId) ?? null,
       friendsGoingCount: friendIds.length,
       friendsGoing: distinct(friendIds.slice(0, FRIENDS_SHOWN).map((id) => personIn(db, id))),
@@ -40,6 +54,7 @@ export function memoryAnswerStores(
 
   function guestsOf({ viewerId, names, offset, limit, ...date }: GuestQuery): Guest[] {
     const byUser = given(date);
+    const [rows, line] = [rowsFor(date), lineFor(date)];
     const friendIds = friendIdsIn(db, viewerId);
     const guests = db
       .table('guests')
@@ -56,7 +71,13 @@ export function memoryAnswerStores(
       .sort((a, b) => distance(a) - distance(b) || compareText(a, b))
       .slice(offset, offset + limit)
       .flatMap((id) => personIn(db, id) ?? [])
-      .map((person) => ({ ...person, answer: byUser.get(person.id) ?? null }));
+      .map((person) => ({
+        ...person,
+        answer: byUser.get(person.id) ?? null,
+        companions: rows.get(person.id)?.companions ?? 0,
+        byHost: rows.get(person.id)?.byHost ?? false,
+        waitingPlace: line.indexOf(person.id) + 1 || null,
+      }));
   }
 
   return {

@@ -43,6 +43,10 @@ export function memoryEventStores(
       remove: async (id) => void events.remove({ id }),
       byIds: async (id) => events.find({ id }),
       byKey: async (column, values) => events.find({ [column]: values }),
+      withDatesAt: async (placeIds) =>
+        events.find(({ ownDates }) =>
+          ownDates.some(({ where }) => placeIds.includes(where?.placeId ?? '')),
+        ),
       answeredBy: async (userId) =>
         events.find({ id: answers.find({ userId }).map(({ eventId }) => eventId) }),
       successorOf: async () => undefined,

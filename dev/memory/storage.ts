@@ -20,6 +20,7 @@ import { memoryModerationStores } from './moderation';
 import { memoryNoticeStores } from './notices';
 import { memoryPictureStores } from './pictures';
 import { memoryPlaceStores } from './places';
+import { memoryPlanStores } from './plans';
 import { memoryPlatformStores } from './platform';
 import { memoryWeatherStores } from './weather';
 
@@ -44,6 +45,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
     ...memoryNoticeStores(db),
     ...memoryPictureStores(db),
     ...memoryPlaceStores(db),
+    ...memoryPlanStores(db),
     ...memoryModerationStores(db),
     ...memoryPlatformStores(db, jobs),
     ...memoryWeatherStores(db),

@@ -14,6 +14,7 @@ import { moderationFeature } from './features/moderation/feature';
 import { noticesFeature } from './features/notices/feature';
 import { picturesFeature } from './features/pictures/feature';
 import { placesFeature } from './features/places/feature';
+import { plansFeature } from './features/plans/feature';
 import { privacyFeature } from './features/privacy/feature';
 import { remindersFeature } from './features/reminders/feature';
 import { signInFeature } from './features/sign-in/feature';
@@ -30,6 +31,7 @@ export const features: readonly Feature[] = [
   eventsFeature,
   weatherFeature,
   remindersFeature,
+  plansFeature,
   placesFeature,
   chatFeature,
   invitationsFeature,

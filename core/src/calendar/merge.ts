@@ -2,7 +2,13 @@
 import { answersOn, isAttending, type Answered } from '../answers';
 import { groupBy } from '../collections';
 import { compareText } from '../discovery/listing';
-import { occurrencesIn, type Occurrence, type Schedule } from '../recurrence';
+import {
+  horizonOf,
+  occurrenceOn,
+  occurrencesIn,
+  type Occurrence,
+  type Schedule,
+} from '../recurrence';
 import { daySpan, lastDayOf, type Day, type Instant } from '../time';
 import type { Answer, Visibility } from '../vocabulary';
 import type { DayRange, Source } from './days';
@@ -75,4 +81,22 @@ export function mergeDates<Event extends Mergeable>(
         compareText(a.occurrence.startAt, b.occurrence.startAt) ||
         compareText(a.event.id, b.event.id),
     );
+}
+
+/** The dates in a range that series will have, once they are no more than twelve weeks ahead. */
+export function laterDates<Event extends Mergeable>(
+  visible: readonly Event[],
+  involvement: Involvement,
+  range: DayRange,
+  now: Instant,
+): Entry<Event>[] {
+  const { to } = daySpan(range.to);
+  if (to <= horizonOf(now)) return [];
+  const series = visible.filter(
+    ({ recurrence, status }) => recurrence === 'weekly' && status === 'active',
+  );
+  return mergeDates(series, involvement, range, to).filter(
+    ({ event, occurrence: { occurrenceDate: day } }) =>
+      occurrenceOn(event, day, to) && !occurrenceOn(event, day, now),
+  );
 }

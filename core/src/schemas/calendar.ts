@@ -1,8 +1,8 @@
-import * as z from 'zod';
 import { SOURCES } from '../calendar/days';
-import { day, id, instant, pageOf } from './fields';
 import { eventCard } from './event';
+import { day, id, instant, pageOf } from './fields';
 import { person } from './user';
+import * as z from 'zod';
 
 const bound = z.union([day, instant]);
 
@@ -23,10 +23,14 @@ export const calendarItem = eventCard
     lat: true,
     lng: true,
     myAnswer: true,
+    myWaitingPlace: true,
+    capacity: true,
   })
   .extend({
     eventId: id,
     source: z.enum(SOURCES),
+    /** One of the days that a poll offers. */
+    tentative: z.boolean(),
     /** The group's, on an own item. */
     color: z.string().nullable(),
     groupName: z.string().nullable(),
@@ -45,6 +49,10 @@ export const calendar = pageOf(calendarItem).extend({
   to: day,
   /** Each day's public events that are not among the items. */
   publicCounts: z.record(z.string(), z.int()),
+  /** Where a series goes on past the twelve weeks that it shows. */
+  laterDates: z.array(
+    calendarItem.pick({ eventId: true, title: true, occurrenceDate: true, source: true }),
+  ),
 });
 export type Calendar = z.infer<typeof calendar>;
 
@@ -54,5 +62,7 @@ export const openInvitation = eventCard.extend({
   invitedBy: person.nullable(),
   /** Set if the invitation is for one date of a series. The answer then is too. */
   invitedDate: day.nullable(),
+  /** The days that a poll offers; else 0. */
+  optionCount: z.int(),
 });
 export type OpenInvitation = z.infer<typeof openInvitation>;

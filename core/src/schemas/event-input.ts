@@ -13,6 +13,8 @@ const LONGEST_DAYS = { none: 366, weekly: 7 };
 
 const inviteeIds = z.array(id).max(LIMITS.invitees, `too_many:${LIMITS.invitees}`);
 
+const companions = z.int().min(0).max(LIMITS.companions, `too_many:${LIMITS.companions}`);
+
 export const eventFields = z.object({
   title: requiredText(LIMITS.title),
   category: z.enum(CATEGORIES),
@@ -33,6 +35,13 @@ export const eventFields = z.object({
   leadsToDate: day.nullable(),
   recurrence: z.enum(['none', 'weekly']),
   recurrenceUntil: day.nullable(),
+  /** Makes it a poll: two to eight starts on different days, `startAt` among them. */
+  dateOptions: z.array(instant).max(LIMITS.dateOptions, `too_many_days:${LIMITS.dateOptions}`),
+  /** The places on each date, the host's included. A lower number takes nobody's away. */
+  capacity: z.int().min(1).max(LIMITS.capacity, `too_many:${LIMITS.capacity}`).nullable(),
+  maxCompanions: companions,
+  /** In a series, a guest's yes holds for one date only. */
+  confirmEachDate: z.boolean(),
   /** Adds to those already invited. */
   inviteeIds,
   recommended: z.boolean(),
@@ -54,10 +63,21 @@ export const eventFields = z.object({
 export const eventChanges = eventFields.partial();
 export type EventChanges = z.infer<typeof eventChanges>;
 
+export const dateChanges = eventChanges.pick({
+  startAt: true,
+  endAt: true,
+  allDay: true,
+  placeId: true,
+  freeAddress: true,
+});
+export type DateChanges = z.infer<typeof dateChanges>;
+
 export const newEvent = eventChanges.extend({
   title: eventFields.shape.title,
   startAt: instant,
   clientId: clientId.optional(),
+  /** An earlier event of this host. Its guests can be invited, friends or not. */
+  copyOf: id.optional(),
 });
 export type NewEvent = z.infer<typeof newEvent>;
 
@@ -78,13 +98,39 @@ export function scheduleErrors({
   return null;
 }
 
+/** The rules of a poll, for the form and for the event as it would be saved. */
+export function pollErrors({
+  startAt,
+  dateOptions,
+  recurrence,
+  visibility,
+}: Pick<
+  z.infer<typeof eventFields>,
+  'startAt' | 'dateOptions' | 'recurrence' | 'visibility'
+>): Record<string, FieldError> | null {
+  if (dateOptions.length === 0) return null;
+  if (dateOptions.length === 1) return { dateOptions: 'too_few_days:2' };
+  if (new Set(dateOptions.map(dayOf)).size < dateOptions.length) return { dateOptions: 'same_day' };
+  if (recurrence === 'weekly' || !dateOptions.includes(startAt)) return { dateOptions: 'invalid' };
+  return visibility.startsWith('public') ? { visibility: 'poll_not_public' } : null;
+}
+
 export const answerInput = z.object({
   answer,
+  /** With going. Left out, they stay as they were. */
+  companions: companions.optional(),
   occurrenceDate: day.nullish(),
   /** With an answer for the series: also drops one's answers for single coming dates. */
   replaceDates: z.boolean().optional(),
 });
 export type AnswerInput = z.infer<typeof answerInput>;
+
+export const enteredAnswer = answerInput.pick({
+  answer: true,
+  occurrenceDate: true,
+  companions: true,
+});
+export type EnteredAnswer = z.infer<typeof enteredAnswer>;
 
 export const invitation = z.object({ inviteeIds, occurrenceDate: day.optional() });
 export type Invitation = z.infer<typeof invitation>;

@@ -7,6 +7,7 @@ import { person } from './user';
 import * as z from 'zod';
 
 export const answer = z.enum(ANSWERS);
+/** `going` is the places taken: with companions, and without those who wait. */
 const counts = z.object({ going: z.int(), maybe: z.int(), no: z.int() });
 const occurrence = z.object({
   occurrenceDate: day,
@@ -36,17 +37,33 @@ export const eventCard = occurrence.extend({
   /** The position is only the town's or locality's. */
   approximate: z.boolean(),
   distanceKm: z.number().nullable(),
+  capacity: z.int().nullable(),
   counts,
   myAnswer: answer.nullable(),
+  /** From 1, while a yes waits for a place. */
+  myWaitingPlace: z.int().nullable(),
   /** The first three; `friendsGoingCount` counts all. */
   friendsGoing: z.array(person),
   friendsGoingCount: z.int(),
 });
 export type EventCard = z.infer<typeof eventCard>;
 
+const attendee = person.extend({
+  answer,
+  companions: z.int(),
+  waitingPlace: z.int().nullable(),
+  /** The host entered the answer. */
+  byHost: z.boolean(),
+});
+export type Attendee = z.infer<typeof attendee>;
+
+const turnout = eventCard
+  .pick({ counts: true, myAnswer: true, myWaitingPlace: true })
+  .extend({ waitingCount: z.int() });
+
 export const guestPage = z.object({
   /** Those whose names the viewer may see: the viewer first, then friends. */
-  attendees: z.array(person.extend({ answer })),
+  attendees: z.array(attendee),
   /** Invitees who have not answered, for the host. They follow the last attendee. */
   unanswered: z.array(person),
   /** Set if there are more of either. */
@@ -55,8 +72,8 @@ export const guestPage = z.object({
 export type GuestPage = z.infer<typeof guestPage>;
 
 /**
- * `startAt` and `endAt` are a series' first date. The date being viewed is `occurrence`, and
- * `counts`, `myAnswer` and the people are for that date.
+ * `startAt` and `endAt` are a series' first date since its time or place last changed. The date
+ * being viewed is `occurrence`, and the place, `status`, `counts` and people are that date's.
  */
 export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
   description: z.string().nullable(),
@@ -87,11 +104,33 @@ export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
   leadsToDate: day.nullable(),
   recurrenceUntil: day.nullable(),
   skippedDates: z.array(day),
+  /** The series' own, where the date being viewed has a time or place apart. */
+  usual: eventCard
+    .pick({
+      allDay: true,
+      placeId: true,
+      freeAddress: true,
+      town: true,
+      lat: true,
+      lng: true,
+      approximate: true,
+    })
+    .nullable(),
+  cancelledAt: instant.nullable(),
+  /** Empty unless guests are voting on the day. The options that are left are the `occurrences`. */
+  dateOptions: z.array(instant),
+  /** In a poll: the first hundred, each with a vote for each of `occurrences`. */
+  voters: z.array(person.extend({ votes: z.array(answer.nullable()) })),
+  waitingCount: z.int(),
+  maxCompanions: z.int(),
+  confirmEachDate: z.boolean(),
+  /** For the host: when they last reminded those who have not answered. */
+  nudgedAt: instant.nullable(),
   chatChannelId: id,
   createdAt: instant,
   occurrence,
   /** The dates that have not ended. */
-  occurrences: z.array(occurrence.extend({ counts, myAnswer: answer.nullable() })),
+  occurrences: z.array(occurrence.extend({ ...turnout.shape, isApart: z.boolean() })),
   ...guestPage.shape,
   invitedBy: person.nullable(),
   canEdit: z.boolean(),

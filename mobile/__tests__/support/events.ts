@@ -15,6 +15,7 @@ export function anEventDetail({ days = ['2027-06-05'], ...overrides } = {}) {
     startAt: `${day}T18:00:00.000Z`,
     endAt: `${day}T21:00:00.000Z`,
   }));
+  const nobodyWaits = { waitingCount: 0, myWaitingPlace: null };
   const position = { town: 'Saarbrücken', lat: 49.235, lng: 6.997 };
   return {
     id: EVENT_ID,
@@ -28,7 +29,22 @@ export function anEventDetail({ days = ['2027-06-05'], ...overrides } = {}) {
     recurrenceUntil: null,
     skippedDates: [],
     occurrence: dates[0],
-    occurrences: dates.map((date) => ({ ...date, counts, myAnswer })),
+    occurrences: dates.map((date) => ({
+      ...date,
+      counts,
+      myAnswer,
+      ...nobodyWaits,
+      isApart: false,
+    })),
+    ...nobodyWaits,
+    usual: null,
+    cancelledAt: null,
+    dateOptions: [],
+    voters: [],
+    capacity: null,
+    maxCompanions: 0,
+    confirmEachDate: false,
+    nudgedAt: null,
     status: 'active',
     visibility: 'public',
     review: null,

@@ -7,6 +7,8 @@ alter table events
   add "confirmEachDate" boolean not null default false,
   add "askedFor" date,
   add "nudgedAt" timestamptz;
+create index on events (id) where "ownDates" <> '[]';
+create index on events (id) where "confirmEachDate" and status = 'active';
 `;
 
 /** Places are counted from the index alone, as answers are. */

@@ -56,6 +56,7 @@ export async function listOpenInvitations(ctx: Context, viewer: Viewer): Promise
       const guest = open.get(card.id)?.guest;
       return Object.assign(card, {
         invitedBy: guest?.inviter ? presentPerson(ctx, guest.inviter) : null,
+        optionCount: open.get(card.id)?.event.dateOptions.length ?? 0,
         invitedDate: guest?.occurrenceDate ?? null,
       });
     })

@@ -1,19 +1,12 @@
 import type { Entry } from '@debei/core/calendar/merge';
 import { byId } from '@debei/core/collections';
+import { isPoll, statusOn } from '@debei/core/recurrence';
 import type { CalendarItem } from '@debei/core/schemas/calendar';
-import { effectiveEnd, type Timed } from '@debei/core/time';
 import type { Context, Viewer } from '../../platform/context';
 import { loadPeople } from '../accounts/people';
-import { withTurnouts } from '../events/cards';
+import { eventOn, withTurnouts } from '../events/cards';
 import type { EventRow } from '../events/tables';
 import type { Involvement } from './stores';
-
-/** Cancelling a series does not undo the weeks that took place. */
-const statusOn = (
-  { status, recurrence, cancelledAt }: EventRow,
-  date: Timed,
-): EventRow['status'] =>
-  recurrence === 'weekly' && cancelledAt && effectiveEnd(date) <= cancelledAt ? 'active' : status;
 
 /** `ownGroups` are the member's: no other group's name or colour is given away. */
 export async function presentItems(
@@ -28,7 +21,9 @@ export async function presentItems(
   );
   const groups = byId(ownGroups);
 
-  return withTurnouts(ctx, viewer, entries, ({ event, occurrence, source, myAnswer }, turnout) => {
+  return withTurnouts(ctx, viewer, entries, (entry, turnout) => {
+    const { occurrence, source, myAnswer } = entry;
+    const event = eventOn(entry);
     const group = groups.get(event.groupId ?? '');
     const friend = event.visibility === 'public' && turnout.friendsGoing?.[0];
     return {
@@ -43,6 +38,9 @@ export async function presentItems(
       source,
       color: group?.color ?? null,
       myAnswer,
+      myWaitingPlace: turnout.waiting?.myPlace ?? null,
+      capacity: event.capacity,
+      tentative: isPoll(event),
       groupName: group?.name ?? null,
       hostName: event.wasPublic ? null : (hosts.get(event.hostId ?? '')?.displayName ?? null),
       venue: ctx.catalogue.places.get(event.placeId ?? '')?.name ?? event.freeAddress,

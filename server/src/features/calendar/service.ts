@@ -1,5 +1,5 @@
 import type { DayRange } from '@debei/core/calendar/days';
-import { mergeDates } from '@debei/core/calendar/merge';
+import { laterDates, mergeDates } from '@debei/core/calendar/merge';
 import { pageOfDay } from '@debei/core/calendar/public-page';
 import { LIMITS } from '@debei/core/limits';
 import type { Calendar, CalendarItem, CalendarQuery } from '@debei/core/schemas/calendar';
@@ -30,12 +30,8 @@ async function divide(ctx: Context, viewer: Viewer, range: DayRange) {
     daySpan(range.from, range.to),
   );
   const events = await findVisible(ctx, viewer, eventIds);
-  const listed = mergeDates(
-    events,
-    { userId: viewer.id, answers, invitations },
-    range,
-    ctx.clock.now(),
-  );
+  const involvement = { userId: viewer.id, answers, invitations };
+  const listed = mergeDates(events, involvement, range, ctx.clock.now());
   const remaining = await publicDays(
     ctx,
     viewer,
@@ -47,7 +43,12 @@ async function divide(ctx: Context, viewer: Viewer, range: DayRange) {
         occurrenceDate,
       })),
   );
-  return { listed, remaining, groups };
+  return {
+    listed,
+    remaining,
+    groups,
+    later: laterDates(events, involvement, range, ctx.clock.now()),
+  };
 }
 
 export async function getCalendar(
@@ -56,10 +57,16 @@ export async function getCalendar(
   query: CalendarQuery,
 ): Promise<Calendar> {
   const range = rangeOf(query);
-  const { listed, remaining, groups } = await divide(ctx, viewer, range);
+  const { listed, remaining, groups, later } = await divide(ctx, viewer, range);
   return {
     ...range,
     publicCounts: remaining.counts(),
+    laterDates: later.map(({ event, occurrence, source }) => ({
+      eventId: event.id,
+      title: event.title,
+      occurrenceDate: occurrence.occurrenceDate,
+      source,
+    })),
     items: await presentItems(ctx, viewer, listed, groups),
     nextCursor: null,
   };

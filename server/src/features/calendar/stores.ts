@@ -29,15 +29,17 @@ const involvement = prepared(
       where id = any(array(
           select "eventId" from answers where "userId" = ${userId}
           union select "eventId" from guests where "userId" = ${userId}))
-        and "startAt" < ${to} and ${mayLastUntil(from)}
+        and ("startAt" < ${to} or "ownDates" <> '[]') and ${mayLastUntil(from)}
       union
       select id from events
       where ("hostId" = any(${userId}::uuid || array(${friendIdsOf(userId)}))
           or "groupId" = any(array(select id from own_group)))
-        and "startAt" < ${to} and ${mayLastUntil(from)}),
+        and ("startAt" < ${to} or "ownDates" <> '[]') and ${mayLastUntil(from)}),
     given as (
       select "eventId", "userId", "occurrenceDate", answer,
-        "occurrenceDate" < ${from}::timestamptz - interval '9 days' as past
+        "occurrenceDate" < ${from}::timestamptz - interval '9 days' and not exists(
+          select from events where id = "eventId" and "ownDates" <> '[]'
+            and "ownDates" @> jsonb_build_array(jsonb_build_object('occurrenceDate', "occurrenceDate"))) as past
       from answers where "userId" = ${userId} and ("eventId" in (table near)) is true)
     select to_json(array(table near)) as "eventIds",
       to_json(array(

@@ -48,7 +48,8 @@ export async function applyInput(
   if (input.category) event.categoryInferred = false;
   event.free = input.free ?? (before.free && !input.price);
   if (event.free) event.price = null;
-  if (event.recurrence === 'none') event.recurrenceUntil = null;
+  if (event.recurrence === 'none')
+    Object.assign(event, { recurrenceUntil: null, confirmEachDate: false });
 
   const errors = scheduleErrors(event);
   if (errors) throw invalidInput(errors);

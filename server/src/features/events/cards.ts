@@ -1,7 +1,7 @@
 import type { Counts } from '@debei/core/answers';
 import { distinct } from '@debei/core/collections';
 import { distanceKm } from '@debei/core/distance';
-import type { Occurrence } from '@debei/core/recurrence';
+import { hasSeveralDates, isApart, type Occurrence } from '@debei/core/recurrence';
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Actor, Context, Viewer } from '../../platform/context';
 import { together } from '../../platform/db/together';
@@ -16,7 +16,7 @@ export interface DatedEvent {
 
 export const answeredDateOf = ({ event, occurrence }: DatedEvent): AnsweredDate => ({
   eventId: event.id,
-  day: event.recurrence === 'none' ? null : occurrence.occurrenceDate,
+  day: hasSeveralDates(event) ? occurrence.occurrenceDate : null,
 });
 
 export const readTurnouts = together(6, (stores, requests: readonly TurnoutRequest[]) =>
@@ -40,10 +40,24 @@ export async function withTurnouts<Dated extends DatedEvent, Item>(
 
 export const countsOf = ({ going, maybe, no }: Turnout): Counts => ({ going, maybe, no });
 
+/** The event with what is that date's own. Most dates have nothing, and need no copy. */
+export const eventOn = ({ event, occurrence }: DatedEvent): EventRow =>
+  isApart(occurrence)
+    ? { ...event, ...occurrence, startAt: event.startAt, endAt: event.endAt }
+    : event;
+
 export const presentCard = (
   ctx: Context,
   viewer: Viewer,
-  { event, occurrence }: DatedEvent,
+  date: DatedEvent,
+  turnout: Turnout,
+): EventCard => cardOf(ctx, viewer, eventOn(date), date.occurrence, turnout);
+
+const cardOf = (
+  ctx: Context,
+  viewer: Viewer,
+  event: EventRow,
+  occurrence: Occurrence,
   turnout: Turnout,
 ): EventCard => ({
   id: event.id,
@@ -70,6 +84,8 @@ export const presentCard = (
   distanceKm: distanceKm(viewer.origin, event),
   counts: countsOf(turnout),
   myAnswer: turnout.myAnswer,
+  capacity: event.capacity,
+  myWaitingPlace: turnout.waiting?.myPlace ?? null,
   friendsGoing: distinct(turnout.friendsGoing ?? []).map((friend) => presentPerson(ctx, friend)),
   friendsGoingCount: turnout.friendsGoingCount,
 });

@@ -2,7 +2,9 @@ import { LIMITS } from '@debei/core/limits';
 import {
   comingOccurrences,
   defaultOccurrence,
+  isApart,
   occurrenceOn,
+  statusOn,
   type Occurrence,
 } from '@debei/core/recurrence';
 import type { EventDetail, GuestPage, GuestsQuery } from '@debei/core/schemas/event';
@@ -14,7 +16,8 @@ import { isVisitor } from '../../platform/visitor';
 import { presentPerson } from '../accounts/people';
 import { mayEdit, openEvent, type Opened } from './access';
 import type { Turnout } from './answers/turnout-stores';
-import { answeredDateOf, countsOf, presentCard } from './cards';
+import { loadVoters } from './answers/voters';
+import { answeredDateOf, countsOf, eventOn, presentCard } from './cards';
 import { knowsHost } from './host';
 import type { EventRow } from './tables';
 
@@ -50,12 +53,25 @@ async function loadCompany(
     guestsCursor: hasMore ? String(offset + LIMITS.guestPage) : null,
   };
   for (const guest of company.guests) {
-    const [person, answer] = [presentPerson(ctx, guest), guest.answer];
-    if (answer) guests.attendees.push(Object.assign(person, { answer }));
+    const person = presentPerson(ctx, guest);
+    const { answer, companions, waitingPlace, byHost } = guest;
+    if (answer)
+      guests.attendees.push(Object.assign(person, { answer, companions, waitingPlace, byHost }));
     else guests.unanswered.push(person);
   }
   return { company, guests };
 }
+
+const presentDate = (date: Occurrence, turnout: Turnout): EventDetail['occurrences'][number] => ({
+  occurrenceDate: date.occurrenceDate,
+  startAt: date.startAt,
+  endAt: date.endAt,
+  isApart: isApart(date),
+  counts: countsOf(turnout),
+  myAnswer: turnout.myAnswer,
+  waitingCount: turnout.waiting?.count ?? 0,
+  myWaitingPlace: turnout.waiting?.myPlace ?? null,
+});
 
 export async function presentEvent(
   ctx: Context,
@@ -66,18 +82,32 @@ export async function presentEvent(
   const { event, sight } = opened;
   const now = ctx.clock.now();
   const occurrence = dateToShow(event, day, now);
-  const coming = comingOccurrences(event, now);
-  const dates = [occurrence, ...coming.filter(({ startAt }) => startAt !== occurrence.startAt)];
-  const { company, guests } = await loadCompany(ctx, viewer, opened, dates);
+  const status = statusOn(event, occurrence);
+  // A week that took place does not lead on to the dates that were cancelled.
+  const coming = status === event.status ? comingOccurrences(event, now) : [];
+  const dates = [
+    occurrence,
+    ...coming.filter((date) => date.occurrenceDate !== occurrence.occurrenceDate),
+  ];
+  const [{ company, guests }, voters] = await Promise.all([
+    loadCompany(ctx, viewer, opened, dates),
+    loadVoters(ctx, viewer, opened, coming),
+  ]);
   const { turnouts, inviter, group } = company;
   const host = company.host && (await knowsHost(ctx, viewer, opened)) ? company.host : null;
-  const turnoutOn = ({ startAt }: Occurrence): Turnout =>
-    turnouts[dates.findIndex((date) => date.startAt === startAt)] as Turnout;
+  const turnoutOn = ({ occurrenceDate }: Occurrence): Turnout =>
+    turnouts[dates.findIndex((date) => date.occurrenceDate === occurrenceDate)] as Turnout;
+  const viewed = eventOn({ event, occurrence });
 
   const card = presentCard(ctx, viewer, { event, occurrence }, turnoutOn(occurrence));
   // The reply's schema decides which of the event's columns are sent.
-  return Object.assign(card, event, guests, {
-    place: ctx.catalogue.places.get(event.placeId ?? '') ?? null,
+  return Object.assign(card, viewed, guests, {
+    status,
+    place: ctx.catalogue.places.get(viewed.placeId ?? '') ?? null,
+    usual: viewed === event ? null : event,
+    voters,
+    waitingCount: turnoutOn(occurrence).waiting?.count ?? 0,
+    nudgedAt: event.hostId === viewer.id ? event.nudgedAt : null,
     hostId: host && host.id,
     host: host && presentPerson(ctx, host),
     reviewReason: event.hostId === viewer.id ? event.reviewReason : null,
@@ -85,10 +115,7 @@ export async function presentEvent(
     group,
     review: event.hostId === viewer.id || sight === 'review' ? event.review : null,
     occurrence,
-    occurrences: coming.map((date) => {
-      const turnout = turnoutOn(date);
-      return { counts: countsOf(turnout), myAnswer: turnout.myAnswer, ...date };
-    }),
+    occurrences: coming.map((date) => presentDate(date, turnoutOn(date))),
     invitedBy: inviter && !inviter.suspendedAt ? presentPerson(ctx, inviter) : null,
     canEdit: mayEdit(event, viewer),
     canTakePart: sight === 'full',

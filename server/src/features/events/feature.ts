@@ -3,6 +3,7 @@ import { personalRows } from '../accounts/personal-rows';
 import { answerRoutes } from './answers/routes';
 import { answerStores } from './answers/stores';
 import { turnoutStores } from './answers/turnout-stores';
+import { voteStores } from './answers/vote-stores';
 import { calendarFileRoute } from './calendar-route';
 import { pruneCatalogueChanges } from './catalogue/catalogue';
 import { catalogueStores } from './catalogue/stores';
@@ -21,6 +22,7 @@ export const eventsFeature: Feature = {
     ...guestStores(db),
     ...answerStores(db),
     ...turnoutStores(db),
+    ...voteStores(db),
     ...catalogueStores(db),
   }),
   routes(api, ctx) {
@@ -42,6 +44,10 @@ export const eventsFeature: Feature = {
         'eventId',
         'occurrenceDate',
         'answer',
+        'companions',
+        'queued',
+        'inherited',
+        'byHost',
         'updatedAt',
       ]),
     },

@@ -1,5 +1,6 @@
 import { distinct } from '@debei/core/collections';
 import { LIMITS } from '@debei/core/limits';
+import { isPoll } from '@debei/core/recurrence';
 import type { Invitation } from '@debei/core/schemas/event-input';
 import type { Actor, Stores } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
@@ -9,13 +10,29 @@ import { answerDate } from './answers/record';
 import type { EventNotice } from './notices';
 import type { EventRow, GuestRow } from './tables';
 
+/** Those who were at an earlier event of this host, unless it was open to everyone. */
+async function formerGuests(stores: Stores, hostId: string, eventId?: string): Promise<string[]> {
+  const [event] = eventId ? await stores.events.byIds([eventId]) : [];
+  if (event?.hostId !== hostId || event.visibility === 'public') return [];
+  const guests = (await stores.guests.ofEvent(event.id)).filter(
+    ({ status }) => status !== 'removed',
+  );
+  return [...guests, ...(await stores.answers.ofEvents([event.id]))].map(({ userId }) => userId);
+}
+
 /** Refuses strangers. Those on either side of a block drop out silently, so it stays unknown. */
-async function reachable(stores: Stores, inviterId: string, wanted: string[]): Promise<string[]> {
+async function reachable(
+  stores: Stores,
+  inviterId: string,
+  wanted: string[],
+  copyOf?: string,
+): Promise<string[]> {
   const groups = await stores.groups.ofMember(inviterId);
   const members = await stores.groupMembers.ofGroups(groups.map(({ id }) => id));
   const known = new Set([
     ...(await stores.friendships.friendIds(inviterId)),
     ...members.map(({ userId }) => userId),
+    ...(await formerGuests(stores, inviterId, copyOf)),
   ]);
   if (!wanted.every((id) => known.has(id))) throw new Refusal('not_friends');
   const blocks = await stores.blocks.involving(inviterId);
@@ -28,12 +45,12 @@ export async function addInvitees(
   tx: Write,
   { id: inviterId }: Actor,
   event: EventRow,
-  { inviteeIds, occurrenceDate: day }: Invitation,
+  { inviteeIds, occurrenceDate: day, copyOf }: Invitation & { copyOf?: string },
 ): Promise<void> {
   const { stores, now } = tx;
   const wanted = distinct(inviteeIds).filter((id) => id !== inviterId);
   if (wanted.length === 0) return;
-  const occurrenceDate = answerDate(event, day, now);
+  const occurrenceDate = answerDate(event, isPoll(event) ? null : day, now);
   const current = (await stores.guests.ofEvent(event.id)).filter(
     ({ status }) => status !== 'removed',
   );
@@ -47,6 +64,7 @@ export async function addInvitees(
       stores,
       inviterId,
       wanted.filter((id) => !covered.has(id)),
+      copyOf,
     )
   ).map((userId): GuestRow => ({
     eventId: event.id,

@@ -1,5 +1,5 @@
 /** What hosts, and curators for public events, do with an event. */
-import { comingOccurrences, fallsOn } from '@debei/core/recurrence';
+import { comingOccurrences, fallsOn, isPoll } from '@debei/core/recurrence';
 import type { EventChanges, NewEvent } from '@debei/core/schemas/event-input';
 import type { Day } from '@debei/core/time';
 import type { Actor, Context } from '../../platform/context';
@@ -14,6 +14,7 @@ import { changeEvents } from './changes';
 import { addInvitees } from './invitees';
 import { audienceOf, markEventsStale, tellAudience } from './live-updates';
 import { newEventRow } from './new-event';
+import { fromNowOn, withOrderedOptions } from './plan-rules';
 import type { EventRow } from './tables';
 import { keepUnpublished } from './verdicts';
 
@@ -21,7 +22,7 @@ import { keepUnpublished } from './verdicts';
 export const createEvent = (
   ctx: Context,
   actor: Actor,
-  { clientId, inviteeIds = [], ...input }: NewEvent,
+  { clientId, copyOf, inviteeIds = [], ...input }: NewEvent,
 ): Promise<string> =>
   write(ctx, { id: actor.id, with: inviteeIds }, async (tx) => {
     const { stores, now } = tx;
@@ -35,10 +36,10 @@ export const createEvent = (
       { title: input.title, startAt: input.startAt, clientKey, ...owner },
       now,
     );
-    const event = await applyInput(ctx, stores, actor, blank, input);
+    const event = withOrderedOptions(await applyInput(ctx, stores, actor, blank, input));
     await stores.events.add([event]);
     if (event.hostId) await recordAnswer(tx, event, event.hostId, { answer: 'going' });
-    await addInvitees(tx, actor, event, { inviteeIds });
+    await addInvitees(tx, actor, event, { inviteeIds, copyOf });
     markEventsStale(tx, [event]);
     return event.id;
   });
@@ -51,9 +52,10 @@ export const editEvent = (
 ): Promise<void> =>
   write(ctx, { id: actor.id, with: inviteeIds }, async (tx) => {
     const before = stillOn(await lockEditableOrCurated(tx, actor, id));
-    const after = await applyInput(ctx, tx.stores, actor, before, input);
-    await changeEvents(tx, [{ before, after }]);
-    await addInvitees(tx, actor, after, { inviteeIds });
+    const wanted = withOrderedOptions(await applyInput(ctx, tx.stores, actor, before, input));
+    const change = fromNowOn(before, wanted, input, tx.now);
+    await changeEvents(tx, [change]);
+    await addInvitees(tx, actor, change.after, { inviteeIds });
   });
 
 /** For a locked event. A second time it does nothing. */
@@ -102,6 +104,7 @@ const changeEvent = (
 export const skipDate = (ctx: Context, actor: Actor, id: string, day: Day): Promise<void> =>
   changeEvent(ctx, actor, id, (event) => {
     if (event.skippedDates.includes(day)) return event;
+    if (isPoll(event)) throw new Refusal('not_an_occurrence');
     const dates = comingOccurrences(event, ctx.clock.now());
     if (!dates.some((date) => date.occurrenceDate === day)) throw new Refusal('not_an_occurrence');
     if (dates.length === 1) throw new Refusal('only_date');

@@ -48,6 +48,14 @@ export const eventStores = (db: Db) => ({
       (from ? all(db).where(mayLastUntil(from)) : all(db))
         .where(column, '=', anyOf(values))
         .execute(),
+    /** Those that have a single date at one of these places. */
+    withDatesAt: (placeIds: readonly string[]): Promise<EventRow[]> =>
+      all(db)
+        .where(
+          sql<boolean>`"ownDates" <> '[]' and exists(
+            select from jsonb_array_elements("ownDates") own where own #>> '{where,placeId}' = ${anyOf(placeIds)})`,
+        )
+        .execute(),
     /** At least those that are not over at `now`. */
     answeredBy: (userId: string, now: Instant): Promise<EventRow[]> =>
       all(db)

@@ -2,18 +2,25 @@
 import { LIMITS } from '@debei/core/limits';
 import type { Place } from '@debei/core/schemas/place';
 import { lengthOf } from '@debei/core/text';
+import type { Whereabouts } from '@debei/core/whereabouts';
 import type { Write } from '../../platform/write';
 import { saveChanges } from '../events/changes';
-import type { Whereabouts } from '../events/tables';
 import { atPlace } from '../events/whereabouts';
 
 /** Only the record of the place changes, not where people meet, so nobody is notified. */
 async function relocateEvents(tx: Write, moves: ReadonlyMap<string, Whereabouts>): Promise<void> {
   const { events } = tx.stores;
-  const found = await events.byKey('placeId', [...moves.keys()]);
-  const changes = (await events.lock(found.map(({ id }) => id))).flatMap((before) => {
-    const whereabouts = moves.get(before.placeId ?? '');
-    return whereabouts ? { before, after: { ...before, ...whereabouts } } : [];
+  const placeIds = [...moves.keys()];
+  const found = [
+    ...(await events.byKey('placeId', placeIds)),
+    ...(await events.withDatesAt(placeIds)),
+  ];
+  const changes = (await events.lock(found.map(({ id }) => id))).map((before) => {
+    const ownDates = before.ownDates.map((own) => ({
+      ...own,
+      where: moves.get(own.where?.placeId ?? '') ?? own.where,
+    }));
+    return { before, after: { ...before, ...moves.get(before.placeId ?? ''), ownDates } };
   });
   await saveChanges(tx, changes);
 }

@@ -13,9 +13,10 @@ export const reminderStores = (db: Db) => ({
         .selectFrom('events')
         .selectAll()
         .where('status', '=', 'active')
-        .where('startAt', '<=', to)
-        .where((eb) => eb('startAt', '>', from).or('recurrence', '=', 'weekly'))
-        .where((eb) => eb('recurrenceUntil', 'is', null).or('recurrenceUntil', '>', dayOf(from)))
+        .where(
+          sql<boolean>`("ownDates" <> '[]' or "startAt" <= ${to}
+            and ("startAt" > ${from} or recurrence = 'weekly') and coalesce("recurrenceUntil" > ${dayOf(from)}, true))`,
+        )
         .execute(),
     /** Saves and gives those that were not due before the start that the last one announced. */
     async claim(reminders: readonly ReminderRow[]): Promise<ReminderRow[]> {

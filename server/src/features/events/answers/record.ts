@@ -64,7 +64,7 @@ const without = (
 ): AnswerRow[] =>
   answers.filter((row) => row.userId !== userId || !days.includes(row.occurrenceDate));
 
-type GivenAnswer = AnswerInput & Partial<Pick<AnswerRow, 'byHost' | 'companions'>>;
+type GivenAnswer = AnswerInput & { byHost?: boolean };
 
 export async function recordAnswer(
   tx: Write,

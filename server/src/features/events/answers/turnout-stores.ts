@@ -23,6 +23,8 @@ export interface AnsweredDate {
 /** One date, as one member sees it. */
 export interface Turnout extends Counts {
   myAnswer: Answer | null;
+  /** Null where nobody waits for a place. */
+  waiting: { count: number; myPlace: number | null } | null;
   friendsGoingCount: number;
   /** The first few, if there are any. */
   friendsGoing: PersonRow[] | null;
@@ -35,7 +37,12 @@ export interface GuestQuery extends AnsweredDate {
   offset: number;
   limit: number;
 }
-export type Guest = Omit<PersonRow, 'suspendedAt'> & { answer: Answer | null };
+export type Guest = Omit<PersonRow, 'suspendedAt'> & {
+  answer: Answer | null;
+  companions: number;
+  waitingPlace: number | null;
+  byHost: boolean;
+};
 
 /** All that an event's screen shows beside the event. */
 export interface Company {
@@ -48,12 +55,18 @@ export interface Company {
 }
 
 /** Each person's answer for one date, as core's `answersOn` gives it. */
-const answersFor = (eventId: Operand, day: Operand<Day | null>) => sql`(
-  select "userId", answer from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day}
+const answersFor = (eventId: Operand, day: Operand<Day | null>, more = sql``) => sql`(
+  select "userId", answer, companions, queued ${more}
+  from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day}
   union all
-  select "userId", answer from answers where "eventId" = ${eventId} and "occurrenceDate" is null
+  select "userId", answer, companions, queued ${more}
+  from answers where "eventId" = ${eventId} and "occurrenceDate" is null
     and (${day}::date is null or "userId" not in
       (select "userId" from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day})))`;
+
+/** The ids of those who wait for a place, in their order. */
+const lineOf = (given: Operand) =>
+  sql`array(select "userId" from ${given} given where queued is not null order by queued)`;
 
 const withFriends = (viewerId: Operand) =>
   sql`with friend as materialized (${friendIdsOf(viewerId)})`;
@@ -64,17 +77,21 @@ const turnoutsOf = (
   days: Operand<readonly (Day | null)[]>,
 ) => sql<Turnout>`
   select going, maybe, no, "myAnswer", coalesce(cardinality(friends), 0) as "friendsGoingCount",
+    case when turns is not null then json_build_object('count', cardinality(turns),
+      'myPlace', (select nullif(count(*), 0) from unnest(turns) turn where turn <= "myTurn")) end as waiting,
     case when friends is not null then (
       select json_agg(${personJson(sql`shown`)})
       from (select unnest(friends) order by 1 limit ${sql.lit(FRIENDS_SHOWN)}) first (shown)
     ) end as "friendsGoing"
   from rows from (${eachOf(eventIds)}, ${eachOf(days, 'date')}) with ordinality wanted (id, day, position),
   lateral (
-    select count(*) filter (where answer = 'going') as going,
+    select coalesce(sum(1 + companions) filter (where answer = 'going' and queued is null), 0) as going,
+      array_agg(queued) filter (where queued is not null) as turns,
+      min(queued) filter (where queued is not null and "userId" = ${viewerId}) as "myTurn",
       count(*) filter (where answer = 'maybe') as maybe,
       count(*) filter (where answer = 'no') as no,
       min(answer) filter (where "userId" = ${viewerId}) as "myAnswer",
-      array_agg("userId") filter (where answer = 'going' and "userId" in (table friend)) as friends
+      array_agg("userId") filter (where answer = 'going' and queued is null and "userId" in (table friend)) as friends
     from ${answersFor(sql`wanted.id`, sql`wanted.day`)} given
   ) counted
   order by position`;
@@ -87,9 +104,10 @@ const guestsOf = (
   offset: number,
   limit: number,
 ) => sql<Guest>`
-  select id, username, "displayName", "avatarId", answer
+  select id, username, "displayName", "avatarId", answer, companions, "byHost",
+    case when queued is not null then array_position(${lineOf(sql`given`)}, id) end as "waitingPlace"
   from (
-    with given as ${answersFor(eventId, day)}
+    with given as ${answersFor(eventId, day, sql`, "byHost"`)}
     select *, case when answer is null then 3 when "userId" = ${viewerId} then 0
       when "userId" in (table friend) then 1 else 2 end as distance
     from (
@@ -97,7 +115,7 @@ const guestsOf = (
       where "userId" = ${viewerId} or ${names}::text = 'all' or (answer <> 'no' and
         (${names}::text = 'attending' or (${names}::text = 'friends' and "userId" in (table friend))))
       union all
-      select "userId", null from guests
+      select "userId", null, 0, null, false from guests
       where ${names}::text = 'all' and "eventId" = ${eventId} and status <> 'removed'
         and "userId" not in (select "userId" from given)
     ) everyone

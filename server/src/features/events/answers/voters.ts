@@ -1,0 +1,23 @@
+import { isPoll, type Occurrence } from '@debei/core/recurrence';
+import type { EventDetail } from '@debei/core/schemas/event';
+import type { Actor, Context } from '../../../platform/context';
+import { presentPerson } from '../../accounts/people';
+import type { Opened } from '../access';
+
+/** Who can on which of a poll's `options`. As on a guest list, only the host learns who said no. */
+export async function loadVoters(
+  ctx: Context,
+  viewer: Actor,
+  { event, sight }: Opened,
+  options: readonly Occurrence[],
+): Promise<EventDetail['voters']> {
+  if (!isPoll(event) || sight !== 'full') return [];
+  return (await ctx.stores.votes.of(viewer.id, event.id)).flatMap((voter) => {
+    const showsNo = viewer.id === event.hostId || viewer.id === voter.id;
+    const votes = options.map(({ occurrenceDate }) => {
+      const vote = voter.votes[occurrenceDate] ?? voter.votes.all ?? null;
+      return vote === 'no' && !showsNo ? null : vote;
+    });
+    return votes.some(Boolean) ? Object.assign(presentPerson(ctx, voter), { votes }) : [];
+  });
+}
