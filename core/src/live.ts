@@ -2,7 +2,15 @@
 import type { ErrorCode } from './errors';
 import type { ChatMessage } from './schemas/chat';
 
-export const STALE_TOPICS = ['event', 'catalogue', 'friends', 'groups', 'chats', 'me'] as const;
+export const STALE_TOPICS = [
+  'event',
+  'catalogue',
+  'friends',
+  'groups',
+  'chats',
+  'news',
+  'me',
+] as const;
 
 /** Says only that something changed. The app then asks the API, which checks access. */
 export interface Stale {

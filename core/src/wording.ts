@@ -35,9 +35,10 @@ interface Happening {
 
 /**
  * With `today`, near days are named ("Tomorrow", "Saturday") and this year goes unsaid. Leave it
- * out for a text that may be read on another day, such as a mail.
+ * out for a text that may be read in another year, and name no days in one read on another day.
  */
-export function dateWording(locale: Locale, today?: Day) {
+export function dateWording(locale: Locale, today?: Day, { namesNearDays = true } = {}) {
+  const pivot = namesNearDays ? today : undefined;
   const language = languages[locale];
   const write = (day: Day, pattern: string): string =>
     format(parseISO(day), pattern, { locale: language.locale });
@@ -45,9 +46,9 @@ export function dateWording(locale: Locale, today?: Day) {
     write(day, day.slice(0, 4) === today?.slice(0, 4) ? pattern : `${pattern} y`);
 
   const nameOf = (day: Day): string | undefined =>
-    today && language.aroundToday[daysBetween(today, day) + 1];
+    pivot && language.aroundToday[daysBetween(pivot, day) + 1];
   const isThisWeek = (day: Day): boolean =>
-    today !== undefined && day > today && daysBetween(today, day) < 7;
+    pivot !== undefined && day > pivot && daysBetween(pivot, day) < 7;
   const near = (day: Day, weekday: string): string | undefined =>
     nameOf(day) ?? (isThisWeek(day) ? write(day, weekday) : undefined);
 

@@ -79,6 +79,7 @@ export function memoryEventStores(
         ),
     },
     guests: {
+      current: async (eventId) => guests.find({ eventId, status: ['invited', 'joined'] }),
       put: async (rows) => guests.put(rows, 'eventId', 'userId'),
       remove: async (userId, eventId) => void guests.remove({ userId, eventId }),
       ofEvent: async (eventId) => guests.find({ eventId }),

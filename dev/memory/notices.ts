@@ -1,6 +1,6 @@
 import type { noticeStores } from '@debei/server/features/notices/stores';
 import type { reminderStores } from '@debei/server/features/reminders/stores';
-import { blockedIn } from './friends';
+import { hiddenIn } from './friends';
 import type { MemoryDb } from './memory-db';
 
 export function memoryNoticeStores(
@@ -15,7 +15,7 @@ export function memoryNoticeStores(
       byIds: async (id) =>
         users.find({ id, deletionRequestedAt: null }).map((user) => ({
           ...user,
-          blockedIds: blockedIn(db, user.id),
+          blockedIds: hiddenIn(db, user.id),
         })),
     },
     reminders: {

@@ -17,6 +17,7 @@ import { memoryLinkStores } from './invitations';
 import type { MemoryJobs } from './jobs';
 import { MemoryDb } from './memory-db';
 import { memoryModerationStores } from './moderation';
+import { memoryNewsStores } from './news';
 import { memoryNoticeStores } from './notices';
 import { memoryPictureStores } from './pictures';
 import { memoryPlaceStores } from './places';
@@ -42,6 +43,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
     ...memoryGroupStores(db),
     ...memoryImportStores(db),
     ...memoryLinkStores(db),
+    ...memoryNewsStores(db),
     ...memoryNoticeStores(db),
     ...memoryPictureStores(db),
     ...memoryPlaceStores(db),

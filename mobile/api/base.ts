@@ -17,6 +17,7 @@ const tagTypes = [
   'Availability',
   'Blocks',
   'Chats',
+  'News',
   'Weather',
   'Curation',
 ] as const;

@@ -34,7 +34,7 @@ export async function openPostgres(
 
   const db = connect(pool);
   // For the libraries that keep tables of their own.
-  const sidePool = createPool(url, { max: 5 }, log);
+  const sidePool = createPool(url, { max: 6 }, log);
   const relay = createRelay(url, log);
   return {
     stores: storesOn(db),

@@ -19,8 +19,16 @@ export const notificationSwitches = z.object({
   friendRequests: z.boolean(),
   changes: z.boolean(),
   reminders: z.boolean(),
+  /** Who has answered the events that one hosts. */
+  answers: z.boolean(),
+  /** The curators' daily mail. */
+  desk: z.boolean(),
+  /** The two ways by which all of the above come. Mail goes only where no push arrived. */
+  push: z.boolean(),
+  mail: z.boolean(),
 });
 export type NotificationSwitches = z.infer<typeof notificationSwitches>;
+export type Topic = Exclude<keyof NotificationSwitches, 'push' | 'mail'>;
 
 export const user = person.extend({
   email: z.string(),

@@ -15,12 +15,14 @@ const STALE_TAGS: Record<Stale['topic'], (id?: string) => Tag[]> = {
     'EventList',
     'Calendar',
     'Chats',
+    'News',
     'Curation',
   ],
   catalogue: () => ['Event', 'EventList', 'Place', 'Calendar', 'Curation'],
   friends: () => ['Friends', 'Availability', 'Blocks', 'Calendar'],
   groups: () => ['Groups', 'Calendar'],
   chats: () => ['Chats'],
+  news: () => ['News'],
   me: () => ['Me'],
 };
 
@@ -32,6 +34,7 @@ const CHANGED_BY_OTHERS: Tag[] = [
   'Availability',
   'Groups',
   'Chats',
+  'News',
 ];
 /** Socket.IO replays nothing, so after a gap anything may have changed. */
 const AFTER_A_GAP: Tag[] = [

@@ -13,6 +13,7 @@ import { curation } from './012-curation';
 import { plainReads } from './013-plain-reads';
 import { plans } from './014-plans';
 import { openMeetups } from './015-open-meetups';
+import { news } from './016-news';
 import { webPush } from './017-web-push';
 import { discovery } from './018-discovery';
 import { pictures } from './019-pictures';
@@ -34,6 +35,7 @@ export const migrations: Record<string, string> = {
   '013-plain-reads': plainReads,
   '014-plans': plans,
   '015-open-meetups': openMeetups,
+  '016-news': news,
   '017-web-push': webPush,
   '018-discovery': discovery,
   '019-pictures': pictures,

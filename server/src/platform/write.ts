@@ -1,3 +1,4 @@
+import { ensure } from '@debei/core/collections';
 import type { Stale } from '@debei/core/live';
 import { msOf, type Instant } from '@debei/core/time';
 import type { Context, Stores } from './context';
@@ -7,12 +8,17 @@ import type { Live } from './sockets/live';
 
 type Signal = (live: Live, stores: Stores) => unknown;
 
+type Saver<Item> = (tx: Write, items: readonly Item[]) => Promise<void>;
+
 /** One transaction, with all that follows from it. */
 export interface Write {
   stores: Stores;
   now: Instant;
   /** Null for a job or a command. */
   actorId: string | null;
+  features: Context['features'];
+  /** `save` runs once, before the commit, with all the items that were collected for it. */
+  collect<Item>(save: Saver<Item>, item: Item): void;
   /** The job is saved with the change, or not at all. */
   queue<Payload>(job: Job<Payload>, payload: Payload, options?: JobOptions): void;
   /** Runs the features' reactions, the highest feature's first. */
@@ -35,10 +41,13 @@ export async function runWrite<Result>(
     const now = clock.now();
     const jobs: QueuedJob[] = [];
     const signals: Signal[] = [];
+    const collected = new Map<Saver<never>, unknown[]>();
     const tx: Write = {
       stores,
       now,
       actorId,
+      features,
+      collect: (save, item) => void ensure(collected, save, () => []).push(item),
       queue: ({ name }, payload, { runAt = now, key } = {}) =>
         void jobs.push({ name, payload, key, delayMs: msOf(runAt) - msOf(now) }),
       async raise(hook, facts) {
@@ -49,6 +58,7 @@ export async function runWrite<Result>(
       signal: (send) => void signals.push(send),
     };
     const result = await work(tx);
+    for (const [save, items] of collected) await save(tx, items as never[]);
     if (jobs.length > 0) await stores.jobs.add(jobs);
     return { result, signals };
   });

@@ -1,45 +1,59 @@
-import { dayOf, type Instant } from '@debei/core/time';
-import type { Locale } from '@debei/core/vocabulary';
+import { byId, distinct } from '@debei/core/collections';
+import { dayOf, effectiveEnd } from '@debei/core/time';
 import { dateWording } from '@debei/core/wording';
-import type { NoticeKind } from '../notices/notice';
+import { noticeKind } from '../notices/notice';
+import { spotWording, type AboutEvent, type EventFacts } from './event-notice';
+import type { Slot } from './move-notice';
 import { TEXTS } from './notice-texts';
+import { NOWHERE } from './whereabouts';
 
 /** It carries its facts along, for the event may be deleted before it goes out. */
-export interface Cancellation {
+export interface Cancellation extends AboutEvent, Partial<Slot> {
   kind: 'cancelled';
-  eventId: string;
   title: string;
-  startAt: Instant;
+  startAt: Slot['startAt'];
   allDay: boolean;
   series: boolean;
+  reason?: string | null;
 }
 
-function wordsOf({ title, startAt, allDay, series }: Cancellation, locale: Locale) {
-  const texts = TEXTS[locale];
-  const { longDate, timeRange } = dateWording(locale);
-  return {
-    title: texts.cancelled(title),
-    body: series
-      ? texts.cancelledSeries(longDate(dayOf(startAt)))
-      : texts.cancelledDate(timeRange({ startAt, allDay })),
-  };
-}
+type Facts = Pick<EventFacts, 'spotInWords'> & Partial<Pick<EventFacts, 'event'>>;
 
-/** A cancellation reaches everyone, whatever they have muted: by push, or else by e-mail. */
-export const cancellationNotice: NoticeKind = {
+/** A cancellation reaches everyone, whatever they have muted. */
+export const cancellationNotice = noticeKind<Cancellation, Facts>({
   switch: null,
-  async describe({ stores, settings }, notice: Cancellation, userIds) {
-    const [event] = await stores.events.byIds([notice.eventId]);
-    const path = event ? `/events/${event.id}` : '/calendar';
+  icon: 'cancelled',
+  mail: 'always',
+  async gather(ctx, all) {
+    const events = byId(
+      await ctx.stores.events.byIds(distinct(all.map(({ notice }) => notice.eventId))),
+    );
+    return ({ notice }) => ({ event: events.get(notice.eventId), spotInWords: spotWording(ctx) });
+  },
+  word(notice, { event, spotInWords, locale }) {
+    if (event?.status === 'active') return null;
+    const { startAt, endAt = null, allDay, series, reason } = notice;
+    const texts = TEXTS[locale];
+    const { longDate, timeRange } = dateWording(locale);
+    const title = texts.cancelled(notice.title);
     return {
-      userIds,
-      pushIn: (locale) => ({ ...wordsOf(notice, locale), path }),
-      mailIn(locale) {
-        const { title, body } = wordsOf(notice, locale);
-        const { viewEvent: button, whyMailed: footnote } = TEXTS[locale];
-        const blocks = event ? [body, { button, url: settings.PUBLIC_URL + path }] : [body];
-        return { subject: title, heading: title, blocks, footnote };
+      title,
+      subject: title,
+      body: series
+        ? texts.cancelledSeries(longDate(dayOf(startAt)))
+        : texts.cancelledDate(timeRange({ startAt, allDay })),
+      quote: reason,
+      happening: {
+        startAt,
+        endAt,
+        allDay,
+        where: spotInWords({ ...NOWHERE, ...notice }),
+        isOff: true,
       },
+      expiresAt: series ? undefined : effectiveEnd({ startAt, endAt }),
+      ...(event
+        ? { path: `/events/${event.id}` }
+        : { path: '/calendar', button: texts.viewCalendar }),
     };
   },
-};
+});

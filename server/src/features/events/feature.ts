@@ -1,5 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { personalRows } from '../accounts/personal-rows';
+import { latestAnswerStores } from './answers/latest-stores';
 import { answerRoutes } from './answers/routes';
 import { answerStores } from './answers/stores';
 import { turnoutStores } from './answers/turnout-stores';
@@ -21,6 +22,7 @@ export const eventsFeature: Feature = {
     ...tieStores(db),
     ...guestStores(db),
     ...answerStores(db),
+    ...latestAnswerStores(db),
     ...turnoutStores(db),
     ...voteStores(db),
     ...catalogueStores(db),

@@ -20,6 +20,14 @@ export const guestStores = (db: Db) => ({
     },
     ofEvent: (eventId: string): Promise<GuestRow[]> =>
       db.selectFrom('guests').selectAll().where('eventId', '=', eventId).execute(),
+    /** Without those who were removed. */
+    current: (eventIds: readonly string[]): Promise<GuestRow[]> =>
+      db
+        .selectFrom('guests')
+        .selectAll()
+        .where('eventId', '=', anyOf(eventIds))
+        .where('status', '<>', 'removed')
+        .execute(),
     ofUser: (userId: string): Promise<GuestRow[]> =>
       db.selectFrom('guests').selectAll().where('userId', '=', userId).execute(),
   },

@@ -7,12 +7,16 @@ const en = {
   shortened: (date: string) => `The series ends early. Last date: ${date}`,
   skipped: (date: string) => `Not taking place on ${date}.`,
   restored: 'Taking place after all',
-  reminder: 'Coming up',
+  revived: 'No longer cancelled',
+  time: 'Time',
+  place: 'Place',
+  allDay: 'all day',
+  onlyOn: (change: string, date: string) => `${change} for ${date}`,
+  fromOn: (change: string, date: string) => `${change} from ${date} on`,
   cancelled: (title: string) => `Cancelled: ${title}`,
   cancelledDate: (when: string) => `It was planned for ${when}.`,
   cancelledSeries: (date: string) => `All dates from ${date} on are cancelled.`,
-  viewEvent: 'View event',
-  whyMailed: 'You get this e-mail because you answered this event on Debei.',
+  viewCalendar: 'Open calendar',
 };
 
 const de: typeof en = {
@@ -24,12 +28,16 @@ const de: typeof en = {
   shortened: (date) => `Die Reihe endet früher. Letzter Termin: ${date}`,
   skipped: (date) => `Der Termin am ${date} fällt aus.`,
   restored: 'Findet doch statt',
-  reminder: 'Bald geht’s los',
+  revived: 'Die Absage ist zurückgenommen',
+  time: 'Zeit',
+  place: 'Ort',
+  allDay: 'ganztägig',
+  onlyOn: (change, date) => `${change} für den ${date}`,
+  fromOn: (change, date) => `${change} ab ${date}`,
   cancelled: (title) => `Abgesagt: ${title}`,
   cancelledDate: (when) => `Geplant war: ${when}.`,
   cancelledSeries: (date) => `Alle Termine ab ${date} fallen aus.`,
-  viewEvent: 'Event ansehen',
-  whyMailed: 'Du bekommst diese E-Mail, weil du bei Debei auf dieses Event geantwortet hast.',
+  viewCalendar: 'Kalender öffnen',
 };
 
 export const TEXTS = { de, en };

@@ -37,6 +37,7 @@ export interface EventRow extends Admission, Schedule, Guarded, Whereabouts {
   groupId: string | null;
   status: 'active' | 'cancelled';
   cancelledAt: Instant | null;
+  cancelReason: string | null;
   recommended: boolean;
   organiser: string | null;
   link: string | null;

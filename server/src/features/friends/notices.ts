@@ -1,28 +1,61 @@
-import type { Notice, NoticeKind } from '../notices/notice';
+import { otherSideOf } from '@debei/core/friendship';
+import { distinct } from '@debei/core/collections';
+import { noticeKind, type Gather, type Notice } from '../notices/notice';
+import type { FriendshipRow } from './tables';
 
 const en = {
   request: 'Friend request',
   wantsFriendship: (name: string) => `${name} wants to be your friend.`,
+  viewRequest: 'View request',
+  accepted: 'You are now friends',
+  hasAccepted: (name: string) => `${name} has accepted your request.`,
+  viewFriends: 'See who is free',
 };
 const de: typeof en = {
   request: 'Freundschaftsanfrage',
   wantsFriendship: (name) => `${name} möchte mit dir befreundet sein.`,
+  viewRequest: 'Anfrage ansehen',
+  accepted: 'Ihr seid jetzt befreundet',
+  hasAccepted: (name) => `${name} hat deine Anfrage angenommen.`,
+  viewFriends: 'Sehen, wer Zeit hat',
 };
 const TEXTS = { de, en };
 
-export const friendRequestNotice: NoticeKind = {
-  switch: 'friendRequests',
-  async describe({ stores }, { actorId }: Required<Notice>, [addresseeId = actorId]) {
-    const [actor] = await stores.users.people([actorId]);
-    const request = await stores.friendships.between([actorId, addresseeId]);
-    if (!actor || request?.status !== 'pending' || request.requesterId !== actorId) return null;
+interface Facts {
+  friendship: FriendshipRow;
+}
+
+/** Such a notice has one reader, and a list has one too. */
+const gather: Gather<Notice, Facts> = async ({ stores }, all) => {
+  const known = new Map<string, Facts>();
+  for (const userId of distinct(all.map((one) => one.userId)))
+    for (const friendship of await stores.friendships.involving(userId))
+      known.set(userId + otherSideOf(friendship, userId), { friendship });
+  return ({ userId, notice }) => known.get(userId + notice.actorId) ?? null;
+};
+
+const SHARED = { switch: 'friendRequests', icon: 'person', gather } as const;
+
+export const friendRequestNotice = noticeKind<Notice, Facts>({
+  ...SHARED,
+  word(_, { friendship: { status, requesterId }, actor, locale }) {
+    if (status !== 'pending' || requesterId !== actor?.id) return null;
+    const texts = TEXTS[locale];
+    const body = texts.wantsFriendship(`${actor.displayName} (@${actor.username})`);
+    return { title: texts.request, body, path: '/friends', button: texts.viewRequest };
+  },
+});
+
+export const friendAcceptedNotice = noticeKind<Notice, Facts>({
+  ...SHARED,
+  word(_, { friendship, actor, locale }) {
+    if (friendship.status !== 'accepted' || !actor) return null;
+    const texts = TEXTS[locale];
     return {
-      userIds: [addresseeId],
-      pushIn: (locale) => ({
-        title: TEXTS[locale].request,
-        body: TEXTS[locale].wantsFriendship(`${actor.displayName} (@${actor.username})`),
-        path: '/friends',
-      }),
+      title: texts.accepted,
+      body: texts.hasAccepted(actor.displayName),
+      path: '/friends',
+      button: texts.viewFriends,
     };
   },
-};
+});

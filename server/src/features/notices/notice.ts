@@ -1,30 +1,101 @@
-import type { NotificationSwitches } from '@debei/core/schemas/user';
+import type { EventCard } from '@debei/core/schemas/event';
+import type { Change, NewsIcon, NewsItem } from '@debei/core/schemas/news';
+import type { Topic } from '@debei/core/schemas/user';
+import type { Day, Instant } from '@debei/core/time';
 import type { Locale } from '@debei/core/vocabulary';
+import type { dateWording } from '@debei/core/wording';
 import type { Context } from '../../platform/context';
-import type { MailContent } from '../../platform/mail/compose';
-import type { Push } from '../../platform/push/push-sender';
+import type { PersonRow } from '../accounts/tables';
 
-/** Something that people hear about outside the app. Its kind decides what else it holds. */
+/** Something that people hear about. Its kind decides what other facts it holds, as JSON. */
 export interface Notice {
   kind: string;
-  /** Who caused it. Those who blocked them hear nothing. */
+  eventId?: string;
+  occurrenceDate?: Day | null;
+  /** Whom it names. A block either way, a suspension or their deletion silences it. */
   actorId?: string;
 }
 
-export interface Description {
-  /** Those whom it still concerns. */
-  userIds: string[];
-  pushIn(locale: Locale): Push | null;
-  /** For those whom no push reached, if it is too urgent to wait. */
-  mailIn?(locale: Locale): Omit<MailContent, 'to' | 'locale'>;
+export interface Addressed<Told extends Notice = Notice> {
+  userId: string;
+  notice: Told;
 }
 
-export interface NoticeKind {
-  /** The member's switch for it, if it can be switched off. */
-  switch: keyof NotificationSwitches | null;
-  /** Words it when it goes out, unless it is no longer true. */
-  describe(ctx: Context, notice: Notice, userIds: string[]): Promise<Description | null>;
+/** A notice for one reader. The list, the push and the mail are all made from this. */
+export interface Words {
+  title: string;
+  body: string;
+  /** Follows the body, where there are no `changes` or `happening` to show in its place. */
+  detail?: string;
+  changes?: Change[];
+  /** Someone's own words. */
+  quote?: string | null;
+  /** A last line, such as the forecast. */
+  note?: string | null;
+  /** The screen that it leads to. */
+  path: string;
+  question?: NewsItem['question'];
+  /** From then on it is no longer sent. It stays in the list. */
+  expiresAt?: Instant;
+  /** The mail's date badge, time and place. */
+  happening?: Pick<EventCard, 'startAt' | 'endAt' | 'allDay'> & {
+    where: string | null;
+    isOff?: boolean;
+  };
+  /** The mail's subject, if not title and body. */
+  subject?: string;
+  /** The label of the mail's button, or null for no button. */
+  button?: string | null;
 }
+
+/** What every kind is worded with. */
+export interface Reading {
+  locale: Locale;
+  /** Says "tomorrow" only in a push, since the rest may be read on another day. */
+  dates: ReturnType<typeof dateWording>;
+  now: Instant;
+  /** Set whenever the notice has an `actorId`. */
+  actor: PersonRow | null;
+  /** Those whom the reader must not hear of. */
+  blockedIds: readonly string[];
+}
+
+export interface NoticeRules {
+  /** Null for what must reach people whatever they have switched off. */
+  switch: Topic | null;
+  icon: NewsIcon;
+  /**
+   * For those whom no push reached. Unset, it is `capped` by the daily limit. `bundled` ones are
+   * not, and after the first about an event, those of the next minutes go as one.
+   */
+  mail?: 'capped' | 'always' | 'bundled' | 'never';
+  push?: false;
+  listed?: false;
+  /** One item for each event takes in the later ones, which are not pushed while it is unread. */
+  grouped?: true;
+  /** It shows on the event and in the calendar until the member has opened the event. */
+  marksEvent?: true;
+  /** Its mail and its item let the reader answer for the notice's event and date. */
+  answerable?: true;
+}
+
+/** Loads the facts for many notices at once. Null stands for one that its reader may not have. */
+export type Gather<Told extends Notice, Facts> = (
+  ctx: Context,
+  all: readonly Addressed<Told>[],
+) => Promise<(one: Addressed<Told>) => Facts | null>;
+
+export interface NoticeKind<Told extends Notice = Notice, Facts = object> extends NoticeRules {
+  /** Kinds that name the same function share its queries. */
+  gather?: Gather<Told, Facts>;
+  /** Runs whenever it is sent or listed. Null if it is no longer true. */
+  word(notice: Told, facts: Facts & Reading): Words | null;
+}
+
+/** For a feature's `notices`. */
+export const noticeKind = <Told extends Notice, Facts = object>(
+  kind: NoticeKind<Told, Facts>,
+): NoticeKind => kind as unknown as NoticeKind;
 
 declare module '../../platform/feature' {
   interface Feature {
@@ -33,8 +104,8 @@ declare module '../../platform/feature' {
   }
 }
 
-export function kindOf({ features }: Context, { kind }: Notice): NoticeKind {
-  const [found] = features.flatMap(({ notices }) => notices?.[kind] ?? []);
+export function kindOf({ features }: Pick<Context, 'features'>, { kind }: Notice): NoticeKind {
+  const found = features.find(({ notices }) => notices?.[kind])?.notices?.[kind];
   if (!found) throw new Error(`No feature lists the notice ${kind}`);
   return found;
 }

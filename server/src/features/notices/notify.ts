@@ -1,53 +1,98 @@
-import { composeMail } from '../../platform/mail/compose';
-import type { Write } from '../../platform/write';
+/** A notice goes into its readers' news with the change itself, then by push, and else by mail. */
+import { chunksOf, groupBy } from '@debei/core/collections';
+import { DAY, plus, type Instant } from '@debei/core/time';
+import { randomUUID } from 'node:crypto';
+import type { Job } from '../../platform/jobs/jobs';
+import type { Push } from '../../platform/push/push-sender';
+import { idFor } from '../../platform/tokens';
+import { markStale, type Write } from '../../platform/write';
 import { write } from '../accounts/write';
-import { fanOutJob, serveAll } from './fan-out';
-import { kindOf, type Notice } from './notice';
+import { nextTry, serveAll } from './fan-out';
+import { queueMails } from './mail-queue';
+import { kindOf, type Addressed, type Notice, type Words } from './notice';
+import { isWanted, sentenceOf, wordAll } from './wording';
 
-const PUSHES_A_RUN = 200;
-/** Mail servers allow a sender few connections at once. */
-const MAILS_A_RUN = 5;
+/** So that each job stays short, and others get their turn. */
+const PUSHES_A_JOB = 200;
 
-export const noticeMailJob = fanOutJob<Notice>(
-  'cancellation-mail',
-  MAILS_A_RUN,
-  async (ctx, notice, userIds) => {
-    const description = await kindOf(ctx, notice).describe(ctx, notice, userIds);
-    const recipients = await ctx.stores.recipients.byIds(description?.userIds ?? []);
-    return serveAll(ctx.log, recipients, async ({ email: to, locale }) => {
-      const content = description?.mailIn?.(locale);
-      if (to && content) await ctx.mailer.send(composeMail({ ...content, to, locale }));
-    });
-  },
-);
-
-export const noticeJob = fanOutJob<Notice>('notice', PUSHES_A_RUN, async (ctx, notice, userIds) => {
-  const kind = kindOf(ctx, notice);
-  const description = await kind.describe(ctx, notice, userIds);
-  if (!description) return [];
-
-  const recipients = (await ctx.stores.recipients.byIds(description.userIds)).filter(
-    ({ notifications, blockedIds }) =>
-      (!kind.switch || notifications[kind.switch]) && !blockedIds.includes(notice.actorId ?? ''),
-  );
-  const unreached = new Set(recipients.map(({ id }) => id));
-  const failed = await serveAll(ctx.log, recipients, async ({ id, locale }) => {
-    const push = description.pushIn(locale);
-    if (push && (await ctx.push.send(id, push))) unreached.delete(id);
-  });
-  if (!description.mailIn || unreached.size === 0) return failed;
-  await write(ctx, null, async (tx) =>
-    tx.queue(noticeMailJob, { notice, userIds: [...unreached] }),
-  );
-  return [];
+const pushOf = ({ title, path, expiresAt, quote, note, ...words }: Words): Push => ({
+  title,
+  body: [sentenceOf(words), quote, note].filter(Boolean).join('\n'),
+  path,
+  expiresAt,
 });
 
+interface Sending {
+  notice: Notice;
+  userIds: readonly string[];
+  attempt?: number;
+  firstTriedAt?: Instant;
+}
+
+export const noticeJob: Job<Sending> = {
+  name: 'notice',
+  async run(ctx, { notice, userIds, attempt = 1, firstTriedAt = ctx.clock.now() }) {
+    const all = await wordAll(
+      ctx,
+      userIds.map((userId) => ({ userId, notice })),
+      'push',
+    );
+    const reached = new Set<string>();
+    const failed = await serveAll(
+      ctx.log,
+      all.filter((one) => isWanted(ctx, one, 'push')),
+      async ({ userId, words }) =>
+        (await ctx.push.send(userId, pushOf(words))) && reached.add(userId),
+    );
+    const toMail = all.filter((one) => !reached.has(one.userId) && isWanted(ctx, one, 'mail'));
+    const toRetry = failed.filter((one) => !toMail.includes(one)).map(({ userId }) => userId);
+    if (toMail.length + toRetry.length === 0) return;
+
+    await write(ctx, null, async (tx) => {
+      await queueMails(
+        tx,
+        notice,
+        toMail.map(({ userId }) => userId),
+      );
+      if (toRetry.length === 0 || tx.now > plus(firstTriedAt, DAY)) return;
+      const runAt = nextTry(attempt, firstTriedAt, tx.now);
+      tx.queue(
+        noticeJob,
+        { notice, userIds: toRetry, attempt: attempt + 1, firstTriedAt },
+        { runAt },
+      );
+    });
+  },
+};
+
+/** All of a write's notices, in one statement. */
+async function saveNotices(tx: Write, all: readonly Addressed[]): Promise<void> {
+  const rows = all.map(({ userId, notice }) => {
+    const { grouped, listed = true, marksEvent = false } = kindOf(tx, notice);
+    const id = grouped ? idFor(notice.kind, userId, notice.eventId) : randomUUID();
+    const causedBy = grouped ? null : tx.actorId;
+    return { id, userId, notice, causedBy, createdAt: tx.now, marksEvent, listed };
+  });
+  const listed = rows.filter((row) => row.listed);
+  const fresh = new Set(listed.length > 0 ? await tx.stores.news.add(listed) : []);
+  markStale(
+    tx,
+    listed.map(({ userId }) => userId),
+    { topic: 'news' },
+  );
+
+  const toSend = rows.filter((row) => !row.listed || fresh.has(row.id));
+  for (const [notice, readers] of groupBy(toSend, (row) => row.notice))
+    for (const some of chunksOf(readers, PUSHES_A_JOB))
+      tx.queue(noticeJob, { notice, userIds: some.map(({ userId }) => userId) });
+}
+
 /** Nobody hears of what they did themselves. */
-export function notify<Kind extends Notice>(
+export function notify<Told extends Notice>(
   tx: Write,
-  addressed: readonly string[],
-  notice: Kind,
+  userIds: readonly string[],
+  notice: Told,
 ): void {
-  const userIds = addressed.filter((id) => id !== tx.actorId);
-  if (userIds.length > 0) tx.queue(noticeJob, { notice, userIds });
+  for (const userId of new Set(userIds))
+    if (userId !== tx.actorId) tx.collect(saveNotices, { userId, notice });
 }

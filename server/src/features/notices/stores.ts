@@ -3,7 +3,11 @@ import type { Db } from '../../platform/db/database';
 import { anyOf } from '../../platform/db/sql';
 import type { UserRow } from '../accounts/tables';
 
-export interface Recipient extends Pick<UserRow, 'id' | 'email' | 'locale' | 'notifications'> {
+export interface Recipient extends Pick<
+  UserRow,
+  'id' | 'email' | 'locale' | 'notifications' | 'suspendedAt'
+> {
+  /** Those whom they blocked, and those who blocked them. */
   blockedIds: string[];
 }
 
@@ -18,9 +22,9 @@ export const noticeStores = (db: Db) => ({
           'email',
           'locale',
           'notifications',
-          sql<string[]>`array(select "blockedId" from blocks where "blockerId" = users.id)`.as(
-            'blockedIds',
-          ),
+          'suspendedAt',
+          sql<string[]>`array(select "blockedId" from blocks where "blockerId" = users.id
+            union select "blockerId" from blocks where "blockedId" = users.id)`.as('blockedIds'),
         ])
         .where('id', '=', anyOf(ids))
         .where('deletionRequestedAt', 'is', null)

@@ -9,6 +9,8 @@ export interface Job<Payload = null> {
   everyMinutes?: number;
   /** Long jobs have workers of their own, so that they never hold up a notice. */
   isLong?: boolean;
+  /** So have those that wait for the mail server. */
+  sendsMail?: boolean;
 }
 
 export type AnyJob = Job<never>;

@@ -40,7 +40,7 @@ async function keepRunning(options: RunnerOptions, log: Log): Promise<() => Prom
   };
 }
 
-const WORKERS = { short: 4, long: 2 };
+const WORKERS = { short: 4, long: 2, mail: 2 };
 
 const cronItemsOf = (jobs: readonly AnyJob[]) =>
   parseCronItems(
@@ -79,8 +79,8 @@ export function createPostgresJobs(pool: pg.Pool, log: Log): JobRunner {
           running.add(helpers.job);
           await job.run(ctx, payload as never).finally(() => running.delete(helpers.job));
         };
-      const byLength = groupBy([...featureJobs, dropFailed], ({ isLong }) =>
-        isLong ? 'long' : 'short',
+      const byLength = groupBy([...featureJobs, dropFailed], ({ isLong, sendsMail }) =>
+        sendsMail ? 'mail' : isLong ? 'long' : 'short',
       );
       for (const [length, jobs] of byLength) {
         const options: RunnerOptions = {

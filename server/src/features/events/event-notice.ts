@@ -1,0 +1,119 @@
+/** What all notices about an event share: who may hear, and the event's title, date and place. */
+import { answersOn } from '@debei/core/answers';
+import { byId, distinct, ensure, groupBy } from '@debei/core/collections';
+import { defaultOccurrence, occurrenceOn, type Occurrence } from '@debei/core/recurrence';
+import { effectiveEnd } from '@debei/core/time';
+import type { Answer } from '@debei/core/vocabulary';
+import { whereInWords } from '@debei/core/where';
+import type { Context } from '../../platform/context';
+import {
+  noticeKind,
+  type Gather,
+  type Notice,
+  type NoticeKind,
+  type NoticeRules,
+  type Reading,
+  type Words,
+} from '../notices/notice';
+import { loadSights } from './access';
+import type { EventRow } from './tables';
+
+export type AboutEvent = Notice & { eventId: string };
+export type Spot = Pick<EventRow, 'placeId' | 'freeAddress' | 'town'>;
+
+export interface EventFacts {
+  event: EventRow;
+  /** The notice's date, or null if that no longer takes place. If it names none, the next. */
+  date: (Occurrence & { allDay: boolean }) | null;
+  where: string | null;
+  /** The reader's, for that date. */
+  myAnswer: Answer | null;
+  spotInWords: (spot: Spot) => string | null;
+}
+
+export const spotWording =
+  ({ catalogue }: Context): EventFacts['spotInWords'] =>
+  ({ placeId, freeAddress, town }) =>
+    whereInWords({
+      freeAddress,
+      town,
+      placeName: catalogue.places.get(placeId ?? '')?.name ?? null,
+    }) ?? town;
+
+/** The same for every reader. */
+export function factsAbout(
+  ctx: Context,
+  event: EventRow,
+  { occurrenceDate: day }: Notice,
+): EventFacts {
+  const [now, spotInWords] = [ctx.clock.now(), spotWording(ctx)];
+  const occurrence = day ? occurrenceOn(event, day, now) : defaultOccurrence(event, now);
+  const date = occurrence && { allDay: event.allDay, ...occurrence };
+  return { event, date, where: spotInWords({ ...event, ...date }), myAnswer: null, spotInWords };
+}
+
+/** Nothing for a cancelled or deleted event, or for someone who no longer sees it. */
+export const gatherEventFacts: Gather<AboutEvent, EventFacts> = async (ctx, all) => {
+  const { stores } = ctx;
+  const pairs = all.map(({ userId, notice: { eventId } }) => ({ eventId, userId }));
+  const eventIds = distinct(pairs.map(({ eventId }) => eventId));
+  const events = await stores.events.byIds(eventIds);
+  const isSeen = await loadSights(stores, events, pairs);
+  const answers = await stores.answers.ofEvents(
+    eventIds,
+    distinct(pairs.map(({ userId }) => userId)),
+  );
+  // Requests keep the catalogue current, but this process may have had none since the change.
+  await ctx.catalogue.refresh();
+
+  const eventWith = byId(events);
+  const answersOf = groupBy(answers, ({ eventId, userId }) => eventId + userId);
+  const shared = new Map<Notice, EventFacts>();
+  return ({ notice, userId }) => {
+    const event = eventWith.get(notice.eventId);
+    if (event?.status !== 'active' || !isSeen({ eventId: event.id, userId })) return null;
+    const facts = ensure(shared, notice, () => factsAbout(ctx, event, notice));
+    const day = notice.occurrenceDate ?? facts.date?.occurrenceDate ?? '';
+    return {
+      ...facts,
+      myAnswer: answersOn(answersOf.get(event.id + userId) ?? [], day).get(userId) ?? null,
+    };
+  };
+};
+
+/** What a notice about an event says unless its kind knows better. */
+export function eventWords(
+  { occurrenceDate: day }: Notice,
+  { event, date, where }: EventFacts,
+): Omit<Words, 'body'> {
+  const isSeries = event.recurrence === 'weekly';
+  return {
+    title: event.title,
+    path: `/events/${event.id}${day && date && isSeries ? `?date=${day}` : ''}`,
+    ...(date && { happening: { ...date, where }, expiresAt: effectiveEnd(date) }),
+  };
+}
+
+interface EventKind<Told> extends NoticeRules {
+  word(
+    this: void,
+    notice: Told,
+    facts: EventFacts & Reading,
+  ): (Partial<Words> & Pick<Words, 'body'>) | null;
+}
+
+/** For a feature's `notices`. */
+export const eventNotice = <Told extends AboutEvent>({
+  word,
+  ...rules
+}: EventKind<Told>): NoticeKind =>
+  noticeKind<Told, EventFacts>({
+    ...rules,
+    gather: gatherEventFacts,
+    word(notice, facts) {
+      const own = word(notice, facts);
+      const { date, myAnswer, now } = facts;
+      const question = rules.answerable && date && effectiveEnd(date) > now ? { myAnswer } : null;
+      return own && { ...eventWords(notice, facts), question, ...own };
+    },
+  });
