@@ -4,6 +4,7 @@ import { memoryAccountStores } from './accounts';
 import { memoryAnswerStores } from './answers';
 import { memoryAvailabilityStores } from './availability';
 import { memoryCalendarStores } from './calendar';
+import { memoryCalendarFeedStores } from './calendar-feeds';
 import { memoryCatalogueStores } from './catalogue';
 import { memoryChatStores } from './chat';
 import { memoryChatPushStores } from './chat-pushes';
@@ -33,6 +34,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
     ...memoryAnswerStores(db),
     ...memoryAvailabilityStores(db),
     ...memoryCalendarStores(db),
+    ...memoryCalendarFeedStores(db),
     ...memoryCatalogueStores(db),
     ...memoryChatStores(db),
     ...memoryChatPushStores(db),

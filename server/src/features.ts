@@ -1,5 +1,6 @@
 import { accountsFeature } from './features/accounts/feature';
 import { availabilityFeature } from './features/availability/feature';
+import { calendarFeedFeature } from './features/calendar-feed/feature';
 import { calendarFeature } from './features/calendar/feature';
 import { chatFeature } from './features/chat/feature';
 import { curationFeature } from './features/curation/feature';
@@ -39,6 +40,7 @@ export const features: readonly Feature[] = [
   discoverFeature,
   availabilityFeature,
   calendarFeature,
+  calendarFeedFeature,
   signInFeature,
   importsFeature,
   moderationFeature,

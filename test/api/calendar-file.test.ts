@@ -12,7 +12,8 @@ describeApi('the calendar file', (server) => {
 
     const { headers, body } = await host.request('GET', path);
     expect(headers.get('content-type')).toBe('text/calendar; charset=utf-8');
-    expect(body).toContain('DTSTART;TZID=Europe/Berlin:20270605T180000\r\nSUMMARY:Barbecue');
+    expect(body).toContain('DTSTART;TZID=Europe/Berlin:20270605T180000');
+    expect(body).toContain('DTEND;TZID=Europe/Berlin:20270605T210000\r\nSUMMARY:Barbecue');
     expect(body).toContain('LOCATION:Alte Werft');
     await expect(stranger.get(path)).rejects.toMatchObject({ status: 404 });
     await expect(server.anonymous.get(path)).rejects.toMatchObject({ status: 401 });

@@ -10,6 +10,8 @@ const REVEALING_NOTHING = `
   OPTIONS *, GET /api/openapi.json, GET /api/health, GET /api/legal
   POST /api/auth/magic-link, POST /api/auth/logout
   GET /api/me, PATCH /api/me, DELETE /api/me, PUT /api/me/password, PUT /api/me/push-token
+  GET /api/me/push-key, PUT /api/me/push-subscription
+  POST /api/me/calendar-feed, DELETE /api/me/calendar-feed
   PUT /api/me/avatar, DELETE /api/me/avatar, GET /api/avatars/:id
   GET /api/availability, PUT /api/availability, DELETE /api/availability
   GET /api/friends, DELETE /api/friends/:id, GET /api/friends/code, GET /api/people/:username

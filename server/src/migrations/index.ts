@@ -15,6 +15,7 @@ import { plans } from './014-plans';
 import { openMeetups } from './015-open-meetups';
 import { news } from './016-news';
 import { webPush } from './017-web-push';
+import { calendarFeeds } from './017b-calendar-feeds';
 import { discovery } from './018-discovery';
 import { pictures } from './019-pictures';
 
@@ -37,6 +38,7 @@ export const migrations: Record<string, string> = {
   '015-open-meetups': openMeetups,
   '016-news': news,
   '017-web-push': webPush,
+  '017b-calendar-feeds': calendarFeeds,
   '018-discovery': discovery,
   '019-pictures': pictures,
 };

@@ -136,6 +136,15 @@ const takingPart: Probes = {
     async ({ people, secret }, role) =>
       presence(JSON.stringify(await people[role].get('/me/export')).includes(secret)),
   ],
+  'GET /api/calendar-feeds/:token/debei.ics': [
+    () => 'no leak',
+    async ({ people, event, secret }, role) => {
+      const { url } = await people[role].post('/me/calendar-feed');
+      const isListed = (await (await fetch(url)).text()).includes(secret);
+      const { status } = await people[role].request('GET', `/events/${event.id}/calendar.ics`);
+      return isListed && status !== 200 ? 'shown' : 'no leak';
+    },
+  ],
   join: [audience, emit(({ event }) => ({ channelId: event.chatChannelId }))],
   message: [
     audience,

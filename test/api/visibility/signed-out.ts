@@ -17,6 +17,7 @@ export const SIGNED_OUT: Record<string, Rule> = {
   'GET /api/health': always('absent'),
   'GET /api/legal': always('absent'),
   'GET /api/avatars/:id': always(404),
+  'GET /api/calendar-feeds/:token/debei.ics': always(404),
   'POST /api/auth/magic-link': always(400),
   'POST /api/auth/verify': always(400),
   'POST /api/auth/password': always(400),

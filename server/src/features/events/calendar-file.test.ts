@@ -1,16 +1,33 @@
 import { occurrencesIn } from '@debei/core/recurrence';
-import { addDays, atLocal, DAY, daySpan, MINUTE, plus, toInstant } from '@debei/core/time';
+import {
+  addDays,
+  atLocal,
+  DAY,
+  daySpan,
+  effectiveEnd,
+  MINUTE,
+  plus,
+  toInstant,
+} from '@debei/core/time';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { afterEach, expect, test, vi } from 'vitest';
-import { calendarFile } from './calendar-file';
+import { calendarFile, describeEntries } from './calendar-file';
 import { newEventRow } from './new-event';
 
 const now = atLocal('2027-02-01');
 const url = 'https://debei.example/events/1';
 const anEvent = (fields) =>
-  newEventRow({ title: 'Kick-about', startAt: atLocal('2027-03-23', '19:00'), ...fields }, now);
-const fileOf = (event, place?) => calendarFile(event, { url, now, place });
+  newEventRow(
+    { id: '1', title: 'Kick-about', startAt: atLocal('2027-03-23', '19:00'), ...fields },
+    now,
+  );
+const fileOf = (event, place?) => {
+  const surroundings = { publicUrl: 'https://debei.example', now, places: { get: () => place } };
+  const choice = (day) => (event.declined?.includes(day) ? null : 'firm');
+  const entries = describeEntries(event, choice, surroundings);
+  return calendarFile(entries.map((entry) => ({ ...entry, sequence: 0, stamp: now })));
+};
 const entriesIn = (file) =>
   new ICAL.Component(ICAL.parse(file))
     .getAllSubcomponents('vevent')
@@ -44,6 +61,8 @@ const schedules = fc
     recurrence: fc.constantFrom('weekly', 'weekly', 'none'),
     days: fc.option(fc.integer({ min: 1, max: 70 })),
     skippedWeeks: fc.uniqueArray(fc.nat(9), { maxLength: 4 }),
+    declinedWeeks: fc.uniqueArray(fc.nat(9), { maxLength: 2 }),
+    movedWeeks: fc.uniqueArray(fc.nat(9), { maxLength: 2 }),
   })
   .map(({ change, weeksBefore, daysBefore, halfHours, length, allDayLength, ...rule }) => {
     const day = addDays(change, -7 * weeksBefore - daysBefore);
@@ -57,6 +76,14 @@ const schedules = fc
         recurrence: 'weekly',
         recurrenceUntil: rule.days && addDays(day, rule.days),
         skippedDates: rule.skippedWeeks.map((week) => addDays(day, 7 * week)),
+        declined: rule.declinedWeeks.map((week) => addDays(day, 7 * week)),
+        ownDates: rule.movedWeeks.map((week) => ({
+          occurrenceDate: addDays(day, 7 * week),
+          startAt: atLocal(addDays(day, 7 * week + 2), '01:30'),
+          endAt: null,
+          allDay: false,
+          where: null,
+        })),
       }),
     });
   });
@@ -72,7 +99,9 @@ test.each(['UTC', 'Europe/Berlin', 'Europe/London', 'America/New_York'])(
         const to = plus(event.startAt, 250 * DAY);
         const ours = occurrencesIn(event, { from: event.startAt, to }, to);
         expect(datesIn(fileOf(event), to)).toEqual(
-          ours.map(({ startAt, endAt }) => ({ startAt, endAt })),
+          ours
+            .filter((date) => !event.declined?.includes(date.occurrenceDate))
+            .map((date) => ({ startAt: date.startAt, endAt: effectiveEnd(date) })),
         );
       }),
       { numRuns: 150 },

@@ -1,8 +1,25 @@
 import type { Place } from '@debei/core/schemas/place';
-import { MINUTE, msOf, REGION_ZONE, type Instant } from '@debei/core/time';
-import ical, { ICalEventStatus, type ICalLocation } from 'ical-generator';
+import { REGION_ZONE, type Instant } from '@debei/core/time';
+import ical, { type ICalCalendarData, type ICalEventData, type ICalLocation } from 'ical-generator';
+import type { Choice } from './calendar-choice';
 import { calendarEntries } from './calendar-entries';
-import type { EventRow } from './tables';
+import type { EventRow, Whereabouts } from './tables';
+
+export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
+
+export type CalendarEntry = ICalEventData & { id: string };
+
+/** A calendar takes an entry with a higher `sequence` as an update. */
+export interface Revision {
+  sequence: number;
+  stamp: Instant;
+}
+
+interface Surroundings {
+  places: ReadonlyMap<string, Place>;
+  publicUrl: string;
+  now: Instant;
+}
 
 const REGION_RULES = `BEGIN:VTIMEZONE
 TZID:${REGION_ZONE}
@@ -25,34 +42,40 @@ END:VTIMEZONE`;
 /** iCalendar allows no control characters in text, other than tabs and line breaks. */
 const asText = (text: string): string => text.replace(/[^\P{Cc}\t\r\n]/gu, ' ');
 
-function locationOf(event: EventRow, place?: Place): ICalLocation | null {
-  const { freeAddress, lat, lng, approximate } = event;
+function locationOf(where: Whereabouts, place?: Place): ICalLocation | null {
+  const { freeAddress, lat, lng, approximate } = where;
   const title = place ? [place.name, place.address].filter(Boolean).join(', ') : freeAddress;
   if (!title) return null;
   const isExact = lat !== null && lng !== null && !approximate;
   return { title: asText(title), ...(isExact && { geo: { lat, lon: lng } }) };
 }
 
-/** An event with all its dates as an iCalendar file. `url` leads back to it. */
-export function calendarFile(
+/** An event's chosen dates with their texts, and the address that leads back to it. */
+export function describeEntries(
   event: EventRow,
-  { place, url, now }: { place?: Place; url: string; now: Instant },
+  choice: Choice,
+  { places, publicUrl, now }: Surroundings,
+): CalendarEntry[] {
+  const url = `${publicUrl}/events/${event.id}`;
+  return calendarEntries(event, choice, now).map(({ where, ...entry }) => ({
+    ...entry,
+    summary: asText(event.title),
+    description: asText([event.description, url].filter(Boolean).join('\n\n')),
+    location: locationOf(where, places.get(where.placeId ?? '')),
+    url,
+  }));
+}
+
+export function calendarFile(
+  events: (CalendarEntry & Revision)[],
+  subscription?: Pick<ICalCalendarData, 'name' | 'ttl'>,
 ): string {
   const calendar = ical({
+    ...subscription,
     prodId: { company: 'Debei', product: 'Debei' },
     // With a zone named for the whole file, its stamps would no longer be in UTC.
     timezone: { name: null, generator: () => REGION_RULES },
-    events: calendarEntries(event, now).map((entry) => ({
-      ...entry,
-      summary: asText(event.title),
-      description: asText([event.description, url].filter(Boolean).join('\n\n')),
-      location: locationOf(event, place),
-      url,
-      status: event.status === 'active' ? ICalEventStatus.CONFIRMED : ICalEventStatus.CANCELLED,
-      stamp: now,
-      // Rises with time, so that a calendar takes a later download as an update.
-      sequence: Math.max(0, Math.floor((msOf(now) - msOf(event.createdAt)) / MINUTE)),
-    })),
+    events,
   });
   return `${calendar.toString()}\r\n`;
 }
