@@ -1,4 +1,4 @@
-import { MINUTE, plus, type Instant } from './time';
+import { addDays, atLocal, dayOf, MINUTE, msOf, plus, type Instant } from './time';
 
 /** What it takes to get in. */
 export interface Admission {
@@ -21,3 +21,10 @@ export const UNKNOWN_ADMISSION: Admission = {
 
 export const doorsAt = (startAt: Instant, doorsMinutes: number): Instant =>
   plus(startAt, -doorsMinutes * MINUTE);
+
+/** From a time of day. Doors at 23:00 for a start at 00:30 are on the day before. */
+export function doorsMinutesFor(startAt: Instant, time: string): number {
+  const sameDay = atLocal(dayOf(startAt), time);
+  const doors = sameDay <= startAt ? sameDay : atLocal(addDays(dayOf(startAt), -1), time);
+  return Math.round((msOf(startAt) - msOf(doors)) / MINUTE);
+}

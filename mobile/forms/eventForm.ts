@@ -3,17 +3,13 @@ import { eventFields, scheduleErrors } from '@debei/core/schemas/event-input';
 import { effectiveEnd, toInstant, type Timed } from '@debei/core/time';
 import { SERIES_WEEKS } from '@debei/core/timing';
 import * as z from 'zod';
-
-const BARE_HOST = /^\s*(?=[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?#]|\s*$))/u;
+import { draftPicture, typedLink } from './draftFields';
 
 const draft = eventFields.extend({
   weeks: z.literal(SERIES_WEEKS).nullable(),
-  // People type an address as it stands on a poster.
-  link: z
-    .string()
-    .nullable()
-    .overwrite((link) => link && link.replace(BARE_HOST, 'https://'))
-    .pipe(eventFields.shape.link),
+  link: typedLink,
+  ticketLink: typedLink,
+  picture: draftPicture,
 });
 
 const isOver = (timed: Timed): boolean => effectiveEnd(timed) <= toInstant(Date.now());

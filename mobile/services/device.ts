@@ -23,7 +23,7 @@ export const deviceServices: Services = {
   mapsApp,
   notifications,
   outbox: new Outbox(AsyncStorage, socket),
-  photos: { pick: async () => (await import('./photos')).pickPhoto() },
+  photos: { pick: async (purpose) => (await import('./photos')).pickPhoto(purpose) },
   sharing,
   socket,
   tokenStorage: tokenStorageAt('debei.token'),

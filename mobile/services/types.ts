@@ -35,9 +35,11 @@ export interface SharingService {
   copy(text: string): Promise<void>;
 }
 
+export type MapsSpot = Position & { label: string; approximate: boolean };
+
 export interface MapsAppService {
-  /** Missing in the browser, which has no maps app to hand over to. */
-  show?(spot: Position & { label: string; approximate: boolean }): Promise<void>;
+  /** Missing in the browser of a computer that has no maps app. */
+  show?(spot: MapsSpot): Promise<void>;
 }
 
 export interface LocationService {
@@ -70,9 +72,17 @@ export interface NotificationService {
   openSettings?(): Promise<void>;
 }
 
+export type PhotoPurpose = 'avatar' | 'picture';
+
+export interface PickedPhoto {
+  file: Blob;
+  /** Shows it before it is uploaded. */
+  uri: string;
+}
+
 export interface PhotoService {
-  /** A small JPEG of the chosen photo, or null if none was. Rejects a file that is no picture. */
-  pick(): Promise<Blob | null>;
+  /** A small copy of the chosen photo, or null if none was. Rejects a file that is no picture. */
+  pick(purpose: PhotoPurpose): Promise<PickedPhoto | null>;
 }
 
 export interface CameraService {

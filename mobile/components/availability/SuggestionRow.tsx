@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useInviteGuestsMutation } from '@/api/events';
 import { openEvent } from '@/components/cards/openEvent';
-import { Artwork } from '@/components/ui/Artwork';
+import { Cover } from '@/components/pictures/Cover';
 import { Button } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -31,7 +31,7 @@ export function SuggestionRow({ event, friend }: Props) {
   return (
     <View style={styles.row}>
       <Touchable role="link" onPress={() => openEvent(event)} style={styles.event}>
-        <Artwork category={event.category} seed={id} iconSize={18} style={styles.picture} />
+        <Cover subject={event} iconSize={18} style={styles.picture} />
         <View style={styles.words}>
           <Text variant="label" weight="bold" numberOfLines={2}>
             {title}

@@ -10,6 +10,7 @@ import { WeatherChip } from '@/components/weather/WeatherChip';
 import { space } from '@/theme/tokens';
 import { openEvent } from './openEvent';
 import { PictureRow } from './PictureRow';
+import { StandingTag } from './StandingTag';
 import { Turnout } from './Turnout';
 import { useCardWords } from './useCardWords';
 import { Whereabouts } from './Whereabouts';
@@ -35,7 +36,7 @@ export const EventRow = memo(function EventRow({ event, underDay, atPlace, child
   return (
     <PictureRow
       testID="event-row"
-      picture={{ category: event.category, seed: event.id }}
+      subject={event}
       kicker={when}
       kickerColor={isOnNow ? 'positive' : 'accent'}
       marks={marks}
@@ -48,8 +49,9 @@ export const EventRow = memo(function EventRow({ event, underDay, atPlace, child
         <Whereabouts where={distance ? venue : whereInWords(event)} distance={distance} />
       )}
       {children}
+      {event.status === 'active' && <StandingTag event={event} style={styles.tag} />}
       {event.status === 'cancelled' ? (
-        <Tag tone="danger" label={t('event.tags.cancelled')} style={styles.cancelled} />
+        <Tag tone="danger" label={t('event.tags.cancelled')} style={styles.tag} />
       ) : (
         (event.friendsGoingCount > 0 || event.myAnswer === 'going') && <Turnout event={event} />
       )}
@@ -57,4 +59,4 @@ export const EventRow = memo(function EventRow({ event, underDay, atPlace, child
   );
 });
 
-const styles = StyleSheet.create({ cancelled: { marginTop: space.xs } });
+const styles = StyleSheet.create({ tag: { marginTop: space.xs } });

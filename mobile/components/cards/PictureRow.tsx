@@ -1,8 +1,7 @@
-import type { Category, PlaceType } from '@debei/core/vocabulary';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Artwork } from '@/components/ui/Artwork';
+import { Cover, type Pictured } from '@/components/pictures/Cover';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/theme/tokens';
 
 interface Props {
-  picture: { seed: string } & ({ category: Category } | { placeType: PlaceType });
+  subject: Pictured;
   /** The coloured line above the title. */
   kicker: string;
   kickerColor?: 'accent' | 'positive';
@@ -25,7 +24,7 @@ interface Props {
 
 /** The row of an event or a place: its picture at the left, then its words. */
 export function PictureRow({
-  picture,
+  subject,
   kicker,
   kickerColor = 'accent',
   marks,
@@ -38,7 +37,7 @@ export function PictureRow({
   return (
     <Card compact style={styles.card}>
       <Touchable testID={testID} onPress={onPress} style={styles.target}>
-        <Artwork {...picture} style={styles.picture} />
+        <Cover subject={subject} style={styles.picture} />
         <View style={styles.words}>
           <View style={styles.top}>
             <View style={styles.lead}>

@@ -1,4 +1,4 @@
-import { distinct } from '@debei/core/collections';
+import { byId, distinct } from '@debei/core/collections';
 import type { ReportCase } from '@debei/core/schemas/moderation';
 import { dotted } from '@debei/core/text';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -7,6 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDecideCaseMutation } from '@/api/curation';
+import { PictureThumb } from '@/components/pictures/PictureThumb';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { RowContent } from '@/components/ui/RowContent';
@@ -66,6 +67,9 @@ export function CaseCard({ reported: { id, kind, subject, count, reports }, onAc
           </Text>
           <Description text={text} />
         </View>
+      ))}
+      {[...byId(distinct(reports.map(({ picture }) => picture))).values()].map((picture) => (
+        <PictureThumb key={picture.id} picture={picture} />
       ))}
       {reports.map((report) => (
         <View key={report.id}>

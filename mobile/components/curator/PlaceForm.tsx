@@ -3,8 +3,11 @@ import { LIMITS } from '@debei/core/limits';
 import type { Place } from '@debei/core/schemas/place';
 import { PLACE_TYPES } from '@debei/core/vocabulary';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Link from 'lucide-react-native/icons/link';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PictureField } from '@/components/pictures/PictureField';
+import { usePictureChoice } from '@/components/pictures/usePictureChoice';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -14,6 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { PlaceDraft, PlaceValues } from '@/forms/placeForm';
 import { resolverFor } from '@/forms/resolverFor';
+import { useFieldErrorText } from '@/hooks/useErrorText';
 import { placeMotifs } from '@/theme/motifs';
 import { PositionFields } from './PositionFields';
 import { DESK_PLACES, useSavePlace } from './useSavePlace';
@@ -25,6 +29,8 @@ const draftOf = (place: Place | undefined): PlaceDraft => ({
   lat: place ? writeDegrees(place.lat) : '',
   lng: place ? writeDegrees(place.lng) : '',
   note: place?.note ?? '',
+  website: place?.website ?? '',
+  picture: place?.picture ?? null,
   partner: place?.partner ?? false,
 });
 
@@ -43,15 +49,35 @@ export function PlaceForm({ id, start }: Props) {
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });
   const { field: partner } = useController({ control, name: 'partner' });
+  const { field: picture, fieldState } = useController({ control, name: 'picture' });
+  const pictureChoice = usePictureChoice(picture.onChange);
+  const errorText = useFieldErrorText();
   const { save, isSaving } = useSavePlace(form, id);
   const title = t(id ? 'curator.places.edit' : 'curator.places.create');
 
   return (
     <Screen
       header={<BackHeader close title={title} fallback={DESK_PLACES} />}
-      footer={<Button label={t('common.save')} busy={isSaving} onPress={save} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={isSaving || pictureChoice.isUploading}
+          onPress={save}
+        />
+      }
     >
-      <FormTextField control={control} name="name" label={t('curator.place.name')} />
+      <PictureField
+        subject={{
+          id: id ?? '',
+          name: start?.name ?? '',
+          type: type.value,
+          picture: picture.value,
+        }}
+        choice={pictureChoice}
+        error={errorText(fieldState.error?.message)}
+      >
+        <FormTextField control={control} name="name" label={t('curator.place.name')} />
+      </PictureField>
       <ChoiceChips
         label={t('curator.place.type')}
         options={PLACE_TYPES.map((value) => ({
@@ -77,6 +103,17 @@ export function PlaceForm({ id, start }: Props) {
         limit={LIMITS.placeNote}
         optional
         multiline
+      />
+      <FormTextField
+        control={control}
+        name="website"
+        label={t('places.website')}
+        placeholder={t('eventForm.linkExample')}
+        icon={Link}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        optional
       />
       <RowGroup>
         <SwitchRow

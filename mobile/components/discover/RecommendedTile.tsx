@@ -4,10 +4,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { openEvent } from '@/components/cards/openEvent';
+import { StandingTag } from '@/components/cards/StandingTag';
 import { Turnout } from '@/components/cards/Turnout';
 import { useCardWords } from '@/components/cards/useCardWords';
 import { Whereabouts } from '@/components/cards/Whereabouts';
-import { Artwork } from '@/components/ui/Artwork';
+import { Cover } from '@/components/pictures/Cover';
 import { Card } from '@/components/ui/Card';
 import { DateBadge } from '@/components/ui/DateBadge';
 import { Tag } from '@/components/ui/Tag';
@@ -33,10 +34,11 @@ export const RecommendedTile = memo(function RecommendedTile({ event, onExplain,
   return (
     <View style={style}>
       <Card flush testID="recommended-card" onPress={() => openEvent(event)} style={styles.grow}>
-        <Artwork category={event.category} seed={event.id} iconSize={60} style={styles.picture}>
+        <Cover subject={event} size="tile" iconSize={60} style={styles.picture}>
           <DateBadge day={day} style={styles.date} />
           <WeatherChip {...event} eventId={event.id} style={styles.weather} />
-        </Artwork>
+          <StandingTag event={event} style={styles.standing} />
+        </Cover>
         <View style={[styles.grow, styles.words]}>
           <Text variant="strong" numberOfLines={2}>
             {event.title}
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   picture: { height: PICTURE_HEIGHT },
   date: { position: 'absolute', top: INSET, left: INSET },
+  standing: { position: 'absolute', bottom: INSET + 1, left: INSET, maxWidth: '62%' },
   weather: { position: 'absolute', top: INSET, right: INSET },
   words: { padding: space.md, paddingBottom: INSET },
   why: {

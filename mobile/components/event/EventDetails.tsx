@@ -54,8 +54,7 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
 
   return (
     <HeroScreen
-      category={event.category}
-      seed={event.id}
+      subject={event}
       refreshControl={refreshControl}
       header={(collapsed) => (
         <HeroHeader title={event.title} collapsed={collapsed} actions={actions} />

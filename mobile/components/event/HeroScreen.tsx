@@ -1,30 +1,30 @@
-import type { Category, PlaceType } from '@debei/core/vocabulary';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Artwork } from '@/components/ui/Artwork';
+import type { Pictured } from '@/components/pictures/Cover';
+import { Hero, HERO_OVERLAP } from '@/components/pictures/Hero';
 import { Screen } from '@/components/ui/Screen';
 import { themedStyles } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';
 
-const HERO_HEIGHT = 200;
-const OVERLAP = 32;
 /** From here on the first card would run under the header's buttons. */
 const COLLAPSE_AT = 100;
 
-type Props = ({ category: Category } | { placeType: PlaceType }) & {
-  seed: string;
+interface Props {
+  subject: Pictured;
+  /** The token of the link by which the viewer sees the event. */
+  link?: string;
   /** Floats on the picture, and becomes a bar once that has scrolled away. */
   header: (collapsed: boolean) => ReactNode;
   footer?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
-};
+}
 
-/** An event's or place's artwork from edge to edge, with cards that overlap it. */
-export function HeroScreen({ header, footer, refreshControl, children, ...subject }: Props) {
+/** An event's or place's picture from edge to edge, with cards that overlap it. */
+export function HeroScreen({ header, footer, refreshControl, children, ...hero }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -43,11 +43,7 @@ export function HeroScreen({ header, footer, refreshControl, children, ...subjec
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setCollapsed(nativeEvent.contentOffset.y > COLLAPSE_AT)}
       >
-        <Artwork
-          {...subject}
-          iconSize={84}
-          style={{ height: HERO_HEIGHT + top, paddingTop: top + space.xl }}
-        />
+        <Hero {...hero} />
         <View style={styles.cards}>{children}</View>
       </ScrollView>
     </Screen>
@@ -59,7 +55,7 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
   bar: { backgroundColor: colors.ground, boxShadow: shadow.card, pointerEvents: 'auto' },
   cards: {
     gap: space.md,
-    marginTop: -OVERLAP,
+    marginTop: -HERO_OVERLAP,
     paddingHorizontal: space.gutter,
     paddingBottom: space.xl,
   },

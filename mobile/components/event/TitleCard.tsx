@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { useDistanceText } from '@/hooks/useDistanceText';
 import { useNow } from '@/hooks/useNow';
 import { categoryMotifs } from '@/theme/motifs';
+import { Admission } from './Admission';
 import { WhenAndWhere } from './WhenAndWhere';
 
 const visibilityIcons = { private: Lock, friends: Users };
@@ -53,6 +54,7 @@ export function TitleCard({ event }: { event: EventDetail }) {
         when={{ ...occurrence, allDay: event.allDay }}
         where={dotted(whereInWords(event), distance)}
       />
+      <Admission event={event} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { usePictureChoice } from '@/components/pictures/usePictureChoice';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -25,7 +26,15 @@ import { WhenFields } from './WhenFields';
 import { WhereField } from './WhereField';
 import { WhoFields } from './WhoFields';
 
-const UPPER_FIELDS = ['title', 'startAt', 'endAt', 'recurrenceUntil', 'placeId', 'freeAddress'];
+const UPPER_FIELDS = [
+  'title',
+  'picture',
+  'startAt',
+  'endAt',
+  'recurrenceUntil',
+  'placeId',
+  'freeAddress',
+];
 const ANNOUNCED_FIELDS = ['startAt', 'endAt', 'placeId', 'freeAddress'] as const;
 
 interface Props {
@@ -49,6 +58,7 @@ export function EventForm({ initial, event }: Props) {
     formState: { isDirty, dirtyFields },
   } = form;
   const parts = useDraft(form);
+  const picture = usePictureChoice((chosen) => parts.change({ picture: chosen }));
   const where = useWhere(parts.draft, event?.place);
   const { save, isBusy, savedId } = useSave({
     form,
@@ -88,12 +98,17 @@ export function EventForm({ initial, event }: Props) {
               {t(online ? 'eventForm.announced' : 'eventForm.offline')}
             </Text>
           )}
-          <Button label={t('common.save')} onPress={save} busy={isBusy} disabled={!online} />
+          <Button
+            label={t('common.save')}
+            onPress={save}
+            busy={isBusy || picture.isUploading}
+            disabled={!online}
+          />
         </>
       }
     >
       {event?.recurrence === 'weekly' && <Banner message={t('eventForm.wholeSeries')} />}
-      <TitleField control={control} draft={parts.draft} autoFocus={!initial.title} />
+      <TitleField {...parts} control={control} picture={picture} autoFocus={!initial.title} />
       <CategoryChips {...parts} />
       <WhenFields {...parts} isNew={isNew} position={where.position} />
       <WhereField {...parts} where={where} />

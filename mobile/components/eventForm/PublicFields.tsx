@@ -6,14 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { AdmissionFields } from './AdmissionFields';
 import type { DraftForm } from './draft';
 import type { DraftProps } from './useDraft';
 
 /** What only a curator's public event has. */
-export function PublicFields({ control, draft, change }: DraftProps & Pick<DraftForm, 'control'>) {
+export function PublicFields({ control, ...parts }: DraftProps & Pick<DraftForm, 'control'>) {
   const { t } = useTranslation();
+  const { draft, change } = parts;
   return (
     <>
+      <AdmissionFields {...parts} control={control} />
       <FormTextField
         control={control}
         name="organiser"

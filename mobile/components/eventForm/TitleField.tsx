@@ -1,28 +1,28 @@
 import { LIMITS } from '@debei/core/limits';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Artwork } from '@/components/ui/Artwork';
+import { PictureField } from '@/components/pictures/PictureField';
+import type { PictureChoice } from '@/components/pictures/usePictureChoice';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useRoom } from '@/hooks/useRoom';
 import { themedStyles } from '@/theme/themedStyles';
-import type { Draft, DraftForm } from './draft';
+import type { DraftForm } from './draft';
+import type { DraftProps } from './useDraft';
 
-interface Props {
+interface Props extends DraftProps {
   control: DraftForm['control'];
-  draft: Draft;
+  picture: PictureChoice;
   autoFocus: boolean;
 }
 
-/** The title, beside the picture that the category gives the event. */
-export function TitleField({ control, draft: { category }, autoFocus }: Props) {
+/** The title, beside the event's picture or artwork. */
+export function TitleField({ control, draft, errorOf, picture, autoFocus }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isWide } = useRoom();
   return (
-    <View style={styles.row}>
-      {isWide && (
-        <Artwork category={category} seed={category} iconSize={34} style={styles.picture} />
-      )}
+    <PictureField
+      subject={{ ...draft, id: draft.category }}
+      choice={picture}
+      error={errorOf('picture')}
+    >
       <FormTextField
         control={control}
         name="title"
@@ -32,16 +32,13 @@ export function TitleField({ control, draft: { category }, autoFocus }: Props) {
         autoFocus={autoFocus}
         autoComplete="off"
         enterKeyHint="done"
-        style={styles.field}
+
         inputStyle={styles.input}
       />
-    </View>
+    </PictureField>
   );
 }
 
-const useStyles = themedStyles(({ radius, space, type }) => ({
-  row: { flexDirection: 'row', gap: space.md },
-  picture: { width: 78, height: 78, marginTop: space.xs, borderRadius: radius.card },
-  field: { flex: 1 },
+const useStyles = themedStyles(({ type }) => ({
   input: { fontFamily: type.heading.fontFamily, fontSize: type.heading.fontSize },
 }));

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { itemsOf } from '@/api/paging';
 import { usePlacesInfiniteQuery } from '@/api/places';
 import { QueryState } from '@/components/shell/QueryState';
-import { Artwork } from '@/components/ui/Artwork';
+import { Cover } from '@/components/pictures/Cover';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -36,14 +36,7 @@ export function VenueList({ search, onSelect }: Props) {
           {places.map((place) => (
             <ListRow
               key={place.id}
-              leading={
-                <Artwork
-                  placeType={place.type}
-                  seed={place.id}
-                  iconSize={20}
-                  style={styles.picture}
-                />
-              }
+              leading={<Cover subject={place} iconSize={20} style={styles.picture} />}
               title={place.name}
               subtitle={place.address}
               value={place.distanceKm === null ? undefined : format.distance(place.distanceKm)}

@@ -1,13 +1,15 @@
 /** What the form holds, and where that comes from. */
+import { UNKNOWN_ADMISSION } from '@debei/core/admission';
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { EventChanges } from '@debei/core/schemas/event-input';
+import type { Picture } from '@debei/core/schemas/picture';
 import { dayOf, type Instant } from '@debei/core/time';
 import { movedAhead, suggestedStart, weeksOf, type Timing } from '@debei/core/timing';
 import { CATEGORIES } from '@debei/core/vocabulary';
 import type { UseFormReturn } from 'react-hook-form';
 
 export type EventInput = Required<EventChanges>;
-export type Draft = EventInput & Timing;
+export type Draft = EventInput & Timing & { picture: Picture | null };
 export type DraftForm = UseFormReturn<Draft, unknown, EventInput>;
 export type Params = Partial<Record<string, string | string[]>>;
 
@@ -19,6 +21,8 @@ function instantIn(param: Params[string]): Instant | null {
   const instant = new Date(String(param)).toJSON() as Instant | null;
   return instant?.startsWith('20') ? instant : null;
 }
+
+const NO_ADMISSION = { ...UNKNOWN_ADMISSION, price: '', ticketLink: '' };
 
 export function newDraft(params: Params, isCurator: boolean, now: Instant): Draft {
   const startAt =
@@ -46,6 +50,8 @@ export function newDraft(params: Params, isCurator: boolean, now: Instant): Draf
     recommended: false,
     organiser: '',
     link: '',
+    picture: null,
+    ...NO_ADMISSION,
   };
 }
 
@@ -73,15 +79,27 @@ export function draftOf(event: EventDetail): Draft {
     recommended: event.recommended,
     organiser: event.organiser ?? '',
     link: event.link ?? '',
+    picture: event.picture,
+    free: event.free,
+    price: event.price ?? '',
+    ticketLink: event.ticketLink ?? '',
+    doorsMinutes: event.doorsMinutes,
+    soldOut: event.soldOut,
   };
 }
 
 /** A copy is private like any new event, unless a curator duplicates a public one. */
 export function copyOf(event: EventDetail, isCurator: boolean, now: Instant): Draft {
   const original = draftOf(event);
-  const copy = { ...original, ...movedAhead(original, now), recommended: false };
+  const copy = {
+    ...original,
+    ...movedAhead(original, now),
+    picture: event.canEdit ? event.picture : null,
+    soldOut: false,
+    recommended: false,
+  };
   if (isCurator && event.visibility === 'public') return copy;
-  return { ...copy, visibility: 'private', organiser: '', link: '' };
+  return { ...copy, ...NO_ADMISSION, visibility: 'private', organiser: '', link: '' };
 }
 
 /** The part of `input` in which `draft` differs from any of the `earlier` drafts. */

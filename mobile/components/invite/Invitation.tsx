@@ -53,8 +53,7 @@ export function Invitation({ token, preview, onJoin, isJoining }: Props) {
 
   return (
     <HeroScreen
-      category={preview.category}
-      seed={preview.eventId}
+      subject={{ ...preview, id: preview.eventId }}
       header={() => (me ? <BackHeader /> : brand)}
       footer={buttons}
     >

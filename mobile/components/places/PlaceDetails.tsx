@@ -3,9 +3,10 @@ import { dotted } from '@debei/core/text';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Linking, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { usePlanEvent } from '@/components/browse/usePlanEvent';
 import { HeroHeader } from '@/components/event/HeroHeader';
 import { HeroScreen } from '@/components/event/HeroScreen';
@@ -30,15 +31,14 @@ interface Props {
 export function PlaceDetails({ place, refreshControl }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, name, type, address, note, distanceKm } = place;
+  const { id, name, type, address, note, website, distanceKm } = place;
   const plan = usePlanEvent({ placeId: id });
   const showOnMap = useShowOnMap({ name, address, position: place });
   const motif = placeMotifs[type];
 
   return (
     <HeroScreen
-      placeType={type}
-      seed={id}
+      subject={place}
       refreshControl={refreshControl}
       header={(collapsed) => <HeroHeader title={name} collapsed={collapsed} fallback="/places" />}
       footer={<Button icon={CalendarPlus} label={t('places.plan')} onPress={plan} />}
@@ -63,7 +63,19 @@ export function PlaceDetails({ place, refreshControl }: Props) {
         >
           <MiniMap position={place} motif={motif} />
         </Touchable>
-        <Button compact variant="secondary" {...showOnMap} style={styles.mapAction} />
+        <View style={styles.buttons}>
+          <Button compact variant="secondary" {...showOnMap} />
+          {website ? (
+            <Button
+              compact
+              variant="secondary"
+              role="link"
+              icon={ExternalLink}
+              label={t('places.website')}
+              onPress={() => void Linking.openURL(website)}
+            />
+          ) : null}
+        </View>
       </Card>
       <ComingEvents place={place} />
     </HeroScreen>
@@ -73,5 +85,5 @@ export function PlaceDetails({ place, refreshControl }: Props) {
 const styles = StyleSheet.create({
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   map: { marginTop: space.xs },
-  mapAction: { alignSelf: 'flex-start', marginBottom: -space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginBottom: -space.xs },
 });

@@ -18,7 +18,7 @@ export const PlaceRow = memo(function PlaceRow({ place }: { place: PlaceCard }) 
   return (
     <PictureRow
       testID="place-row"
-      picture={{ placeType: type, seed: id }}
+      subject={place}
       kicker={dotted(
         t(`vocabulary.placeType.${type}`),
         count > 0 && t('places.events', { count, number: format.number(count) }),

@@ -1,39 +1,26 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSetAvatarMutation } from '@/api/me';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
-import { showToast } from '@/components/ui/Toasts';
-import { useServices } from '@/context/ServicesContext';
 import { useMe } from '@/hooks/useMe';
-import { useOnline } from '@/hooks/useOnline';
+import { usePickPhoto } from '@/hooks/usePickPhoto';
 import { useRoom } from '@/hooks/useRoom';
-import { useWrite } from '@/hooks/useWrite';
-import { useAppDispatch } from '@/store/hooks';
-import { userUpdated } from '@/store/session';
 import { space } from '@/theme/tokens';
+import type { AvatarDraft } from './useAvatar';
 
-/** Saves by itself, as soon as a photo is chosen. */
-export function AvatarPicker({ displayName }: { displayName: string }) {
+interface Props {
+  avatar: AvatarDraft;
+  displayName: string;
+}
+
+export function AvatarPicker({ avatar, displayName }: Props) {
   const { t } = useTranslation();
-  const me = useMe();
-  const { photos } = useServices();
-  const online = useOnline();
+  const { id } = useMe();
   const { isTall } = useRoom();
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const write = useWrite();
-  const [setAvatar, { isLoading }] = useSetAvatarMutation();
-
-  const save = (photo: Blob | null): void =>
-    void write(() => setAvatar(photo), { onSuccess: (user) => dispatch(userUpdated(user)) });
-  const choose = (): void =>
-    void photos.pick().then(
-      (photo) => photo && save(photo),
-      () => showToast({ message: t('errors.codes.unreadable_image'), tone: 'danger' }),
-    );
+  const pick = usePickPhoto('avatar', avatar.choose);
 
   async function remove(): Promise<void> {
     const question = {
@@ -41,27 +28,27 @@ export function AvatarPicker({ displayName }: { displayName: string }) {
       confirmLabel: t('common.remove'),
       danger: true,
     };
-    if (await confirm(question)) save(null);
+    if (await confirm(question)) avatar.choose(null);
   }
 
   return (
     <View style={isTall ? styles.stacked : styles.inLine}>
-      <Avatar user={{ ...me, displayName }} size={isTall ? 112 : 72} />
+      <Avatar user={{ id, displayName, avatarUrl: avatar.uri }} size={isTall ? 112 : 72} />
       <View style={[styles.actions, isTall && styles.centred]}>
         <Button
           compact
           variant="secondary"
           icon={Camera}
-          label={t(me.avatarUrl ? 'profile.photo.change' : 'profile.photo.add')}
-          busy={isLoading}
-          onPress={online ? choose : () => showToast({ message: t('errors.offlineWrite') })}
+          label={t(avatar.uri ? 'profile.photo.change' : 'profile.photo.add')}
+          busy={avatar.isSaving}
+          onPress={pick}
         />
-        {me.avatarUrl && (
+        {avatar.uri && (
           <Button
             compact
             variant="quietDanger"
             label={t('profile.photo.remove')}
-            disabled={isLoading}
+            disabled={avatar.isSaving}
             onPress={() => void remove()}
           />
         )}

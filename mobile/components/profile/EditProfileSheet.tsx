@@ -3,21 +3,25 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useGuardedClose } from '@/hooks/useGuardedClose';
 import { ProfileFields } from './ProfileFields';
+import { useAvatar } from './useAvatar';
 import { useNamesForm } from './useNamesForm';
 
 export function EditProfileSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const form = useNamesForm();
-  const save = (): void => form.save(onClose);
-  const close = useGuardedClose(form.isDirty, onClose);
+  const avatar = useAvatar();
+  const save = (): void => form.save(() => avatar.save(onClose));
+  const close = useGuardedClose(form.isDirty || avatar.isDirty, onClose);
 
   return (
     <Sheet
       title={t('profile.edit')}
       onClose={close}
-      footer={<Button label={t('common.save')} busy={form.isSaving} onPress={save} />}
+      footer={
+        <Button label={t('common.save')} busy={form.isSaving || avatar.isSaving} onPress={save} />
+      }
     >
-      <ProfileFields control={form.control} onSubmit={save} />
+      <ProfileFields avatar={avatar} control={form.control} onSubmit={save} />
     </Sheet>
   );
 }

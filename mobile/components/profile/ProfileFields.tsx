@@ -5,16 +5,18 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { AvatarPicker } from './AvatarPicker';
+import type { AvatarDraft } from './useAvatar';
 import type { NamesForm } from './useNamesForm';
 
 interface Props {
   control: NamesForm['control'];
+  avatar: AvatarDraft;
   onSubmit: () => void;
   /** For the generated names, which people type over rather than edit. */
   replaceOnFocus?: boolean;
 }
 
-export function ProfileFields({ control, onSubmit, replaceOnFocus }: Props) {
+export function ProfileFields({ control, avatar, onSubmit, replaceOnFocus }: Props) {
   const { t } = useTranslation();
   const displayName = useWatch({ control, name: 'displayName' });
   const shared = {
@@ -26,7 +28,7 @@ export function ProfileFields({ control, onSubmit, replaceOnFocus }: Props) {
   } as const;
   return (
     <>
-      <AvatarPicker displayName={displayName} />
+      <AvatarPicker avatar={avatar} displayName={displayName} />
       <FormTextField
         {...shared}
         name="displayName"

@@ -2,13 +2,15 @@ import type { Category, PlaceType } from '@debei/core/vocabulary';
 import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { categoryMotifs, placeMotifs } from '@/theme/motifs';
+import { eventMotif, placeMotif } from '@/theme/subjectMotifs';
 import { fractionOf, shiftHue } from '@/theme/variation';
 import { Icon } from './Icon';
 
 type Props = ({ category: Category } | { placeType: PlaceType }) & {
   /** An id, which moves the sun, shapes the hills and shifts the hue. */
   seed: string;
+  /** A title or name may choose a closer motif, such as a football or a cake. */
+  title?: string;
   iconSize?: number;
   /** Gives the picture its size and corners. */
   style?: StyleProp<ViewStyle>;
@@ -16,9 +18,10 @@ type Props = ({ category: Category } | { placeType: PlaceType }) & {
   children?: ReactNode;
 };
 
-/** The picture of an event or place: a gradient and an icon over a sun and hills. */
+/** What stands in for a picture: a gradient and an icon over a sun and hills. */
 export const Artwork = memo(function Artwork({
   seed,
+  title = '',
   iconSize = 40,
   style,
   children,
@@ -27,7 +30,9 @@ export const Artwork = memo(function Artwork({
   // Unique per picture: a browser paints nothing from a gradient of that id on a hidden screen.
   const skyId = `sky${useId().replace(/\W/g, '')}`;
   const { icon, gradient } =
-    'category' in subject ? categoryMotifs[subject.category] : placeMotifs[subject.placeType];
+    'category' in subject
+      ? eventMotif(title, subject.category)
+      : placeMotif(title, subject.placeType);
   const vary = (trait: string, from: number, to: number): number =>
     Math.round(from + fractionOf(trait + seed) * (to - from));
   const hue = vary('hue', -12, 12);

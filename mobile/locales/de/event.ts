@@ -89,7 +89,7 @@ export const event: typeof english = {
     approximate: 'Die Position ist ungefähr: irgendwo in {{town}}.',
     map: 'Karte: {{action}}',
     open: 'Ort ansehen',
-    openInMaps: 'In Karten öffnen',
+    openInMaps: 'Route',
     copy: 'Adresse kopieren',
     copied: 'Adresse kopiert',
   },

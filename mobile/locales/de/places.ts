@@ -3,6 +3,7 @@ import type { places as english } from '../en/places';
 export const places: typeof english = {
   search: 'Name, Straße oder Ort suchen',
   partner: 'Partner',
+  website: 'Website',
   byName: 'A bis Z',
   events_one: '{{number}}\u00A0Event',
   events_other: '{{number}}\u00A0Events',

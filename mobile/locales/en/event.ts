@@ -87,7 +87,7 @@ export const event = {
     approximate: 'The position is approximate: somewhere in {{town}}.',
     map: 'Map: {{action}}',
     open: 'View place',
-    openInMaps: 'Open in Maps',
+    openInMaps: 'Route',
     copy: 'Copy address',
     copied: 'Address copied',
   },

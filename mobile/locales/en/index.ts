@@ -1,4 +1,5 @@
 import { account } from './account';
+import { admission } from './admission';
 import { auth } from './auth';
 import { availability } from './availability';
 import { calendar } from './calendar';
@@ -16,6 +17,7 @@ import { invite } from './invite';
 import { location } from './location';
 import { map } from './map';
 import { notifications } from './notifications';
+import { pictures } from './pictures';
 import { places } from './places';
 import { profile } from './profile';
 import { safety } from './safety';
@@ -27,6 +29,7 @@ import { weather } from './weather';
 
 export const en = {
   account,
+  admission,
   auth,
   availability,
   calendar,
@@ -44,6 +47,7 @@ export const en = {
   location,
   map,
   notifications,
+  pictures,
   places,
   profile,
   safety,

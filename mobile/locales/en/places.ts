@@ -1,6 +1,7 @@
 export const places = {
   search: 'Search by name, street or town',
   partner: 'Partner',
+  website: 'Website',
   byName: 'A to Z',
   events_one: '{{number}}\u00A0event',
   events_other: '{{number}}\u00A0events',

@@ -1,0 +1,17 @@
+import type { EventCard } from '@debei/core/schemas/event';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Tag } from '@/components/ui/Tag';
+
+interface Props {
+  event: EventCard;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The one thing that a card adds about getting in, the most decisive first. */
+export function StandingTag({ event, style }: Props) {
+  const { t } = useTranslation();
+  if (event.soldOut) return <Tag tone="danger" label={t('admission.soldOut')} style={style} />;
+  if (event.free) return <Tag tone="positive" label={t('admission.free')} style={style} />;
+  return null;
+}

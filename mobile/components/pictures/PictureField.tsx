@@ -1,0 +1,113 @@
+import { LIMITS } from '@debei/core/limits';
+import { lengthOf } from '@debei/core/text';
+import Camera from 'lucide-react-native/icons/camera';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { TextField } from '@/components/ui/TextField';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFieldErrorText } from '@/hooks/useErrorText';
+import { useRoom } from '@/hooks/useRoom';
+import { themedStyles } from '@/theme/themedStyles';
+import { useTheme } from '@/theme/ThemeProvider';
+import { Cover, type Pictured } from './Cover';
+import { PictureImage } from './PictureImage';
+import type { PictureChoice } from './usePictureChoice';
+
+interface Props {
+  /** As the form holds it. */
+  subject: Pictured;
+  choice: PictureChoice;
+  error?: string;
+  /** The field for the title or name. */
+  children: ReactNode;
+}
+
+/** The artwork beside a form's title, where a tap chooses a picture. Its credit shows once there is one. */
+export function PictureField({ subject, choice, error, children }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const errorText = useFieldErrorText();
+  const { isWide } = useRoom();
+  const { picture } = subject;
+  const credit = picture?.credit ?? '';
+  const isTooLong = lengthOf(credit) > LIMITS.pictureCredit;
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={t(picture ? 'pictures.change' : 'pictures.add')}
+          aria-busy={choice.isUploading}
+          disabled={choice.isUploading}
+          onPress={choice.pick}
+          style={isWide ? styles.large : styles.small}
+        >
+          <Cover
+            subject={{ ...subject, picture: null }}
+            iconSize={isWide ? 34 : 26}
+            style={styles.cover}
+          >
+            {picture && <PictureImage picture={picture} size="row" />}
+          </Cover>
+          <View style={styles.badge}>
+            {choice.isUploading ? (
+              <ActivityIndicator aria-hidden size="small" color={colors.ink} />
+            ) : (
+              <Icon icon={picture ? Pencil : Camera} size={15} />
+            )}
+          </View>
+        </Touchable>
+        <View style={styles.field}>{children}</View>
+      </View>
+      {picture && (
+        <View>
+          <TextField
+            label={t('pictures.credit')}
+            placeholder={t('pictures.creditExample')}
+            limit={LIMITS.pictureCredit}
+            optional
+            value={credit}
+            onChangeText={(text) => choice.set({ ...picture, credit: text })}
+            error={isTooLong ? errorText(`too_long:${LIMITS.pictureCredit}`) : error}
+          />
+          <Button
+            compact
+            variant="quietDanger"
+            icon={Trash}
+            label={t('pictures.remove')}
+            onPress={() => choice.set(null)}
+            style={styles.remove}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  row: { flexDirection: 'row', gap: space.lg },
+  large: { width: 78, height: 78, marginTop: space.xs },
+  small: { width: 54, height: 54, marginTop: space.xl },
+  cover: { flex: 1, borderRadius: radius.row },
+  badge: {
+    position: 'absolute',
+    right: -6,
+    bottom: -6,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  field: { flex: 1 },
+  remove: { alignSelf: 'flex-start', marginBottom: -space.sm },
+}));
