@@ -1,6 +1,6 @@
-import { compareDates, dueAt, type Listable, type ListedDate } from './listing';
+import type { Matches } from '../search/search-index';
+import { ALL_CATEGORIES, compareDates, dueAt, type Listable, type ListedDate } from './listing';
 import type { Reach } from './reach';
-import { TextIndex } from './text-index';
 
 /** Lets a scan pass over dates that cannot match, without reading them. */
 export interface Scope {
@@ -13,8 +13,7 @@ export interface Scope {
   /** From `categoryBits`. */
   categories: number;
   reach: Reach | null;
-  /** From `classesOf`. */
-  wordClasses: readonly number[];
+  matches: Matches | undefined;
 }
 
 /** Gives false to end the scan. */
@@ -30,20 +29,25 @@ export interface Scannable<Event> {
 const START = 0;
 const END = 1;
 const CATEGORY = 2;
-const LAT = 3;
-const LNG = 4;
-const PREVIOUS_END = 5;
-/** The latest end of this date and all before it. */
-const LATEST_END = 6;
+const ENTRY = 3;
+const LAT = 4;
+const LNG = 5;
+const PREVIOUS_END = 6;
 const DUE_AT = 7;
-const FACTS = 8;
+/** The latest end of this date and all before it. */
+const LATEST_END = 8;
+/** The earliest `PREVIOUS_END` that this date or a later one has. */
+const EARLIEST_PREVIOUS_END = 9;
+/** How many dates from this one on are their event's first. */
+const FIRSTS_TO_COME = 10;
+const FACTS = 11;
 
-/** By bisection: how many dates at the index's head are all over at `time`. */
-function countOver(facts: Float64Array, time: number): number {
+/** By bisection: for how many dates a fact that never falls is at most `value`. */
+function countUpTo(facts: Float64Array, fact: number, value: number): number {
   let [low, high] = [0, facts.length / FACTS];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if ((facts[middle * FACTS + LATEST_END] ?? 0) <= time) low = middle + 1;
+    if ((facts[middle * FACTS + fact] ?? 0) <= value) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -53,7 +57,6 @@ function countOver(facts: Float64Array, time: number): number {
 export class DateIndex<Event extends Listable> implements Scannable<Event> {
   private dates: ListedDate<Event>[] = [];
   private facts: Float64Array | null = null;
-  private textIndex: TextIndex | null = null;
 
   get size(): number {
     return this.dates.length;
@@ -61,12 +64,12 @@ export class DateIndex<Event extends Listable> implements Scannable<Event> {
 
   add(date: ListedDate<Event>): void {
     this.dates.push(date);
-    this.facts = this.textIndex = null;
+    this.changed();
   }
 
   remove(dates: ReadonlySet<ListedDate<Event>>): void {
     this.dates = this.dates.filter((date) => !dates.has(date));
-    this.facts = this.textIndex = null;
+    this.changed();
   }
 
   inOrder(): readonly ListedDate<Event>[] {
@@ -75,15 +78,13 @@ export class DateIndex<Event extends Listable> implements Scannable<Event> {
   }
 
   scan(scope: Scope, visit: Visitor<Event>): boolean {
-    const { from, to, firstAfter, horizon, categories, reach, wordClasses } = scope;
+    const { from, to, firstAfter, horizon, categories, reach, matches } = scope;
     const facts = (this.facts ??= this.index());
     const { dates } = this;
-    const textIndex =
-      wordClasses.length > 0 && (this.textIndex ??= new TextIndex(dates.map(({ text }) => text)));
-    for (let index = textIndex ? 0 : countOver(facts, from); index < dates.length; index++) {
-      if (textIndex && (index = textIndex.next(wordClasses, index)) >= dates.length) break;
+    for (let index = countUpTo(facts, LATEST_END, from); index < dates.length; index++) {
       const row = index * FACTS;
       if ((facts[row + START] ?? 0) >= to) return false;
+      if (matches && !matches.has(facts[row + ENTRY] ?? 0)) continue;
       if ((facts[row + END] ?? 0) <= from || !((facts[row + CATEGORY] ?? 0) & categories)) continue;
       if ((facts[row + PREVIOUS_END] ?? 0) > firstAfter) continue;
       if ((facts[row + DUE_AT] ?? 0) >= horizon) continue;
@@ -94,21 +95,63 @@ export class DateIndex<Event extends Listable> implements Scannable<Event> {
     return true;
   }
 
+  /** How many dates a scan would visit, and the first. All dates must share their position. */
+  tally(scope: Scope): { count: number; soonest?: ListedDate<Event> } {
+    const { from, to, firstAfter, horizon, categories, matches } = scope;
+    const facts = (this.facts ??= this.index());
+    // Once every series under way has had its date, all first dates count and no others do.
+    const underWay = countUpTo(facts, EARLIEST_PREVIOUS_END, firstAfter);
+    const plainFrom = Math.max(from, (facts[(underWay - 1) * FACTS + START] ?? 0) + 1);
+    const skipsAhead =
+      categories === ALL_CATEGORIES && !matches && horizon === Infinity && plainFrom < to;
+
+    let count = 0;
+    let soonest: ListedDate<Event> | undefined;
+    this.scan(scope, (date) => {
+      soonest ??= date;
+      if (skipsAhead && date.start >= plainFrom) return false;
+      count++;
+      return true;
+    });
+    const firstsFrom = (time: number): number =>
+      facts[countUpTo(facts, START, time - 1) * FACTS + FIRSTS_TO_COME] ?? 0;
+    if (skipsAhead && soonest) count += firstsFrom(plainFrom) - firstsFrom(to);
+    return { count, soonest };
+  }
+
+  protected changed(): void {
+    this.facts = null;
+  }
+
+  /** The date that a list would show instead of this one, until it is over. */
+  protected previousOf(date: ListedDate<Event>): ListedDate<Event> | null {
+    return date.previous;
+  }
+
   private index(): Float64Array {
     const facts = new Float64Array(this.dates.length * FACTS);
     let latestEnd = -Infinity;
     this.dates.sort(compareDates).forEach((date, index) => {
-      const { start, end, previous, categoryBit, event } = date;
+      const { start, end, categoryBit, entry, event } = date;
       const row = index * FACTS;
       facts[row + START] = start;
       facts[row + END] = end;
       facts[row + CATEGORY] = categoryBit;
+      facts[row + ENTRY] = entry;
       facts[row + LAT] = event.lat ?? NaN;
       facts[row + LNG] = event.lng ?? NaN;
-      facts[row + PREVIOUS_END] = previous?.end ?? -Infinity;
-      facts[row + LATEST_END] = latestEnd = Math.max(latestEnd, end);
+      facts[row + PREVIOUS_END] = this.previousOf(date)?.end ?? -Infinity;
       facts[row + DUE_AT] = dueAt(date);
+      facts[row + LATEST_END] = latestEnd = Math.max(latestEnd, end);
     });
+    let [earliest, firsts] = [Infinity, 0];
+    for (let row = facts.length - FACTS; row >= 0; row -= FACTS) {
+      const previousEnd = facts[row + PREVIOUS_END] ?? 0;
+      if (previousEnd === -Infinity) firsts++;
+      else earliest = Math.min(earliest, previousEnd);
+      facts[row + EARLIEST_PREVIOUS_END] = earliest;
+      facts[row + FIRSTS_TO_COME] = firsts;
+    }
     return facts;
   }
 }

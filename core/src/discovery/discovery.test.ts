@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 import { groupBy } from '../collections';
 import { distanceKm } from '../distance';
 import { END_OF_TIME, occurrencesIn } from '../recurrence';
+import { SearchIndex } from '../search/search-index';
+import { searchableEvent } from '../search/searchables';
 import { matchesSearch, searchText, searchWords } from '../text';
 import { addDays, DAY, dayOf, daysCovered, effectiveEnd, HOUR, plus } from '../time';
 import { dayReader } from './by-day';
@@ -28,7 +30,7 @@ const sometimes = (arbitrary) =>
 const someHours = fc.oneof(
   fc.integer({ min: -30, max: 60 }),
   fc.integer({ min: -30 * 24, max: 100 * 24 }),
-  fc.constantFrom(-3, 0, 9, 60 * 24),
+  fc.constantFrom(-48, -24, -3, 0, 9, 60 * 24),
 );
 
 const someEvent = fc
@@ -37,10 +39,11 @@ const someEvent = fc
     town: fc.constantFrom('Überherrn', 'Merzig', null),
     category: fc.constantFrom(...CATEGORIES),
     recommended: fc.boolean(),
+    free: fc.boolean(),
     status: fc.constantFrom('active', 'active', 'active', 'active', 'cancelled'),
     position: fc.constantFrom(...POSITIONS),
     start: someHours,
-    length: fc.constantFrom(null, 1, 6, 30, 160),
+    length: fc.constantFrom(null, 1, 6, 30, 72, 160),
     recurrence: fc.constantFrom('none', 'none', 'weekly'),
     weeks: fc.option(fc.integer({ min: 1, max: 14 })),
     skipped: fc.subarray([0, 1, 2, 5]),
@@ -50,6 +53,7 @@ const someEvent = fc
     return {
       ...event,
       ...position,
+      freeAddress: `${position.lat} ${position.lng}`,
       startAt,
       endAt: length && plus(startAt, length * HOUR),
       recurrenceUntil: weeks && addDays(dayOf(startAt), weeks * 7),
@@ -69,10 +73,13 @@ const someFilter = fc
       { lat: 0, lng: 0 },
       null,
     ),
-    q: sometimes(fc.constantFrom('ueberherrn', 'FEST merz', 'event', 'r', '%', '🎸', 'nothing')),
+    q: sometimes(fc.constantFrom('ueberherrn', 'FEST merz', 'event', 'ro', '%', '🎸', 'nothing')),
     categories: sometimes(fc.subarray(CATEGORIES)),
+    free: sometimes(fc.boolean()),
+    ongoing: sometimes(fc.constantFrom('only', 'exclude', 'unlessPicked')),
+    hidden: sometimes(fc.constant(['e0', 'e3'])),
     maxKm: sometimes(fc.constantFrom(2, 10, 15, 100)),
-    pin: sometimes(sometimes(fc.constant('49.25,7'))),
+    pin: sometimes(sometimes(fc.constantFrom('49.25,7', ''))),
     start: sometimes(someHours),
     length: fc.constantFrom(undefined, 1, 24, 400),
     only: sometimes(sometimes(fc.array(fc.tuple(fc.nat(50), fc.nat(30)), { size: 'medium' }))),
@@ -101,7 +108,19 @@ const byStartAndId = (a, b) => a.startAt.localeCompare(b.startAt) || (a.id < b.i
 
 /** The rules, with no regard for speed. */
 function reference(events, { filter, sort, taste, minScore }, now) {
-  const { origin, q = '', categories = [], maxKm, pin, from, to, only } = filter;
+  const {
+    origin,
+    q = '',
+    categories = [],
+    free,
+    ongoing,
+    hidden,
+    maxKm,
+    pin,
+    from,
+    to,
+    only,
+  } = filter;
   return events
     .flatMap((event) => {
       const km = distanceKm(origin, event) ?? 1e9;
@@ -115,12 +134,19 @@ function reference(events, { filter, sort, taste, minScore }, now) {
           (!to || each.startAt < to) &&
           (!only || only.get(event.id)?.(each.occurrenceDate)),
       );
+      const isOngoing = date?.startAt < plus(NOW, -DAY) && date.endAt > plus(date.startAt, 3 * DAY);
       const matches =
         event.status === 'active' &&
+        !hidden?.includes(event.id) &&
+        (!free || event.free) &&
+        ({ only: isOngoing, exclude: !isOngoing, unlessPicked: !isOngoing || event.recommended }[
+          ongoing
+        ] ??
+          true) &&
         matchesSearch(searchText(event.title, event.town), searchWords(q)) &&
         (categories.length === 0 || categories.includes(event.category)) &&
         (!maxKm || km <= maxKm) &&
-        (!pin || pin === `${event.lat},${event.lng}`) &&
+        (pin === undefined || pin === (event.lat ? `${event.lat},${event.lng}` : '')) &&
         (sort !== 'score' || score >= minScore);
       const rank = { soonest: 0, nearest: km, score: -score }[sort];
       return date && matches ? { ...event, startAt: date.startAt, rank } : [];
@@ -128,8 +154,13 @@ function reference(events, { filter, sort, taste, minScore }, now) {
     .sort((a, b) => a.rank - b.rank || byStartAndId(a, b));
 }
 
+const searched = (programme, filter) => ({ ...filter, matches: programme.search.find(filter.q) });
+
 function save(programme, events) {
-  const list = createLister(ALWAYS, plus(NOW, 2 * DAY));
+  programme.search ??= new SearchIndex();
+  const list = createLister(ALWAYS, plus(NOW, 2 * DAY), (event) =>
+    programme.search.add(searchableEvent(event, undefined)),
+  );
   const version = programme.version + 1;
   programme.revise(
     events.map((event) => ({ id: event.id, listing: list(event), version })),
@@ -138,14 +169,23 @@ function save(programme, events) {
   return programme;
 }
 
-function page(programme, { filter, sort, taste, minScore, limit }, cursor, now) {
+function page(
+  programme,
+  { filter, sort, taste, minScore, limit, firstShowings = false },
+  cursor,
+  now,
+) {
   const { origin } = filter;
   const orders = {
     soonest,
     nearest: origin ? nearest(origin) : soonest,
     score: byScore(taste, origin, minScore),
   };
-  return pageOfEvents(programme, { filter, order: orders[sort], limit, cursor }, now);
+  return pageOfEvents(
+    programme,
+    { filter: searched(programme, filter), order: orders[sort], limit, cursor, firstShowings },
+    now,
+  );
 }
 
 const nameOf = ({ id, startAt }) => `${id} ${startAt}`;
@@ -165,6 +205,22 @@ test('the pages of any filter and order add up to what the rules give', () => {
           cursor = nextCursor;
         } while (cursor);
       }
+    }),
+  );
+});
+
+test('a production takes the place of its best showing, and no other', () => {
+  fc.assert(
+    fc.property(someEvents, someQuery, (events, query) => {
+      const productions = groupBy(
+        reference(events, query, NOW),
+        ({ title, freeAddress }) => title + freeAddress,
+      );
+      const request = { ...query, limit: 100, firstShowings: true };
+      const { items } = page(save(new Programme(), events), request, undefined, NOW);
+      expect(items.map(nameOfDate)).toEqual(
+        [...productions.values()].map(([best]) => nameOf(best)),
+      );
     }),
   );
 });
@@ -211,20 +267,21 @@ test('paging neither repeats nor skips while events change and time passes', () 
   );
 });
 
-test('pins count every match that has a position', () => {
+test('pins count every match, with or without a position', () => {
   fc.assert(
     fc.property(someEvents, someQuery, (events, query) => {
-      const matches = reference(events, { ...query, sort: 'soonest' }, NOW).filter(
-        ({ lat }) => lat,
-      );
+      const filter = { ...query.filter, ongoing: undefined };
+      const programme = save(new Programme(), events);
+      const matches = reference(events, { ...query, filter, sort: 'soonest' }, NOW);
       const expected = [...groupBy(matches, ({ lat, lng }) => `${lat},${lng}`)].map(
         ([pin, group]) => `${pin} ${group.length} ${group[0].id}`,
       );
-      const pins = gatherByPosition(save(new Programme(), events), query.filter, NOW).map(
-        ({ lat, lng, count, soonest: { event } }) => `${lat},${lng} ${count} ${event.id}`,
+      const pins = gatherByPosition(programme, searched(programme, filter), NOW).map(
+        ({ count, soonest: { event } }) => `${event.lat},${event.lng} ${count} ${event.id}`,
       );
       expect(pins.sort()).toEqual(expected.sort());
     }),
+    { numRuns: 300 },
   );
 });
 

@@ -19,6 +19,8 @@ export interface PageRequest<Event> {
   order: Order;
   limit: number;
   cursor?: string;
+  /** Lists a production once, by the showing that comes first in the order. */
+  firstShowings?: boolean;
   /** Events from outside the programme, to be listed among its own. */
   extras?: readonly Listing<Event>[];
 }
@@ -57,7 +59,7 @@ function readProgress(cursor: string, order: Order, now: number): Progress {
 /** Throws `InvalidCursor`. */
 export function pageOfEvents<Event extends Listable>(
   programme: Programme<Event>,
-  { filter, order, limit, cursor, extras = [] }: PageRequest<Event>,
+  { filter, order, limit, cursor, firstShowings, extras = [] }: PageRequest<Event>,
   instant: Instant,
 ): Page<ListedDate<Event>> {
   const now = msOf(instant);
@@ -69,9 +71,18 @@ export function pageOfEvents<Event extends Listable>(
   const changed = programme.listingsBefore(version);
   const shortlist = new Shortlist<Key, Placed<Event>>(compareKeys, limit, after);
 
+  function comesBefore(date: ListedDate<Event>, key: Key): boolean {
+    const rank = date.event.id !== key.id && initial.shows(date) ? order.rankOf(date.event) : null;
+    return rank !== null && compareKeys({ rank, start: date.start, id: date.event.id }, key) < 0;
+  }
+
   function offer({ event, start }: ListedDate<Event>, shown: ListedDate<Event> | undefined): void {
     const rank = order.rankOf(event);
-    if (shown && rank !== null) shortlist.offer({ rank, start, id: event.id, event, shown });
+    if (!shown || rank === null) return;
+    const placed = { rank, start, id: event.id, event, shown };
+    if (firstShowings && programme.showingsOf(event).some((date) => comesBefore(date, placed)))
+      return;
+    shortlist.offer(placed);
   }
 
   const wants = (rank: number): boolean =>
@@ -81,10 +92,10 @@ export function pageOfEvents<Event extends Listable>(
     // No event of the source that is still to come has a better rank than this.
     const rank = sharedRank ?? reached;
     if (rank < reached || !wants(rank)) return;
-    const { to, firstAfter, horizon, categories, reach, wordClasses } = initial;
+    const { to, firstAfter, horizon, categories, reach, matches } = initial;
     const from =
       after && sharedRank === reached ? Math.max(initial.from, after.start) : initial.from;
-    source.scan({ from, to, firstAfter, horizon, categories, reach, wordClasses }, (date) => {
+    source.scan({ from, to, firstAfter, horizon, categories, reach, matches }, (date) => {
       if (!initial.shows(date)) return true;
       const { id } = date.event;
       if (shortlist.isFullBefore({ rank, start: date.start, id })) return false;

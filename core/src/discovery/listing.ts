@@ -3,7 +3,6 @@ import { ensure } from '../collections';
 import type { MaybePositioned } from '../distance';
 import { occurrencesIn, type Occurrence, type Schedule } from '../recurrence';
 import type { Scorable } from '../score';
-import { searchText } from '../text';
 import {
   DAY,
   dayOf,
@@ -24,13 +23,17 @@ export interface Listable extends Schedule, Scorable, MaybePositioned {
   freeAddress: string | null;
   town: string | null;
   organiser: string | null;
+  description: string | null;
+  free: boolean;
 }
 
 /** One date of an event. Times are in milliseconds, days are `dayNumber`s. */
 export interface ListedDate<Event> {
+  /** With the date's own place, if it has one. */
   event: Event;
   occurrence: Occurrence;
-  text: string;
+  /** Its number in the search index. */
+  entry: number;
   pin: string;
   categoryBit: number;
   start: number;
@@ -50,9 +53,15 @@ export const dayNumber = (day: Day): number => Math.round(Date.parse(day) / DAY)
 export const pinIdOf = ({ lat, lng }: MaybePositioned): string =>
   lat === null || lng === null ? '' : `${lat},${lng}`;
 
+/** Each category has a bit for its free events, and a lower one for all others. */
+export const FREE_BITS = -1 << CATEGORIES.length;
+const BOTH_BITS = 1 | (1 << CATEGORIES.length);
+
 /** A set of categories as one number. */
 export const categoryBits = (categories: readonly Category[]): number =>
-  categories.reduce((bits, category) => bits | (1 << CATEGORIES.indexOf(category)), 0);
+  categories.reduce((bits, category) => bits | (BOTH_BITS << CATEGORIES.indexOf(category)), 0);
+
+export const ALL_CATEGORIES = categoryBits(CATEGORIES);
 
 export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
 
@@ -76,14 +85,18 @@ const slotOf = (occurrence: Occurrence): Slot => ({
   lastDay: dayNumber(lastDayOf(occurrence)),
 });
 
-type Lister = <Event extends Listable>(event: Event, placeName?: string) => Listing<Event>;
+type Lister = <Event extends Listable>(event: Event) => Listing<Event>;
 
 /** Lists events with their dates in `span`, as they are known at `now`. A cancelled one has none. */
-export function createLister(span: Span, now: Instant): Lister {
+export function createLister(
+  span: Span,
+  now: Instant,
+  addToSearch: (event: Listable) => number = () => 0,
+): Lister {
   // Many events have their times or position in common, and so share the work and the memory.
   const slotsBySchedule = new Map<string, Slot[]>();
   const pins = new Map<string, string>();
-  return <Event extends Listable>(event: Event, placeName?: string) => {
+  return <Event extends Listable>(event: Event) => {
     if (event.status === 'cancelled') return [];
     const { startAt, endAt, recurrence, recurrenceUntil, skippedDates } = event;
     const schedule = event.ownDates?.length
@@ -92,25 +105,28 @@ export function createLister(span: Span, now: Instant): Lister {
     const slots = ensure(slotsBySchedule, schedule, () =>
       occurrencesIn(event, span, now).map(slotOf),
     );
-    const pin = ensure(pins, pinIdOf(event), (id) => id);
-    const text = searchText(
-      event.title,
-      placeName ?? event.freeAddress,
-      event.town,
-      event.organiser,
-    );
-    const categoryBit = categoryBits([event.category]);
+    const placed = (at: Event): Pick<ListedDate<Event>, 'event' | 'pin' | 'entry'> => ({
+      event: at,
+      pin: ensure(pins, pinIdOf(at), (id) => id),
+      entry: addToSearch(at),
+    });
+    const usually = placed(event);
+    const categoryBit = categoryBits([event.category]) & (event.free ? FREE_BITS : ~FREE_BITS);
     let previous: ListedDate<Event> | null = null;
     return slots.map(({ occurrence, start, end, firstDay, lastDay }) => {
+      const where =
+        occurrence.placeId === undefined
+          ? usually
+          : placed({ ...event, ...occurrence, startAt, endAt });
       previous = {
         start,
         end,
         previous,
         categoryBit,
         firstDay,
-        pin,
-        event,
-        text,
+        pin: where.pin,
+        event: where.event,
+        entry: where.entry,
         lastDay,
         occurrence,
       };

@@ -56,10 +56,7 @@ export const nearest = (origin: Position): Order => ({
   markOf: pinIdOf,
   rankAt: (mark) => rankByDistance(origin, readPosition(mark)),
   divide(programme, { read, wants }, scope) {
-    // A search through each position would have each of them build a textIndex of its own.
-    if (scope.wordClasses.length > 0 || programme.hasFewerDatesThanSpots(scope)) {
-      return read(programme);
-    }
+    if (programme.hasFewerDatesThanSpots(scope)) return read(programme);
     let done = -1;
     for (const radius of RINGS_KM) {
       const km = Math.min(radius, scope.reach?.km ?? Infinity);

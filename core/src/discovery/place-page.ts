@@ -1,7 +1,8 @@
 import type { Position } from '../distance';
 import type { Page } from '../schemas/fields';
 import type { Place, PlaceFilters, PlacesQuery } from '../schemas/place';
-import { matchesSearch, searchText, searchWords } from '../text';
+import type { Matches, SearchIndex } from '../search/search-index';
+import { searchablePlace } from '../search/searchables';
 import { readCursor, readPosition, writeCursor } from './cursor';
 import { compareText, pinIdOf } from './listing';
 import { rankByDistance } from './orders';
@@ -11,7 +12,8 @@ import { Shortlist } from './shortlist';
 /** A place with all that searching and sorting need, worked out once. */
 export interface ListedPlace {
   place: Place;
-  text: string;
+  /** Its number in the search index. */
+  entry: number;
   /** Short and plain enough for a cursor. */
   sortName: string;
 }
@@ -22,23 +24,25 @@ function sortNameOf(name: string): string {
   return (plain.match(/[A-Z\d]+/g) ?? []).join('-');
 }
 
-export const listPlace = (place: Place): ListedPlace => ({
+export const listPlace = (place: Place, search: SearchIndex): ListedPlace => ({
   place,
-  text: searchText(place.name, place.address, place.town),
+  entry: search.add(searchablePlace(place)),
   sortName: sortNameOf(place.name),
 });
 
+/** A query with what its search has found. */
+type Searched<Query> = Omit<Query, 'q'> & { matches?: Matches };
+
 export function filterPlaces(
-  places: readonly ListedPlace[],
-  { q = '', type, maxKm }: PlaceFilters,
+  places: Iterable<ListedPlace>,
+  { matches, type, maxKm }: Searched<PlaceFilters>,
   origin: Position | null,
 ): ListedPlace[] {
-  const words = searchWords(q);
   const reach = reachOf(origin, maxKm);
-  return places.filter(
-    ({ place, text }) =>
+  return [...places].filter(
+    ({ place, entry }) =>
+      (!matches || matches.has(entry)) &&
       (!type?.length || type.includes(place.type)) &&
-      matchesSearch(text, words) &&
       (!reach || reach.holds(place)),
   );
 }
@@ -54,8 +58,8 @@ const compareKeys = (a: Key, b: Key): number =>
 
 /** Throws `InvalidCursor`. */
 export function pageOfPlaces(
-  places: readonly ListedPlace[],
-  query: PlacesQuery,
+  places: Iterable<ListedPlace>,
+  query: Searched<PlacesQuery>,
   origin: Position | null,
 ): Page<Place> {
   const { sort = 'nearest', cursor, limit } = query;

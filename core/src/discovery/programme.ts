@@ -1,9 +1,9 @@
 import { ensure } from '../collections';
-import type { MaybePositioned } from '../distance';
 import { DAY } from '../time';
 import { DateIndex, type Scannable, type Scope, type Visitor } from './date-index';
-import type { Listable, ListedDate, Listing } from './listing';
+import { pinIdOf, type Listable, type ListedDate, type Listing } from './listing';
 import type { Reach } from './reach';
+import { PlaceDates, Spot } from './spot';
 
 /** So many changes can be made while someone pages, without an event changing its place. */
 const CHANGES_REMEMBERED = 1000;
@@ -14,16 +14,6 @@ export interface Revision<Event> {
   listing: Listing<Event>;
   /** The version that changed the event. None when only its listing was worked out again. */
   version?: number;
-}
-
-/** The dates at one position, or at none. */
-class Spot<Event extends Listable> extends DateIndex<Event> implements MaybePositioned {
-  constructor(
-    readonly lat: number | null,
-    readonly lng: number | null,
-  ) {
-    super();
-  }
 }
 
 /** A day's margin covers the zone's offset and an assumed end that passes midnight. */
@@ -84,6 +74,11 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
     return new Map(newestFirst.map(({ id, listing }) => [id, listing]));
   }
 
+  /** All dates of an event's production, in order. None if the event is its only showing. */
+  showingsOf(event: Pick<Event, 'id' | 'lat' | 'lng'>): readonly ListedDate<Event>[] {
+    return this.spots.get(pinIdOf(event))?.showingsOf(event.id) ?? [];
+  }
+
   /** All spots within the reach, and some just outside it. */
   spotsAround(reach: Reach): Spot<Event>[] {
     const { allSpots, positions } = this;
@@ -118,16 +113,14 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
     listing: Listing<Event>,
     put: (index: DateIndex<Event>, date: ListedDate<Event>) => void,
   ): void {
-    if (!listing[0]) return;
-    const { event, pin } = listing[0];
     const newIndex = (): DateIndex<Event> => new DateIndex();
-    const indexes: DateIndex<Event>[] = [
-      ensure(this.spots, pin, () => new Spot(event.lat, event.lng)),
-    ];
-    if (event.placeId) indexes.push(ensure(this.places, event.placeId, newIndex));
-    if (event.recommended) indexes.push(this.picks);
+    const newPlace = (): DateIndex<Event> => new PlaceDates();
     for (const date of listing) {
-      for (const index of indexes) put(index, date);
+      const { lat, lng, placeId, recommended } = date.event;
+      const spot = ensure(this.spots, date.pin, () => new Spot(lat, lng));
+      put(spot, date);
+      if (placeId) put(ensure(this.places, placeId, newPlace), date);
+      if (recommended) put(this.picks, date);
       for (let day = date.firstDay; day <= date.lastDay; day++) {
         put(ensure(this.days, day, newIndex), date);
       }

@@ -1,29 +1,40 @@
 /** Which events a filter lets through, and at which of their dates. */
 import type { Position } from '../distance';
 import { horizonOf } from '../recurrence';
-import { matchesSearch, searchWords } from '../text';
+import type { Matches } from '../search/search-index';
 import { DAY, msOf, toInstant, type Day, type Instant } from '../time';
-import { CATEGORIES, type Category } from '../vocabulary';
+import type { Category } from '../vocabulary';
 import type { Scope } from './date-index';
-import { categoryBits, dueAt, type Listable, type ListedDate, type Listing } from './listing';
+import {
+  ALL_CATEGORIES,
+  categoryBits,
+  dueAt,
+  FREE_BITS,
+  type Listable,
+  type ListedDate,
+  type Listing,
+} from './listing';
 import { reachOf, type Reach } from './reach';
-import { classesOf } from './text-index';
-import { WINDOW_DAYS } from './window';
-
-const ALL_CATEGORIES = categoryBits(CATEGORIES);
+import { ONGOING, WINDOW_DAYS } from './window';
 
 export interface Filter {
-  q?: string;
+  /** What a search has found. */
+  matches?: Matches;
   /** None means all. */
   categories?: readonly Category[];
+  free?: boolean;
+  ongoing?: 'only' | 'exclude' | 'unlessPicked';
   /** Dates match by overlap. */
   from?: Instant;
   to?: Instant;
   origin: Position | null;
   maxKm?: number;
+  /** From `pinIdOf`. */
   pin?: string;
   /** A place lists all that is coming, also beyond the window. */
   placeId?: string;
+  /** The ids of events that this viewer must not see. */
+  hidden?: readonly string[];
   /** Only these events, by id, and of each only the dates that pass its test. */
   only?: ReadonlyMap<string, (day: Day) => boolean>;
 }
@@ -34,10 +45,10 @@ export class Selection<Event extends Listable> implements Scope {
   readonly firstAfter: number;
   readonly categories: number;
   readonly reach: Reach | null;
-  readonly wordClasses: readonly number[];
+  readonly matches: Matches | undefined;
   /** Only a place's list reaches as far as the horizon of a series. */
   readonly horizon: number;
-  private readonly words: readonly string[];
+  private readonly longBegun: number;
 
   /** Dates that were over at `asOf` are left out. */
   constructor(
@@ -45,16 +56,20 @@ export class Selection<Event extends Listable> implements Scope {
     now: number,
     asOf = now,
   ) {
-    const { q, categories, from, to, origin, maxKm, placeId } = filter;
-    const pastWindow = placeId ? Infinity : now + WINDOW_DAYS * DAY + 1;
+    const { matches, categories, free, ongoing, from, to, origin, maxKm, placeId } = filter;
+    this.longBegun = asOf - ONGOING.begunFor;
     this.from = from ? Math.max(asOf, msOf(from)) : asOf;
-    this.to = to ? Math.min(pastWindow, msOf(to)) : pastWindow;
+    this.to = Math.min(
+      placeId ? Infinity : now + WINDOW_DAYS * DAY + 1,
+      to ? msOf(to) : Infinity,
+      ongoing === 'only' ? this.longBegun : Infinity,
+    );
     this.horizon = placeId ? msOf(horizonOf(toInstant(now))) : Infinity;
     this.firstAfter = filter.only ? Infinity : this.from;
     this.categories = categories?.length ? categoryBits(categories) : ALL_CATEGORIES;
+    if (free) this.categories &= FREE_BITS;
     this.reach = reachOf(origin, maxKm);
-    this.words = q ? searchWords(q) : [];
-    this.wordClasses = classesOf(this.words);
+    this.matches = matches;
   }
 
   /** Whether a list shows the event at this date: a series appears at its first that matches. */
@@ -72,19 +87,26 @@ export class Selection<Event extends Listable> implements Scope {
   }
 
   private admitsDate({ start, end, event, occurrence }: ListedDate<Event>): boolean {
-    const { only } = this.filter;
+    const { only, placeId } = this.filter;
     if (end <= this.from || start >= this.to) return false;
+    if (placeId && event.placeId !== placeId) return false;
     return !only || (only.get(event.id)?.(occurrence.occurrenceDate) ?? false);
   }
 
   private admitsEvent(date: ListedDate<Event>): boolean {
-    const { pin, placeId } = this.filter;
+    const { pin, ongoing, hidden } = this.filter;
     return (
+      !hidden?.includes(date.event.id) &&
       (date.categoryBit & this.categories) !== 0 &&
-      (!pin || date.pin === pin) &&
-      (!placeId || date.event.placeId === placeId) &&
-      (!this.reach || this.reach.holds(date.event)) &&
-      (this.words.length === 0 || matchesSearch(date.text, this.words))
+      (pin === undefined || date.pin === pin) &&
+      (!this.matches || this.matches.has(date.entry)) &&
+      (!ongoing || this.foldsAway(date) === (ongoing === 'only')) &&
+      (!this.reach || this.reach.holds(date.event))
     );
+  }
+
+  private foldsAway({ start, end, event }: ListedDate<Event>): boolean {
+    const isOngoing = start < this.longBegun && end - start > ONGOING.lasting;
+    return isOngoing && !(this.filter.ongoing === 'unlessPicked' && event.recommended);
   }
 }

@@ -7,17 +7,20 @@ import type { Filter } from './selection';
 
 /** Up to so many positions, reading each one's dates beats reading every day's. */
 const FEW_SPOTS = 4;
+/** The same for the events that a search has found. */
+const FEW_MATCHES = 200;
 
 /** Small parts of the programme that hold every match once, or null if there are none. */
 export function narrowSources<Event extends Listable>(
   programme: Programme<Event>,
   filter: Filter,
 ): Scannable<Event>[] | null {
-  const { only, pin, placeId, origin, maxKm } = filter;
+  const { only, matches, pin, placeId, origin, maxKm } = filter;
   if (placeId) return [programme.places.get(placeId) ?? new DateIndex()];
-  if (pin) return [programme.spots.get(pin) ?? new DateIndex()];
-  if (only) {
-    return Array.from(only.keys(), (id) => ({
+  if (pin !== undefined) return [programme.spots.get(pin) ?? new DateIndex()];
+  const ids = only?.keys() ?? matches?.ids(FEW_MATCHES);
+  if (ids) {
+    return Array.from(ids, (id) => ({
       scan: (_scope, visit) => programme.listings.get(id)?.every(visit) ?? true,
     }));
   }

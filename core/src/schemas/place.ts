@@ -6,12 +6,13 @@ import {
   latitude,
   longitude,
   optionalText,
+  pageOf,
   pageQuery,
   requiredText,
   webLink,
 } from './fields';
 import { picture, pictureChoice } from './picture';
-import { listOf, maxKm, omittable, searchQuery } from './query';
+import { corrected, listOf, maxKm, omittable, searchQuery } from './query';
 import * as z from 'zod';
 
 export const place = z.object({
@@ -38,11 +39,24 @@ export const placeCard = place.extend({
 });
 export type PlaceCard = z.infer<typeof placeCard>;
 
-export const placePin = place.pick({ id: true, name: true, type: true, lat: true, lng: true });
+export const placePin = place.pick({
+  id: true,
+  name: true,
+  type: true,
+  lat: true,
+  lng: true,
+  approximate: true,
+});
 export type PlacePin = z.infer<typeof placePin>;
 
+export const placePage = pageOf(placeCard).extend({ corrected });
+export type PlacePage = z.infer<typeof placePage>;
+
+export const placePins = pageOf(placePin).extend({ corrected });
+export type PlacePins = z.infer<typeof placePins>;
+
 export const placeFilters = z.object({
-  /** Words of the name, address or town, in any order. */
+  /** Words of the name, address, town, type or note, in any order. */
   q: searchQuery,
   type: listOf(z.enum(PLACE_TYPES)).optional(),
   maxKm,

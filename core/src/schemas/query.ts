@@ -1,7 +1,7 @@
 /** Values as a query string carries them. */
-import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { text } from './fields';
+import * as z from 'zod';
 
 const split = (value: unknown): unknown[] =>
   [value]
@@ -16,4 +16,6 @@ export const omittable = <Value extends z.ZodType>(value: Value) =>
   z.preprocess((given) => (given === '' ? undefined : given), value.optional()).optional();
 
 export const searchQuery = text(LIMITS.search).optional();
+/** In a reply: what was searched for instead, because nothing has `q` as it was typed. */
+export const corrected = z.string().optional();
 export const maxKm = omittable(z.coerce.number().positive());

@@ -1,10 +1,11 @@
 /** The desk's list: every public event that is coming, however far off, or was until recently. */
-import { createLister, type Listing } from '@debei/core/discovery/listing';
+import { createLister, type Listable, type Listing } from '@debei/core/discovery/listing';
 import { END_OF_TIME } from '@debei/core/recurrence';
 import type { CurationQuery } from '@debei/core/schemas/curation';
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Page } from '@debei/core/schemas/fields';
-import { matchesSearch, searchWords } from '@debei/core/text';
+import { SearchIndex, type Matches } from '@debei/core/search/search-index';
+import { searchableEvent } from '@debei/core/search/searchables';
 import { msOf, type Instant } from '@debei/core/time';
 import type { CurationFilter } from '@debei/core/vocabulary';
 import type { Context, Viewer } from '../../platform/context';
@@ -21,12 +22,18 @@ const PASSES: Record<CurationFilter, (event: EventRow, isOver: boolean) => boole
 const LAST_RANK = msOf(END_OF_TIME);
 
 /** What members are not offered: cancelled events, and series on a long break. */
-async function listUnlisted({ catalogue, stores, clock }: Context): Promise<Listing<EventRow>[]> {
+async function listUnlisted(
+  { catalogue, stores, clock }: Context,
+  index: SearchIndex,
+): Promise<Listing<EventRow>[]> {
+  const addToSearch = (event: Listable): number =>
+    index.add(searchableEvent(event, catalogue.places.get(event.placeId ?? '')));
   const datesOf = (event: EventRow, from: Instant): Listing<EventRow> =>
-    createLister({ from, to: END_OF_TIME }, clock.now())<EventRow>(
-      { ...event, status: 'active' },
-      catalogue.places.get(event.placeId ?? '')?.name,
-    ).map((date) => ({ ...date, event }));
+    createLister(
+      { from, to: END_OF_TIME },
+      clock.now(),
+      addToSearch,
+    )<EventRow>({ ...event, status: 'active' }).map((date) => ({ ...date, event }));
 
   const cancelled = await stores.curation.cancelledEvents(catalogue.keptFrom);
   const resting = [...catalogue.events.values()].filter(
@@ -42,15 +49,14 @@ async function listUnlisted({ catalogue, stores, clock }: Context): Promise<List
 
 /** Coming events by their next date, soonest first; then past ones by their last, latest first. */
 function* matching(
-  sources: Iterable<Listing<EventRow>>[],
-  { q = '', only }: CurationQuery,
+  sources: [Iterable<Listing<EventRow>>, Matches | undefined][],
+  { only }: CurationQuery,
   now: number,
 ): Generator<Ranked & DatedEvent> {
-  const words = searchWords(q);
-  for (const source of sources) {
+  for (const [source, matches] of sources) {
     for (const listing of source) {
       const last = listing.at(-1);
-      if (!last || !matchesSearch(last.text, words)) continue;
+      if (!last || matches?.has(last.entry) === false) continue;
       const next = listing.find(({ end }) => end > now);
       const { event, occurrence, start } = next ?? last;
       if (only && !PASSES[only](event, !next)) continue;
@@ -63,12 +69,18 @@ type CurationSearch = (viewer: Viewer, query: CurationQuery) => Promise<Page<Eve
 
 export function createCurationSearch(ctx: Context): CurationSearch {
   const { catalogue, clock } = ctx;
-  let unlisted = { edition: '', listings: [] as Listing<EventRow>[] };
+  let unlisted = { edition: '', index: new SearchIndex(), listings: [] as Listing<EventRow>[] };
 
   return async (viewer, query) => {
     const edition = `${catalogue.programme.version} ${catalogue.keptFrom}`;
-    if (unlisted.edition !== edition) unlisted = { edition, listings: await listUnlisted(ctx) };
-    const sources = [catalogue.programme.listings.values(), unlisted.listings];
+    if (unlisted.edition !== edition) {
+      const index = new SearchIndex();
+      unlisted = { edition, index, listings: await listUnlisted(ctx, index) };
+    }
+    const sources: Parameters<typeof matching>[0] = [
+      [catalogue.programme.listings.values(), catalogue.search(query.q)],
+      [unlisted.listings, unlisted.index.find(query.q)],
+    ];
     const { items, nextCursor } = rankedPage(matching(sources, query, msOf(clock.now())), query);
     return { items: await presentCards(ctx, viewer, items), nextCursor };
   };

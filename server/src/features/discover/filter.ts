@@ -5,6 +5,7 @@ import type { EventFilters } from '@debei/core/schemas/discover';
 import { addDays, dayOf, daySpan, type Day, type Instant, type Span } from '@debei/core/time';
 import type { Context, Viewer } from '../../platform/context';
 import { invalidInput } from '../../platform/refusal';
+import { hiddenMeetups } from '../events/catalogue/hidden';
 
 /** A day counts whole; an instant is taken as it is. */
 const boundOf = (given: string | undefined, side: keyof Span): Instant | undefined =>
@@ -31,7 +32,18 @@ export async function readFilter(
   const from = boundOf(query.from, 'from');
   const to = boundOf(query.to, 'to');
   if (from && to && to <= from) throw invalidInput({ to: 'end_before_start' });
-  const { q, category: categories, maxKm, pin, friendsGoing } = query;
+  const { q, category: categories, free, maxKm, pin, friendsGoing } = query;
   const only = friendsGoing ? await whereFriendsGo(ctx, viewer) : undefined;
-  return { q, categories, from, to, origin: viewer.origin, maxKm, pin, only };
+  return {
+    matches: ctx.catalogue.searchAsMeant(q),
+    categories,
+    free,
+    from,
+    to,
+    origin: viewer.origin,
+    maxKm,
+    pin: pin === 'none' ? '' : pin,
+    hidden: hiddenMeetups(ctx, viewer),
+    only,
+  };
 }

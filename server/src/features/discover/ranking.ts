@@ -1,15 +1,19 @@
 import { byScore } from '@debei/core/discovery/orders';
+import type { Filter } from '@debei/core/discovery/selection';
 import { distanceKm } from '@debei/core/distance';
 import { townNamed } from '@debei/core/region/towns';
-import type { RecommendedCard, RecommendedQuery } from '@debei/core/schemas/discover';
+import type { RecommendedPage, RecommendedQuery } from '@debei/core/schemas/discover';
 import type { EventCard } from '@debei/core/schemas/event';
-import type { Page } from '@debei/core/schemas/fields';
 import { reasonsFor, scoreOf } from '@debei/core/score';
 import type { Span } from '@debei/core/time';
 import type { Category } from '@debei/core/vocabulary';
 import type { Context, Viewer } from '../../platform/context';
 import { invalidInput, Refusal } from '../../platform/refusal';
+import { presentCards } from '../events/cards';
+import { hiddenMeetups } from '../events/catalogue/hidden';
 import { findDates, presentPage } from '../events/catalogue/paging';
+import { otherShowings } from '../events/catalogue/showings';
+import { sumUpOngoing } from './still-on';
 
 /** The viewer, or a curator with the town and interests that they chose for a preview. */
 function outlookOf(viewer: Viewer, { town, interests }: RecommendedQuery): Viewer {
@@ -24,12 +28,19 @@ export async function listRecommended(
   ctx: Context,
   viewer: Viewer,
   query: RecommendedQuery,
-): Promise<Page<RecommendedCard>> {
+): Promise<RecommendedPage> {
   const outlook = outlookOf(viewer, query);
   const { origin } = outlook;
   const { cursor, limit } = query;
   const order = byScore(outlook, origin, 1);
-  const dates = findDates(ctx, { filter: { origin }, order, cursor, limit });
+  const ongoing = query.ongoing === 'exclude' ? 'unlessPicked' : query.ongoing;
+  const filter: Filter = { origin, ongoing, hidden: hiddenMeetups(ctx, viewer) };
+  const firstShowings = query.showings === 'first';
+  const dates = findDates(ctx, { filter, order, cursor, limit, firstShowings });
+  const stillOn =
+    ongoing === 'unlessPicked' && !cursor
+      ? sumUpOngoing(ctx, filter, (event) => order.rankOf(event) !== null)
+      : undefined;
   const { items, nextCursor } = await presentPage(ctx, outlook, dates);
   return {
     items: items.map((card) => {
@@ -37,9 +48,11 @@ export async function listRecommended(
       return Object.assign(card, {
         score: scoreOf(card, outlook, km),
         reasons: reasonsFor(card, outlook, km),
+        otherShowingCount: otherShowings(ctx, viewer, card).length,
       });
     }),
     nextCursor,
+    stillOn,
   };
 }
 
@@ -49,7 +62,13 @@ export async function suggestEvents(
   viewer: Viewer,
   { span, categories, limit }: { span: Span; categories?: readonly Category[]; limit: number },
 ): Promise<EventCard[]> {
-  const filter = { from: span.from, to: span.to, categories, origin: viewer.origin };
-  const dates = findDates(ctx, { filter, order: byScore(viewer, viewer.origin, 0), limit });
-  return (await presentPage(ctx, viewer, dates)).items;
+  const { origin } = viewer;
+  const hidden = hiddenMeetups(ctx, viewer);
+  const request = { order: byScore(viewer, origin, 0), limit, firstShowings: true };
+  // What is on every day only fills the places that are left.
+  const dates = (['exclude', 'only'] as const).flatMap((ongoing) => {
+    const filter = { from: span.from, to: span.to, categories, origin, hidden, ongoing };
+    return findDates(ctx, { ...request, filter }).items;
+  });
+  return presentCards(ctx, viewer, dates.slice(0, limit));
 }

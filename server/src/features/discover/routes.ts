@@ -1,12 +1,11 @@
 import {
   eventFilters,
-  eventPin,
+  eventPage,
+  eventPins,
   eventsQuery,
-  recommendedCard,
+  recommendedPage,
   recommendedQuery,
 } from '@debei/core/schemas/discover';
-import { eventCard } from '@debei/core/schemas/event';
-import { pageOf } from '@debei/core/schemas/fields';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { listRecommended } from './ranking';
@@ -20,7 +19,7 @@ export function discoverRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'Public events that have not ended and start within 60 days',
         querystring: eventsQuery,
-        response: { 200: pageOf(eventCard) },
+        response: { 200: eventPage },
       },
     },
     ({ viewer, query }) => listEvents(ctx, viewer, query),
@@ -33,7 +32,7 @@ export function discoverRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'Public events with a score above 0, by score, start and id',
         querystring: recommendedQuery,
-        response: { 200: pageOf(recommendedCard) },
+        response: { 200: recommendedPage },
       },
     },
     ({ viewer, query }) => listRecommended(ctx, viewer, query),
@@ -46,7 +45,7 @@ export function discoverRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'All matching public events, as one pin per position',
         querystring: eventFilters,
-        response: { 200: pageOf(eventPin) },
+        response: { 200: eventPins },
       },
     },
     ({ viewer, query }) => listPins(ctx, viewer, query),

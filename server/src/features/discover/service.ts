@@ -1,43 +1,50 @@
 import { nearest, soonest } from '@debei/core/discovery/orders';
 import { gatherByPosition } from '@debei/core/discovery/totals';
-import type { EventFilters, EventPin, EventsQuery } from '@debei/core/schemas/discover';
-import type { EventCard } from '@debei/core/schemas/event';
-import type { Page } from '@debei/core/schemas/fields';
+import type {
+  EventFilters,
+  EventPage,
+  EventPin,
+  EventPins,
+  EventsQuery,
+} from '@debei/core/schemas/discover';
 import type { Context, Viewer } from '../../platform/context';
 import { findDates, presentPage } from '../events/catalogue/paging';
 import type { EventRow } from '../events/tables';
 import { readFilter } from './filter';
+import { sumUpOngoing } from './still-on';
 
 export async function listEvents(
   ctx: Context,
   viewer: Viewer,
   query: EventsQuery,
-): Promise<Page<EventCard>> {
-  const { sort, cursor, limit } = query;
+): Promise<EventPage> {
+  const { sort, ongoing, cursor, limit } = query;
   const filter = await readFilter(ctx, viewer, query);
+  filter.ongoing = ongoing;
   const order = sort === 'nearest' && viewer.origin ? nearest(viewer.origin) : soonest;
-  return presentPage(ctx, viewer, findDates(ctx, { filter, order, cursor, limit }));
+  const dates = findDates(ctx, { filter, order, cursor, limit });
+  const stillOn = ongoing === 'exclude' && !cursor ? sumUpOngoing(ctx, filter) : undefined;
+  const { items, nextCursor } = await presentPage(ctx, viewer, dates);
+  return { items, nextCursor, stillOn, corrected: filter.matches?.corrected };
 }
 
 export async function listPins(
   ctx: Context,
   viewer: Viewer,
   query: EventFilters,
-): Promise<Page<EventPin>> {
+): Promise<EventPins> {
   const filter = await readFilter(ctx, viewer, query);
   const { programme, places } = ctx.catalogue;
-  // Events with only a town's position share it, whatever their addresses.
+  // Events with only a town's position share it, whatever their venues.
   const venueOf = ({ placeId, approximate, town, freeAddress }: EventRow): string | null =>
-    places.get(placeId ?? '')?.name ?? (approximate ? town : (freeAddress ?? town));
-  const items = gatherByPosition(programme, filter, ctx.clock.now()).map(
-    ({ lat, lng, count, soonest: { event, pin } }) => ({
-      id: pin,
-      lat,
-      lng,
-      count,
-      category: event.category,
-      label: (count > 1 && venueOf(event)) || event.title,
-    }),
-  );
-  return { items, nextCursor: null };
+    approximate ? town : (places.get(placeId ?? '')?.name ?? freeAddress ?? town);
+  const items: EventPin[] = [];
+  let unplaced = 0;
+  for (const { count, soonest } of gatherByPosition(programme, filter, ctx.clock.now())) {
+    const { lat, lng, approximate, category, title } = soonest.event;
+    const label = (count > 1 && venueOf(soonest.event)) || title;
+    if (lat === null || lng === null) unplaced = count;
+    else items.push({ id: soonest.pin, lat, lng, approximate, count, category, label });
+  }
+  return { items, nextCursor: null, unplaced, corrected: filter.matches?.corrected };
 }

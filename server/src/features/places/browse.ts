@@ -10,7 +10,8 @@ import type {
   Place,
   PlaceCard,
   PlaceFilters,
-  PlacePin,
+  PlacePage,
+  PlacePins,
   PlacesQuery,
 } from '@debei/core/schemas/place';
 import type { PlaceDetail } from '@debei/core/schemas/place-detail';
@@ -19,6 +20,7 @@ import type { Context, Viewer } from '../../platform/context';
 import { refusingBadCursor } from '../../platform/http/paging';
 import { Refusal } from '../../platform/refusal';
 import { findVisible } from '../events/access';
+import { hiddenMeetups } from '../events/catalogue/hidden';
 import { findDates, presentPage } from '../events/catalogue/paging';
 
 const FIRST_EVENTS = 20;
@@ -39,23 +41,29 @@ const presentPlace = (
   ...place,
 });
 
-export function listPlaces(ctx: Context, viewer: Viewer, query: PlacesQuery): Page<PlaceCard> {
+export function listPlaces(ctx: Context, viewer: Viewer, query: PlacesQuery): PlacePage {
+  const { catalogue } = ctx;
+  const matches = catalogue.searchAsMeant(query.q);
   const { items, nextCursor } = refusingBadCursor(() =>
-    pageOfPlaces(ctx.catalogue.listedPlaces, query, viewer.origin),
+    pageOfPlaces(catalogue.listedPlaces.values(), { matches, ...query }, viewer.origin),
   );
-  return { items: items.map((place) => presentPlace(ctx, viewer, place)), nextCursor };
+  const cards = items.map((place) => presentPlace(ctx, viewer, place));
+  return { items: cards, nextCursor, corrected: matches?.corrected };
 }
 
-export const listPlacePins = (
+export function listPlacePins(
   { catalogue }: Context,
   { origin }: Viewer,
   filters: PlaceFilters,
-): Page<PlacePin> => ({
-  items: filterPlaces(catalogue.listedPlaces, filters, origin).map(
-    ({ place: { id, name, type, lat, lng } }) => ({ id, name, type, lat, lng }),
-  ),
-  nextCursor: null,
-});
+): PlacePins {
+  const matches = catalogue.searchAsMeant(filters.q);
+  const found = filterPlaces(catalogue.listedPlaces.values(), { matches, ...filters }, origin);
+  return {
+    items: found.map(({ place }) => place),
+    nextCursor: null,
+    corrected: matches?.corrected,
+  };
+}
 
 /** The coming events that the viewer may see, members' among the public ones. */
 export async function listEventsAt(
@@ -72,7 +80,7 @@ export async function listEventsAt(
   );
   const list = createLister({ from: plus(now, -DAY), to: END_OF_TIME }, now);
   const extras = (await findVisible(ctx, viewer, unlisted)).map((event) => list(event));
-  const filter = { placeId, origin: viewer.origin };
+  const filter = { placeId, origin: viewer.origin, hidden: hiddenMeetups(ctx, viewer) };
   return presentPage(
     ctx,
     viewer,

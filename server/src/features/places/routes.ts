@@ -2,10 +2,10 @@ import { eventCard } from '@debei/core/schemas/event';
 import { idParams as params, pageOf, pageQuery } from '@debei/core/schemas/fields';
 import {
   newPlace,
-  placeCard,
   placeChanges,
   placeFilters,
-  placePin,
+  placePage,
+  placePins,
   placesQuery,
 } from '@debei/core/schemas/place';
 import { placeDetail } from '@debei/core/schemas/place-detail';
@@ -25,7 +25,7 @@ export function placeRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'Places, nearest first or by name',
         querystring: placesQuery,
-        response: { 200: pageOf(placeCard) },
+        response: { 200: placePage },
       },
     },
     async ({ viewer, query }) => listPlaces(ctx, viewer, query),
@@ -38,7 +38,7 @@ export function placeRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'All matching places, for the map',
         querystring: placeFilters,
-        response: { 200: pageOf(placePin) },
+        response: { 200: placePins },
       },
     },
     async ({ viewer, query }) => listPlacePins(ctx, viewer, query),

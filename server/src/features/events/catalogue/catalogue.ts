@@ -1,10 +1,12 @@
-import { byId } from '@debei/core/collections';
+import { byId, ensure } from '@debei/core/collections';
 import { createLister } from '@debei/core/discovery/listing';
 import { listPlace, type ListedPlace } from '@debei/core/discovery/place-page';
 import { Programme, type Revision } from '@debei/core/discovery/programme';
 import { END_OF_TIME } from '@debei/core/recurrence';
 import type { Place } from '@debei/core/schemas/place';
-import { DAY, dayOf, plus, type Day, type Instant } from '@debei/core/time';
+import { SearchIndex, type Matches } from '@debei/core/search/search-index';
+import { searchableEvent, searchablePlace } from '@debei/core/search/searchables';
+import { DAY, dayOf, msOf, plus, type Day, type Instant } from '@debei/core/time';
 import type { Parts } from '../../../platform/context';
 import { paced } from '../../../platform/paced';
 import { chore } from '../../accounts/write';
@@ -40,7 +42,7 @@ export class Catalogue {
   readonly events = new Map<string, EventRow>();
   readonly programme = new Programme<EventRow>();
   readonly places = new Map<string, Place>();
-  listedPlaces: readonly ListedPlace[] = [];
+  readonly listedPlaces = new Map<string, ListedPlace>();
   /** Those of `events` that have a host. */
   readonly meetups = new Map<string, EventRow>();
   /** Dates that ended before this are only in the database. */
@@ -48,9 +50,29 @@ export class Catalogue {
   private renewAt: Instant = END_OF_TIME;
   private goodUntil: Instant = END_OF_TIME;
 
+  private index = new SearchIndex();
   private loading: Promise<void> | null = null;
 
   constructor(private readonly parts: Pick<Parts, 'stores' | 'clock' | 'log'>) {}
+
+  /** Events and places, past ones too. Undefined for an empty query. */
+  search(query: string | undefined): Matches | undefined {
+    return this.index.find(query);
+  }
+
+  /** Also forgives one slip in a word that no place and no coming event has. */
+  searchAsMeant(query: string | undefined): Matches | undefined {
+    if (!query) return undefined;
+    const now = msOf(this.parts.clock.now());
+    return this.index.find(query, (id, entry) => {
+      const listed = this.listedPlaces.get(id);
+      if (listed?.entry === entry) return searchablePlace(listed.place);
+      const date = this.programme.listings
+        .get(id)
+        ?.find((each) => each.entry === entry && each.end > now);
+      return date && searchableEvent(date.event, this.places.get(date.event.placeId ?? ''));
+    });
+  }
 
   async refresh(): Promise<void> {
     await this.catchUpTo(await this.parts.stores.catalogue.version());
@@ -94,16 +116,25 @@ export class Catalogue {
     const places = byId(await stores.catalogue.places(ids));
     const events = await readEvents(stores, ids, keptFrom);
 
+    // The index keeps an entry for every revision, so it starts anew when most are outdated.
+    const isStale = renewing && this.index.size > 2 * (this.events.size + this.places.size);
+    const reindexing = fromScratch || !changedIds || isStale;
+    const index = reindexing ? new SearchIndex() : this.index;
+    const placeOf = (id: string | null): Place | undefined =>
+      places.get(id ?? '') ?? this.places.get(id ?? '');
+
     const revisions: EventRevision[] = [];
-    const list = createLister({ from: keptFrom, to: END_OF_TIME }, goodUntil);
+    const list = createLister({ from: keptFrom, to: END_OF_TIME }, goodUntil, (event) =>
+      index.add(searchableEvent(event, placeOf(event.placeId))),
+    );
     const revise = (id: string, event: EventRow | undefined, version?: number): void => {
-      const place = places.get(event?.placeId ?? '') ?? this.places.get(event?.placeId ?? '');
-      const listing = event ? list(event, place?.name) : [];
+      const listing = event ? list(event) : [];
       revisions.push({ id: event?.id ?? id, event, listing, version });
     };
     for await (const id of paced(ids)) revise(id, events.get(id), version);
     if (renewing || places.size > 0) {
-      for await (const event of paced(this.outdated(places, renewing && keptFrom))) {
+      const outdated = isStale ? this.events.values() : this.outdated(places, renewing && keptFrom);
+      for await (const event of paced(outdated)) {
         if (!changed.has(event.id)) revise(event.id, event);
       }
     }
@@ -111,26 +142,28 @@ export class Catalogue {
     this.keptFrom = keptFrom;
     this.goodUntil = goodUntil;
     if (renewing) this.renewAt = plus(now, RENEW_AFTER);
+    this.index = index;
+    if (reindexing) this.listedPlaces.clear();
     this.replacePlaces(ids, places);
     this.replaceEvents(revisions);
     this.programme.revise(revisions, version);
   }
 
-  /** Events whose listing changes with their place's name, or with the time that has passed. */
+  /** Events whose listing changes with their place, or with the time that has passed. */
   private outdated(places: ReadonlyMap<string, Place>, newStart: Instant | false): EventRow[] {
     return [...this.events.values()].filter(
-      ({ placeId, recurrence, startAt }) =>
+      ({ placeId, ownDates, recurrence, startAt }) =>
         (placeId && places.has(placeId)) ||
+        ownDates.some(({ where }) => where?.placeId && places.has(where.placeId)) ||
         (newStart && (recurrence === 'weekly' || startAt < newStart)),
     );
   }
 
   private replacePlaces(changedIds: readonly string[], places: ReadonlyMap<string, Place>): void {
-    const removed = changedIds.filter((id) => this.places.delete(id));
+    for (const id of changedIds) if (this.places.delete(id)) this.listedPlaces.delete(id);
     for (const [id, place] of places) this.places.set(id, place);
-    if (removed.length + places.size > 0) {
-      this.listedPlaces = [...this.places.values()].map(listPlace);
-    }
+    for (const [id, place] of this.places)
+      ensure(this.listedPlaces, id, () => listPlace(place, this.index));
   }
 
   private replaceEvents(revisions: readonly EventRevision[]): void {

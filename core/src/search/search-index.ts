@@ -1,0 +1,143 @@
+/** The catalogue's search. Every word of a query must be found, in any order. */
+import { distinct } from '../collections';
+import type { Category, PlaceType } from '../vocabulary';
+import { EntrySet } from './entry-set';
+import { WordIndex } from './word-index';
+import {
+  KIND_NAMES,
+  nameWords,
+  queryWords,
+  singularsOf,
+  slipsOf,
+  spellingOf,
+  wordsIn,
+} from './words';
+
+export interface Searchable {
+  id: string;
+  /** Found by any part of a word, since German joins them: "fest" is in "Straßenfest". */
+  names: (string | null | undefined)[];
+  /** These and the description are found by the starts of their words. */
+  kinds: (Category | PlaceType)[];
+  description: string | null;
+}
+
+export interface Matches {
+  has(entry: number): boolean;
+  /** Null if there are more than `most`. */
+  ids(most: number): string[] | null;
+  /** What was searched for instead, because nothing has the words as they were typed. */
+  corrected?: string;
+}
+
+/** What an entry stands for, if that is still on offer. */
+type OnOffer = (id: string, entry: number) => Searchable | undefined;
+
+/** Shorter words would be found in too many others, and are one slip from too many. */
+const TELLING = { inName: 3, inProse: 4, withSlip: 4 };
+
+const runsOfThree = (text: string): string[] =>
+  Array.from({ length: text.length - 2 }, (_, at) => text.slice(at, at + 3));
+
+/** Only grows: whatever changes is added again, and its old entry is no longer asked about. */
+export class SearchIndex {
+  private readonly ids: string[] = [];
+  private readonly names = new WordIndex((text) =>
+    runsOfThree(text).concat(text.startsWith(' ') ? text.slice(0, 2) : []),
+  );
+  private readonly prose = new WordIndex((text) => [text.slice(0, TELLING.inProse + 1)]);
+
+  get size(): number {
+    return this.ids.length;
+  }
+
+  /** Gives the number of the new entry. */
+  add({ id, names, kinds, description }: Searchable): number {
+    const entry = this.ids.push(id) - 1;
+    for (const word of nameWords(names)) this.names.add(word, entry);
+    for (const word of wordsIn([...kinds.map((kind) => KIND_NAMES[kind]), description].join(' ')))
+      if (word.length >= TELLING.inName) this.prose.add(word, entry);
+    return entry;
+  }
+
+  /** Undefined for an empty query. With `onOffer`, it forgives one slip in a word that nothing has. */
+  find(query = '', onOffer?: OnOffer): Matches | undefined {
+    const typed = queryWords(query);
+    if (typed.length === 0) return undefined;
+    const found = typed.map((word, index) => {
+      const entries = this.entriesWith(word, typed[index - 1]);
+      return (onOffer && this.correct(word, entries, onOffer)) ?? { entries, spelling: undefined };
+    });
+    const all = found.map(({ entries }) => entries).reduce((kept, next) => kept.keepOnly(next));
+    const isCorrected = found.some(({ spelling }) => spelling) && all.first(1).length > 0;
+    return {
+      has: (entry) => all.has(entry),
+      ids: (most) => {
+        const entries = all.first(most + 1);
+        return entries.length > most ? null : distinct(entries.map((entry) => this.ids[entry]));
+      },
+      corrected: isCorrected
+        ? typed.map((word, index) => found[index]?.spelling ?? spellingOf(word, [query])).join(' ')
+        : undefined,
+    };
+  }
+
+  private entriesWith(word: string, wordBefore = ''): EntrySet {
+    const { names, prose } = this;
+    const singulars = singularsOf(word);
+    const whole = (each: string): string => ` ${each} `;
+    const found = new EntrySet(this.size);
+    // The "up" of "stand up" starts no word in "Standup".
+    names.collect(word.length < TELLING.inName ? [` ${word}`, wordBefore + word] : [word], found);
+    // "Feste" asks for a "Stadtfest", but "Essen" not for a "Messe".
+    names.collect(
+      singulars.map((each) => (each.replace(/e$/, '').length > 3 ? `${each} ` : whole(each))),
+      found,
+    );
+    prose.collect(
+      [word.length < TELLING.inProse ? whole(word) : ` ${word}`, ...singulars.map(whole)],
+      found,
+    );
+
+    // "openair" for "Open Air"
+    const named = (each: string): EntrySet => names.collect([whole(each)], new EntrySet(this.size));
+    for (const joined of [word, ...singulars]) {
+      for (let at = 1; at < joined.length; at++) {
+        const [head, tail] = [joined.slice(0, at), joined.slice(at)];
+        if (names.has(head) && names.has(tail)) found.addAll(named(head).keepOnly(named(tail)));
+      }
+    }
+    return found;
+  }
+
+  /** The most common word that is one slip away, if nothing on offer has the word itself. */
+  private correct(
+    word: string,
+    asTyped: EntrySet,
+    onOffer: OnOffer,
+  ): { entries: EntrySet; spelling: string } | undefined {
+    const offered = (entry: number): Searchable | undefined =>
+      onOffer(this.ids[entry] ?? '', entry);
+    const sampleOf = (entries: EntrySet): Searchable | undefined =>
+      entries.first(1, (entry) => offered(entry) !== undefined).map(offered)[0];
+    if (word.length < TELLING.withSlip || /\d/.test(word) || sampleOf(asTyped)) return undefined;
+
+    for (const form of [word, ...singularsOf(word)]) {
+      if (form.length < TELLING.withSlip) continue;
+      const candidates = distinct(
+        slipsOf(form).filter((slip) => this.names.has(slip) || this.prose.has(slip)),
+      )
+        .map((slip) => ({ slip, entries: this.entriesWith(slip) }))
+        .map((each) => ({ ...each, count: each.entries.first(100).length }))
+        .sort((a, b) => b.count - a.count);
+      for (const { slip, entries } of candidates) {
+        const sample = sampleOf(entries);
+        if (!sample) continue;
+        const kinds = sample.kinds.map((kind) => KIND_NAMES[kind]);
+        const spelling = spellingOf(slip, [...sample.names, ...kinds, sample.description]);
+        return { entries, spelling };
+      }
+    }
+    return undefined;
+  }
+}

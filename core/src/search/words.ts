@@ -1,0 +1,87 @@
+/** How texts and queries become words. All words are folded. */
+import { fold, searchText } from '../text';
+import type { Category, PlaceType } from '../vocabulary';
+
+const WORD = /[\p{L}\p{N}]+/gu;
+const SYMBOL = /[^\s\p{L}\p{N}]/gu;
+/** "AC/DC", "Rock'n'Roll" */
+const CHAIN = /[\p{L}\p{N}]+(?:[-/.'&·][\p{L}\p{N}]+)+/gu;
+
+export const wordsIn = (text: string): string[] => fold(text).match(WORD) ?? [];
+
+/** A name with either word of a pair is also found by the other. */
+const SHORT_FORMS = wordsIn(`St Sankt, Hbf Hauptbahnhof, Bhf Bahnhof, Pl Platz, Dr Doktor,
+  ev evangelische, kath katholische, VHS Volkshochschule, JUZ Jugendzentrum, FFW Feuerwehr,
+  DGH Dorfgemeinschaftshaus, SB Saarbrücken, SLS Saarlouis, IGB Ingbert, WND Wendel, MZG Merzig,
+  NK Neunkirchen, VK Völklingen`);
+const OTHER_FORM = new Map(SHORT_FORMS.map((word, index) => [word, SHORT_FORMS[index ^ 1]]));
+
+/** What each category and type of place is called, in both languages. */
+export const KIND_NAMES: Record<Category | PlaceType, string> = {
+  concert: 'Konzert Musik Livemusik concert music',
+  festival: 'Festival Fest',
+  sport: 'Sport',
+  theatre: 'Theater theatre',
+  nightlife: 'Nachtleben Party nightlife',
+  games: 'Spiele games',
+  food: 'Essen food',
+  culture: 'Kultur culture',
+  sports_field: 'Sportplatz sports field pitch',
+  restaurant: 'Restaurant Gaststätte',
+  cinema: 'Kino cinema',
+  club: 'Club Disco',
+  bar: 'Bar Kneipe pub',
+  other: '',
+};
+
+/** The words by which a title, a venue or an address is found. */
+export function nameWords(names: readonly (string | null | undefined)[]): string[] {
+  const text = searchText(...names);
+  const chains = (text.match(CHAIN) ?? []).map((chain) => chain.replace(SYMBOL, ''));
+  return [...(text.match(WORD) ?? []), ...chains]
+    .flatMap((word) => [word.endsWith('str') ? `${word}asse` : word, OTHER_FORM.get(word) ?? word])
+    .concat(text.match(SYMBOL) ?? []);
+}
+
+const FILLERS = new Set(wordsIn('in im am bei mit und für der die das at and for the'));
+
+/** Fillers count only in a query with no other words, and punctuation only in one with none. */
+export function queryWords(query: string): string[] {
+  const words = wordsIn(query);
+  const telling = words.filter((word) => !FILLERS.has(word));
+  if (telling.length > 0) return telling;
+  return words.length > 0 ? words : (fold(query).match(SYMBOL) ?? []);
+}
+
+const PLURALS: [RegExp, string][] = [
+  [/[ens]$/, ''],
+  [/e[nrs]$/, ''],
+  [/ies$/, 'y'],
+  [/een$/, 'eum'],
+];
+
+/** What a word would be if it were a plural. Folding has taken care of "Märkte". */
+export const singularsOf = (word: string): string[] =>
+  PLURALS.map(([ending, singular]) => word.replace(ending, singular)).filter(
+    (singular) => singular !== word && singular.length > 2,
+  );
+
+/** Each word that differs by one letter more, less or other, or by two that changed places. */
+export function slipsOf(word: string): string[] {
+  const slips: string[] = [];
+  for (let at = 0; at <= word.length; at++) {
+    const [head, tail, rest] = [word.slice(0, at), word.slice(at), word.slice(at + 1)];
+    slips.push(head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
+    for (const letter of 'abcdefghijklmnopqrstuvwxyz')
+      slips.push(head + letter + tail, head + letter + rest);
+  }
+  return slips;
+}
+
+/** A folded word as one of the texts writes it. */
+export const spellingOf = (word: string, texts: readonly (string | null | undefined)[]): string =>
+  texts
+    .join(' ')
+    .match(WORD)
+    ?.find((written) => Math.abs(written.length - word.length) < 3 && fold(written) === word) ??
+  word;

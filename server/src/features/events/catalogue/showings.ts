@@ -1,0 +1,20 @@
+import type { ListedDate } from '@debei/core/discovery/listing';
+import { msOf } from '@debei/core/time';
+import type { Context, Viewer } from '../../../platform/context';
+import { isHiddenFrom } from '../../accounts/hidden';
+import type { EventRow } from '../tables';
+
+/** The coming dates of the other events in an event's production, in order. */
+export function otherShowings(
+  { catalogue, clock }: Context,
+  viewer: Viewer,
+  shown: Pick<EventRow, 'id' | 'lat' | 'lng'>,
+): readonly ListedDate<EventRow>[] {
+  const dates = catalogue.programme.showingsOf(shown);
+  if (dates.length === 0) return dates;
+  const now = msOf(clock.now());
+  return dates.filter(
+    ({ event, start }) =>
+      start > now && event.id !== shown.id && !isHiddenFrom(viewer, event.hostId),
+  );
+}
