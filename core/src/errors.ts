@@ -1,4 +1,4 @@
-import { LIMITS } from './limits';
+import { LIMITS, RATES } from './limits';
 
 /** Every refusal of the API: its HTTP status and English message. The app words them by code. */
 export const ERRORS = {
@@ -46,6 +46,11 @@ export const ERRORS = {
   too_many_previews: [429, 'At most 30 weather retries or previews of new places a minute'],
   too_many_pictures: [429, 'At most 30 pictures an hour'],
   too_many_reports: [429, 'At most 10 reports an hour'],
+  too_many_requests: [429, `At most ${RATES.friendRequests.points} friend requests an hour`],
+  too_many_invitations: [
+    429,
+    `At most ${LIMITS.invitationsAnHour} invitations an hour to one person, and ${LIMITS.invitationRepeats} to one event`,
+  ],
   rate_limited: [429, 'Too many requests; please wait a moment'],
   internal: [500, 'Something went wrong on our side'],
   unavailable: [503, 'Debei is not available right now; please try again'],

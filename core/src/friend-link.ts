@@ -12,3 +12,12 @@ export function usernameInLink(text: string, origin: string): string | null {
   if (!link.startsWith(start)) return null;
   return /^([\w.]{3,})\/?(?:[?#].*)?$/.exec(link.slice(start.length))?.[1] ?? null;
 }
+
+/** What is pasted as a username may be a friend link, also within the message that it came in. */
+export function usernameIn(pasted: string, origin: string): string {
+  const [scheme] = origin.split('//');
+  const links = pasted
+    .split(/[\s<>()"',!]+/)
+    .map((word) => word.replace(/^(https?:\/\/)?/i, `${scheme}//`));
+  return links.map((link) => usernameInLink(link, origin)).find(Boolean) ?? plainUsername(pasted);
+}

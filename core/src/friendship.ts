@@ -19,14 +19,10 @@ export const otherSideOf = ({ requesterId, addresseeId }: Bond, userId: string):
 export const isOpenFor = ({ requesterId, status }: Bond, userId: string): boolean =>
   status === 'pending' || (status === 'declined' && requesterId === userId);
 
-/** Someone who is blocked is declined at once, which they cannot tell from being kept waiting. */
-export function afterAsking(
-  before: Bond | undefined,
-  asking: Omit<Bond, 'status'>,
-  isBlocked: boolean,
-): Bond {
-  const fresh: Bond = { ...asking, status: isBlocked ? 'declined' : 'pending' };
-  if (!before || isBlocked) return fresh;
+/** Asking again after a decline changes nothing, which looks like being kept waiting. */
+export function afterAsking(before: Bond | undefined, asking: Omit<Bond, 'status'>): Bond {
+  const fresh: Bond = { ...asking, status: 'pending' };
+  if (!before) return fresh;
   if (before.status === 'accepted') return before;
   if (before.requesterId !== asking.requesterId)
     return isOpenFor(before, before.requesterId) ? { ...before, status: 'accepted' } : fresh;

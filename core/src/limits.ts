@@ -29,6 +29,9 @@ export const LIMITS = {
   recommendedRow: 10,
   calendarDays: 100,
   invitees: 500,
+  /** From one member to another: in all, and to the same event. */
+  invitationsAnHour: 30,
+  invitationRepeats: 3,
   dateOptions: 8,
   capacity: 9999,
   companions: 5,
@@ -44,5 +47,6 @@ export const RATES = {
   messages: { points: 60, seconds: 10 },
   reports: { points: 10, seconds: 3600 },
   pictures: { points: 30, seconds: 3600 },
+  friendRequests: { points: 30, seconds: 3600 },
   writes: { points: 300, seconds: 60 },
 } as const;

@@ -1,6 +1,6 @@
 import type { chatPushStores } from '@debei/server/features/chat/push-stores';
 import { standingIn } from './chat';
-import { blockedIn } from './friends';
+import { hiddenIn } from './friends';
 import type { MemoryDb } from './memory-db';
 
 export function memoryChatPushStores(db: MemoryDb): ReturnType<typeof chatPushStores> {
@@ -30,7 +30,7 @@ export function memoryChatPushStores(db: MemoryDb): ReturnType<typeof chatPushSt
             return {
               ...user,
               ...standingIn(db, event, userId),
-              blockedIds: blockedIn(db, userId),
+              blockedIds: hiddenIn(db, userId),
               readSeq,
               nextAt,
               heldAfter,

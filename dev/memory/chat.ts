@@ -9,11 +9,12 @@ import {
 } from '@debei/server/features/chat/member-stores';
 import type { chatMessageStores } from '@debei/server/features/chat/message-stores';
 import type { ChatMessageRow } from '@debei/server/features/chat/tables';
+import { eachOnce } from '@debei/server/features/events/access';
 import type { EventRow, Participant } from '@debei/server/features/events/tables';
 import { onlyRow } from '@debei/server/platform/db/sql';
 import { personIn } from './accounts';
 import { tiesIn } from './events';
-import { blockedIn } from './friends';
+import { hiddenIn } from './friends';
 import type { MemoryDb } from './memory-db';
 
 export const standingIn = (db: MemoryDb, event: EventRow, userId: string): Standing => ({
@@ -37,6 +38,22 @@ export function memoryChatStores(
     .references('eventId', events)
     .references('authorId', users, 'set null');
 
+  const bookmarks = db
+    .table('chatBookmarks')
+    .references('eventId', events)
+    .references('userId', users);
+  const bookmarkOf = ({ eventId, userId }: Participant) =>
+    bookmarks.find({ eventId, userId })[0] ?? {
+      eventId,
+      userId,
+      readsAfter: null,
+      readSeq: 0,
+      muted: false,
+      staysOut: false,
+    };
+  const readsAfter = (reader: Participant): number =>
+    bookmarkOf(reader).readsAfter ?? chats.find({ eventId: reader.eventId })[0]?.openAfter ?? 0;
+
   const shown = (eventId: string, hiddenAuthorIds: readonly string[]): ChatMessageRow[] =>
     messages
       .find({ eventId, removed: false })
@@ -46,14 +63,15 @@ export function memoryChatStores(
     const [[event], [member]] = [events.find({ id: eventId }), members.find({ eventId, userId })];
     if (!event) return undefined;
     const { muted = false, joinedAt = null, readSeq = 0 } = member ?? {};
-    const all = member ? shown(eventId, blockedIn(db, userId)) : [];
+    const all = member ? shown(eventId, hiddenIn(db, userId)) : [];
     const unread = all.filter(({ seq, authorId }) => seq > readSeq && authorId !== userId);
-    const last = all.at(-1);
+    const last = all.findLast(({ seq }) => seq > readsAfter({ eventId, userId }));
     return {
       ...event,
       ...standingIn(db, event, userId),
       muted,
       joinedAt,
+      readsAfter: readsAfter({ eventId, userId }),
       activeAt: chats.find({ eventId })[0]?.lastSentAt ?? joinedAt,
       unread: Math.min(unread.length, UNREAD_COUNTED),
       last: last ? { ...last, author: personIn(db, last.authorId) } : null,
@@ -67,7 +85,7 @@ export function memoryChatStores(
         lastSeq: 0,
         revision: 0,
         ...chats.find({ eventId })[0],
-        hidden: blockedIn(db, userId),
+        hidden: hiddenIn(db, userId),
       }),
       async revise(eventIds) {
         for (const { eventId, revision } of chats.find({ eventId: eventIds }))
@@ -75,15 +93,40 @@ export function memoryChatStores(
       },
     },
     chatMembers: {
-      async join(people, joinedAt) {
-        for (const { eventId, userId } of people)
-          members.insertUnique({ eventId, userId, muted: false, readSeq: 0, joinedAt }, [
-            'eventId',
-            'userId',
-          ]);
+      async join(people, joinedAt, { byChoice = false } = {}) {
+        for (const person of people) {
+          const { eventId, userId, muted, readSeq, staysOut } = bookmarkOf(person);
+          const row = {
+            eventId,
+            userId,
+            muted,
+            readSeq: Math.max(readSeq, readsAfter(person)),
+            joinedAt,
+          };
+          if (byChoice || !staysOut) members.insertUnique(row, ['eventId', 'userId']);
+        }
       },
-      leave: async (people) =>
-        people.forEach(({ eventId, userId }) => members.remove({ eventId, userId })),
+      async leave(people, { byChoice = false } = {}) {
+        const gone = people.flatMap(({ eventId, userId }) => members.remove({ eventId, userId }));
+        bookmarks.put(
+          gone.map((member) => ({ ...bookmarkOf(member), ...member, staysOut: byChoice })),
+          'eventId',
+          'userId',
+        );
+      },
+      async closeHistory(eventId) {
+        const early = eachOnce([
+          ...db.table('answers').find({ eventId }),
+          ...db.table('guests').find({ eventId, status: ['invited', 'joined'] }),
+          ...events.find({ id: eventId }).map(({ hostId }) => ({ eventId, userId: hostId ?? '' })),
+        ]);
+        bookmarks.put(
+          early.map((person) => ({ ...bookmarkOf(person), readsAfter: readsAfter(person) })),
+          'eventId',
+          'userId',
+        );
+        chats.update({ eventId }, { openAfter: chats.find({ eventId })[0]?.lastSeq });
+      },
       overview: async (member) => overviewOf(member),
       async latest(userId, _now, before, limit) {
         const rankOf = ({ activeAt, id }: Pick<Overview, 'activeAt' | 'id'>): string =>
@@ -102,7 +145,7 @@ export function memoryChatStores(
           db
             .table('presence')
             .find({ userId: members.find({ eventId }).map(({ userId }) => userId) })
-            .filter(({ userId }) => !blockedIn(db, userId).includes(authorId ?? ''))
+            .filter(({ userId }) => !hiddenIn(db, userId).includes(authorId ?? ''))
             .map((online) => ({ ...online, ties: tiesIn(db, event, online.userId) })),
         ),
       setMuted: async (member, muted) => void members.update(member, { muted }),
@@ -114,9 +157,9 @@ export function memoryChatStores(
     chatMessages: {
       async append(message) {
         const { eventId, sentAt: lastSentAt } = message;
-        const { lastSeq = 0, revision = 0 } = chats.find({ eventId })[0] ?? {};
+        const { lastSeq = 0, revision = 0, openAfter = 0 } = chats.find({ eventId })[0] ?? {};
         const row = { ...message, seq: lastSeq + 1 };
-        chats.put([{ eventId, lastSeq: row.seq, revision, lastSentAt }], 'eventId');
+        chats.put([{ eventId, lastSeq: row.seq, revision, openAfter, lastSentAt }], 'eventId');
         messages.insert([row]);
         return row;
       },
@@ -130,6 +173,10 @@ export function memoryChatStores(
           .map((row) => ({ ...row, author: personIn(db, row.authorId) }));
       },
       remove: async (id) => messages.update({ id }, { removed: true, text: '' })[0],
+      withhold: async (authorId, removed) =>
+        messages
+          .update((row) => row.authorId === authorId && row.text !== '', { removed })
+          .map(({ eventId }) => eventId),
       disown: async (authorId) =>
         messages.update({ authorId }, { authorId: null }).map(({ eventId }) => eventId),
     },

@@ -31,6 +31,10 @@ export function memoryEventStores(
     .references('userId', users)
     .references('inviterId', users, 'set null');
   const answers = db.table('answers');
+  const sent = db
+    .table('recentInvitations')
+    .references('inviterId', users)
+    .references('userId', users);
 
   const isNear = ({ id: eventId, visibility }: EventRow, userId: string): boolean =>
     visibility !== 'public' ||
@@ -82,6 +86,20 @@ export function memoryEventStores(
       current: async (eventId) => guests.find({ eventId, status: ['invited', 'joined'] }),
       put: async (rows) => guests.put(rows, 'eventId', 'userId'),
       remove: async (userId, eventId) => void guests.remove({ userId, eventId }),
+      uninvite: async (people) =>
+        people.forEach((pair) => guests.remove({ ...pair, status: ['invited', 'joined'] })),
+      noteSent: async (inviterId, eventId, userIds, { from, to }) =>
+        userIds.map((userId) => {
+          const earlier = sent
+            .find({ inviterId, userId })
+            .filter(({ createdAt }) => createdAt > from);
+          sent.insert([{ inviterId, userId, eventId, createdAt: to }]);
+          return {
+            inAll: earlier.length,
+            toEvent: earlier.filter((row) => row.eventId === eventId).length,
+          };
+        }),
+      forgetSent: async (before) => void sent.remove(({ createdAt }) => createdAt <= before),
       ofEvent: async (eventId) => guests.find({ eventId }),
       add: async (rows) =>
         guests.insert(

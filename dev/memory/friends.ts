@@ -51,6 +51,8 @@ export function memoryFriendStores(db: MemoryDb): ReturnType<typeof friendStores
     blocks: {
       add: async (block) => void blocks.insertUnique(block, ['blockerId', 'blockedId']),
       remove: async (key) => void blocks.remove(key),
+      hiddenFrom: async (userId) => hiddenIn(db, userId),
+      among: async (ids) => blocks.find({ blockerId: ids, blockedId: ids }),
       involving: async (userId) =>
         blocks.find((block) => block.blockerId === userId || block.blockedId === userId),
     },

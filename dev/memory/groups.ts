@@ -16,8 +16,24 @@ export function memoryGroupStores(db: MemoryDb): ReturnType<typeof groupStores> 
     .table('groupMembers')
     .references('groupId', groups)
     .references('userId', db.table('users'));
+  const links = db.table('groupLinks').references('groupId', groups);
+  const invitations = db
+    .table('groupInvitations')
+    .references('groupId', groups)
+    .references('userId', db.table('users'));
+
   return {
+    groupLinks: {
+      add: async (link) => links.insert([link]),
+      find: async (key) => links.find(key)[0],
+      remove: async (groupId) => void links.remove({ groupId }),
+    },
+    groupInvitations: {
+      add: async (rows) => invitations.put(rows, 'groupId', 'userId'),
+      take: async (userId, groupId) => invitations.remove({ userId, groupId }),
+    },
     groups: {
+      byIds: async (id) => groups.find({ id }),
       put: async (rows) =>
         rows.forEach(
           (row) => groups.insertUnique(row, ['id']) || groups.update({ id: row.id }, row),

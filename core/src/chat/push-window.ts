@@ -31,6 +31,6 @@ export function nextStep(
   const heldAfter = window?.heldAfter ?? null;
   if (window && now < window.nextAt)
     return { nextAt: window.nextAt, heldAfter: heldAfter ?? (lastSeq > seenSeq ? seenSeq : null) };
-  // What was read while it waited is no news.
-  return { after: heldAfter === null ? seenSeq : Math.max(heldAfter, readSeq) };
+  // What was read is no news, and a newcomer to a meetup starts at its approval.
+  return { after: Math.max(heldAfter ?? seenSeq, readSeq) };
 }

@@ -1,9 +1,9 @@
-import * as z from 'zod';
 import { plainUsername } from '../friend-link';
 import { LIMITS } from '../limits';
 import { availability } from './availability';
 import { id, instant, text } from './fields';
 import { person } from './user';
+import * as z from 'zod';
 
 export const friend = person.extend({ availability: availability.nullable() });
 export type Friend = z.infer<typeof friend>;
@@ -25,8 +25,13 @@ export const friendRequest = z.object({
 });
 export type FriendRequest = z.infer<typeof friendRequest>;
 
+/** Someone whom the member could see at an event that has lately ended. */
+export const metPerson = person.extend({ eventId: id, eventTitle: z.string() });
+export type MetPerson = z.infer<typeof metPerson>;
+
+/** A friend's link counts as their username. */
 export const byUsername = z.object({
-  username: text(LIMITS.search).overwrite(plainUsername).min(1, 'required'),
+  username: text(LIMITS.link).overwrite(plainUsername).min(1, 'required'),
 });
 
 /** The link in one's own QR code, and the origin that all such links have. */

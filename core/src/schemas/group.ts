@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import { GROUP_COLORS } from '../vocabulary';
 import { clientId, id, requiredText } from './fields';
+import { inviteToken } from './invite';
 import { person } from './user';
 import * as z from 'zod';
 
@@ -31,3 +32,19 @@ export const newGroup = groupLook.extend({
   clientId: clientId.optional(),
 });
 export type NewGroup = z.infer<typeof newGroup>;
+
+/** Those named are invited. Left out, it is everyone who said going or maybe. */
+export const groupFromGuests = groupLook.extend({
+  guestIds: z.array(id).max(LIMITS.invitees).optional(),
+  clientId: clientId.optional(),
+});
+export type GroupFromGuests = z.infer<typeof groupFromGuests>;
+
+export const groupLink = z.object({ token: inviteToken, url: z.string() });
+export type GroupLink = z.infer<typeof groupLink>;
+
+/** What someone who holds a group's link, or is invited to it, may read. */
+export const groupPreview = group
+  .pick({ id: true, name: true, color: true })
+  .extend({ ownerFirstName: z.string(), memberCount: z.int() });
+export type GroupPreview = z.infer<typeof groupPreview>;

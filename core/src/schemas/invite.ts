@@ -1,6 +1,6 @@
-import * as z from 'zod';
-import { answer, eventCard } from './event';
+import { answer, eventCard, eventDetail } from './event';
 import { id, instant } from './fields';
+import * as z from 'zod';
 
 export const inviteToken = z.string().regex(/^[A-Za-z0-9]{22}$/);
 
@@ -36,3 +36,9 @@ export const acceptedInvite = z.object({
   previousAnswer: answer.nullable(),
 });
 export type AcceptedInvite = z.infer<typeof acceptedInvite>;
+
+export const afterRemoval = eventDetail.extend({
+  /** The guest had joined by a link, which no longer works for anyone. */
+  linkEnded: z.boolean(),
+});
+export type AfterRemoval = z.infer<typeof afterRemoval>;

@@ -48,6 +48,9 @@ export const errors: typeof english = {
     too_many_previews: 'Zu viele Vorhersagen auf einmal. Warte eine Minute.',
     too_many_pictures: 'Du kannst 30 Bilder pro Stunde hochladen. Versuch es später noch einmal.',
     too_many_reports: `Du kannst bis zu ${RATES.reports.points} Meldungen pro Stunde senden.`,
+    too_many_requests: `Du kannst bis zu ${RATES.friendRequests.points} Freundschaftsanfragen pro Stunde senden.`,
+    too_many_invitations:
+      'Du hast hier jemanden schon sehr oft eingeladen. Versuch es in einer Stunde wieder.',
     rate_limited: 'Zu viele Anfragen. Warte einen Moment.',
     internal: 'Bei uns ist etwas schiefgegangen.',
     unavailable: 'Debei ist gerade nicht verfügbar. Versuch es gleich noch einmal.',

@@ -47,6 +47,8 @@ export const errors = {
     too_many_previews: 'Too many forecasts at once. Wait a minute.',
     too_many_pictures: 'You can upload 30 pictures an hour. Try again later.',
     too_many_reports: `You can send up to ${RATES.reports.points} reports an hour.`,
+    too_many_requests: `You can send up to ${RATES.friendRequests.points} friend requests an hour.`,
+    too_many_invitations: 'You’ve invited someone here very often. Try again in an hour.',
     rate_limited: 'Too many requests. Wait a moment.',
     internal: 'Something went wrong on our side.',
     unavailable: 'Debei isn’t available right now. Please try again shortly.',

@@ -13,6 +13,7 @@ import { curation } from './012-curation';
 import { plainReads } from './013-plain-reads';
 import { plans } from './014-plans';
 import { openMeetups } from './015-open-meetups';
+import { people } from './015b-people';
 import { news } from './016-news';
 import { webPush } from './017-web-push';
 import { calendarFeeds } from './017b-calendar-feeds';
@@ -36,6 +37,7 @@ export const migrations: Record<string, string> = {
   '013-plain-reads': plainReads,
   '014-plans': plans,
   '015-open-meetups': openMeetups,
+  '015b-people': people,
   '016-news': news,
   '017-web-push': webPush,
   '017b-calendar-feeds': calendarFeeds,

@@ -1,3 +1,4 @@
+import { customAlphabet } from 'nanoid';
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
@@ -9,3 +10,9 @@ export function idFor(kind: string, creatorId: string, clientId: string | undefi
   const digits = hash('sha256', `${kind} ${creatorId} ${clientId}`);
   return digits.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
+
+/** For links that people pass on. Letters and digits only, which no messenger cuts off. */
+export const newLinkToken = customAlphabet(
+  '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz',
+  22,
+);

@@ -1,9 +1,10 @@
 import type { Feature } from '../../platform/feature';
-import { accountDeleted } from '../accounts/hooks';
+import { accountDeleted, accountSuspended, suspensionLifted } from '../accounts/hooks';
 import { personalRows } from '../accounts/personal-rows';
-import { peopleJoined, peopleLeft } from '../events/hooks';
+import { eventPublished, peopleJoined, peopleLeft } from '../events/hooks';
 import { chatMemberStores } from './member-stores';
 import { chatMessageStores } from './message-stores';
+import { withholdMessages } from './messages';
 import { chatPushJob } from './push';
 import { chatPushStores } from './push-stores';
 import { chatRoutes } from './routes';
@@ -17,6 +18,9 @@ export const chatFeature: Feature = {
   reactions: [
     peopleJoined.on(({ stores, now }, people) => stores.chatMembers.join(people, now)),
     peopleLeft.on(({ stores }, people) => stores.chatMembers.leave(people)),
+    eventPublished.on(({ stores }, { id }) => stores.chatMembers.closeHistory(id)),
+    accountSuspended.on(withholdMessages(true)),
+    suspensionLifted.on(withholdMessages(false)),
     accountDeleted.on(async ({ stores }, { userId }) => {
       await stores.chatMembers.leave(await stores.users.rowsIn('chatMembers', 'userId', userId));
       await stores.chats.revise(await stores.chatMessages.disown(userId));
@@ -24,6 +28,9 @@ export const chatFeature: Feature = {
   ],
   personalData: {
     'chatMembers.userId': { chats: personalRows('chatMembers', 'userId', ['eventId', 'muted']) },
+    'chatBookmarks.userId': {
+      chatBookmarks: personalRows('chatBookmarks', 'userId', ['eventId', 'muted', 'staysOut']),
+    },
     'chatMessages.authorId': {
       messages: personalRows('chatMessages', 'authorId', ['eventId', 'text', 'sentAt', 'removed']),
     },

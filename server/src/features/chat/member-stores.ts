@@ -10,6 +10,7 @@ import { personJson } from '../accounts/stores';
 import { mayLastUntil } from '../events/may-last';
 import type { EventRow, Participant } from '../events/tables';
 import { participantsIn, tiesJson } from '../events/tie-stores';
+import { hiddenFrom } from '../friends/stores';
 import type { AuthoredMessage } from './message-stores';
 import type { ChatMessageRow } from './tables';
 
@@ -38,6 +39,8 @@ export interface Overview
   joinedAt: Instant | null;
   /** When anyone last wrote, or else when they joined. */
   activeAt: Instant | null;
+  /** They may read the messages above this number. */
+  readsAfter: number;
   last: AuthoredMessage | null;
 }
 
@@ -46,18 +49,22 @@ export type ChatKey = { activeAt: Instant; id: string };
 const overviewOf = (userId: string) => {
   const shown = sql`from "chatMessages" message
     where "eventId" = member."eventId" and not removed
-      and not exists(select from blocks where "blockerId" = ${userId} and "blockedId" = "authorId")`;
+      and ("authorId" = any(array(${hiddenFrom(userId)}))) is not true`;
+  const readsAfter = sql`case when "wasPublic" then coalesce(
+    (select "readsAfter" from "chatBookmarks" where "eventId" = events.id and "userId" = ${userId}),
+    (select "openAfter" from chats where "eventId" = events.id), 0) else 0 end`;
   return sql<Overview>`
     select events.id, "chatChannelId", title, category, "allDay", status, visibility, "hostId", review, paused,
       "startAt", "endAt", recurrence, "recurrenceUntil", to_json("skippedDates") as "skippedDates", "cancelledAt",
       "ownDates", "dateOptions",
       ${tiesJson(userId)} as ties, ${attendsAnyDate(userId)} as attends,
-      member."eventId" is not null as joined, coalesce(muted, false) as muted, "joinedAt", "activeAt",
+      member."eventId" is not null as joined, coalesce(muted, false) as muted, "joinedAt", "activeAt", ${readsAfter} as "readsAfter",
       (select count(*) from (
         select ${shown} and seq > "readSeq" and "authorId" is distinct from ${userId}
         limit ${sql.lit(UNREAD_COUNTED)}) counted) as unread,
       (select to_json(last) from (
-        select message.*, ${personJson(sql`"authorId"`)} as author ${shown} order by seq desc limit 1) last) as last`;
+        select message.*, ${personJson(sql`"authorId"`)} as author ${shown} and seq > ${readsAfter}
+        order by seq desc limit 1) last) as last`;
 };
 
 const memberships = (userId: string) => sql`
@@ -99,22 +106,53 @@ const online = prepared(
     select "sessionId", "userId", ${tiesJson(sql`presence."userId"`)} as ties
     from events, "chatMembers" join presence using ("userId")
     where id = ${eventId} and "eventId" = ${eventId}
-      and "userId" not in (select "blockerId" from blocks where "blockedId" = ${authorId})`,
+      and "userId" not in (${hiddenFrom(authorId)})`,
 );
 
 const join = prepared(
-  (people: string, now: Instant) => sql`
+  (people: string, now: Instant, byChoice: boolean) => sql`
     insert into "chatMembers" ("eventId", "userId", muted, "readSeq", "joinedAt")
-    select *, false, 0, ${now}::timestamptz from ${participantsIn(people)} on conflict do nothing`,
+    select "eventId", "userId", muted is true, greatest("readSeq", coalesce("readsAfter", "openAfter", 0)), ${now}::timestamptz
+    from ${participantsIn(people)}
+      left join "chatBookmarks" using ("eventId", "userId") left join chats using ("eventId")
+    where ${byChoice}::boolean or "staysOut" is not true
+    on conflict do nothing`,
 );
 
 export const chatMemberStores = (db: Db) => ({
   chatMembers: {
-    join: async (people: readonly Participant[], now: Instant): Promise<void> =>
-      void (await join(db, JSON.stringify(people), now)),
-    async leave(people: readonly Participant[]): Promise<void> {
-      await sql`delete from "chatMembers" where ("eventId", "userId") in
-        (select * from ${participantsIn(JSON.stringify(people))})`.execute(db);
+    /** Whoever left by choice comes back only by choice. */
+    join: async (
+      people: readonly Participant[],
+      now: Instant,
+      { byChoice = false } = {},
+    ): Promise<void> => void (await join(db, JSON.stringify(people), now, byChoice)),
+    async leave(people: readonly Participant[], { byChoice = false } = {}): Promise<void> {
+      await sql`
+        with gone as (
+          delete from "chatMembers"
+          where ("eventId", "userId") in (select * from ${participantsIn(JSON.stringify(people))})
+          returning "eventId", "userId", "readSeq", muted, ${byChoice}::boolean)
+        insert into "chatBookmarks" ("eventId", "userId", "readSeq", muted, "staysOut") table gone
+        on conflict ("eventId", "userId") do update
+        set ("readSeq", muted, "staysOut") = (excluded."readSeq", excluded.muted, excluded."staysOut")`.execute(
+        db,
+      );
+    },
+
+    /** Closes all that was said so far to newcomers. The event's guests keep what they could read. */
+    async closeHistory(eventId: string): Promise<void> {
+      await sql`
+        with closed as (update chats set "openAfter" = "lastSeq" where "eventId" = ${eventId})
+        insert into "chatBookmarks" as kept ("eventId", "userId", "readsAfter")
+        select "eventId", "userId", "openAfter" from chats, (
+          select "userId" from answers where "eventId" = ${eventId}
+          union select "userId" from guests where "eventId" = ${eventId} and status <> 'removed'
+          union select "hostId" from events where id = ${eventId}) early
+        where "eventId" = ${eventId}
+        on conflict ("eventId", "userId") do update set "readsAfter" = coalesce(kept."readsAfter", excluded."readsAfter")`.execute(
+        db,
+      );
     },
     overview: async ({ eventId, userId }: Participant): Promise<Overview | undefined> =>
       (await overview(db, eventId, userId))[0],
@@ -128,7 +166,7 @@ export const chatMemberStores = (db: Db) => ({
     /** With the message that they have sent under this `clientId` before, if any. */
     sender: async ({ eventId, userId }: Participant, clientId: string): Promise<Sender> =>
       onlyRow(await sender(db, eventId, userId, clientId)),
-    /** The members' sessions that are online, without those of people who blocked the author. */
+    /** The members' sessions that are online, without those of people whom a block parts from the author. */
     online: (eventId: string, authorId: string | null) => online(db, eventId, authorId),
     async setMuted(member: Participant, muted: boolean): Promise<void> {
       await db

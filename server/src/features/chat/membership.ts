@@ -20,7 +20,7 @@ const changeMembership = (
 
 async function join({ stores, now }: Write, actor: Actor, member: Participant): Promise<void> {
   await requireChat(stores, actor, member.eventId);
-  await stores.chatMembers.join([member], now);
+  await stores.chatMembers.join([member], now, { byChoice: true });
 }
 
 /** Muting a chat that was left makes its reader a member again, or the choice would be lost. */
@@ -37,7 +37,9 @@ export const setMuted = (
 
 /** The answer stays as it is. */
 export const leaveChat = (ctx: Context, actor: Actor, eventId: string): Promise<void> =>
-  changeMembership(ctx, actor, eventId, ({ stores }, member) => stores.chatMembers.leave([member]));
+  changeMembership(ctx, actor, eventId, ({ stores }, member) =>
+    stores.chatMembers.leave([member], { byChoice: true }),
+  );
 
 export const rejoinChat = (ctx: Context, actor: Actor, eventId: string): Promise<void> =>
   changeMembership(ctx, actor, eventId, (tx, member) => join(tx, actor, member));

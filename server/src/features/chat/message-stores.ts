@@ -5,6 +5,7 @@ import { anyOf, onlyRow } from '../../platform/db/sql';
 import { personJson } from '../accounts/stores';
 import type { PersonRow } from '../accounts/tables';
 import type { Participant } from '../events/tables';
+import { hiddenFrom } from '../friends/stores';
 import type { ChatMessageRow, ChatRow } from './tables';
 
 /** Numbers above `after` and up to `upTo`; of these, the first `limit` in the given order. */
@@ -51,7 +52,7 @@ type ChatState = Pick<ChatRow, 'lastSeq' | 'revision'> & { hidden: string[] };
 const stateFor = prepared(
   (eventId: string, userId: string) => sql<ChatState>`
     select coalesce(max("lastSeq"), 0) as "lastSeq", coalesce(max(revision), 0) as revision,
-      to_json(array(select "blockedId" from blocks where "blockerId" = ${userId})) as hidden
+      to_json(array(${hiddenFrom(userId)})) as hidden
     from chats where "eventId" = ${eventId}`,
 );
 
@@ -103,6 +104,18 @@ export const chatMessageStores = (db: Db) => ({
         .where('id', '=', id)
         .returningAll()
         .executeTakeFirst(),
+
+    /** Gives the events that the messages are in. Those that a curator removed have no text to bring back. */
+    async withhold(authorId: string, removed: boolean): Promise<string[]> {
+      const rows = await db
+        .updateTable('chatMessages')
+        .set({ removed })
+        .where('authorId', '=', authorId)
+        .where('text', '!=', '')
+        .returning('eventId')
+        .execute();
+      return rows.map(({ eventId }) => eventId);
+    },
 
     /** Takes the author off their messages, and gives the events that those are in. */
     async disown(authorId: string): Promise<string[]> {

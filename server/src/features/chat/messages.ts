@@ -6,6 +6,7 @@ import { hash } from 'node:crypto';
 import type { Actor, Context } from '../../platform/context';
 import type { Write } from '../../platform/write';
 import { presentPerson } from '../accounts/people';
+import { audienceOf } from '../events/live-updates';
 import { readersOnline, requireChat } from './access';
 import type { ChatMessageRow } from './tables';
 
@@ -33,7 +34,11 @@ export async function listMessages(
     ? ({ after: start, upTo: lastSeq, order: 'asc' } as const)
     : ({ after: 0, upTo: start, order: 'desc' } as const);
 
-  const rows = await stores.chatMessages.within(eventId, { ...stretch, limit: limit + 1 }, hidden);
+  const rows = await stores.chatMessages.within(
+    eventId,
+    { ...stretch, after: Math.max(stretch.after, event.readsAfter), limit: limit + 1 },
+    hidden,
+  );
   const [beyond] = rows.splice(limit);
   const fromSeq = (beyond && !forwards ? beyond.seq : stretch.after) + 1;
   const toSeq = beyond && forwards ? beyond.seq - 1 : stretch.upTo;
@@ -62,3 +67,16 @@ export async function removeMessage(tx: Write, id: string): Promise<void> {
     live.emit(await readersOnline(stores, event, null), 'stale', { topic: 'chats', id: event.id }),
   );
 }
+
+/** Hides all that someone wrote while they are suspended, or brings it back. */
+export const withholdMessages =
+  (withheld: boolean) =>
+  async (tx: Write, { userId }: { userId: string }): Promise<void> => {
+    const { chatMessages, chats, events } = tx.stores;
+    const eventIds = distinct(await chatMessages.withhold(userId, withheld));
+    await chats.revise(eventIds);
+    const concerned = await events.byIds(eventIds);
+    tx.signal(async (live, stores) =>
+      live.emit([...(await audienceOf(stores, concerned)).keys()], 'stale', { topic: 'chats' }),
+    );
+  };

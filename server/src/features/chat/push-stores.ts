@@ -4,6 +4,7 @@ import type { Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
 import { putRows } from '../../platform/db/sql';
 import { tiesJson } from '../events/tie-stores';
+import { hiddenFrom } from '../friends/stores';
 import type { Recipient } from '../notices/stores';
 import { attendsAnyDate, type Standing } from './member-stores';
 import type { PushWindowRow } from './tables';
@@ -24,7 +25,7 @@ const listeners = prepared(
         and "userId" in (select "userId" from devices))
     select users.id, locale, "readSeq", "nextAt", "heldAfter", true as joined,
       ${tiesJson(sql`users.id`)} as ties, ${attendsAnyDate(sql`users.id`)} as attends,
-      to_json(array(select "blockedId" from blocks where "blockerId" = users.id)) as "blockedIds"
+      to_json(array(${hiddenFrom(sql`users.id`)})) as "blockedIds"
     from events, due join users on users.id = "userId"
     where events.id = ${eventId} and (notifications -> 'chat')::boolean`,
 );

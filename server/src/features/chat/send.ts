@@ -41,7 +41,7 @@ export const sendMessage = (
     if (chatAccess(admit(event, actor, ties), { userId, attends, joined }) !== 'write')
       throw new Refusal(event.status === 'cancelled' ? 'chat_closed' : 'chat_read_only');
     // Whoever writes after leaving wants to hear the replies.
-    if (!joined) await stores.chatMembers.join([{ eventId, userId }], now);
+    if (!joined) await stores.chatMembers.join([{ eventId, userId }], now, { byChoice: true });
 
     const message = await stores.chatMessages.append({
       id: randomUUID(),

@@ -8,6 +8,8 @@ export interface ChatRow {
   lastSeq: number;
   /** Counts the changes to messages that were already sent. */
   revision: number;
+  /** Newcomers to a meetup read only the messages above this number. */
+  openAfter: number;
   lastSentAt: Instant;
 }
 
@@ -21,6 +23,14 @@ export interface ChatMemberRow {
   joinedAt: Instant;
 }
 
+/** What a chat remembers of someone, also while they are not in it. */
+interface ChatBookmarkRow extends Omit<ChatMemberRow, 'joinedAt'> {
+  /** In place of the chat's `openAfter`, for those who were there before an approval. */
+  readsAfter: number | null;
+  /** They left by choice, so no answer brings them back. */
+  staysOut: boolean;
+}
+
 export interface ChatMessageRow {
   id: string;
   eventId: string;
@@ -29,7 +39,7 @@ export interface ChatMessageRow {
   clientId: string;
   text: string;
   sentAt: Instant;
-  /** The row stays, without its text, so that sending it again does not bring it back. */
+  /** The row stays, so that sending it again does not bring it back. Only a suspension leaves the text. */
   removed: boolean;
 }
 
@@ -42,6 +52,7 @@ declare module '../../platform/db/database' {
     pushWindows: PushWindowRow;
     chats: ChatRow;
     chatMembers: ChatMemberRow;
+    chatBookmarks: ChatBookmarkRow;
     chatMessages: ChatMessageRow;
   }
 }

@@ -9,6 +9,7 @@ import { calendarFileRoute } from './calendar-route';
 import { pruneCatalogueChanges } from './catalogue/catalogue';
 import { catalogueStores } from './catalogue/stores';
 import { guestStores } from './guest-stores';
+import { forgetSentInvitations } from './invitation-limit';
 import { acceptWatchers } from './live-updates';
 import { EVENT_NOTICES } from './notices';
 import { eventReactions } from './reactions';
@@ -33,7 +34,7 @@ export const eventsFeature: Feature = {
     calendarFileRoute(api, ctx);
   },
   socket: (ctx) => (connection) => acceptWatchers(ctx, connection),
-  jobs: [pruneCatalogueChanges],
+  jobs: [forgetSentInvitations, pruneCatalogueChanges],
   reactions: eventReactions,
   notices: EVENT_NOTICES,
   personalData: {
@@ -53,6 +54,8 @@ export const eventsFeature: Feature = {
         'updatedAt',
       ]),
     },
+    'recentInvitations.inviterId': 'Kept for two hours at most, to limit invitations',
+    'recentInvitations.userId': 'Kept for two hours at most, to limit invitations',
     'guests.userId': {
       invitationsReceived: personalRows('guests', 'userId', ['eventId', 'inviterId', 'createdAt']),
     },

@@ -2,18 +2,20 @@ import { distinct } from '@debei/core/collections';
 import { LIMITS } from '@debei/core/limits';
 import { isPoll } from '@debei/core/recurrence';
 import type { Invitation } from '@debei/core/schemas/event-input';
+import type { Day } from '@debei/core/time';
 import type { Actor, Stores } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { markStale, type Write } from '../../platform/write';
 import { notify } from '../notices/notify';
 import { answerDate } from './answers/record';
+import { spendInvitations } from './invitation-limit';
 import type { EventNotice } from './notices';
 import type { EventRow, GuestRow } from './tables';
 
 /** Those who were at an earlier event of this host, unless it was open to everyone. */
 async function formerGuests(stores: Stores, hostId: string, eventId?: string): Promise<string[]> {
   const [event] = eventId ? await stores.events.byIds([eventId]) : [];
-  if (event?.hostId !== hostId || event.visibility === 'public') return [];
+  if (event?.hostId !== hostId || event.wasPublic) return [];
   const guests = (await stores.guests.ofEvent(event.id)).filter(
     ({ status }) => status !== 'removed',
   );
@@ -35,8 +37,7 @@ async function reachable(
     ...(await formerGuests(stores, inviterId, copyOf)),
   ]);
   if (!wanted.every((id) => known.has(id))) throw new Refusal('not_friends');
-  const blocks = await stores.blocks.involving(inviterId);
-  const blocked = new Set(blocks.flatMap(({ blockerId, blockedId }) => [blockerId, blockedId]));
+  const blocked = new Set(await stores.blocks.hiddenFrom(inviterId));
   return wanted.filter((id) => !blocked.has(id));
 }
 
@@ -52,7 +53,8 @@ export async function addInvitees(
   if (wanted.length === 0) return;
   const occurrenceDate = answerDate(event, isPoll(event) ? null : day, now);
   const current = (await stores.guests.ofEvent(event.id)).filter(
-    ({ status }) => status !== 'removed',
+    // Only the host lets someone back in whom they removed.
+    ({ status }) => status !== 'removed' || inviterId !== event.hostId,
   );
   const covered = new Set(
     current
@@ -81,11 +83,18 @@ export async function addInvitees(
     throw new Refusal('too_many_invitees');
   await stores.guests.put(fresh);
   const userIds = fresh.map(({ userId }) => userId);
+  await spendInvitations(tx, inviterId, event.id, userIds);
+  announceInvitation(tx, userIds, { eventId: event.id, actorId: inviterId, occurrenceDate });
+}
+
+export function announceInvitation(
+  tx: Write,
+  userIds: readonly string[],
+  invitation: { eventId: string; actorId: string; occurrenceDate: Day | null },
+): void {
   notify<EventNotice>(tx, userIds, {
     kind: 'invitation',
-    eventId: event.id,
-    actorId: inviterId,
-    occurrenceDate,
+    ...invitation,
   });
-  markStale(tx, userIds, { topic: 'event', id: event.id });
+  markStale(tx, userIds, { topic: 'event', id: invitation.eventId });
 }

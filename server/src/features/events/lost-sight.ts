@@ -2,8 +2,9 @@ import { isComing } from '@debei/core/recurrence';
 import { markStale, type Write } from '../../platform/write';
 import { eachOnce, loadSights } from './access';
 import { dropParticipants } from './answers/record';
+import { peopleShutOut } from './hooks';
 import { markEventsStale } from './live-updates';
-import type { EventRow } from './tables';
+import type { EventRow, Participant } from './tables';
 
 /** After a tie was cut: takes `userIds` out of those coming `events` that they no longer see. */
 export async function dropFromHiddenEvents(
@@ -29,4 +30,22 @@ export async function dropFromHiddenEvents(
     leaving.map(({ userId }) => userId),
     { topic: 'event' },
   );
+}
+
+/** Takes people off locked events' guest lists. Their answers to those that are over stay. */
+export async function takeOffLists(
+  tx: Write,
+  userIds: readonly string[],
+  events: readonly EventRow[],
+): Promise<void> {
+  if (events.length === 0) return;
+  const everyoneIn = (some: readonly EventRow[]): Participant[] =>
+    some.flatMap(({ id }) => userIds.map((userId) => ({ eventId: id, userId })));
+  await tx.stores.guests.uninvite(everyoneIn(events));
+  await dropParticipants(tx, everyoneIn(events.filter((event) => isComing(event, tx.now))));
+  await tx.raise(
+    peopleShutOut,
+    everyoneIn(events).filter(({ userId }) => userId !== tx.actorId),
+  );
+  markEventsStale(tx, events);
 }

@@ -4,13 +4,14 @@ import { isComing } from '@debei/core/recurrence';
 import { markStale, type Write } from '../../platform/write';
 import { accountDeleted, profileChanged } from '../accounts/hooks';
 import { peopleParted, personBlocked } from '../friends/hooks';
-import { membersLeft } from '../groups/hooks';
 import { eachOnce, sees } from './access';
 import { dropParticipants } from './answers/record';
 import { changeEvents } from './changes';
 import { markEventsStale } from './live-updates';
-import { dropFromHiddenEvents } from './lost-sight';
+import { dropFromHiddenEvents, takeOffLists } from './lost-sight';
+import { pausingReactions } from './pausing';
 import type { EventRow } from './tables';
+import { groupPlanReactions } from './whole-group';
 
 /** Takes back the invitations that have no answer. */
 async function endInvitations(tx: Write, inviterId: string, userId: string): Promise<void> {
@@ -51,6 +52,12 @@ async function keepParticipants(
   );
 }
 
+async function leaveEventsOf(tx: Write, hostId: string, userId: string): Promise<void> {
+  const { events } = tx.stores;
+  const hosted = await events.byKey('hostId', [hostId], tx.now);
+  await takeOffLists(tx, [userId], await events.lock(hosted.map(({ id }) => id)));
+}
+
 async function withdraw(tx: Write, { userId }: { userId: string }): Promise<void> {
   const { stores, now } = tx;
   const attended = [
@@ -87,8 +94,9 @@ export const eventReactions = [
   personBlocked.on(async (tx, { pair: [blockerId, blockedId] }) => {
     await endInvitations(tx, blockedId, blockerId);
     await endInvitations(tx, blockerId, blockedId);
+    await leaveEventsOf(tx, blockerId, blockedId);
+    await leaveEventsOf(tx, blockedId, blockerId);
   }),
-  membersLeft.on(async (tx, { groupId, userIds }) =>
-    dropFromHiddenEvents(tx, userIds, await tx.stores.events.byKey('groupId', [groupId], tx.now)),
-  ),
+  ...groupPlanReactions,
+  ...pausingReactions,
 ];

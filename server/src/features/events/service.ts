@@ -17,6 +17,7 @@ import { newEventRow } from './new-event';
 import { fromNowOn, withOrderedOptions } from './plan-rules';
 import type { EventRow } from './tables';
 import { keepUnpublished } from './verdicts';
+import { holdMembers, inviteWholeGroup } from './whole-group';
 
 /** Gives the event's id; for a repeated `clientId`, that of the event made the first time. */
 export const createEvent = (
@@ -29,6 +30,7 @@ export const createEvent = (
     const clientKey = clientId ? hashToken(`${actor.id} ${clientId}`) : null;
     const [earlier] = clientKey ? await stores.events.byKey('clientKey', [clientKey]) : [];
     if (earlier) return earlier.id;
+    await holdMembers(tx, input.groupId);
 
     const owner =
       input.visibility === 'public' ? { visibility: input.visibility } : { hostId: actor.id };
@@ -40,6 +42,7 @@ export const createEvent = (
     await stores.events.add([event]);
     if (event.hostId) await recordAnswer(tx, event, event.hostId, { answer: 'going' });
     await addInvitees(tx, actor, event, { inviteeIds, copyOf });
+    await inviteWholeGroup(tx, event);
     markEventsStale(tx, [event]);
     return event.id;
   });
@@ -51,6 +54,7 @@ export const editEvent = (
   { inviteeIds = [], ...input }: EventChanges,
 ): Promise<void> =>
   write(ctx, { id: actor.id, with: inviteeIds }, async (tx) => {
+    await holdMembers(tx, input.groupId);
     const before = stillOn(await lockEditableOrCurated(tx, actor, id));
     const wanted = withOrderedOptions(await applyInput(ctx, tx.stores, actor, before, input));
     const change = fromNowOn(before, wanted, input, tx.now);

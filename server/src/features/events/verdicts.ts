@@ -1,10 +1,8 @@
 /** What a curator decides about a member's locked event. */
-import { Hook } from '../../platform/hooks';
 import type { Write } from '../../platform/write';
 import { saveChanges } from './changes';
+import { eventPublished } from './hooks';
 import type { EventRow } from './tables';
-
-export const eventPublished = new Hook<EventRow>();
 
 export async function publish(tx: Write, before: EventRow): Promise<void> {
   const { guests } = tx.stores;

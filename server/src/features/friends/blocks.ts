@@ -1,4 +1,4 @@
-/** To the other person a block looks like an unfriending, or like nothing at all. */
+/** A block hides each from the other. To the one who is blocked it looks like a deleted account. */
 import { afterClosing } from '@debei/core/friendship';
 import { byName } from '@debei/core/name-order';
 import type { Person } from '@debei/core/schemas/user';
@@ -46,6 +46,12 @@ export async function block(ctx: Context, blockerId: string, blockedId: string):
 
 export const unblock = (ctx: Context, blockerId: string, blockedId: string): Promise<void> =>
   write(ctx, { id: blockerId }, async (tx) => {
-    await tx.stores.blocks.remove({ blockerId, blockedId });
+    const { blocks, friendships } = tx.stores;
+    const standing = await blocks.among([blockerId, blockedId]);
+    if (!standing.some((each) => each.blockerId === blockerId)) return;
+    await blocks.remove({ blockerId, blockedId });
+    // What is left of their last request would swallow the next one.
+    const bond = await friendships.between([blockerId, blockedId]);
+    if (bond?.requesterId === blockedId) await friendships.remove([bond.id]);
     announceTies(tx, 'friends', [blockerId]);
   });

@@ -1,4 +1,5 @@
 import { byId } from '@debei/core/collections';
+import { usernameIn } from '@debei/core/friend-link';
 import { afterAsking, afterClosing, isOpenFor, otherSideOf } from '@debei/core/friendship';
 import type { FriendRequest, Friendship } from '@debei/core/schemas/friend';
 import type { Person } from '@debei/core/schemas/user';
@@ -27,8 +28,8 @@ const presentFriendship = ({
 const standsFor = (row: FriendshipRow, userId: string): boolean =>
   row.status === 'accepted' || isOpenFor(row, userId);
 
-export async function findPerson(ctx: Context, username: string): Promise<Person> {
-  const user = await ctx.stores.users.byUsername(username);
+export async function findPerson(ctx: Context, typed: string): Promise<Person> {
+  const user = await ctx.stores.users.byUsername(usernameIn(typed, ctx.settings.PUBLIC_URL));
   if (!user || user.deletionRequestedAt || user.suspendedAt) throw new Refusal('unknown_username');
   return presentPerson(ctx, user);
 }
@@ -70,14 +71,13 @@ export async function requestFriendship(
   return write(ctx, { id: requesterId, with: [addresseeId] }, async (tx) => {
     const { stores, now } = tx;
     const [addressee] = await stores.users.people([addresseeId]);
-    if (!addressee) throw new Refusal('unknown_username');
-    const blocks = await stores.blocks.involving(requesterId);
-    if (blocks.some(({ blockedId }) => blockedId === addresseeId))
+    const blocks = await stores.blocks.among(pair);
+    if (blocks.some(({ blockerId }) => blockerId === requesterId))
       throw new Refusal('person_blocked');
-    const isBlocked = blocks.some(({ blockerId }) => blockerId === addresseeId);
+    if (!addressee || blocks.length > 0) throw new Refusal('unknown_username');
     const earlier = await stores.friendships.between(pair);
     const saved: FriendshipRow = {
-      ...afterAsking(earlier, { requesterId, addresseeId }, isBlocked),
+      ...afterAsking(earlier, { requesterId, addresseeId }),
       id: earlier?.id ?? randomUUID(),
       createdAt: earlier && standsFor(earlier, requesterId) ? earlier.createdAt : now,
     };
@@ -112,3 +112,19 @@ const settle =
 export const acceptRequest = settle('accept');
 export const declineRequest = settle('decline');
 export const withdrawRequest = settle('withdraw');
+
+/** Takes a decline back. The one who asked never knew of it. */
+export async function restoreRequest(ctx: Context, userId: string, id: string): Promise<void> {
+  const found = await ctx.stores.friendships.byId(id);
+  if (found?.addresseeId !== userId) throw new Refusal('not_found');
+  await write(ctx, { id: userId, with: [found.requesterId] }, async (tx) => {
+    const { friendships, blocks } = tx.stores;
+    const request = await friendships.byId(id);
+    const areApart = (await blocks.among([userId, found.requesterId])).length > 0;
+    if (request?.addresseeId !== userId || areApart || !isOpenFor(request, request.requesterId))
+      throw new Refusal('not_found');
+    const saved: FriendshipRow = { ...request, status: 'pending' };
+    await friendships.put(saved);
+    announceRequest(tx, request, saved);
+  });
+}

@@ -1,4 +1,5 @@
 import { friendLink } from '@debei/core/friend-link';
+import { RATES } from '@debei/core/limits';
 import { idParams as params, offsetQuery, pageOf } from '@debei/core/schemas/fields';
 import {
   byUsername,
@@ -11,6 +12,10 @@ import { person } from '@debei/core/schemas/user';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { slicePage } from '../../platform/http/paging';
+import { spend } from '../../platform/rate-limit';
+import { Refusal } from '../../platform/refusal';
+import { hashToken } from '../../platform/tokens';
+import { isHiddenFrom } from '../accounts/hidden';
 import { block, listBlocked, unblock } from './blocks';
 import { listFriends } from './list';
 import {
@@ -19,11 +24,14 @@ import {
   findPerson,
   listRequests,
   requestFriendship,
+  restoreRequest,
   withdrawRequest,
 } from './requests';
 import { unfriend } from './unfriend';
 
 export function friendRoutes(api: Api, ctx: Context): void {
+  const limiter = ctx.limiters('friendRequests', RATES.friendRequests);
+
   api.get(
     '/friends',
     {
@@ -51,7 +59,11 @@ export function friendRoutes(api: Api, ctx: Context): void {
     {
       schema: { summary: 'Whose username this is', params: byUsername, response: { 200: person } },
     },
-    ({ params: { username } }) => findPerson(ctx, username),
+    async ({ viewer, params: { username } }) => {
+      const found = await findPerson(ctx, username);
+      if (isHiddenFrom(viewer, found.id)) throw new Refusal('unknown_username');
+      return found;
+    },
   );
 
   api.get(
@@ -75,8 +87,10 @@ export function friendRoutes(api: Api, ctx: Context): void {
         response: { 201: friendship },
       },
     },
-    async ({ viewer, body }, reply) =>
-      reply.code(201).send(await requestFriendship(ctx, viewer.id, body.username)),
+    async ({ viewer, body }, reply) => {
+      await spend(limiter, hashToken(viewer.id), 'too_many_requests');
+      return reply.code(201).send(await requestFriendship(ctx, viewer.id, body.username));
+    },
   );
 
   api.post(
@@ -99,6 +113,7 @@ export function friendRoutes(api: Api, ctx: Context): void {
 
   for (const [method, url, summary, act] of [
     ['POST', '/friends/requests/:id/decline', 'Decline a request, silently', declineRequest],
+    ['DELETE', '/friends/requests/:id/decline', 'Take a decline back', restoreRequest],
     ['DELETE', '/friends/requests/:id', 'Withdraw your request', withdrawRequest],
     ['DELETE', '/friends/:id', 'End your friendship with this person', unfriend],
     ['PUT', '/blocks/:id', 'Block this person', block],

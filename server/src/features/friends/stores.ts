@@ -12,6 +12,12 @@ export const friendIdsOf = (userId: Operand): RawBuilder<{ id: string }> => sql`
   union all
   select "requesterId" from friendships where "addresseeId" = ${userId} and status = 'accepted'`;
 
+/** The ids of those whom someone blocked, and of those who blocked them. */
+export const hiddenFrom = (userId: Operand<string | null>): RawBuilder<{ id: string }> => sql`
+  select "blockedId" as id from blocks where "blockerId" = ${userId}
+  union all
+  select "blockerId" from blocks where "blockedId" = ${userId}`;
+
 export const areFriends = (one: Operand, other: Operand): RawBuilder<boolean> => sql`exists(
   select from friendships
   where least("requesterId", "addresseeId") = least(${one}, ${other})
@@ -93,6 +99,17 @@ export const friendStores = (db: Db) => ({
         .where((eb) => eb.and(key))
         .execute();
     },
+
+    hiddenFrom: async (userId: string): Promise<string[]> =>
+      (await hiddenFrom(userId).execute(db)).rows.map(({ id }) => id),
+
+    among: (userIds: readonly string[]): Promise<BlockRow[]> =>
+      db
+        .selectFrom('blocks')
+        .selectAll()
+        .where('blockerId', '=', anyOf(userIds))
+        .where('blockedId', '=', anyOf(userIds))
+        .execute(),
 
     /** Those that someone made, and those against them. */
     involving: (userId: string): Promise<BlockRow[]> =>

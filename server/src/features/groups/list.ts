@@ -1,3 +1,4 @@
+import { byId } from '@debei/core/collections';
 import { LIMITS } from '@debei/core/limits';
 import { alphabetically } from '@debei/core/name-order';
 import type { OffsetQuery, Page } from '@debei/core/schemas/fields';
@@ -5,25 +6,36 @@ import type { Group } from '@debei/core/schemas/group';
 import type { Context } from '../../platform/context';
 import { slicePage } from '../../platform/http/paging';
 import { Refusal } from '../../platform/refusal';
-import { loadPeople } from '../accounts/people';
+import { presentPerson } from '../accounts/people';
 import { loadRosters } from './members';
 import type { GroupRow } from './tables';
 
 const MEMBERS_IN_LIST = 5;
 
+/** Leaves out members who are hidden from the viewer or suspended, and a suspended owner's groups. */
 export async function presentGroups(
   ctx: Context,
+  viewerId: string,
   rows: readonly GroupRow[],
   membersShown = Infinity,
 ): Promise<Group[]> {
-  const rosters = await loadRosters(ctx.stores, rows);
-  const people = await loadPeople(
-    ctx,
+  if (rows.length === 0) return [];
+  const { stores } = ctx;
+  const [rosters, hiddenIds] = await Promise.all([
+    loadRosters(stores, rows),
+    stores.blocks.hiddenFrom(viewerId),
+  ]);
+  for (const roster of rosters)
+    roster.memberIds = roster.memberIds.filter((id) => !hiddenIds.includes(id));
+  const named = await stores.users.people(
     rosters.flatMap(({ memberIds }) => memberIds.slice(0, membersShown)),
   );
-  return rosters.map(({ id, name, ownerId, color, memberIds }) => {
+  const people = byId(
+    named.filter(({ suspendedAt }) => !suspendedAt).map((row) => presentPerson(ctx, row)),
+  );
+  return rosters.flatMap(({ id, name, ownerId, color, memberIds }) => {
     const members = memberIds.slice(0, membersShown).flatMap((userId) => people.get(userId) ?? []);
-    return { id, name, ownerId, color, memberIds, members };
+    return people.has(ownerId) ? { id, name, ownerId, color, memberIds, members } : [];
   });
 }
 
@@ -38,12 +50,12 @@ export async function listGroups(
   query: OffsetQuery,
 ): Promise<Page<Group>> {
   const { items, nextCursor } = slicePage(await groupsByName(ctx, userId), query, LIMITS.groupPage);
-  return { items: await presentGroups(ctx, items, MEMBERS_IN_LIST), nextCursor };
+  return { items: await presentGroups(ctx, userId, items, MEMBERS_IN_LIST), nextCursor };
 }
 
 export async function getGroup(ctx: Context, userId: string, id: string): Promise<Group> {
   const rows = (await ctx.stores.groups.ofMember(userId)).filter((row) => row.id === id);
-  const [group] = await presentGroups(ctx, rows);
+  const [group] = await presentGroups(ctx, userId, rows);
   if (!group) throw new Refusal('not_found');
   return group;
 }

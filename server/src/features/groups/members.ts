@@ -4,6 +4,9 @@ import { LIMITS } from '@debei/core/limits';
 import type { Instant } from '@debei/core/time';
 import type { Stores } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
+import type { Write } from '../../platform/write';
+import { announceTies } from '../friends/announce';
+import { membersLeft } from './hooks';
 import type { GroupMemberRow, GroupRow } from './tables';
 
 export interface Roster extends GroupRow {
@@ -45,23 +48,58 @@ export async function takeIn(
   return fresh;
 }
 
-/** An owner's group passes to its longest-standing member, and ends with its last one. */
+/**
+ * An owner's group passes to its longest-standing member, and ends with its last one. Nobody stays
+ * under an owner whom a block parts them from, so such a member inherits only if nobody else can.
+ */
 export async function takeOut(
-  stores: Stores,
+  tx: Write,
   rosters: readonly Roster[],
   userId: string,
 ): Promise<void> {
+  const { groups, groupMembers } = tx.stores;
+  const owned = rosters.filter(({ ownerId }) => ownerId === userId);
+  const blocks =
+    owned.length > 0
+      ? await tx.stores.blocks.among(owned.flatMap(({ memberIds }) => memberIds))
+      : [];
+  const areApart = (...pair: string[]): boolean =>
+    blocks.some(({ blockerId, blockedId }) => pair.includes(blockerId) && pair.includes(blockedId));
+
   const ended: string[] = [];
   const passedOn: GroupRow[] = [];
-  for (const { memberIds, ...group } of rosters) {
-    const ownerId = memberIds.find((id) => id !== userId);
-    if (!ownerId) ended.push(group.id);
-    else if (ownerId !== group.ownerId) passedOn.push({ ...group, ownerId });
+  for (const { memberIds, ...group } of owned) {
+    const others = memberIds.filter((id) => id !== userId);
+    const ownerId = others.find((id) => !others.some((other) => areApart(id, other))) ?? others[0];
+    if (ownerId) passedOn.push({ ...group, ownerId });
+    else ended.push(group.id);
+
+    const userIds = others.filter((id) => ownerId && areApart(id, ownerId));
+    if (userIds.length === 0) continue;
+    await groupMembers.remove([group.id], userIds);
+    await tx.raise(membersLeft, { groupIds: [group.id], userIds });
   }
-  await stores.groupMembers.remove(
+  await groupMembers.remove(
     rosters.map(({ id }) => id),
     [userId],
   );
-  await stores.groups.put(passedOn);
-  await stores.groups.remove(ended);
+  await groups.put(passedOn);
+  await groups.remove(ended);
+}
+
+/** Someone leaves or is removed. Whoever is removed knows the group's link, so that ends too. */
+export async function dismiss(
+  tx: Write,
+  rosters: readonly Roster[],
+  userId: string,
+): Promise<void> {
+  if (rosters.length === 0) return;
+  const { groupMembers, groupLinks, groupInvitations } = tx.stores;
+  const groupIds = rosters.map(({ id }) => id);
+  announceTies(tx, 'groups', distinct(rosters.flatMap(({ memberIds }) => memberIds)));
+  await groupMembers.remove(groupIds, [userId]);
+  await groupInvitations.take(userId, groupIds);
+  if (userId !== tx.actorId) await groupLinks.remove(groupIds);
+  await tx.raise(membersLeft, { groupIds, userIds: [userId] });
+  await takeOut(tx, rosters, userId);
 }

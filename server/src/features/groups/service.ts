@@ -5,9 +5,22 @@ import { idFor } from '../../platform/tokens';
 import { markStale, type Write } from '../../platform/write';
 import { write } from '../accounts/write';
 import { announceTies } from '../friends/announce';
-import { membersLeft } from './hooks';
+import { membersJoined, membersLeft } from './hooks';
 import { getGroup } from './list';
-import { lockRosters, rosterOf, takeIn, takeOut, type Roster } from './members';
+import { dismiss, lockRosters, rosterOf, takeIn, type Roster } from './members';
+import type { GroupRow } from './tables';
+
+/** Null if a request with the same `clientId` has made it already. */
+export async function foundGroup(
+  { stores, now }: Write,
+  fields: Omit<GroupRow, 'createdAt'>,
+): Promise<Roster | null> {
+  if ((await stores.groups.lock([fields.id])).length > 0) return null;
+  const group = { ...fields, createdAt: now };
+  await stores.groups.put([group]);
+  await stores.groupMembers.add([{ groupId: group.id, userId: group.ownerId, joinedAt: now }]);
+  return rosterOf(group, []);
+}
 
 export async function createGroup(
   ctx: Context,
@@ -16,19 +29,16 @@ export async function createGroup(
 ): Promise<Group> {
   const id = idFor('group', ownerId, clientId);
   await write(ctx, { id: ownerId, with: memberIds }, async (tx) => {
-    const { stores, now } = tx;
-    if ((await stores.groups.lock([id])).length > 0) return;
-    const group = { ...look, id, ownerId, createdAt: now };
-    await stores.groups.put([group]);
-    await stores.groupMembers.add([{ groupId: id, userId: ownerId, joinedAt: now }]);
-    const added = await takeIn(stores, rosterOf(group, []), memberIds, now);
+    const roster = await foundGroup(tx, { ...look, id, ownerId });
+    if (!roster) return;
+    const added = await takeIn(tx.stores, roster, memberIds, tx.now);
     markStale(tx, [ownerId, ...added], { topic: 'groups' });
   });
   return getGroup(ctx, ownerId, id);
 }
 
 /** A group that someone is not in answers like a missing one. */
-async function lockAs(
+export async function lockAs(
   { stores }: Write,
   role: 'owner' | 'member',
   userId: string,
@@ -63,6 +73,7 @@ export async function addMembers(
   await write(ctx, { id: userId, with: memberIds }, async (tx) => {
     const roster = await lockAs(tx, 'owner', userId, id);
     const added = await takeIn(tx.stores, roster, memberIds, tx.now);
+    await tx.raise(membersJoined, { groupId: id, userIds: added });
     announceTies(tx, 'groups', [...roster.memberIds, ...added]);
   });
   return getGroup(ctx, userId, id);
@@ -77,10 +88,7 @@ export const removeMember = (
 ): Promise<void> =>
   write(ctx, { id: userId, with: [memberId] }, async (tx) => {
     const roster = await lockAs(tx, memberId === userId ? 'member' : 'owner', userId, id);
-    announceTies(tx, 'groups', roster.memberIds);
-    await tx.stores.groupMembers.remove([id], [memberId]);
-    await tx.raise(membersLeft, { groupId: id, userIds: [memberId] });
-    await takeOut(tx.stores, [roster], memberId);
+    if (roster.memberIds.includes(memberId)) await dismiss(tx, [roster], memberId);
   });
 
 /** Its events stay, without the group. */
@@ -89,6 +97,6 @@ export const deleteGroup = (ctx: Context, userId: string, id: string): Promise<v
     const { memberIds } = await lockAs(tx, 'owner', userId, id);
     announceTies(tx, 'groups', memberIds);
     await tx.stores.groupMembers.remove([id], memberIds);
-    await tx.raise(membersLeft, { groupId: id, userIds: memberIds });
+    await tx.raise(membersLeft, { groupIds: [id], userIds: memberIds, isDissolved: true });
     await tx.stores.groups.remove([id]);
   });

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
 import { anyOf, insertRows, putRows } from '../../platform/db/sql';
-import type { GroupMemberRow, GroupRow } from './tables';
+import type { GroupInvitationRow, GroupLinkRow, GroupMemberRow, GroupRow } from './tables';
 
 const ofMember = prepared(
   (userId: string) => sql<GroupRow>`
@@ -25,6 +25,37 @@ export const groupStores = (db: Db) => ({
         .forNoKeyUpdate()
         .execute(),
     ofMember: (userId: string): Promise<GroupRow[]> => ofMember(db, userId),
+
+    byIds: (ids: readonly string[]): Promise<GroupRow[]> =>
+      db.selectFrom('groups').selectAll().where('id', '=', anyOf(ids)).execute(),
+  },
+
+  groupLinks: {
+    add: (link: GroupLinkRow): Promise<void> => insertRows(db, 'groupLinks', [link]),
+
+    find: (key: Partial<GroupLinkRow>): Promise<GroupLinkRow | undefined> =>
+      db
+        .selectFrom('groupLinks')
+        .selectAll()
+        .where((eb) => eb.and(key))
+        .executeTakeFirst(),
+
+    async remove(groupIds: readonly string[]): Promise<void> {
+      await db.deleteFrom('groupLinks').where('groupId', '=', anyOf(groupIds)).execute();
+    },
+  },
+
+  groupInvitations: {
+    add: (rows: readonly GroupInvitationRow[]): Promise<void> =>
+      insertRows(db, 'groupInvitations', rows, { skipTaken: true }),
+
+    take: (userId: string, groupIds: readonly string[]): Promise<GroupInvitationRow[]> =>
+      db
+        .deleteFrom('groupInvitations')
+        .where('userId', '=', userId)
+        .where('groupId', '=', anyOf(groupIds))
+        .returningAll()
+        .execute(),
   },
 
   groupMembers: {

@@ -15,9 +15,22 @@ export interface GroupMemberRow {
   joinedAt: Instant;
 }
 
+export interface GroupInvitationRow {
+  groupId: string;
+  userId: string;
+  createdAt: Instant;
+}
+
+export interface GroupLinkRow {
+  groupId: string;
+  token: string;
+}
+
 declare module '../../platform/db/database' {
   interface Database {
     groups: GroupRow;
     groupMembers: GroupMemberRow;
+    groupInvitations: GroupInvitationRow;
+    groupLinks: GroupLinkRow;
   }
 }

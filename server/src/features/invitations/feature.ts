@@ -1,6 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { accountDeleted } from '../accounts/hooks';
 import { personalRows } from '../accounts/personal-rows';
+import { peopleShutOut } from '../events/hooks';
 import { serveLinkPages } from './link-route';
 import { inviteRoutes } from './routes';
 import { linkStores } from './stores';
@@ -10,6 +11,7 @@ export const invitationsFeature: Feature = {
   routes: inviteRoutes,
   pages: serveLinkPages,
   reactions: [
+    peopleShutOut.on(({ stores }, people) => stores.links.revokeUsedBy(people)),
     accountDeleted.on(({ stores }, { userId }) => stores.links.revoke({ inviterId: userId })),
   ],
   personalData: {

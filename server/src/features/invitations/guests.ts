@@ -1,5 +1,6 @@
 /** The guest list: inviting friends and removing guests. */
 import type { Invitation } from '@debei/core/schemas/event-input';
+import { isForAll } from '@debei/core/visibility';
 import type { Actor, Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { markStale } from '../../platform/write';
@@ -22,17 +23,17 @@ export const inviteFriends = (
     await addInvitees(tx, actor, stillOn(event), invitation);
   });
 
-/** Only a new invitation from the host lets them back in. */
+/** Only a new invitation from the host lets them back in. Says whether that ended a link that they came by. */
 export const removeGuest = (
   ctx: Context,
   actor: Actor,
   eventId: string,
   userId: string,
-): Promise<void> =>
+): Promise<boolean> =>
   write(ctx, { id: actor.id, with: [userId] }, async (tx) => {
     const { stores, now } = tx;
     const event = await lockEditable(tx, actor, eventId);
-    if (event.visibility === 'public') throw new Refusal('forbidden');
+    if (isForAll(event)) throw new Refusal('forbidden');
     if (userId === actor.id) throw new Refusal('thats_you');
     const [person] = await stores.users.people([userId]);
     if (!person) throw new Refusal('not_found');
@@ -44,4 +45,5 @@ export const removeGuest = (
     await stores.links.revoke({ eventId, inviterId: userId });
     await dropParticipants(tx, [{ eventId, userId }]);
     markEventsStale(tx, [event]);
+    return stores.links.revokeUsedBy([{ eventId, userId }]);
   });

@@ -1,7 +1,13 @@
 import { eventDetail } from '@debei/core/schemas/event';
 import { invitation } from '@debei/core/schemas/event-input';
 import { id as userId, idParams as params } from '@debei/core/schemas/fields';
-import { acceptedInvite, inviteLink, invitePreview, inviteToken } from '@debei/core/schemas/invite';
+import {
+  acceptedInvite,
+  afterRemoval,
+  inviteLink,
+  invitePreview,
+  inviteToken,
+} from '@debei/core/schemas/invite';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { getEvent } from '../events/detail';
@@ -34,12 +40,12 @@ export function inviteRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'Remove a guest',
         params: params.extend({ userId }),
-        response: { 200: eventDetail },
+        response: { 200: afterRemoval },
       },
     },
     async ({ viewer, params: guest }) => {
-      await removeGuest(ctx, viewer, guest.id, guest.userId);
-      return getEvent(ctx, viewer, guest.id);
+      const linkEnded = await removeGuest(ctx, viewer, guest.id, guest.userId);
+      return { ...(await getEvent(ctx, viewer, guest.id)), linkEnded };
     },
   );
 
