@@ -10,7 +10,7 @@ export function memoryPictureStores(db: MemoryDb): ReturnType<typeof pictureStor
     const events = db.table('events').find(hasIt);
     const isPublic =
       db.table('places').find(hasIt).length > 0 ||
-      events.some(({ visibility }) => visibility === 'public');
+      events.some(({ visibility, paused }) => visibility === 'public' && !paused);
     return {
       events,
       isPublic,
@@ -24,7 +24,7 @@ export function memoryPictureStores(db: MemoryDb): ReturnType<typeof pictureStor
       async image(id, size) {
         const [picture] = pictures.find({ id });
         const { events, ...flags } = usesOf(id);
-        const hidden = events.filter(({ visibility }) => visibility !== 'public');
+        const hidden = events.filter(({ visibility, paused }) => visibility !== 'public' || paused);
         return (
           picture && {
             image: picture[size],

@@ -5,6 +5,7 @@ import type { Context } from '@debei/server/platform/context';
 import { between, oneOf } from './dice';
 import { LOGINS, madeUpPeople } from './people';
 import { seedPhones } from './phones';
+import { seedPictures } from './pictures';
 import { madeUpPlaces } from './places';
 import { madeUpEvents } from './public-events';
 import { seedReport } from './reports';
@@ -43,6 +44,7 @@ export async function seedOnce(ctx: Context): Promise<void> {
     Object.values(cast).map(({ id }) => id),
   );
   await seedSocialLife(ctx, cast, places);
+  await seedPictures(ctx, [cast.lea.id]);
   const concert = events.find(
     ({ category, startAt, status }) =>
       category === 'concert' && startAt > now && status === 'active',

@@ -12,7 +12,7 @@ const REVEALING_NOTHING = `
   GET /api/me, PATCH /api/me, DELETE /api/me, PUT /api/me/password, PUT /api/me/push-token
   GET /api/me/push-key, PUT /api/me/push-subscription
   POST /api/me/calendar-feed, DELETE /api/me/calendar-feed
-  PUT /api/me/avatar, DELETE /api/me/avatar, GET /api/avatars/:id
+  PUT /api/me/avatar, DELETE /api/me/avatar, GET /api/avatars/:id, POST /api/pictures
   GET /api/availability, PUT /api/availability, DELETE /api/availability
   GET /api/friends, DELETE /api/friends/:id, GET /api/friends/code, GET /api/people/:username
   GET /api/friends/requests, POST /api/friends/requests, DELETE /api/friends/requests/:id

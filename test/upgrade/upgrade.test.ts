@@ -13,6 +13,7 @@ import { createClient } from '../support/client';
 import { at, START, TestClock } from '../support/clock';
 import { createTestDatabase } from '../support/database';
 import { previewFile } from '../support/imports';
+import { uploadPicture } from '../support/pictures';
 import { startServer, type TestServer } from '../support/test-server';
 
 const { known, tables, jobs, replies } = JSON.parse(
@@ -99,6 +100,18 @@ describe('what version 1 stored', () => {
       'Said in public',
     ]);
     expect(await as('mara').get(`/events/${ids.cards}`)).toMatchObject({ myAnswer: 'maybe' });
+  });
+
+  test('has events with no picture or price, which take both', async () => {
+    const path = `/events/${ids.game}`;
+    expect(await as('mara').get(path)).toMatchObject({
+      picture: null,
+      free: false,
+      soldOut: false,
+      price: null,
+    });
+    const changes = { picture: await uploadPicture(as('mara')), price: '3 €' };
+    expect(await as('mara').patch(path, changes)).toMatchObject(changes);
   });
 
   test('makes nothing twice for a repeated request or file', async () => {

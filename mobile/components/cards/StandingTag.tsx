@@ -12,6 +12,8 @@ interface Props {
 export function StandingTag({ event, style }: Props) {
   const { t } = useTranslation();
   if (event.soldOut) return <Tag tone="danger" label={t('admission.soldOut')} style={style} />;
+  if (event.capacity !== null && event.counts.going >= event.capacity)
+    return <Tag tone="neutral" label={t('admission.full')} style={style} />;
   if (event.free) return <Tag tone="positive" label={t('admission.free')} style={style} />;
   return null;
 }

@@ -4,6 +4,7 @@ export const admission: typeof english = {
   name: 'Eintritt',
   free: 'Eintritt frei',
   soldOut: 'Ausverkauft',
+  full: 'Voll',
   price: 'Preis',
   priceExample: '18 €, ermäßigt 12 €',
   tickets: 'Tickets',

@@ -2,6 +2,7 @@ export const admission = {
   name: 'Admission',
   free: 'Free entry',
   soldOut: 'Sold out',
+  full: 'Full',
   price: 'Price',
   priceExample: '€18, reduced €12',
   tickets: 'Tickets',

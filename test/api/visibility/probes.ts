@@ -76,6 +76,11 @@ const emit =
 const calendar = list(`?from=${DAY}&to=${NEXT_WEEK}`);
 
 const finding: Probes = {
+  'GET /api/pictures/:id/:size': [
+    // What a visitor may see is kept from no member.
+    (role, kind) => (sees('stranger', kind) ? 'ok' : readers(role, kind)),
+    (scene, role) => call()(scene, role, `GET /api/pictures/${scene.event.picture.id}/row`),
+  ],
   'GET /api/events': [shownIfListed, list()],
   'GET /api/events/recommended': [shownIfListed, list()],
   'GET /api/events/pins': [

@@ -3,6 +3,7 @@ import { hashPassword } from '@debei/server/features/sign-in/passwords';
 import { randomUUID } from 'node:crypto';
 import type { Member } from '../../support/arrange';
 import { at } from '../../support/clock';
+import { uploadPicture } from '../../support/pictures';
 import type { TestServer } from '../../support/test-server';
 
 export const ROLES = [
@@ -61,6 +62,7 @@ export async function setScene(server: TestServer, kind: Kind) {
   const event = await editor.post('/events', {
     ...fields,
     placeId: place.id,
+    picture: await uploadPicture(editor),
     visibility: kind === 'copied' ? 'friends' : kind,
     ...(kind === 'public' ? { recommended: true } : { groupId: group.id }),
   });

@@ -28,6 +28,7 @@ export const SIGNED_OUT: Record<string, Rule> = {
   'GET /api/events/:id': ifPublic(404),
   'GET /api/events/:id/calendar.ics': ifPublic(404),
   'GET /api/events/:id/weather': ifPublic(404, 'absent'),
+  'GET /api/pictures/:id/:size': ifPublic(404, 'absent'),
   'GET /api/weather/chips': ifPublic('absent'),
   'GET /api/places': always('absent'),
   'GET /api/places/pins': always('absent'),
@@ -43,6 +44,7 @@ export async function visit(scene: Scene, route: string): Promise<Outcome | 'nam
   const [method, path] = route
     .replace('/places/:id', `/places/${place.id}`)
     .replace('/weather/chips', `$&?dates=:id:${DAY}`)
+    .replace(':id/:size', `${event.picture.id}/row`)
     .replace(':token', token)
     .replace(':day', NEXT_WEEK)
     .replace(/:[a-z]+/gi, event.id)

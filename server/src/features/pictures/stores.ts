@@ -23,7 +23,8 @@ export interface ShownImage {
 const showing = (table: 'events' | 'places' | 'reports') =>
   sql`from ${sql.table(table)} where picture is not null and picture->>'id' = pictures.id::text`;
 
-const isPublic = sql`(exists(select ${showing('events')} and visibility = 'public')
+const isListed = sql`(visibility = 'public' and not paused)`;
+const isPublic = sql`(exists(select ${showing('events')} and ${isListed})
   or exists(select ${showing('places')}))`;
 const isReported = sql`exists(select ${showing('reports')} and state = 'open')`;
 const isUnused = sql<boolean>`not exists(select ${showing('events')})
@@ -33,7 +34,7 @@ const image = prepared(
   (id: string, size: PictureSizeName) => sql<ShownImage>`
     select case ${size}::text when 'row' then "row" when 'tile' then tile else screen end as image,
       ${isPublic} as "isPublic",
-      to_json(array(select id ${showing('events')} and visibility <> 'public')) as "eventIds",
+      to_json(array(select id ${showing('events')} and not ${isListed})) as "eventIds",
       ${isReported} as "isReported", case when "isDraft" then "uploaderId" end as "draftOf"
     from pictures where id = ${id}`,
 );

@@ -1,4 +1,5 @@
 /** Erases what a deleted account has left behind. */
+import { UNKNOWN_ADMISSION } from '@debei/core/admission';
 import { DAY, plus } from '@debei/core/time';
 import type { Stores } from '../../platform/context';
 import type { Job } from '../../platform/jobs/jobs';
@@ -20,6 +21,7 @@ async function eraseEvents(stores: Stores, { id, locale }: UserRow): Promise<voi
   const shared = new Set(answers.map(({ eventId }) => eventId));
   const erased = {
     ...NOWHERE,
+    ...UNKNOWN_ADMISSION,
     title: ERASED_TITLE[locale],
     description: null,
     organiser: null,

@@ -11,13 +11,16 @@ import { forecastPosition, watchedHours, type Outing } from '@debei/core/weather
 import type { Actor } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { findVisible, openEvent } from '../events/access';
+import { eventOn } from '../events/cards';
 import type { EventRow } from '../events/tables';
 import { forecastFor, headlinesFor, type WeatherContext } from './forecast';
 import type { Charge } from './previews';
 
-function outingOf(event: EventRow, { startAt, endAt }: Occurrence): Outing | null {
-  const position = forecastPosition(event);
-  return position && { startAt, endAt, allDay: event.allDay, ...position };
+function outingOf(event: EventRow, occurrence: Occurrence): Outing | null {
+  const date = eventOn({ event, occurrence });
+  const position = forecastPosition(date);
+  const { startAt, endAt } = occurrence;
+  return position && { startAt, endAt, allDay: date.allDay, ...position };
 }
 
 /** Without an `occurrenceDate`, for the event's next date. */
