@@ -19,6 +19,8 @@ export const ERRORS = {
   not_found: [404, 'Not found'],
   unknown_username: [404, 'Nobody has that username'],
   conflict: [409, 'That was changed in the meantime; please try again'],
+  account_exists: [409, 'This address has an account already'],
+  no_account: [409, 'This address has no account'],
   username_taken: [409, 'That username is taken'],
   person_blocked: [409, 'Unblock this person first'],
   event_cancelled: [409, 'This event is cancelled'],
@@ -38,9 +40,18 @@ export const ERRORS = {
     'A picture has at most 10 MB and 50 megapixels, or 13 if progressive, interlaced or WebP',
   ],
   file_too_large: [413, 'An import has at most 10 MB and 20,000 events'],
-  too_many_mails: [429, 'At most 5 sign-in mails per address in 15 minutes'],
-  too_many_passwords: [429, 'At most 10 wrong passwords per address in 15 minutes'],
-  too_many_sign_ins: [429, 'At most 300 sign-in requests per network in 15 minutes'],
+  too_many_mails: [
+    429,
+    'In 15 minutes an address gets at most 5 sign-in mails per client, and 30 in all',
+  ],
+  too_many_passwords: [
+    429,
+    'In 15 minutes an address takes at most 10 wrong passwords per network, and 30 in all',
+  ],
+  too_many_sign_ins: [
+    429,
+    'At most 300 wrong passwords and 600 unused sign-in mails per network in 15 minutes',
+  ],
   too_many_messages: [429, 'At most 60 messages in 10 seconds'],
   too_many_writes: [429, 'At most 300 changes a minute'],
   too_many_previews: [429, 'At most 30 weather retries or previews of new places a minute'],
@@ -54,6 +65,7 @@ export const ERRORS = {
   rate_limited: [429, 'Too many requests; please wait a moment'],
   internal: [500, 'Something went wrong on our side'],
   unavailable: [503, 'Debei is not available right now; please try again'],
+  mail_delayed: [503, 'The mail server is slow; the e-mail may still arrive'],
   mail_unavailable: [503, 'The e-mail could not be sent; please try again later'],
 } as const;
 export type ErrorCode = keyof typeof ERRORS;
@@ -70,7 +82,9 @@ export const FIELD_ERRORS = {
   poll_not_public: 'Pick a date before making it public',
   too_many_days: 'At most {n} days',
   invalid_email: 'Not an e-mail address',
-  invalid_username: 'Only letters, digits, dots and underscores',
+  invalid_username: 'Only a to z, digits, dots and underscores',
+  accented_username: 'No ä, ö, ü, ß or accents; write ae, oe, ue or ss',
+  needs_letter: 'Needs at least one letter or digit',
   invalid_link: 'Must start with http:// or https://',
   end_before_start: 'End must be after start',
   in_the_past: 'Must not be in the past',
@@ -89,6 +103,8 @@ export interface ApiError {
   code: ErrorCode;
   message: string;
   fields?: Record<string, FieldError>;
+  /** Why a session has ended, where that is known. */
+  endedBy?: 'deletion';
 }
 
 const isFieldErrorKey = (key: string): key is FieldErrorKey => Object.hasOwn(FIELD_ERRORS, key);

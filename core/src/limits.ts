@@ -41,9 +41,6 @@ export const LIMITS = {
 /** How often something may happen within so many seconds. */
 export const RATES = {
   anonymousRequests: { points: 2000, seconds: 60 },
-  signInMails: { points: 5, seconds: 900 },
-  wrongPasswords: { points: 10, seconds: 900 },
-  signInRequests: { points: 300, seconds: 900 },
   messages: { points: 60, seconds: 10 },
   reports: { points: 10, seconds: 3600 },
   pictures: { points: 30, seconds: 3600 },

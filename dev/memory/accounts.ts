@@ -1,19 +1,14 @@
 import type { accountStores } from '@debei/server/features/accounts/stores';
 import type { PersonRow } from '@debei/server/features/accounts/tables';
-import type { signInStores } from '@debei/server/features/sign-in/stores';
 import { catalogueVersion } from './catalogue';
 import type { MemoryDb } from './memory-db';
 
 export const personIn = (db: MemoryDb, id: string | null | undefined): PersonRow | null =>
   db.table('users').find({ id: id ?? [], deletionRequestedAt: null })[0] ?? null;
 
-export function memoryAccountStores(
-  db: MemoryDb,
-): ReturnType<typeof accountStores> & ReturnType<typeof signInStores> {
+export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStores> {
   const users = db.table('users');
   const sessions = db.table('sessions').references('userId', users);
-  const requests = db.table('signInRequests');
-  const codes = db.table('signInCodes').references('requestId', requests);
   const avatars = db.table('avatars').references('userId', users);
   return {
     users: {
@@ -52,20 +47,6 @@ export function memoryAccountStores(
         ),
       idsOfUsers: async (userId) => sessions.find({ userId }).map(({ id }) => id),
       remove: async (id) => void sessions.remove({ id }),
-    },
-    signInRequests: {
-      add: async (row) => requests.insert([row]),
-      take: async (key) => requests.remove(key),
-      removeExpired: async (now) => void requests.remove(({ expiresAt }) => expiresAt <= now),
-    },
-    signInCodes: {
-      put: async (row) => codes.put([row], 'email'),
-      async spendTry(email) {
-        const [code] = codes.find({ email });
-        return code?.triesLeft
-          ? codes.update({ email }, { triesLeft: code.triesLeft - 1 })[0]
-          : undefined;
-      },
     },
     avatars: {
       add: async (row) => avatars.insert([row]),

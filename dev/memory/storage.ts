@@ -24,6 +24,7 @@ import { memoryPictureStores } from './pictures';
 import { memoryPlaceStores } from './places';
 import { memoryPlanStores } from './plans';
 import { memoryPlatformStores } from './platform';
+import { memorySignInStores } from './sign-in';
 import { memoryWeatherStores } from './weather';
 
 /** The server's storage without PostgreSQL. It is gone when the process ends. */
@@ -52,6 +53,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
     ...memoryPlanStores(db),
     ...memoryModerationStores(db),
     ...memoryPlatformStores(db, jobs),
+    ...memorySignInStores(db),
     ...memoryWeatherStores(db),
   };
   return {

@@ -4,6 +4,7 @@ import { Server } from 'socket.io';
 import { features } from './features';
 import { findSession } from './features/accounts/viewer';
 import { Catalogue } from './features/events/catalogue/catalogue';
+import { explainRefusal } from './features/privacy/deleted-sessions';
 import type { Authenticate, Context, Parts } from './platform/context';
 import { serveApi } from './platform/http/api';
 import { serveAppLinks } from './platform/http/app-links';
@@ -41,7 +42,9 @@ export function buildServer(parts: Parts): {
   const ctx: Context = { ...parts, features, catalogue, live: createLive(io, parts) };
 
   const authenticate: Authenticate = async (token) => {
-    const { viewer, catalogueVersion } = await findSession(ctx.stores, token);
+    const { viewer, catalogueVersion } = await findSession(ctx.stores, token).catch(
+      (error: unknown) => explainRefusal(ctx.stores, token, error),
+    );
     await catalogue.catchUpTo(catalogueVersion);
     return viewer;
   };

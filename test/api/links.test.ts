@@ -19,7 +19,7 @@ describeApi('share links', (server) => {
       id,
       link,
       preview: () => server.anonymous.get(`/invites/${link.token}`),
-      accept: (person = guest) => person.post(`/invites/${link.token}/accept`),
+      accept: (person = guest, wish?) => person.post(`/invites/${link.token}/accept`, wish),
     };
   }
 
@@ -41,9 +41,22 @@ describeApi('share links', (server) => {
     });
     expect(await guest.delete(`/events/${id}/rsvp`)).toMatchObject({ myAnswer: null });
     await guest.post(`/events/${id}/rsvp`, { answer: 'no' });
-    expect(await accept()).toMatchObject({ changed: true, previousAnswer: 'no' });
+    expect(await accept()).toMatchObject({ changed: false, previousAnswer: 'no' });
+    expect(await guest.get(`/events/${id}`)).toMatchObject({ myAnswer: 'no' });
     await accept(host);
     expect(await host.post(`/events/${id}/invite-link`)).toMatchObject({ uses: 1 });
+  });
+
+  test('a chosen answer needs no yes first, and replaces an earlier one unless asked not to', async () => {
+    const { guest, id, accept } = await shared({ title: 'Bar\r\nbe\u2028cue\u202e' });
+    const answerAfter = async (wish) => {
+      await accept(guest, wish);
+      return (await guest.get(`/events/${id}`)).myAnswer;
+    };
+    expect(await answerAfter({ answer: 'no', unlessAnswered: true })).toBe('no');
+    expect(await answerAfter({ answer: 'going', unlessAnswered: true })).toBe('no');
+    expect(await answerAfter({ answer: 'maybe' })).toBe('maybe');
+    expect((await guest.get(`/events/${id}`)).title).toBe('Bar be cue');
   });
 
   test("a link expires at the event's current end, three hours in if it has none", async () => {

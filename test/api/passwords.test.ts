@@ -73,7 +73,7 @@ describeApi('passwords', (server) => {
     expect((await after.get('/me')).id).toBe(before.user.id);
   });
 
-  test('ten wrong passwords, even at once, bar the address until a reset; right ones cost nothing', async () => {
+  test('ten wrong passwords, even at once, bar their network until a reset; right ones cost nothing', async () => {
     const email = 'guessed@example.org';
     await signIn(server, email, OLD);
     await logIn(email, OLD);
@@ -87,6 +87,41 @@ describeApi('passwords', (server) => {
     });
     await signIn(server, email, NEW);
     await logIn(email, NEW);
+  });
+
+  test('once the mailbox is proved, a reset says that there is no account and a sign-up that there is one', async () => {
+    const email = 'unsure@example.org';
+    const first = { email, code: (await askForMail(server, email)).code, password: OLD };
+    await expect(verify({ ...first, code: '0', account: 'existing' })).rejects.toMatchObject({
+      code: 'invalid_code',
+    });
+    await expect(verify({ ...first, account: 'existing' })).rejects.toMatchObject({
+      status: 409,
+      code: 'no_account',
+    });
+    expect(await server.stores.users.byEmail(email)).toBeUndefined();
+    await verify({ ...first, account: 'new' });
+
+    const second = { email, code: (await askForMail(server, email)).code };
+    await expect(verify({ ...second, password: NEW, account: 'new' })).rejects.toMatchObject({
+      code: 'account_exists',
+    });
+    await verify(second);
+    await logIn(email, OLD);
+  });
+
+  test('a new password ends unused links and codes, and may be sent again after a lost reply', async () => {
+    const email = 'tidy@example.org';
+    const beforeReset = await askForMail(server, email);
+    const member = await signIn(server, email, OLD);
+    await expect(verify({ token: beforeReset.token })).rejects.toMatchObject({
+      code: 'invalid_code',
+    });
+
+    const { code } = await askForMail(server, email);
+    for (const _try of [1, 2])
+      await member.put('/me/password', { password: NEW, currentPassword: OLD });
+    await expect(verify({ email, code })).rejects.toMatchObject({ code: 'invalid_code' });
   });
 
   test('only the right password learns of a suspension', async () => {

@@ -104,10 +104,7 @@ test('no token, code or password is stored as it was sent', async () => {
 
 test('an address that never signs in is forgotten, and no counter names it or its network', async () => {
   await askForMail(server, 'typo@example.org');
-  expect(await tablesHolding('typo@example.org', '127.0.0.1')).toEqual([
-    'signInCodes',
-    'signInRequests',
-  ]);
+  expect(await tablesHolding('typo@example.org', '127.0.0.1')).toEqual(['signInRequests']);
   server.clock.advance(DAY);
   await forgetExpiredRequests.run(server.ctx, null);
   expect(await tablesHolding('typo@example.org')).toEqual([]);
@@ -152,7 +149,7 @@ test('after the purge no table knows the member, and their new account is untouc
       'events',
       'linkUses',
       'blocks',
-      'signInCodes',
+      'signInRequests',
       'devices',
       'pushWindows',
       'reminders',

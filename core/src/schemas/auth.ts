@@ -1,9 +1,12 @@
-import * as z from 'zod';
+import { isAppPath } from '../links/addresses';
 import { bareCode, PASSWORD_LENGTH } from '../sign-in';
 import { lengthOf } from '../text';
 import { LOCALES } from '../vocabulary';
+import { answer } from './event';
+import { clientId, day, id } from './fields';
 import { acceptedInvite, inviteToken } from './invite';
-import { user } from './user';
+import { names, user } from './user';
+import * as z from 'zod';
 
 export const email = z
   .string('required')
@@ -31,11 +34,29 @@ export const newPassword = password.refine(
 );
 
 /** A mangled link keeps nobody from signing in. */
-const pendingInvite = inviteToken.nullable().catch(null).optional();
+const ifIntact = <Part extends z.ZodType>(part: Part) => part.nullable().catch(null).optional();
 
-export const mailRequest = z.object({
+/** What someone set out to do. It is done, or opened, once they are signed in. */
+export const errand = z.object({
+  inviteToken: ifIntact(inviteToken),
+  /** In place of a link: a public event to answer. */
+  eventId: ifIntact(id),
+  occurrenceDate: ifIntact(day),
+  answer: ifIntact(answer),
+  /** The app's screen to open afterwards. */
+  next: ifIntact(z.string().refine(isAppPath)),
+});
+export type Errand = z.infer<typeof errand>;
+
+const attempt = errand.extend({
+  /** Only a new account takes it. */
+  displayName: names.shape.displayName.optional(),
+  /** The same for a mail and its proof. Nobody else can then use up its tries. */
+  clientId: clientId.optional(),
+});
+
+export const mailRequest = attempt.extend({
   email,
-  inviteToken: pendingInvite,
   locale: z.enum(LOCALES).optional(),
   /** For `password` the mail holds only the code, since a link could not carry the password. */
   purpose: z.enum(['signIn', 'password']).optional(),
@@ -43,21 +64,30 @@ export const mailRequest = z.object({
 export type MailRequest = z.infer<typeof mailRequest>;
 
 /** A link's `token` alone, or `email` and `code`, which may come with a new `password`. */
-export const mailboxProof = z
-  .object({ token: z.string(), email, code, password: newPassword })
+export const mailboxProof = attempt
+  .extend({
+    token: z.string(),
+    email,
+    code,
+    password: newPassword,
+    /** If the account is not as expected, a right proof gets a 409 that says so, and stays good. */
+    account: z.enum(['new', 'existing']),
+  })
   .partial();
 export type MailboxProof = z.infer<typeof mailboxProof>;
 
-export const credentials = z.object({ email, password, inviteToken: pendingInvite });
+export const credentials = errand.extend({ email, password });
 export type Credentials = z.infer<typeof credentials>;
 
 export const newSession = z.object({
   token: z.string(),
   user,
-  /** The event that a pending invitation has just been accepted for. */
+  /** The event that the errand has just been done for, and the answer that it asked for. */
   invite: acceptedInvite.nullable(),
-  /** There was a pending invitation, but its link no longer works. */
+  answer: answer.nullable(),
+  /** The errand's link or event is no longer available. */
   inviteGone: z.boolean(),
+  next: z.string().nullable(),
 });
 export type NewSession = z.infer<typeof newSession>;
 

@@ -5,7 +5,7 @@ import type { Schedule } from '../recurrence';
 import { dayOf, plusLocalDays } from '../time';
 import { CATEGORIES, VISIBILITIES } from '../vocabulary';
 import { answer } from './event';
-import { clientId, day, id, instant, optionalText, requiredText, webLink } from './fields';
+import { clientId, day, id, instant, optionalText, requiredLine, webLink } from './fields';
 import { pictureChoice } from './picture';
 import * as z from 'zod';
 
@@ -16,7 +16,7 @@ const inviteeIds = z.array(id).max(LIMITS.invitees, `too_many:${LIMITS.invitees}
 const companions = z.int().min(0).max(LIMITS.companions, `too_many:${LIMITS.companions}`);
 
 export const eventFields = z.object({
-  title: requiredText(LIMITS.title),
+  title: requiredLine(LIMITS.title),
   category: z.enum(CATEGORIES),
   description: optionalText(LIMITS.description),
   startAt: instant,

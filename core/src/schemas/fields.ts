@@ -17,6 +17,22 @@ export const text = (max: number) =>
 
 export const requiredText = (max: number) => text(max).min(1, 'required');
 
+// Those that turn the text after them round would also turn whatever stands beside a name.
+const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
+// The last five count as letters or symbols, but are blank.
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+
+/** A name or a title. Pasted line breaks become spaces, and what shows nothing counts as empty. */
+export const requiredLine = (max: number) =>
+  requiredText(max)
+    .overwrite((value) =>
+      value
+        .replace(DIRECTION_OVERRIDES, '')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim(),
+    )
+    .refine((value) => VISIBLE.test(value), 'required');
+
 /** Left empty, it is stored as null. */
 export const optionalText = (max: number) =>
   text(max)

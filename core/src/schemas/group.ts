@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { GROUP_COLORS } from '../vocabulary';
-import { clientId, id, requiredText } from './fields';
+import { clientId, id, requiredLine } from './fields';
 import { inviteToken } from './invite';
 import { person } from './user';
 import * as z from 'zod';
@@ -20,7 +20,7 @@ export const group = z.object({
 export type Group = z.infer<typeof group>;
 
 export const groupLook = z.object({
-  name: requiredText(LIMITS.groupName),
+  name: requiredLine(LIMITS.groupName),
   color: z.string().toUpperCase().pipe(color),
 });
 export type GroupLook = z.infer<typeof groupLook>;

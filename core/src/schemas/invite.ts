@@ -29,11 +29,20 @@ export const invitePreview = eventCard
   .extend({ eventId: id, hostFirstName: z.string().nullable() });
 export type InvitePreview = z.infer<typeof invitePreview>;
 
-/** Undo restores `previousAnswer`, or withdraws the answer if there was none. */
+/** Without an `answer` it is going, unless one has answered already. */
+export const linkAnswer = z.object({
+  answer: answer.nullish(),
+  /** Has an earlier answer stay even so. */
+  unlessAnswered: z.boolean().optional(),
+});
+export type LinkAnswer = z.infer<typeof linkAnswer>;
+
 export const acceptedInvite = z.object({
   eventId: id,
   changed: z.boolean(),
   previousAnswer: answer.nullable(),
+  /** Set if the yes is on the waiting list. */
+  waiting: z.boolean().optional(),
 });
 export type AcceptedInvite = z.infer<typeof acceptedInvite>;
 

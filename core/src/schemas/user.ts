@@ -1,8 +1,9 @@
-import * as z from 'zod';
 import { plainUsername } from '../friend-link';
 import { LIMITS } from '../limits';
+import { USERNAME_LENGTH } from '../username';
 import { CATEGORIES, LOCALES, ROLES } from '../vocabulary';
-import { id, instant, latitude, longitude, requiredText, text } from './fields';
+import { id, instant, latitude, longitude, requiredLine, text } from './fields';
+import * as z from 'zod';
 
 /** All that other people see of someone. */
 export const person = z.object({
@@ -48,16 +49,16 @@ export const user = person.extend({
 });
 export type User = z.infer<typeof user>;
 
-const USERNAME_LENGTH = { min: 3, max: 30 };
-
 const username = z
   .string('required')
   .overwrite(plainUsername)
+  .refine((typed) => !/[\u0300-\u036fß]/.test(typed.normalize('NFD')), 'accented_username')
   .regex(/^[a-z0-9._]*$/, 'invalid_username')
   .min(USERNAME_LENGTH.min, `too_short:${USERNAME_LENGTH.min}`)
-  .max(USERNAME_LENGTH.max, `too_long:${USERNAME_LENGTH.max}`);
+  .max(USERNAME_LENGTH.max, `too_long:${USERNAME_LENGTH.max}`)
+  .refine((typed) => /[a-z0-9]/.test(typed), 'needs_letter');
 
-export const names = z.object({ displayName: requiredText(LIMITS.displayName), username });
+export const names = z.object({ displayName: requiredLine(LIMITS.displayName), username });
 export type Names = z.infer<typeof names>;
 
 /** What members may change about themselves. Anything else that they send is left out. */

@@ -22,6 +22,8 @@ export const errors: typeof english = {
     not_found: 'Das ist nicht mehr verfügbar.',
     unknown_username: 'Diesen Benutzernamen gibt es nicht.',
     conflict: 'Das wurde inzwischen geändert. Bitte versuch es noch einmal.',
+    account_exists: 'Zu dieser Adresse gibt es schon ein Konto.',
+    no_account: 'Zu dieser Adresse gibt es noch kein Konto.',
     username_taken: 'Dieser Benutzername ist schon vergeben.',
     person_blocked: 'Hebe zuerst die Blockierung auf.',
     event_cancelled: 'Dieses Event ist abgesagt.',
@@ -39,7 +41,8 @@ export const errors: typeof english = {
     image_too_large:
       'Ein Bild darf bis zu 10 MB und 50 Megapixel haben, als progressives JPEG, Interlaced-PNG oder WebP bis zu 13.',
     file_too_large: 'Ein Import darf bis zu 10 MB und 20.000 Events haben.',
-    too_many_mails: `Wir haben schon ${RATES.signInMails.points} E-Mails an diese Adresse geschickt. Nimm die neueste oder warte 15 Minuten.`,
+    too_many_mails:
+      'Wir haben schon mehrere E-Mails an diese Adresse geschickt. Der Code aus jeder davon gilt.',
     too_many_passwords:
       'Zu viele falsche Passwörter. Warte 15 Minuten oder melde dich per E-Mail an.',
     too_many_sign_ins: 'Zu viele Anmeldungen aus diesem Netz. Versuch es in 15 Minuten wieder.',
@@ -54,6 +57,7 @@ export const errors: typeof english = {
     rate_limited: 'Zu viele Anfragen. Warte einen Moment.',
     internal: 'Bei uns ist etwas schiefgegangen.',
     unavailable: 'Debei ist gerade nicht verfügbar. Versuch es gleich noch einmal.',
+    mail_delayed: 'Die E-Mail braucht länger als sonst. Kommt sie nicht an, fordere eine neue an.',
     mail_unavailable: 'Die E-Mail konnte nicht gesendet werden. Versuch es später noch einmal.',
   },
   fields: {
@@ -67,7 +71,9 @@ export const errors: typeof english = {
     poll_not_public: 'Leg erst den Termin fest, dann kann es öffentlich werden',
     too_many_days: 'Höchstens {{n}} Tage',
     invalid_email: 'Gib eine Adresse wie name@example.org ein',
-    invalid_username: 'Nur Buchstaben, Ziffern, Punkte und Unterstriche',
+    invalid_username: 'Nur a bis z, Ziffern, Punkte und Unterstriche',
+    accented_username: 'Ohne ä, ö, ü, ß und Akzente. Schreib ae, oe, ue oder ss',
+    needs_letter: 'Braucht mindestens einen Buchstaben oder eine Ziffer',
     invalid_link: 'Muss mit http:// oder https:// beginnen',
     end_before_start: 'Das Ende muss nach dem Beginn liegen',
     in_the_past: 'Darf nicht in der Vergangenheit liegen',

@@ -22,6 +22,8 @@ export const errors = {
     not_found: 'This is no longer available.',
     unknown_username: 'Nobody has that username.',
     conflict: 'This was changed in the meantime. Please try again.',
+    account_exists: 'This address has an account already.',
+    no_account: 'This address has no account yet.',
     username_taken: 'That username is taken.',
     person_blocked: 'Unblock this person first.',
     event_cancelled: 'This event is cancelled.',
@@ -39,7 +41,8 @@ export const errors = {
     image_too_large:
       'A picture can have up to 10 MB and 50 megapixels, or 13 as a progressive JPEG, interlaced PNG or WebP.',
     file_too_large: 'An import can have up to 10 MB and 20,000 events.',
-    too_many_mails: `We’ve already sent ${RATES.signInMails.points} e-mails to this address. Use the newest, or wait 15 minutes.`,
+    too_many_mails:
+      'We’ve already sent several e-mails to this address. The code in any of them works.',
     too_many_passwords: 'Too many wrong passwords. Wait 15 minutes, or sign in by e-mail.',
     too_many_sign_ins: 'Too many sign-ins from this network. Try again in 15 minutes.',
     too_many_messages: 'Too many messages at once. Wait a few seconds.',
@@ -52,6 +55,7 @@ export const errors = {
     rate_limited: 'Too many requests. Wait a moment.',
     internal: 'Something went wrong on our side.',
     unavailable: 'Debei isn’t available right now. Please try again shortly.',
+    mail_delayed: 'The e-mail is taking longer than usual. If it doesn’t come, send another.',
     mail_unavailable: 'The e-mail couldn’t be sent. Please try again later.',
   } satisfies Record<ErrorCode | 'unreachable', string>,
   fields: {
@@ -65,7 +69,9 @@ export const errors = {
     poll_not_public: 'Pick a date before you make it public',
     too_many_days: 'At most {{n}} days',
     invalid_email: 'Enter an address like name@example.org',
-    invalid_username: 'Only letters, digits, dots and underscores',
+    invalid_username: 'Only a to z, digits, dots and underscores',
+    accented_username: 'No ä, ö, ü, ß or accents. Write ae, oe, ue or ss',
+    needs_letter: 'Needs at least one letter or digit',
     invalid_link: 'Must start with http:// or https://',
     end_before_start: 'End must be after start',
     in_the_past: 'Must not be in the past',

@@ -19,6 +19,7 @@ import { webPush } from './017-web-push';
 import { calendarFeeds } from './017b-calendar-feeds';
 import { discovery } from './018-discovery';
 import { pictures } from './019-pictures';
+import { wayIn } from './020-way-in';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -43,4 +44,5 @@ export const migrations: Record<string, string> = {
   '017b-calendar-feeds': calendarFeeds,
   '018-discovery': discovery,
   '019-pictures': pictures,
+  '020-way-in': wayIn,
 };

@@ -2,6 +2,7 @@ import {
   ERRORS,
   FIELD_ERRORS,
   readFieldError,
+  type ApiError,
   type ErrorCode,
   type FieldError,
 } from '@debei/core/errors';
@@ -10,6 +11,7 @@ interface Details {
   message?: string;
   fields?: Record<string, FieldError>;
   retryAfterMs?: number;
+  endedBy?: ApiError['endedBy'];
 }
 
 /** A service's "no". Routes and sockets pass it on to the client as it is. */

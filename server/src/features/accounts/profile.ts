@@ -47,8 +47,8 @@ export async function updateProfile(ctx: Context, id: string, changes: UserChang
     const saved = requireActive(await users.update(id, { ...changes, ...home, notifications }));
     if (saved.displayName !== before.displayName || saved.username !== before.username)
       await tx.raise(profileChanged, { userId: id });
-    // The tab that asked for the sign-in mail is in Setup too.
-    if (saved.setupDone !== before.setupDone) markStale(tx, [id], { topic: 'me' });
+    // Their other tabs and devices follow.
+    markStale(tx, [id], { topic: 'me' });
     return presentUser(ctx, saved);
   });
 }

@@ -6,11 +6,10 @@ import type { Write } from '../../platform/write';
 export async function startSession(
   { stores, now }: Pick<Write, 'stores' | 'now'>,
   userId: string,
+  id: string = randomUUID(),
 ): Promise<string> {
   const token = newToken();
-  await stores.sessions.add([
-    { id: randomUUID(), tokenHash: hashToken(token), userId, createdAt: now },
-  ]);
+  await stores.sessions.add([{ id, tokenHash: hashToken(token), userId, createdAt: now }]);
   return token;
 }
 

@@ -1,19 +1,23 @@
 /** Share links: making, previewing, accepting and resetting them. */
 import { linkExpiry } from '@debei/core/links/expiry';
 import { defaultOccurrence, nextOccurrence } from '@debei/core/recurrence';
-import type { AcceptedInvite, InviteLink, InvitePreview } from '@debei/core/schemas/invite';
+import type {
+  AcceptedInvite,
+  InviteLink,
+  InvitePreview,
+  LinkAnswer,
+} from '@debei/core/schemas/invite';
 import { firstName } from '@debei/core/text';
 import { dayOf, type Instant } from '@debei/core/time';
-import { isShutOut } from '@debei/core/visibility';
+import { isForAll, isShutOut } from '@debei/core/visibility';
 import { customAlphabet } from 'nanoid';
 import type { Actor, Context, Stores } from '../../platform/context';
 import { onlyRow } from '../../platform/db/sql';
 import { Refusal } from '../../platform/refusal';
 import { write } from '../accounts/write';
 import { lockEditable, lockEvent, sees, stillOn } from '../events/access';
-import { recordAnswer } from '../events/answers/record';
-import { markAnswersStale } from '../events/live-updates';
 import type { EventRow } from '../events/tables';
+import { answerOnArrival } from './arrival';
 import type { LinkRow } from './tables';
 
 const newToken = customAlphabet(
@@ -89,6 +93,7 @@ export async function acceptLink(
   ctx: Context,
   userId: string,
   token: string,
+  wish: LinkAnswer = {},
 ): Promise<AcceptedInvite> {
   const { eventId, inviterId } = await findLink(ctx.stores, token);
   return write(ctx, { id: userId, with: [inviterId] }, async (tx) => {
@@ -96,17 +101,13 @@ export async function acceptLink(
     await stores.events.lock([eventId]);
     const event = await followLink(stores, token, now);
     const { ties } = onlyRow(await stores.ties.of([{ eventId, userId }]));
-    if (event.visibility !== 'public' && isShutOut(ties)) throw new Refusal('link_gone');
+    if (!isForAll(event) && isShutOut(ties)) throw new Refusal('link_gone');
 
     if (userId !== event.hostId && userId !== inviterId) {
       await stores.links.addUse(token, userId);
       const guest = { eventId, userId, inviterId, occurrenceDate: null, createdAt: now };
       if (!ties.guest) await stores.guests.put([{ ...guest, status: 'joined' }]);
     }
-    const earlier = await stores.answers.ofEvents([eventId], [userId]);
-    const previousAnswer = earlier.find(({ occurrenceDate }) => !occurrenceDate)?.answer ?? null;
-    await recordAnswer(tx, event, userId, { answer: 'going' });
-    markAnswersStale(tx, event, userId);
-    return { eventId, changed: previousAnswer !== 'going', previousAnswer };
+    return answerOnArrival(tx, event, userId, wish);
   });
 }

@@ -7,6 +7,7 @@ import {
   inviteLink,
   invitePreview,
   inviteToken,
+  linkAnswer,
 } from '@debei/core/schemas/invite';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
@@ -81,11 +82,12 @@ export function inviteRoutes(api: Api, ctx: Context): void {
     '/invites/:token/accept',
     {
       schema: {
-        summary: 'Join through a link, as going',
+        summary: 'Join through a link; without an answer as going, unless you have answered',
         params: tokenParams,
+        body: linkAnswer.nullish(),
         response: { 200: acceptedInvite },
       },
     },
-    ({ viewer, params: { token } }) => acceptLink(ctx, viewer.id, token),
+    ({ viewer, params: { token }, body }) => acceptLink(ctx, viewer.id, token, body ?? {}),
   );
 }

@@ -13,6 +13,6 @@ export const deleteAccount = (ctx: Context, id: string): Promise<void> =>
     // Every column goes back to that of a blank account. Nobody can choose a name with a hyphen.
     const blank = { ...newUser(email, locale, now), id, email: null, username: `deleted-${id}` };
     await stores.users.update(id, { ...blank, deletionRequestedAt: now });
-    // The sockets go last, or the app would take that for an expired session while it waits.
+    await stores.deletedSessions.addAllOf(id, now);
     await signOutEverywhere(tx, id);
   });

@@ -54,5 +54,5 @@ export function signInMail({ to, locale, purpose, url, code }: Details): Mail {
   const { subject, heading, intro, validity } = purpose === 'password' ? password : signIn;
   const link = purpose === 'password' ? [] : [{ button: signIn.button, url }, signIn.orCode];
   const blocks = [intro, ...link, { code: `${code.slice(0, 4)}-${code.slice(4)}` }, validity];
-  return composeMail({ to, locale, subject, heading, blocks, footnote });
+  return { ...composeMail({ to, locale, subject, heading, blocks, footnote }), urgent: true };
 }

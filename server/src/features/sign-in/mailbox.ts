@@ -1,4 +1,5 @@
 /** Proving a mailbox: mailing a link and a code, and taking one of them back. */
+import { signInPath } from '@debei/core/links/addresses';
 import type { MailRequest } from '@debei/core/schemas/auth';
 import { CODE_LENGTH, SIGN_IN_MINUTES } from '@debei/core/sign-in';
 import { MINUTE, plus } from '@debei/core/time';
@@ -7,13 +8,15 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { hashToken, newToken } from '../../platform/tokens';
+import { within } from '../../platform/within';
 import type { Write } from '../../platform/write';
 import { chore, write } from '../accounts/write';
-import type { SignInLimits } from './limits';
+import { keysOf, type Attempt } from './limits';
 import { signInMail } from './mail';
 import type { SignInRequestRow } from './tables';
 
-const CODE_TRIES = 5;
+/** Well before the app gives up on its request. */
+const MAIL_PATIENCE_MS = 8000;
 
 // Without the look-alikes 0, O, 1, I and L.
 const newCode = customAlphabet('23456789ABCDEFGHJKMNPQRSTUVWXYZ', CODE_LENGTH);
@@ -21,52 +24,85 @@ const hashCode = (requestId: string, code: string): string => hashToken(`${reque
 
 export type RequestKey = { id: string } | { tokenHash: string };
 
-/** Does the same whether or not the address has an account. */
+/** Does the same whether or not the address has an account. Earlier mails stay good. */
 export async function sendSignInMail(
   ctx: Context,
-  limits: SignInLimits,
-  { email, inviteToken = null, purpose, ...asked }: MailRequest,
+  { limits, caller }: Attempt,
+  { email, purpose, locale: asked, displayName, clientId: _, ...errand }: MailRequest,
 ): Promise<void> {
   const { stores, settings, clock, mailer, log } = ctx;
-  await limits.mails.spend(email);
+  await limits.mails.spend(email, caller);
   const [id, token, code] = [randomUUID(), newToken(), newCode()];
-  const locale = asked.locale ?? (await stores.users.byEmail(email))?.locale ?? 'de';
-  const expiresAt = plus(clock.now(), SIGN_IN_MINUTES * MINUTE);
-  const request = { id, tokenHash: hashToken(token), email, locale, inviteToken, expiresAt };
-  await write(ctx, null, (tx) => tx.stores.signInRequests.add(request));
+  const locale = asked ?? (await stores.users.byEmail(email))?.locale ?? 'de';
+  await write(ctx, null, (tx) =>
+    tx.stores.signInRequests.add({
+      id,
+      tokenHash: hashToken(token),
+      codeHash: hashCode(id, code),
+      email,
+      locale,
+      displayName: displayName ?? null,
+      errand,
+      askedBy: keysOf(email, caller).addressAndClient,
+      usedBy: null,
+      sessionId: null,
+      expiresAt: plus(clock.now(), SIGN_IN_MINUTES * MINUTE),
+    }),
+  );
 
-  try {
-    // The invitation is in the link too, for the new request of a guest who opens it too late.
-    const query = new URLSearchParams({ token, ...(inviteToken && { invite: inviteToken }) });
-    const url = `${settings.PUBLIC_URL}/verify?${query.toString()}`;
-    await mailer.send(signInMail({ to: email, locale, purpose, url, code }));
-  } catch (error) {
-    // A mail server's refusal tends to quote the recipient.
-    log.warn({ reason: String(error).replace(/\S+@\S+/g, '…') }, 'Could not send a sign-in mail');
-    await write(ctx, null, (tx) => tx.stores.signInRequests.take({ id }));
-    await limits.mails.refund(email);
-    throw new Refusal('mail_unavailable');
+  // The errand is in the link too, for the new request of a guest who opens it too late.
+  const link = new URL(signInPath(errand), settings.PUBLIC_URL);
+  link.pathname = '/verify';
+  link.searchParams.set('token', token);
+
+  async function send(): Promise<true> {
+    try {
+      await mailer.send(signInMail({ to: email, locale, purpose, url: link.href, code }));
+    } catch (error) {
+      // A mail server's refusal tends to quote the recipient.
+      log.warn({ reason: String(error).replace(/\S+@\S+/g, '…') }, 'Could not send a sign-in mail');
+      await write(ctx, null, (tx) => tx.stores.signInRequests.take({ id }));
+      await limits.mails.refund(email, caller);
+      throw new Refusal('mail_unavailable');
+    }
+    await limits.ownCodes.reset(email, caller);
+    return true;
   }
-  // Only now, so that a mail that never left does not put the previous code out of use.
-  const newest = { email, requestId: id, codeHash: hashCode(id, code), triesLeft: CODE_TRIES };
-  await write(ctx, null, (tx) => tx.stores.signInCodes.put(newest));
+  // A slow mail server may still deliver, so the request stays.
+  if (!(await within(MAIL_PATIENCE_MS, send()))) throw new Refusal('mail_delayed');
 }
 
-/** A write of its own, since the try must count even though it ends in a refusal. */
-export async function checkCode(ctx: Context, email: string, code: string): Promise<RequestKey> {
-  const newest = await write(ctx, null, ({ stores }) => stores.signInCodes.spendTry(email));
-  if (!newest || newest.codeHash !== hashCode(newest.requestId, code))
-    throw new Refusal('invalid_code');
-  return { id: newest.requestId };
+/** Whoever asked for a mail has tries that nobody else can use up. */
+export async function checkCode(
+  { stores }: Context,
+  { limits, caller }: Attempt,
+  email: string,
+  code: string,
+): Promise<RequestKey> {
+  const requests = await stores.signInRequests.of(email);
+  const client = keysOf(email, caller).addressAndClient;
+  const hasAsked = requests.some(({ askedBy }) => askedBy === client);
+  const tries = hasAsked ? limits.ownCodes : limits.othersCodes;
+  // Counted first, or many guesses at once would all slip under the limit.
+  await tries.spend(email, caller);
+  const proved = requests.find(({ id, codeHash }) => codeHash === hashCode(id, code));
+  if (!proved) throw new Refusal('invalid_code');
+  await tries.refund(email, caller);
+  return { id: proved.id };
 }
 
-/** In the write that acts on the proof, so that a fault there spends nothing. */
+/**
+ * In the write that acts on the proof, so that a fault there spends nothing. A spent request works
+ * again only for the client that spent it, whose reply may have been lost.
+ */
 export async function spendRequest(
   { stores, now }: Write,
   key: RequestKey,
+  client: string | null = null,
 ): Promise<SignInRequestRow> {
   const [request] = await stores.signInRequests.take(key);
-  if (!request || request.expiresAt <= now) throw new Refusal('invalid_code');
+  if (!request || request.expiresAt <= now || (request.usedBy && request.usedBy !== client))
+    throw new Refusal('invalid_code');
   return request;
 }
 

@@ -3,13 +3,13 @@ import type { User } from '@debei/core/schemas/user';
 import { hash, verify } from '@node-rs/argon2';
 import type { Context, Viewer } from '../../platform/context';
 import { invalidInput, Refusal } from '../../platform/refusal';
-import type { Write } from '../../platform/write';
+import { markStale, type Write } from '../../platform/write';
 import { presentUser, requireUser } from '../accounts/profile';
 import { signOutEverywhere } from '../accounts/sessions';
 import type { UserRow } from '../accounts/tables';
-import { write } from '../accounts/write';
-import type { SignInLimits } from './limits';
-import { checkCode, spendRequest } from './mailbox';
+import { write, type ActiveUser } from '../accounts/write';
+import type { Attempt } from './limits';
+import { checkCode, spendRequest, type RequestKey } from './mailbox';
 
 /** The library's defaults: argon2id with 19 MiB and two passes. */
 export const hashPassword = (password: string): Promise<string> => hash(password);
@@ -17,50 +17,72 @@ export const hashPassword = (password: string): Promise<string> => hash(password
 /** An address with no account or no password gets the same answer after the same work. */
 export async function checkPassword(
   { stores }: Context,
-  limits: SignInLimits,
+  { limits, caller }: Attempt,
   email: string,
   password: string,
 ): Promise<UserRow> {
+  const guesses = await limits.passwordsFor(email, caller);
   // Counted first, or many guesses at once would all slip under the limit.
-  await limits.passwords.spend(email);
+  await guesses.spend(email, caller);
   const user = await stores.users.byEmail(email);
   if (!user?.passwordHash) await hashPassword(password);
   if (!user?.passwordHash || !(await verify(user.passwordHash, password))) {
     throw new Refusal('wrong_credentials');
   }
-  await limits.passwords.refund(email);
+  await guesses.refund(email, caller);
   return user;
 }
 
-/** For a locked account. Its other sessions end with the old password. */
+/** For a locked account. Its other sessions and its unused links end with the old password. */
 export async function storePassword(
   tx: Write,
-  userId: string,
+  { id, email }: ActiveUser,
   passwordHash: string,
   keptSessionId?: string,
 ): Promise<void> {
-  await tx.stores.users.update(userId, { passwordHash });
-  await signOutEverywhere(tx, userId, keptSessionId);
+  await tx.stores.users.update(id, { passwordHash });
+  await tx.stores.signInRequests.take({ email });
+  await signOutEverywhere(tx, id, keptSessionId);
+  markStale(tx, [id], { topic: 'me' });
+}
+
+/** Gives the mail that served as proof, if one did. */
+async function proveOwner(
+  ctx: Context,
+  attempt: Attempt,
+  { email, passwordHash }: ActiveUser,
+  { currentPassword, code }: PasswordChange,
+): Promise<RequestKey | null> {
+  if (code) return checkCode(ctx, attempt, email, code);
+  if (!passwordHash) return null;
+  if (!currentPassword) throw invalidInput({ currentPassword: 'required' });
+  await checkPassword(ctx, attempt, email, currentPassword);
+  return null;
 }
 
 export async function changePassword(
   ctx: Context,
-  limits: SignInLimits,
+  attempt: Attempt,
   { id, sessionId }: Viewer,
-  { password, currentPassword, code }: PasswordChange,
+  change: PasswordChange,
 ): Promise<User> {
   const user = await requireUser(ctx.stores, id);
-  const mailed = code ? await checkCode(ctx, user.email, code) : null;
-  if (user.passwordHash && !mailed) {
-    if (!currentPassword) throw invalidInput({ currentPassword: 'required' });
-    await checkPassword(ctx, limits, user.email, currentPassword);
+  let mailed: RequestKey | null;
+  try {
+    mailed = await proveOwner(ctx, attempt, user, change);
+  } catch (refusal) {
+    // After a lost reply the proof is out of date, because the new password is in place already.
+    const unchanged = await checkPassword(ctx, attempt, user.email, change.password).catch(() => {
+      throw refusal;
+    });
+    return presentUser(ctx, unchanged);
   }
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(change.password);
   await write(ctx, { id }, async (tx, current) => {
     if (mailed) await spendRequest(tx, mailed);
     if (current.passwordHash !== user.passwordHash) throw new Refusal('conflict');
-    await storePassword(tx, id, passwordHash, sessionId);
+    await storePassword(tx, current, passwordHash, sessionId);
   });
-  await limits.passwords.reset(user.email);
+  await attempt.limits.trust(user.email, attempt.caller);
   return presentUser(ctx, { ...user, passwordHash });
 }

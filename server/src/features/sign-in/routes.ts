@@ -13,22 +13,24 @@ import type { Api } from '../../platform/http/api';
 import { networkOf } from '../../platform/http/network';
 import { endSessions } from '../accounts/sessions';
 import { write } from '../accounts/write';
-import { createSignInLimits } from './limits';
+import { createSignInLimits, type Attempt } from './limits';
 import { sendSignInMail } from './mailbox';
 import { changePassword } from './passwords';
 import { signInByMail, signInByPassword } from './service';
 
 export function signInRoutes(api: Api, ctx: Context): void {
   const limits = createSignInLimits(ctx);
-  const config = { access: 'anyone' } as const;
-  const onRequest = async ({ ip }: FastifyRequest): Promise<void> =>
-    limits.requests.spend(networkOf(ip));
+  const config = { access: 'anyone', metered: true } as const;
+  const attemptOf = ({ ip }: FastifyRequest, clientId?: string): Attempt => ({
+    limits,
+    caller: { network: networkOf(ip), clientId },
+  });
 
   api.post(
     '/auth/magic-link',
-    { config, onRequest, schema: { summary: 'Mail a sign-in link and code', body: mailRequest } },
-    async ({ body }, reply) => {
-      await sendSignInMail(ctx, limits, body);
+    { config, schema: { summary: 'Mail a sign-in link and code', body: mailRequest } },
+    async (request, reply) => {
+      await sendSignInMail(ctx, attemptOf(request, request.body.clientId), request.body);
       return reply.code(204).send();
     },
   );
@@ -37,7 +39,6 @@ export function signInRoutes(api: Api, ctx: Context): void {
     '/auth/verify',
     {
       config,
-      onRequest,
       schema: {
         summary:
           "Sign in or up with a link's token, or with e-mail, code and optionally a new password",
@@ -45,21 +46,20 @@ export function signInRoutes(api: Api, ctx: Context): void {
         response: { 200: newSession },
       },
     },
-    ({ body }) => signInByMail(ctx, limits, body),
+    (request) => signInByMail(ctx, attemptOf(request, request.body.clientId), request.body),
   );
 
   api.post(
     '/auth/password',
     {
       config,
-      onRequest,
       schema: {
         summary: 'Sign in with a password',
         body: credentials,
         response: { 200: newSession },
       },
     },
-    ({ body }) => signInByPassword(ctx, limits, body),
+    (request) => signInByPassword(ctx, attemptOf(request), request.body),
   );
 
   api.post(
@@ -81,7 +81,7 @@ export function signInRoutes(api: Api, ctx: Context): void {
         response: { 200: user },
       },
     },
-    ({ viewer, body }) => changePassword(ctx, limits, viewer, body),
+    (request) => changePassword(ctx, attemptOf(request), request.viewer, request.body),
   );
 
   const {

@@ -1,52 +1,44 @@
 import type { Credentials, MailboxProof, NewSession } from '@debei/core/schemas/auth';
-import type { Instant } from '@debei/core/time';
-import type { Context, Stores } from '../../platform/context';
-import { asRefusal } from '../../platform/http/errors';
+import { usernameFrom } from '@debei/core/username';
+import { randomInt, randomUUID } from 'node:crypto';
+import type { Context } from '../../platform/context';
 import { invalidInput, Refusal } from '../../platform/refusal';
 import { hashToken } from '../../platform/tokens';
+import type { Write } from '../../platform/write';
 import { newUser } from '../accounts/new-user';
-import { presentUser } from '../accounts/profile';
-import { startSession } from '../accounts/sessions';
+import { endSessions, startSession } from '../accounts/sessions';
 import type { UserRow } from '../accounts/tables';
 import { write } from '../accounts/write';
-import { acceptLink } from '../invitations/links';
-import type { SignInLimits } from './limits';
+import { welcome } from './errand';
+import type { Attempt } from './limits';
 import { checkCode, spendRequest, type RequestKey } from './mailbox';
 import { checkPassword, hashPassword, storePassword } from './passwords';
 import type { SignInRequestRow } from './tables';
 
-/** The session exists by now, so nothing about the invitation may fail the sign-in. */
-async function welcome(
-  ctx: Context,
-  token: string,
-  user: UserRow,
-  inviteToken?: string | null,
-): Promise<NewSession> {
-  const session = { token, user: presentUser(ctx, user), invite: null, inviteGone: false };
-  if (!inviteToken) return session;
-  try {
-    return { ...session, invite: await acceptLink(ctx, user.id, inviteToken) };
-  } catch (error) {
-    asRefusal(error, ctx.log, 'pending invitation');
-    return { ...session, inviteGone: true };
-  }
+async function lockAccount({ stores }: Write, email: string): Promise<UserRow | null> {
+  const found = await stores.users.byEmail(email);
+  const [locked] = found ? await stores.users.lock([found.id]) : [];
+  return locked?.email === email ? locked : null;
 }
 
-/** The address's account, locked. The unique keys decide between two first sign-ins at once. */
-async function accountFor(
-  stores: Stores,
-  request: SignInRequestRow,
-  now: Instant,
+/** The unique keys decide between two first sign-ins at once. A taken username gains digits. */
+async function openAccount(
+  tx: Write,
+  { email, locale }: SignInRequestRow,
+  name: string | null,
 ): Promise<UserRow> {
-  const found = await stores.users.byEmail(request.email);
-  const [locked] = found ? await stores.users.lock([found.id]) : [];
-  if (locked?.email === request.email) return locked;
-  await stores.users.addIfNew(newUser(request.email, request.locale, now));
-  return accountFor(stores, request, now);
+  for (let suffix = ''; ; suffix += randomInt(1, 10)) {
+    const blank = newUser(email, locale, tx.now);
+    const username = (name && usernameFrom(name, suffix)) ?? blank.username;
+    await tx.stores.users.addIfNew({ ...blank, displayName: name ?? blank.displayName, username });
+    const user = await lockAccount(tx, email);
+    if (user) return user;
+  }
 }
 
 async function requestProvedBy(
   ctx: Context,
+  attempt: Attempt,
   { token, email, code, password }: MailboxProof,
 ): Promise<RequestKey> {
   if (token !== undefined) {
@@ -54,35 +46,49 @@ async function requestProvedBy(
     return { tokenHash: hashToken(token) };
   }
   if (!email || !code) throw invalidInput({ [email ? 'code' : 'email']: 'required' });
-  return checkCode(ctx, email, code);
+  return checkCode(ctx, attempt, email, code);
 }
 
 /** Signs in, and on the first time up. With a password, it is also the way to reset that. */
 export async function signInByMail(
   ctx: Context,
-  limits: SignInLimits,
+  attempt: Attempt,
   proof: MailboxProof,
 ): Promise<NewSession> {
-  const key = await requestProvedBy(ctx, proof);
+  const key = await requestProvedBy(ctx, attempt, proof);
   const passwordHash = proof.password ? await hashPassword(proof.password) : null;
+  const usedBy = proof.clientId ? hashToken(proof.clientId) : null;
 
   const { request, user, token } = await write(ctx, null, async (tx) => {
-    const request = await spendRequest(tx, key);
-    const user = await accountFor(tx.stores, request, tx.now);
-    if (user.suspendedAt) throw new Refusal('account_suspended');
-    if (passwordHash) await storePassword(tx, user.id, passwordHash);
-    return { request, user, token: await startSession(tx, user.id) };
+    const request = await spendRequest(tx, key, usedBy);
+    const known = await lockAccount(tx, request.email);
+    if (known?.suspendedAt) throw new Refusal('account_suspended');
+    if (request.sessionId) await endSessions(tx, [request.sessionId]);
+    else if (proof.account === (known ? 'new' : 'existing'))
+      throw new Refusal(known ? 'account_exists' : 'no_account');
+
+    const user =
+      known ?? (await openAccount(tx, request, proof.displayName ?? request.displayName));
+    if (passwordHash) await storePassword(tx, { ...user, email: request.email }, passwordHash);
+    const sessionId = randomUUID();
+    const token = await startSession(tx, user.id, sessionId);
+    if (usedBy) await tx.stores.signInRequests.add({ ...request, usedBy, sessionId });
+    return { request, user: { ...user, passwordHash: passwordHash ?? user.passwordHash }, token };
   });
-  if (passwordHash) await limits.passwords.reset(request.email);
-  return welcome(ctx, token, passwordHash ? { ...user, passwordHash } : user, request.inviteToken);
+
+  const { limits, caller } = attempt;
+  await limits.trust(request.email, caller);
+  if (!request.usedBy) await limits.mails.refund(request.email, caller);
+  const hasOwnErrand = proof.inviteToken ?? proof.eventId ?? proof.next;
+  return welcome(ctx, token, user, hasOwnErrand ? proof : request.errand);
 }
 
 export async function signInByPassword(
   ctx: Context,
-  limits: SignInLimits,
-  { email, password, inviteToken }: Credentials,
+  attempt: Attempt,
+  { email, password, ...errand }: Credentials,
 ): Promise<NewSession> {
-  const user = await checkPassword(ctx, limits, email, password);
+  const user = await checkPassword(ctx, attempt, email, password);
   const token = await write(ctx, null, async (tx) => {
     // A reset, deletion or suspension while the password was checked must leave no session behind.
     const [current] = await tx.stores.users.lock([user.id]);
@@ -90,5 +96,6 @@ export async function signInByPassword(
     if (current.suspendedAt) throw new Refusal('account_suspended');
     return startSession(tx, user.id);
   });
-  return welcome(ctx, token, user, inviteToken);
+  await attempt.limits.trust(email, attempt.caller);
+  return welcome(ctx, token, user, errand);
 }

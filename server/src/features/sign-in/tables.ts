@@ -1,3 +1,4 @@
+import type { Errand } from '@debei/core/schemas/auth';
 import type { User } from '@debei/core/schemas/user';
 import type { Instant } from '@debei/core/time';
 
@@ -5,23 +6,21 @@ import type { Instant } from '@debei/core/time';
 export interface SignInRequestRow {
   id: string;
   tokenHash: string;
+  codeHash: string | null;
   email: string;
   locale: User['locale'];
-  inviteToken: string | null;
+  displayName: string | null;
+  errand: Errand;
+  /** The hash of the client that asked for it. */
+  askedBy: string | null;
+  /** Once spent: the hash of the one client that may repeat it, and the session that it gave. */
+  usedBy: string | null;
+  sessionId: string | null;
   expiresAt: Instant;
-}
-
-/** An address has one code: that of its newest mail. */
-export interface SignInCodeRow {
-  email: string;
-  requestId: string;
-  codeHash: string;
-  triesLeft: number;
 }
 
 declare module '../../platform/db/database' {
   interface Database {
     signInRequests: SignInRequestRow;
-    signInCodes: SignInCodeRow;
   }
 }

@@ -42,6 +42,6 @@ export function sendRefusal(
   { code, message, details }: Refusal,
 ): FastifyReply {
   if (details.retryAfterMs) reply.header('retry-after', Math.ceil(details.retryAfterMs / 1000));
-  const body: ApiError = { code, message, fields: details.fields };
+  const body: ApiError = { code, message, fields: details.fields, endedBy: details.endedBy };
   return reply.code(ERRORS[code][0]).type('application/json').send(body);
 }

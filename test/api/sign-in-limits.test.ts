@@ -1,0 +1,79 @@
+import { expect, test } from 'vitest';
+import { newestMail } from '../support/mailbox';
+import { useServer } from '../support/use-server';
+
+const server = useServer();
+const PASSWORD = 'lyoner im ring';
+
+/** Gives `ok` or the refusal's code. The address only stands in the proxy's header. */
+const from = (ip: string, clientId?: string) => async (route: string, body: object) => {
+  const headers = { 'x-forwarded-for': ip };
+  const reply = await server.anonymous.request(
+    'POST',
+    `/auth/${route}`,
+    { clientId, ...body },
+    headers,
+  );
+  return reply.status < 400 ? 'ok' : reply.body.code;
+};
+const times = (count: number, attempt: (index: number) => Promise<string>) =>
+  Promise.all(Array.from({ length: count }, (_, index) => attempt(index)));
+const countOf = (outcomes: string[], wanted: string) =>
+  outcomes.filter((code) => code === wanted).length;
+
+async function signUp(client: ReturnType<typeof from>, email: string, password?: string) {
+  await client('magic-link', { email });
+  return client('verify', { email, code: newestMail(server, email).code, password });
+}
+
+test("a stranger's mails and wrong codes cost the owner nothing, even on the same network", async () => {
+  const email = 'owner@example.org';
+  const [owner, stranger] = [from('192.0.2.1', 'phone'), from('192.0.2.1', 'laptop')];
+  await owner('magic-link', { email });
+  const { code } = newestMail(server, email);
+  expect(countOf(await times(8, () => stranger('magic-link', { email })), 'ok')).toBe(5);
+  await times(8, () => stranger('verify', { email, code: '0000-0000' }));
+  await times(8, (index) => from('192.0.2.1', `other ${index}`)('verify', { email, code: '0' }));
+
+  for (const guesser of [stranger, from('192.0.2.1', 'yet another')])
+    expect(await guesser('verify', { email, code })).toBe('invalid_code');
+  expect(await owner('verify', { email, code })).toBe('ok');
+  expect(await signUp(owner, email)).toBe('ok');
+});
+
+test('a mailbox gets at most 30 mails, and any of them lets its owner in', async () => {
+  const email = 'flooded@example.org';
+  await times(35, (index) => from(`198.51.100.${index}`)('magic-link', { email }));
+  const owner = from('192.0.2.2', 'phone');
+  expect(await owner('magic-link', { email })).toBe('too_many_mails');
+  expect(server.mailer.to(email)).toHaveLength(30);
+  expect(await owner('verify', { email, code: newestMail(server, email).code })).toBe('ok');
+});
+
+test('a password takes 10 guesses from a network and 30 from all, while its owner gets in', async () => {
+  const email = 'guessed@example.org';
+  const [right, wrong] = [
+    { email, password: PASSWORD },
+    { email, password: 'guess' },
+  ];
+  const home = from('192.0.2.3');
+  await signUp(home, email, PASSWORD);
+
+  const oneNetwork = await times(12, (index) => from(`2001:db8::${index + 1}`)('password', wrong));
+  expect(countOf(oneNetwork, 'wrong_credentials')).toBe(10);
+  expect(await from('2001:db8:0:1::1')('password', right)).toBe('ok');
+
+  const manyNetworks = await times(25, (index) => from(`203.0.113.${index}`)('password', wrong));
+  expect(countOf(manyNetworks, 'wrong_credentials')).toBe(20);
+  expect(await home('password', right)).toBe('ok');
+  expect(await signUp(from('192.0.2.4'), email)).toBe('ok');
+});
+
+test("170 people sign up on a venue's Wi-Fi", async () => {
+  for (let wave = 0; wave < 17; wave++) {
+    const outcomes = await times(10, (index) =>
+      signUp(from('192.0.2.5', `phone ${wave} ${index}`), `fan.${wave}.${index}@example.org`),
+    );
+    expect(countOf(outcomes, 'ok')).toBe(10);
+  }
+});
