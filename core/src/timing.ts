@@ -33,10 +33,11 @@ const NOON = '12:00';
 const DAWN = '06:00';
 const LEAST_NOTICE = 15 * MINUTE;
 
-/** The evening of `day`; once that is too close or past, the next full hour. */
+/** The evening of `day`; once that is too close or past, the next full hour, but never at night. */
 export function suggestedStart(now: Instant, day: Day = dayOf(now)): Instant {
   const nextHour = Math.ceil((msOf(now) + LEAST_NOTICE) / HOUR) * HOUR;
-  return toInstant(Math.max(nextHour, msOf(atLocal(day, EVENING))));
+  const start = toInstant(Math.max(nextHour, msOf(atLocal(day, EVENING))));
+  return timeOf(start) <= DAWN ? atLocal(dayOf(start), EVENING) : start;
 }
 
 export const comingDays = (today: Day): Day[] =>
@@ -90,10 +91,39 @@ export function withEndTime(timing: Timing, time: string, isDayPicked = false): 
   return { ...timing, endAt: hasOwnDay ? atLocal(dayOf(endAt), time) : nearest(time) };
 }
 
+/** A poll starts with its earliest option. */
+function withOptions(timing: Timing, starts: Instant[]): Timing {
+  const [first] = starts.sort();
+  return first ? { ...withStart(timing, first), dateOptions: starts } : timing;
+}
+
+const optionsBut = ({ dateOptions = [] }: Timing, day: Day): Instant[] =>
+  dateOptions.filter((start) => dayOf(start) !== day);
+
+/** Adds a day to a poll, or gives it another time. */
+export const withOption = (timing: Timing, day: Day, time = timeOf(timing.startAt)): Timing =>
+  withOptions(timing, [...optionsBut(timing, day), atLocal(day, time)]);
+
+/** The last one stays. */
+export const withoutOption = (timing: Timing, day: Day): Timing =>
+  withOptions(timing, optionsBut(timing, day));
+
+const withAllOptionsAtStart = (timing: Timing): Timing =>
+  withOptions(
+    timing,
+    (timing.dateOptions ?? []).map((start) => atLocal(dayOf(start), timeOf(timing.startAt))),
+  );
+
+/** The small hours belong to the evening before. */
 export function asAllDay(timing: Timing): Timing {
-  const first = dayOf(timing.startAt);
-  const last = lastDayOf(timing);
-  return { ...timing, ...wholeDays(first, last > first ? last : first), allDay: true };
+  const { startAt, endAt } = timing;
+  const first = dayOf(startAt);
+  const last = endAt && timeOf(endAt) <= DAWN ? addDays(dayOf(endAt), -1) : lastDayOf(timing);
+  return withAllOptionsAtStart({
+    ...timing,
+    ...wholeDays(first, last > first ? last : first),
+    allDay: true,
+  });
 }
 
 /** Back from all day: to the start time and length that it had `before`, else to the evening. */
@@ -103,7 +133,7 @@ export function asTimed(timing: Timing, before: Timed | null): Timing {
     startAt: atLocal(day, EVENING),
     endAt: lastDayOf(timing) > day ? atLocal(lastDayOf(timing), EVENING) : null,
   };
-  return withStartDay({ ...timing, startAt, endAt, allDay: false }, day);
+  return withAllOptionsAtStart(withStartDay({ ...timing, startAt, endAt, allDay: false }, day));
 }
 
 /** For a copy: what has begun moves on by whole weeks, to the next such weekday. */

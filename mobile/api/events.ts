@@ -44,7 +44,7 @@ const changeCached =
   };
 
 /** Shows a write's reply at once, a round trip before the refetch would. */
-async function showReply(
+export async function showReply(
   _input: unknown,
   request: {
     dispatch: (thunk: Thunk<unknown>) => unknown;

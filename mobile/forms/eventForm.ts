@@ -1,5 +1,5 @@
 import type { Schedule } from '@debei/core/recurrence';
-import { eventFields, scheduleErrors } from '@debei/core/schemas/event-input';
+import { eventFields, pollErrors, scheduleErrors } from '@debei/core/schemas/event-input';
 import { effectiveEnd, toInstant, type Timed } from '@debei/core/time';
 import { SERIES_WEEKS } from '@debei/core/timing';
 import * as z from 'zod';
@@ -26,7 +26,9 @@ export const eventForm = (stored?: Planned) =>
   draft
     .superRefine((event, context) => {
       const errors =
-        scheduleErrors(event) ?? (landsInPast(event, stored) ? { startAt: 'in_the_past' } : {});
+        scheduleErrors(event) ??
+        pollErrors(event) ??
+        (landsInPast(event, stored) ? { startAt: 'in_the_past' } : {});
       for (const [field, message] of Object.entries(errors)) {
         context.addIssue({ code: 'custom', path: [field], message });
       }

@@ -116,6 +116,8 @@ export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
       approximate: true,
     })
     .nullable(),
+  /** A series has dates before `startAt`, with an earlier time or place. */
+  hasEarlierDates: z.boolean(),
   cancelledAt: instant.nullable(),
   /** Empty unless guests are voting on the day. The options that are left are the `occurrences`. */
   dateOptions: z.array(instant),

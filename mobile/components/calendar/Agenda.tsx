@@ -1,16 +1,22 @@
 import type { CalendarItem } from '@debei/core/schemas/calendar';
-import type { Day } from '@debei/core/time';
+import { effectiveEnd, msOf, type Day } from '@debei/core/time';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenInvitationsQuery } from '@/api/calendar';
 import { dateKey } from '@/api/weather';
 import { FreeFriendsCard } from '@/components/availability/FreeFriendsCard';
 import { ListCell } from '@/components/cards/ListCell';
 import { QueryState } from '@/components/shell/QueryState';
+import { Banner } from '@/components/ui/Banner';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { WeatherChips } from '@/components/weather/WeatherChips';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { size, space } from '@/theme/tokens';
 import { AgendaRow } from './AgendaRow';
@@ -24,6 +30,9 @@ import { usePublicList } from './usePublicList';
 
 /** All that scrolls under the month: invitations, who is free, and the day's events. */
 export function Agenda({ day, query }: { day: Day; query: DayQuery }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
   const list = useRef<FlashListRef<CalendarItem>>(null);
   const invitations = useOpenInvitationsQuery();
   const content = query.data;
@@ -42,6 +51,10 @@ export function Agenda({ day, query }: { day: Day; query: DayQuery }) {
     ...(content?.items ?? []),
     ...publicList.items.filter((item) => !listed.has(dateKey(item))),
   ];
+  const isOver = (item: CalendarItem): boolean =>
+    day === format.today && msOf(effectiveEnd(item)) <= now;
+  const over = rows.filter(isOver);
+  const goingOn = content?.goingOn ?? [];
   const { isFetching, error } = publicList.query;
   const wantsMore = publicList.pages && publicList.isWaiting && !isFetching && !error;
 
@@ -49,11 +62,17 @@ export function Agenda({ day, query }: { day: Day; query: DayQuery }) {
     <WeatherChips pages={weatherPages}>
       <FlashList
         ref={list}
-        data={rows}
+        data={[...rows.filter((item) => !isOver(item)), ...over]}
         keyExtractor={dateKey}
         CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <View style={styles.row}>
+            {item === over[0] && (
+              <>
+                <PublicFooter list={publicList} />
+                <SectionHeading title={t('plans.calendar.earlier')} style={styles.earlier} />
+              </>
+            )}
             <AgendaRow item={item} day={day} />
           </View>
         )}
@@ -63,6 +82,16 @@ export function Agenda({ day, query }: { day: Day; query: DayQuery }) {
             <Invitations invitations={invitations.data?.items ?? []} />
             <DayHeading day={day} />
             <FreeFriendsCard day={day} />
+            {goingOn.length > 0 && (
+              <Banner
+                icon={Repeat}
+                title={t('plans.calendar.goesOn', {
+                  count: goingOn.length,
+                  titles: format.names(goingOn),
+                })}
+                message={t('plans.calendar.horizon')}
+              />
+            )}
           </View>
         }
         ListEmptyComponent={
@@ -77,7 +106,7 @@ export function Agenda({ day, query }: { day: Day; query: DayQuery }) {
         }
         ListFooterComponent={
           <View style={styles.footer}>
-            <PublicFooter list={publicList} />
+            {over.length === 0 && <PublicFooter list={publicList} />}
           </View>
         }
         onEndReached={wantsMore ? publicList.load : undefined}
@@ -94,5 +123,6 @@ export function Agenda({ day, query }: { day: Day; query: DayQuery }) {
 const styles = StyleSheet.create({
   header: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },
   row: { paddingHorizontal: space.gutter, paddingTop: 2, paddingBottom: 6 },
+  earlier: { paddingBottom: space.sm },
   footer: { paddingHorizontal: space.gutter, paddingBottom: size.fabClearance },
 });

@@ -20,12 +20,16 @@ const MARK_TONES = {
   no: 'neutral',
   maybe: 'accent',
   over: 'neutral',
+  tentative: 'accent',
+  waiting: 'accent',
 } as const;
 
 function markOf(item: CalendarItem, day: Day, now: Instant): keyof typeof MARK_TONES | null {
   if (item.status === 'cancelled') return 'cancelled';
   if (item.myAnswer === 'no') return 'no';
   if (day === dayOf(now) && effectiveEnd(item) <= now) return 'over';
+  if (item.tentative) return 'tentative';
+  if (item.myWaitingPlace) return 'waiting';
   return item.myAnswer === 'maybe' ? 'maybe' : null;
 }
 
@@ -61,7 +65,11 @@ export function AgendaRow({ item, day }: { item: CalendarItem; day: Day }) {
       </View>
       <View
         testID="source-bar"
-        style={[styles.bar, { backgroundColor: colorOf(item) }, isOff(item) && styles.faded]}
+        style={[
+          styles.bar,
+          { backgroundColor: colorOf(item) },
+          (isOff(item) || item.tentative) && styles.faded,
+        ]}
       />
       <View style={styles.fill}>
         <View style={styles.line}>
@@ -74,7 +82,7 @@ export function AgendaRow({ item, day }: { item: CalendarItem; day: Day }) {
             {item.title}
           </Text>
           {/* The forecast is for the start, and would mislead on a later day. */}
-          {day === item.occurrenceDate && <WeatherChip {...item} />}
+          {day === dayOf(item.startAt) && <WeatherChip {...item} />}
         </View>
         <View style={styles.line}>
           <View style={styles.fill}>{small(details)}</View>

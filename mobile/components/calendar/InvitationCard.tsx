@@ -1,4 +1,5 @@
 import type { OpenInvitation } from '@debei/core/schemas/calendar';
+import type { EventDetail } from '@debei/core/schemas/event';
 import { dotted } from '@debei/core/text';
 import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 import { useState } from 'react';
@@ -7,7 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAnswerEventMutation, useWithdrawAnswerMutation } from '@/api/events';
 import { openEvent } from '@/components/cards/openEvent';
 import { AnswerButton } from '@/components/event/AnswerButton';
+import { mustWait } from '@/components/plans/standing';
 import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toasts';
@@ -23,7 +26,7 @@ export function InvitationCard({ invitation }: { invitation: OpenInvitation }) {
   const [answerEvent] = useAnswerEventMutation();
   const [withdraw] = useWithdrawAnswerMutation();
   const [chosen, setChosen] = useState<Answer | null>(null);
-  const { id, title, invitedBy, invitedDate, recurrence } = invitation;
+  const { id, title, invitedBy, invitedDate, recurrence, optionCount } = invitation;
   const date = { id, occurrenceDate: invitedDate ?? undefined };
 
   function undo(): void {
@@ -33,9 +36,12 @@ export function InvitationCard({ invitation }: { invitation: OpenInvitation }) {
   async function choose(answer: Answer): Promise<void> {
     if (answer === chosen) return;
     setChosen(answer);
-    const onSuccess = (): void =>
+    const onSuccess = ({ myWaitingPlace }: EventDetail): void =>
       showToast({
-        message: t(`calendar.invitations.answered.${answer}`, { title }),
+        message: t(
+          myWaitingPlace ? 'plans.places.joined' : `calendar.invitations.answered.${answer}`,
+          { title },
+        ),
         action: { label: t('common.undo'), onPress: undo },
       });
     if (!(await write(() => answerEvent({ ...date, answer }), { onSuccess }))) setChosen(null);
@@ -56,27 +62,39 @@ export function InvitationCard({ invitation }: { invitation: OpenInvitation }) {
           </Text>
           <Text variant="small" color="softInk" numberOfLines={2}>
             {dotted(
-              format.when(invitation),
+              optionCount
+                ? t('plans.poll.options', { count: optionCount })
+                : format.when(invitation),
               recurrence === 'weekly' && !invitedDate && t('calendar.weekly'),
               invitation.placeName ?? invitation.freeAddress,
             )}
           </Text>
         </View>
       </Touchable>
-      <View
-        role="group"
-        aria-label={t('calendar.invitations.answer', { title })}
-        style={styles.answers}
-      >
-        {ANSWERS.map((answer) => (
-          <AnswerButton
-            key={answer}
-            answer={answer}
-            selected={answer === chosen}
-            onPress={() => void choose(answer)}
-          />
-        ))}
-      </View>
+      {optionCount ? (
+        <Button
+          variant="secondary"
+          label={t('plans.poll.vote')}
+          onPress={() => openEvent(invitation)}
+        />
+      ) : (
+        <View
+          role="group"
+          aria-label={t('calendar.invitations.answer', { title })}
+          style={styles.answers}
+        >
+          {ANSWERS.map((answer) => (
+            <AnswerButton
+              key={answer}
+              answer={answer}
+              selected={answer === chosen}
+              isFull={mustWait(invitation)}
+              vanishes
+              onPress={() => void choose(answer)}
+            />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

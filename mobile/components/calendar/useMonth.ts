@@ -1,6 +1,7 @@
 import { adjacentMonth, agendas, gridOf } from '@debei/core/calendar/days';
 import type { CalendarItem } from '@debei/core/schemas/calendar';
-import type { Day } from '@debei/core/time';
+import { distinct } from '@debei/core/collections';
+import { mondayOf, type Day } from '@debei/core/time';
 import { useEffect, useMemo } from 'react';
 import { useCalendarPrefetch, useCalendarQuery } from '@/api/calendar';
 import { selectSources } from '@/store/calendarSources';
@@ -12,6 +13,8 @@ export interface DayContent {
   /** The public events beyond `items`. */
   publicCount: number;
   hidesSome: boolean;
+  /** The titles of the series that will have a date in this week, once it is near enough. */
+  goingOn: string[];
 }
 
 /** The grid around a day. Its days are missing until it has loaded. */
@@ -36,7 +39,16 @@ export function useMonth(day: Day) {
       const allPublic = data?.publicCounts[each] ?? 0;
       const publicCount = sources.public ? allPublic : 0;
       const hidesSome = items.length + publicCount < all.length + allPublic;
-      contents.set(each, { items, publicCount, hidesSome });
+      const later = (data?.laterDates ?? []).filter(
+        ({ source, occurrenceDate }) =>
+          sources[source] && mondayOf(occurrenceDate) === mondayOf(each),
+      );
+      contents.set(each, {
+        items,
+        publicCount,
+        hidesSome,
+        goingOn: distinct(later.map(({ title }) => title)),
+      });
     }
     return contents;
   }, [data, sources]);

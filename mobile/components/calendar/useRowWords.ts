@@ -1,6 +1,6 @@
 import type { CalendarItem } from '@debei/core/schemas/calendar';
 import { dotted } from '@debei/core/text';
-import { atLocal, addDays, DAY, lastDayOf, plus, type Day } from '@debei/core/time';
+import { atLocal, addDays, DAY, dayOf, lastDayOf, plus, type Day } from '@debei/core/time';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -27,13 +27,20 @@ export function useRowWords(item: CalendarItem, day: Day): { times: Times; detai
     const allDay = { above: t('calendar.allDay') };
     if (item.allDay) return allDay;
     if (!endAt) return { main: format.time(startAt) };
-    if (day === item.occurrenceDate) {
+    if (day === dayOf(startAt)) {
       return lastsDays
         ? { above: t('calendar.from'), main: format.time(startAt) }
         : { main: format.time(startAt), below: format.time(endAt) };
     }
     const endsToday = endAt < atLocal(addDays(day, 1));
     return endsToday ? { above: t('calendar.until'), main: format.time(endAt) } : allDay;
+  }
+
+  function turnout(): string {
+    const { tentative, capacity } = item;
+    if (tentative) return t('plans.poll.can', { count: goingCount });
+    if (capacity) return t('plans.places.taken', { taken: goingCount, capacity });
+    return t('calendar.going', { number: format.number(goingCount) });
   }
 
   function about(): string {
@@ -46,7 +53,7 @@ export function useRowWords(item: CalendarItem, day: Day): { times: Times; detai
       });
     if (item.source !== 'own')
       return dotted(host ?? friends ?? t(`calendar.source.${item.source}`), venue);
-    const going = goingCount > 0 && t('calendar.going', { number: format.number(goingCount) });
+    const going = goingCount > 0 && turnout();
     return dotted(groupName ?? venue ?? host, item.status === 'active' && (friends ?? going));
   }
 

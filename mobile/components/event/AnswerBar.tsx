@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnswerEventMutation } from '@/api/events';
 import { EventChatButton } from '@/components/chat/EventChatButton';
+import { PollBar } from '@/components/plans/PollBar';
+import { isVoting, mustWait } from '@/components/plans/standing';
 import { Text } from '@/components/ui/Text';
 import { useWrite } from '@/hooks/useWrite';
 import { space } from '@/theme/tokens';
@@ -31,7 +33,9 @@ export function AnswerBar({ event, isOver }: Props) {
   }
 
   function choose(answer: Answer): void {
-    if (isSeries) setUndecided(answer);
+    const isConfirming = event.confirmEachDate && !event.canEdit && answer !== 'no';
+    if (isConfirming) send({ answer, occurrenceDate: event.occurrence.occurrenceDate });
+    else if (isSeries) setUndecided(answer);
     else if (answer !== event.myAnswer) send({ answer });
   }
 
@@ -42,6 +46,8 @@ export function AnswerBar({ event, isOver }: Props) {
         <Text variant="strong" color={isCancelled ? 'danger' : 'softInk'} style={styles.fill}>
           {isCancelled ? t('errors.codes.event_cancelled') : over}
         </Text>
+      ) : isVoting(event) ? (
+        <PollBar event={event} />
       ) : (
         <View
           role="group"
@@ -53,6 +59,7 @@ export function AnswerBar({ event, isOver }: Props) {
               key={answer}
               answer={answer}
               selected={answer === event.myAnswer}
+              isFull={mustWait(event)}
               onPress={() => choose(answer)}
             />
           ))}
@@ -62,7 +69,7 @@ export function AnswerBar({ event, isOver }: Props) {
       {undecided && (
         <AnswerScopeSheet
           answer={undecided}
-          day={event.occurrence.occurrenceDate}
+          date={event.occurrence}
           onChoose={send}
           onClose={() => setUndecided(null)}
         />

@@ -6,29 +6,33 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/theme/themedStyles';
 import { useTheme } from '@/theme/ThemeProvider';
-import { answerLooks } from './answerLooks';
+import { answerLooks, waitingLook } from './answerLooks';
 
 const LEAST_WIDTH_FOR_ICON = 360;
 
 interface Props {
   answer: Answer;
   selected: boolean;
+  /** All places are taken, so a yes waits for one. */
+  isFull?: boolean;
+  vanishes?: boolean;
   onPress: () => void;
 }
 
 /** Tighter than a plain button, so that three fit beside the chat on the narrowest phone. */
-export function AnswerButton({ answer, selected, onPress }: Props) {
+export function AnswerButton({ answer, selected, isFull, ...touch }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const hasRoom = useWindowDimensions().width >= LEAST_WIDTH_FOR_ICON;
-  const { icon, color } = answerLooks[answer];
+  const waits = isFull && answer === 'going';
+  const { icon, color } = waits ? waitingLook : answerLooks[answer];
   const fill = { backgroundColor: colors[color], borderColor: colors[color] };
   return (
-    <Touchable selected={selected} onPress={onPress} style={[styles.button, selected && fill]}>
+    <Touchable selected={selected} {...touch} style={[styles.button, selected && fill]}>
       {selected && hasRoom && <Icon icon={icon} size={18} color="onAccent" />}
       <Text variant="strong" color={selected ? 'onAccent' : 'ink'}>
-        {t(`vocabulary.answer.${answer}`)}
+        {t(waits ? 'plans.places.wait' : `vocabulary.answer.${answer}`)}
       </Text>
     </Touchable>
   );

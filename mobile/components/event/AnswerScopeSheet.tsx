@@ -1,5 +1,6 @@
 import type { AnswerInput } from '@debei/core/schemas/event-input';
-import type { Day } from '@debei/core/time';
+import type { Occurrence } from '@debei/core/recurrence';
+import { dayOf } from '@debei/core/time';
 import type { Answer } from '@debei/core/vocabulary';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -11,13 +12,13 @@ import { useFormat } from '@/hooks/useFormat';
 
 interface Props {
   answer: Answer;
-  day: Day;
+  date: Occurrence;
   onChoose: (input: AnswerInput) => void;
   onClose: () => void;
 }
 
 /** Asks whether an answer is for one date of a series or for all. */
-export function AnswerScopeSheet({ answer, day, onChoose, onClose }: Props) {
+export function AnswerScopeSheet({ answer, date, onChoose, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -29,9 +30,9 @@ export function AnswerScopeSheet({ answer, day, onChoose, onClose }: Props) {
         <ListRow
           icon={CalendarCheck}
           title={t('event.answer.thisDate')}
-          subtitle={format.longDate(day)}
+          subtitle={format.longDate(dayOf(date.startAt))}
           chevron={false}
-          onPress={() => onChoose({ answer, occurrenceDate: day })}
+          onPress={() => onChoose({ answer, occurrenceDate: date.occurrenceDate })}
         />
         <ListRow
           icon={Repeat}

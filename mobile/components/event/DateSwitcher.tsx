@@ -1,5 +1,6 @@
 import { fallsOn, lastDateOf } from '@debei/core/recurrence';
 import type { EventDetail } from '@debei/core/schemas/event';
+import { dayOf } from '@debei/core/time';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +41,7 @@ export function DateSwitcher({ event }: { event: EventDetail }) {
     <Card>
       <SectionHeading
         inCard
-        title={t('event.dates.every', { weekday: format.weekday(viewed) })}
+        title={t('event.dates.every', { weekday: format.weekday(dayOf(event.startAt)) })}
         detail={lastDate ? t('event.dates.until', { date: format.dayAndMonth(lastDate) }) : ''}
       />
       <ScrollView
@@ -58,6 +59,7 @@ export function DateSwitcher({ event }: { event: EventDetail }) {
             key={day}
             day={day}
             turnout={dates.get(day)}
+            capacity={event.capacity}
             selected={day === viewed}
             disabled={!dates.has(day) && !event.canEdit}
             onPress={() => (dates.has(day) ? router.setParams({ date: day }) : restoreDate(day))}

@@ -1,5 +1,5 @@
 import type { EventDetail } from '@debei/core/schemas/event';
-import type { Day } from '@debei/core/time';
+import { dayOf, type Day } from '@debei/core/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -8,28 +8,37 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/theme/themedStyles';
 import { TIGHT_FONT_SCALE } from '@/theme/tokens';
-import { answerLooks } from './answerLooks';
+import { answerLooks, waitingLook } from './answerLooks';
 
 export const TILE_WIDTH = 72;
 
 interface Props {
   day: Day;
   /** Missing for a date that is skipped. */
-  turnout?: Pick<EventDetail, 'counts' | 'myAnswer'>;
+  turnout?: EventDetail['occurrences'][number];
+  capacity: number | null;
   selected: boolean;
   disabled: boolean;
   onPress: () => void;
 }
 
-export function DateTile({ day, turnout, ...touch }: Props) {
+export function DateTile({ day: usualDay, turnout, capacity, ...touch }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const answer = turnout?.myAnswer;
-  const summary = turnout
-    ? t('event.turnout.going', { number: format.number(turnout.counts.going) })
-    : t('event.dates.skipped');
-  const mine = answer && t('event.answer.yours', { answer: t(`vocabulary.answer.${answer}`) });
+  const day = turnout ? dayOf(turnout.startAt) : usualDay;
+  const waits = Boolean(turnout?.myWaitingPlace);
+  const taken = format.number(turnout?.counts.going ?? 0);
+  const going = capacity
+    ? t('plans.places.taken', { taken, capacity })
+    : t('event.turnout.going', { number: taken });
+  const summary = turnout ? going : t('event.dates.skipped');
+  const mine =
+    answer &&
+    t('event.answer.yours', {
+      answer: t(waits ? 'plans.places.list' : `vocabulary.answer.${answer}`),
+    });
 
   return (
     <Touchable
@@ -43,6 +52,7 @@ export function DateTile({ day, turnout, ...touch }: Props) {
         color={turnout ? 'accent' : 'softInk'}
         maxFontSizeMultiplier={TIGHT_FONT_SCALE}
       >
+        {day !== usualDay && `${format.shortWeekday(day)} · `}
         {format.shortMonth(day).toUpperCase()}
       </Text>
       <View style={styles.day}>
@@ -53,7 +63,9 @@ export function DateTile({ day, turnout, ...touch }: Props) {
         >
           {Number(day.slice(8))}
         </Text>
-        {answer && <Icon {...answerLooks[answer]} size={16} strokeWidth={2.6} />}
+        {answer && (
+          <Icon {...(waits ? waitingLook : answerLooks[answer])} size={16} strokeWidth={2.6} />
+        )}
       </View>
       <Text
         variant="caption"

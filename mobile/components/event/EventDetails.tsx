@@ -7,6 +7,9 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
 import { useShareLink } from '@/components/invite/useShareLink';
+import { PlanNotices } from '@/components/plans/PlanNotices';
+import { PollCard } from '@/components/plans/PollCard';
+import { isVoting } from '@/components/plans/standing';
 import { ReportAction } from '@/components/safety/ReportAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { WeatherCard } from '@/components/weather/WeatherCard';
@@ -63,9 +66,10 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
     >
       <TitleCard event={event} />
       <EventNotices event={event} askedDate={askedDate} />
+      <PlanNotices event={event} />
       <SharePrompt event={event} onShare={share} />
       <DateSwitcher event={event} />
-      <WeatherCard event={event} />
+      {isVoting(event) ? <PollCard event={event} /> : <WeatherCard event={event} />}
       <TurnoutCard event={event} isOver={isOver} />
       <AboutCard event={event} />
       <PlaceCard event={event} />

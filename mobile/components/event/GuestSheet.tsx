@@ -4,10 +4,11 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { useRemoveGuestMutation } from '@/api/events';
 import { PersonSheet } from '@/components/people/PersonSheet';
+import { EnterAnswer } from '@/components/plans/EnterAnswer';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
-import { isHosting } from './standing';
+import { isDateOpen, isHosting } from './standing';
 
 interface Props {
   event: EventDetail;
@@ -20,6 +21,7 @@ export function GuestSheet({ event, person, onClose }: Props) {
   const ask = useConfirmedWrite();
   const [removeGuest] = useRemoveGuestMutation();
   const name = person.displayName;
+  const isOwnGuest = isHosting(event) && person.id !== event.hostId;
 
   const remove = (): Promise<void> =>
     ask({
@@ -34,7 +36,8 @@ export function GuestSheet({ event, person, onClose }: Props) {
 
   return (
     <PersonSheet person={person} onClose={onClose}>
-      {isHosting(event) && person.id !== event.hostId && (
+      {isOwnGuest && isDateOpen(event) && <EnterAnswer event={event} person={person} />}
+      {isOwnGuest && (
         <RowGroup>
           <ListRow
             danger

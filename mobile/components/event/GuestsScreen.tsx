@@ -8,6 +8,10 @@ import { StyleSheet } from 'react-native';
 import { ListCell } from '@/components/cards/ListCell';
 import { InviteButton } from '@/components/invite/InviteButton';
 import { PersonRow } from '@/components/people/PersonRow';
+import { GuestMarks } from '@/components/plans/GuestMarks';
+import { SilentGuests } from '@/components/plans/SilentGuests';
+import { isVoting } from '@/components/plans/standing';
+import { VoteGrid } from '@/components/plans/VoteGrid';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { Screen } from '@/components/ui/Screen';
@@ -52,7 +56,7 @@ function GuestList({ event }: { event: EventDetail }) {
     if (item.type === 'heading') {
       return (
         <SectionHeading
-          title={t(`event.guests.${item.name}`)}
+          title={t(item.name === 'waiting' ? 'plans.places.list' : `event.guests.${item.name}`)}
           detail={t('event.guests.people', {
             count: item.total,
             number: format.number(item.total),
@@ -68,7 +72,9 @@ function GuestList({ event }: { event: EventDetail }) {
           person={person}
           onPress={() => setChosen(person)}
           trailing={person.id === event.hostId && <Tag label={t('event.about.host')} />}
-        />
+        >
+          <GuestMarks {...person} />
+        </PersonRow>
       </GroupedRow>
     );
   }
@@ -84,12 +90,21 @@ function GuestList({ event }: { event: EventDetail }) {
         getItemType={(item) => item.type}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <>
+            {isVoting(event) && <VoteGrid event={event} onOpen={setChosen} />}
+            <SilentGuests event={withGuests} />
+          </>
+        }
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
-          <EmptyState
-            icon={Users}
-            title={t('event.guests.empty')}
-            text={t('event.guests.emptyText')}
-          />
+          isVoting(event) ? null : (
+            <EmptyState
+              icon={Users}
+              title={t('event.guests.empty')}
+              text={t('event.guests.emptyText')}
+            />
+          )
         }
         ListFooterComponent={
           hidesNames ? (
@@ -99,13 +114,14 @@ function GuestList({ event }: { event: EventDetail }) {
           ) : null
         }
       />
-      {chosen && <GuestSheet event={event} person={chosen} onClose={() => setChosen(null)} />}
+      {chosen && <GuestSheet event={withGuests} person={chosen} onClose={() => setChosen(null)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter, paddingBottom: space.xl },
+  header: { gap: space.sm, paddingTop: space.xs },
   heading: { paddingTop: space.lg, paddingBottom: space.sm },
   note: { paddingTop: space.md },
 });

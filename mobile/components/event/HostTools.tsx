@@ -1,6 +1,8 @@
 import type { EventDetail } from '@debei/core/schemas/event';
+import { dayOf } from '@debei/core/time';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -31,6 +33,8 @@ export function HostTools({ event, isOver }: Props) {
   const open = isOpen(event);
   const isCurating = !isHosting(event);
   const day = event.occurrence.occurrenceDate;
+  const date = format.longDate(dayOf(event.occurrence.startAt));
+  const isComingWeek = open && !isOver && event.recurrence === 'weekly';
   const cancelling = event.recurrence === 'weekly' ? 'cancelSeries' : 'cancel';
 
   return (
@@ -38,7 +42,7 @@ export function HostTools({ event, isOver }: Props) {
       <SectionHeading title={t(isCurating ? 'event.tools.curator' : 'event.tools.host')} />
       <RowGroup>
         {open && isCurating && <RecommendedSwitch event={event} />}
-        {event.status === 'active' && (
+        {event.status === 'active' && !event.cancelledAt && (
           <ListRow
             icon={Pencil}
             title={t('common.edit')}
@@ -50,11 +54,19 @@ export function HostTools({ event, isOver }: Props) {
           title={t(isCurating ? 'event.tools.duplicate' : 'event.tools.planAgain')}
           onPress={() => router.push(`/events/new?copyOf=${event.id}`)}
         />
-        {open && !isOver && event.occurrences.length > 1 && (
+        {isComingWeek && (
+          <ListRow
+            icon={CalendarCog}
+            title={t('plans.date.change')}
+            subtitle={date}
+            onPress={() => router.push(`/events/${event.id}/edit?date=${day}`)}
+          />
+        )}
+        {isComingWeek && event.occurrences.length > 1 && (
           <ListRow
             icon={CalendarOff}
             title={t('event.tools.skip.label')}
-            subtitle={format.longDate(day)}
+            subtitle={date}
             chevron={false}
             onPress={() => actions.skipDate(day)}
           />

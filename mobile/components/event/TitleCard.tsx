@@ -51,6 +51,7 @@ export function TitleCard({ event }: { event: EventDetail }) {
         {event.title}
       </Text>
       <WhenAndWhere
+        optionCount={event.dateOptions.length && event.occurrences.length}
         when={{ ...occurrence, allDay: event.allDay }}
         where={dotted(whereInWords(event), distance)}
       />

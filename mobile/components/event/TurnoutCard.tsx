@@ -7,6 +7,10 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { InviteButton } from '@/components/invite/InviteButton';
+import { MyCompanions } from '@/components/plans/MyCompanions';
+import { PlacesBar } from '@/components/plans/PlacesBar';
+import { SilentGuests } from '@/components/plans/SilentGuests';
+import { isVoting } from '@/components/plans/standing';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -29,14 +33,18 @@ export function TurnoutCard({ event, isOver }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
-  const { counts, friendsGoingCount } = event;
-  if (!event.canTakePart) return null;
+  const { counts, capacity, friendsGoingCount } = event;
+  if (isVoting(event) || !event.canTakePart) return null;
 
   const isAhead = event.status === 'active' && !isOver;
   const figures = ANSWERS.filter((answer) => counts[answer] > 0).map((answer) =>
-    t(`event.turnout.${answer}`, { number: format.number(counts[answer]) }),
+    answer === 'going' && capacity
+      ? t('plans.places.taken', { taken: counts.going, capacity })
+      : t(`event.turnout.${answer}`, { number: format.number(counts[answer]) }),
   );
-  const going = event.attendees.filter(({ answer }) => answer === 'going');
+  const going = event.attendees.filter(
+    ({ answer, waitingPlace }) => answer === 'going' && !waitingPlace,
+  );
   const names = going.map(({ id, displayName }) =>
     id === me.id ? t('common.you') : firstName(displayName),
   );
@@ -58,6 +66,9 @@ export function TurnoutCard({ event, isOver }: Props) {
         title={t(isAhead ? 'event.turnout.title' : 'event.turnout.answers')}
         detail={figures.join(' · ')}
       />
+      {isAhead && capacity ? (
+        <PlacesBar taken={counts.going} capacity={capacity} waiting={event.waitingCount} />
+      ) : null}
       <Touchable
         aria-label={`${t('event.guests.title')}: ${summary()}`}
         onPress={() => router.push(screenOf(event, 'guests'))}
@@ -76,6 +87,8 @@ export function TurnoutCard({ event, isOver }: Props) {
         </View>
         <Icon icon={ChevronRight} size={18} color="softInk" />
       </Touchable>
+      {isAhead && <MyCompanions event={event} />}
+      {capacity || event.confirmEachDate ? <SilentGuests event={event} /> : null}
       {isAhead && mayInvite(event) && !isHostAlone(event) && <InviteButton event={event} />}
     </Card>
   );

@@ -1,6 +1,9 @@
 import { dayOf, type Timed } from '@debei/core/time';
+import Vote from 'lucide-react-native/icons/vote';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateBadge } from '@/components/ui/DateBadge';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme/tokens';
@@ -8,15 +11,24 @@ import { space } from '@/theme/tokens';
 interface Props {
   when: Timed & { allDay: boolean };
   where: string | null;
+  /** The days that a poll offers, in place of `when`. */
+  optionCount?: number;
 }
 
-export function WhenAndWhere({ when, where }: Props) {
+export function WhenAndWhere({ when, where, optionCount }: Props) {
+  const { t } = useTranslation();
   const format = useFormat();
   return (
     <View style={styles.row}>
-      <DateBadge day={dayOf(when.startAt)} solid />
+      {optionCount ? (
+        <IconTile icon={Vote} size={52} />
+      ) : (
+        <DateBadge day={dayOf(when.startAt)} solid />
+      )}
       <View style={styles.words}>
-        <Text variant="strong">{format.timeRange(when)}</Text>
+        <Text variant="strong">
+          {optionCount ? t('plans.poll.options', { count: optionCount }) : format.timeRange(when)}
+        </Text>
         {where ? (
           <Text variant="small" color="softInk">
             {where}

@@ -1,9 +1,10 @@
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { Person } from '@debei/core/schemas/user';
-import { ANSWERS, type Answer } from '@debei/core/vocabulary';
+import type { Answer } from '@debei/core/vocabulary';
+import { isVoting, silentGuests } from '@/components/plans/standing';
 
 interface GuestSection {
-  name: Answer | 'unanswered';
+  name: Answer | 'waiting' | 'unanswered';
   /** Those whose names the viewer may see; `total` counts all. */
   people: Person[];
   total: number;
@@ -13,15 +14,22 @@ export type GuestItem =
   | ({ type: 'heading' } & GuestSection)
   | { type: 'person'; person: Person; isFirst: boolean; isLast: boolean };
 
-/** The guest list as one flat run of headings and people. */
-export function guestItems({ attendees, unanswered, counts }: EventDetail): GuestItem[] {
+/** The guest list as one flat run of headings and people. Those who voted in a poll are in its grid. */
+export function guestItems(event: EventDetail): GuestItem[] {
+  const { attendees, counts } = event;
+  const whoSaid = (name: Answer): GuestSection => ({
+    name,
+    people: attendees.filter(({ answer, waitingPlace }) => answer === name && !waitingPlace),
+    total: counts[name],
+  });
+  const line = attendees
+    .filter(({ waitingPlace }) => waitingPlace)
+    .sort((a, b) => Number(a.waitingPlace) - Number(b.waitingPlace));
+  const waiting: GuestSection = { name: 'waiting', people: line, total: event.waitingCount };
+  const silent = silentGuests(event);
   const sections: GuestSection[] = [
-    ...ANSWERS.map((name) => ({
-      name,
-      people: attendees.filter(({ answer }) => answer === name),
-      total: counts[name],
-    })),
-    { name: 'unanswered', people: unanswered, total: unanswered.length },
+    ...(isVoting(event) ? [] : [whoSaid('going'), waiting, whoSaid('maybe'), whoSaid('no')]),
+    { name: 'unanswered', people: silent, total: silent.length },
   ];
   return sections
     .filter(({ total }) => total > 0)

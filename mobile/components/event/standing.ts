@@ -24,3 +24,10 @@ export const isHostAlone = (event: EventDetail): boolean =>
   event.occurrences.every(
     ({ counts, myAnswer }) => counts.going + counts.maybe + counts.no === (myAnswer ? 1 : 0),
   );
+
+/** Whether the date being viewed still takes answers. */
+export const isDateOpen = (event: EventDetail): boolean =>
+  isOpen(event) &&
+  event.occurrences.some(
+    ({ occurrenceDate }) => occurrenceDate === event.occurrence.occurrenceDate,
+  );

@@ -13,13 +13,33 @@ const asDay = (text?: string): Day | undefined =>
     ? text
     : undefined;
 
+const UNKNOWN_PLACE = {
+  usual: null,
+  place: null,
+  placeId: null,
+  placeName: null,
+  freeAddress: null,
+  town: null,
+  lat: null,
+  lng: null,
+  distanceKm: null,
+};
+
 /** Another date of a series, from what is known of it already: all but the names. */
 function atDate(event: EventDetail, day?: Day): EventDetail {
   const date = event.occurrences.find(({ occurrenceDate }) => occurrenceDate === day);
   if (!date || event.occurrence.occurrenceDate === day) return event;
-  const { counts, myAnswer, ...occurrence } = date;
-  const names = { attendees: [], friendsGoing: [], friendsGoingCount: 0 };
-  return { ...event, ...names, occurrence, counts, myAnswer };
+  const { occurrenceDate, startAt, endAt, isApart, ...turnout } = date;
+  const names = { attendees: [], unanswered: [], friendsGoing: [], friendsGoingCount: 0 };
+  // Better no place than that of another date.
+  const place = (isApart || event.usual) && UNKNOWN_PLACE;
+  return {
+    ...event,
+    ...names,
+    ...place,
+    ...turnout,
+    occurrence: { occurrenceDate, startAt, endAt },
+  };
 }
 
 /** The event at one date, kept current. Switching dates shows at once, offline too. */

@@ -4,7 +4,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useLaterGuestsInfiniteQuery } from '@/api/events';
 
 /** The event with as many of its guests as are loaded, and the way to load more. */
-export function useGuests(event: EventDetail): [EventDetail, loadMore: () => void] {
+export function useGuests(
+  event: EventDetail,
+): [EventDetail, loadMore: () => void, hasMore: boolean] {
   const { id, occurrence, guestsCursor: after } = event;
   const later = useLaterGuestsInfiniteQuery(
     after ? { id, occurrenceDate: occurrence.occurrenceDate, after } : skipToken,
@@ -15,6 +17,7 @@ export function useGuests(event: EventDetail): [EventDetail, loadMore: () => voi
   const unanswered = [...byId(pages.flatMap((page) => page.unanswered)).values()];
   return [
     { ...event, attendees, unanswered },
-    () => void (later.hasNextPage && later.fetchNextPage()),
+    () => void (later.hasNextPage && !later.isFetching && later.fetchNextPage()),
+    Boolean(pages.at(-1)?.guestsCursor) && !later.isError,
   ];
 }

@@ -11,12 +11,14 @@ import { useFormat } from '@/hooks/useFormat';
 
 interface Props {
   start: Start;
+  /** The start's day, unless there are several. */
+  chosen?: readonly Day[];
   position: Position | null;
   onChange: (day: Day) => void;
 }
 
 /** The coming week, a tap a day. Once there is a place, each day shows its weather. */
-export function DayChips({ start, position, onChange }: Props) {
+export function DayChips({ start, chosen = [dayOf(start.startAt)], position, onChange }: Props) {
   const { t } = useTranslation();
   const { today, weekday, shortWeekday } = useFormat();
   const { forecastOn } = useWeekForecast(position, start);
@@ -33,7 +35,7 @@ export function DayChips({ start, position, onChange }: Props) {
             icon={forecast && skyIcon(forecast)}
             label={forecast ? `${shortName} ${degreesText(forecast)}` : name}
             aria-label={forecast && `${name}, ${spokenText(t, forecast)}`}
-            selected={day === dayOf(start.startAt)}
+            selected={chosen.includes(day)}
             onPress={() => onChange(day)}
           />
         );

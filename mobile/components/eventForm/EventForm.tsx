@@ -32,10 +32,16 @@ const UPPER_FIELDS = [
   'startAt',
   'endAt',
   'recurrenceUntil',
+  'dateOptions',
   'placeId',
   'freeAddress',
 ];
 const ANNOUNCED_FIELDS = ['startAt', 'endAt', 'placeId', 'freeAddress'] as const;
+
+function subjectOf({ startAt }: Draft, event?: EventDetail): 'new' | 'saved' | 'begunSeries' {
+  if (!event) return 'new';
+  return event.hasEarlierDates || startAt !== event.startAt ? 'begunSeries' : 'saved';
+}
 
 interface Props {
   initial: Draft;
@@ -110,7 +116,7 @@ export function EventForm({ initial, event }: Props) {
       {event?.recurrence === 'weekly' && <Banner message={t('eventForm.wholeSeries')} />}
       <TitleField {...parts} control={control} picture={picture} autoFocus={!initial.title} />
       <CategoryChips {...parts} />
-      <WhenFields {...parts} isNew={isNew} position={where.position} />
+      <WhenFields {...parts} subject={subjectOf(initial, event)} position={where.position} />
       <WhereField {...parts} where={where} />
       {!isPublic && <WhoFields {...parts} event={event} />}
       <FormTextField

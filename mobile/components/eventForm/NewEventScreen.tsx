@@ -1,5 +1,7 @@
+import type { EventDetail } from '@debei/core/schemas/event';
 import { toInstant } from '@debei/core/time';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useGuests } from '@/components/event/useGuests';
 import { useMe } from '@/hooks/useMe';
 import { copyOf, idsIn, newDraft, type Draft, type Params } from './draft';
 import { EventForm } from './EventForm';
@@ -18,9 +20,26 @@ export function NewEventScreen({ params }: { params: Params }) {
   if (!originalId) return <Prefilled draft={newDraft(params, isCurator, now)} />;
   return (
     <WithEvent id={originalId}>
-      {(event) => <Prefilled draft={copyOf(event, isCurator, now)} />}
+      {(event) => (
+        <Copied event={event} draftFrom={(withGuests) => copyOf(withGuests, isCurator, now)} />
+      )}
     </WithEvent>
   );
+}
+
+/** Waits for the whole guest list, which may have several pages. */
+function Copied({
+  event,
+  draftFrom,
+}: {
+  event: EventDetail;
+  draftFrom: (event: EventDetail) => Draft;
+}) {
+  const [withGuests, loadMore, hasMore] = useGuests(
+    event.canEdit ? event : { ...event, guestsCursor: null },
+  );
+  useEffect(() => void (hasMore && loadMore()));
+  return hasMore ? <FormFrame /> : <Prefilled draft={draftFrom(withGuests)} />;
 }
 
 /** A draft that names a group starts with that group's members invited. */

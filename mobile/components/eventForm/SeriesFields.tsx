@@ -10,6 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { DateField } from '@/components/ui/DateField';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { DraftProps } from './useDraft';
@@ -67,6 +69,16 @@ export function SeriesFields({ draft, change, errorOf }: DraftProps) {
               })
             : t('eventForm.series.forever', { weekday })}
         </Text>
+      )}
+      {draft.visibility !== 'public' && (
+        <RowGroup>
+          <SwitchRow
+            title={t('plans.confirm.label')}
+            subtitle={t('plans.confirm.hint')}
+            value={draft.confirmEachDate}
+            onChange={(confirmEachDate) => change({ confirmEachDate })}
+          />
+        </RowGroup>
       )}
     </Card>
   );

@@ -1,15 +1,18 @@
 import type { Position } from '@debei/core/distance';
-import { dayOf, lastDayOf, timeOf, type Day, type Timed } from '@debei/core/time';
+import { weekdayShift } from '@debei/core/series';
+import { addDays, atLocal, dayOf, lastDayOf, timeOf, type Day, type Timed } from '@debei/core/time';
 import {
   asAllDay,
   asTimed,
   withEndDay,
   withEndTime,
+  withOption,
   withStartDay,
   withStartTime,
 } from '@debei/core/timing';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Vote from 'lucide-react-native/icons/vote';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,23 +24,45 @@ import { TimeField } from '@/components/ui/TimeField';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme/tokens';
 import { DayChips } from './DayChips';
+import { PollFields } from './PollFields';
 import { SeriesFields } from './SeriesFields';
 import type { DraftProps } from './useDraft';
 
+const ONCE = { recurrence: 'none' as const, recurrenceUntil: null, weeks: null, dateOptions: [] };
+
 interface Props extends DraftProps {
-  isNew: boolean;
+  /** What gets its times here. A series that has begun stays one, and one of its dates is just that. */
+  subject: 'new' | 'saved' | 'begunSeries' | 'date';
   position: Position | null;
 }
 
-export function WhenFields({ isNew, position, ...parts }: Props) {
+export function WhenFields({ subject, position, ...parts }: Props) {
   const { t } = useTranslation();
   const { today } = useFormat();
   const [timed, setTimed] = useState<Timed | null>(null);
   const [isEndDayPicked, setEndDayPicked] = useState(false);
   const { draft, change, errorOf } = parts;
   const { startAt, endAt, allDay } = draft;
-  const isWeekly = draft.recurrence === 'weekly';
-  const moveTo = (day: Day): void => change(withStartDay(draft, day));
+  const isNew = subject === 'new';
+  const isWeekly = draft.recurrence === 'weekly' && subject !== 'date';
+  const isPoll = draft.dateOptions.length > 0;
+  const hasChoice = isNew || subject === 'saved';
+  const seriesStart = hasChoice ? 'eventForm.firstStart' : 'plans.date.nextStart';
+
+  function moveTo(day: Day): void {
+    const moved = withStartDay(draft, day);
+    if (!isNew && !draft.weeks && draft.recurrenceUntil) {
+      // A saved series keeps its last week.
+      const shift = weekdayShift({ ...draft, skippedDates: [] }, moved.startAt, atLocal(today));
+      moved.recurrenceUntil = addDays(draft.recurrenceUntil, shift);
+    }
+    change(moved);
+  }
+
+  function togglePoll(): void {
+    const day = dayOf(startAt);
+    change(isPoll ? ONCE : withOption(withOption({ ...draft, ...ONCE }, day), addDays(day, 1)));
+  }
 
   function toggleAllDay(): void {
     setTimed({ startAt, endAt });
@@ -46,34 +71,41 @@ export function WhenFields({ isNew, position, ...parts }: Props) {
 
   return (
     <>
-      <Field
-        label={t(isWeekly ? 'eventForm.firstStart' : 'eventForm.start')}
-        error={errorOf('startAt')}
-      >
-        {(isNew || !isWeekly) && <DayChips start={draft} position={position} onChange={moveTo} />}
-        <View style={styles.pair}>
-          <DateField
-            label={t('eventForm.startDate')}
-            invalid={Boolean(errorOf('startAt'))}
-            hideLabel
-            value={dayOf(startAt)}
-            min={isNew ? today : undefined}
-            onChange={moveTo}
-            style={styles.date}
-          />
-          {!allDay && (
-            <TimeField
-              label={t('eventForm.startTime')}
+      {isPoll ? (
+        <PollFields {...parts} position={position} />
+      ) : (
+        <Field label={t(isWeekly ? seriesStart : 'eventForm.start')} error={errorOf('startAt')}>
+          {(isNew || draft.recurrence === 'none') && (
+            <DayChips start={draft} position={position} onChange={moveTo} />
+          )}
+          <View style={styles.pair}>
+            <DateField
+              label={t('eventForm.startDate')}
               invalid={Boolean(errorOf('startAt'))}
               hideLabel
-              value={timeOf(startAt)}
-              onChange={(time) => change(withStartTime(draft, time))}
-              style={styles.time}
+              value={dayOf(startAt)}
+              min={isNew ? today : undefined}
+              onChange={moveTo}
+              style={styles.date}
             />
-          )}
-        </View>
-      </Field>
-      <Field label={t('eventForm.end')} optional={!allDay} error={errorOf('endAt')}>
+            {!allDay && (
+              <TimeField
+                label={t('eventForm.startTime')}
+                invalid={Boolean(errorOf('startAt'))}
+                hideLabel
+                value={timeOf(startAt)}
+                onChange={(time) => change(withStartTime(draft, time))}
+                style={styles.time}
+              />
+            )}
+          </View>
+        </Field>
+      )}
+      <Field
+        label={t(isPoll ? 'plans.poll.firstEnd' : 'eventForm.end')}
+        optional={!allDay}
+        error={errorOf('endAt')}
+      >
         <View style={styles.pair}>
           <DateField
             label={t('eventForm.endDate')}
@@ -108,15 +140,24 @@ export function WhenFields({ isNew, position, ...parts }: Props) {
           selected={allDay}
           onPress={toggleAllDay}
         />
-        <Chip
-          role="checkbox"
-          icon={Repeat}
-          label={t('eventForm.series.weekly')}
-          selected={isWeekly}
-          onPress={() =>
-            change({ recurrence: isWeekly ? 'none' : 'weekly', recurrenceUntil: null, weeks: null })
-          }
-        />
+        {hasChoice && (
+          <Chip
+            role="checkbox"
+            icon={Repeat}
+            label={t('eventForm.series.weekly')}
+            selected={isWeekly}
+            onPress={() => change({ ...ONCE, recurrence: isWeekly ? 'none' : 'weekly' })}
+          />
+        )}
+        {isNew && draft.visibility !== 'public' && (
+          <Chip
+            role="checkbox"
+            icon={Vote}
+            label={t('plans.poll.offer')}
+            selected={isPoll}
+            onPress={togglePoll}
+          />
+        )}
       </ChipRow>
       {isWeekly && <SeriesFields {...parts} />}
     </>

@@ -34,6 +34,8 @@ export function WhereSheet({ search, onSearch, onVenue, onAddress, onClose }: Pr
           label={t('eventForm.place.search')}
           value={search}
           onChangeText={onSearch}
+          enterKeyHint="done"
+          onSubmitEditing={() => address && onAddress(address)}
         />
       }
     >

@@ -14,6 +14,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/hooks/useFormat';
 import type { Draft } from './draft';
 import { GroupChoiceSheet } from './GroupChoiceSheet';
+import { PlacesRow } from './PlacesRow';
 import type { DraftProps } from './useDraft';
 import { useGroupChoice } from './useGroupChoice';
 import { useInvitees } from './useInvitees';
@@ -44,7 +45,9 @@ export function WhoFields({ event, ...parts }: DraftProps & { event?: EventDetai
   return (
     <Field
       label={t('eventForm.who')}
-      error={errorOf('inviteeIds') ?? errorOf('groupId') ?? errorOf('visibility')}
+      error={
+        errorOf('inviteeIds') ?? errorOf('groupId') ?? errorOf('visibility') ?? errorOf('capacity')
+      }
     >
       <RowGroup>
         <ListRow
@@ -68,6 +71,7 @@ export function WhoFields({ event, ...parts }: DraftProps & { event?: EventDetai
           subtitle={t(`eventForm.visibility.${audience}.short`)}
           onPress={() => setSheet('visibility')}
         />
+        <PlacesRow {...parts} />
       </RowGroup>
       {sheet === 'invitees' && (
         <Sheet
@@ -79,7 +83,13 @@ export function WhoFields({ event, ...parts }: DraftProps & { event?: EventDetai
           <PeoplePicker
             selectedIds={draft.inviteeIds}
             lockedIds={guestIds}
-            onChange={(inviteeIds) => change({ inviteeIds })}
+            others={draft.original?.guests}
+            onChange={(inviteeIds) =>
+              change({
+                inviteeIds,
+                addedByGroup: inviteeIds.filter((id) => draft.addedByGroup?.includes(id)),
+              })
+            }
           />
         </Sheet>
       )}

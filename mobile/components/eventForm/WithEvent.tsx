@@ -7,12 +7,13 @@ import { FormFrame, FormSkeleton } from './FormFrame';
 
 interface Props {
   id: string;
+  date?: string;
   children: (event: EventDetail) => ReactNode;
 }
 
 /** Hands on the event as it stood when the form opened, so that no refetch disturbs the typing. */
-export function WithEvent({ id, children }: Props) {
-  const query = useEvent(id);
+export function WithEvent({ id, date, children }: Props) {
+  const query = useEvent(id, date);
   const [event, setEvent] = useState<EventDetail>();
   if (event) return children(event);
   if (query.data && !query.isFetching) setEvent(query.data);

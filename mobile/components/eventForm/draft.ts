@@ -3,13 +3,23 @@ import { UNKNOWN_ADMISSION } from '@debei/core/admission';
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { EventChanges } from '@debei/core/schemas/event-input';
 import type { Picture } from '@debei/core/schemas/picture';
-import { dayOf, type Instant } from '@debei/core/time';
+import type { Person } from '@debei/core/schemas/user';
+import { daysLater, isWeeklyDay } from '@debei/core/recurrence';
+import { firstDayToCome } from '@debei/core/series';
+import { dayOf, daysBetween, type Instant } from '@debei/core/time';
 import { movedAhead, suggestedStart, weeksOf, type Timing } from '@debei/core/timing';
 import { CATEGORIES } from '@debei/core/vocabulary';
 import type { UseFormReturn } from 'react-hook-form';
 
 export type EventInput = Required<EventChanges>;
-export type Draft = EventInput & Timing & { picture: Picture | null };
+/** Where the invitees came from, if not by hand. */
+interface Origins {
+  /** Those whom choosing the group added. */
+  addedByGroup?: string[];
+  /** The event that is planned again, and its guests, who need not be friends. */
+  original?: { id: string; guests: Person[] };
+}
+export type Draft = EventInput & Timing & Origins & { picture: Picture | null };
 export type DraftForm = UseFormReturn<Draft, unknown, EventInput>;
 export type Params = Partial<Record<string, string | string[]>>;
 
@@ -88,9 +98,28 @@ export function draftOf(event: EventDetail): Draft {
   };
 }
 
+/** A series is edited at its next date, and with its usual place. */
+export function draftToEdit(event: EventDetail, now: Instant): Draft {
+  const series = { ...event, ...event.usual };
+  const next = firstDayToCome(series, now);
+  if (event.recurrence === 'none' || !isWeeklyDay(series, next)) return draftOf(series);
+  return draftOf({ ...series, ...daysLater(series, daysBetween(dayOf(series.startAt), next)) });
+}
+
+export const draftOfDate = (event: EventDetail): Draft =>
+  draftOf({ ...event, ...event.occurrence, recurrenceUntil: null });
+
+/** For its host, an event's guests are invited again, unless it was open to everyone. */
+function guestsAgain(event: EventDetail): Partial<Draft> {
+  if (!event.canEdit || event.visibility === 'public') return {};
+  const guests = [...event.attendees, ...event.unanswered].filter(({ id }) => id !== event.hostId);
+  return { original: { id: event.id, guests }, inviteeIds: guests.map(({ id }) => id) };
+}
+
 /** A copy is private like any new event, unless a curator duplicates a public one. */
 export function copyOf(event: EventDetail, isCurator: boolean, now: Instant): Draft {
-  const original = draftOf(event);
+  const dateOptions = event.startAt > now ? event.dateOptions : [];
+  const original = { ...draftOf({ ...event, ...event.usual, dateOptions }), ...guestsAgain(event) };
   const copy = {
     ...original,
     ...movedAhead(original, now),
@@ -106,7 +135,10 @@ export function copyOf(event: EventDetail, isCurator: boolean, now: Instant): Dr
 export function changesSince(earlier: Draft[], draft: Draft, input: EventInput): EventChanges {
   const differs = (field: keyof Draft): boolean =>
     earlier.some((other) => JSON.stringify(other[field]) !== JSON.stringify(draft[field]));
-  return Object.fromEntries(
+  const changes: EventChanges = Object.fromEntries(
     Object.entries(input).filter(([field]) => differs(field as keyof Draft)),
   );
+  // A series' form shows its next date, whose start and end make sense only together.
+  const isMoved = input.recurrence === 'weekly' && (differs('startAt') || differs('endAt'));
+  return isMoved ? { ...changes, startAt: input.startAt, endAt: input.endAt } : changes;
 }

@@ -5,12 +5,12 @@ import { useGetGroupsQuery } from '@/api/groups';
 import { useMe } from '@/hooks/useMe';
 import type { Draft } from './draft';
 
-type Circle = Pick<Draft, 'groupId' | 'inviteeIds'>;
+type Circle = Pick<Draft, 'groupId' | 'inviteeIds' | 'addedByGroup'>;
 
 interface GroupChoice {
   groups: Group[];
   isLoading: boolean;
-  /** The new group's members take the place of the old one's among the invitees. */
+  /** The new group's members take the place of the old one's among the invitees. Those picked by hand stay. */
   choose: (current: Circle, groupId: string | null) => Circle;
 }
 
@@ -23,12 +23,12 @@ export function useGroupChoice(): GroupChoice {
     groups.find(({ id }) => id === groupId);
 
   function choose(current: Circle, groupId: string | null): Circle {
-    const before = find(current.groupId);
     const group = find(groupId);
-    const kept = current.inviteeIds.filter((id) => !before?.memberIds.includes(id));
+    const kept = current.inviteeIds.filter((id) => !current.addedByGroup?.includes(id));
     const inviteeIds = distinct([...kept, ...(group?.memberIds ?? [])]);
     return {
       groupId: group?.id ?? null,
+      addedByGroup: inviteeIds.filter((id) => !kept.includes(id)),
       inviteeIds: inviteeIds.filter((id) => !leftOut.includes(id)),
     };
   }

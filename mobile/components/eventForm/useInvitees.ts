@@ -9,7 +9,11 @@ import type { DraftProps } from './useDraft';
 export function useInvitees({ draft, change }: DraftProps): Person[] {
   const queries = [useGetFriendsQuery(), useGetGroupsQuery()] as const;
   const [{ data: friends = [] }, { data: groups = [] }] = queries;
-  const known = byId([...friends, ...groups.flatMap(({ members }) => members)]);
+  const known = byId([
+    ...(draft.original?.guests ?? []),
+    ...friends,
+    ...groups.flatMap(({ members }) => members),
+  ]);
   const invitees = draft.inviteeIds.flatMap((id) => known.get(id) ?? []);
   const isCurrent = queries.every(({ isSuccess, isFetching }) => isSuccess && !isFetching);
 

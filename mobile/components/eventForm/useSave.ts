@@ -47,7 +47,8 @@ export function useSave({ form, initial, event, onRefused }: Options): Saving {
     const draft = { ...form.getValues() };
     const changes = changesSince(maybeStored.current, draft, input);
     maybeStored.current.push(draft);
-    const { id } = event ?? (await create({ ...input, clientId }).unwrap());
+    const { id } =
+      event ?? (await create({ ...input, copyOf: draft.original?.id, clientId }).unwrap());
     if (Object.keys(changes).length > 0) await update({ id, ...changes }).unwrap();
     return id;
   }

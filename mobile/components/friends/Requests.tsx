@@ -44,12 +44,14 @@ export function Requests({ direction, onOpen, brief }: Props) {
           const buttons = (
             <>
               <IconButton
+                vanishes
                 icon={X}
                 label={t(`friends.requests.${closing}`, { name })}
                 onPress={() => actions.close(request)}
               />
               {direction === 'incoming' && (
                 <IconButton
+                  vanishes
                   icon={Check}
                   variant="primary"
                   label={t('friends.requests.acceptName', { name })}

@@ -37,6 +37,7 @@ export function BlockedScreen() {
                     person={person}
                     trailing={
                       <Button
+                        vanishes
                         compact
                         variant="secondary"
                         label={t('friends.person.unblock')}

@@ -1,4 +1,5 @@
 import { byId, distinct } from '@debei/core/collections';
+import type { Person } from '@debei/core/schemas/user';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,10 +30,18 @@ interface Props {
   lockedIds?: readonly string[];
   /** Leaves out groups, and their members who are not friends. */
   friendsOnly?: boolean;
+  /** More people to choose from. */
+  others?: readonly Person[];
 }
 
 /** Chooses among friends and groups. It goes inside a sheet or screen that scrolls. */
-export function PeoplePicker({ selectedIds, onChange, lockedIds = [], friendsOnly }: Props) {
+export function PeoplePicker({
+  selectedIds,
+  onChange,
+  lockedIds = [],
+  friendsOnly,
+  others = [],
+}: Props) {
   const { t } = useTranslation();
   const me = useMe();
   const friends = useGetFriendsQuery();
@@ -44,6 +53,7 @@ export function PeoplePicker({ selectedIds, onChange, lockedIds = [], friendsOnl
   const candidates = byId([
     ...(friends.data ?? []),
     ...allGroups.flatMap(({ members }) => members),
+    ...others,
   ]);
   for (const { id } of [me, ...blocked]) candidates.delete(id);
   const found = searchPeople([...candidates.values()], query);

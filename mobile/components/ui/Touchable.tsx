@@ -4,11 +4,13 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { size } from '@/theme/tokens';
+import { isStrayTap } from './strayTaps';
 
 const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
 const BUTTON_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
@@ -21,6 +23,8 @@ export interface TouchableProps extends Omit<
   disabled?: boolean;
   /** On or off, announced as suits the role. */
   selected?: boolean;
+  /** A press takes it away, so a double tap's second half must not hit what comes in its place. */
+  vanishes?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -30,11 +34,13 @@ export function Touchable({
   onPress,
   disabled,
   selected,
+  vanishes,
   role = 'button',
   style,
   ...rest
 }: TouchableProps) {
-  function press(): void {
+  function press(event?: GestureResponderEvent): void {
+    if (isStrayTap(event, vanishes)) return;
     // Browsers only have a coarse buzz. A phone without a motor rejects, which harms nothing.
     if (Platform.OS !== 'web') selectionAsync().catch(() => undefined);
     onPress();

@@ -24,7 +24,8 @@ export const eventForm: typeof english = {
     dates_other: '{{count}} Termine, der letzte am {{last}}',
     forever: 'Jeden {{weekday}}, bis du die Serie beendest',
   },
-  wholeSeries: 'Änderungen gelten für alle Termine dieser Serie.',
+  wholeSeries:
+    'Zeit und Ort ändern sich für alle kommenden Termine. Frühere bleiben, wie sie waren.',
   place: {
     label: 'Ort',
     search: 'Ort oder Adresse',

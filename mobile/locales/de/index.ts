@@ -19,6 +19,7 @@ import { map } from './map';
 import { notifications } from './notifications';
 import { pictures } from './pictures';
 import { places } from './places';
+import { plans } from './plans';
 import { profile } from './profile';
 import { safety } from './safety';
 import { setup } from './setup';
@@ -49,6 +50,7 @@ export const de = {
   notifications,
   pictures,
   places,
+  plans,
   profile,
   safety,
   setup,

@@ -22,7 +22,7 @@ export const eventForm = {
     dates_other: '{{count}} dates, the last on {{last}}',
     forever: 'Every {{weekday}}, until you end it',
   },
-  wholeSeries: 'Changes apply to every date of this series.',
+  wholeSeries: 'A new time or place applies to all dates to come. Earlier ones stay as they were.',
   place: {
     label: 'Place',
     search: 'Venue or address',

@@ -4,10 +4,10 @@ import { loadEventForm } from '@/components/eventForm/lazyScreens';
 import { ScriptGate } from '@/components/shell/ScriptGate';
 
 export default function EditEventRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, date } = useLocalSearchParams<{ id: string; date?: string }>();
   return (
     <ScriptGate load={loadEventForm} whileLoading={<FormFrame />}>
-      {({ EditEventScreen }) => <EditEventScreen key={id} id={id} />}
+      {({ EditEventScreen }) => <EditEventScreen key={id} id={id} date={date} />}
     </ScriptGate>
   );
 }

@@ -104,6 +104,7 @@ export async function presentEvent(
   return Object.assign(card, viewed, guests, {
     status,
     place: ctx.catalogue.places.get(viewed.placeId ?? '') ?? null,
+    hasEarlierDates: event.ownDates.some(({ startAt }) => startAt < event.startAt),
     usual: viewed === event ? null : event,
     voters,
     waitingCount: turnoutOn(occurrence).waiting?.count ?? 0,
