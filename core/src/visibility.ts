@@ -48,8 +48,12 @@ export function sightOf(event: Guarded, person: { id: string; role: Role }, ties
   return person.role === 'curator' && isCurated ? 'review' : 'none';
 }
 
-/** Besides their own: everyone's, those going or maybe, only friends among those, or none. */
+/** Besides their own: everyone's, those going or maybe, only friends and company, or none. */
 export type NamesShown = 'all' | 'attending' | 'friends' | 'none';
+
+/** Who answered a public event stays unnamed when it leaves the catalogue. */
+export const isAmongStrangers = (event: { visibility: Visibility; wasPublic: boolean }): boolean =>
+  event.visibility === 'public' || event.wasPublic;
 
 /** Whose names someone sees on an event's guest list. */
 export function namesShown(
@@ -59,6 +63,5 @@ export function namesShown(
 ): NamesShown {
   if (event.hostId === person.id) return 'all';
   if (sight !== 'full') return 'none';
-  // Who answered a public event stays unnamed when it leaves the catalogue.
-  return event.visibility === 'public' || event.wasPublic ? 'friends' : 'attending';
+  return isAmongStrangers(event) ? 'friends' : 'attending';
 }

@@ -47,6 +47,7 @@ export function memoryAnswerStores(
           ? { count: line.length, myPlace: line.indexOf(viewerId) + 1 || null }
           : null,
       myAnswer: byUser.get(viewerId) ?? null,
+      openToMeet: [...rows.values()].filter((row) => row.openToMeet).length,
       friendsGoingCount: friendIds.length,
       friendsGoing: distinct(friendIds.slice(0, FRIENDS_SHOWN).map((id) => personIn(db, id))),
     };
@@ -63,7 +64,10 @@ export function memoryAnswerStores(
       names === 'all' ||
       (id === viewerId && byUser.has(id)) ||
       (isAttending(byUser.get(id)) &&
-        (names === 'attending' || (names === 'friends' && friendIds.includes(id))));
+        (names === 'attending' ||
+          (names === 'friends' &&
+            (friendIds.includes(id) ||
+              [id, viewerId].every((each) => rows.get(each)?.openToMeet)))));
     const distance = (id: string): number =>
       !byUser.has(id) ? 3 : [id === viewerId, friendIds.includes(id), true].indexOf(true);
     return distinct([...byUser.keys(), ...guests.map(({ userId }) => userId)])
@@ -71,8 +75,13 @@ export function memoryAnswerStores(
       .sort((a, b) => distance(a) - distance(b) || compareText(a, b))
       .slice(offset, offset + limit)
       .flatMap((id) => personIn(db, id) ?? [])
+      .filter(({ suspendedAt }) => !suspendedAt)
       .map((person) => ({
         ...person,
+        interests:
+          (rows.get(person.id)?.openToMeet &&
+            db.table('users').find({ id: person.id })[0]?.interests) ||
+          null,
         answer: byUser.get(person.id) ?? null,
         companions: rows.get(person.id)?.companions ?? 0,
         byHost: rows.get(person.id)?.byHost ?? false,
@@ -99,6 +108,7 @@ export function memoryAnswerStores(
         answers.insert(rows);
       },
       ofEvents: async (eventId, userId) => answers.find({ eventId, userId }),
+      openToMeet: async () => answers.find(),
       ofFriends: async (userId) => ({
         eventIds: [],
         bySeries: answers.find({ userId: friendIdsIn(db, userId) }),

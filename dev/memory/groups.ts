@@ -30,6 +30,7 @@ export function memoryGroupStores(db: MemoryDb): ReturnType<typeof groupStores> 
     },
     groupInvitations: {
       add: async (rows) => invitations.put(rows, 'groupId', 'userId'),
+      ofGroups: async (groupId) => invitations.find({ groupId }),
       take: async (userId, groupId) => invitations.remove({ userId, groupId }),
     },
     groups: {

@@ -8,6 +8,7 @@ import { memoryCalendarFeedStores } from './calendar-feeds';
 import { memoryCatalogueStores } from './catalogue';
 import { memoryChatStores } from './chat';
 import { memoryChatPushStores } from './chat-pushes';
+import { memoryCompanyStores } from './company';
 import { memoryCurationStores } from './curation';
 import { memoryDeviceStores } from './devices';
 import { memoryEventStores } from './events';
@@ -39,6 +40,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
     ...memoryCatalogueStores(db),
     ...memoryChatStores(db),
     ...memoryChatPushStores(db),
+    ...memoryCompanyStores(db),
     ...memoryCurationStores(db),
     ...memoryDeviceStores(db),
     ...memoryEventStores(db),

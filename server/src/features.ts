@@ -3,6 +3,7 @@ import { availabilityFeature } from './features/availability/feature';
 import { calendarFeedFeature } from './features/calendar-feed/feature';
 import { calendarFeature } from './features/calendar/feature';
 import { chatFeature } from './features/chat/feature';
+import { companyFeature } from './features/company/feature';
 import { curationFeature } from './features/curation/feature';
 import { devicesFeature } from './features/devices/feature';
 import { discoverFeature } from './features/discover/feature';
@@ -19,6 +20,7 @@ import { plansFeature } from './features/plans/feature';
 import { privacyFeature } from './features/privacy/feature';
 import { remindersFeature } from './features/reminders/feature';
 import { signInFeature } from './features/sign-in/feature';
+import { teamsFeature } from './features/teams/feature';
 import { weatherFeature } from './features/weather/feature';
 import type { Feature } from './platform/feature';
 
@@ -36,6 +38,8 @@ export const features: readonly Feature[] = [
   placesFeature,
   chatFeature,
   invitationsFeature,
+  teamsFeature,
+  companyFeature,
   picturesFeature,
   discoverFeature,
   availabilityFeature,

@@ -19,6 +19,8 @@ export const eventFilters = z.object({
   /** An event whose distance is unknown fails it. */
   maxKm,
   friendsGoing: omittable(z.stringbool()),
+  /** Open meetups, and events at which someone would like to meet people. */
+  meetPeople: omittable(z.stringbool()),
   free: omittable(z.stringbool()),
   /** A pin's `id`: only the events at that position. `none` for those that have no position. */
   pin: omittable(text(60)),

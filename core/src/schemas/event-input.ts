@@ -122,6 +122,8 @@ export const answerInput = z.object({
   occurrenceDate: day.nullish(),
   /** With an answer for the series: also drops one's answers for single coming dates. */
   replaceDates: z.boolean().optional(),
+  /** With going to a public event. Left out, it stays as it was. */
+  openToMeet: z.boolean().optional(),
 });
 export type AnswerInput = z.infer<typeof answerInput>;
 

@@ -45,11 +45,17 @@ export const eventCard = occurrence.extend({
   /** The first three; `friendsGoingCount` counts all. */
   friendsGoing: z.array(person),
   friendsGoingCount: z.int(),
+  /** A member's event that a curator has made public. */
+  meetup: z.boolean(),
+  /** How many of those going would like to meet people. */
+  openToMeetCount: z.int(),
 });
 export type EventCard = z.infer<typeof eventCard>;
 
 const attendee = person.extend({
   answer,
+  /** Given only if both they and the viewer would like to meet people. */
+  sharedInterests: z.array(z.enum(CATEGORIES)).optional(),
   companions: z.int(),
   waitingPlace: z.int().nullable(),
   /** The host entered the answer. */
@@ -134,6 +140,10 @@ export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
   /** The dates that have not ended. */
   occurrences: z.array(occurrence.extend({ ...turnout.shape, isApart: z.boolean() })),
   ...guestPage.shape,
+  /** Whether the viewer would like to meet people. */
+  openToMeet: z.boolean(),
+  /** Among friends: the guests whom the viewer has blocked. */
+  blockedGuests: z.array(person),
   invitedBy: person.nullable(),
   canEdit: z.boolean(),
   /** False for a curator who sees the event only to review it. */

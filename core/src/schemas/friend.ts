@@ -37,3 +37,10 @@ export const byUsername = z.object({
 /** The link in one's own QR code, and the origin that all such links have. */
 export const friendCode = z.object({ url: z.string(), origin: z.string() });
 export type FriendCode = z.infer<typeof friendCode>;
+
+/** By title or name, what a block would take each of the two out of. */
+export const blockEffects = z.object({
+  youLeave: z.array(z.string()),
+  theyLeave: z.array(z.string()),
+});
+export type BlockEffects = z.infer<typeof blockEffects>;

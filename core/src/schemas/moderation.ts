@@ -44,7 +44,12 @@ export const reportCase = reportTarget.extend({
 export type ReportCase = z.infer<typeof reportCase>;
 
 /** With neither, the case is dismissed. */
-export const decision = z.object({ remove: z.boolean(), suspend: z.boolean() });
+export const decision = z.object({
+  remove: z.boolean(),
+  suspend: z.boolean(),
+  /** For the suspended member to read, after the kind of offence that was reported. */
+  reason: optionalText(LIMITS.reportNote).optional(),
+});
 export type Decision = z.infer<typeof decision>;
 
 export const suspendedPerson = person.extend({ suspendedAt: instant });

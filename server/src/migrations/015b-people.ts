@@ -34,6 +34,13 @@ const tables = /* sql */ `
   );
 
   alter table users add "suspendedFor" text;
+
+  alter table answers
+    add "openToMeet" boolean not null default false,
+    drop constraint "answeredOnce",
+    add constraint "answeredOnce" unique nulls not distinct ("eventId", "occurrenceDate", "userId")
+      include (answer, companions, queued, "openToMeet");
+  create index on answers ("eventId", "userId") where "openToMeet";
 `;
 
 /** Someone who is going or maybe and not in the chat has left it. */

@@ -53,6 +53,8 @@ export const appSettings = z.object({
     .string()
     .regex(/^(([0-9A-F]{2}:){31}[0-9A-F]{2}(,\s*|$))+$/i, 'must list fingerprints like AB:CD:…')
     .optional(),
+  MAIL_FROM: z.string().optional(),
+  CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   PRIVACY_URL: webAddress.optional(),
   TERMS_URL: webAddress.optional(),
   IMPRINT_URL: webAddress.optional(),

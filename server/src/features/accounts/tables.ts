@@ -7,6 +7,8 @@ export interface UserRow extends Omit<User, 'email' | 'avatarUrl' | 'hasPassword
   passwordHash: string | null;
   avatarId: string | null;
   suspendedAt: Instant | null;
+  /** Why, in their language. */
+  suspendedFor?: string | null;
   deletionRequestedAt: Instant | null;
 }
 

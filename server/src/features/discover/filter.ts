@@ -1,4 +1,4 @@
-import { answersOn } from '@debei/core/answers';
+import { answersOn, rowsOn } from '@debei/core/answers';
 import { groupBy } from '@debei/core/collections';
 import type { Filter } from '@debei/core/discovery/selection';
 import type { EventFilters } from '@debei/core/schemas/discover';
@@ -24,6 +24,24 @@ async function whereFriendsGo(ctx: Context, viewer: Viewer): Promise<Filter['onl
   return only;
 }
 
+async function wherePeopleMeet({ stores, catalogue, clock }: Context): Promise<Filter['only']> {
+  const only = new Map<string, (day: Day) => boolean>();
+  for (const [id, answers] of groupBy(
+    await stores.answers.openToMeet(clock.now()),
+    ({ eventId }) => eventId,
+  ))
+    only.set(id, (day) => [...rowsOn(answers, day).values()].some((row) => row.openToMeet));
+  for (const id of catalogue.meetups.keys()) only.set(id, always);
+  return only;
+}
+
+const both = (one: Filter['only'], other: Filter['only']): Filter['only'] =>
+  one && other
+    ? new Map(
+        [...one].map(([id, passes]) => [id, (day) => passes(day) && Boolean(other.get(id)?.(day))]),
+      )
+    : (one ?? other);
+
 export async function readFilter(
   ctx: Context,
   viewer: Viewer,
@@ -33,7 +51,10 @@ export async function readFilter(
   const to = boundOf(query.to, 'to');
   if (from && to && to <= from) throw invalidInput({ to: 'end_before_start' });
   const { q, category: categories, free, maxKm, pin, friendsGoing } = query;
-  const only = friendsGoing ? await whereFriendsGo(ctx, viewer) : undefined;
+  const only = both(
+    friendsGoing ? await whereFriendsGo(ctx, viewer) : undefined,
+    query.meetPeople ? await wherePeopleMeet(ctx) : undefined,
+  );
   return {
     matches: ctx.catalogue.searchAsMeant(q),
     categories,

@@ -3,6 +3,7 @@ import { distinct } from '@debei/core/collections';
 import { distanceKm } from '@debei/core/distance';
 import { hasSeveralDates, isApart, type Occurrence } from '@debei/core/recurrence';
 import type { EventCard } from '@debei/core/schemas/event';
+import { isMeetup } from '@debei/core/visibility';
 import type { Actor, Context, Viewer } from '../../platform/context';
 import { together } from '../../platform/db/together';
 import { presentPerson } from '../accounts/people';
@@ -86,8 +87,12 @@ const cardOf = (
   myAnswer: turnout.myAnswer,
   capacity: event.capacity,
   myWaitingPlace: turnout.waiting?.myPlace ?? null,
-  friendsGoing: distinct(turnout.friendsGoing ?? []).map((friend) => presentPerson(ctx, friend)),
+  friendsGoing: distinct(turnout.friendsGoing ?? [])
+    .filter(({ suspendedAt }) => !suspendedAt)
+    .map((friend) => presentPerson(ctx, friend)),
   friendsGoingCount: turnout.friendsGoingCount,
+  meetup: isMeetup(event),
+  openToMeetCount: turnout.openToMeet,
 });
 
 /** Cards for events that the viewer is known to see. */

@@ -10,14 +10,16 @@ import {
 import type { EventDetail, GuestPage, GuestsQuery } from '@debei/core/schemas/event';
 import type { Day, Instant } from '@debei/core/time';
 import { namesShown } from '@debei/core/visibility';
-import type { Actor, Context, Viewer } from '../../platform/context';
+import type { Context, Viewer } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { isVisitor } from '../../platform/visitor';
+import { isHiddenFrom } from '../accounts/hidden';
 import { presentPerson } from '../accounts/people';
 import { mayEdit, openEvent, type Opened } from './access';
 import type { Turnout } from './answers/turnout-stores';
 import { loadVoters } from './answers/voters';
 import { answeredDateOf, countsOf, eventOn, presentCard } from './cards';
+import { blockedGuests, isOpenToMeet } from './fellow-guests';
 import { knowsHost } from './host';
 import type { EventRow } from './tables';
 
@@ -28,7 +30,7 @@ const dateToShow = (event: EventRow, day: Day | null | undefined, now: Instant):
 /** The guests are those of the first of `dates`. */
 async function loadCompany(
   ctx: Context,
-  viewer: Actor,
+  viewer: Viewer,
   { event, sight }: Opened,
   dates: readonly Occurrence[],
   offset = 0,
@@ -47,19 +49,29 @@ async function loadCompany(
   if (!company) throw new Refusal('not_found');
 
   const hasMore = company.guests.splice(LIMITS.guestPage).length > 0;
+  // The viewer leads the first page.
+  const openToMeet =
+    company.guests.some(({ id, interests }) => interests && id === viewer.id) ||
+    (offset > 0 && (await isOpenToMeet(ctx, viewer, query)));
   const guests: GuestPage = {
     attendees: [],
     unanswered: [],
     guestsCursor: hasMore ? String(offset + LIMITS.guestPage) : null,
   };
   for (const guest of company.guests) {
+    if (isHiddenFrom(viewer, guest.id)) continue;
     const person = presentPerson(ctx, guest);
     const { answer, companions, waitingPlace, byHost } = guest;
+    const sharedInterests = openToMeet
+      ? guest.interests?.filter((each) => viewer.interests.includes(each))
+      : undefined;
     if (answer)
-      guests.attendees.push(Object.assign(person, { answer, companions, waitingPlace, byHost }));
+      guests.attendees.push(
+        Object.assign(person, { answer, sharedInterests, companions, waitingPlace, byHost }),
+      );
     else guests.unanswered.push(person);
   }
-  return { company, guests };
+  return { company, guests, openToMeet };
 }
 
 const presentDate = (date: Occurrence, turnout: Turnout): EventDetail['occurrences'][number] => ({
@@ -89,7 +101,7 @@ export async function presentEvent(
     occurrence,
     ...coming.filter((date) => date.occurrenceDate !== occurrence.occurrenceDate),
   ];
-  const [{ company, guests }, voters] = await Promise.all([
+  const [{ company, guests, openToMeet }, voters] = await Promise.all([
     loadCompany(ctx, viewer, opened, dates),
     loadVoters(ctx, viewer, opened, coming),
   ]);
@@ -117,7 +129,14 @@ export async function presentEvent(
     review: event.hostId === viewer.id || sight === 'review' ? event.review : null,
     occurrence,
     occurrences: coming.map((date) => presentDate(date, turnoutOn(date))),
-    invitedBy: inviter && !inviter.suspendedAt ? presentPerson(ctx, inviter) : null,
+    openToMeet,
+    blockedGuests: viewer.blocks
+      ? await blockedGuests(ctx, viewer, opened, occurrence.occurrenceDate)
+      : [],
+    invitedBy:
+      inviter && !inviter.suspendedAt && !isHiddenFrom(viewer, inviter.id)
+        ? presentPerson(ctx, inviter)
+        : null,
     canEdit: mayEdit(event, viewer),
     canTakePart: sight === 'full',
   });

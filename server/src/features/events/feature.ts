@@ -14,6 +14,7 @@ import { acceptWatchers } from './live-updates';
 import { EVENT_NOTICES } from './notices';
 import { eventReactions } from './reactions';
 import { eventRoutes } from './routes';
+import { STANDING_NOTICES } from './standing-notices';
 import { eventStores } from './stores';
 import { tieStores } from './tie-stores';
 
@@ -36,7 +37,7 @@ export const eventsFeature: Feature = {
   socket: (ctx) => (connection) => acceptWatchers(ctx, connection),
   jobs: [forgetSentInvitations, pruneCatalogueChanges],
   reactions: eventReactions,
-  notices: EVENT_NOTICES,
+  notices: { ...EVENT_NOTICES, ...STANDING_NOTICES },
   personalData: {
     'events.hostId': {
       hostedEvents: async ({ stores }, id) =>

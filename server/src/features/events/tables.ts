@@ -56,6 +56,7 @@ export interface Participant {
 export interface AnswerRow extends Seated, Participant {
   /** The host entered it for them. */
   byHost: boolean;
+  openToMeet: boolean;
 }
 
 export interface GuestRow extends Participant {

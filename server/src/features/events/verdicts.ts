@@ -1,7 +1,10 @@
 /** What a curator decides about a member's locked event. */
+import { distinct } from '@debei/core/collections';
 import type { Write } from '../../platform/write';
+import { notify } from '../notices/notify';
 import { saveChanges } from './changes';
 import { eventPublished } from './hooks';
+import type { Declined } from './standing-notices';
 import type { EventRow } from './tables';
 
 export async function publish(tx: Write, before: EventRow): Promise<void> {
@@ -11,6 +14,7 @@ export async function publish(tx: Write, before: EventRow): Promise<void> {
   const after: EventRow = { ...before, visibility: 'public', review: 'approved', wasPublic: true };
   await saveChanges(tx, [{ before, after }]);
   await tx.raise(eventPublished, after);
+  notify(tx, distinct([after.hostId]), { kind: 'approved', eventId: after.id });
 }
 
 /** It goes on among the host's friends and those who have answered. */
@@ -21,5 +25,10 @@ export async function keepUnpublished(
 ): Promise<EventRow> {
   const after: EventRow = { ...before, visibility: 'friends', review: 'declined', reviewReason };
   await saveChanges(tx, [{ before, after }]);
+  notify<Declined>(tx, distinct([after.hostId]), {
+    kind: 'declined',
+    eventId: after.id,
+    reason: reviewReason,
+  });
   return after;
 }

@@ -49,6 +49,13 @@ export const groupStores = (db: Db) => ({
     add: (rows: readonly GroupInvitationRow[]): Promise<void> =>
       insertRows(db, 'groupInvitations', rows, { skipTaken: true }),
 
+    ofGroups: (groupIds: readonly string[]): Promise<GroupInvitationRow[]> =>
+      db
+        .selectFrom('groupInvitations')
+        .selectAll()
+        .where('groupId', '=', anyOf(groupIds))
+        .execute(),
+
     take: (userId: string, groupIds: readonly string[]): Promise<GroupInvitationRow[]> =>
       db
         .deleteFrom('groupInvitations')

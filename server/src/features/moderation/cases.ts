@@ -76,7 +76,7 @@ export async function decideCase(
   ctx: Context,
   curator: Actor,
   targetId: string,
-  { remove, suspend }: Decision,
+  { remove, suspend, reason }: Decision,
 ): Promise<void> {
   const [first] = await ctx.stores.reports.byKey('targetId', [targetId], 'open');
   if (!first) throw new Refusal('already_decided');
@@ -86,7 +86,7 @@ export async function decideCase(
     if (!(await tx.stores.reports.close(targetId, remove || suspend ? 'upheld' : 'dismissed')))
       throw new Refusal('already_decided');
     if (remove) await TARGETS[kind].remove(tx, targetId);
-    if (suspend) await suspendAccount(tx, subjectId);
+    if (suspend) await suspendAccount(tx, subjectId, first.reason, reason);
   });
 }
 

@@ -5,6 +5,7 @@ export const ANSWER_DEFAULTS = {
   queued: null,
   inherited: false,
   byHost: false,
+  openToMeet: false,
 } satisfies Partial<AnswerRow>;
 
 export type NewAnswer = Omit<AnswerRow, keyof typeof ANSWER_DEFAULTS> & Partial<AnswerRow>;

@@ -8,6 +8,7 @@ import {
 } from '@debei/core/recurrence';
 import type { AnswerInput } from '@debei/core/schemas/event-input';
 import { effectiveEnd, type Day, type Instant } from '@debei/core/time';
+import { isAmongStrangers } from '@debei/core/visibility';
 import { invalidInput, Refusal } from '../../../platform/refusal';
 import type { Write } from '../../../platform/write';
 import { eachOnce } from '../access';
@@ -54,7 +55,9 @@ function companionsFor(event: EventRow, { answer, companions }: GivenAnswer, ear
 /** Only as many as a new answer depends on. */
 async function earlierAnswers(tx: Write, event: EventRow, userId: string): Promise<AnswerRow[]> {
   if (hasPlaces(event)) return currentAnswers(tx, event);
-  return event.maxCompanions > 0 ? tx.stores.answers.ofEvents([event.id], [userId]) : [];
+  return event.maxCompanions > 0 || isAmongStrangers(event)
+    ? tx.stores.answers.ofEvents([event.id], [userId])
+    : [];
 }
 
 const without = (
@@ -82,16 +85,16 @@ export async function recordAnswer(
     replaced.push(...comingOccurrences(event, now).map((date) => date.occurrenceDate));
 
   const before = await earlierAnswers(tx, event, userId);
-  const companions = companionsFor(
-    event,
-    input,
-    rowsOn(before, occurrenceDate).get(userId)?.companions,
-  );
+  const earlier = rowsOn(before, occurrenceDate).get(userId);
+  const companions = companionsFor(event, input, earlier?.companions);
+  // Nobody else can say this for them.
+  const wantsCompany = (byHost ? undefined : input.openToMeet) ?? earlier?.openToMeet ?? false;
   const row = newAnswerRow({
     ...participant,
     occurrenceDate,
     answer,
     companions,
+    openToMeet: wantsCompany && answer === 'going' && isAmongStrangers(event),
     byHost,
     updatedAt: now,
   });

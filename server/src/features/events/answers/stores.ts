@@ -1,10 +1,11 @@
 import type { Answered } from '@debei/core/answers';
-import type { Day } from '@debei/core/time';
+import type { Day, Instant } from '@debei/core/time';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database';
 import { prepared } from '../../../platform/db/prepared';
 import { anyOf, insertRows, onlyRow, rowsOf } from '../../../platform/db/sql';
 import { friendIdsOf } from '../../friends/stores';
+import { mayLastUntil } from '../may-last';
 import type { AnswerRow, Participant } from '../tables';
 import { participantsIn } from '../tie-stores';
 import { ANSWER_DEFAULTS, newAnswerRow, type NewAnswer } from './new-answer';
@@ -44,6 +45,15 @@ const ofFriends = prepared(
         (select "eventId" from theirs where "occurrenceDate" is not null))) as "bySeries"`,
 );
 
+const openToMeet = prepared(
+  (now: Instant) => sql<Answered & Participant & Pick<AnswerRow, 'openToMeet'>>`
+    select distinct on ("eventId", "occurrenceDate", case when recurrence = 'weekly' then "userId" end)
+      "eventId", "userId", "occurrenceDate", answer, "openToMeet"
+    from (select distinct "eventId", "userId" from answers where "openToMeet") open
+      join events on id = "eventId" join answers using ("eventId", "userId")
+    where ${mayLastUntil(now)} and (recurrence = 'weekly' or "openToMeet")`,
+);
+
 export const answerStores = (db: Db) => ({
   answers: {
     /** Adds them, or writes over the same people's answers for the same dates. */
@@ -78,6 +88,9 @@ export const answerStores = (db: Db) => ({
       const all = db.selectFrom('answers').selectAll().where('eventId', '=', anyOf(eventIds));
       return (userIds ? all.where('userId', '=', anyOf(userIds)) : all).execute();
     },
+    /** Enough answers to tell on which coming dates someone would like to meet people. */
+    openToMeet: (now: Instant) => openToMeet(db, now),
+
     /** Without those for single dates before `from`. */
     ofFriends: async (userId: string, from: Day): Promise<FriendsAnswers> =>
       onlyRow(await ofFriends(db, userId, from)),

@@ -2,7 +2,7 @@
 import type { Counts } from '@debei/core/answers';
 import type { Day } from '@debei/core/time';
 import type { NamesShown } from '@debei/core/visibility';
-import type { Answer } from '@debei/core/vocabulary';
+import type { Answer, Category } from '@debei/core/vocabulary';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database';
 import { prepared } from '../../../platform/db/prepared';
@@ -25,6 +25,7 @@ export interface Turnout extends Counts {
   myAnswer: Answer | null;
   /** Null where nobody waits for a place. */
   waiting: { count: number; myPlace: number | null } | null;
+  openToMeet: number;
   friendsGoingCount: number;
   /** The first few, if there are any. */
   friendsGoing: PersonRow[] | null;
@@ -42,6 +43,8 @@ export type Guest = Omit<PersonRow, 'suspendedAt'> & {
   companions: number;
   waitingPlace: number | null;
   byHost: boolean;
+  /** Null unless they would like to meet people. */
+  interests: Category[] | null;
 };
 
 /** All that an event's screen shows beside the event. */
@@ -56,10 +59,10 @@ export interface Company {
 
 /** Each person's answer for one date, as core's `answersOn` gives it. */
 const answersFor = (eventId: Operand, day: Operand<Day | null>, more = sql``) => sql`(
-  select "userId", answer, companions, queued ${more}
+  select "userId", answer, companions, queued, "openToMeet" ${more}
   from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day}
   union all
-  select "userId", answer, companions, queued ${more}
+  select "userId", answer, companions, queued, "openToMeet" ${more}
   from answers where "eventId" = ${eventId} and "occurrenceDate" is null
     and (${day}::date is null or "userId" not in
       (select "userId" from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day})))`;
@@ -76,7 +79,7 @@ const turnoutsOf = (
   eventIds: Operand<readonly string[]>,
   days: Operand<readonly (Day | null)[]>,
 ) => sql<Turnout>`
-  select going, maybe, no, "myAnswer", coalesce(cardinality(friends), 0) as "friendsGoingCount",
+  select going, maybe, no, "openToMeet", "myAnswer", coalesce(cardinality(friends), 0) as "friendsGoingCount",
     case when turns is not null then json_build_object('count', cardinality(turns),
       'myPlace', (select nullif(count(*), 0) from unnest(turns) turn where turn <= "myTurn")) end as waiting,
     case when friends is not null then (
@@ -90,6 +93,7 @@ const turnoutsOf = (
       min(queued) filter (where queued is not null and "userId" = ${viewerId}) as "myTurn",
       count(*) filter (where answer = 'maybe') as maybe,
       count(*) filter (where answer = 'no') as no,
+      count(*) filter (where "openToMeet") as "openToMeet",
       min(answer) filter (where "userId" = ${viewerId}) as "myAnswer",
       array_agg("userId") filter (where answer = 'going' and queued is null and "userId" in (table friend)) as friends
     from ${answersFor(sql`wanted.id`, sql`wanted.day`)} given
@@ -105,6 +109,7 @@ const guestsOf = (
   limit: number,
 ) => sql<Guest>`
   select id, username, "displayName", "avatarId", answer, companions, "byHost",
+    case when "openToMeet" then interests end as interests,
     case when queued is not null then array_position(${lineOf(sql`given`)}, id) end as "waitingPlace"
   from (
     with given as ${answersFor(eventId, day, sql`, "byHost"`)}
@@ -113,14 +118,15 @@ const guestsOf = (
     from (
       select * from given
       where "userId" = ${viewerId} or ${names}::text = 'all' or (answer <> 'no' and
-        (${names}::text = 'attending' or (${names}::text = 'friends' and "userId" in (table friend))))
+        (${names}::text = 'attending' or (${names}::text = 'friends' and ("userId" in (table friend)
+          or ("openToMeet" and (select "openToMeet" from given where "userId" = ${viewerId}))))))
       union all
-      select "userId", null, 0, null, false from guests
+      select "userId", null, 0, null, false, false from guests
       where ${names}::text = 'all' and "eventId" = ${eventId} and status <> 'removed'
         and "userId" not in (select "userId" from given)
     ) everyone
     order by distance, "userId" offset (select ${offset}::int) limit (select ${limit}::int)
-  ) named join users on id = "userId" and "deletionRequestedAt" is null
+  ) named join users on id = "userId" and "deletionRequestedAt" is null and "suspendedAt" is null
   order by distance, id`;
 
 /** One member's page of dates. */
