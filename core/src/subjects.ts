@@ -4,7 +4,7 @@ import { fold } from './text';
 import type { Category } from './vocabulary';
 
 /**
- * The first that fits wins. Words are folded, so "ü" and "ue" read "u". A subject holds in its own
+ * The first that fits wins. Words are folded, so "ü" and "ue" read "u", even in "Brauerei". A subject holds in its own
  * categories and in `other`, which then takes the first one's colours.
  */
 // prettier-ignore
@@ -41,9 +41,9 @@ const SUBJECTS = [
   ['barbecue', /grill|schwenk(en|er)|\bbbq\b|barbecu/, ['food', 'festival']],
   ['pizza', /pizz(a|eria)/, ['food']],
   ['wine', /\b(gluh)?wein|winzer|\bwine\b/, ['food', 'festival', 'nightlife']],
-  ['beer', /\bbier|\bbeer\b|stammtisch|kneipentour|brauerei|oktoberfest/, ['food', 'festival', 'nightlife']],
+  ['beer', /\bbier|\bbeer\b|stammtisch|kneipentour|braurei|oktoberfest/, ['food', 'festival', 'nightlife']],
   ['coffee', /kaffee|coffee|fruhstuck|brunch|breakfast/, ['food']],
-  ['party', /party|(?<!trauer|gedenk)feier\b|\bfete\b|silvester|hochzeit|wedding|housewarming/, ['nightlife', 'festival']],
+  ['party', /party|(?<!traur|gedenk)feier\b|\bfete\b|silvester|hochzeit|wedding|housewarming/, ['nightlife', 'festival']],
 ] as const satisfies [string, RegExp, [Category, ...Category[]]][];
 
 export type Subject = (typeof SUBJECTS)[number][0];

@@ -131,6 +131,66 @@ describeApi(
       expect(await viewAt('13:01:00')).toEqual([at('2027-06-01 13:01'), 3]);
     });
 
+    test('a retry reaches the source during its rest, but only so often', async () => {
+      const event = await anEvent({ lat: 49.52 });
+      server.weather.mode = 'failing';
+      await Promise.all([card(event), preview({ lat: 49.53 })]);
+      for (let step = 3; step < PREVIEW_RATE.points; step++) await card(event, '?retry=true');
+      server.weather.mode = 'ok';
+      expect((await card(event)).status).toBe('unavailable');
+      expect((await card(event, '?retry=true')).status).toBe('ok');
+      expect((await preview({ lat: 49.53, retry: true })).status).toBe('ok');
+      expect(server.weather.requests).toBe(PREVIEW_RATE.points + 1);
+      await expect(card(event, '?retry=true')).rejects.toMatchObject({ code: 'too_many_previews' });
+    });
+
+    test('chips and days say when some are missing, and not for a date that has none', async () => {
+      const [event, nowhere] = [
+        await anEvent({ lat: 49.54 }),
+        await anEvent({ lat: null, lng: null }),
+      ];
+      const both = () =>
+        Promise.all([
+          chips([event, nowhere].map(({ id }) => `${id}:2027-06-02`)),
+          week({ lat: 49.54 }),
+        ]);
+      server.weather.mode = 'failing';
+      expect(await both()).toMatchObject(Array(2).fill({ items: [], outage: 'temporary' }));
+      server.weather.mode = 'ok';
+      server.clock.advance(30 * SECOND);
+      expect((await both()).map(({ items, outage }) => [items.length, outage])).toEqual([
+        [1, null],
+        [7, null],
+      ]);
+    });
+
+    test('a date that was moved has the weather of its own place and time', async () => {
+      const series = await mara.post('/events', {
+        title: 'Run',
+        freeAddress: 'Saarbrücken',
+        recurrence: 'weekly',
+        ...EVENING,
+      });
+      await mara.patch(`/events/${series.id}/dates/2027-06-02`, {
+        freeAddress: 'Merzig',
+        startAt: at('2027-06-02 18:00'),
+      });
+      const { items } = await chips([`${series.id}:2027-06-02`]);
+      expect([...items, await card(series)]).toMatchObject(
+        Array(2).fill({ eventKey: expect.stringMatching(/^49\.4.*T16$/) }),
+      );
+    });
+
+    test('trying every hour of the day at one place costs one request', async () => {
+      for (let hour = 0; hour < 24; hour++) {
+        const time = `${String(hour).padStart(2, '0')}:00`;
+        const startAt = at(`2027-06-07 ${time}`);
+        expect((await preview({ startAt, endAt: plus(startAt, 12 * HOUR) })).status).toBe('ok');
+        expect((await week({ time })).outage).toBeNull();
+      }
+      expect(server.weather.requests).toBe(1);
+    });
+
     test('never falls back on an expired snapshot, and lets only that place rest', async () => {
       const event = await anEvent({ lat: 49.51 });
       await card(event);

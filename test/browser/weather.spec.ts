@@ -56,9 +56,29 @@ test('a slow forecast holds up nothing, and Retry brings it', async ({ server, o
   await expect(card).toContainText('Forecast unavailable');
 
   server.weather.mode = 'ok';
-  server.clock.advance(30 * SECOND);
   await card.getByRole('button', { name: 'Retry' }).click();
   await expect(card).toContainText('Partly cloudy');
+});
+
+test('chips return by themselves after an outage', async ({ server, open, travel }) => {
+  server.weather.mode = 'failing';
+  await server.publicEvent({ ...JAZZ, place: await server.place() });
+  const page = await open('/', { as: await server.member('Mara') });
+  await expect.poll(() => server.weather.requests).toBeGreaterThan(0);
+  server.weather.mode = 'ok';
+  await travel(40 * SECOND);
+  await expect(page.getByTestId('event-row')).toContainText('17°');
+});
+
+test.describe('with no forecast server', () => {
+  test.use({ serverOptions: { parts: { weather: null } } });
+
+  test('the card is one line that promises nothing', async ({ server, open }) => {
+    const event = await server.publicEvent({ ...JAZZ, place: await server.place() });
+    const card = cardOn(await open(`/events/${event.id}`, { as: await server.member('Mara') }));
+    await expect(card).toHaveText('Forecast unavailable');
+    await expect(card.getByRole('button')).toHaveCount(0);
+  });
 });
 
 test("Discover's chips cost one request a page, also while scrolling", async ({ server, open }) => {

@@ -7,12 +7,13 @@ import { Linking } from 'react-native';
 import { WeatherCard } from '@/components/weather/WeatherCard';
 import { WeatherPreview } from '@/components/weather/WeatherPreview';
 import { renderScreen } from '../support/renderScreen';
-import { refusal } from '../support/server';
+import { page, refusal } from '../support/server';
 import { pass } from '../support/time';
 import { aForecast, date, NOW, saturday, venue } from './forecasts';
 
 const CARD = 'GET /events/:id/weather';
 const PREVIEW = 'GET /weather/preview';
+const WEEK = 'GET /weather/week';
 const never = () => new Promise(() => {});
 
 const card = (fields = {}) => (
@@ -20,7 +21,10 @@ const card = (fields = {}) => (
 );
 
 async function show(ui, reply = () => aForecast(), options = {}) {
-  const view = renderScreen(ui, { routes: { [CARD]: reply, [PREVIEW]: reply }, ...options });
+  const view = renderScreen(ui, {
+    routes: { [CARD]: reply, [PREVIEW]: reply, [WEEK]: page([]) },
+    ...options,
+  });
   await pass(100);
   return view;
 }
@@ -93,14 +97,25 @@ describe('the weather card', () => {
   ])('after %s it retries on a tap, and later by itself', async (_, reply) => {
     const { server } = await show(card(), reply);
     fireEvent.press(screen.getByRole('button'));
-    await pass(30 * SECOND);
+    for (const wait of [100, 10 * SECOND, 100, 30 * SECOND]) await pass(wait);
     expect(screen.getByText('Forecast unavailable')).toBeOnTheScreen();
-    expect(server.requestsTo(CARD)).toHaveLength(2);
 
     server.routes[CARD] = aForecast();
-    await pass(10 * SECOND);
+    for (const wait of [10 * SECOND, 100]) await pass(wait);
     expect(screen.getByText('3°')).toBeOnTheScreen();
-    expect(server.requestsTo(CARD)).toHaveLength(3);
+    expect(server.requestsTo(CARD).map(({ query }) => query.retry)).toEqual([
+      undefined,
+      'true',
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test('with no weather source it is one line, and never asks again', async () => {
+    const { server } = await show(card(), { status: 'unavailable', outage: 'permanent' });
+    await pass(5 * MINUTE);
+    expect(screen.getByLabelText('Weather')).toHaveTextContent('Forecast unavailable');
+    expect(server.requestsTo(CARD)).toHaveLength(1);
   });
 
   test.each([0, 10, 180, -180])(
@@ -173,6 +188,12 @@ describe("the form's preview", () => {
     await pass(SECOND);
     expect(screen.getByText(/appears seven days before/)).toBeOnTheScreen();
     expect(server.requestsTo(PREVIEW)).toEqual([]);
+  });
+
+  test('promises no forecast where there is no weather source', async () => {
+    const routes = { [WEEK]: { ...page([]), outage: 'permanent' } };
+    await show(preview({ startAt: plus(NOW, 200 * HOUR) }), undefined, { routes });
+    expect(screen.queryByText(/./)).toBeNull();
   });
 
   test('asks once the input has settled, and ignores an end before the start', async () => {

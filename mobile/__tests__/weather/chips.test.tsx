@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, plus } from '@debei/core/time';
+import { HOUR, MINUTE, plus, SECOND } from '@debei/core/time';
 import { screen } from '@testing-library/react-native';
 import { WeatherChip } from '@/components/weather/WeatherChip';
 import { WeatherChips } from '@/components/weather/WeatherChips';
@@ -42,7 +42,7 @@ test.each([
   const { sizesAsked } = await show(list(pages.slice(0, 1)), reply);
   for (const firstRow of [5, 18, 29, 0]) {
     screen.rerender(list([...pages], firstRow));
-    await pass(MINUTE);
+    await pass(2 * SECOND);
     expect(shownChips()).toHaveLength(chips);
   }
   expect(sizesAsked()).toEqual([20, 12]);
@@ -98,4 +98,16 @@ test('chips are renewed after an hour, and go if that fails', async () => {
   await pass(HOUR);
   await pass(100);
   expect(shownChips()).toEqual([]);
+});
+
+test.each([
+  ['the source', { ...page([]), outage: 'temporary' }],
+  ['our server', refusal('internal')],
+])('chips return after an outage of %s, and then ask no more', async (_, reply) => {
+  const { server, sizesAsked } = await show(list([aPage('a', 3)]), reply);
+  for (const wait of [10 * SECOND, 100]) await pass(wait);
+  server.routes[CHIPS] = page([aForecast()]);
+  for (const wait of [35 * SECOND, 100, 5 * MINUTE]) await pass(wait);
+  expect(shownChips()).toHaveLength(3);
+  expect(sizesAsked()).toEqual([3, 3, 3]);
 });
