@@ -1,8 +1,11 @@
-// Rewrites core/src/region/data/. Run by hand: npx tsx core/scripts/region/generate.ts
+// Rewrites core/src/region/data/. Run by hand: npx tsx core/scripts/region/generate.ts [FOLDER]
+// The sources are installed into FOLDER and kept there, else into a temporary one.
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { shapeFinder } from '../../src/region/shape';
+import { findLandmarks } from './landmarks';
+import { findFarNames, findNeighbours } from './surroundings';
 import { findLocalities, type TownSpot } from './localities';
 import {
   installSources,
@@ -27,7 +30,7 @@ const isNamed = (area: Area, name: string): boolean => plainName(area.name) === 
 const byName = (a: Spot, b: Spot): number => a.name.localeCompare(b.name, 'de');
 
 /** One row a line, for readable diffs. Four decimals of a degree are about ten metres. */
-function write(file: string, rows: object[]): void {
+function write(file: string, rows: unknown[]): void {
   const round = (_key: string, value: unknown): unknown =>
     typeof value === 'number' ? Number(value.toFixed(4)) : value;
   const text = `[\n${rows.map((row) => JSON.stringify(row, round)).join(',\n')}\n]\n`;
@@ -64,8 +67,9 @@ function generate(folder: string): void {
   const localities = findLocalities(stops).filter(
     ({ name }) => !towns.some((town) => isNamed(town, name)),
   );
+  const allPostcodes = readPostcodes(folder);
   // Other states have towns of the same names, but none in the postal region 66.
-  const postcodes = Object.entries(readPostcodes(folder))
+  const postcodes = Object.entries(allPostcodes)
     .filter(([code]) => code.startsWith('66'))
     .flatMap(([code, names]) => {
       const town = towns.find((area) => names.some((name) => isNamed(area, name)));
@@ -73,6 +77,13 @@ function generate(folder: string): void {
     });
   const shapes = (areas: Area[]): object[] => areas.map(({ name, ring }) => ({ name, ring }));
 
+  const ownNames = [...towns, ...localities].flatMap(({ name }) => [name, plainName(name)]);
+  const neighbours = findNeighbours(settlements, allPostcodes, ownNames);
+  const knownNames = [...ownNames, ...neighbours.flatMap(({ names }) => names)];
+
+  write('neighbours.json', neighbours);
+  write('far-names.json', findFarNames(settlements, allPostcodes, knownNames));
+  write('landmarks.json', findLandmarks(localities, stops));
   write('towns.json', ranked.sort(byName));
   write('localities.json', localities.sort(byName));
   write('postcodes.json', postcodes);
@@ -80,10 +91,11 @@ function generate(folder: string): void {
   write('district-shapes.json', shapes(districts));
 }
 
-const folder = mkdtempSync(join(tmpdir(), 'debei-region-'));
+const [keptFolder] = process.argv.slice(2);
+const folder = keptFolder ?? mkdtempSync(join(tmpdir(), 'debei-region-'));
 try {
   installSources(folder);
   generate(folder);
 } finally {
-  rmSync(folder, { recursive: true });
+  if (!keptFolder) rmSync(folder, { recursive: true });
 }

@@ -66,7 +66,7 @@ export function pageOfEvents<Event extends Listable>(
   const { asOf, version, after } = cursor
     ? readProgress(cursor, order, now)
     : { asOf: now, version: programme.version, after: null };
-  const present = new Selection<Event>(filter, now);
+  const present = new Selection<Event>(filter, now, now, asOf);
   const initial = asOf === now ? present : new Selection<Event>(filter, now, asOf);
   const changed = programme.listingsBefore(version);
   const shortlist = new Shortlist<Key, Placed<Event>>(compareKeys, limit, after);

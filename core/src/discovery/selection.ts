@@ -15,7 +15,7 @@ import {
   type Listing,
 } from './listing';
 import { reachOf, type Reach } from './reach';
-import { ONGOING, WINDOW_DAYS } from './window';
+import { isOngoing, ONGOING_AFTER, WINDOW_DAYS } from './window';
 
 export interface Filter {
   /** What a search has found. */
@@ -48,21 +48,21 @@ export class Selection<Event extends Listable> implements Scope {
   readonly matches: Matches | undefined;
   /** Only a place's list reaches as far as the horizon of a series. */
   readonly horizon: number;
-  private readonly longBegun: number;
 
-  /** Dates that were over at `asOf` are left out. */
+  /** Dates that were over at `asOf` are left out. What is ongoing is settled at `firstAsked`. */
   constructor(
     private readonly filter: Filter,
     now: number,
     asOf = now,
+    private readonly firstAsked = asOf,
   ) {
     const { matches, categories, free, ongoing, from, to, origin, maxKm, placeId } = filter;
-    this.longBegun = asOf - ONGOING.begunFor;
+
     this.from = from ? Math.max(asOf, msOf(from)) : asOf;
     this.to = Math.min(
       placeId ? Infinity : now + WINDOW_DAYS * DAY + 1,
       to ? msOf(to) : Infinity,
-      ongoing === 'only' ? this.longBegun : Infinity,
+      ongoing === 'only' ? firstAsked - ONGOING_AFTER : Infinity,
     );
     this.horizon = placeId ? msOf(horizonOf(toInstant(now))) : Infinity;
     this.firstAfter = filter.only ? Infinity : this.from;
@@ -106,7 +106,9 @@ export class Selection<Event extends Listable> implements Scope {
   }
 
   private foldsAway({ start, end, event }: ListedDate<Event>): boolean {
-    const isOngoing = start < this.longBegun && end - start > ONGOING.lasting;
-    return isOngoing && !(this.filter.ongoing === 'unlessPicked' && event.recommended);
+    return (
+      isOngoing(start, end, this.firstAsked) &&
+      !(this.filter.ongoing === 'unlessPicked' && event.recommended)
+    );
   }
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { haversineKm } from '../distance';
-import { locateAddress } from './address';
+import { locateAddress, placeNamedIn } from './address';
 import { townAt } from './boundaries';
 import { LOCALITIES } from './localities';
 import postcodes from './data/postcodes.json';
@@ -31,6 +31,22 @@ describe('the town of an address', () => {
     ['Neunkirchen/Nahe', 'Nohfelden'],
     ['Neunkirchen Nähe Zoo', 'Neunkirchen'],
     ['Neunkirchen (Nähe Zoo)', 'Neunkirchen'],
+    ['Neunkirchen-City', 'Neunkirchen'],
+    ['am Bostalsee', 'Nohfelden'],
+    ['Gebläsehalle der Völklinger Hütte', 'Völklingen'],
+    ['Zweibrücken', 'Zweibrücken'],
+    ['66482 Zweibrücken, Richtung Homburg', 'Zweibrücken'],
+    ['Arena Trier', 'Trier'],
+    ['54290', 'Trier'],
+    ['Forbach', 'Forbach'],
+    ['3 rue de Metz, 57600 Forbach', 'Forbach'],
+    ['Saargemünd', 'Sarreguemines'],
+    ['L-5533 Remich', 'Remich'],
+    ['Schengen', 'Schengen'],
+    ['Markt 1, 54662 Speicher', 'Speicher'],
+    ['Café Luxemburg Saarlouis', 'Saarlouis'],
+    ['Berlin, Saarbrücken', 'Saarbrücken'],
+    ['Halle, Dudweiler Mitte', 'Saarbrücken'],
   ])('%j is in %s', (address, town) => {
     expect(locateAddress(address, [])).toMatchObject({ town, approximate: true });
   });
@@ -50,7 +66,16 @@ describe('the town of an address', () => {
     'wir holen ihn ab, bringt Holz mit',
     'von Merzig nach Saarlouis',
     'Kölner Straße 1, 57290 Neunkirchen',
-    '66482 Zweibrücken, Richtung Homburg',
+    'Neunkirchen-Seelscheid',
+    'Rathaus, Neunkirchen am Brand',
+    'Sulzbach/Taunus',
+    'Forbach (Baden)',
+    '76596 Forbach',
+    'Heidelberg-Rohrbach',
+    'Hotel Saarbrücken, Berlin',
+    'Ludwigskirche, München',
+    'Zoo',
+    'Speicher',
   ])('%j is not guessed', (address) => {
     expect(locateAddress(address, [])).toBeNull();
   });
@@ -59,6 +84,14 @@ describe('the town of an address', () => {
     for (const address of ['Saarbrücken-Dudweiler', 'Markt 1, 66125 Dudweiler']) {
       expect(haversineKm(locateAddress(address, []), { lat: 49.277, lng: 7.037 })).toBeLessThan(1);
     }
+  });
+
+  test.each([
+    ['Völklinger Hütte', 49.249, 6.845],
+    ['Zoo, Saarbrücken', 49.229, 7.037],
+    ['Forbach', 49.188, 6.9],
+  ])('%s lies where it is', (address, lat, lng) => {
+    expect(haversineKm(locateAddress(address, []), { lat, lng })).toBeLessThan(0.8);
   });
 
   test('an everyday word is a locality only on its own and beside its town', () => {
@@ -150,6 +183,23 @@ describe('our own places', () => {
     ['Uferstraße 2, 66130 Saarbrücken', 'the postcode differs'],
   ])('%j stays approximate: %s', (address) => {
     expect(locate(address)?.approximate).toBe(true);
+  });
+
+  test('a place without coordinates is found, and stays approximate', () => {
+    const { lat, lng } = townNamed('Saarbrücken');
+    const [alley, bar] = ['Kegelbahn Dudweiler', 'Kellerbar'].map((name) => ({
+      ...place(name, 'Saarbrücken', 'Saarbrücken', lat, lng),
+      approximate: true,
+    }));
+    expect(placeNamedIn('Kegelbahn Dudweiler, Saarbrücken', [alley, bar])).toBe(alley);
+    expect(placeNamedIn('Stadtpark, Saarbrücken', [alley, bar])).toBeNull();
+    expect(locateAddress('Kellerbar, Saarbrücken', [alley, bar]).approximate).toBe(true);
+  });
+
+  test('a place outside Saarland is found near its town', () => {
+    const arena = place('Arena', 'Trier', null, 49.785, 6.68);
+    expect(placeNamedIn('Arena, Trier', [arena])).toBe(arena);
+    expect(placeNamedIn('Arena, Metz', [arena])).toBeNull();
   });
 
   test('a name with no town is no match', () => {

@@ -35,6 +35,3 @@ export function townAt({ lat, lng }: Position): Town | null {
   }
   return null;
 }
-
-/** The town that an event or a place at this position is said to be in. */
-export const townNameAt = (position: Position): string | null => townAt(position)?.name ?? null;

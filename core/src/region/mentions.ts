@@ -1,5 +1,6 @@
 import type { Position } from '../distance';
 import { LOCALITIES } from './localities';
+import { NEIGHBOURS } from './neighbours';
 import { nameKey, spellingsOf, TOWNS, wordsOf } from './towns';
 
 /** The centre of a town, or of one of its localities. */
@@ -8,7 +9,7 @@ export interface Centre extends Position {
 }
 interface KnownName {
   key: string;
-  kind: 'town' | 'locality';
+  kind: 'town' | 'locality' | 'neighbour';
   /** More than one where towns share a locality's name. */
   centres: Centre[];
 }
@@ -21,6 +22,8 @@ export interface Reading {
   mentions: Mention[];
   /** What else stands between the commas, without spaces: "vapiano", "bahnhofstr22". */
   phrases: string[];
+  /** The whole text, with a space before and after each word. */
+  words: string;
 }
 
 const wordSet = (text: string): Set<string> => new Set(wordsOf(text));
@@ -31,6 +34,11 @@ const BEFORE_NAMESAKE = wordSet('am im zum zur der dem den alte alten bad');
 const AFTER_NAMESAKE = wordSet('Straße Weg Platz Allee Gasse Ring Ufer Pfad');
 const FILLERS = wordSet('in bei OT D DE Saar Saarland Deutschland Germany');
 
+/** Neighbours that only their postcode tells from an everyday word. */
+const NEEDS_POSTCODE = wordSet(
+  'Bann Bissen Brücken Diesen Fell Föhren Igel Kenn Kirchberg Kordel Speicher Strassen',
+);
+
 const NAMES = new Map<string, KnownName>();
 function register(name: string, kind: KnownName['kind'], centre: Centre): void {
   const key = nameKey(name);
@@ -40,6 +48,10 @@ for (const { name, ...centre } of LOCALITIES) register(name, 'locality', centre)
 for (const town of TOWNS) {
   const centre = { town: town.name, lat: town.lat, lng: town.lng };
   for (const name of spellingsOf(town)) register(name, 'town', centre);
+}
+for (const { name: town, names, lat, lng } of NEIGHBOURS) {
+  if (NEEDS_POSTCODE.has(nameKey(town))) continue;
+  for (const name of names) register(name, 'neighbour', { town, lat, lng });
 }
 const LONGEST_NAME = Math.max(...[...NAMES.keys()].map((key) => key.split(' ').length));
 
@@ -61,7 +73,12 @@ const SEPARATOR = /[,;|·\n]|\s[-–—]\s|\bn(?:ä|ae?)he\s(?=\D)/i;
 
 /** Picks the postcodes and the whole names of towns and localities out of free text. */
 export function readMentions(text: string): Reading {
-  const reading: Reading = { postcodes: [], mentions: [], phrases: [] };
+  const reading: Reading = {
+    postcodes: [],
+    mentions: [],
+    phrases: [],
+    words: ` ${nameKey(text)} `,
+  };
   for (const part of text.normalize('NFC').split(SEPARATOR)) {
     const words = wordsOf(part);
     const names: KnownName[] = [];

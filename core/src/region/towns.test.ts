@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { haversineKm } from '../distance';
-import { isFarFromRegion, nearestTown, searchTowns, townNamed, TOWNS } from './towns';
+import { searchTowns } from './town-search';
+import { isFarFromRegion, nearestTown, townNamed, TOWNS } from './towns';
 
 const search = (query) => searchTowns(query).map(({ name }) => name);
 
@@ -30,6 +31,10 @@ test.each([
 test.each([
   ['ueberh', ['Überherrn']],
   ['sank', ['St. Ingbert', 'St. Wendel']],
+  ['Dudweiler', ['Saarbrücken']],
+  ['66111', ['Saarbrücken']],
+  ['66125 Saarbrücken-Dudweiler', ['Saarbrücken']],
+  ['limbach', ['Kirkel', 'Schmelz']],
   ['sankt we', ['St. Wendel']],
   ['see losheim', ['Losheim am See']],
   ['illingen', ['Illingen', 'Dillingen/Saar']],

@@ -1,5 +1,5 @@
 import { haversineKm, type Position } from '../distance';
-import { fold, matchesSearch } from '../text';
+import { fold } from '../text';
 import towns from './data/towns.json' with { type: 'json' };
 
 export interface Town extends Position {
@@ -37,19 +37,6 @@ const BY_KEY = new Map(
 
 /** The town of that whole name, however it is spelt. */
 export const townNamed = (name: string): Town | null => BY_KEY.get(nameKey(name)) ?? null;
-
-/** For a list that narrows while typing: names that start with the query come first. */
-export function searchTowns(query: string): Town[] {
-  const words = wordsOf(query);
-  const typed = words.join(' ');
-  // "Sank" is on its way to "Sankt", which only as a whole word becomes "st".
-  const formsOf = ({ name }: Town): string[] => [nameKey(name), fold(name.replace('St.', 'Sankt'))];
-  const leads = (town: Town): number =>
-    Number(formsOf(town).some((form) => form.startsWith(typed)));
-  return TOWNS.filter((town) => matchesSearch(formsOf(town).join(' '), words)).sort(
-    (a, b) => leads(b) - leads(a),
-  );
-}
 
 /** By the distance to its centre. `townAt` knows the boundaries. */
 export const nearestTown = (position: Position): Town =>

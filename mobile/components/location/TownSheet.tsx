@@ -1,4 +1,4 @@
-import { searchTowns, type Town } from '@debei/core/region/towns';
+import { searchTowns, type FoundTown } from '@debei/core/region/town-search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +8,13 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 
+const PARTS_NAMED = 3;
+
 interface Props {
   title: string;
   /** A town's name. */
   selected?: string | null;
-  onSelect: (town: Town) => void;
+  onSelect: (town: FoundTown) => void;
   onClose: () => void;
 }
 
@@ -30,6 +32,7 @@ export function TownSheet({ selected, onSelect, ...sheet }: Props) {
             <ChoiceRow
               key={town.name}
               title={town.name}
+              subtitle={town.by.slice(0, PARTS_NAMED).join(', ')}
               selected={town.name === selected}
               onPress={() => onSelect(town)}
             />

@@ -1,6 +1,6 @@
 /** What curators do with places. */
 import type { Position } from '@debei/core/distance';
-import { townNameAt } from '@debei/core/region/boundaries';
+import { isTownCentre, townNameAt } from '@debei/core/region/position';
 import { isFarFromRegion } from '@debei/core/region/towns';
 import type { NewPlace, Place, PlaceChanges } from '@debei/core/schemas/place';
 import type { Actor, Context } from '../../platform/context';
@@ -11,9 +11,11 @@ import { write } from '../accounts/write';
 import { chosenPicture } from '../events/chosen-picture';
 import { removePlace, updatePlaces } from './save';
 
-function inItsTown<Located extends Position>(place: Located): Located & Pick<Place, 'town'> {
+function inItsTown<Located extends Position>(
+  place: Located,
+): Located & Pick<Place, 'town' | 'approximate'> {
   if (isFarFromRegion(place)) throw invalidInput({ lat: 'outside_region', lng: 'outside_region' });
-  return { ...place, town: townNameAt(place) };
+  return { ...place, town: townNameAt(place), approximate: isTownCentre(place) };
 }
 
 async function lockPlace({ stores }: Write, id: string): Promise<Place> {
@@ -34,7 +36,7 @@ export async function createPlace(
     note: null,
     website: null,
     partner: false,
-    approximate: false,
+
     ...input,
   });
   await write(ctx, curator, async ({ stores }) => {
@@ -56,7 +58,7 @@ export async function editPlace(
     const picture = await chosenPicture(tx.stores, curator, place.picture, changes.picture);
     const edited = { ...place, ...changes, picture };
     const moved = edited.lat !== place.lat || edited.lng !== place.lng;
-    if (moved) edited.approximate = false;
+
     await updatePlaces(tx, [moved ? inItsTown(edited) : edited]);
   });
   await ctx.catalogue.refresh();

@@ -1,0 +1,104 @@
+/** Which town an address means, and which part of it. Nothing rather than a guess. */
+import type { Position } from '../distance';
+import farNames from './data/far-names.json' with { type: 'json' };
+import landmarks from './data/landmarks.json' with { type: 'json' };
+import postcodeTowns from './data/postcodes.json' with { type: 'json' };
+import type { Centre, Mention, Reading } from './mentions';
+import { NEIGHBOURS } from './neighbours';
+import { nameKey, townNamed, wordsOf } from './towns';
+
+const TOWN_BY_POSTCODE = new Map(postcodeTowns.map(({ code, town }) => [code, town]));
+const LANDMARKS = landmarks.map((landmark) => ({
+  ...landmark,
+  key: ` ${nameKey(landmark.name)} `,
+}));
+const FAR_KEYS = farNames.map(nameKey);
+const FAR_CITIES = new Set(FAR_KEYS.filter((key) => !key.includes(' ')));
+const FAR_NAMESAKES = FAR_KEYS.filter((key) => key.includes(' ')).map((key) => ` ${key} `);
+/** "Forbach (Baden)" and "Sulzbach/Taunus" are not ours. */
+const FAR_REGIONS = wordsOf(`Baden Württemberg Württ Schwarzwald Murgtal Enzkreis Bayern Franken
+  Oberpfalz Hessen Taunus Odenwald Westerwald Siegerland NRW Sachsen Thüringen Donau Main Österreich`);
+
+/** Saarland's ranges, which also hold the codes of post boxes and large recipients. */
+const isRegional = (code: string): boolean =>
+  (code >= '66001' && code <= '66459') || (code >= '66511' && code <= '66839');
+
+/** Localities that are everyday words, or better known elsewhere: they count only with their town. */
+const NEEDS_TOWN = new Set(
+  `Altstadt Bergen Borg Bosen Britten Eisen Elm Erbringen Felsberg Fitten Holz Hoof Ihn Kastel
+  Maybach Pachten Picard Saal Scheuern Sprengen St.Barbara St.Nikolaus Steinberg Wahlen Weiler
+  Weiten Büdingen Düren Fürth Schaffhausen`
+    .split(/\s+/)
+    .map(nameKey),
+);
+
+export const single = <T>(items: T[]): T | undefined => (items.length === 1 ? items[0] : undefined);
+
+/** The one town that all these names point to. */
+function sharedTown(mentions: Pick<Mention, 'centres'>[]): string | undefined {
+  const [first = [], ...others] = mentions.map(({ centres }) => centres.map(({ town }) => town));
+  return single(first.filter((town) => others.every((towns) => towns.includes(town))));
+}
+
+/** By a whole postcode, or by a name that fits the code: the French Forbach's starts with 57. */
+function neighbourWith(code: string, mentions: Mention[]): string | undefined {
+  const fitting = NEIGHBOURS.filter(({ postcodes }) =>
+    postcodes.some((each) => code.startsWith(each)),
+  );
+  const named = fitting.filter(({ name }) =>
+    mentions.some(({ centres }) => centres[0]?.town === name),
+  );
+  const last = mentions.at(-1)?.centres[0]?.town;
+  const byCode = single(fitting.filter(({ postcodes }) => postcodes.includes(code)));
+  return (single(named) ?? named.find(({ name }) => name === last) ?? byCode)?.name;
+}
+
+function isElsewhere({ words, phrases, mentions }: Reading): boolean {
+  const unlinked = words.replace(/ (?:im|in|am|an der|a d|a) /g, ' ');
+  return (
+    FAR_NAMESAKES.some((key) => words.includes(key)) ||
+    mentions.some(({ key }) =>
+      FAR_REGIONS.some((region) => unlinked.includes(` ${key} ${region} `)),
+    ) ||
+    (phrases.some((phrase) => FAR_CITIES.has(phrase)) &&
+      !mentions.some(({ kind, standsAlone }) => kind !== 'locality' && standsAlone))
+  );
+}
+
+function nameOfTown(reading: Reading): string | undefined {
+  const { postcodes, mentions, words } = reading;
+  const byPostcode = postcodes.map((code) => TOWN_BY_POSTCODE.get(code)).find(Boolean);
+  if (byPostcode) return byPostcode;
+  const otherCode = postcodes.find((code) => !isRegional(code));
+  if (otherCode) return neighbourWith(otherCode, mentions);
+  if (isElsewhere(reading)) return undefined;
+
+  // "Sparkasse Saarbrücken, Völklingen" is in Völklingen: a name on its own outweighs the others.
+  const telling = mentions.filter(({ key }) => !NEEDS_TOWN.has(key));
+  for (const group of [telling.filter(({ standsAlone }) => standsAlone), telling]) {
+    const ofKind = (wanted: Mention['kind']): Mention[] =>
+      group.filter(({ kind }) => kind === wanted);
+    const town = sharedTown(ofKind('town')) ?? sharedTown(ofKind('neighbour')) ?? sharedTown(group);
+    if (town) return town;
+  }
+  const named = LANDMARKS.filter(({ key, needsTown }) => !needsTown && words.includes(key));
+  return sharedTown(named.map((centre) => ({ centres: [centre] })));
+}
+
+/** One of Saarland's, or a neighbour. */
+export function findTown(reading: Reading): (Position & { name: string }) | undefined {
+  const name = nameOfTown(reading);
+  return name ? (townNamed(name) ?? NEIGHBOURS.find((town) => town.name === name)) : undefined;
+}
+
+export const findLocality = ({ mentions }: Reading, town: string): Centre | undefined =>
+  mentions
+    .filter(
+      ({ kind, key, standsAlone }) => kind === 'locality' && (standsAlone || !NEEDS_TOWN.has(key)),
+    )
+    .sort((a, b) => Number(b.standsAlone) - Number(a.standsAlone))
+    .flatMap(({ centres }) => centres)
+    .find((centre) => centre.town === town);
+
+export const findLandmark = ({ words }: Reading, town: string): Centre | undefined =>
+  LANDMARKS.find((landmark) => landmark.town === town && words.includes(landmark.key));

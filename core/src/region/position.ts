@@ -1,0 +1,13 @@
+/** What can be said of a bare position. */
+import type { Position } from '../distance';
+import { townAt } from './boundaries';
+import { neighbourAt } from './neighbours';
+import { TOWNS } from './towns';
+
+/** The town that an event or a place at this position is said to be in. */
+export const townNameAt = (position: Position): string | null =>
+  (townAt(position) ?? neighbourAt(position))?.name ?? null;
+
+/** Nothing lies on a town's very centre unless it was put there for want of a better position. */
+export const isTownCentre = ({ lat, lng }: Position): boolean =>
+  TOWNS.some((town) => town.lat === lat && town.lng === lng);
