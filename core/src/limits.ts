@@ -14,6 +14,7 @@ export const LIMITS = {
   groupName: 40,
   availabilityNote: 80,
   message: 2000,
+  cancelReason: 300,
   reportNote: 500,
   search: 100,
   jsonBytes: 64 * 1024,

@@ -23,6 +23,7 @@ export function memoryChatPushStores(db: MemoryDb): ReturnType<typeof chatPushSt
             if (
               !event ||
               !user?.notifications.chat ||
+              !user.notifications.push ||
               db.table('devices').find({ userId }).length === 0
             )
               return [];

@@ -63,7 +63,7 @@ export function memoryChatStores(
     const [[event], [member]] = [events.find({ id: eventId }), members.find({ eventId, userId })];
     if (!event) return undefined;
     const { muted = false, joinedAt = null, readSeq = 0 } = member ?? {};
-    const all = member ? shown(eventId, hiddenIn(db, userId)) : [];
+    const all = member ? shown(eventId, hiddenIn(db, userId)).filter(({ line }) => !line) : [];
     const unread = all.filter(({ seq, authorId }) => seq > readSeq && authorId !== userId);
     const last = all.findLast(({ seq }) => seq > readsAfter({ eventId, userId }));
     return {
@@ -177,6 +177,8 @@ export function memoryChatStores(
         messages
           .update((row) => row.authorId === authorId && row.text !== '', { removed })
           .map(({ eventId }) => eventId),
+      removeLines: async (eventIds) =>
+        void messages.remove(({ eventId, line }) => Boolean(line) && eventIds.includes(eventId)),
       disown: async (authorId) =>
         messages.update({ authorId }, { authorId: null }).map(({ eventId }) => eventId),
     },

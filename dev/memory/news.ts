@@ -1,3 +1,4 @@
+import { HOUR, plus } from '@debei/core/time';
 import type { latestAnswerStores } from '@debei/server/features/events/answers/latest-stores';
 import type { mailStores } from '@debei/server/features/notices/mail-stores';
 import type { newsStores } from '@debei/server/features/notices/news-stores';
@@ -18,10 +19,10 @@ export function memoryNewsStores(
     news: {
       add: async (rows) =>
         rows.flatMap((row) => {
-          const { id, createdAt } = row;
-          if (news.update({ id, read: false }, { seq: ++seq, createdAt }).length > 0) return [];
-          news.put([{ ...row, seq, read: false, repeats: 0 }], 'id');
-          return id;
+          const [earlier] = news.find({ id: row.id });
+          const { notice } = earlier?.read === false ? earlier : row;
+          news.put([{ ...row, notice, seq: ++seq, read: false, repeats: 0 }], 'id');
+          return earlier && earlier.createdAt > plus(row.createdAt, -HOUR) ? [] : row.id;
         }),
       before: async (userId, bound, limit) =>
         newsOf(userId)

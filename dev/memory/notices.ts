@@ -12,6 +12,7 @@ export function memoryNoticeStores(
 
   return {
     recipients: {
+      curatorIds: async () => users.find({ role: 'curator' }).map(({ id }) => id),
       byIds: async (id) =>
         users.find({ id, deletionRequestedAt: null }).map((user) => ({
           ...user,

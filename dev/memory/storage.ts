@@ -7,6 +7,7 @@ import { memoryCalendarStores } from './calendar';
 import { memoryCalendarFeedStores } from './calendar-feeds';
 import { memoryCatalogueStores } from './catalogue';
 import { memoryChatStores } from './chat';
+import { memoryChatAlertStores } from './chat-alerts';
 import { memoryChatPushStores } from './chat-pushes';
 import { memoryCompanyStores } from './company';
 import { memoryCurationStores } from './curation';
@@ -39,6 +40,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
     ...memoryCalendarFeedStores(db),
     ...memoryCatalogueStores(db),
     ...memoryChatStores(db),
+    ...memoryChatAlertStores(db),
     ...memoryChatPushStores(db),
     ...memoryCompanyStores(db),
     ...memoryCurationStores(db),

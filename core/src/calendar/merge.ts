@@ -57,6 +57,8 @@ export function mergeDates<Event extends Mergeable>(
 
     function sourceOn(day: Day, answer: Answer | null): Source | null {
       if (event.status === 'cancelled' && !answer) return null;
+      // A skipped date stays, for those who had reason to expect it.
+      if (event.skippedDates.includes(day) && !isHost && !answer && !isInvitedOn(day)) return null;
       // A week off from a series that one attends stays among one's own plans.
       if (isHost || (answer && attendsSome)) return 'own';
       if (event.visibility !== 'public' || isInvitedOn(day)) return 'friends';
@@ -64,7 +66,8 @@ export function mergeDates<Event extends Mergeable>(
       return answer ? 'own' : null;
     }
 
-    return occurrencesIn(event, span, now).flatMap((occurrence) => {
+    const withSkipped = event.skippedDates.length > 0 ? { ...event, skippedDates: [] } : event;
+    return occurrencesIn(withSkipped, span, now).flatMap((occurrence) => {
       const day = occurrence.occurrenceDate;
       // An assumed end may reach into the range, but puts nothing on a day.
       if (day < range.from && lastDayOf(occurrence) < range.from) return [];

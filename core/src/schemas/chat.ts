@@ -14,7 +14,9 @@ export const chatMessage = z.object({
   /** Counts a chat's messages from 1, in the order that everyone sees them. */
   seq,
   authorId: id.nullable(),
-  /** Null once the author has deleted their account. */
+  /** Set on a line that nobody wrote, such as of a change. */
+  line: z.object({ de: z.string(), en: z.string() }).optional(),
+  /** Null on a line, and once the author has deleted their account. */
   author: person.nullable(),
   text: z.string(),
   sentAt: instant,

@@ -110,6 +110,7 @@ export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
   leadsToDate: day.nullable(),
   recurrenceUntil: day.nullable(),
   skippedDates: z.array(day),
+  cancelReason: z.string().nullable(),
   /** The series' own, where the date being viewed has a time or place apart. */
   usual: eventCard
     .pick({

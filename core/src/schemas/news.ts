@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { PUSH_PLATFORMS } from '../push';
 import { answer } from './event';
-import { day, id, instant, pageQuery } from './fields';
+import { day, id, instant, optionalText, pageQuery } from './fields';
 import { person } from './user';
 
 export const NEWS_ICONS = [
@@ -63,3 +65,10 @@ export const newsMark = z.object({
   eventId: id.optional(),
 });
 export type NewsMark = z.infer<typeof newsMark>;
+
+/** The kinds of device that a push would go to now. */
+export const reach = z.object({ platforms: z.array(z.enum([...PUSH_PLATFORMS, 'web'])) });
+export type Reach = z.infer<typeof reach>;
+
+export const cancellation = z.object({ reason: optionalText(LIMITS.cancelReason).optional() });
+export type Cancellation = z.infer<typeof cancellation>;

@@ -28,6 +28,7 @@ export function anEventDetail({ days = ['2027-06-05'], ...overrides } = {}) {
     recurrence: days.length > 1 ? 'weekly' : 'none',
     recurrenceUntil: null,
     skippedDates: [],
+    cancelReason: null,
     occurrence: dates[0],
     occurrences: dates.map((date) => ({
       ...date,

@@ -34,7 +34,9 @@ export async function presentItems(
       endAt: occurrence.endAt,
       allDay: event.allDay,
       recurrence: event.recurrence,
-      status: statusOn(event, occurrence),
+      status: event.skippedDates.includes(occurrence.occurrenceDate)
+        ? 'cancelled'
+        : statusOn(event, occurrence),
       source,
       color: group?.color ?? null,
       myAnswer,

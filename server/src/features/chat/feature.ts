@@ -2,6 +2,9 @@ import type { Feature } from '../../platform/feature';
 import { accountDeleted, accountSuspended, suspensionLifted } from '../accounts/hooks';
 import { personalRows } from '../accounts/personal-rows';
 import { eventPublished, peopleJoined, peopleLeft } from '../events/hooks';
+import { chatAlertStores } from './alert-stores';
+import { chatLinesJob, linesForChanges } from './lines';
+import { chatMailJob, unreadChatNotice } from './mail';
 import { chatMemberStores } from './member-stores';
 import { chatMessageStores } from './message-stores';
 import { withholdMessages } from './messages';
@@ -11,11 +14,18 @@ import { chatRoutes } from './routes';
 import { chatSocket } from './socket';
 
 export const chatFeature: Feature = {
-  stores: (db) => ({ ...chatMemberStores(db), ...chatMessageStores(db), ...chatPushStores(db) }),
+  stores: (db) => ({
+    ...chatMemberStores(db),
+    ...chatMessageStores(db),
+    ...chatPushStores(db),
+    ...chatAlertStores(db),
+  }),
   routes: chatRoutes,
   socket: chatSocket,
-  jobs: [chatPushJob],
+  jobs: [chatPushJob, chatMailJob, chatLinesJob],
+  notices: { unreadChat: unreadChatNotice },
   reactions: [
+    linesForChanges,
     peopleJoined.on(({ stores, now }, people) => stores.chatMembers.join(people, now)),
     peopleLeft.on(({ stores }, people) => stores.chatMembers.leave(people)),
     eventPublished.on(({ stores }, { id }) => stores.chatMembers.closeHistory(id)),
@@ -33,6 +43,9 @@ export const chatFeature: Feature = {
     },
     'chatMessages.authorId': {
       messages: personalRows('chatMessages', 'authorId', ['eventId', 'text', 'sentAt', 'removed']),
+    },
+    'chatAlerts.userId': {
+      chatMails: personalRows('chatAlerts', 'userId', ['eventId', 'mailedAt']),
     },
     'pushWindows.userId': {
       chatPushes: personalRows('pushWindows', 'userId', ['eventId', 'nextAt']),

@@ -48,7 +48,7 @@ export type ChatKey = { activeAt: Instant; id: string };
 
 const overviewOf = (userId: string) => {
   const shown = sql`from "chatMessages" message
-    where "eventId" = member."eventId" and not removed
+    where "eventId" = member."eventId" and not removed and line is null
       and ("authorId" = any(array(${hiddenFrom(userId)}))) is not true`;
   const readsAfter = sql`case when "wasPublic" then coalesce(
     (select "readsAfter" from "chatBookmarks" where "eventId" = events.id and "userId" = ${userId}),

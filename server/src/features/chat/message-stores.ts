@@ -117,6 +117,14 @@ export const chatMessageStores = (db: Db) => ({
       return rows.map(({ eventId }) => eventId);
     },
 
+    async removeLines(eventIds: readonly string[]): Promise<void> {
+      await db
+        .deleteFrom('chatMessages')
+        .where('eventId', '=', anyOf(eventIds))
+        .where('line', 'is not', null)
+        .execute();
+    },
+
     /** Takes the author off their messages, and gives the events that those are in. */
     async disown(authorId: string): Promise<string[]> {
       const rows = await db

@@ -11,11 +11,21 @@ import { readersOnline, requireChat } from './access';
 import type { ChatMessageRow } from './tables';
 
 export function presentMessage(
-  { id, seq, text, sentAt, clientId }: ChatMessageRow,
+  { id, seq, text, sentAt, clientId, line }: ChatMessageRow,
   channelId: string,
   author: Person | null,
 ): ChatMessage {
-  return { id, channelId, seq, authorId: author && author.id, author, text, sentAt, clientId };
+  return {
+    id,
+    channelId,
+    seq,
+    authorId: author && author.id,
+    author,
+    text,
+    sentAt,
+    clientId,
+    line: line ?? undefined,
+  };
 }
 
 export async function listMessages(

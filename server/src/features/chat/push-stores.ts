@@ -27,7 +27,7 @@ const listeners = prepared(
       ${tiesJson(sql`users.id`)} as ties, ${attendsAnyDate(sql`users.id`)} as attends,
       to_json(array(${hiddenFrom(sql`users.id`)})) as "blockedIds"
     from events, due join users on users.id = "userId"
-    where events.id = ${eventId} and (notifications -> 'chat')::boolean`,
+    where events.id = ${eventId} and notifications @> '{"chat": true, "push": true}'`,
 );
 
 export const chatPushStores = (db: Db) => ({

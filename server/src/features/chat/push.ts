@@ -16,7 +16,10 @@ async function wakeForHeld(tx: Write, eventId: string): Promise<void> {
   if (runAt) tx.queue(chatPushJob, { eventId }, { runAt, key: `chat-push:${eventId}:${runAt}` });
 }
 
-/** Decides who gets a push now. That is committed before any is sent, so that none goes twice. */
+/**
+ * Decides who gets a push now. Their messages stay held until it has gone, so if it fails or the
+ * process dies, it goes at the window's end.
+ */
 async function takeTurns(tx: Write, event: EventRow) {
   const { stores, now } = tx;
   const eventId = event.id;
@@ -39,14 +42,14 @@ async function takeTurns(tx: Write, event: EventRow) {
     else if (step.heldAfter !== heldAfter) windows.push({ eventId, userId, ...step });
   }
   const due = await digestChat(stores, event, turns, { upTo: lastSeq, now });
-  for (const { recipient } of due)
-    windows.push({ eventId, userId: recipient.id, ...windowFrom(now) });
+  for (const { recipient, after } of due)
+    windows.push({ eventId, userId: recipient.id, ...windowFrom(now), heldAfter: after });
 
   await stores.pushWindows.markSeen(eventId, lastSeq);
   await stores.pushWindows.removeEnded(eventId, now);
   await stores.pushWindows.put(windows);
   await wakeForHeld(tx, eventId);
-  return due.map((turn) => ({ ...turn, ...windowFrom(now) }));
+  return { due, lastSeq, window: windowFrom(now) };
 }
 
 export const chatPushJob: Job<{ eventId: string }> = {
@@ -54,24 +57,25 @@ export const chatPushJob: Job<{ eventId: string }> = {
   async run(ctx, { eventId }) {
     const [event] = await ctx.stores.events.byIds([eventId]);
     if (!event) return;
-    const due = await write(ctx, null, (tx) => takeTurns(tx, event));
-    const failed = await serveAll(ctx.log, due, ({ recipient, push }) =>
-      ctx.push.send(recipient.id, push),
+    const { due, lastSeq, window } = await write(ctx, null, (tx) => takeTurns(tx, event));
+    const wasTaken = new Map<string, boolean>();
+    await serveAll(ctx.log, due, async ({ recipient: { id }, push }) =>
+      wasTaken.set(id, await ctx.push.send(id, push)),
     );
-    if (failed.length === 0) return;
+    const settled = [...wasTaken.keys()];
+    if (settled.length === 0) return;
 
-    // What could not be pushed waits for the window's end, like a message that came during it.
     await write(ctx, null, async (tx) => {
-      await tx.stores.pushWindows.lock(eventId);
-      await tx.stores.pushWindows.put(
-        failed.map(({ recipient, nextAt, after }) => ({
-          eventId,
-          userId: recipient.id,
-          nextAt,
-          heldAfter: after,
-        })),
+      const { pushWindows, chatAlerts } = tx.stores;
+      // A run for later messages has passed these people over, since theirs were held.
+      const heldAfter = (await pushWindows.lock(eventId)) > lastSeq ? lastSeq : null;
+      await pushWindows.put(settled.map((userId) => ({ ...window, eventId, userId, heldAfter })));
+      await chatAlerts.notePushed(
+        eventId,
+        settled.filter((id) => wasTaken.get(id)),
+        lastSeq,
       );
-      await wakeForHeld(tx, eventId);
+      if (heldAfter !== null) await wakeForHeld(tx, eventId);
     });
   },
 };

@@ -1,5 +1,6 @@
 import type { PushWindow } from '@debei/core/chat/push-window';
 import type { Instant } from '@debei/core/time';
+import type { Locale } from '@debei/core/vocabulary';
 import type { Participant } from '../events/tables';
 
 /** Exists from a chat's first message on. */
@@ -38,6 +39,8 @@ export interface ChatMessageRow {
   authorId: string | null;
   clientId: string;
   text: string;
+  /** What a line that nobody wrote says, in each language. */
+  line?: Record<Locale, string> | null;
   sentAt: Instant;
   /** The row stays, so that sending it again does not bring it back. Only a suspension leaves the text. */
   removed: boolean;

@@ -10,13 +10,10 @@ import { eventCard } from '@debei/core/schemas/event';
 import { idParams as params, pageOf, pageQuery } from '@debei/core/schemas/fields';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
-import {
-  approvePublicRequest,
-  declinePublicRequest,
-  listPublicRequests,
-  openRequests,
-} from './requests';
+import { approvePublicRequest, declinePublicRequest, listPublicRequests } from './requests';
 import { createCurationSearch } from './search';
+
+import { countWaiting } from './waiting';
 
 const config = { access: 'curator' } as const;
 
@@ -32,10 +29,7 @@ export function curationRoutes(api: Api, ctx: Context): void {
         response: { 200: waiting },
       },
     },
-    async () => {
-      const [requests, cases] = await Promise.all([openRequests(ctx), ctx.stores.reports.cases()]);
-      return { requests: requests.length, reports: cases.length };
-    },
+    () => countWaiting(ctx),
   );
 
   api.get(

@@ -35,6 +35,7 @@ const settled = (event: EventRow, now: Instant): EventRow => ({
   recommended: event.recommended && event.visibility === 'public',
   reviewReason: event.review === 'declined' ? event.reviewReason : null,
   cancelledAt: event.status === 'cancelled' ? (event.cancelledAt ?? now) : null,
+  cancelReason: event.status === 'cancelled' ? event.cancelReason : null,
   skippedDates:
     event.recurrence === 'weekly' ? event.skippedDates.filter((day) => fallsOn(event, day)) : [],
   ownDates: event.recurrence === 'weekly' ? event.ownDates : [],

@@ -1,6 +1,7 @@
 import { dateQuery, eventDetail, guestPage, guestsQuery } from '@debei/core/schemas/event';
 import { eventChanges, newEvent } from '@debei/core/schemas/event-input';
 import { day, idParams as params } from '@debei/core/schemas/fields';
+import { cancellation } from '@debei/core/schemas/news';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { getChangedEvent, getEvent, listGuests, presentEvent } from './detail';
@@ -71,9 +72,16 @@ export function eventRoutes(api: Api, ctx: Context): void {
 
   api.post(
     '/events/:id/cancel',
-    { schema: { summary: 'Cancel an event with all its dates', params, response } },
-    async ({ viewer, params: { id } }) => {
-      const unlisted = await cancelEvent(ctx, viewer, id);
+    {
+      schema: {
+        summary: 'Cancel an event with all its dates',
+        params,
+        body: cancellation.nullish(),
+        response,
+      },
+    },
+    async ({ viewer, params: { id }, body }) => {
+      const unlisted = await cancelEvent(ctx, viewer, id, body?.reason);
       if (unlisted) return presentEvent(ctx, viewer, { event: unlisted, sight: 'review' });
       return getChangedEvent(ctx, viewer, id);
     },

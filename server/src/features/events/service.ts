@@ -63,9 +63,15 @@ export const editEvent = (
   });
 
 /** For a locked event. A second time it does nothing. */
-async function callOff(tx: Write, event: EventRow): Promise<void> {
+async function callOff(
+  tx: Write,
+  event: EventRow,
+  cancelReason: string | null = null,
+): Promise<void> {
   if (event.status === 'cancelled') return;
-  await changeEvents(tx, [{ before: event, after: { ...event, status: 'cancelled' } }]);
+  await changeEvents(tx, [
+    { before: event, after: { ...event, status: 'cancelled', cancelReason } },
+  ]);
 }
 
 /** For a locked event. Cancels first, so that those who answered hear of it. */
@@ -88,8 +94,12 @@ const endEvent = (
     return curates(event, actor) ? keepUnpublished(tx, event) : end(tx, event);
   });
 
-export const cancelEvent = (ctx: Context, actor: Actor, id: string): Promise<EventRow | void> =>
-  endEvent(ctx, actor, id, callOff);
+export const cancelEvent = (
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  reason?: string | null,
+): Promise<EventRow | void> => endEvent(ctx, actor, id, (tx, event) => callOff(tx, event, reason));
 
 export const deleteEvent = (ctx: Context, actor: Actor, id: string): Promise<EventRow | void> =>
   endEvent(ctx, actor, id, removeEvent);

@@ -1,7 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { listBlocked } from './blocks';
 import { listFriends } from './list';
-import { friendRequestNotice } from './notices';
+import { friendAcceptedNotice, friendRequestNotice } from './notices';
 import { friendReactions } from './reactions';
 import { listRequests } from './requests';
 import { friendRoutes } from './routes';
@@ -11,7 +11,7 @@ export const friendsFeature: Feature = {
   stores: friendStores,
   routes: friendRoutes,
   reactions: friendReactions,
-  notices: { friendRequest: friendRequestNotice },
+  notices: { friendRequest: friendRequestNotice, friendAccepted: friendAcceptedNotice },
   personalData: {
     'friendships.requesterId': {
       friends: async (ctx, id) =>

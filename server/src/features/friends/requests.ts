@@ -51,8 +51,10 @@ export async function listRequests(ctx: Context, userId: string): Promise<Friend
 /** Only those for whom something looks different hear of it, or the signal would betray a decline. */
 function announceRequest(tx: Write, before: FriendshipRow | undefined, after: FriendshipRow): void {
   const pair = [after.requesterId, after.addresseeId];
-  if (after.status === 'accepted' && before?.status !== 'accepted')
+  if (after.status === 'accepted' && before?.status !== 'accepted') {
+    if (tx.actorId) notify(tx, pair, { kind: 'friendAccepted', actorId: tx.actorId });
     return announceTies(tx, 'friends', pair);
+  }
   const affected = pair.filter(
     (id) => isOpenFor(after, id) !== Boolean(before && isOpenFor(before, id)),
   );

@@ -1,5 +1,5 @@
 import { pageOf } from '@debei/core/schemas/fields';
-import { newsItem, newsMark, newsQuery, unseenNews } from '@debei/core/schemas/news';
+import { newsItem, newsMark, newsQuery, reach, unseenNews } from '@debei/core/schemas/news';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { getUnseen, listNews, markNewsRead } from './news';
@@ -26,6 +26,17 @@ export function newsRoutes(api: Api, ctx: Context): void {
       },
     },
     ({ viewer }) => getUnseen(ctx, viewer),
+  );
+
+  api.get(
+    '/me/reach',
+    {
+      schema: {
+        summary: 'The kinds of device on which a push would reach you',
+        response: { 200: reach },
+      },
+    },
+    async ({ viewer }) => ({ platforms: await ctx.push.platformsOf(viewer.id) }),
   );
 
   api.post(

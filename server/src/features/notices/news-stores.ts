@@ -13,7 +13,7 @@ const add = prepared(
     from json_populate_recordset(null::news, ${rows})
     on conflict (id) do update set seq = excluded.seq, "createdAt" = excluded."createdAt", read = false,
       notice = case when news.read then excluded.notice else news.notice end,
-      repeats = case when news.read then 0 else news.repeats + 1 end
+      repeats = case when news."createdAt" <= excluded."createdAt" - interval '1 hour' then 0 else news.repeats + 1 end
     returning id, repeats`,
 );
 
@@ -33,7 +33,7 @@ export const newsStores = (db: Db) => ({
   news: {
     /**
      * An item whose id is taken moves to the top, and keeps its notice while it is unread. Gives
-     * the ids of those that were not unread already.
+     * the ids of those that are new, or had not moved for an hour.
      */
     async add(rows: readonly Omit<NewsRow, 'seq' | 'read' | 'repeats'>[]): Promise<string[]> {
       const saved = await add(db, JSON.stringify([...byId(rows).values()]));

@@ -10,7 +10,7 @@ export interface NewsRow extends Addressed {
   read: boolean;
   /** Until they have opened the event. */
   marksEvent: boolean;
-  /** How many more of a grouped kind it has taken in while unread. */
+  /** How many more of a grouped kind it has taken in since its last quiet hour. */
   repeats: number;
 }
 

@@ -71,7 +71,7 @@ export interface NoticeRules {
   mail?: 'capped' | 'always' | 'bundled' | 'never';
   push?: false;
   listed?: false;
-  /** One item for each event takes in the later ones, which are not pushed while it is unread. */
+  /** One item for each event takes in the later ones. Only the first after a quiet hour is pushed. */
   grouped?: true;
   /** It shows on the event and in the calendar until the member has opened the event. */
   marksEvent?: true;

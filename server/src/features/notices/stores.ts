@@ -13,6 +13,14 @@ export interface Recipient extends Pick<
 
 export const noticeStores = (db: Db) => ({
   recipients: {
+    async curatorIds(): Promise<string[]> {
+      const curators = await db
+        .selectFrom('users')
+        .select('id')
+        .where('role', '=', 'curator')
+        .execute();
+      return curators.map(({ id }) => id);
+    },
     /** Leaves out deleted accounts. */
     byIds: (ids: readonly string[]): Promise<Recipient[]> =>
       db

@@ -27,12 +27,15 @@ async function eraseEvents(stores: Stores, { id, locale }: UserRow): Promise<voi
     organiser: null,
     link: null,
     clientKey: null,
+    cancelReason: null,
     review: null,
     reviewReason: null,
   };
   await stores.events.replace(
     events.filter((event) => shared.has(event.id)).map((event) => ({ ...event, ...erased })),
   );
+  await stores.chatMessages.removeLines([...shared]);
+  await stores.chats.revise([...shared]);
   await stores.events.remove(
     events.map((event) => event.id).filter((eventId) => !shared.has(eventId)),
   );

@@ -15,6 +15,7 @@ import { eachOnce } from '../access';
 import { peopleJoined, peopleLeft } from '../hooks';
 import { joinedGuest } from '../keep-guests';
 import type { AnswerRow, EventRow, Participant } from '../tables';
+import { tellHost } from './answered-notice';
 import { newAnswerRow, type NewAnswer } from './new-answer';
 import { currentAnswers, hasPlaces, refillPlaces, settlePlaces } from './places';
 
@@ -107,6 +108,7 @@ export async function recordAnswer(
   }
   if (dateToConfirm(event, userId, now)) await stores.guests.add([joinedGuest(participant, now)]);
   await welcome(tx, [row]);
+  tellHost(tx, event);
 }
 
 export async function eraseAnswer(

@@ -1,0 +1,52 @@
+import type { Waiting } from '@debei/core/schemas/curation';
+import { DAY, plus } from '@debei/core/time';
+import type { Locale } from '@debei/core/vocabulary';
+import { chore } from '../accounts/write';
+import { queueMails } from '../notices/mail-queue';
+import { noticeKind, type Notice } from '../notices/notice';
+import { countWaiting } from './waiting';
+
+const LABELS: Record<keyof Waiting, Record<Locale, string>> = {
+  requests: { en: 'Suggested events', de: 'Vorgeschlagene Events' },
+  reports: { en: 'Reports', de: 'Meldungen' },
+};
+
+const TEXTS = {
+  en: { title: 'Something waits at the desk', open: 'Open the desk' },
+  de: { title: 'In der Redaktion wartet etwas', open: 'Redaktion öffnen' },
+};
+
+const linesOf = (waiting: Waiting, locale: Locale): string[] =>
+  (Object.keys(LABELS) as (keyof Waiting)[])
+    .filter((key) => waiting[key] > 0)
+    .map((key) => `${LABELS[key][locale]}: ${waiting[key]}`);
+
+export const deskNotice = noticeKind<Notice, { waiting: Waiting }>({
+  switch: 'desk',
+  icon: 'info',
+  mail: 'always',
+  push: false,
+  listed: false,
+  async gather(ctx) {
+    await ctx.catalogue.refresh();
+    const waiting = await countWaiting(ctx);
+    return () => ({ waiting });
+  },
+  word(_, { waiting, locale }) {
+    const { title, open } = TEXTS[locale];
+    const body = linesOf(waiting, locale).join('\n');
+    return body ? { title, subject: title, body, path: '/curator', button: open } : null;
+  },
+});
+
+/** A mail that finds the desk empty is not sent, and does not count. */
+export const deskMailJob = chore('desk-mail', 60, async (tx) => {
+  const curatorIds = await tx.stores.recipients.curatorIds();
+  const recent = await tx.stores.mails.recent(curatorIds, plus(tx.now, -DAY));
+  const served = recent.filter(({ notice }) => notice.kind === 'desk').map(({ userId }) => userId);
+  await queueMails(
+    tx,
+    { kind: 'desk' },
+    curatorIds.filter((id) => !served.includes(id)),
+  );
+});
