@@ -108,11 +108,11 @@ const guestsOf = (
   offset: number,
   limit: number,
 ) => sql<Guest>`
+  with given as ${answersFor(eventId, day, sql`, "byHost"`)}
   select id, username, "displayName", "avatarId", answer, companions, "byHost",
     case when "openToMeet" then interests end as interests,
     case when queued is not null then array_position(${lineOf(sql`given`)}, id) end as "waitingPlace"
   from (
-    with given as ${answersFor(eventId, day, sql`, "byHost"`)}
     select *, case when answer is null then 3 when "userId" = ${viewerId} then 0
       when "userId" in (table friend) then 1 else 2 end as distance
     from (
