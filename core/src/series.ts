@@ -167,7 +167,15 @@ export function changedFromNow<Event extends Series>(
   while (start.occurrenceDate < from && fallsOn(before, start.occurrenceDate))
     start = daysLater(start, 7);
   const { startAt, endAt } = start;
-  return { after: changedFrom(before, { ...wanted, startAt, endAt }, from, shift), shift };
+  const after = changedFrom(before, { ...wanted, startAt, endAt }, from, shift);
+  // A date that was put off is still to come, and goes wherever the series goes.
+  const putOff = eachOwnDate(before).filter(
+    (date) => date.occurrenceDate < from && date.startAt > now && !date.where,
+  );
+  const dates = new Map(
+    [...eachOwnDate(after), ...putOff].map((date) => [date.occurrenceDate, date]),
+  );
+  return { after: { ...after, ownDates: packed([...dates.values()]) }, shift };
 }
 
 /** What a date is called after a change that moved the weekly ones by `shift` days. Null if it is gone. */

@@ -60,6 +60,7 @@ test.each([
   ['06-01 23:30', undefined, '06-02 00:00'],
   ['06-01 21:10', '2027-06-05', '06-05 19:00'],
   ['06-01 21:10', '2027-05-20', '06-01 22:00'],
+  ['06-01 22:50', undefined, '06-02 19:00'],
 ])('at %s, for %s, suggests %s', (now, day, start) => {
   expect(suggestedStart(at(now), day)).toBe(at(start));
 });
@@ -88,7 +89,7 @@ test('all day covers the same whole days wherever it moves, and can be taken bac
     fc.property(anySeries, anyDay, (series, day) => {
       const moved = withStartDay(asAllDay(series), day);
       expect([moved.startAt, timeOf(moved.endAt)]).toEqual([atLocal(day), '00:00']);
-      expect(daysCovered(moved)).toHaveLength(daysCovered(series).length);
+      expect(daysCovered(moved)).toHaveLength(daysCovered(asAllDay(series)).length);
       const back = asTimed(asAllDay(series), series);
       expect([timeOf(back.startAt), length(back)]).toEqual([
         timeOf(series.startAt),
@@ -96,6 +97,15 @@ test('all day covers the same whole days wherever it moves, and can be taken bac
       ]);
     }),
   );
+});
+
+test.each([
+  ['06-01 23:00', 1],
+  ['06-02 02:00', 1],
+  ['06-02 11:00', 2],
+  ['06-03 01:00', 2],
+])('from 19:00 on 1 June until %s, all day covers %i days', (end, days) => {
+  expect(daysCovered(asAllDay(timing(at('06-01 19:00'), { endAt: at(end) })))).toHaveLength(days);
 });
 
 test('only an end in the small hours goes to the next day', () => {

@@ -7,6 +7,7 @@ import { LOGINS, madeUpPeople } from './people';
 import { seedPhones } from './phones';
 import { seedPictures } from './pictures';
 import { madeUpPlaces } from './places';
+import { seedPlans } from './plans';
 import { madeUpEvents } from './public-events';
 import { seedReport } from './reports';
 import { seedSocialLife } from './social-life';
@@ -44,6 +45,7 @@ export async function seedOnce(ctx: Context): Promise<void> {
     Object.values(cast).map(({ id }) => id),
   );
   await seedSocialLife(ctx, cast, places);
+  await seedPlans(ctx, cast, places);
   await seedPictures(ctx, [cast.lea.id]);
   const concert = events.find(
     ({ category, startAt, status }) =>

@@ -1,5 +1,5 @@
 /** What all notices about an event share: who may hear, and the event's title, date and place. */
-import { answersOn } from '@debei/core/answers';
+import { rowsOn } from '@debei/core/answers';
 import { byId, distinct, ensure, groupBy } from '@debei/core/collections';
 import { defaultOccurrence, occurrenceOn, type Occurrence } from '@debei/core/recurrence';
 import { effectiveEnd } from '@debei/core/time';
@@ -28,6 +28,8 @@ export interface EventFacts {
   where: string | null;
   /** The reader's, for that date. */
   myAnswer: Answer | null;
+  /** Their yes waits for a place. */
+  isWaiting: boolean;
   spotInWords: (spot: Spot) => string | null;
 }
 
@@ -49,7 +51,14 @@ export function factsAbout(
   const [now, spotInWords] = [ctx.clock.now(), spotWording(ctx)];
   const occurrence = day ? occurrenceOn(event, day, now) : defaultOccurrence(event, now);
   const date = occurrence && { allDay: event.allDay, ...occurrence };
-  return { event, date, where: spotInWords({ ...event, ...date }), myAnswer: null, spotInWords };
+  return {
+    event,
+    date,
+    where: spotInWords({ ...event, ...date }),
+    myAnswer: null,
+    isWaiting: false,
+    spotInWords,
+  };
 }
 
 /** Nothing for a cancelled or deleted event, or for someone who no longer sees it. */
@@ -74,10 +83,8 @@ export const gatherEventFacts: Gather<AboutEvent, EventFacts> = async (ctx, all)
     if (event?.status !== 'active' || !isSeen({ eventId: event.id, userId })) return null;
     const facts = ensure(shared, notice, () => factsAbout(ctx, event, notice));
     const day = notice.occurrenceDate ?? facts.date?.occurrenceDate ?? '';
-    return {
-      ...facts,
-      myAnswer: answersOn(answersOf.get(event.id + userId) ?? [], day).get(userId) ?? null,
-    };
+    const mine = rowsOn(answersOf.get(event.id + userId) ?? [], day).get(userId);
+    return { ...facts, myAnswer: mine?.answer ?? null, isWaiting: Boolean(mine?.queued) };
   };
 };
 

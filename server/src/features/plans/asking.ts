@@ -12,7 +12,7 @@ import { answerDate } from '../events/answers/record';
 import type { AnswerRow, EventRow, GuestRow } from '../events/tables';
 import { notify } from '../notices/notify';
 import { lockHosted } from './hosting';
-import type { Question } from './notices';
+import { hostToName, type Question } from './notices';
 
 /** Tells who has no answer for a date of one of these events, or without a day, none at all. */
 async function loadSilentGuests(
@@ -20,7 +20,7 @@ async function loadSilentGuests(
   events: readonly EventRow[],
 ): Promise<(eventId: string, day: Day | null) => GuestRow[]> {
   const ids = events.map(({ id }) => id);
-  const guestsOf = groupBy(await stores.guests.ofEvents(ids), ({ eventId }) => eventId);
+  const guestsOf = groupBy(await stores.guests.current(ids), ({ eventId }) => eventId);
   const answersTo = groupBy(await stores.answers.ofEvents(ids), ({ eventId }) => eventId);
   return (eventId, day) => {
     const isAbout = (row: AnswerRow | GuestRow): boolean =>
@@ -32,7 +32,7 @@ async function loadSilentGuests(
         .map(({ userId }) => userId),
     );
     return (guestsOf.get(eventId) ?? []).filter(
-      (guest) => guest.status !== 'removed' && isAbout(guest) && !answered.has(guest.userId),
+      (guest) => isAbout(guest) && !answered.has(guest.userId),
     );
   };
 }
@@ -57,7 +57,12 @@ export const nudgeGuests = (
     const guests = (await loadSilentGuests(tx, [event]))(eventId, occurrenceDate);
     if (guests.length === 0) throw new Refusal('nobody_to_remind');
     const kind = isPoll(event) ? 'nudgeToVote' : 'nudge';
-    notify<Question>(tx, idsOf(guests), { kind, eventId, occurrenceDate, actorId: actor.id });
+    notify<Question>(tx, idsOf(guests), {
+      kind,
+      eventId,
+      occurrenceDate,
+      actorId: hostToName(event),
+    });
     await stores.events.replace([{ ...event, nudgedAt: now }]);
     markStale(tx, [actor.id], { topic: 'event', id: eventId });
   });

@@ -46,10 +46,7 @@ const changeDate = (
       before,
     );
     if (effectiveEnd(wanted) <= tx.now) throw invalidInput({ startAt: 'in_the_past' });
-    const { visibility, review } = wanted;
-    await changeEvents(tx, [
-      { before, after: { ...withDate(before, day, wanted), visibility, review } },
-    ]);
+    await changeEvents(tx, [{ before, after: withDate(before, day, wanted) }]);
   });
 
 /** With a new start alone, the date keeps its length. */
@@ -92,9 +89,6 @@ export const pickDate = (ctx: Context, actor: Actor, id: string, day: Day): Prom
       { before, after: { ...before, startAt, endAt, dateOptions: [], nudgedAt: null } },
     ]);
 
-    const guests = (await stores.guests.ofEvents([id])).filter(
-      ({ status }) => status !== 'removed',
-    );
-    const userIds = guests.map(({ userId }) => userId);
+    const userIds = (await stores.guests.current([id])).map(({ userId }) => userId);
     notify<DatePicked>(tx, userIds, { kind: 'datePicked', eventId: id });
   });

@@ -10,7 +10,7 @@ import { answerDate, recordAnswer } from '../events/answers/record';
 import { markAnswersStale } from '../events/live-updates';
 import type { EventRow, Participant } from '../events/tables';
 import { notify } from '../notices/notify';
-import type { AnswerEntered } from './notices';
+import { hostToName, type AnswerEntered } from './notices';
 
 /** Curators edit public events, but only a host has guests. */
 export async function lockHosted(tx: Write, actor: Actor, id: string): Promise<EventRow> {
@@ -49,6 +49,6 @@ export const enterAnswer = (
         eventId,
         occurrenceDate,
         answer,
-        actorId: actor.id,
+        actorId: hostToName(event),
       });
   });
