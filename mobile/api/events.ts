@@ -136,8 +136,12 @@ const eventsApi = api.injectEndpoints({
       invalidatesTags,
     }),
     /** A mutation, so that the file is never taken from a cache. */
-    calendarFile: build.mutation<string, ForEvent>({
-      query: ({ id }) => ({ url: `/events/${id}/calendar.ics`, responseHandler: 'content-type' }),
+    calendarFile: build.mutation<string, EventDate>({
+      query: ({ id, occurrenceDate: date }) => ({
+        url: `/events/${id}/calendar.ics`,
+        params: { date },
+        responseHandler: 'content-type',
+      }),
     }),
   }),
 });

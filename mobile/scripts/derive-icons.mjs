@@ -51,6 +51,11 @@ const pictures = {
   'assets/favicon.png': draw(tile(26) + scaled(mark, 1.1), 96),
   'assets/logo.png': draw(tile(26) + mark, 288),
   'public/link-preview.png': linkPreview,
+  'public/icon-192.png': draw(tile(26) + mark, 192),
+  'public/icon-512.png': draw(tile(26) + mark, 512),
+  'public/icon-maskable.png': draw(tile(0) + scaled(mark, 0.85), 512),
+  'public/apple-touch-icon.png': draw(tile(0) + mark, 180).removeAlpha(),
+  'public/badge.png': draw(scaled(stencil, 1.25), 96),
 };
 
 for (const [name, picture] of Object.entries(pictures)) {

@@ -2,7 +2,7 @@
 import type { Outbox } from '@debei/core/chat/outbox';
 import type { Position } from '@debei/core/distance';
 import type { ClientSocket } from '@debei/core/live';
-import type { PushToken } from '@debei/core/schemas/push';
+import type { PushSubscription, PushToken } from '@debei/core/schemas/push';
 import type { CameraViewProps } from 'expo-camera';
 import type { ComponentType } from 'react';
 
@@ -54,11 +54,15 @@ export interface LocationService {
 
 export type PushData = Record<string, unknown>;
 
+export type PushAddress = PushToken | PushSubscription;
+/** `homeScreenOnly`: a browser that gets pushes only once the app is installed. */
+export type PushStanding = Permission | 'unsupported' | 'homeScreenOnly';
+
 export interface NotificationService {
-  permission(): Promise<Permission | 'unsupported'>;
-  request(): Promise<Permission | 'unsupported'>;
-  /** Null where this device or build cannot receive pushes. */
-  pushToken(): Promise<PushToken | null>;
+  permission(): Promise<PushStanding>;
+  request(): Promise<PushStanding>;
+  /** Null where this device or build cannot receive pushes. Only a browser needs the key. */
+  pushToken(serverKey: () => Promise<string>): Promise<PushAddress | null>;
   /** The system may replace the token at any time. */
   onPushToken(listener: (token: PushToken) => void): Unsubscribe;
   /** Asks the system to deliver no more pushes until `pushToken` is called again. */

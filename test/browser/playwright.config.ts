@@ -17,6 +17,8 @@ export default defineConfig({
   use: {
     launchOptions,
     actionTimeout: 15_000,
+    // It would fetch the whole app in every browser. Its own journeys allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     viewport: { width: 390, height: 844 },
     timezoneId: 'America/New_York',

@@ -10,6 +10,7 @@ import { useShareLink } from '@/components/invite/useShareLink';
 import { PlanNotices } from '@/components/plans/PlanNotices';
 import { PollCard } from '@/components/plans/PollCard';
 import { isVoting } from '@/components/plans/standing';
+import { PushOffer } from '@/components/notifications/PushOffer';
 import { ReportAction } from '@/components/safety/ReportAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { WeatherCard } from '@/components/weather/WeatherCard';
@@ -23,7 +24,7 @@ import { HeroScreen } from './HeroScreen';
 import { HostTools } from './HostTools';
 import { PlaceCard } from './PlaceCard';
 import { SharePrompt } from './SharePrompt';
-import { isOpen } from './standing';
+import { isHostAlone, isOpen } from './standing';
 import { TitleCard } from './TitleCard';
 import { TurnoutCard } from './TurnoutCard';
 import { useAddToCalendar } from './useAddToCalendar';
@@ -68,6 +69,7 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
       <EventNotices event={event} askedDate={askedDate} />
       <PlanNotices event={event} />
       <SharePrompt event={event} onShare={share} />
+      {!isHostAlone(event) && <PushOffer event={event} />}
       <DateSwitcher event={event} />
       {isVoting(event) ? <PollCard event={event} /> : <WeatherCard event={event} />}
       <TurnoutCard event={event} isOver={isOver} />

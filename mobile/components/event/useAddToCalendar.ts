@@ -8,7 +8,7 @@ import { useWrite } from '@/hooks/useWrite';
 /** In code points of up to four bytes, which keeps a file's name under 255 bytes. */
 const NAME_LENGTH = 60;
 
-export function useAddToCalendar({ id, title }: EventDetail): () => void {
+export function useAddToCalendar({ id, title, occurrence }: EventDetail): () => void {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const write = useWrite();
@@ -21,6 +21,7 @@ export function useAddToCalendar({ id, title }: EventDetail): () => void {
       .catch(() => showToast({ message: t('event.calendarFailed'), tone: 'danger' }));
 
   return () => {
-    if (!isLoading) void write(() => fetchFile({ id }), { onSuccess: handOver });
+    const { occurrenceDate } = occurrence;
+    if (!isLoading) void write(() => fetchFile({ id, occurrenceDate }), { onSuccess: handOver });
   };
 }

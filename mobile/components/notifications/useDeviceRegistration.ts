@@ -1,9 +1,10 @@
-import type { PushToken } from '@debei/core/schemas/push';
 import { useEffect } from 'react';
 import { pushApi } from '@/api/push';
 import { useServices } from '@/context/ServicesContext';
 import { useOnline } from '@/hooks/useOnline';
+import type { PushAddress } from '@/services/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { pushRegistrationEnded } from '@/store/pushPermission';
 import { selectToken } from '@/store/session';
 import { usePushPermission } from './usePushPermission';
 
@@ -23,16 +24,22 @@ export function useDeviceRegistration(): void {
     let isCurrent = true;
     let registered: string | null = null;
 
-    async function register(device: PushToken | null): Promise<void> {
-      if (!isCurrent || !device || device.token === registered) return;
-      registered = device.token;
+    async function register(device: PushAddress | null): Promise<void> {
+      if (!isCurrent) return;
+      if (!device) return void dispatch(pushRegistrationEnded('failed'));
+      const address = 'endpoint' in device ? device.endpoint : device.token;
+      if (address === registered) return;
+      registered = address;
       const { error } = await dispatch(
         pushApi.endpoints.registerDevice.initiate(device, { track: false }),
       );
       if (error) registered = null;
+      dispatch(pushRegistrationEnded(error ? 'failed' : 'done'));
     }
+    const serverKey = (): Promise<string> =>
+      dispatch(pushApi.endpoints.pushKey.initiate(undefined, { track: false })).unwrap();
     function attempt(): void {
-      if (!registered) void notifications.pushToken().then(register);
+      if (!registered) void notifications.pushToken(serverKey).then(register);
     }
 
     const stopListening = notifications.onPushToken((device) => void register(device));

@@ -23,6 +23,7 @@ import { useMe } from '@/hooks/useMe';
 import { AccountSection } from './account/AccountSection';
 import { DeleteAccountSheet } from './account/DeleteAccountSheet';
 import { SignOutRow } from './account/SignOutRow';
+import { CalendarFeedRow } from './CalendarFeedRow';
 import { DisplaySettings } from './DisplaySettings';
 import { IdentityCard } from './IdentityCard';
 
@@ -59,6 +60,9 @@ export function ProfileScreen() {
 
       <SectionHeading title={t('notifications.title')} />
       <NotificationSettings />
+
+      <SectionHeading title={t('device.feed.heading')} />
+      <CalendarFeedRow />
 
       <SectionHeading title={t('profile.sections.display')} />
       <DisplaySettings />

@@ -2,14 +2,12 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui/Banner';
+import { PermissionHint } from '@/components/notifications/PermissionHint';
+import { usePushPermission } from '@/components/notifications/usePushPermission';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useServices } from '@/context/ServicesContext';
-import type { Permission } from '@/services/types';
 import { StepFrame, type StepProps } from './StepFrame';
 import { StepPicture } from './StepPicture';
 
@@ -22,8 +20,7 @@ const OCCASIONS = [
 export function NotificationsStep(step: StepProps) {
   const { t } = useTranslation();
   const { notifications } = useServices();
-  const [permission, setPermission] = useState<Permission | 'unsupported'>();
-  useEffect(() => void notifications.permission().then(setPermission), [notifications]);
+  const { permission } = usePushPermission();
 
   // Whatever the answer, Setup is over.
   const ask = (): void => void notifications.request().then(step.onNext, step.onNext);
@@ -51,9 +48,7 @@ export function NotificationsStep(step: StepProps) {
           />
         ))}
       </RowGroup>
-      {(permission === 'unsupported' || permission === 'blocked') && (
-        <Banner icon={Smartphone} message={t(`setup.notifications.${permission}`)} />
-      )}
+      {!canAsk && <PermissionHint />}
     </StepFrame>
   );
 }

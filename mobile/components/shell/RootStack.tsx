@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
 import { useOptionalMe } from '@/hooks/useMe';
 import { useTheme } from '@/theme/ThemeProvider';
+import { BrowserEffects } from './BrowserEffects';
 import { RouteGate } from './RouteGate';
 import { SignedInEffects } from './SignedInEffects';
 import { useGatekeeper } from './useGatekeeper';
@@ -39,6 +40,7 @@ export function RootStack() {
       />
       {user && <SignedInEffects key={user.id} />}
       <Gatekeeper />
+      <BrowserEffects />
     </NavigationTheme>
   );
 }

@@ -6,6 +6,7 @@ import { calendar } from './calendar';
 import { chat } from './chat';
 import { common } from './common';
 import { curator } from './curator';
+import { device } from './device';
 import { discover } from './discover';
 import { errors } from './errors';
 import { event } from './event';
@@ -37,6 +38,7 @@ export const de = {
   chat,
   common,
   curator,
+  device,
   discover,
   errors,
   event,

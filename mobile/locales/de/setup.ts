@@ -32,9 +32,5 @@ export const setup: typeof english = {
       title: 'Planänderungen',
       text: 'Neue Zeit, neuer Ort oder eine Absage',
     },
-    unsupported:
-      'Mitteilungen gibt es in der Handy-App. Wird ein Event abgesagt, bekommst du eine E-Mail.',
-    blocked:
-      'Mitteilungen sind für Debei aus. Du kannst sie in den Einstellungen deines Handys einschalten.',
   },
 };

@@ -30,8 +30,5 @@ export const setup = {
       title: 'Changes of plan',
       text: 'A new time, a new place or a cancellation',
     },
-    unsupported:
-      'Notifications come with the phone app. If an event is cancelled, we’ll send you an e-mail.',
-    blocked: 'Notifications are off for Debei. You can turn them on in your phone’s settings.',
   },
 };

@@ -1,0 +1,71 @@
+import { HOUR, SECOND } from '@debei/core/time';
+import { useSegments } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { api } from '@/api/base';
+import { useServices } from '@/context/ServicesContext';
+import { useOnline } from '@/hooks/useOnline';
+import { keepNewestRelease } from '@/services/serviceWorker.web';
+import { useAppDispatch } from '@/store/hooks';
+
+const AFTER_FIRST_SCREEN_MS = 3 * SECOND;
+/** Screens with no form. A chat's draft and its outbox are stored, so a reload keeps them. */
+const RESTING_ROUTE = /^(\(tabs\)|chats|recommended|places|events\/\[id\](\/chat)?$)/;
+
+const scriptsOf = (page: Document): string =>
+  [...page.querySelectorAll('body > script[defer]')].map((tag) => tag.getAttribute('src')).join();
+
+/** A script's name holds a hash of its content, and of all that it loads later. */
+async function serverHasAnother(): Promise<boolean> {
+  const reply = await fetch('/', { headers: { accept: 'text/html' } });
+  const theirs = scriptsOf(new DOMParser().parseFromString(await reply.text(), 'text/html'));
+  if (!reply.ok || !theirs) throw new Error('The server sent no app');
+  return theirs !== scriptsOf(document);
+}
+
+const isInUse = (): boolean =>
+  document.querySelector('[role=dialog]') !== null ||
+  [...document.querySelectorAll('input')].some(({ value }) => value !== '');
+
+/** Reloads into a new release when that loses nothing: out of sight, or on the way to a tab. */
+export function useNewRelease(): void {
+  const dispatch = useAppDispatch();
+  const { socket } = useServices();
+  const online = useOnline();
+  const route = useSegments().join('/');
+  const isOutdated = useRef(false);
+
+  const takeUp = useEffectEvent(() => {
+    if (!isOutdated.current || !online || !RESTING_ROUTE.test(route) || isInUse()) return;
+    if (dispatch(api.util.getRunningMutationsThunk()).length === 0) location.reload();
+  });
+
+  useEffect(() => {
+    if (route.startsWith('(tabs)')) takeUp();
+  }, [route]);
+
+  useEffect(() => {
+    if (!online) return undefined;
+    async function look(): Promise<void> {
+      isOutdated.current = await serverHasAnother();
+      if (!isOutdated.current) await keepNewestRelease();
+      else if (document.hidden) takeUp();
+    }
+    let soon: ReturnType<typeof setTimeout>;
+    function lookSoon(): void {
+      clearTimeout(soon);
+      soon = setTimeout(() => void look().catch(() => {}), AFTER_FIRST_SCREEN_MS);
+    }
+
+    lookSoon();
+    const hourly = setInterval(lookSoon, HOUR);
+    // A release restarts the server, which makes the socket connect again.
+    const stopListening = socket.on('connect', lookSoon);
+    document.addEventListener('visibilitychange', lookSoon);
+    return () => {
+      clearTimeout(soon);
+      clearInterval(hourly);
+      stopListening();
+      document.removeEventListener('visibilitychange', lookSoon);
+    };
+  }, [online, socket]);
+}
