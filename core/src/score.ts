@@ -23,6 +23,10 @@ export interface Scorable {
 
 const isNearby = (km: number | null): boolean => km !== null && km < NEARBY_KM;
 
+/** Rounded for showing. What counts as nearer than 15 km never reads "15 km". */
+export const wholeKm = (km: number): number =>
+  isNearby(km) ? Math.min(Math.round(km), NEARBY_KM - 1) : Math.round(km);
+
 const pointsFor = (
   { recommended, category }: Scorable,
   { personalise, interests }: Taste,

@@ -1,31 +1,35 @@
 import type {
   EventFilters,
-  EventPin,
+  EventPage,
+  EventPins,
   EventsQuery,
-  RecommendedCard,
+  RecommendedPage,
   RecommendedQuery,
 } from '@debei/core/schemas/discover';
-import type { EventCard } from '@debei/core/schemas/event';
-import type { Page } from '@debei/core/schemas/fields';
 import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
 import { api, turnoutTags } from './base';
 import { asksForRadius, measurePages } from './distances';
-import { byCursor, itemsOf, notingSort, pageRequest, type Cursor, type SortedPage } from './paging';
+import { byCursor, itemsOf, notingSort, pageRequest, type Cursor, type Sorted } from './paging';
 
 const discoverApi = api.injectEndpoints({
   endpoints: (build) => ({
-    events: build.infiniteQuery<SortedPage<EventCard>, Partial<EventsQuery>, Cursor>({
+    events: build.infiniteQuery<Sorted<EventPage>, Partial<EventsQuery>, Cursor>({
       infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam }) => pageRequest('/events', pageParam, queryArg),
-      transformResponse: notingSort('soonest'),
+      transformResponse: notingSort<EventPage>('soonest'),
       providesTags: (list) => ['EventList', ...turnoutTags(itemsOf(list?.pages))],
     }),
-    recommended: build.infiniteQuery<Page<RecommendedCard>, Partial<RecommendedQuery>, Cursor>({
+    recommended: build.infiniteQuery<RecommendedPage, Partial<RecommendedQuery>, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg, pageParam }) => pageRequest('/events/recommended', pageParam, queryArg),
+      query: ({ queryArg, pageParam }) =>
+        pageRequest('/events/recommended', pageParam, {
+          ongoing: 'exclude',
+          showings: 'first',
+          ...queryArg,
+        }),
       providesTags: (list) => ['EventList', ...turnoutTags(itemsOf(list?.pages))],
     }),
-    eventPins: build.query<Page<EventPin>, EventFilters>({
+    eventPins: build.query<EventPins, EventFilters>({
       query: (params) => ({ url: '/events/pins', params }),
       providesTags: ['EventList'],
     }),

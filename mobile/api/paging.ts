@@ -17,16 +17,15 @@ export const pageRequest = (url: string, cursor: Cursor, params?: object): Fetch
 });
 
 /** A page knows its order, because it stays on screen while another order loads. */
-export type SortedPage<Item> = Page<Item> & { sort: string };
+export type Sorted<List> = List & { sort: string };
 
 /** The `transformResponse` of a list that comes in the `usual` order unless it asks for another. */
 export const notingSort =
-  (usual: string) =>
-  <Item>(
-    page: Page<Item>,
-    _meta: unknown,
-    { queryArg }: { queryArg: { sort?: string } },
-  ): SortedPage<Item> => ({ ...page, sort: queryArg.sort ?? usual });
+  <List>(usual: string) =>
+  (page: List, _meta: unknown, { queryArg }: { queryArg: { sort?: string } }): Sorted<List> => ({
+    ...page,
+    sort: queryArg.sort ?? usual,
+  });
 
 /** The `transformResponse` of a list that always comes whole. */
 export const bareItems = <Item>({ items }: Page<Item>): Item[] => items;

@@ -1,24 +1,24 @@
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Page } from '@debei/core/schemas/fields';
-import type { PlaceCard, PlaceFilters, PlacePin, PlacesQuery } from '@debei/core/schemas/place';
+import type { PlaceFilters, PlacePage, PlacePins, PlacesQuery } from '@debei/core/schemas/place';
 import type { PlaceDetail } from '@debei/core/schemas/place-detail';
 import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
 import { api } from './base';
 import { asksForRadius, measureCard, measurePage, measurePages } from './distances';
-import { byCursor, notingSort, pageRequest, type Cursor, type SortedPage } from './paging';
+import { byCursor, notingSort, pageRequest, type Cursor, type Sorted } from './paging';
 
 const pathOf = (id: string): string => `/places/${encodeURIComponent(id)}`;
 
 // A place counts its events, so it also goes stale with the lists of those.
 const placesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    places: build.infiniteQuery<SortedPage<PlaceCard>, Partial<PlacesQuery>, Cursor>({
+    places: build.infiniteQuery<Sorted<PlacePage>, Partial<PlacesQuery>, Cursor>({
       infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam }) => pageRequest('/places', pageParam, queryArg),
-      transformResponse: notingSort('nearest'),
+      transformResponse: notingSort<PlacePage>('nearest'),
       providesTags: ['Place', 'EventList'],
     }),
-    placePins: build.query<Page<PlacePin>, PlaceFilters>({
+    placePins: build.query<PlacePins, PlaceFilters>({
       query: (params) => ({ url: '/places/pins', params }),
       providesTags: ['Place'],
     }),

@@ -1,4 +1,5 @@
 import type { EventCard } from '@debei/core/schemas/event';
+import { wholeKm } from '@debei/core/score';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
 
@@ -11,5 +12,5 @@ export function useDistanceText({
   const format = useFormat();
   if (distanceKm === null) return undefined;
   if (!approximate) return format.distance(distanceKm);
-  return t('event.place.about', { distance: format.distance(Math.round(distanceKm) || 1) });
+  return t('event.place.about', { distance: format.distance(wholeKm(distanceKm) || 1) });
 }

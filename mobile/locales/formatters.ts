@@ -1,3 +1,4 @@
+import { wholeKm } from '@debei/core/score';
 import { timeOf, type Day } from '@debei/core/time';
 import type { Locale } from '@debei/core/vocabulary';
 import { dateWording } from '@debei/core/wording';
@@ -32,7 +33,7 @@ export function createFormatters(locale: Locale, t: TFunction, today: Day) {
     number,
     /** "1,2 km", and whole kilometres from ten on. */
     distance: (km: number): string =>
-      `${number(km < 10 ? Math.max(km, NEAREST_KM) : Math.round(km))}\u00A0km`,
+      `${number(km < 10 ? Math.max(km, NEAREST_KM) : wholeKm(km))}\u00A0km`,
     /** "Mara und Jonas", or with a larger total "Du, Mara und 21 weitere". */
     names,
   };

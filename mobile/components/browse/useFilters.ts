@@ -1,6 +1,8 @@
-import { useState } from 'react';
 import { useOrigin } from '@/components/location/useOrigin';
 import { useDebounced } from '@/hooks/useDebounced';
+
+import { browsingChanged, selectSetting, type BrowseTab, type Setting } from '@/store/browsing';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 /** What both events and places can be narrowed by. */
 export interface CommonFilters {
@@ -17,18 +19,35 @@ export interface Filtering<Filters> {
   reset: () => void;
 }
 
-export function useFilters<Filters extends CommonFilters>(none: Filters): Filtering<Filters> {
+function useSetting<Values extends object>(
+  setting: Setting,
+  usual: Values,
+): [Values, (changes: Partial<Values>) => void] {
+  const dispatch = useAppDispatch();
+  const stored = useAppSelector((state) => selectSetting(state, setting));
+  return [{ ...usual, ...stored }, (changes) => dispatch(browsingChanged(setting, changes))];
+}
+
+const USUAL_VIEW = { onMap: false, otherOrder: false };
+
+/** Resetting the filters leaves this as it is. */
+export const useView = (tab: BrowseTab) => useSetting(`${tab}View`, USUAL_VIEW);
+
+export function useFilters<Filters extends CommonFilters>(
+  tab: BrowseTab,
+  none: Filters,
+): Filtering<Filters> {
   const { origin } = useOrigin();
-  const [chosen, setChosen] = useState(none);
+  const [stored, change] = useSetting(tab, none);
   // Without an origin the distance filter is hidden, and nothing hidden may go on filtering.
-  if (!origin && chosen.maxKm !== null) setChosen({ ...chosen, maxKm: null });
+  const chosen = origin ? stored : { ...stored, maxKm: null };
   const typed = chosen.search.trim();
   const settled = useDebounced(typed);
   return {
     chosen,
     applied: { ...chosen, search: typed && settled },
-    change: (changes) => setChosen((before) => ({ ...before, ...changes })),
-    reset: () => setChosen(none),
+    change,
+    reset: () => change(none),
   };
 }
 

@@ -7,10 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useDebounced } from '@/hooks/useDebounced';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 import { size, space } from '@/theme/tokens';
 import { ListCell } from './ListCell';
 
 const BRIDGE_MS = 600;
+const LONG_LIST = 100;
 
 /** The result of an infinite query's hook. */
 export interface PagedQuery extends Omit<ComponentProps<typeof QueryState>['query'], 'refetch'> {
@@ -51,6 +53,7 @@ export function PagedList<Item extends { id: string }>({
     { isUninitialized, refetch: () => query.refetch({ refetchCachedPages: false }) },
     ...alsoRefresh,
   );
+  useRefreshOnReturn([query, ...alsoRefresh], { isLong: items.length > LONG_LIST });
   // The rows of an earlier search bridge a short wait, but must not pass for the answer.
   const isAnswered = currentData !== undefined;
   const wasAnswered = useDebounced(isAnswered, BRIDGE_MS);

@@ -1,3 +1,4 @@
+import { isOngoing } from '@debei/core/discovery/window';
 import type { EventCard } from '@debei/core/schemas/event';
 import { dotted } from '@debei/core/text';
 import {
@@ -6,6 +7,7 @@ import {
   dayOf,
   isRunning,
   lastDayOf,
+  msOf,
   plus,
   toInstant,
   type Day,
@@ -30,7 +32,10 @@ export function useCardWords(event: EventCard, dayNamedBy?: 'heading' | 'badge')
   const format = useFormat();
   const distance = useDistanceText(event);
   const now = toInstant(useNow());
-  const { startAt, endAt, allDay } = event;
+  const { startAt, endAt } = event;
+  // An exhibition is not "on now" at night, whatever hour it opened at.
+  const allDay =
+    event.allDay || (endAt !== null && isOngoing(msOf(startAt), msOf(endAt), msOf(now)));
   const hasBegun = event.status === 'active' && isRunning(event, now);
   const lastDay = lastDayOf(event);
   const date = format.dayAndMonth(lastDay);

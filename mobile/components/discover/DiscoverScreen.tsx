@@ -1,8 +1,7 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrowseHeader } from '@/components/browse/BrowseHeader';
-import { isNarrowed, useFilters } from '@/components/browse/useFilters';
+import { isNarrowed, useFilters, useView } from '@/components/browse/useFilters';
 import { useNoResults } from '@/components/browse/useNoResults';
 import { ChatsButton } from '@/components/chat/list/ChatsButton';
 import { useOrigin } from '@/components/location/useOrigin';
@@ -20,9 +19,8 @@ export function DiscoverScreen() {
   const { t } = useTranslation();
   const { today } = useFormat();
   const { origin } = useOrigin();
-  const filtering = useFilters(NO_FILTERS);
-  const [onMap, setOnMap] = useState(false);
-  const [nearestFirst, setNearestFirst] = useState(false);
+  const filtering = useFilters('discover', NO_FILTERS);
+  const [{ onMap, otherOrder: nearestFirst }, changeView] = useView('discover');
   const filters = toQuery(filtering.applied, today);
   const isFiltered = isNarrowed(filters);
   const noResults = useNoResults('discover', isFiltered ? filtering.reset : null);
@@ -36,7 +34,7 @@ export function DiscoverScreen() {
     <BrowseHeader
       title={t('tabs.discover')}
       onMap={onMap}
-      onToggleMap={() => setOnMap(!onMap)}
+      onToggleMap={() => changeView({ onMap: !onMap })}
       search={onMap ? null : search}
       actions={<ChatsButton />}
     >
@@ -46,7 +44,7 @@ export function DiscoverScreen() {
           icon={ArrowDownUp}
           label={t('discover.filters.nearest')}
           selected={nearestFirst}
-          onPress={() => setNearestFirst(!nearestFirst)}
+          onPress={() => changeView({ otherOrder: !nearestFirst })}
         />
       )}
     </BrowseHeader>

@@ -5,6 +5,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEventsInfiniteQuery, useRecommendedInfiniteQuery } from '@/api/discover';
 import { itemsOf } from '@/api/paging';
+import { CorrectionNote } from '@/components/browse/CorrectionNote';
 import type { NoResults } from '@/components/browse/useNoResults';
 import { useResultList } from '@/components/browse/useResultList';
 import { EventRow } from '@/components/cards/EventRow';
@@ -14,8 +15,10 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { WeatherChips } from '@/components/weather/WeatherChips';
 import { useFormat } from '@/hooks/useFormat';
 import { underDayHeadings, underOneHeading, type ListItem } from './listItems';
+import { MatchingPlaces } from './MatchingPlaces';
 import { PersonaliseOffer } from './PersonaliseOffer';
 import { RecommendedRow } from './RecommendedRow';
+import { StillOnEntry } from './StillOnEntry';
 import { useWhySheet } from './useWhySheet';
 
 interface Props {
@@ -30,7 +33,8 @@ export function EventList({ request, summary, noResults }: Props) {
   const { today, dayHeading } = useFormat();
   const why = useWhySheet();
   const list = useResultList<ListItem>(request);
-  const events = useEventsInfiniteQuery(request);
+  // Whoever searches for an exhibition wants to see it.
+  const events = useEventsInfiniteQuery(request.q ? request : { ...request, ongoing: 'exclude' });
   const recommended = useRecommendedInfiniteQuery({ limit: LIMITS.recommendedRow });
   const pages = events.data?.pages;
   const askedDay = request.from ? dayOf(toInstant(request.from)) : today;
@@ -61,6 +65,16 @@ export function EventList({ request, summary, noResults }: Props) {
     </>
   );
 
+  const { stillOn, corrected } = events.currentData?.pages[0] ?? {};
+  const header = (
+    <>
+      {summary ?? suggestions}
+      <CorrectionNote inList corrected={corrected} />
+      {request.q ? <MatchingPlaces q={request.q} maxKm={request.maxKm} /> : null}
+      <StillOnEntry inList stillOn={stillOn} of={request} />
+    </>
+  );
+
   return (
     <WeatherChips pages={pages}>
       <PagedList
@@ -70,8 +84,8 @@ export function EventList({ request, summary, noResults }: Props) {
         items={items}
         getItemType={({ kind }) => kind}
         renderRow={renderRow}
-        header={summary ?? suggestions}
-        empty={<EmptyState {...noResults} />}
+        header={header}
+        empty={!stillOn?.count && <EmptyState {...noResults} />}
         underFab
       />
       {why.sheet}

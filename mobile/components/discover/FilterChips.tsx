@@ -1,5 +1,6 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Shapes from 'lucide-react-native/icons/shapes';
+import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -47,6 +48,12 @@ export function FilterChips({ filtering: { chosen, change }, withSearch }: Props
           />
         )}
       </SheetChip>
+      <Chip
+        icon={Ticket}
+        label={t('discover.filters.free')}
+        selected={chosen.free}
+        onPress={() => change({ free: !chosen.free })}
+      />
       <DistanceChip value={chosen.maxKm} onChange={(maxKm) => change({ maxKm })} />
       <SheetChip
         icon={CalendarRange}

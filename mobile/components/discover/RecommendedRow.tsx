@@ -36,7 +36,9 @@ export function RecommendedRow({ pages, onExplain }: Props) {
       />
       {events ? (
         <WeatherChips pages={pages}>
+          {/* Another ranking is another row, which shows its best first. */}
           <ScrollView
+            key={events.map(({ id }) => id).join()}
             horizontal
             showsHorizontalScrollIndicator={false}
             snapToInterval={TILE_WIDTH + space.md}

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { WeatherChips } from '@/components/weather/WeatherChips';
 import { useMe } from '@/hooks/useMe';
 import { RecommendedTile } from './RecommendedTile';
+import { StillOnEntry } from './StillOnEntry';
 import { useWhySheet } from './useWhySheet';
 
 /** The whole ranking, of which Discover's row shows the top. */
@@ -22,6 +23,7 @@ export function RecommendedScreen() {
   const query = useRecommendedInfiniteQuery({});
   const pages = query.data?.pages;
   const events = useMemo(() => itemsOf(pages), [pages]);
+  const stillOn = pages?.[0]?.stillOn;
   const adjust = { label: t('discover.offer.action'), onPress: why.personalise };
 
   const header = (
@@ -46,7 +48,8 @@ export function RecommendedScreen() {
           query={query}
           items={events}
           renderRow={(event) => <RecommendedTile event={event} onExplain={why.explain} />}
-          empty={empty}
+          header={<StillOnEntry inList stillOn={stillOn} of="recommended" />}
+          empty={!stillOn?.count && empty}
         />
       </WeatherChips>
       {why.sheet}

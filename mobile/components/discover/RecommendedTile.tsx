@@ -47,6 +47,11 @@ export const RecommendedTile = memo(function RecommendedTile({ event, onExplain,
             where={dotted(when, venue)}
             distance={isDistanceTagged ? undefined : distance}
           />
+          {event.otherShowingCount > 0 && (
+            <Text variant="small" color="softInk">
+              {t('discover.showings.count', { count: event.otherShowingCount })}
+            </Text>
+          )}
           <View style={styles.grow} />
           <ReasonTags event={event} />
           <Turnout event={event} />

@@ -7,6 +7,7 @@ import { commonQuery, type CommonFilters } from '@/components/browse/useFilters'
 export interface Filters extends CommonFilters {
   when: 'today' | 'weekend' | DayRange | null;
   categories: Category[];
+  free: boolean;
   friendsGoing: boolean;
 }
 
@@ -15,6 +16,7 @@ export const NO_FILTERS: Filters = {
   maxKm: null,
   when: null,
   categories: [],
+  free: false,
   friendsGoing: false,
 };
 
@@ -27,5 +29,6 @@ export const toQuery = (filters: Filters, today: Day): EventFilters => ({
   ...commonQuery(filters),
   ...bounds(filters.when, today),
   category: filters.categories.length > 0 ? filters.categories : undefined,
+  free: filters.free || undefined,
   friendsGoing: filters.friendsGoing || undefined,
 });

@@ -6,7 +6,7 @@ import type { Filters } from './filters';
 export function useFilterWords(filters: Filters): Record<keyof Filters, string | null> {
   const { t } = useTranslation();
   const format = useFormat();
-  const { when, maxKm, friendsGoing } = filters;
+  const { when, maxKm, free, friendsGoing } = filters;
   const words = filters.search.trim();
   const categories = filters.categories.map((category) => t(`vocabulary.categories.${category}`));
 
@@ -29,6 +29,7 @@ export function useFilterWords(filters: Filters): Record<keyof Filters, string |
         ? `${categories[0]} +${categories.length - 1}`
         : categories.join(', ') || null,
     maxKm: maxKm ? t('discover.distance.within', { distance: format.distance(maxKm) }) : null,
+    free: free ? t('discover.filters.free') : null,
     friendsGoing: friendsGoing ? t('discover.filters.friends') : null,
   };
 }

@@ -39,7 +39,11 @@ export function VenueList({ search, onSelect }: Props) {
               leading={<Cover subject={place} iconSize={20} style={styles.picture} />}
               title={place.name}
               subtitle={place.address}
-              value={place.distanceKm === null ? undefined : format.distance(place.distanceKm)}
+              value={
+                place.distanceKm === null || place.approximate
+                  ? undefined
+                  : format.distance(place.distanceKm)
+              }
               chevron={false}
               onPress={() => onSelect(place)}
             />

@@ -15,13 +15,15 @@ interface PinFaceProps {
   motif: Motif;
   count?: number;
   selected?: boolean;
+  approximate?: boolean;
 }
 
-export function PinFace({ motif, count = 1, selected }: PinFaceProps) {
+export function PinFace({ motif, count = 1, selected, approximate }: PinFaceProps) {
   const styles = useStyles();
   const fill = { backgroundColor: motif.gradient[0] };
   return (
     <View collapsable={false} style={styles.box}>
+      {approximate && <View style={[styles.haze, { borderColor: motif.gradient[1] }]} />}
       {selected && <View style={styles.selection} />}
       <View style={[styles.disc, selected && styles.large, fill]}>
         <Icon icon={motif.icon} size={selected ? 22 : 18} color="onArtwork" />
@@ -50,7 +52,10 @@ export const MarkerFace = memo(function MarkerFace({ marker, selected }: Props) 
   const styles = useStyles();
   const { count } = marker;
   const pin = onlyPin(marker);
-  if (pin) return <PinFace motif={pin.motif} count={count} selected={selected} />;
+  if (pin)
+    return (
+      <PinFace motif={pin.motif} count={count} selected={selected} approximate={pin.approximate} />
+    );
   return (
     <View collapsable={false} style={styles.box}>
       <View style={selected ? styles.selection : styles.halo} />
@@ -78,6 +83,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   large: circle(44),
   halo: { ...circle(50), position: 'absolute', backgroundColor: colors.accent, opacity: 0.2 },
+  haze: { ...circle(FACE_SIZE), position: 'absolute', borderWidth: 2, borderStyle: 'dashed' },
   selection: { ...circle(52), position: 'absolute', backgroundColor: colors.ink },
   count: { position: 'absolute', top: 2, right: 0 },
   origin: { backgroundColor: colors.ink, borderColor: colors.surface },

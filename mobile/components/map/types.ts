@@ -7,6 +7,8 @@ export interface Pin extends Position {
   /** How many events or places it stands for. */
   count: number;
   motif: Motif;
+  /** Only the town or village is known. */
+  approximate?: boolean;
   /** A short name, read out and written under the pin. */
   label: string;
 }

@@ -17,7 +17,7 @@ import { Fact } from '@/components/ui/Fact';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormat } from '@/hooks/useFormat';
+import { useDistanceText } from '@/hooks/useDistanceText';
 import { useShowOnMap } from '@/hooks/useShowOnMap';
 import { placeMotifs } from '@/theme/motifs';
 import { space } from '@/theme/tokens';
@@ -30,10 +30,10 @@ interface Props {
 
 export function PlaceDetails({ place, refreshControl }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { id, name, type, address, note, website, distanceKm } = place;
+  const distance = useDistanceText(place);
+  const { id, name, type, address, note, website, town, approximate } = place;
   const plan = usePlanEvent({ placeId: id });
-  const showOnMap = useShowOnMap({ name, address, position: place });
+  const showOnMap = useShowOnMap({ name, address, position: place, approximate });
   const motif = placeMotifs[type];
 
   return (
@@ -52,17 +52,19 @@ export function PlaceDetails({ place, refreshControl }: Props) {
           {name}
         </Text>
         {note ? <Fact icon={Clock} text={note} /> : null}
-        <Fact
-          icon={MapPin}
-          text={dotted(address, distanceKm !== null && format.distance(distanceKm))}
-        />
+        <Fact icon={MapPin} text={dotted(address, distance)} />
         <Touchable
           aria-label={t('event.place.map', { action: showOnMap.label })}
           onPress={showOnMap.onPress}
           style={styles.map}
         >
-          <MiniMap position={place} motif={motif} />
+          <MiniMap position={place} motif={motif} approximate={approximate} />
         </Touchable>
+        {approximate && (
+          <Text variant="small" color="softInk">
+            {t('event.place.approximate', { town: town ?? address })}
+          </Text>
+        )}
         <View style={styles.buttons}>
           <Button compact variant="secondary" {...showOnMap} />
           {website ? (

@@ -2,6 +2,7 @@ import type { PlaceCard, PlacesQuery } from '@debei/core/schemas/place';
 import { useMemo } from 'react';
 import { itemsOf } from '@/api/paging';
 import { usePlacesInfiniteQuery } from '@/api/places';
+import { CorrectionNote } from '@/components/browse/CorrectionNote';
 import type { NoResults } from '@/components/browse/useNoResults';
 import { useResultList } from '@/components/browse/useResultList';
 import { PagedList } from '@/components/cards/PagedList';
@@ -24,6 +25,7 @@ export function PlaceList({ request, noResults }: Props) {
       query={query}
       items={places}
       renderRow={(place) => <PlaceRow place={place} />}
+      header={<CorrectionNote inList corrected={query.currentData?.pages[0]?.corrected} />}
       empty={<EmptyState {...noResults} />}
     />
   );

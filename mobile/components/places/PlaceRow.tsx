@@ -7,12 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { PictureRow } from '@/components/cards/PictureRow';
 import { Whereabouts } from '@/components/cards/Whereabouts';
 import { Tag } from '@/components/ui/Tag';
+import { useDistanceText } from '@/hooks/useDistanceText';
 import { useFormat } from '@/hooks/useFormat';
 
 export const PlaceRow = memo(function PlaceRow({ place }: { place: PlaceCard }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, type, town, address, distanceKm, eventCount: count } = place;
+  const distance = useDistanceText(place);
+  const { id, type, town, address, eventCount: count } = place;
   // A town has many a "Sportplatz".
   const [street = address] = address.split(',');
   return (
@@ -28,10 +30,7 @@ export const PlaceRow = memo(function PlaceRow({ place }: { place: PlaceCard }) 
       onPress={() => router.push(`/places/${id}`)}
     >
       {town && !street.includes(town) && <Whereabouts where={street} />}
-      <Whereabouts
-        where={town ?? address}
-        distance={distanceKm === null ? undefined : format.distance(distanceKm)}
-      />
+      <Whereabouts where={town ?? address} distance={distance} />
     </PictureRow>
   );
 });

@@ -9,12 +9,14 @@ import { BackHeader } from '@/components/ui/BackHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 import { PlaceDetails } from './PlaceDetails';
 
 export function PlaceScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const query = useGetPlaceQuery(id);
   const refreshControl = usePullToRefresh(query);
+  useRefreshOnReturn([query]);
   if (query.data && !isGone(query.error)) {
     return <PlaceDetails place={query.data} refreshControl={refreshControl} />;
   }

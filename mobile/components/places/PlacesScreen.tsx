@@ -1,6 +1,5 @@
 import { PLACE_TYPES, type PlaceType } from '@debei/core/vocabulary';
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrowseHeader } from '@/components/browse/BrowseHeader';
 import { DistanceChip } from '@/components/browse/DistanceChip';
@@ -8,6 +7,7 @@ import {
   commonQuery,
   isNarrowed,
   useFilters,
+  useView,
   type CommonFilters,
 } from '@/components/browse/useFilters';
 import { useNoResults } from '@/components/browse/useNoResults';
@@ -23,9 +23,8 @@ const NO_FILTERS: CommonFilters & { types: PlaceType[] } = { search: '', maxKm: 
 export function PlacesScreen() {
   const { t } = useTranslation();
   const { origin } = useOrigin();
-  const { chosen, applied, change, reset } = useFilters(NO_FILTERS);
-  const [onMap, setOnMap] = useState(false);
-  const [byName, setByName] = useState(false);
+  const { chosen, applied, change, reset } = useFilters('places', NO_FILTERS);
+  const [{ onMap, otherOrder: byName }, changeView] = useView('places');
   const { types } = chosen;
   const filters = { ...commonQuery(applied), type: types.length > 0 ? types : undefined };
   const noResults = useNoResults('places', isNarrowed(filters) ? reset : null);
@@ -38,7 +37,7 @@ export function PlacesScreen() {
     <BrowseHeader
       title={t('tabs.places')}
       onMap={onMap}
-      onToggleMap={() => setOnMap(!onMap)}
+      onToggleMap={() => changeView({ onMap: !onMap })}
       search={{
         label: t('places.search'),
         value: chosen.search,
@@ -60,7 +59,7 @@ export function PlacesScreen() {
           icon={ArrowDownAZ}
           label={t('places.byName')}
           selected={byName}
-          onPress={() => setByName(!byName)}
+          onPress={() => changeView({ otherOrder: !byName })}
         />
       )}
     </BrowseHeader>

@@ -9,6 +9,19 @@ export const discover: typeof english = {
   loadMore: 'Mehr laden',
   range: '{{from}} bis {{to}}',
   card: { until: 'Bis {{date}}', ends: 'bis {{end}}' },
+  stillOn: 'Läuft noch',
+  corrected: 'Kein genauer Treffer. Wir zeigen dir „{{corrected}}“.',
+  showings: {
+    title: 'Weitere Termine',
+    count_one: '+ 1 weiterer Termin',
+    count_other: '+ {{count}} weitere Termine',
+  },
+  unplaced: {
+    title: 'Nicht auf der Karte',
+    count_one: '1 Treffer ohne Pin',
+    count_other: '{{count}} Treffer ohne Pin',
+    hint: 'Die Position ist unbekannt',
+  },
   going: {
     you: 'Du bist dabei',
     nobody: 'Mach den Anfang',
@@ -25,6 +38,7 @@ export const discover: typeof english = {
     category: 'Kategorie',
     distance: 'Umkreis',
     friends: 'Freunde dabei',
+    free: 'Kostenlos',
     nearest: 'Nach Entfernung',
     quoted: '„{{words}}“',
     reset: 'Filter zurücksetzen',
@@ -85,6 +99,7 @@ export const discover: typeof english = {
   },
   pin: {
     all: 'Alle {{number}} Events hier',
+    around: 'Alle {{number}} Events in der Gegend',
     gone: 'Hier steht nichts mehr an',
   },
 };

@@ -7,6 +7,19 @@ export const discover = {
   loadMore: 'Load more',
   range: '{{from}} to {{to}}',
   card: { until: 'Until {{date}}', ends: 'until {{end}}' },
+  stillOn: 'Still on',
+  corrected: 'No exact match. Showing “{{corrected}}” instead.',
+  showings: {
+    title: 'Other dates',
+    count_one: '+ 1 more date',
+    count_other: '+ {{count}} more dates',
+  },
+  unplaced: {
+    title: 'Not on the map',
+    count_one: '1 match has no pin',
+    count_other: '{{count}} matches have no pin',
+    hint: 'The position isn’t known',
+  },
   going: {
     you: 'You’re going',
     nobody: 'Be the first to go',
@@ -22,6 +35,7 @@ export const discover = {
     dates: 'Dates',
     category: 'Category',
     distance: 'Distance',
+    free: 'Free',
     friends: 'Friends going',
     nearest: 'Nearest first',
     quoted: '“{{words}}”',
@@ -80,6 +94,7 @@ export const discover = {
   },
   pin: {
     all: 'All {{number}} events here',
+    around: 'All {{number}} events around here',
     gone: 'Nothing is listed here any more',
   },
 };
