@@ -140,7 +140,7 @@ test.each([
   ['the first Wednesday', '2027-06-02', 1, ['2027-06-16', '2027-06-23']],
   ['the next Wednesday', '2027-06-16', 1, ['2027-06-16', '2027-06-23']],
   ['a Sunday', '2027-06-20', 5, ['2027-06-20', '2027-06-27']],
-  ['a Monday that is over this week', '2027-05-31', -1, ['2027-06-15', '2027-06-21']],
+  ['a Monday that is over this week', '2027-05-31', -1, ['2027-06-15', '2027-06-21', '2027-06-28']],
   ['next week’s Monday', '2027-06-21', -1, ['2027-06-21', '2027-06-28']],
 ])('on the third Monday night, Tuesdays move to %s', (_, start, shift, coming) => {
   const [series, now] = [weekly('2027-06-01'), atLocal('2027-06-14', '23:00')];

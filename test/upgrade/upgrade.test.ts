@@ -87,6 +87,18 @@ describe('what version 1 stored', () => {
     ).toMatchObject({ eventId: ids.game });
   });
 
+  test('has series that take places, and keep their skips on a new weekday', async () => {
+    const path = `/events/${ids.game}`;
+    const { counts } = await as('mara').get(path);
+    expect(
+      await as('mara').patch(path, { startAt: at('2027-06-03 18:30'), capacity: 2 }),
+    ).toMatchObject({
+      counts,
+      waitingCount: 0,
+      skippedDates: ['2027-06-17'],
+    });
+  });
+
   test('lists its chats in their order, and takes a message from its outbox', async () => {
     const { items } = await as('mara').get('/chats');
     expect(items.slice(0, 2).map(({ eventId }) => eventId)).toEqual([ids.cards, ids.game]);

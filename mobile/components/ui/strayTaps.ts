@@ -12,9 +12,9 @@ let vanished = { at: 0, x: 0, y: 0 };
 export function isStrayTap(event: GestureResponderEvent | undefined, vanishes = false): boolean {
   const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
   if (!x && !y) return false;
-  const at = performance.now();
+  const at = Date.now();
   if (
-    at - vanished.at < DOUBLE_TAP_MS &&
+    Math.abs(at - vanished.at) < DOUBLE_TAP_MS &&
     Math.hypot(x - vanished.x, y - vanished.y) < size.target / 2
   )
     return true;

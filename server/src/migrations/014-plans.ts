@@ -23,4 +23,18 @@ alter table answers
     unique nulls not distinct ("eventId", "occurrenceDate", "userId") include (answer, companions, queued);
 `;
 
-export const plans = events + answers;
+/** Those who had answered when an event became private were still counted, but no longer saw it. */
+const lockedOut = /* sql */ `
+insert into guests ("eventId", "userId", status, "createdAt")
+select events.id, "userId", 'joined', min("updatedAt")
+from events join answers on "eventId" = events.id
+where visibility = 'private' and "userId" <> "hostId"
+  and (exists(select from friendships where friendships.status = 'accepted'
+      and ("requesterId", "addresseeId") in (("hostId", "userId"), ("userId", "hostId")))
+    or exists(select from "groupMembers" member
+      where (member."groupId", member."userId") = (events."groupId", answers."userId")))
+group by events.id, "userId"
+on conflict do nothing;
+`;
+
+export const plans = events + answers + lockedOut;

@@ -1,4 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@debei/core/time';
+import { askToConfirm } from '@debei/server/features/plans/asking';
+import { reminderJob } from '@debei/server/features/reminders/job';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createClient } from '../../support/client';
 import { at } from '../../support/clock';
@@ -10,6 +12,11 @@ const weekly = { recurrence: 'weekly' };
 const [FIRST, SECOND] = ['2027-06-08', '2027-06-15'];
 
 describeApi('places', (server) => {
+  async function askAfter(ms) {
+    server.clock.advance(ms);
+    await Promise.all([askToConfirm.run(server.ctx), askToConfirm.run(server.ctx)]);
+  }
+
   test('later yeses wait in order, and move up for a no, a removal, a deleted account and a new place', async () => {
     const { host, guests, path, say, seenBy, newsOf } = await planAmong(server, [...'ABCDEF'], {
       capacity: 2,
@@ -39,6 +46,7 @@ describeApi('places', (server) => {
     await host.patch(path, { capacity: 1 });
     expect(await seenBy(f)).toMatchObject({ counts: { going: 3 }, myWaitingPlace: 1 });
     server.clock.set(at(`${FIRST} 17:30`));
+    await reminderJob.run(server.ctx);
     await server.runJobs();
     expect(server.mailer.to(f.email), 'only the invitation, and no reminder').toHaveLength(1);
     await host.patch(path, { capacity: null });
@@ -107,12 +115,13 @@ describeApi('places', (server) => {
     ]);
 
     server.clock.set(at('2027-06-05 18:58'));
+    await askAfter(MINUTE);
     expect(await newsOf(a)).toEqual([]);
-    for (const wait of [3 * MINUTE, HOUR]) {
-      server.clock.advance(wait);
+    for (const wait of [2 * MINUTE, HOUR]) {
+      await askAfter(wait);
       expect([await newsOf(a), await newsOf(byLink)]).toEqual([['confirm'], []]);
     }
-    server.clock.advance(7 * DAY);
+    await askAfter(7 * DAY);
     expect([await newsOf(byLink), await newsOf(away)]).toEqual([['confirm'], []]);
     expect(server.mailer.to(byLink.email).at(-1).text).toContain('Are you in this time?');
   });

@@ -12,8 +12,8 @@ const tuesdays = {
 };
 const agendaOf = async (person) =>
   (await person.get('/calendar?from=2027-06-01&to=2027-07-31')).items.map(
-    ({ occurrenceDate, startAt, venue, myAnswer }) =>
-      `${occurrenceDate.slice(5)} ${timeOf(startAt)} ${venue} ${myAnswer}`,
+    ({ occurrenceDate, startAt, venue, myAnswer, status }) =>
+      `${occurrenceDate.slice(5)} ${timeOf(startAt)} ${venue} ${status === 'active' ? myAnswer : 'off'}`,
   );
 
 describeApi('changing a series', (server) => {
@@ -45,6 +45,7 @@ describeApi('changing a series', (server) => {
         '06-08 19:00 Hall, Homburg going',
         '06-16 20:00 Park going',
         '06-23 20:00 Park no',
+        '06-30 20:00 Park off',
         '07-07 20:00 Park going',
       ]);
       expect((await a.get('/calendar?from=2027-06-08&to=2027-06-08')).items).toHaveLength(1);
@@ -99,6 +100,19 @@ describeApi('changing a series', (server) => {
       occurrence: { startAt: at('2027-06-15 19:00') },
       usual: null,
     });
+  });
+
+  test('a week that a later start leaves out is called off, not called the end of the series', async () => {
+    const {
+      host,
+      guests: [a],
+      path,
+      say,
+      newsOf,
+    } = await planAmong(server, ['A'], tuesdays);
+    await say(a, 'going', '2027-06-08');
+    await host.patch(path, { startAt: at('2027-06-15 19:00'), endAt: at('2027-06-15 21:00') });
+    expect(await newsOf(a)).toEqual(['skipped']);
   });
 
   test('a week that took place does not open as cancelled', async () => {

@@ -166,6 +166,15 @@ const takingPart: Probes = {
   'DELETE /api/events/:id/rsvp': [audience, call()],
 };
 
+const hostOnly = only((role, kind) => role === 'host' && kind !== 'public');
+
+const refusedAs =
+  (code: string, attempt: Attempt): Attempt =>
+  async (...given) => {
+    const outcome = await attempt(...given);
+    return outcome === code ? 'ok' : outcome;
+  };
+
 const hosting: Probes = {
   'POST /api/events/:id/guests': [
     only((role, kind) => role === 'host' || kind === 'public'),
@@ -176,6 +185,26 @@ const hosting: Probes = {
     call(),
   ],
   'PATCH /api/events/:id': [editor, call(() => ({ description: 'Bring a ball' }))],
+  'PATCH /api/events/:id/dates/:day': [editor, call(() => ({ startAt: `${NEXT_WEEK}T18:00:00Z` }))],
+  'DELETE /api/events/:id/dates/:day': [editor, call()],
+  // These three pass the check of access, and are then refused for what they ask.
+  'POST /api/events/:id/pick-date': [
+    editor,
+    refusedAs(
+      'already_decided',
+      call(() => ({ occurrenceDate: DAY })),
+    ),
+  ],
+  'POST /api/events/:id/nudge': [
+    hostOnly,
+    refusedAs('not_an_occurrence', list('?occurrenceDate=2027-01-01')),
+  ],
+  'PUT /api/events/:id/guests/:userId/answer': [
+    hostOnly,
+    refusedAs('thats_you', (scene, role, route) =>
+      call(() => ({ answer: 'no' }))(scene, role, route.replace(':userId', scene.people.host.id)),
+    ),
+  ],
   'PUT /api/events/:id/skipped-dates/:day': [editor, call()],
   'DELETE /api/events/:id/skipped-dates/:day': [editor, call()],
   'DELETE /api/events/:id/invite-link': [editor, call()],

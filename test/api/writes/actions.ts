@@ -78,6 +78,42 @@ export const NOTIFYING: Record<string, (circle: Circle) => Act | Promise<Act>> =
     ({ host, path }) =>
     () =>
       host.patch(path, { startAt: at('2027-06-06 18:00') }),
+  'moving one date':
+    ({ host, path }) =>
+    () =>
+      host.patch(`${path}/dates/2027-06-12`, { startAt: at('2027-06-13 18:00') }),
+  'entering an answer':
+    ({ host, friend, path }) =>
+    () =>
+      host.put(`${path}/guests/${friend.id}/answer`, { answer: 'no' }),
+  async 'picking a date'({ host, friends }) {
+    const dateOptions = [startAt, at('2027-06-06 18:00')];
+    const { id } = await host.post('/events', {
+      title: 'Poll',
+      startAt,
+      dateOptions,
+      inviteeIds: idsOf(friends),
+    });
+    return () => host.post(`/events/${id}/pick-date`, { occurrenceDate: '2027-06-06' });
+  },
+  async 'reminding guests'({ host, friends }) {
+    const { id } = await host.post('/events', {
+      title: 'Party',
+      startAt,
+      inviteeIds: idsOf(friends),
+    });
+    return () => host.post(`/events/${id}/nudge`);
+  },
+  async 'giving up a place'({ host, friends }) {
+    const { id } = await host.post('/events', {
+      title: 'Game',
+      startAt,
+      capacity: 1,
+      visibility: 'friends',
+    });
+    for (const friend of friends) await friend.post(`/events/${id}/rsvp`, { answer: 'going' });
+    return () => host.post(`/events/${id}/rsvp`, { answer: 'no' });
+  },
   'skipping a date':
     ({ host, path }) =>
     () =>

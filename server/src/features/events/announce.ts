@@ -106,9 +106,14 @@ function noticesFor(change: Change, now: Instant): Told[] {
     (day: Day): Told => [{ kind, eventId, occurrenceDate: renamed(day) }, concernedOn(change, day)];
   const dates = changedDates(before, after, shift, now);
   const lost = dates.filter((date) => !date.after).map((date) => date.before.occurrenceDate);
-  const skipped = lost.filter((day) => isPoll(before) || after.skippedDates.includes(renamed(day)));
-  const cut = lost.filter((day) => !skipped.includes(day));
   const coming = comingOccurrences(after, now).map((date) => date.occurrenceDate);
+  const skipped = lost.filter(
+    (day) =>
+      isPoll(before) ||
+      after.skippedDates.includes(renamed(day)) ||
+      coming.some((later) => later > day),
+  );
+  const cut = lost.filter((day) => !skipped.includes(day));
   const restored = before.skippedDates.filter((day) => coming.includes(renamed(day)));
 
   const told = [
