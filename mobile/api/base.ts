@@ -18,6 +18,8 @@ const tagTypes = [
   'Blocks',
   'Chats',
   'News',
+  /** The member's devices. */
+  'Reach',
   'Weather',
   'Curation',
 ] as const;

@@ -21,6 +21,8 @@ const calendarApi = api.injectEndpoints({
     openInvitations: build.query<Page<OpenInvitation>, void>({
       query: () => ({ url: '/calendar/invitations' }),
       providesTags: (list) => ['Calendar', ...turnoutTags(list?.items)],
+      // Mostly it only feeds the tab's badge.
+      extraOptions: { quiet: true },
     }),
   }),
 });

@@ -47,6 +47,7 @@ export const changeListedChat =
 export const listMessage =
   (message: ChatMessage) =>
   async (dispatch: AppDispatch, getState: () => RootState): Promise<void> => {
+    if (message.line) return;
     await dispatch(runningRequest);
     const list = chatsApi.endpoints.chats.select()(getState()).data;
     const chat = chatsIn(list).find(({ channelId }) => channelId === message.channelId);

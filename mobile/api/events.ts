@@ -5,6 +5,7 @@ import type {
   NewEvent,
   AnswerInput,
 } from '@debei/core/schemas/event-input';
+import type { Cancellation } from '@debei/core/schemas/news';
 import type { Day } from '@debei/core/time';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { selectUser } from '@/store/session';
@@ -17,7 +18,7 @@ import { pageRequest, type Cursor } from './paging';
 type ForEvent<Input = unknown> = { id: string } & Input;
 type EventDate = ForEvent<{ occurrenceDate?: Day }>;
 
-const LISTS: Tag[] = ['EventList', 'Calendar', 'Chats', 'Curation'];
+const LISTS: Tag[] = ['EventList', 'Calendar', 'Chats', 'News', 'Curation'];
 
 /** The event itself and everything that lists it. */
 export const tagsOfEvent = (id: string): Tag[] => [{ type: 'Event', id }, ...LISTS];
@@ -92,8 +93,8 @@ const eventsApi = api.injectEndpoints({
       query: ({ id }) => ({ url: `/events/${id}`, method: 'DELETE' }),
       invalidatesTags,
     }),
-    cancelEvent: build.mutation<EventDetail, ForEvent>({
-      query: ({ id }) => ({ url: `/events/${id}/cancel`, method: 'POST' }),
+    cancelEvent: build.mutation<EventDetail, ForEvent<Cancellation>>({
+      query: ({ id, ...body }) => ({ url: `/events/${id}/cancel`, method: 'POST', body }),
       onQueryStarted: showReply,
       invalidatesTags,
     }),

@@ -31,7 +31,8 @@ const meApi = api.injectEndpoints({
         );
         if (latestChange === requestId) dispatch(userUpdated(after));
       },
-      invalidatesTags: (_user, error) => (error ? ['Me'] : [...SHOW_MY_NAME, ...FOLLOW_MY_TASTE]),
+      invalidatesTags: (_user, error) =>
+        error ? ['Me'] : [...SHOW_MY_NAME, ...FOLLOW_MY_TASTE, 'News'],
     }),
 
     /** Null removes the picture. */

@@ -15,6 +15,7 @@ export const pushApi = api.injectEndpoints({
         method: 'PUT',
         body,
       }),
+      invalidatesTags: ['Reach'],
     }),
   }),
 });

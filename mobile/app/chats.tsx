@@ -1,1 +1,1 @@
-export { ChatListScreen as default } from '@/components/chat/list/ChatListScreen';
+export { InboxScreen as default } from '@/components/news/InboxScreen';

@@ -12,4 +12,5 @@ export { accountForms } from './accountForms';
 export { importOptions } from '@debei/core/schemas/imports';
 export { eventForm } from './eventForm';
 export { complaint } from '@debei/core/schemas/moderation';
+export { cancellation } from '@debei/core/schemas/news';
 export { placeForm } from './placeForm';

@@ -46,9 +46,9 @@ test('from the badge into a chat: read, write, copy, mute, leave and return', as
 }) => {
   const { jonas, mara, chat, path } = await football(server);
   const page = await open('/', { as: mara, permissions: CLIPBOARD });
-  await expect(button(page, 'Chats')).toBeVisible();
+  await expect(button(page, /^Chats and news/)).toBeVisible();
   const [rude] = await say(jonas, chat, '<b>Rude</b>', 'Gate 3');
-  await button(page, 'Chats, 2 new').click();
+  await button(page, 'Chats and news, 2 new').click();
   await expect(page.getByTestId('chat-row')).toContainText('Jonas: Gate 3');
   await expectAccessible(page);
   await page.getByTestId('chat-row').click();

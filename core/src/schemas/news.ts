@@ -5,7 +5,7 @@ import { answer } from './event';
 import { day, id, instant, optionalText, pageQuery } from './fields';
 import { person } from './user';
 
-export const NEWS_ICONS = [
+const NEWS_ICONS = [
   'invitation',
   'person',
   'group',
@@ -45,7 +45,7 @@ export const newsItem = z.object({
   /** The screen that it leads to. */
   path: z.string(),
   /** Set while it can be answered, for its `eventId` and `occurrenceDate`. */
-  question: z.object({ myAnswer: answer.nullable() }).nullable(),
+  question: z.object({ myAnswer: answer.nullable(), isWaiting: z.boolean() }).nullable(),
 });
 export type NewsItem = z.infer<typeof newsItem>;
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Slot } from 'expo-router';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import ChatRoute from '@/app/events/[id]/chat';
-import { ChatListScreen } from '@/components/chat/list/ChatListScreen';
+import { InboxScreen } from '@/components/news/InboxScreen';
 import { ChatsButton } from '@/components/chat/list/ChatsButton';
 import { SignOutRow } from '@/components/profile/account/SignOutRow';
 import { renderApp } from '../support/renderApp';
@@ -20,7 +20,7 @@ const screens = {
   '(tabs)/index': ChatsButton,
   '(auth)/sign-in': () => null,
   account: SignOutRow,
-  chats: ChatListScreen,
+  chats: InboxScreen,
   'events/[id]/chat': ChatRoute,
 };
 

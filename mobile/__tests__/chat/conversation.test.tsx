@@ -42,7 +42,7 @@ test('the badge counts what arrives, and reading in the foreground clears it', a
   const chats = new ChatEmitter();
   const { server, services, store } = await start(chats, '/');
   await act(async () => ['One', 'Two'].forEach((text) => chats.post(fromJonas(text, 'brunch'))));
-  fireEvent.press(await screen.findByRole('button', { name: 'Chats, 2 new' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Chats and news, 2 new' }));
   fireEvent.press(await screen.findByText('Our brunch'));
   await pass(2000);
   const marks = () => server.requestsTo('PUT /events/brunch/chat/read').map(({ body }) => body.seq);

@@ -4,6 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { openEvent } from '@/components/cards/openEvent';
+import { DateChanges } from '@/components/news/WhatChanged';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
@@ -38,7 +39,8 @@ export function AgendaRow({ item, day }: { item: CalendarItem; day: Day }) {
   const colorOf = useSourceColor();
   const { fontScale } = useWindowDimensions();
   const { times, details } = useRowWords(item, day);
-  const mark = markOf(item, day, toInstant(useNow()));
+  const now = toInstant(useNow());
+  const mark = markOf(item, day, now);
   const ink = isOff(item) ? 'softInk' : 'ink';
   const small = (text?: string) =>
     text ? (
@@ -95,6 +97,7 @@ export function AgendaRow({ item, day }: { item: CalendarItem; day: Day }) {
         {mark && (
           <Tag label={t(`calendar.mark.${mark}`)} tone={MARK_TONES[mark]} style={styles.mark} />
         )}
+        {item.status === 'active' && effectiveEnd(item) > now && <DateChanges item={item} />}
       </View>
     </Card>
   );

@@ -11,6 +11,7 @@ import { PlanNotices } from '@/components/plans/PlanNotices';
 import { PollCard } from '@/components/plans/PollCard';
 import { isVoting } from '@/components/plans/standing';
 import { PushOffer } from '@/components/notifications/PushOffer';
+import { EventChanges } from '@/components/news/WhatChanged';
 import { ReportAction } from '@/components/safety/ReportAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { WeatherCard } from '@/components/weather/WeatherCard';
@@ -66,6 +67,7 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
       footer={event.canTakePart && <AnswerBar event={event} isOver={isOver} />}
     >
       <TitleCard event={event} />
+      <EventChanges key={event.id} event={event} askedDate={askedDate} />
       <EventNotices event={event} askedDate={askedDate} />
       <PlanNotices event={event} />
       <SharePrompt event={event} onShare={share} />

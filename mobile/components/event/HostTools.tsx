@@ -9,6 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateEventMutation } from '@/api/events';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,6 +18,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrite } from '@/hooks/useWrite';
+import { CancelSheet } from './CancelSheet';
 import { isHosting, isOpen } from './standing';
 import { useHostActions } from './useHostActions';
 
@@ -30,6 +32,7 @@ export function HostTools({ event, isOver }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useHostActions(event);
+  const [isCancelling, setIsCancelling] = useState(false);
   const open = isOpen(event);
   const isCurating = !isHosting(event);
   const day = event.occurrence.occurrenceDate;
@@ -85,7 +88,7 @@ export function HostTools({ event, isOver }: Props) {
             icon={Ban}
             title={t(`event.tools.${cancelling}.label`)}
             chevron={false}
-            onPress={actions.cancelEvent}
+            onPress={() => setIsCancelling(true)}
           />
         )}
         {(isCurating || !open) && (
@@ -98,6 +101,7 @@ export function HostTools({ event, isOver }: Props) {
           />
         )}
       </RowGroup>
+      {isCancelling && <CancelSheet event={event} onClose={() => setIsCancelling(false)} />}
     </>
   );
 }

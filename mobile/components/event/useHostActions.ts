@@ -2,7 +2,7 @@ import type { EventDetail } from '@debei/core/schemas/event';
 import type { Day } from '@debei/core/time';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useCancelEventMutation, useDeleteEventMutation, useSkipDateMutation } from '@/api/events';
+import { useDeleteEventMutation, useSkipDateMutation } from '@/api/events';
 import { useResetLinksMutation } from '@/api/invites';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,7 +13,6 @@ interface HostActions {
   skipDate: (day: Day) => void;
   restoreDate: (day: Day) => void;
   resetLinks: () => void;
-  cancelEvent: () => void;
   deleteEvent: () => void;
 }
 
@@ -25,10 +24,8 @@ export function useHostActions(event: EventDetail): HostActions {
   const ask = useConfirmedWrite();
   const [skipDate] = useSkipDateMutation();
   const [resetLinks] = useResetLinksMutation();
-  const [cancelEvent] = useCancelEventMutation();
   const [deleteEvent] = useDeleteEventMutation();
   const { id } = event;
-  const cancelling = event.recurrence === 'weekly' ? 'cancelSeries' : 'cancel';
 
   return {
     skipDate: (day) =>
@@ -57,16 +54,6 @@ export function useHostActions(event: EventDetail): HostActions {
         danger: true,
         send: () => resetLinks(id),
         done: t('event.tools.resetLinks.done'),
-      }),
-    cancelEvent: () =>
-      ask({
-        title: t(`event.tools.${cancelling}.question`),
-        message: t(`event.tools.${cancelling}.text`),
-        confirmLabel: t(`event.tools.${cancelling}.label`),
-        cancelLabel: t('event.tools.keep'),
-        danger: true,
-        send: () => cancelEvent({ id }),
-        done: t('event.tools.cancel.done'),
       }),
     deleteEvent: () =>
       ask({

@@ -6,14 +6,15 @@ import { useServices } from '@/context/ServicesContext';
 import type { PushData } from '@/services/types';
 import { useAppSelector } from '@/store/hooks';
 
-const EVENT_PATH = /^\/events\/[\w-]+(\/chat|\?date=[\d-]+)?$/;
+/** Screens that do nothing by being opened. */
+const SAFE_PATH = /^\/((events|groups)\/[\w-]+(\/chat|\?date=[\d-]+)?|chats(\?tab=news)?)$/;
 
 /** Any other push, such as one that only a newer app knows, just opens the app. */
 function openPush({ path }: PushData): void {
   if (typeof path !== 'string') return;
   const isTab = TABS.some((tab) => tab.path === path);
   if (isTab && router.canDismiss()) router.dismissTo(path);
-  else if (isTab || EVENT_PATH.test(path)) router.navigate(path);
+  else if (isTab || SAFE_PATH.test(path)) router.navigate(path);
 }
 
 /** Opens what a tapped push is about. A tap before the member is let in waits until they are. */

@@ -1,11 +1,13 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useOpenInvitationsQuery } from '@/api/calendar';
 import { useRequestCount } from '@/components/friends/useRequestCount';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useOptionalMe } from '@/hooks/useMe';
 import { themedStyles } from '@/theme/themedStyles';
 import { TIGHT_FONT_SCALE } from '@/theme/tokens';
 import { TABS } from './tabs';
@@ -13,7 +15,11 @@ import { TABS } from './tabs';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const friendRequests = useRequestCount();
+  const invitations = useOpenInvitationsQuery(undefined, { skip: !useOptionalMe() }).currentData;
+  const counts: Partial<Record<string, number>> = {
+    friends: useRequestCount(),
+    calendar: invitations?.items.length,
+  };
 
   function open(name: string): void {
     // Lists hear this event through `useScrollToTop`.
@@ -27,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {TABS.map(({ route, label, icon }) => {
         const selected = state.routes[state.index]?.name === route;
         const color = selected ? 'accent' : 'softInk';
-        const count = route === 'friends' ? friendRequests : 0;
+        const count = counts[route] ?? 0;
         return (
           <Touchable
             key={route}

@@ -5,19 +5,21 @@ import { Text } from './Text';
 
 interface Props {
   count: number;
+  /** For one that lies on the accent. */
+  inverted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** How many things are new. Nothing at zero. */
-export function CountBadge({ count, style }: Props) {
+export function CountBadge({ count, inverted, style }: Props) {
   const styles = useStyles();
   if (count <= 0) return null;
   return (
-    <View style={[styles.badge, style]}>
+    <View style={[styles.badge, inverted && styles.inverted, style]}>
       <Text
         variant="caption"
         weight="bold"
-        color="onAccent"
+        color={inverted ? 'accent' : 'onAccent'}
         maxFontSizeMultiplier={TIGHT_FONT_SCALE}
       >
         {count > 99 ? '99+' : count}
@@ -36,4 +38,5 @@ const useStyles = themedStyles(({ colors, radius }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.accent,
   },
+  inverted: { backgroundColor: colors.onAccent },
 }));

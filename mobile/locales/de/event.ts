@@ -123,20 +123,20 @@ export const event: typeof english = {
     cancel: {
       label: 'Event absagen',
       question: 'Dieses Event absagen?',
-      text: 'Alle, die geantwortet haben, bekommen Bescheid. Links gelten nicht mehr, der Chat wird geschlossen. Das lässt sich nicht rückgängig machen.',
-      done: 'Abgesagt. Alle, die geantwortet haben, bekommen Bescheid.',
+      text: 'Alle, die eingeladen sind oder geantwortet haben, bekommen Bescheid. Links gelten nicht mehr, der Chat wird geschlossen. Das lässt sich nicht rückgängig machen.',
+      done: 'Abgesagt. Deine Gäste bekommen Bescheid.',
     },
     cancelSeries: {
       label: 'Serie absagen',
       question: 'Die ganze Serie absagen?',
-      text: 'Das beendet alle Termine endgültig. Alle, die geantwortet haben, bekommen Bescheid, der Chat wird geschlossen. Einen einzelnen Termin kannst du stattdessen ausfallen lassen.',
+      text: 'Das beendet alle Termine endgültig. Alle, die eingeladen sind oder geantwortet haben, bekommen Bescheid, der Chat wird geschlossen. Einen einzelnen Termin kannst du stattdessen ausfallen lassen.',
     },
     delete: {
       label: 'Event löschen',
       question: 'Dieses Event löschen?',
       text: 'Es verschwindet für alle, samt Antworten und Chat. Das lässt sich nicht rückgängig machen.',
       textIfOpen:
-        'Alle, die geantwortet haben, bekommen eine Absage. Dann verschwindet es samt Chat. Das lässt sich nicht rückgängig machen.',
+        'Alle, die eingeladen sind oder geantwortet haben, bekommen eine Absage. Dann verschwindet es samt Chat. Das lässt sich nicht rückgängig machen.',
       done: 'Event gelöscht',
     },
   },

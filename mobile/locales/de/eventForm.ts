@@ -72,7 +72,8 @@ export const eventForm: typeof english = {
   recommended: 'Empfohlen',
   recommendedEffect: 'Erscheint als Tipp der Redaktion',
   offline: 'Speichern geht, sobald du wieder online bist. Deine Eingaben bleiben hier.',
-  announced: 'Wer dabei ist oder vielleicht kommt, erfährt von der Änderung.',
+  announced:
+    'Wer dabei ist, vielleicht kommt oder noch nicht geantwortet hat, erfährt von der Änderung.',
   keepEditing: 'Weiter bearbeiten',
   locked: {
     title: 'Dieses Event lässt sich nicht bearbeiten',

@@ -3,10 +3,12 @@ import type { notifications as english } from '../en/notifications';
 export const notifications: typeof english = {
   title: 'Mitteilungen',
   off: 'Mitteilungen sind aus',
-  allow: 'Tippe, um sie auf diesem Handy zu erlauben.',
+  allow: 'Tippe, um sie auf diesem Gerät zu erlauben.',
   openSettings: 'Schalte sie in den Einstellungen deines Handys ein.',
-  browser:
-    'Im Browser gibt es keine Mitteilungen: Die Schalter gelten für die Handy-App. Ohne App kommen Absagen per E-Mail.',
+  push: { title: 'Push', text: 'Auf deinen Handys und im Browser' },
+  mail: { title: 'E-Mail', text: 'Nur wenn dich kein Push erreicht' },
+  answers: { title: 'Antworten', text: 'Auf deine eigenen Events. Nie per E-Mail.' },
+  desk: { title: 'Offenes in der Redaktion', text: 'Höchstens eine E-Mail am Tag' },
   chat: { title: 'Nachrichten', text: 'Aus Chats, die nicht stumm sind' },
   invitations: { title: 'Einladungen', text: 'Wenn Freunde dich dabeihaben wollen' },
   friendRequests: { title: 'Anfragen', text: 'Wenn dich jemand als Freund hinzufügt' },

@@ -121,20 +121,20 @@ export const event = {
     cancel: {
       label: 'Cancel event',
       question: 'Cancel this event?',
-      text: 'Everyone who answered is told, links stop working and the chat closes. You can’t undo this.',
-      done: 'Cancelled. Everyone who answered is told.',
+      text: 'Everyone who answered or is invited is told, links stop working and the chat closes. You can’t undo this.',
+      done: 'Cancelled. Your guests are told.',
     },
     cancelSeries: {
       label: 'Cancel series',
       question: 'Cancel the whole series?',
-      text: 'This ends every date, for good. Everyone who answered is told and the chat closes. To drop just one date, skip it instead.',
+      text: 'This ends every date, for good. Everyone who answered or is invited is told and the chat closes. To drop just one date, skip it instead.',
     },
     delete: {
       label: 'Delete event',
       question: 'Delete this event?',
       text: 'It disappears for everyone, with its answers and chat. You can’t undo this.',
       textIfOpen:
-        'Everyone who answered is told that it’s cancelled. Then it disappears, with its chat. You can’t undo this.',
+        'Everyone who answered or is invited is told that it’s cancelled. Then it disappears, with its chat. You can’t undo this.',
       done: 'Event deleted',
     },
   },

@@ -69,7 +69,7 @@ export const eventForm = {
   recommended: 'Recommended',
   recommendedEffect: 'Shows as a curators’ pick in Discover',
   offline: 'You can save once you’re back online. Your entries stay here.',
-  announced: 'Those going or maybe will be told of the change.',
+  announced: 'Those going, maybe or still to answer will be told of the change.',
   keepEditing: 'Keep editing',
   locked: {
     title: 'This event can’t be edited',

@@ -17,6 +17,7 @@ import { imports } from './imports';
 import { invite } from './invite';
 import { location } from './location';
 import { map } from './map';
+import { news } from './news';
 import { notifications } from './notifications';
 import { pictures } from './pictures';
 import { places } from './places';
@@ -49,6 +50,7 @@ export const en = {
   invite,
   location,
   map,
+  news,
   notifications,
   pictures,
   places,

@@ -1,10 +1,12 @@
 export const notifications = {
   title: 'Notifications',
   off: 'Notifications are off',
-  allow: 'Tap to allow them on this phone.',
+  allow: 'Tap to allow them on this device.',
   openSettings: 'Turn them on in your phone’s settings.',
-  browser:
-    'The browser gets no notifications: these switches are for the phone app. Without it, cancellations come by e-mail.',
+  push: { title: 'Push', text: 'On your phones and in your browsers' },
+  mail: { title: 'E-mail', text: 'Only when no push reaches you' },
+  answers: { title: 'Answers', text: 'To events that you host. Never by e-mail.' },
+  desk: { title: 'Waiting at the desk', text: 'One e-mail a day at most' },
   chat: { title: 'Messages', text: 'From chats you haven’t muted' },
   invitations: { title: 'Invitations', text: 'When friends want you along' },
   friendRequests: { title: 'Friend requests', text: 'When someone adds you' },

@@ -1,7 +1,6 @@
 import { statusOf, type OutgoingMessage } from '@debei/core/chat/outbox';
 import type { ChatSummary } from '@debei/core/schemas/chat';
 import { firstName } from '@debei/core/text';
-import { dayOf, daysBetween, type Instant } from '@debei/core/time';
 import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
@@ -13,23 +12,16 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
-import type { Formatters } from '@/locales/formatters';
 import { useAppSelector } from '@/store/hooks';
 import { radius, space } from '@/theme/tokens';
 import { selectDrafts } from '../drafts';
 import { StatusMark } from '../messages/StatusMark';
+import { howLongAgo } from './howLongAgo';
 
 interface Props {
   chat: ChatSummary;
   /** The user's latest message to it that is still in the outbox. */
   unsent?: OutgoingMessage;
-}
-
-function howLongAgo(format: Formatters, instant: Instant): string {
-  const day = dayOf(instant);
-  const days = daysBetween(day, format.today);
-  if (days <= 0) return format.time(instant);
-  return days === 1 ? format.dayHeading(day) : format.dayAndMonth(day);
 }
 
 function Preview({ chat: { channelId, lastMessage, unread, access }, unsent }: Props) {

@@ -1,19 +1,21 @@
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { chatsIn, useChatsInfiniteQuery } from '@/api/chats';
+import { useUnseen } from '@/components/news/useUnseen';
 import { IconButton } from '@/components/ui/IconButton';
+import { useUnreadMessages } from './useUnreadMessages';
 
-/** Opens the list of chats. Muted ones do not count towards its badge. */
+/** Opens the chats, or the news if only that has something unread. */
 export function ChatsButton() {
   const { t } = useTranslation();
-  const chats = chatsIn(useChatsInfiniteQuery().data);
+  const messages = useUnreadMessages();
+  const news = useUnseen().unread;
   return (
     <IconButton
       icon={MessageCircle}
-      label={t('chat.list.title')}
-      count={chats.reduce((sum, { muted, unread }) => (muted ? sum : sum + unread), 0)}
-      onPress={() => router.push('/chats')}
+      label={t('news.inbox')}
+      count={messages + news}
+      onPress={() => router.push(news > 0 && messages === 0 ? '/chats?tab=news' : '/chats')}
     />
   );
 }

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { size, space } from '@/theme/tokens';
 import { Bubble } from './Bubble';
+import { ChatLine } from './ChatLine';
 import { Refused } from './Refused';
 import type { Row } from './rows';
 
@@ -43,10 +44,14 @@ export const MessageRow = memo(function MessageRow({ row, onAuthor, onOptions }:
   return (
     <View style={[styles.row, row.endsRun && styles.endOfRun]}>
       {row.startsDay && <DaySeparator day={row.day} />}
-      <View style={row.status ? styles.mine : styles.theirs}>
-        {!row.status && <Face row={row} onAuthor={onAuthor} />}
-        <Bubble row={row} onOptions={() => onOptions(row)} />
-      </View>
+      {row.line ? (
+        <ChatLine line={row.line} />
+      ) : (
+        <View style={row.status ? styles.mine : styles.theirs}>
+          {!row.status && <Face row={row} onAuthor={onAuthor} />}
+          <Bubble row={row} onOptions={() => onOptions(row)} />
+        </View>
+      )}
       {row.refusal && <Refused clientId={row.clientId} refusal={row.refusal} />}
     </View>
   );

@@ -8,7 +8,7 @@ import { dayOf, MINUTE, msOf, type Day } from '@debei/core/time';
 /** After such a pause, an author's next message starts a new run of bubbles. */
 const RUN_PAUSE_MS = 10 * MINUTE;
 
-interface Shown extends Pick<ChatMessage, 'author' | 'clientId' | 'text' | 'sentAt'> {
+interface Shown extends Pick<ChatMessage, 'author' | 'clientId' | 'text' | 'sentAt' | 'line'> {
   /** Stays the same from the outbox into the transcript. */
   key: string;
   day: Day;
@@ -37,8 +37,8 @@ export function rowsOf(
   outgoing: readonly OutgoingMessage[],
   me: Person,
 ): Row[] {
-  const shown = items.map(({ id, author, clientId, text, sentAt }): Shown => {
-    const message = { author, clientId, text, sentAt, day: dayOf(sentAt) };
+  const shown = items.map(({ id, author, clientId, text, sentAt, line }): Shown => {
+    const message = { line, author, clientId, text, sentAt, day: dayOf(sentAt) };
     return author?.id === me.id
       ? { ...message, key: clientId, status: 'sent' }
       : { ...message, key: id, id };

@@ -1,7 +1,7 @@
 /** What all notices about an event share: who may hear, and the event's title, date and place. */
 import { rowsOn } from '@debei/core/answers';
 import { byId, distinct, ensure, groupBy } from '@debei/core/collections';
-import { defaultOccurrence, occurrenceOn, type Occurrence } from '@debei/core/recurrence';
+import { defaultOccurrence, isPoll, occurrenceOn, type Occurrence } from '@debei/core/recurrence';
 import { effectiveEnd } from '@debei/core/time';
 import type { Answer } from '@debei/core/vocabulary';
 import { whereInWords } from '@debei/core/where';
@@ -119,8 +119,9 @@ export const eventNotice = <Told extends AboutEvent>({
     gather: gatherEventFacts,
     word(notice, facts) {
       const own = word(notice, facts);
-      const { date, myAnswer, now } = facts;
-      const question = rules.answerable && date && effectiveEnd(date) > now ? { myAnswer } : null;
+      const { event, date, myAnswer, isWaiting, now } = facts;
+      const asked = isPoll(event) ? 'poll' : { myAnswer, isWaiting };
+      const question = rules.answerable && date && effectiveEnd(date) > now ? asked : null;
       return own && { ...eventWords(notice, facts), question, ...own };
     },
   });

@@ -33,7 +33,7 @@ const presentItem = (
   changes: words.changes ?? [],
   quote: words.quote ?? null,
   path: words.path,
-  question: words.question ?? null,
+  question: words.question === 'poll' ? null : (words.question ?? null),
 });
 
 export async function listNews(

@@ -34,7 +34,8 @@ export interface Words {
   note?: string | null;
   /** The screen that it leads to. */
   path: string;
-  question?: NewsItem['question'];
+  /** Set while it can be answered. A poll takes more room than the list has, so only its mail asks. */
+  question?: NewsItem['question'] | 'poll';
   /** From then on it is no longer sent. It stays in the list. */
   expiresAt?: Instant;
   /** The mail's date badge, time and place. */

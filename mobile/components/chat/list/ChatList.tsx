@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { chatsIn, useChatsInfiniteQuery } from '@/api/chats';
 import { PagedList } from '@/components/cards/PagedList';
-import { BackHeader } from '@/components/ui/BackHeader';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
 import { space } from '@/theme/tokens';
 import { useUnsent } from '../useOutgoing';
 import { ChatRow } from './ChatRow';
@@ -16,7 +14,7 @@ import { ChatRow } from './ChatRow';
 /** For the rare message whose broadcast is lost. */
 const RECHECK_MS = 30_000;
 
-export function ChatListScreen() {
+export function ChatList() {
   const { t } = useTranslation();
   const query = useChatsInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
@@ -30,35 +28,33 @@ export function ChatListScreen() {
   const [firstRefused] = refused;
 
   return (
-    <Screen scroll={false} header={<BackHeader title={t('chat.list.title')} />}>
-      <PagedList
-        query={query}
-        items={chatsIn(query.data).map((chat) => ({ id: chat.eventId, chat }))}
-        renderRow={({ id, chat }) => <ChatRow chat={chat} unsent={lastUnsentIn.get(id)} />}
-        header={
-          firstRefused && (
-            <Banner
-              tone="danger"
-              icon={CircleAlert}
-              message={t('chat.list.refused', { count: refused.length })}
-              action={{
-                label: t('chat.list.view'),
-                onPress: () => router.push(`/events/${firstRefused.eventId}/chat`),
-              }}
-              style={styles.banner}
-            />
-          )
-        }
-        empty={
-          <EmptyState
-            icon={MessageCircle}
-            title={t('chat.list.emptyTitle')}
-            text={t('chat.list.emptyText')}
-            action={{ label: t('chat.list.discover'), onPress: () => router.dismissTo('/') }}
+    <PagedList
+      query={query}
+      items={chatsIn(query.data).map((chat) => ({ id: chat.eventId, chat }))}
+      renderRow={({ id, chat }) => <ChatRow chat={chat} unsent={lastUnsentIn.get(id)} />}
+      header={
+        firstRefused && (
+          <Banner
+            tone="danger"
+            icon={CircleAlert}
+            message={t('chat.list.refused', { count: refused.length })}
+            action={{
+              label: t('chat.list.view'),
+              onPress: () => router.push(`/events/${firstRefused.eventId}/chat`),
+            }}
+            style={styles.banner}
           />
-        }
-      />
-    </Screen>
+        )
+      }
+      empty={
+        <EmptyState
+          icon={MessageCircle}
+          title={t('chat.list.emptyTitle')}
+          text={t('chat.list.emptyText')}
+          action={{ label: t('chat.list.discover'), onPress: () => router.dismissTo('/') }}
+        />
+      }
+    />
   );
 }
 

@@ -1,0 +1,9 @@
+import type { UnseenNews } from '@debei/core/schemas/news';
+import { useUnseenNewsQuery } from '@/api/news';
+import { useOptionalMe } from '@/hooks/useMe';
+
+const NOTHING: UnseenNews = { items: [], unread: 0 };
+
+export function useUnseen(): UnseenNews {
+  return useUnseenNewsQuery(undefined, { skip: !useOptionalMe() }).currentData ?? NOTHING;
+}

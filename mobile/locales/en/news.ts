@@ -1,0 +1,22 @@
+export const news = {
+  inbox: 'Chats and news',
+  title: 'News',
+  new: 'New',
+  emptyTitle: 'No news yet',
+  emptyText: 'Invitations, answers and changes to your plans show up here.',
+  plan: 'Plan something',
+  waiting: 'It’s full, so you’re on the waiting list.',
+  changed: 'The plan has changed',
+  change: '{{label}}: was {{from}}, now {{to}}',
+  reason: 'Reason',
+  reasonHint: 'Everyone who sees the event can read it.',
+  whyCancelled: 'Why it’s cancelled',
+  reached: {
+    phone: 'Debei reaches you by push on your phone.',
+    browser: 'Debei reaches you by push in your browser.',
+    both: 'Debei reaches you by push on your phone and in your browser.',
+    elseMail: 'If that fails, by e-mail.',
+    mail: 'Debei reaches you by e-mail at {{email}}.',
+    inAppOnly: 'You see news only when you open Debei. Cancellations still reach you.',
+  },
+};
