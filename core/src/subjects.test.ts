@@ -12,6 +12,7 @@ test.each([
   ['Weihnachtsmarkt', 'festival', 'christmas'],
   ['Schachturnier', 'games', 'chess'],
   ['Fruehstueck bei Mara', 'food', 'coffee'],
+  ['SV Tal – SV Hügel', 'sport', 'contest'],
   ['Stadtlauf', 'sport', 'running'],
   ['Konzert zu Mozarts Geburtstag', 'concert', null],
   ['Jazz im Biergarten', 'concert', null],

@@ -10,12 +10,12 @@ import { SCENES } from './scenes';
 /** Events by their title, and partners' places by their type. The rest keep their artwork. */
 const SHOWN_ON: [keyof typeof SCENES, string[]][] = [
   ['concert', ['Jazznacht am Fluss', 'Die Grubenponys live', 'Soul im Saal']],
-  ['club', ['Techno unter Tage', 'Semesterparty', 'club']],
+  ['club', ['Techno unter Tage', 'Semesterparty', 'Haldenklang Open Air', 'club']],
   ['lanterns', ['Lichterfest im Park', 'Feierabendmarkt', 'bar']],
   ['pitch', ['Derby der Kreisliga', 'sports_field']],
   ['poster', ['Der zerbrochne Krug']],
-  ['table', ['Flammkuchen ohne Ende', 'Lange Tafel', 'Kochabend bei Lea', 'restaurant']],
-  ['hills', ['Haldenklang Open Air', 'Fotospaziergang', 'Lauftreff für alle', 'other']],
+  ['table', ['Dibbelabbes-Kochkurs', 'Lange Tafel', 'Kochabend bei Lea', 'restaurant']],
+  ['hills', ['Fotospaziergang', 'Lauftreff für alle', 'other']],
 ];
 
 const ticketLink = 'https://tickets.example.org';

@@ -14,6 +14,7 @@ import Disc3 from 'lucide-react-native/icons/disc-3';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import FerrisWheel from 'lucide-react-native/icons/ferris-wheel';
 import Flame from 'lucide-react-native/icons/flame';
+import Flower from 'lucide-react-native/icons/flower';
 import Football from 'lucide-react-native/icons/football';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
@@ -33,6 +34,7 @@ import Store from 'lucide-react-native/icons/store';
 import TableTennis from 'lucide-react-native/icons/table-tennis';
 import TennisBall from 'lucide-react-native/icons/tennis-ball';
 import TreePine from 'lucide-react-native/icons/tree-pine';
+import Trophy from 'lucide-react-native/icons/trophy';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import Wine from 'lucide-react-native/icons/wine';
@@ -52,12 +54,14 @@ const ICONS: Record<Subject, LucideIcon> = {
   swimming: PersonSwimming,
   hiking: Mountain,
   running: SportShoe,
+  yoga: Flower,
   fitness: Dumbbell,
   walk: Footprints,
   chess: ChessKnight,
   cards: Spade,
   quiz: CircleQuestionMark,
   gaming: Gamepad2,
+  contest: Trophy,
   film: Clapperboard,
   reading: BookOpen,
   microphone: MicVocal,

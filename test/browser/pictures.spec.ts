@@ -17,6 +17,7 @@ test('a host adds a picture, and their guest sees all of it', async ({ server, o
   await expect(shown(form, 'The picture must be')).toBeVisible();
   await chooseFile(form, 'Add a picture', await poster());
   await field(form, 'Picture credit').fill('Photo: Lea');
+  await button(form, 'Done').click();
   await button(form, 'Save').click();
   await expect(button(form, 'Show the whole picture')).toContainText('Photo: Lea');
 
@@ -28,6 +29,7 @@ test('a host adds a picture, and their guest sees all of it', async ({ server, o
   await button(viewer, 'Close').click();
 
   await button(form, 'Edit').first().click();
+  await button(form, 'Edit picture').click();
   await button(form, 'Remove picture').click();
   await button(form, 'Save').click();
   await expect(button(guest, 'Show the whole picture')).toBeHidden();

@@ -57,7 +57,7 @@ export type MessagePage = z.infer<typeof messagePage>;
 
 /** A chat as one member sees it. A series stands at its next date. */
 export const chatSummary = eventCard
-  .pick({ title: true, category: true, startAt: true, allDay: true, status: true })
+  .pick({ title: true, category: true, picture: true, startAt: true, allDay: true, status: true })
   .extend({
     eventId: id,
     channelId: id,

@@ -16,10 +16,11 @@ export function Turnout({ event }: { event: EventCard }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { friendsGoing, friendsGoingCount, counts } = event;
-  const amGoing = event.myAnswer === 'going';
+  const amGoing = event.myAnswer === 'going' && !event.myWaitingPlace;
   const color = amGoing ? 'positive' : 'softInk';
 
   function words(): string {
+    if (event.myWaitingPlace) return t('plans.places.yourTurn', { number: event.myWaitingPlace });
     const friends = friendsGoing.map(({ displayName }) => firstName(displayName));
     if (friends.length === 0) {
       if (amGoing) return t('discover.going.you');

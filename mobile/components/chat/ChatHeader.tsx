@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Artwork } from '@/components/ui/Artwork';
+import { Cover } from '@/components/pictures/Cover';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -38,12 +38,7 @@ function EventLink({ chat }: Props) {
   return (
     <Touchable accessibilityHint={t('chat.viewEvent')} onPress={openEvent} style={styles.event}>
       {width >= WIDTH_FOR_PICTURE && (
-        <Artwork
-          category={chat.category}
-          seed={chat.eventId}
-          iconSize={18}
-          style={styles.picture}
-        />
+        <Cover subject={{ ...chat, id: chat.eventId }} iconSize={18} style={styles.picture} />
       )}
       <View style={styles.fill}>
         <Text variant="strong" level={1} numberOfLines={1}>

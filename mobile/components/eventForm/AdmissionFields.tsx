@@ -53,7 +53,7 @@ export function AdmissionFields({
         control={control}
         name="ticketLink"
         label={t('admission.ticketLink')}
-        placeholder={t('eventForm.linkExample')}
+        placeholder={t('admission.ticketLinkExample')}
         icon={Ticket}
         inputMode="url"
         autoCapitalize="none"

@@ -2,13 +2,11 @@ import { LIMITS } from '@debei/core/limits';
 import { lengthOf } from '@debei/core/text';
 import Camera from 'lucide-react-native/icons/camera';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { TextField } from '@/components/ui/TextField';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFieldErrorText } from '@/hooks/useErrorText';
 import { useRoom } from '@/hooks/useRoom';
@@ -16,6 +14,7 @@ import { themedStyles } from '@/theme/themedStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { Cover, type Pictured } from './Cover';
 import { PictureImage } from './PictureImage';
+import { PictureSheet } from './PictureSheet';
 import type { PictureChoice } from './usePictureChoice';
 
 interface Props {
@@ -27,7 +26,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The artwork beside a form's title, where a tap chooses a picture. Its credit shows once there is one. */
+/** The artwork beside a form's title, where a tap chooses a picture. A sheet then asks for its credit. */
 export function PictureField({ subject, choice, error, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -35,17 +34,24 @@ export function PictureField({ subject, choice, error, children }: Props) {
   const errorText = useFieldErrorText();
   const { isWide } = useRoom();
   const { picture } = subject;
-  const credit = picture?.credit ?? '';
-  const isTooLong = lengthOf(credit) > LIMITS.pictureCredit;
+  const [isOpen, setOpen] = useState(false);
+  const isTooLong = lengthOf(picture?.credit ?? '') > LIMITS.pictureCredit;
+  const creditError = isTooLong ? errorText(`too_long:${LIMITS.pictureCredit}`) : undefined;
+  const problem = creditError ? `${t('pictures.credit')}: ${creditError}` : error;
+
+  function open(): void {
+    setOpen(true);
+    if (!picture) choice.pick();
+  }
 
   return (
     <>
       <View style={styles.row}>
         <Touchable
-          aria-label={t(picture ? 'pictures.change' : 'pictures.add')}
+          aria-label={t(picture ? 'pictures.edit' : 'pictures.add')}
           aria-busy={choice.isUploading}
           disabled={choice.isUploading}
-          onPress={choice.pick}
+          onPress={open}
           style={isWide ? styles.large : styles.small}
         >
           <Cover
@@ -65,26 +71,18 @@ export function PictureField({ subject, choice, error, children }: Props) {
         </Touchable>
         <View style={styles.field}>{children}</View>
       </View>
-      {picture && (
-        <View>
-          <TextField
-            label={t('pictures.credit')}
-            placeholder={t('pictures.creditExample')}
-            limit={LIMITS.pictureCredit}
-            optional
-            value={credit}
-            onChangeText={(text) => choice.set({ ...picture, credit: text })}
-            error={isTooLong ? errorText(`too_long:${LIMITS.pictureCredit}`) : error}
-          />
-          <Button
-            compact
-            variant="quietDanger"
-            icon={Trash}
-            label={t('pictures.remove')}
-            onPress={() => choice.set(null)}
-            style={styles.remove}
-          />
-        </View>
+      {problem ? (
+        <Text role="alert" variant="small" color="danger">
+          {problem}
+        </Text>
+      ) : null}
+      {picture && isOpen && (
+        <PictureSheet
+          picture={picture}
+          choice={choice}
+          creditError={creditError}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );
@@ -109,5 +107,4 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.surface,
   },
   field: { flex: 1 },
-  remove: { alignSelf: 'flex-start', marginBottom: -space.sm },
 }));

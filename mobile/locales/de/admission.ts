@@ -10,6 +10,7 @@ export const admission: typeof english = {
   tickets: 'Tickets',
   ticketsAt: 'Tickets bei {{host}}',
   ticketLink: 'Ticketshop',
+  ticketLinkExample: 'Link zum Vorverkauf',
   doors: 'Einlass',
   doorsAt: 'Einlass ab {{time}}',
   doorsTooEarly: 'Der Einlass liegt vor dem Start, höchstens {{hours}} Stunden',

@@ -68,7 +68,7 @@ export const eventForm: typeof english = {
   descriptionExample: 'Was sollte man wissen oder mitbringen?',
   organiser: 'Veranstalter',
   link: 'Link',
-  linkExample: 'Tickets oder weitere Infos',
+  linkExample: 'Seite mit weiteren Infos',
   recommended: 'Empfohlen',
   recommendedEffect: 'Erscheint als Tipp der Redaktion',
   offline: 'Speichern geht, sobald du wieder online bist. Deine Eingaben bleiben hier.',

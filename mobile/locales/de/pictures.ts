@@ -4,6 +4,7 @@ export const pictures: typeof english = {
   name: 'Bild',
   showAll: 'Ganzes Bild zeigen',
   add: 'Bild hinzufügen',
+  edit: 'Bild bearbeiten',
   change: 'Bild ändern',
   remove: 'Bild entfernen',
   credit: 'Bildnachweis',

@@ -8,6 +8,7 @@ export const admission = {
   tickets: 'Tickets',
   ticketsAt: 'Tickets at {{host}}',
   ticketLink: 'Ticket shop',
+  ticketLinkExample: 'Link to the tickets',
   doors: 'Doors',
   doorsAt: 'Doors at {{time}}',
   doorsTooEarly: 'Doors open before the start, by {{hours}} hours at most',

@@ -65,7 +65,7 @@ export const eventForm = {
   descriptionExample: 'What should people know or bring?',
   organiser: 'Organiser',
   link: 'Link',
-  linkExample: 'Tickets or more information',
+  linkExample: 'A page that tells more',
   recommended: 'Recommended',
   recommendedEffect: 'Shows as a curators’ pick in Discover',
   offline: 'You can save once you’re back online. Your entries stay here.',

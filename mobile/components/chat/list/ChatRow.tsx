@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Artwork } from '@/components/ui/Artwork';
+import { Cover } from '@/components/pictures/Cover';
 import { Card } from '@/components/ui/Card';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
@@ -62,7 +62,7 @@ export function ChatRow({ chat, unsent }: Props) {
       onPress={() => router.push(`/events/${eventId}/chat`)}
       style={styles.card}
     >
-      <Artwork category={chat.category} seed={eventId} iconSize={24} style={styles.picture} />
+      <Cover subject={{ ...chat, id: eventId }} iconSize={24} style={styles.picture} />
       <View style={styles.fill}>
         <View style={styles.line}>
           <Text variant="strong" numberOfLines={1} style={styles.fill}>

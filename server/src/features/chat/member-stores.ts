@@ -33,7 +33,10 @@ export interface Overview
     Standing,
     Guarded,
     Schedule,
-    Pick<EventRow, 'id' | 'chatChannelId' | 'title' | 'category' | 'allDay' | 'status'> {
+    Pick<
+      EventRow,
+      'id' | 'chatChannelId' | 'title' | 'category' | 'picture' | 'allDay' | 'status'
+    > {
   muted: boolean;
   unread: number;
   joinedAt: Instant | null;
@@ -54,7 +57,7 @@ const overviewOf = (userId: string) => {
     (select "readsAfter" from "chatBookmarks" where "eventId" = events.id and "userId" = ${userId}),
     (select "openAfter" from chats where "eventId" = events.id), 0) else 0 end`;
   return sql<Overview>`
-    select events.id, "chatChannelId", title, category, "allDay", status, visibility, "hostId", review, paused,
+    select events.id, "chatChannelId", title, category, picture, "allDay", status, visibility, "hostId", review, paused,
       "startAt", "endAt", recurrence, "recurrenceUntil", to_json("skippedDates") as "skippedDates", "cancelledAt",
       "ownDates", "dateOptions",
       ${tiesJson(userId)} as ties, ${attendsAnyDate(userId)} as attends,

@@ -26,6 +26,7 @@ function presentChat(ctx: Context, chat: Overview, userId: string, now: Instant)
     channelId: chatChannelId,
     title,
     category,
+    picture: chat.picture,
     startAt: defaultOccurrence(chat, now).startAt,
     allDay,
     status,
