@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const ACCENT = '#AD4B14';
 const GROUND = { light: '#F7F0E2', dark: '#1C1C1C' };
-const LINK_PATHS = ['/i/', '/u/', '/events/', '/verify'];
+const LINK_PATHS = ['/i/', '/g/', '/u/', '/events/', '/verify'];
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const permissionTexts = {

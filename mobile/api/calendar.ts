@@ -37,3 +37,5 @@ export const {
   useOpenInvitationsQuery,
   usePrefetch: useCalendarPrefetch,
 } = calendarApi;
+
+export const fetchCalendar = calendarApi.endpoints.calendar.initiate;

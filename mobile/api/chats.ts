@@ -26,6 +26,9 @@ keepPagesOffline(chatsApi.endpoints.chats);
 
 export const { useChatsInfiniteQuery } = chatsApi;
 
+/** The list as far as a screen has loaded it. It fetches nothing. */
+export const useChatsState = chatsApi.endpoints.chats.useInfiniteQueryState;
+
 export const chatsIn = (list?: { pages: Page<ChatSummary>[] }): ChatSummary[] =>
   itemsOf(list?.pages);
 

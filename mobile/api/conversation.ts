@@ -74,6 +74,7 @@ export const {
 } = conversationApi;
 
 const { endpoints, util } = conversationApi;
+export const fetchTranscript = endpoints.transcript.initiate;
 const UNTRACKED = { track: false };
 
 /** A chat's transcript in the store, and with that in the offline cache. */

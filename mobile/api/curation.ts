@@ -67,7 +67,7 @@ const curationApi = api.injectEndpoints({
       }),
       invalidatesTags: (_approval, _error, { id }) => tagsOfEvent(id),
     }),
-    declineRequest: build.mutation<void, ReadRequest>({
+    declineRequest: build.mutation<void, ReadRequest & { reason: string }>({
       query: ({ id, ...body }) => ({
         url: `/curation/requests/${id}/decline`,
         method: 'POST',

@@ -1,3 +1,4 @@
+import { isAttending } from '@debei/core/answers';
 import type { EventDetail, GuestPage } from '@debei/core/schemas/event';
 import type {
   EventChanges,
@@ -5,12 +6,13 @@ import type {
   NewEvent,
   AnswerInput,
 } from '@debei/core/schemas/event-input';
+import type { AfterRemoval } from '@debei/core/schemas/invite';
 import type { Cancellation } from '@debei/core/schemas/news';
-import type { Day } from '@debei/core/time';
+import { type Day, effectiveEnd } from '@debei/core/time';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { keepOffline } from '@/store/offlineCache';
 import { selectUser } from '@/store/session';
 import { applyAnswer } from './applyAnswer';
-import { keepOffline } from '@/store/offlineCache';
 import { api, type Tag } from './base';
 import { measureCard } from './distances';
 import { pageRequest, type Cursor } from './paging';
@@ -131,7 +133,7 @@ const eventsApi = api.injectEndpoints({
       onQueryStarted: showReply,
       invalidatesTags,
     }),
-    removeGuest: build.mutation<EventDetail, ForEvent<{ userId: string }>>({
+    removeGuest: build.mutation<AfterRemoval, ForEvent<{ userId: string }>>({
       query: ({ id, userId }) => ({ url: `/events/${id}/guests/${userId}`, method: 'DELETE' }),
       onQueryStarted: showReply,
       invalidatesTags,
@@ -147,7 +149,11 @@ const eventsApi = api.injectEndpoints({
   }),
 });
 
-keepOffline(eventsApi.endpoints.getEvent, { measure: measureCard });
+keepOffline(eventsApi.endpoints.getEvent, {
+  measure: measureCard,
+  neededUntil: ({ myAnswer, occurrence }) =>
+    isAttending(myAnswer) ? effectiveEnd(occurrence) : undefined,
+});
 
 export const {
   useGetEventQuery,
@@ -163,3 +169,5 @@ export const {
   useRemoveGuestMutation,
   useCalendarFileMutation,
 } = eventsApi;
+
+export const fetchEvent = eventsApi.endpoints.getEvent.initiate;

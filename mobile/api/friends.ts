@@ -1,4 +1,10 @@
-import type { Friend, FriendCode, FriendRequest, Friendship } from '@debei/core/schemas/friend';
+import type {
+  Friend,
+  FriendCode,
+  FriendRequest,
+  Friendship,
+  BlockEffects,
+} from '@debei/core/schemas/friend';
 import type { Person } from '@debei/core/schemas/user';
 import { keepOffline } from '@/store/offlineCache';
 import { api, type Tag } from './base';
@@ -66,6 +72,12 @@ const mutations = queries.injectEndpoints({
       },
       invalidatesTags: ['Friends'],
     }),
+    restoreFriendRequest: build.mutation<void, string>({
+      query: (id) => ({ url: `/friends/requests/${id}/decline`, method: 'DELETE' }),
+      invalidatesTags: ['Friends'],
+    }),
+    /** A mutation, so that it is never taken from a cache. */
+    blockEffects: build.mutation<BlockEffects, string>({ query: (id) => `/blocks/${id}/effects` }),
     unfriend: build.mutation<void, string>({
       query: (id) => ({ url: `/friends/${id}`, method: 'DELETE' }),
       onQueryStarted(id, { dispatch, queryFulfilled }) {
@@ -75,14 +87,14 @@ const mutations = queries.injectEndpoints({
     }),
     block: build.mutation<void, string>({
       query: (id) => ({ url: `/blocks/${id}`, method: 'PUT' }),
-      invalidatesTags: ['Blocks', ...FRIENDSHIP],
+      invalidatesTags: ['Blocks', 'Groups', 'News', ...FRIENDSHIP],
     }),
     unblock: build.mutation<void, string>({
       query: (id) => ({ url: `/blocks/${id}`, method: 'DELETE' }),
       onQueryStarted(id, { dispatch, queryFulfilled }) {
         queryFulfilled.catch(dispatch(without('getBlocked', id)).undo);
       },
-      invalidatesTags: ['Blocks', ...SEEN_THROUGH_TIES],
+      invalidatesTags: ['Blocks', 'Groups', 'News', ...SEEN_THROUGH_TIES],
     }),
   }),
 });
@@ -103,6 +115,8 @@ export const {
   useRequestFriendshipMutation,
   useAcceptFriendRequestMutation,
   useCloseFriendRequestMutation,
+  useRestoreFriendRequestMutation,
+  useBlockEffectsMutation,
   useUnfriendMutation,
   useBlockMutation,
   useUnblockMutation,

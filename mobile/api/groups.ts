@@ -1,8 +1,17 @@
-import type { Group, GroupLook, NewGroup } from '@debei/core/schemas/group';
+import type { EventCard } from '@debei/core/schemas/event';
+import type {
+  Group,
+  GroupLook,
+  NewGroup,
+  GroupPreview,
+  GroupFromGuests,
+  GroupLink,
+} from '@debei/core/schemas/group';
 import { keepOffline } from '@/store/offlineCache';
-import { api, type Tag } from './base';
+import { api, type Tag, turnoutTags } from './base';
+import { measureCards } from './distances';
 import { SEEN_THROUGH_TIES } from './friends';
-import { allPages } from './paging';
+import { allPages, bareItems } from './paging';
 
 const GROUPS: Tag[] = ['Groups', ...SEEN_THROUGH_TIES];
 
@@ -11,6 +20,20 @@ const queries = api.injectEndpoints({
     getGroups: build.query<Group[], void>({
       queryFn: allPages<Group>('/groups'),
       providesTags: ['Groups'],
+    }),
+    groupPlans: build.query<EventCard[], string>({
+      query: (id) => `/groups/${id}/events`,
+      transformResponse: bareItems<EventCard>,
+      providesTags: (plans) => ['EventList', ...turnoutTags(plans)],
+    }),
+    groupInvitations: build.query<GroupPreview[], void>({
+      query: () => '/groups/invitations',
+      transformResponse: bareItems<GroupPreview>,
+      providesTags: ['Groups'],
+      extraOptions: { quiet: true },
+    }),
+    groupLinkPreview: build.query<GroupPreview, string>({
+      query: (token) => `/group-links/${token}`,
     }),
     /** With all its members. */
     getGroup: build.query<Group, string>({
@@ -22,6 +45,8 @@ const queries = api.injectEndpoints({
 
 keepOffline(queries.endpoints.getGroups);
 keepOffline(queries.endpoints.getGroup);
+
+keepOffline(queries.endpoints.groupPlans, { measure: measureCards });
 
 const withGroup = (group: Group) =>
   queries.util.updateQueryData('getGroups', undefined, (groups) => {
@@ -50,6 +75,15 @@ export const {
   useAddGroupMembersMutation,
   useRemoveGroupMemberMutation,
   useDeleteGroupMutation,
+  useGroupPlansQuery,
+  useGroupInvitationsQuery,
+  useGroupLinkPreviewQuery,
+  useGroupFromGuestsMutation,
+  useGroupLinkMutation,
+  useResetGroupLinkMutation,
+  useJoinGroupByLinkMutation,
+  useAcceptGroupInvitationMutation,
+  useDeclineGroupInvitationMutation,
 } = queries.injectEndpoints({
   endpoints: (build) => ({
     createGroup: build.mutation<Group, NewGroup>({
@@ -70,6 +104,31 @@ export const {
     removeGroupMember: build.mutation<void, { id: string; userId: string }>({
       query: ({ id, userId }) => ({ url: `/groups/${id}/members/${userId}`, method: 'DELETE' }),
       invalidatesTags: GROUPS,
+    }),
+    groupFromGuests: build.mutation<Group, GroupFromGuests & { eventId: string }>({
+      query: ({ eventId, ...body }) => ({ url: `/events/${eventId}/group`, method: 'POST', body }),
+      onQueryStarted: showWhenSaved,
+      invalidatesTags: GROUPS,
+    }),
+    groupLink: build.mutation<GroupLink, string>({
+      query: (id) => ({ url: `/groups/${id}/link`, method: 'POST' }),
+    }),
+    resetGroupLink: build.mutation<void, string>({
+      query: (id) => ({ url: `/groups/${id}/link`, method: 'DELETE' }),
+    }),
+    joinGroupByLink: build.mutation<Group, string>({
+      query: (token) => ({ url: `/group-links/${token}/accept`, method: 'POST' }),
+      onQueryStarted: showWhenSaved,
+      invalidatesTags: GROUPS,
+    }),
+    acceptGroupInvitation: build.mutation<Group, string>({
+      query: (id) => ({ url: `/groups/${id}/invitation/accept`, method: 'POST' }),
+      onQueryStarted: showWhenSaved,
+      invalidatesTags: [...GROUPS, 'News'],
+    }),
+    declineGroupInvitation: build.mutation<void, string>({
+      query: (id) => ({ url: `/groups/${id}/invitation`, method: 'DELETE' }),
+      invalidatesTags: ['Groups', 'News'],
     }),
     deleteGroup: build.mutation<void, string>({
       query: (id) => ({ url: `/groups/${id}`, method: 'DELETE' }),

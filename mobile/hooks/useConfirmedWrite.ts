@@ -5,15 +5,15 @@ import { selectOnline } from '@/store/connection';
 import { useAppStore } from '@/store/hooks';
 import { useWrite } from './useWrite';
 
-interface ConfirmedWrite extends Question {
-  send: () => { unwrap(): Promise<unknown> };
+interface ConfirmedWrite<Result> extends Question {
+  send: () => { unwrap(): Promise<Result> };
   /** What a toast says afterwards, where the screen does not show it. */
-  done?: string;
+  done?: string | ((result: Result) => string);
   onSuccess?: () => void;
 }
 
 /** Asks, writes, and says that it is done. */
-export function useConfirmedWrite(): (write: ConfirmedWrite) => Promise<void> {
+export function useConfirmedWrite(): <Result>(write: ConfirmedWrite<Result>) => Promise<void> {
   const confirm = useConfirm();
   const write = useWrite();
   const store = useAppStore();
@@ -21,8 +21,9 @@ export function useConfirmedWrite(): (write: ConfirmedWrite) => Promise<void> {
     // Offline there is nothing to ask: `write` refuses and says why.
     if (selectOnline(store.getState()) && !(await confirm(question))) return;
     await write(send, {
-      onSuccess() {
-        if (done) showToast({ message: done, tone: 'positive' });
+      onSuccess(result) {
+        if (done)
+          showToast({ message: typeof done === 'string' ? done : done(result), tone: 'positive' });
         onSuccess?.();
       },
     });

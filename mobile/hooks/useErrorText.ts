@@ -7,7 +7,10 @@ import { isRequestError } from '@/api/errors';
 export function useErrorText(): (error: unknown) => string {
   const { t } = useTranslation();
   return useCallback(
-    (error) => t(`errors.codes.${isRequestError(error) ? error.code : 'internal'}`),
+    (error) =>
+      // The server words this one, with the reason and whom to write to.
+      (isRequestError(error) && error.code === 'account_suspended' && error.message) ||
+      t(`errors.codes.${isRequestError(error) ? error.code : 'internal'}`),
     [t],
   );
 }

@@ -4,10 +4,11 @@
  */
 import { groupBy } from '@debei/core/collections';
 import type { Position } from '@debei/core/distance';
+import { type Instant, toInstant } from '@debei/core/time';
 import { createSlice, type Middleware, type PayloadAction } from '@reduxjs/toolkit';
+import type { InfiniteData } from '@reduxjs/toolkit/query';
 import { api } from '@/api/base';
 import { isGone } from '@/api/errors';
-import type { InfiniteData } from '@reduxjs/toolkit/query';
 import type { Cursor } from '@/api/paging';
 import { selectOrigin } from './origin';
 import { positionChanged } from './position';
@@ -28,6 +29,7 @@ interface Reply {
   key: string;
   endpoint: string;
   json: string;
+  neededUntil?: Instant;
 }
 
 /** Of each endpoint, the newest first. */
@@ -37,8 +39,10 @@ const sizeOf = (replies: Reply[]): number =>
   replies.reduce((sum, { json }) => sum + json.length, 0);
 
 /** The endpoint that takes most room gives way, so maps and searches never push out the chats. */
-function withinLimits(replies: Reply[]): Reply[] {
+function withinLimits(replies: Reply[], now = toInstant(Date.now())): Reply[] {
   const fitting = replies.filter(({ json }) => json.length <= CACHE_LIMITS.replySize);
+  const isNeeded = ({ neededUntil = '' }: Reply): number => Number(neededUntil > now);
+  fitting.sort((a, b) => isNeeded(b) - isNeeded(a));
   const lists = [...groupBy(fitting, ({ endpoint }) => endpoint).values()].map((list) =>
     list.slice(0, CACHE_LIMITS.repliesPerEndpoint),
   );
@@ -67,6 +71,8 @@ export const { offlineCacheCleared } = offlineCacheSlice.actions;
 interface Keeping<Data, Args> {
   /** Such queries are not kept. */
   unless?(args: Args): boolean;
+  /** Until then, newer replies do not push it out. */
+  neededUntil?(data: Data): Instant | undefined;
   /** The part of a reply to keep, if not all of it. */
   trim?(data: Data): Data;
   /** For replies with distances. They are stored as from nowhere, and measured anew when read. */
@@ -160,7 +166,14 @@ export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, ge
       } else if (entry.data !== old?.data || entry.fulfilledTimeStamp !== old?.fulfilledTimeStamp) {
         const data = keeping.trim?.(entry.data) ?? entry.data;
         const json = JSON.stringify(keeping.measure?.(data, null) ?? data);
-        dispatch(replyKept({ key, endpoint: entry.endpointName, json }));
+        dispatch(
+          replyKept({
+            key,
+            endpoint: entry.endpointName,
+            json,
+            neededUntil: keeping.neededUntil?.(data),
+          }),
+        );
       }
     }
   }

@@ -34,6 +34,6 @@ test('links to the server’s host open the app', () => {
   const { ios, android } = configure('https://debei.example');
   expect(ios.associatedDomains).toEqual(['applinks:debei.example']);
   expect(android.intentFilters[0].data.map((link) => link.host + link.pathPrefix)).toEqual(
-    ['/i/', '/u/', '/events/', '/verify'].map((path) => `debei.example${path}`),
+    ['/i/', '/g/', '/u/', '/events/', '/verify'].map((path) => `debei.example${path}`),
   );
 });

@@ -38,7 +38,7 @@ export function ChatScreen({ eventId }: { eventId: string }) {
       footerBar
     >
       {chat?.joined ? (
-        <Conversation chat={chat} outgoing={outgoing} />
+        <Conversation chat={chat} outgoing={outgoing} previewed={listed?.lastMessage} />
       ) : (
         <>
           <ScrollView style={styles.fill} contentContainerStyle={styles.grow}>

@@ -1,6 +1,6 @@
 import type { OutgoingMessage } from '@debei/core/chat/outbox';
-import { hasOlder } from '@debei/core/chat/transcript';
-import type { ChatSummary } from '@debei/core/schemas/chat';
+import { hasOlder, type Transcript } from '@debei/core/chat/transcript';
+import type { ChatSummary, ChatMessage } from '@debei/core/schemas/chat';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,9 +21,17 @@ import { useTranscript } from './useTranscript';
 interface Props {
   chat: ChatSummary;
   outgoing: readonly OutgoingMessage[];
+  /** The message that the list of chats shows. */
+  previewed?: ChatMessage | null;
 }
 
-export function Conversation({ chat, outgoing }: Props) {
+/** Offline, the list may know a later message than the transcript does. */
+function withPreviewed(held: Transcript | undefined, last?: ChatMessage | null) {
+  if (!last || last.seq <= (held?.toSeq ?? 0)) return held;
+  return { items: [...(held?.items ?? []), last], toSeq: held?.toSeq ?? 0 };
+}
+
+export function Conversation({ chat, outgoing, previewed }: Props) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const me = useMe();
@@ -31,7 +39,10 @@ export function Conversation({ chat, outgoing }: Props) {
   const { query, loadOlder } = useTranscript(chat);
   const [older, setOlder] = useState<'idle' | 'loading' | 'failed'>('idle');
   const transcript = isGone(query.error) ? undefined : query.data;
-  const rows = useMemo(() => rowsOf(transcript, outgoing, me), [me, outgoing, transcript]);
+  const rows = useMemo(
+    () => rowsOf(online ? transcript : withPreviewed(transcript, previewed), outgoing, me),
+    [me, online, outgoing, previewed, transcript],
+  );
 
   function showOlder(): void {
     setOlder('loading');

@@ -1,4 +1,6 @@
+import { LIMITS } from '@debei/core/limits';
 import type { ReportCase } from '@debei/core/schemas/moderation';
+import { lengthOf } from '@debei/core/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDecideCaseMutation } from '@/api/curation';
@@ -6,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toasts';
 import { useWrite } from '@/hooks/useWrite';
 
@@ -21,8 +24,10 @@ export function MeasuresSheet({ reported: { id, kind, subject }, onClose }: Prop
   const [remove, setRemove] = useState(false);
   const [suspend, setSuspend] = useState(false);
 
+  const [reason, setReason] = useState('');
+
   const carryOut = (): Promise<boolean> =>
-    write(() => decide({ id, remove, suspend }), {
+    write(() => decide({ id, remove, suspend, ...(suspend && reason && { reason }) }), {
       onSuccess() {
         onClose();
         showToast({ message: t('curator.reports.done'), tone: 'positive' });
@@ -37,7 +42,7 @@ export function MeasuresSheet({ reported: { id, kind, subject }, onClose }: Prop
         <Button
           variant="danger"
           label={t('curator.reports.confirm')}
-          disabled={!remove && !suspend}
+          disabled={suspend ? lengthOf(reason) > LIMITS.reportNote : !remove}
           busy={isLoading}
           onPress={carryOut}
         />
@@ -61,6 +66,17 @@ export function MeasuresSheet({ reported: { id, kind, subject }, onClose }: Prop
           />
         )}
       </RowGroup>
+      {suspend && (
+        <TextField
+          optional
+          multiline
+          label={t('company.review.suspensionNote')}
+          hint={t('company.review.suspensionHint')}
+          limit={LIMITS.reportNote}
+          value={reason}
+          onChangeText={setReason}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { EventDetail } from '@debei/core/schemas/event';
+import { router } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Users from 'lucide-react-native/icons/users';
@@ -44,6 +45,7 @@ export function AboutCard({ event }: { event: EventDetail }) {
               leading={<IconTile icon={Users} groupColor={group.color} />}
               title={group.name}
               subtitle={t('event.about.group')}
+              onPress={() => router.navigate(`/groups/${group.id}`)}
             />
           )}
           {organiser ? (

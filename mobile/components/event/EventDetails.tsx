@@ -6,12 +6,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
+import { CompanyCard } from '@/components/company/CompanyCard';
+import { LeadsToCard } from '@/components/company/LeadsToCard';
 import { useShareLink } from '@/components/invite/useShareLink';
+import { EventChanges } from '@/components/news/WhatChanged';
+import { PushOffer } from '@/components/notifications/PushOffer';
 import { PlanNotices } from '@/components/plans/PlanNotices';
 import { PollCard } from '@/components/plans/PollCard';
 import { isVoting } from '@/components/plans/standing';
-import { PushOffer } from '@/components/notifications/PushOffer';
-import { EventChanges } from '@/components/news/WhatChanged';
 import { ReportAction } from '@/components/safety/ReportAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { WeatherCard } from '@/components/weather/WeatherCard';
@@ -25,9 +27,9 @@ import { HeroScreen } from './HeroScreen';
 import { HostTools } from './HostTools';
 import { PlaceCard } from './PlaceCard';
 import { SharePrompt } from './SharePrompt';
-import { isHostAlone, isOpen } from './standing';
 import { TitleCard } from './TitleCard';
 import { TurnoutCard } from './TurnoutCard';
+import { isHostAlone, isOpen } from './standing';
 import { useAddToCalendar } from './useAddToCalendar';
 
 interface Props {
@@ -70,11 +72,13 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
       <EventChanges key={event.id} event={event} askedDate={askedDate} />
       <EventNotices event={event} askedDate={askedDate} />
       <PlanNotices event={event} />
+      <LeadsToCard event={event} />
       <SharePrompt event={event} onShare={share} />
       {!isHostAlone(event) && <PushOffer event={event} />}
       <DateSwitcher event={event} />
       {isVoting(event) ? <PollCard event={event} /> : <WeatherCard event={event} />}
       <TurnoutCard event={event} isOver={isOver} />
+      <CompanyCard event={event} />
       <AboutCard event={event} />
       <PlaceCard event={event} />
       {event.canEdit && <HostTools event={event} isOver={isOver} />}

@@ -1,3 +1,5 @@
+import { Redirect } from 'expo-router';
+import { eventPath } from '@debei/core/links/addresses';
 import { QueryState } from '@/components/shell/QueryState';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Screen } from '@/components/ui/Screen';
@@ -16,6 +18,9 @@ export function EventScreen({ id, date }: Props) {
   const query = useEvent(id, date);
   const refreshControl = usePullToRefresh(query);
 
+  // The address may be that of an event which was merged into this one.
+  if (query.data && !query.isFetching && query.data.id !== id)
+    return <Redirect href={eventPath(query.data.id, date)} />;
   if (query.data) {
     return <EventDetails event={query.data} askedDate={date} refreshControl={refreshControl} />;
   }

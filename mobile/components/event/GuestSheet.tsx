@@ -30,7 +30,8 @@ export function GuestSheet({ event, person, onClose }: Props) {
       confirmLabel: t('common.remove'),
       danger: true,
       send: () => removeGuest({ id: event.id, userId: person.id }),
-      done: t('event.guests.remove.done', { name }),
+      done: ({ linkEnded }) =>
+        t(linkEnded ? 'company.linkEnded' : 'event.guests.remove.done', { name }),
       onSuccess: onClose,
     });
 

@@ -1,5 +1,6 @@
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { Person } from '@debei/core/schemas/user';
+import { isAmongStrangers } from '@debei/core/visibility';
 import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
@@ -10,8 +11,8 @@ import { InviteButton } from '@/components/invite/InviteButton';
 import { PersonRow } from '@/components/people/PersonRow';
 import { GuestMarks } from '@/components/plans/GuestMarks';
 import { SilentGuests } from '@/components/plans/SilentGuests';
-import { isVoting } from '@/components/plans/standing';
 import { VoteGrid } from '@/components/plans/VoteGrid';
+import { isVoting } from '@/components/plans/standing';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { Screen } from '@/components/ui/Screen';
@@ -21,8 +22,8 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme/tokens';
 import { EventSubscreen } from './EventSubscreen';
-import { guestItems, type GuestItem } from './guestItems';
 import { GuestSheet } from './GuestSheet';
+import { guestItems, type GuestItem } from './guestItems';
 import { isHosting, mayInvite } from './standing';
 import { useGuests } from './useGuests';
 
@@ -49,7 +50,7 @@ function GuestList({ event }: { event: EventDetail }) {
   const [chosen, setChosen] = useState<Person | null>(null);
   const [withGuests, loadMore] = useGuests(event);
   const items = guestItems(withGuests);
-  const isPublic = event.visibility === 'public';
+  const isPublic = isAmongStrangers(event) && !isHosting(event);
   const hidesNames = isPublic ? items.length > 0 : !isHosting(event) && event.counts.no > 0;
 
   function renderItem({ item }: { item: GuestItem }): ReactElement {
@@ -110,6 +111,7 @@ function GuestList({ event }: { event: EventDetail }) {
           hidesNames ? (
             <Text variant="small" color="softInk" style={styles.note}>
               {t(isPublic ? 'event.guests.namesOfFriends' : 'event.guests.namesOfDeclines')}
+              {isPublic && event.wasPublic && ` ${t('company.meetup.hostSees')}`}
             </Text>
           ) : null
         }

@@ -12,6 +12,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateEventMutation } from '@/api/events';
+import { GroupFromGuestsRow } from '@/components/groups/GroupFromGuestsRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -57,6 +58,9 @@ export function HostTools({ event, isOver }: Props) {
           title={t(isCurating ? 'event.tools.duplicate' : 'event.tools.planAgain')}
           onPress={() => router.push(`/events/new?copyOf=${event.id}`)}
         />
+        {!isCurating && !event.group && event.attendees.length > 1 && (
+          <GroupFromGuestsRow event={event} />
+        )}
         {isComingWeek && (
           <ListRow
             icon={CalendarCog}

@@ -3,6 +3,7 @@ import { dotted } from '@debei/core/text';
 import { isRunning, toInstant } from '@debei/core/time';
 import { whereInWords } from '@debei/core/where';
 import Ban from 'lucide-react-native/icons/ban';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Lock from 'lucide-react-native/icons/lock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Star from 'lucide-react-native/icons/star';
@@ -39,6 +40,7 @@ export function TitleCard({ event }: { event: EventDetail }) {
         {event.recurrence === 'weekly' && (
           <Tag tone="neutral" icon={Repeat} label={t('invite.link.weekly')} />
         )}
+        {event.meetup && <Tag icon={Handshake} label={t('company.meet.meetup')} />}
         {visibility !== 'public' && (
           <Tag
             tone="neutral"

@@ -5,9 +5,9 @@ import type { Href } from 'expo-router';
 export const isOpen = (event: EventDetail): boolean =>
   event.canTakePart && event.status === 'active' && event.occurrences.length > 0;
 
-/** Curators edit public events, but those have no host. */
+/** Curators edit their own events too, but those have no host. */
 export const isHosting = (event: EventDetail): boolean =>
-  event.canEdit && event.visibility !== 'public';
+  event.canEdit && (event.visibility !== 'public' || event.meetup);
 
 export const mayInvite = (event: EventDetail): boolean =>
   isOpen(event) && (event.canEdit || event.visibility === 'public');

@@ -30,7 +30,14 @@ function atDate(event: EventDetail, day?: Day): EventDetail {
   const date = event.occurrences.find(({ occurrenceDate }) => occurrenceDate === day);
   if (!date || event.occurrence.occurrenceDate === day) return event;
   const { occurrenceDate, startAt, endAt, isApart, ...turnout } = date;
-  const names = { attendees: [], unanswered: [], friendsGoing: [], friendsGoingCount: 0 };
+  const names = {
+    attendees: [],
+    unanswered: [],
+    friendsGoing: [],
+    friendsGoingCount: 0,
+    openToMeet: false,
+    openToMeetCount: 0,
+  };
   // Better no place than that of another date.
   const place = (isApart || event.usual) && UNKNOWN_PLACE;
   return {

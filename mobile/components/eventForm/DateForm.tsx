@@ -62,6 +62,7 @@ export function DateForm({ event }: { event: EventDetail }) {
       <Banner
         message={t('plans.date.only', { date: format.longDate(dayOf(occurrence.startAt)) })}
       />
+      {event.meetup && <Banner message={t('company.meetup.editNote')} />}
       <WhenFields {...parts} subject="date" position={where.position} />
       <WhereField {...parts} where={where} />
       {event.usual && (

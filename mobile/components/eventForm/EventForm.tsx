@@ -1,6 +1,7 @@
 import { LIMITS } from '@debei/core/limits';
 import type { EventDetail } from '@debei/core/schemas/event';
 import { router } from 'expo-router';
+import Globe from 'lucide-react-native/icons/globe';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,16 +16,16 @@ import { Text } from '@/components/ui/Text';
 import { resolverFor } from '@/forms/resolverFor';
 import { useOnline } from '@/hooks/useOnline';
 import { CategoryChips } from './CategoryChips';
-import type { Draft, EventInput } from './draft';
 import { PublicFields } from './PublicFields';
 import { TitleField } from './TitleField';
+import { WhenFields } from './WhenFields';
+import { WhereField } from './WhereField';
+import { WhoFields } from './WhoFields';
+import type { Draft, EventInput } from './draft';
 import { useDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSave } from './useSave';
 import { useWhere } from './useWhere';
-import { WhenFields } from './WhenFields';
-import { WhereField } from './WhereField';
-import { WhoFields } from './WhoFields';
 
 const UPPER_FIELDS = [
   'title',
@@ -37,6 +38,9 @@ const UPPER_FIELDS = [
   'freeAddress',
 ];
 const ANNOUNCED_FIELDS = ['startAt', 'endAt', 'placeId', 'freeAddress'] as const;
+
+/** What a curator sees before strangers do. */
+const REVIEWED_FIELDS = ['title', 'description', 'freeAddress', 'picture'] as const;
 
 function subjectOf({ startAt }: Draft, event?: EventDetail): 'new' | 'saved' | 'begunSeries' {
   if (!event) return 'new';
@@ -99,6 +103,12 @@ export function EventForm({ initial, event }: Props) {
       footerBar
       footer={
         <>
+          {event?.meetup &&
+            REVIEWED_FIELDS.some((field) => dirtyFields[field] && parts.draft[field]) && (
+              <Text variant="label" color="accent" align="center">
+                {t('company.meetup.leaves')}
+              </Text>
+            )}
           {(!online || isAnnounced) && (
             <Text variant="small" color="softInk" align="center">
               {t(online ? 'eventForm.announced' : 'eventForm.offline')}
@@ -114,6 +124,7 @@ export function EventForm({ initial, event }: Props) {
       }
     >
       {event?.recurrence === 'weekly' && <Banner message={t('eventForm.wholeSeries')} />}
+      {event?.meetup && <Banner icon={Globe} message={t('company.meetup.editNote')} />}
       <TitleField {...parts} control={control} picture={picture} autoFocus={!initial.title} />
       <CategoryChips {...parts} />
       <WhenFields {...parts} subject={subjectOf(initial, event)} position={where.position} />

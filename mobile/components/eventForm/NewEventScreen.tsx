@@ -1,22 +1,31 @@
 import type { EventDetail } from '@debei/core/schemas/event';
-import { toInstant } from '@debei/core/time';
+import { toInstant, type Instant } from '@debei/core/time';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetFriendsQuery } from '@/api/friends';
 import { useGuests } from '@/components/event/useGuests';
 import { useMe } from '@/hooks/useMe';
-import { copyOf, idsIn, newDraft, type Draft, type Params } from './draft';
 import { EventForm } from './EventForm';
 import { FormFrame } from './FormFrame';
-import { useGroupChoice } from './useGroupChoice';
 import { WithEvent } from './WithEvent';
+import { copyOf, idsIn, newDraft, type Draft, type Params, draftBefore } from './draft';
+import { useGroupChoice } from './useGroupChoice';
 
 /**
  * `params` may hold title, category, day, startAt, endAt, placeId, inviteeIds, groupId and
- * visibility, or in `copyOf` the event to duplicate.
+ * visibility, or in `copyOf` the event to duplicate, or in `before` the one to meet ahead of.
  */
 export function NewEventScreen({ params }: { params: Params }) {
   const isCurator = useMe().role === 'curator';
   const [now] = useState(() => toInstant(Date.now()));
   const [originalId] = idsIn(params.copyOf);
+  const [laterId] = idsIn(params.before);
+  if (laterId)
+    return (
+      <WithEvent id={laterId} date={String(params.day)}>
+        {(event) => <Beforehand event={event} now={now} />}
+      </WithEvent>
+    );
   if (!originalId) return <Prefilled draft={newDraft(params, isCurator, now)} />;
   return (
     <WithEvent id={originalId}>
@@ -24,6 +33,24 @@ export function NewEventScreen({ params }: { params: Params }) {
         <Copied event={event} draftFrom={(withGuests) => copyOf(withGuests, isCurator, now)} />
       )}
     </WithEvent>
+  );
+}
+
+function Beforehand({ event, now }: { event: EventDetail; now: Instant }) {
+  const { t } = useTranslation();
+  const { data: friends = [], isLoading } = useGetFriendsQuery();
+  const title = t('company.before.title', { title: event.title });
+  return isLoading ? (
+    <FormFrame />
+  ) : (
+    <Prefilled
+      draft={draftBefore(
+        event,
+        title,
+        friends.map(({ id }) => id),
+        now,
+      )}
+    />
   );
 }
 
@@ -47,6 +74,6 @@ function Prefilled({ draft }: { draft: Draft }) {
   const { choose, isLoading } = useGroupChoice();
   const [initial, setInitial] = useState(draft.groupId ? null : draft);
   if (initial) return <EventForm initial={initial} />;
-  if (!isLoading) setInitial({ ...draft, ...choose(draft, draft.groupId) });
+  if (!isLoading) setInitial({ ...draft, ...choose(draft.groupId) });
   return <FormFrame />;
 }

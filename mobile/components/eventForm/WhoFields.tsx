@@ -1,4 +1,6 @@
 import type { EventDetail } from '@debei/core/schemas/event';
+import Eye from 'lucide-react-native/icons/eye';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
@@ -11,14 +13,15 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormat } from '@/hooks/useFormat';
-import type { Draft } from './draft';
 import { GroupChoiceSheet } from './GroupChoiceSheet';
 import { PlacesRow } from './PlacesRow';
+import { audienceIcons, VisibilitySheet } from './VisibilitySheet';
+import type { Draft } from './draft';
 import type { DraftProps } from './useDraft';
 import { useGroupChoice } from './useGroupChoice';
 import { useInvitees } from './useInvitees';
-import { audienceIcons, VisibilitySheet } from './VisibilitySheet';
 
 type SheetName = 'invitees' | 'group' | 'visibility';
 
@@ -65,12 +68,32 @@ export function WhoFields({ event, ...parts }: DraftProps & { event?: EventDetai
             onPress={() => setSheet('group')}
           />
         )}
+        {group && (
+          <SwitchRow
+            icon={UserRoundCheck}
+            title={t('company.team.whole')}
+            subtitle={t(draft.wholeGroup ? 'company.team.wholeOn' : 'company.team.wholeOff')}
+            value={draft.wholeGroup}
+            onChange={(wholeGroup) => change({ wholeGroup })}
+          />
+        )}
         <ListRow
           icon={audienceIcons[audience]}
           title={t('eventForm.visibility.label')}
           subtitle={t(`eventForm.visibility.${audience}.short`)}
           onPress={() => setSheet('visibility')}
         />
+        {audience === 'public-request' && (
+          <SwitchRow
+            icon={Eye}
+            title={t('company.meetup.showHost')}
+            subtitle={t(
+              draft.showHost ? 'company.meetup.showHostOn' : 'company.meetup.showHostOff',
+            )}
+            value={draft.showHost}
+            onChange={(showHost) => change({ showHost })}
+          />
+        )}
         <PlacesRow {...parts} />
       </RowGroup>
       {sheet === 'invitees' && (
@@ -84,12 +107,7 @@ export function WhoFields({ event, ...parts }: DraftProps & { event?: EventDetai
             selectedIds={draft.inviteeIds}
             lockedIds={guestIds}
             others={draft.original?.guests}
-            onChange={(inviteeIds) =>
-              change({
-                inviteeIds,
-                addedByGroup: inviteeIds.filter((id) => draft.addedByGroup?.includes(id)),
-              })
-            }
+            onChange={(inviteeIds) => change({ inviteeIds })}
           />
         </Sheet>
       )}
@@ -97,7 +115,7 @@ export function WhoFields({ event, ...parts }: DraftProps & { event?: EventDetai
         <GroupChoiceSheet
           groups={groups}
           selectedId={draft.groupId}
-          onSelect={(id) => pick(choose(draft, id))}
+          onSelect={(id) => pick(choose(id))}
           onClose={close}
         />
       )}

@@ -1,21 +1,21 @@
 /** What the form holds, and where that comes from. */
 import { UNKNOWN_ADMISSION } from '@debei/core/admission';
+import { LIMITS } from '@debei/core/limits';
+import { daysLater, isWeeklyDay } from '@debei/core/recurrence';
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { EventChanges } from '@debei/core/schemas/event-input';
 import type { Picture } from '@debei/core/schemas/picture';
 import type { Person } from '@debei/core/schemas/user';
-import { daysLater, isWeeklyDay } from '@debei/core/recurrence';
 import { firstDayToCome } from '@debei/core/series';
-import { dayOf, daysBetween, type Instant } from '@debei/core/time';
+import { dayOf, daysBetween, type Instant, plus, HOUR, msOf, MINUTE } from '@debei/core/time';
 import { movedAhead, suggestedStart, weeksOf, type Timing } from '@debei/core/timing';
+import { isAmongStrangers } from '@debei/core/visibility';
 import { CATEGORIES } from '@debei/core/vocabulary';
 import type { UseFormReturn } from 'react-hook-form';
 
 export type EventInput = Required<EventChanges>;
 /** Where the invitees came from, if not by hand. */
 interface Origins {
-  /** Those whom choosing the group added. */
-  addedByGroup?: string[];
   /** The event that is planned again, and its guests, who need not be friends. */
   original?: { id: string; guests: Person[] };
 }
@@ -56,6 +56,10 @@ export function newDraft(params: Params, isCurator: boolean, now: Instant): Draf
     freeAddress: null,
     visibility: isCurator && params.visibility === 'public' ? 'public' : 'private',
     groupId: idsIn(params.groupId)[0] ?? null,
+    wholeGroup: false,
+    showHost: false,
+    leadsToId: null,
+    leadsToDate: null,
     inviteeIds: idsIn(params.inviteeIds),
     recommended: false,
     organiser: '',
@@ -83,8 +87,12 @@ export function draftOf(event: EventDetail): Draft {
     confirmEachDate: event.confirmEachDate,
     placeId: event.placeId,
     freeAddress: event.freeAddress,
-    visibility: event.visibility === 'friends' && isRequested ? 'public-request' : event.visibility,
+    visibility: isRequested ? 'public-request' : event.visibility,
     groupId: event.groupId,
+    wholeGroup: event.wholeGroup && event.groupId !== null,
+    showHost: event.showHost,
+    leadsToId: event.leadsToId,
+    leadsToDate: event.leadsToDate,
     inviteeIds: [],
     recommended: event.recommended,
     organiser: event.organiser ?? '',
@@ -111,7 +119,7 @@ export const draftOfDate = (event: EventDetail): Draft =>
 
 /** For its host, an event's guests are invited again, unless it was open to everyone. */
 function guestsAgain(event: EventDetail): Partial<Draft> {
-  if (!event.canEdit || event.visibility === 'public') return {};
+  if (!event.canEdit || isAmongStrangers(event)) return {};
   const guests = [...event.attendees, ...event.unanswered].filter(({ id }) => id !== event.hostId);
   return { original: { id: event.id, guests }, inviteeIds: guests.map(({ id }) => id) };
 }
@@ -126,9 +134,41 @@ export function copyOf(event: EventDetail, isCurator: boolean, now: Instant): Dr
     picture: event.canEdit ? event.picture : null,
     soldOut: false,
     recommended: false,
+    leadsToId: null,
+    leadsToDate: null,
   };
   if (isCurator && event.visibility === 'public') return copy;
   return { ...copy, ...NO_ADMISSION, visibility: 'private', organiser: '', link: '' };
+}
+
+/** A private plan at a public event's place, in the hour before it. */
+export function draftBefore(
+  event: EventDetail,
+  title: string,
+  friendIds: string[],
+  now: Instant,
+): Draft {
+  const { occurrence, placeId, freeAddress } = event;
+  const hourBefore = plus(occurrence.startAt, -HOUR);
+  const timing =
+    event.allDay || occurrence.startAt <= now
+      ? { day: occurrence.startAt > now ? occurrence.startAt : now }
+      : {
+          startAt: hourBefore > now ? hourBefore : plus(now, -(msOf(now) % MINUTE)),
+          endAt: occurrence.startAt,
+        };
+  const going = event.attendees.filter(
+    ({ id, answer }) => answer === 'going' && friendIds.includes(id),
+  );
+  return {
+    ...newDraft(timing, false, now),
+    title: [...title].slice(0, LIMITS.title).join(''),
+    placeId,
+    freeAddress,
+    inviteeIds: going.map(({ id }) => id),
+    leadsToId: event.id,
+    leadsToDate: event.recurrence === 'weekly' ? occurrence.occurrenceDate : null,
+  };
 }
 
 /** The part of `input` in which `draft` differs from any of the `earlier` drafts. */

@@ -8,11 +8,14 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMetPeopleQuery } from '@/api/company';
 import { useGetFriendRequestsQuery, useGetFriendsQuery } from '@/api/friends';
-import { useGetGroupsQuery } from '@/api/groups';
+import { useGetGroupsQuery, useGroupInvitationsQuery } from '@/api/groups';
 import { FreeFriends } from '@/components/availability/FreeFriends';
 import { MyAvailability } from '@/components/availability/MyAvailability';
 import { ListCell } from '@/components/cards/ListCell';
+import { MetPeople } from '@/components/company/MetPeople';
+import { GroupInvitations } from '@/components/groups/GroupInvitations';
 import { GroupTiles } from '@/components/groups/GroupTiles';
 import { PersonRow } from '@/components/people/PersonRow';
 import { PersonSheet } from '@/components/people/PersonSheet';
@@ -29,8 +32,8 @@ import { Text } from '@/components/ui/Text';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { space } from '@/theme/tokens';
 import { Requests } from './Requests';
-import { useRequestCount } from './useRequestCount';
 import { Welcome } from './Welcome';
+import { useRequestCount } from './useRequestCount';
 
 export function FriendsScreen() {
   const { t } = useTranslation();
@@ -40,6 +43,8 @@ export function FriendsScreen() {
     friends,
     useGetFriendRequestsQuery(),
     useGetGroupsQuery(),
+    useGroupInvitationsQuery(),
+    useMetPeopleQuery(),
   );
   const requestCount = useRequestCount();
   const list = useRef<FlashListRef<Friend>>(null);
@@ -73,6 +78,8 @@ export function FriendsScreen() {
       <MyAvailability />
       <FreeFriends onOpen={setPerson} />
       <Requests direction="incoming" brief onOpen={setPerson} />
+      <GroupInvitations />
+      <MetPeople onOpen={setPerson} />
       <QueryState query={friends} skeleton={<SkeletonRows count={5} leading="avatar" />}>
         {friendCount === 0 && <Welcome />}
         <GroupTiles />

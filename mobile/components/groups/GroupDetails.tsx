@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
+import Unlink from 'lucide-react-native/icons/unlink';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
@@ -25,6 +26,8 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme/tokens';
 import { AddMembersSheet } from './AddMembersSheet';
+import { GroupLinkRow } from './GroupLinkRow';
+import { GroupPlans } from './GroupPlans';
 import { useGroupActions } from './useGroupActions';
 
 interface Props {
@@ -35,7 +38,7 @@ interface Props {
 export function GroupDetails({ group, isOwner }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { removeMember, leave, dissolve } = useGroupActions(group);
+  const { removeMember, resetLink, leave, dissolve } = useGroupActions(group);
   const { free, now } = useFreeFriends();
   const isWhole = group.members.length === group.memberIds.length;
   const { currentData: whole = group } = useGetGroupQuery(group.id, { skip: isWhole });
@@ -65,6 +68,8 @@ export function GroupDetails({ group, isOwner }: Props) {
         />
       </Card>
 
+      <GroupPlans groupId={group.id} />
+
       <SectionHeading title={t('groups.members')} />
       <RowGroup>
         {isOwner && (
@@ -74,6 +79,7 @@ export function GroupDetails({ group, isOwner }: Props) {
             onPress={() => setAdding(true)}
           />
         )}
+        <GroupLinkRow group={group} />
         {shown.map((member) => {
           const availability = free.find(({ id }) => id === member.id)?.availability;
           return (
@@ -93,6 +99,14 @@ export function GroupDetails({ group, isOwner }: Props) {
       </RowGroup>
 
       <RowGroup>
+        {isOwner && (
+          <ListRow
+            icon={Unlink}
+            title={t('company.team.reset')}
+            chevron={false}
+            onPress={() => void resetLink()}
+          />
+        )}
         {group.memberIds.length > 1 && (
           <ListRow
             danger

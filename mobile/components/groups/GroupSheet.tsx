@@ -1,15 +1,24 @@
 import { LIMITS } from '@debei/core/limits';
+import type { EventDetail } from '@debei/core/schemas/event';
 import type { Group } from '@debei/core/schemas/group';
 import { GROUP_COLORS } from '@debei/core/vocabulary';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreateGroupMutation, useEditGroupMutation, useGetGroupsQuery } from '@/api/groups';
+import {
+  useCreateGroupMutation,
+  useEditGroupMutation,
+  useGetGroupsQuery,
+  useGroupFromGuestsMutation,
+} from '@/api/groups';
 import { PeoplePicker } from '@/components/people/PeoplePicker';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { Sheet } from '@/components/ui/Sheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toasts';
 import { resolverFor } from '@/forms/resolverFor';
 import { useClientId } from '@/hooks/useClientId';
 import { useGuardedClose } from '@/hooks/useGuardedClose';
@@ -26,15 +35,18 @@ const unusedColor = (groups: readonly Group[]): string =>
 interface Props {
   /** Left out, the sheet makes a new one. */
   group?: Group;
+  /** The new group is for this event's guests. */
+  guestsOf?: EventDetail;
   onClose: () => void;
 }
 
-export function GroupSheet({ group, onClose }: Props) {
+export function GroupSheet({ group, guestsOf, onClose }: Props) {
   const { t } = useTranslation();
   const write = useWrite();
   const { data: groups = [] } = useGetGroupsQuery();
   const clientId = useClientId();
   const [create] = useCreateGroupMutation();
+  const [createFromGuests] = useGroupFromGuestsMutation();
   const [edit] = useEditGroupMutation();
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const { control, formState, handleSubmit } = useForm({
@@ -43,18 +55,29 @@ export function GroupSheet({ group, onClose }: Props) {
   });
   const close = useGuardedClose(formState.isDirty || memberIds.length > 0, onClose);
 
+  function openNew({ id }: Group): void {
+    onClose();
+    showToast({ message: t('company.team.invited'), tone: 'positive' });
+    router.push(`/groups/${id}`);
+  }
+
   const submit = handleSubmit((look) =>
-    write(
-      () => (group ? edit({ id: group.id, ...look }) : create({ ...look, memberIds, clientId })),
-      {
-        onSuccess: onClose,
-      },
-    ),
+    guestsOf
+      ? write(() => createFromGuests({ ...look, eventId: guestsOf.id, clientId }), {
+          onSuccess: openNew,
+        })
+      : write(
+          () =>
+            group ? edit({ id: group.id, ...look }) : create({ ...look, memberIds, clientId }),
+          {
+            onSuccess: onClose,
+          },
+        ),
   );
 
   return (
     <Sheet
-      tall={!group}
+      tall={!group && !guestsOf}
       title={t(group ? 'groups.edit' : 'groups.new')}
       onClose={close}
       footer={
@@ -78,7 +101,13 @@ export function GroupSheet({ group, onClose }: Props) {
         name="color"
         render={({ field }) => <ColorField value={field.value} onChange={field.onChange} />}
       />
-      {!group && (
+      {guestsOf && (
+        <Text variant="small" color="softInk">
+          {t('company.team.fromGuestsText')}
+          {guestsOf.recurrence === 'weekly' && ` ${t('company.team.fromGuestsSeries')}`}
+        </Text>
+      )}
+      {!group && !guestsOf && (
         <Field optional label={t('groups.members')}>
           <PeoplePicker friendsOnly selectedIds={memberIds} onChange={setMemberIds} />
         </Field>

@@ -1,18 +1,23 @@
 import type { Group } from '@debei/core/schemas/group';
 import type { Person } from '@debei/core/schemas/user';
 import { useTranslation } from 'react-i18next';
-import { useDeleteGroupMutation, useRemoveGroupMemberMutation } from '@/api/groups';
+import {
+  useDeleteGroupMutation,
+  useRemoveGroupMemberMutation,
+  useResetGroupLinkMutation,
+} from '@/api/groups';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useMe } from '@/hooks/useMe';
 
 interface GroupActions {
   removeMember: (member: Person, onSuccess: () => void) => Promise<void>;
+  resetLink: () => Promise<void>;
   leave: () => Promise<void>;
   dissolve: () => Promise<void>;
 }
 
-/** The ways out of a group. Each asks first, and says what it costs. */
+/** What ends a membership, a link or the group. Each asks first, and says what it costs. */
 export function useGroupActions({ id, name, ownerId, members }: Group): GroupActions {
   const { t } = useTranslation();
   const me = useMe();
@@ -21,6 +26,7 @@ export function useGroupActions({ id, name, ownerId, members }: Group): GroupAct
   const [remove] = useRemoveGroupMemberMutation();
   const [deleteGroup] = useDeleteGroupMutation();
 
+  const [resetLink] = useResetGroupLinkMutation();
   const heir = ownerId === me.id && members[1];
   const succession = heir && t('groups.leaveAsOwner', { name: heir.displayName });
 
@@ -33,6 +39,15 @@ export function useGroupActions({ id, name, ownerId, members }: Group): GroupAct
         danger: true,
         send: () => remove({ id, userId: member.id }),
         onSuccess,
+      }),
+    resetLink: () =>
+      ask({
+        title: t('company.team.resetTitle'),
+        message: t('company.team.resetText'),
+        confirmLabel: t('company.team.reset'),
+        danger: true,
+        send: () => resetLink(id),
+        done: t('company.team.resetDone'),
       }),
     leave: () =>
       ask({

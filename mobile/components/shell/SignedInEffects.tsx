@@ -5,6 +5,7 @@ import { useDeviceRegistration } from '@/components/notifications/useDeviceRegis
 import { usePushTaps } from '@/components/notifications/usePushTaps';
 import { useLocaleSync } from '@/components/profile/useLocaleSync';
 import { useLiveUpdates } from './useLiveUpdates';
+import { useOfflinePlans, useOfflineChats } from './useOfflinePlans';
 import { useScriptPreload } from './useScriptPreload';
 
 /** The hooks that run for as long as someone is signed in. Mounted afresh for each account. */
@@ -13,6 +14,8 @@ export function SignedInEffects() {
   useDevicePosition();
   useLiveUpdates();
   useChatSession();
+  useOfflinePlans();
+  useOfflineChats();
   useDeviceRegistration();
   usePushTaps();
   useLocaleSync();

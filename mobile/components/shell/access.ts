@@ -2,7 +2,7 @@
 import type { User } from '@debei/core/schemas/user';
 import type { SessionState } from '@/store/session';
 
-const OPEN_AREAS = ['(auth)', 'i', 'credits', '+not-found'];
+const OPEN_AREAS = ['(auth)', 'i', 'g', 'credits', '+not-found'];
 
 const areaOf = (route: string): string => route.split('/')[0] ?? '';
 

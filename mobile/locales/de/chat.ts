@@ -62,6 +62,7 @@ export const chat: typeof english = {
     options: 'Optionen zur Nachricht',
     copy: 'Text kopieren',
     copied: 'Text kopiert',
+    sentMeanwhile: 'Diese Nachricht wurde inzwischen gesendet.',
     openLink: 'Link öffnen',
     discard: 'Diese Nachricht verwerfen?',
   },

@@ -20,7 +20,7 @@ export const event: typeof english = {
     },
     approved: {
       title: 'Veröffentlicht',
-      text: 'Alle finden es unter Entdecken. Diese Gästeliste und der Chat bleiben unter euch.',
+      text: 'Alle finden es unter Entdecken. Wer neu dazukommt, liest den Chat erst ab der Freigabe.',
     },
     declined: {
       title: 'Nicht veröffentlicht',
@@ -63,14 +63,15 @@ export const event: typeof english = {
     unanswered: 'Noch keine Antwort',
     people_one: '{{number}} Person',
     people_other: '{{number}} Personen',
-    namesOfFriends: 'Bei öffentlichen Events siehst du nur die Namen deiner Freunde.',
+    namesOfFriends:
+      'Bei öffentlichen Events siehst du die Namen deiner Freunde. Wer Leute kennenlernen möchte, sieht auch die anderen, die das möchten.',
     namesOfDeclines: 'Wer abgesagt hat, sieht nur, wer das Event plant.',
     empty: 'Noch keine Antworten',
     emptyText: 'Wer antwortet, erscheint hier.',
     remove: {
       label: 'Vom Event entfernen',
       question: '{{name}} entfernen?',
-      text: 'Die Antwort und der Zugang zum Chat entfallen. Zurück geht es über keinen Link, nur mit einer neuen Einladung von dir.',
+      text: 'Die Person verliert ihre Antwort und den Chat. Kam sie über einen Link, gilt er für niemanden mehr. Zurück kommt sie nur mit einer neuen Einladung von dir.',
       done: '{{name}} wurde entfernt',
     },
   },

@@ -11,8 +11,7 @@ export const friends: typeof english = {
     text: 'Füg ein paar Leute hinzu und sieh, wann sie Zeit haben und wo sie dabei sind.',
     find: 'Freunde finden',
     newHere: 'Du kennst noch niemanden?',
-    newHereText:
-      'Sag bei einem Event zu, schreib Hallo im Chat und tipp auf einen Namen, um in Kontakt zu bleiben.',
+    newHereText: 'Finde offene Treffs und Events, bei denen auch andere Anschluss suchen.',
   },
   add: {
     title: 'Freunde hinzufügen',
@@ -75,7 +74,7 @@ export const friends: typeof english = {
     block: 'Blockieren',
     blockTitle: '{{name}} blockieren?',
     blockText:
-      'Die Person kann nicht mit dir befreundet sein, dich einladen oder zu deinen Events kommen, und du siehst ihre Nachrichten nicht. Wir sagen es ihr nicht.',
+      'Ihr seht und erreicht euch in Debei nirgends mehr. Eine Freundschaft endet, und ihr verlasst die Events und Gruppen der anderen Person. Sie wird nicht benachrichtigt. Du erfährst es, wenn ihr beim selben privaten Event zu Gast seid.',
     unblock: 'Freigeben',
     unblockName: '{{name}} freigeben',
     unknownTitle: 'Diesen Benutzernamen gibt es nicht',
@@ -84,7 +83,7 @@ export const friends: typeof english = {
   },
   blocked: {
     title: 'Blockierte Personen',
-    text: 'Sie können dir keine Anfragen oder Einladungen schicken, und du siehst ihre Nachrichten nicht. Sie erfahren nichts davon.',
+    text: 'Ihr seht und erreicht euch gegenseitig nicht. Sie werden nicht benachrichtigt.',
     emptyTitle: 'Du hast niemanden blockiert',
     emptyText: 'Um jemanden zu blockieren, tipp irgendwo in Debei auf den Namen.',
   },

@@ -20,10 +20,12 @@ export const groups: typeof english = {
   addCount: '{{number}} hinzufügen',
   removeMember: 'Aus der Gruppe entfernen',
   removeTitle: '{{name}} aus der Gruppe entfernen?',
-  removeText: 'Die Person verliert die Events, die sie nur über diese Gruppe sieht.',
+  removeText:
+    'Die Person verliert die Pläne der ganzen Gruppe samt Antworten und Chats. Der Link der Gruppe gilt nicht mehr, ebenso Links, über die sie zu einem Plan kam.',
   leave: 'Gruppe verlassen',
   leaveTitle: '{{name}} verlassen?',
-  leaveText: 'Du verlierst die Events, die du nur über diese Gruppe siehst.',
+  leaveText:
+    'Du verlierst die Pläne der ganzen Gruppe samt Antworten und Chats. Deine eigenen Events behältst du, ohne die Gruppe.',
   leaveAsOwner: '{{name}} ist am längsten dabei und übernimmt die Gruppe.',
   delete: 'Gruppe löschen',
   deleteTitle: '{{name}} löschen?',

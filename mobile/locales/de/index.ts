@@ -5,6 +5,7 @@ import { availability } from './availability';
 import { calendar } from './calendar';
 import { chat } from './chat';
 import { common } from './common';
+import { company } from './company';
 import { curator } from './curator';
 import { device } from './device';
 import { discover } from './discover';
@@ -38,6 +39,7 @@ export const de = {
   calendar,
   chat,
   common,
+  company,
   curator,
   device,
   discover,

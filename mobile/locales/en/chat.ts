@@ -56,6 +56,7 @@ export const chat = {
     options: 'Message options',
     copy: 'Copy text',
     copied: 'Text copied',
+    sentMeanwhile: 'This message has been sent in the meantime.',
     openLink: 'Open link',
     discard: 'Discard this message?',
   },

@@ -18,7 +18,7 @@ export const event = {
     },
     approved: {
       title: 'Published',
-      text: 'Everyone can find it in Discover. This guest list and chat stay among you.',
+      text: 'Everyone can find it in Discover. Newcomers read the chat only from the approval on.',
     },
     declined: {
       title: 'Not published',
@@ -61,14 +61,15 @@ export const event = {
     unanswered: 'No answer yet',
     people_one: '{{number}} person',
     people_other: '{{number}} people',
-    namesOfFriends: 'On public events you see only your friends’ names.',
+    namesOfFriends:
+      'On public events you see your friends’ names. Those who would like to meet people see each other’s.',
     namesOfDeclines: 'Only the host sees who said no.',
     empty: 'No answers yet',
     emptyText: 'Whoever answers shows up here.',
     remove: {
       label: 'Remove from event',
       question: 'Remove {{name}}?',
-      text: 'They lose their answer and the chat. No link lets them back in, only a new invitation from you.',
+      text: 'They lose their answer and the chat. If they joined by a link, it stops working for everyone. Only a new invitation from you lets them back in.',
       done: '{{name}} was removed',
     },
   },

@@ -9,7 +9,7 @@ export const friends = {
     text: 'Add a few people to see when they’re free and where they’re going.',
     find: 'Find friends',
     newHere: 'Don’t know anyone yet?',
-    newHereText: 'Join an event, say hello in its chat and tap a name to stay in touch.',
+    newHereText: 'Find open meetups, and events where others would like company too.',
   },
   add: {
     title: 'Add friends',
@@ -73,7 +73,7 @@ export const friends = {
     block: 'Block',
     blockTitle: 'Block {{name}}?',
     blockText:
-      'They can’t be your friend, invite you or come to your events, and you won’t see their messages. We won’t tell them.',
+      'You’ll no longer see or reach each other anywhere in Debei. Any friendship ends, and each of you leaves the other’s events and groups. They aren’t told. You are, if you’re guests of the same private event.',
     unblock: 'Unblock',
     unblockName: 'Unblock {{name}}',
     unknownTitle: 'Nobody has this username',
@@ -82,7 +82,7 @@ export const friends = {
   },
   blocked: {
     title: 'Blocked people',
-    text: 'They can’t send you requests or invitations, and you don’t see their messages. They aren’t told.',
+    text: 'You and they can’t see or reach each other. They aren’t told.',
     emptyTitle: 'You haven’t blocked anyone',
     emptyText: 'To block someone, tap their name anywhere in Debei.',
   },

@@ -18,10 +18,12 @@ export const groups = {
   addCount: 'Add {{number}}',
   removeMember: 'Remove from group',
   removeTitle: 'Remove {{name}} from the group?',
-  removeText: 'They’ll lose the events that they see only through this group.',
+  removeText:
+    'They lose the whole group’s plans, with their answers and chats. The group’s link stops working, as does any that they joined a plan by.',
   leave: 'Leave group',
   leaveTitle: 'Leave {{name}}?',
-  leaveText: 'You’ll lose the events that you see only through this group.',
+  leaveText:
+    'You lose the whole group’s plans, with your answers and chats. Those that you host stay yours, without the group.',
   leaveAsOwner: 'The group passes to {{name}}, who has been in it the longest.',
   delete: 'Delete group',
   deleteTitle: 'Delete {{name}}?',

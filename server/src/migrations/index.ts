@@ -15,6 +15,7 @@ import { plans } from './014-plans';
 import { openMeetups } from './015-open-meetups';
 import { people } from './015b-people';
 import { news } from './016-news';
+import { approvalLines } from './016b-approval-lines';
 import { webPush } from './017-web-push';
 import { calendarFeeds } from './017b-calendar-feeds';
 import { discovery } from './018-discovery';
@@ -40,6 +41,7 @@ export const migrations: Record<string, string> = {
   '015-open-meetups': openMeetups,
   '015b-people': people,
   '016-news': news,
+  '016b-approval-lines': approvalLines,
   '017-web-push': webPush,
   '017b-calendar-feeds': calendarFeeds,
   '018-discovery': discovery,

@@ -1,12 +1,13 @@
+import type { Person } from '@debei/core/schemas/user';
 import { timeOf } from '@debei/core/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/theme/themedStyles';
+import { StatusMark } from './StatusMark';
 import { splitAtLinks } from './links';
 import type { Row } from './rows';
-import { StatusMark } from './StatusMark';
 
 const LOOKS = {
   theirs: { text: 'ink', link: 'accent', detail: 'softInk' },
@@ -20,9 +21,14 @@ const closeUp = (text: string): string => text.replace(/\n\s*\n/g, '\n\n');
 interface Props {
   row: Row;
   onOptions: () => void;
+  onAuthor: (author: Person) => void;
 }
 
-export function Bubble({ row: { author, text, sentAt, status, startsRun }, onOptions }: Props) {
+export function Bubble({
+  row: { author, text, sentAt, status, startsRun },
+  onOptions,
+  onAuthor,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const pieces = useMemo(() => splitAtLinks(closeUp(text)), [text]);
@@ -37,6 +43,7 @@ export function Bubble({ row: { author, text, sentAt, status, startsRun }, onOpt
   return (
     <Pressable
       testID="message"
+      onPress={status === 'queued' ? onOptions : undefined}
       onLongPress={onOptions}
       accessibilityActions={[{ name: 'longpress', label: t('chat.message.options') }]}
       onAccessibilityAction={onOptions}
@@ -49,7 +56,15 @@ export function Bubble({ row: { author, text, sentAt, status, startsRun }, onOpt
       ]}
     >
       {!status && startsRun && (
-        <Text variant="label" weight="bold" color={author ? 'accent' : 'softInk'} numberOfLines={1}>
+        <Text
+          variant="label"
+          weight="bold"
+          color={author ? 'accent' : 'softInk'}
+          numberOfLines={1}
+          onPress={author ? () => onAuthor(author) : undefined}
+          onLongPress={onOptions}
+          style={styles.name}
+        >
           {author?.displayName ?? t('common.deletedUser')}
         </Text>
       )}
@@ -99,6 +114,13 @@ const useStyles = themedStyles(({ colors, radius, space, type }) => ({
   mine: { backgroundColor: colors.accent, borderBottomRightRadius: space.xs },
   failed: { backgroundColor: colors.dangerTint },
   pressed: { opacity: 0.8 },
+  // The target reaches to the bubble's edges.
+  name: {
+    marginTop: -space.sm,
+    marginHorizontal: -space.md,
+    paddingTop: space.sm,
+    paddingHorizontal: space.md,
+  },
   link: { textDecorationLine: 'underline' },
   details: {
     minHeight: type.caption.lineHeight,

@@ -49,7 +49,7 @@ export const MessageRow = memo(function MessageRow({ row, onAuthor, onOptions }:
       ) : (
         <View style={row.status ? styles.mine : styles.theirs}>
           {!row.status && <Face row={row} onAuthor={onAuthor} />}
-          <Bubble row={row} onOptions={() => onOptions(row)} />
+          <Bubble row={row} onAuthor={onAuthor} onOptions={() => onOptions(row)} />
         </View>
       )}
       {row.refusal && <Refused clientId={row.clientId} refusal={row.refusal} />}

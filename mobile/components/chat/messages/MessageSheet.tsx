@@ -1,6 +1,7 @@
 import { distinct } from '@debei/core/collections';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { ReportAction } from '@/components/safety/ReportAction';
@@ -22,13 +23,24 @@ interface Props {
 /** What a long press offers. It repeats the links, which a screen reader cannot tap in a bubble. */
 export function MessageSheet({ row, onClose }: Props) {
   const { t } = useTranslation();
-  const { sharing } = useServices();
+  const { sharing, outbox } = useServices();
   const links = splitAtLinks(row.text).flatMap(({ href }) => href ?? []);
 
   async function copy(): Promise<void> {
     await sharing.copy(row.text);
     onClose();
     showToast({ message: t('chat.message.copied') });
+  }
+
+  function discard(): void {
+    onClose();
+    const isQueued = outbox
+      .messages()
+      .some(({ clientId, seq }) => clientId === row.clientId && !seq);
+    if (!isQueued) return showToast({ message: t('chat.message.sentMeanwhile') });
+    outbox
+      .discard(row.clientId)
+      .catch(() => showToast({ message: t('chat.composer.notStored'), tone: 'danger' }));
   }
 
   return (
@@ -53,6 +65,16 @@ export function MessageSheet({ row, onClose }: Props) {
             onPress={() => void Linking.openURL(href)}
           />
         ))}
+        {row.status === 'queued' && (
+          <ListRow
+            danger
+            icon={Trash}
+            title={t('common.discard')}
+            subtitle={t('chat.status.queued')}
+            chevron={false}
+            onPress={discard}
+          />
+        )}
         {row.id && <ReportAction target={{ kind: 'message', id: row.id }} onClosed={onClose} />}
       </RowGroup>
     </Sheet>

@@ -1,9 +1,10 @@
+import { APPROVAL_LINE } from '@debei/core/chat/approval-line';
 import type { Feature } from '../../platform/feature';
 import { accountDeleted, accountSuspended, suspensionLifted } from '../accounts/hooks';
 import { personalRows } from '../accounts/personal-rows';
 import { eventPublished, peopleJoined, peopleLeft } from '../events/hooks';
 import { chatAlertStores } from './alert-stores';
-import { chatLinesJob, linesForChanges } from './lines';
+import { addChatLine, chatLinesJob, linesForChanges } from './lines';
 import { chatMailJob, unreadChatNotice } from './mail';
 import { chatMemberStores } from './member-stores';
 import { chatMessageStores } from './message-stores';
@@ -28,7 +29,10 @@ export const chatFeature: Feature = {
     linesForChanges,
     peopleJoined.on(({ stores, now }, people) => stores.chatMembers.join(people, now)),
     peopleLeft.on(({ stores }, people) => stores.chatMembers.leave(people)),
-    eventPublished.on(({ stores }, { id }) => stores.chatMembers.closeHistory(id)),
+    eventPublished.on(async (tx, event) => {
+      await tx.stores.chatMembers.closeHistory(event.id);
+      await addChatLine(tx, event, APPROVAL_LINE);
+    }),
     accountSuspended.on(withholdMessages(true)),
     suspensionLifted.on(withholdMessages(false)),
     accountDeleted.on(async ({ stores }, { userId }) => {

@@ -1,6 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { listGroupInvitations } from './joining';
 import { joiningRoutes } from './joining-routes';
+import { serveGroupLinkPages } from './link-page';
 import { groupsByName, presentGroups } from './list';
 import { groupReactions } from './reactions';
 import { groupRoutes } from './routes';
@@ -12,6 +13,7 @@ export const groupsFeature: Feature = {
     groupRoutes(api, ctx);
     joiningRoutes(api, ctx);
   },
+  pages: serveGroupLinkPages,
   reactions: groupReactions,
   personalData: {
     'groupMembers.userId': {

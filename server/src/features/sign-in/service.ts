@@ -7,6 +7,7 @@ import { hashToken } from '../../platform/tokens';
 import type { Write } from '../../platform/write';
 import { newUser } from '../accounts/new-user';
 import { endSessions, startSession } from '../accounts/sessions';
+import { refuseSuspended } from '../accounts/suspension';
 import type { UserRow } from '../accounts/tables';
 import { write } from '../accounts/write';
 import { welcome } from './errand';
@@ -62,7 +63,7 @@ export async function signInByMail(
   const { request, user, token } = await write(ctx, null, async (tx) => {
     const request = await spendRequest(tx, key, usedBy);
     const known = await lockAccount(tx, request.email);
-    if (known?.suspendedAt) throw new Refusal('account_suspended');
+    if (known) refuseSuspended(ctx, known);
     if (request.sessionId) await endSessions(tx, [request.sessionId]);
     else if (proof.account === (known ? 'new' : 'existing'))
       throw new Refusal(known ? 'account_exists' : 'no_account');
@@ -93,7 +94,7 @@ export async function signInByPassword(
     // A reset, deletion or suspension while the password was checked must leave no session behind.
     const [current] = await tx.stores.users.lock([user.id]);
     if (current?.passwordHash !== user.passwordHash) throw new Refusal('wrong_credentials');
-    if (current.suspendedAt) throw new Refusal('account_suspended');
+    refuseSuspended(ctx, current);
     return startSession(tx, user.id);
   });
   await attempt.limits.trust(email, attempt.caller);

@@ -5,7 +5,7 @@ import type { AppSettings } from '../settings';
 // Both as in mobile/app.config.ts.
 /** Android's package name, and the bundle id on iOS. */
 export const APP_ID = 'app.debei';
-const LINK_PATHS = ['/i/', '/u/', '/events/', '/verify'];
+const LINK_PATHS = ['/i/', '/g/', '/u/', '/events/', '/verify'];
 
 export function serveAppLinks(
   app: FastifyInstance,

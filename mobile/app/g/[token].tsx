@@ -1,0 +1,1 @@
+export { GroupLinkScreen as default } from '@/components/groups/GroupLinkScreen';

@@ -1,0 +1,40 @@
+import { dotted } from '@debei/core/text';
+import { dayOf } from '@debei/core/time';
+import { useTranslation } from 'react-i18next';
+import { useGroupPlansQuery } from '@/api/groups';
+import { openEvent } from '@/components/cards/openEvent';
+import { DateBadge } from '@/components/ui/DateBadge';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { useFormat } from '@/hooks/useFormat';
+
+export function GroupPlans({ groupId }: { groupId: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data: plans = [], isLoading } = useGroupPlansQuery(groupId);
+  if (isLoading) return <SkeletonRows count={1} leading="avatar" />;
+  if (plans.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeading title={t('company.team.plans')} />
+      <RowGroup>
+        {plans.map((plan) => (
+          <ListRow
+            key={plan.id}
+            leading={<DateBadge solid day={dayOf(plan.startAt)} />}
+            title={plan.title}
+            subtitle={dotted(
+              format.when(plan),
+              plan.recurrence === 'weekly' && t('invite.link.weekly'),
+              t('event.turnout.going', { number: format.number(plan.counts.going) }),
+            )}
+            onPress={() => openEvent(plan)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
