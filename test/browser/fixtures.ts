@@ -11,7 +11,7 @@ import { fileURLToPath } from 'node:url';
 import { START, TestClock } from '../support/clock';
 import { startServer, type ServerOptions, type TestServer } from '../support/test-server';
 
-const WEB_APP = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+export const WEB_APP = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 // Chromium itself logs every refusal and every request that it makes while offline.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 

@@ -1,6 +1,7 @@
 import type { RecommendedCard } from '@debei/core/schemas/discover';
 import type { Page } from '@debei/core/schemas/fields';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +13,7 @@ import { space } from '@/theme/tokens';
 import { PICTURE_HEIGHT, RecommendedTile } from './RecommendedTile';
 
 const TILE_WIDTH = 268;
+const TILES_IN_SIGHT = 2;
 
 interface Props {
   /** Missing while they load. */
@@ -45,14 +47,7 @@ export function RecommendedRow({ pages, onExplain }: Props) {
             decelerationRate="fast"
             contentContainerStyle={styles.row}
           >
-            {events.map((event) => (
-              <RecommendedTile
-                key={event.id}
-                event={event}
-                onExplain={onExplain}
-                style={styles.tile}
-              />
-            ))}
+            <Tiles events={events} onExplain={onExplain} />
           </ScrollView>
         </WeatherChips>
       ) : (
@@ -63,6 +58,16 @@ export function RecommendedRow({ pages, onExplain }: Props) {
       )}
     </View>
   );
+}
+
+/** Those out of sight follow after the first paint, which they would hold up. */
+function Tiles({ events, onExplain }: { events: RecommendedCard[] } & Pick<Props, 'onExplain'>) {
+  const count = useDeferredValue(events.length, TILES_IN_SIGHT);
+  return events
+    .slice(0, count)
+    .map((event) => (
+      <RecommendedTile key={event.id} event={event} onExplain={onExplain} style={styles.tile} />
+    ));
 }
 
 function TileSkeleton() {
