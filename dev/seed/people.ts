@@ -47,6 +47,8 @@ export async function madeUpPeople(now: Instant) {
       finn: person('Finn', 'Merzig', { personalise: false }),
       carla: person('Carla', 'Saarbrücken', { role: 'curator' }),
     },
-    crowd: CROWD.split(' ').map((name) => person(name, 'Saarbrücken')),
+    crowd: CROWD.split(' ').map((name, index) =>
+      person(name, 'Saarbrücken', { interests: index % 2 ? ['games', 'concert'] : ['sport'] }),
+    ),
   };
 }

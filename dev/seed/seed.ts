@@ -2,6 +2,7 @@ import { write } from '@debei/server/features/accounts/write';
 import type { NewAnswer } from '@debei/server/features/events/answers/new-answer';
 import { saveAnswers } from '@debei/server/features/events/answers/record';
 import type { Context } from '@debei/server/platform/context';
+import { seedCompany } from './company';
 import { between, oneOf } from './dice';
 import { LOGINS, madeUpPeople } from './people';
 import { seedPhones } from './phones';
@@ -46,6 +47,7 @@ export async function seedOnce(ctx: Context): Promise<void> {
   );
   await seedSocialLife(ctx, cast, places);
   await seedPlans(ctx, cast, places);
+  await seedCompany(ctx, { cast, crowd }, places);
   await seedPictures(ctx, [cast.lea.id]);
   const concert = events.find(
     ({ category, startAt, status }) =>

@@ -62,7 +62,7 @@ export async function seedSocialLife(
     recurrence: 'weekly',
     placeId: placeId('Soccerhalle Ost'),
     groupId: team.id,
-    inviteeIds: players,
+    wholeGroup: true,
   });
   for (const player of [nele, mara, samir])
     await answerEvent(ctx, player, football, { answer: 'going' });

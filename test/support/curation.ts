@@ -1,6 +1,6 @@
 import type { Member } from './arrange';
 
-/** Reads a member's request in the queue and approves it. Gives the public copy's id. */
+/** Reads a member's request in the queue and approves it. Gives its id. */
 export async function publish(curator: Member, { id }: { id: string }): Promise<string> {
   const { items } = await curator.get('/curation/requests?limit=100');
   const { revision } = items.find((request) => request.id === id);

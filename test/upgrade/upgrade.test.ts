@@ -2,6 +2,7 @@
  * `version-1.json` holds the rows, waiting jobs and some replies of a server at version 1, with
  * made-up people. It never changes. A change to what is stored adds its checks here.
  */
+import { APPROVAL_LINE } from '@debei/core/chat/approval-line';
 import { MINUTE, plus } from '@debei/core/time';
 import { migrations } from '@debei/server/migrations/index';
 import { migrate } from '@debei/server/platform/db/migrate';
@@ -36,6 +37,12 @@ beforeAll(async () => {
       `insert into "${table}" select * from json_populate_recordset(null::"${table}", $1)`,
       [JSON.stringify(rows)],
     );
+  // At that version a host's later words did not carry over to the public copy.
+  for (const values of [
+    ['Door code 4711', ids.cards],
+    ['Bring cards', ids.cardsCopy],
+  ])
+    await database.query('update events set description = $1 where id = $2', values);
   for (const { name, payload } of jobs)
     await database.query('select graphile_worker.add_job($1, $2)', [name, payload]);
 
@@ -107,11 +114,47 @@ describe('what version 1 stored', () => {
     expect(textsOf(messages)).toEqual(['Who brings the ball?', 'I do', 'Written offline']);
   });
 
-  test('keeps a suggested event apart from strangers', async () => {
-    expect(textsOf((await as('samir').get(`/events/${ids.cardsCopy}/messages`)).items)).toEqual([
-      'Said in public',
-    ]);
-    expect(await as('mara').get(`/events/${ids.cards}`)).toMatchObject({ myAnswer: 'maybe' });
+  test("merges an approved event with its copy, and keeps the friends' side from strangers", async () => {
+    const [path, samir, newcomer] = [`/events/${ids.cards}`, as('samir'), await server.member()];
+    const copy = tables.events.find(({ id }) => id === ids.cardsCopy);
+    const { token } = tables.links.find(({ eventId }) => eventId === copy.id);
+    await newcomer.post(`/invites/${token}/accept`);
+    await say(samir, { channelId: copy.chatChannelId }, 'From the outbox');
+    const read = async (member) => textsOf((await member.get(`${path}/messages`)).items);
+    const inPublic = [APPROVAL_LINE.de, 'Said in public', 'From the outbox'];
+
+    for (const stranger of [samir, newcomer]) {
+      expect(await read(stranger)).toEqual(inPublic);
+      expect(await stranger.get(`/events/${copy.id}`)).toMatchObject({
+        id: ids.cards,
+        visibility: 'public',
+        description: 'Bring cards',
+        host: null,
+        hostId: null,
+        myAnswer: 'going',
+        attendees: [{}],
+        counts: { going: 3, maybe: 1 },
+      });
+      expect(
+        JSON.stringify([
+          await stranger.get('/chats'),
+          await stranger.get(path),
+          await stranger.get('/me/export'),
+        ]),
+      ).not.toMatch(/among friends|Door code/);
+    }
+    for (const friend of [as('jonas'), as('mara')])
+      expect(await read(friend)).toEqual([
+        'Said among friends',
+        'Said among friends, later',
+        'Door code 4711',
+        ...inPublic,
+      ]);
+    expect((await as('jonas').get(path)).attendees).toHaveLength(4);
+    expect(await as('mara').get(path)).toMatchObject({
+      myAnswer: 'maybe',
+      host: { username: 'jonas' },
+    });
   });
 
   test('has events with no picture or price, which take both', async () => {

@@ -61,7 +61,7 @@ export const eventForm: typeof english = {
     'public-request': {
       name: 'Öffentlich anfragen',
       short: 'Öffentlich, sobald die Redaktion zustimmt',
-      text: 'Deine Freunde sehen es sofort, alle anderen, sobald die Redaktion zustimmt. Euer Chat bleibt privat.',
+      text: 'Deine Freunde sehen es sofort, alle anderen, sobald die Redaktion zustimmt. Dann können Fremde zusagen, lesen aber den bisherigen Chat nicht.',
     },
   },
   description: 'Beschreibung',

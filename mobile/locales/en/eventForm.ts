@@ -58,7 +58,7 @@ export const eventForm = {
     'public-request': {
       name: 'Ask to make it public',
       short: 'Public, once our curators approve',
-      text: 'Your friends see it now. Everyone does once our curators approve. Your chat stays private.',
+      text: 'Your friends see it now. Everyone does once our curators approve. Strangers can then join, but can’t read the chat from before.',
     },
   },
   description: 'Description',

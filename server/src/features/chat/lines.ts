@@ -57,7 +57,9 @@ function lineIn(ctx: Context, event: EventRow, notice: AboutEvent, locale: Local
   return parts.filter(Boolean).join('\n');
 }
 
-export const chatLinesJob: Job<{ lines: { id: string; notice: AboutEvent }[] }> = {
+export const chatLinesJob: Job<{
+  lines: { id: string; notice: AboutEvent; isPrivate: boolean }[];
+}> = {
   name: 'chat-lines',
   async run(ctx, { lines }) {
     await ctx.catalogue.refresh();
@@ -65,9 +67,10 @@ export const chatLinesJob: Job<{ lines: { id: string; notice: AboutEvent }[] }> 
       const { events, chatMessages } = tx.stores;
       const eventWith = byId(await events.lock(lines.map(({ notice }) => notice.eventId)));
       const written = byId(await chatMessages.byIds(lines.map(({ id }) => id)));
-      for (const { id, notice } of lines) {
+      for (const { id, notice, isPrivate } of lines) {
         const event = eventWith.get(notice.eventId);
-        if (!event || written.has(id)) continue;
+        // After an approval, strangers would read what was changed among friends.
+        if (!event || written.has(id) || (isPrivate && event.visibility === 'public')) continue;
         const [de, en] = [lineIn(ctx, event, notice, 'de'), lineIn(ctx, event, notice, 'en')];
         if (de && en) await addChatLine(tx, event, { de, en }, id);
       }
@@ -77,7 +80,14 @@ export const chatLinesJob: Job<{ lines: { id: string; notice: AboutEvent }[] }> 
 
 const LINES_A_JOB = 25;
 
-export const linesForChanges = changesAnnounced.on((tx, notices) => {
+export const linesForChanges = changesAnnounced.on(async (tx, notices) => {
+  const events = byId(await tx.stores.events.byIds(notices.map(({ eventId }) => eventId)));
   for (const some of chunksOf(notices, LINES_A_JOB))
-    tx.queue(chatLinesJob, { lines: some.map((notice) => ({ id: randomUUID(), notice })) });
+    tx.queue(chatLinesJob, {
+      lines: some.map((notice) => ({
+        id: randomUUID(),
+        notice,
+        isPrivate: events.get(notice.eventId)?.visibility !== 'public',
+      })),
+    });
 });

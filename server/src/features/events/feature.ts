@@ -58,7 +58,7 @@ export const eventsFeature: Feature = {
     'recentInvitations.inviterId': 'Kept for two hours at most, to limit invitations',
     'recentInvitations.userId': 'Kept for two hours at most, to limit invitations',
     'guests.userId': {
-      invitationsReceived: personalRows('guests', 'userId', ['eventId', 'inviterId', 'createdAt']),
+      invitationsReceived: personalRows('guests', 'userId', ['eventId', 'createdAt']),
     },
     'guests.inviterId': {
       invitationsSent: personalRows('guests', 'inviterId', ['eventId', 'createdAt']),
