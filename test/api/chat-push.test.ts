@@ -15,6 +15,7 @@ describeApi('chat pushes', (server) => {
     const mara = await memberWithPhone(server, 'Mara');
     const jonas = await memberWithPhone(server, 'Jonas');
     const lea = await memberWithPhone(server, 'Lea', { locale: 'de' });
+    await mara.patch('/me', { notifications: { answers: false } });
     const chat = await chatAmong(server, mara, [jonas, lea]);
     async function write(author, ...texts: string[]) {
       const acks = await say(author, chat, ...texts);
@@ -147,6 +148,30 @@ describeApi('chat pushes', (server) => {
     await jonas.put(`${chat.path}/chat/read`, { seq: 2 });
     await wait(30 * SECOND);
     expect([pushed(jonas), pushed(lea)]).toEqual([['Mara: one'], ['Mara: one', 'Mara: two']]);
+  });
+
+  it('sends a push whose process was killed while sending it', async () => {
+    const { mara, jonas, lea, chat } = await arrange();
+    await say(mara, chat, 'one');
+    const hanging = vi.spyOn(server.push, 'send').mockReturnValue(new Promise(() => {}));
+    void chatPushJob.run(server.ctx, { eventId: chat.id });
+    await vi.waitFor(() => expect(hanging).toHaveBeenCalledTimes(2));
+    hanging.mockRestore();
+    for (let round = 0; round < 3; round++) await wait(30 * SECOND);
+    expect([pushed(jonas), pushed(lea)]).toEqual([['Mara: one'], ['Mara: one']]);
+  });
+
+  it('holds a message that comes while the one before is being pushed', async () => {
+    const { mara, jonas, chat, write } = await arrange();
+    const slow = vi.spyOn(server.push, 'send').mockImplementationOnce(async (userId, push) => {
+      slow.mockRestore();
+      await say(mara, chat, 'two');
+      await chatPushJob.run(server.ctx, { eventId: chat.id });
+      return server.push.send(userId, push);
+    });
+    await write(mara, 'one');
+    await wait(30 * SECOND);
+    expect(pushed(jonas)).toEqual(['Mara: one', 'Mara: two']);
   });
 
   it('tries again for those it failed to reach, until the message is stale', async () => {

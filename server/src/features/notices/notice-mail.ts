@@ -47,7 +47,12 @@ export function noticeMail(
 
   const links = `${PUBLIC_URL}/mail/${token}`;
   const button = question
-    ? { button: words.button ?? texts.answer, url: `${links}/answer` }
+    ? {
+        button:
+          words.button ??
+          (question !== 'poll' && question.myAnswer ? texts.changeAnswer : texts.answer),
+        url: `${links}/answer`,
+      }
     : {
         button: words.button ?? (notice.eventId ? texts.viewEvent : texts.open),
         url: PUBLIC_URL + words.path,
