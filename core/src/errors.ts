@@ -32,6 +32,8 @@ export const ERRORS = {
   only_date: [409, 'This is the only date left; cancel the event instead'],
   chat_closed: [409, 'This chat is closed'],
   request_changed: [409, 'The host has edited this event; please read it again'],
+  two_showings: [409, 'These are separate dates, so they stay separate events'],
+  too_many_offers: [409, `At most ${LIMITS.waitingOffers} of your programmes can wait at once`],
   already_decided: [409, 'This has already been decided'],
   link_gone: [410, 'This event is no longer available'],
   body_too_large: [413, 'A request body has at most 64 kB'],

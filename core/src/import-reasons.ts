@@ -13,6 +13,44 @@ export const IMPORT_OUTCOMES = [
 ] as const;
 export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 
+export const IMPORT_FORMATS = ['calendar', 'table', 'page'] as const;
+export type ImportFormat = (typeof IMPORT_FORMATS)[number];
+
+const ADDRESS_COLUMNS = [
+  'address',
+  'houseNumber',
+  'postcode',
+  'town',
+  'spot',
+  'lat',
+  'lng',
+] as const;
+
+/** What a curator can say that a table's column holds. */
+export const IMPORT_COLUMNS = {
+  events: [
+    ...([
+      'title',
+      'start',
+      'end',
+      'doors',
+      'venue',
+      'description',
+      'category',
+      'organiser',
+    ] as const),
+    ...(['link', 'price', 'free', 'ticketLink', 'soldOut', 'status', 'picture', 'credit'] as const),
+    ...ADDRESS_COLUMNS,
+    ...(['month', 'year', 'hours', 'team', 'cancelled', 'private', 'uid'] as const),
+  ],
+  places: ['name', 'type', ...ADDRESS_COLUMNS, 'note', 'website', 'picture', 'credit', 'partner'],
+} as const;
+export const IGNORED_COLUMN = 'ignored';
+
+/** What a source remembers a column by: its header, or its number if it has none. */
+export const columnKey = (header: string, index: number): string =>
+  shorten(header, 80) || `#${index + 1}`;
+
 export const IMPORT_FIELDS = {
   title: 'title',
   name: 'name',
@@ -27,6 +65,11 @@ export const IMPORT_FIELDS = {
   note: 'note',
   organiser: 'organiser',
   link: 'link',
+  price: 'price',
+  ticketLink: 'ticket link',
+  doors: 'time of the doors',
+  soldOut: 'state of tickets',
+  credit: 'picture credit',
   partner: 'partner',
   status: 'status',
 } as const;
@@ -40,10 +83,16 @@ export const IMPORT_REASONS = {
   tooManyRules:
     'The repeat rules in this file are too many to work out. Split it into smaller files.',
   workbook:
-    'This is a workbook or an archive. Open the table in Excel or LibreOffice, choose File, Save As, CSV, and import that file. Unpack a ZIP file first.',
+    'This is an archive, or a workbook other than .xlsx. Open the table in Excel or LibreOffice, choose File, Save As, CSV or .xlsx, and import that file. Unpack a ZIP file first.',
+  tooComplex:
+    'The file is too much to read at once. Split it into smaller files, or save the table as CSV.',
+  noPageEvents:
+    'The page does not describe its events for programs (schema.org in JSON-LD). Ask the organiser for a calendar link or a table.',
+  pageInstead: 'The address answered with a web page in place of the programme.',
   pdf: 'This is a PDF. Ask for the table behind it, or copy it into Excel or LibreOffice, then choose File, Save As, CSV.',
-  notText: 'This is neither a CSV table nor an iCalendar (.ics) file.',
-  calendarForPlaces: 'This is a calendar. Import it as events; places come from a CSV table.',
+  notText: 'This is no table (.csv, .xlsx), calendar (.ics) or web page.',
+  calendarForPlaces:
+    'This is a calendar or a web page. Import it as events; places come from a table.',
   noEventHeader:
     'No header row was found. The table needs columns named Title and Date (Titel, Datum).',
   noPlaceHeader:
@@ -52,10 +101,22 @@ export const IMPORT_REASONS = {
   openQuote: 'A quotation mark in row {{value}} is never closed.',
   oversized: 'The entry in row {{value}} is far too long.',
   cutOff: 'The calendar stops before its end. Download or export it again.',
+  // An address gives no file.
+  badAddress: 'The address must start with https://, http:// or webcal://.',
+  notPublic: 'The address is not on the public internet.',
+  unknownHost: 'No server has that name. Check the address.',
+  unreachable: 'The server could not be reached, or broke off.',
+  badCertificate: 'The server’s certificate is not valid.',
+  timeout: 'The server took too long to answer.',
+  tooManyRedirects: 'The server redirects too often.',
+  httpStatus: 'The server answered with status {{value}}.',
+  robots: 'The site’s robots.txt does not let programs read this page.',
+  ourFault: 'Reading it failed on our side. It will be tried again.',
   // A row is refused.
   missing: 'The {{field}} is missing.',
   noDate: 'The date is missing.',
   badDate: '“{{value}}” is not a date or time. Write it like 07.01.2027 and 19:30.',
+  noYear: '“{{value}}” names no year, and the table does not settle it. Write it like 07.01.2027.',
   ambiguousDate:
     'In “{{value}}” day and month could be either way round. Write it like 07.01.2027.',
   conflictingDates: '“{{value}}” names several starts or ends. Give each date its own row.',
@@ -73,12 +134,23 @@ export const IMPORT_REASONS = {
   past: 'It is over.',
   private: 'It is marked as private.',
   cancelled: 'It is marked as cancelled.',
+  postponed: 'It is postponed, so it is off on this date.',
   noComingDates: 'Its repeat rule gives no date in the next {{value}} weeks.',
   duplicate: 'Row {{value}} holds the same entry.',
   deleted: 'A curator deleted it.',
   // A row is taken, with a remark.
   changed: 'New {{field}}.',
   keptEdit: 'A curator edited the {{field}}, and that edit stays.',
+  conflict: 'The source changed the {{field}}, which was changed here too. Decide on the desk.',
+  sameAs: 'It is listed already as “{{value}}”, and stays one event.',
+  maybeDouble: 'It may be the same as “{{value}}”. Decide on the desk.',
+  inferred: 'The category was inferred: {{value}}.',
+  inferredCount: 'Events whose category was inferred: {{value}}.',
+  listedElsewhere: 'Another source still lists it, so it stays.',
+  held: 'It stays listed until a curator decides.',
+  heldCount:
+    'Unusually many events are missing ({{value}}). They stay listed until a curator decides on the desk.',
+  partlyRead: 'Part of the page could not be read, so nothing is withdrawn.',
   shortened: 'The {{field}} was shortened to {{value}} characters.',
   unknownWord: '“{{value}}” is not a known value for {{field}}, so the default applies.',
   badLink: '“{{value}}” is not a usable web address and was left out.',
@@ -89,7 +161,7 @@ export const IMPORT_REASONS = {
     '“{{value}}” is no known place, so the default place applies and the description names it.',
   noPlace: 'It names no place.',
   townCentre: 'There are no coordinates, so the pin is in the centre of {{value}}.',
-  onlyThisDate: 'The change is meant for later dates too, but applies to this date only.',
+  ignoredSheets: 'These sheets were not read: {{value}}',
   ignoredColumns: 'These columns were not read: {{value}}',
 } as const;
 export type ImportReasonCode = keyof typeof IMPORT_REASONS;

@@ -22,6 +22,7 @@ export const LIMITS = {
   avatarPixels: 50_000_000,
   importBytes: 10 * 1024 * 1024,
   importEvents: 20_000,
+  waitingOffers: 3,
   page: 100,
   /** Friends, requests and blocks. */
   peoplePage: 500,

@@ -38,7 +38,14 @@ export type Role = (typeof ROLES)[number];
 export const REVIEW_STATES = ['pending', 'approved', 'declined'] as const;
 export type ReviewState = (typeof REVIEW_STATES)[number];
 
-export const CURATION_FILTERS = ['recommended', 'cancelled', 'past'] as const;
+export const CURATION_FILTERS = [
+  'recommended',
+  'unlocated',
+  'uncategorised',
+  'inferred',
+  'cancelled',
+  'past',
+] as const;
 export type CurationFilter = (typeof CURATION_FILTERS)[number];
 
 export const REPORT_KINDS = ['event', 'message', 'person'] as const;

@@ -1,17 +1,14 @@
-import { distinct } from '@debei/core/collections';
 import type { importStores } from '@debei/server/features/imports/stores';
 import type { MemoryDb } from './memory-db';
 
 export function memoryImportStores(db: MemoryDb): ReturnType<typeof importStores> {
-  const [events, places] = [db.table('importedEvents'), db.table('importedPlaces')];
+  const places = db.table('importedPlaces');
   const runs = db.table('importRuns').references('curatorId', db.table('users'));
   return {
     imported: {
       // Transactions in memory take turns anyway.
       takeTurn: () => Promise.resolve(),
-      sources: async () => distinct(events.find().map(({ source }) => source)),
-      events: async (source) => events.find({ source }),
-      putEvents: async (rows) => events.put(rows, 'id'),
+
       places: async () => places.find(),
       putPlaces: async (rows) => places.put(rows, 'id'),
       currentPlaces: async () => db.table('places').find(),

@@ -8,6 +8,7 @@ import { memoryCalendarFeedStores } from './calendar-feeds';
 import { memoryCatalogueStores } from './catalogue';
 import { memoryChatStores } from './chat';
 import { memoryChatAlertStores } from './chat-alerts';
+import { memoryChatMergeStores } from './chat-merges';
 import { memoryChatPushStores } from './chat-pushes';
 import { memoryCompanyStores } from './company';
 import { memoryCurationStores } from './curation';
@@ -27,6 +28,7 @@ import { memoryPlaceStores } from './places';
 import { memoryPlanStores } from './plans';
 import { memoryPlatformStores } from './platform';
 import { memorySignInStores } from './sign-in';
+import { memorySourceStores } from './sources';
 import { memoryWeatherStores } from './weather';
 
 /** The server's storage without PostgreSQL. It is gone when the process ends. */
@@ -41,6 +43,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
     ...memoryCatalogueStores(db),
     ...memoryChatStores(db),
     ...memoryChatAlertStores(db),
+    ...memoryChatMergeStores(db),
     ...memoryChatPushStores(db),
     ...memoryCompanyStores(db),
     ...memoryCurationStores(db),
@@ -58,6 +61,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
     ...memoryModerationStores(db),
     ...memoryPlatformStores(db, jobs),
     ...memorySignInStores(db),
+    ...memorySourceStores(db),
     ...memoryWeatherStores(db),
   };
   return {

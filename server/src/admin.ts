@@ -2,32 +2,47 @@ import { tidy } from '@debei/core/text';
 import { parseArgs } from 'node:util';
 import { features } from './features';
 import { write } from './features/accounts/write';
-import { importCommand } from './features/imports/command';
+import { addSourceCommand, importCommand, refreshCommand } from './features/imports/command';
 import { readImport } from './features/imports/read';
 import { systemClock as clock } from './platform/clock';
 import { CommandError, runCommand } from './platform/command';
 import { createLog } from './platform/log';
-import { databaseSettings, readSettings } from './platform/settings';
+import { createGuardedClient } from './platform/outgoing/guarded-client';
+import { databaseSettings, fetchSettings, readSettings } from './platform/settings';
 import type { WriteContext } from './platform/write';
 import { openPostgres } from './postgres';
 
-const COMMANDS = ['grant-curator', 'import-places', 'import-events'];
+const COMMANDS = ['grant-curator', 'import-places', 'import-events', 'add-source'];
 const USAGE = `Usage: npm run admin -- COMMAND
 
   grant-curator EMAIL    Make the member with that address a curator
-  import-places FILE     Import a CSV table of places
-  import-events FILE     Import an iCalendar file or a CSV table of events
-    --source NAME        Who sent it; events match within a source (default: the file's name)
+  import-places FILE     Import a table of places (.csv, .xlsx)
+  import-events FILE     Import a calendar (.ics), a table (.csv, .xlsx) or a saved web page
+  add-source URL         Import what is at that address, now and every hour
+    --source NAME        Whose programme it is (default: the file's name, or the host's)
     --place NAME|ID      The place of events that name none
     --category NAME      The category of events that name none
-    --dry-run            Show what either import would do, and save nothing`;
+    --column HEADER=USE  What a table's column holds, such as Gegner=title; may be repeated
+    --utc-is-local       The source publishes its local time as UTC
+    --pictures           You confirm that its pictures may be shown
+    --dry-run            Show what the import would do, and save nothing
+  refresh-sources        Fetch all addresses now`;
 
 function readArguments() {
   const [text, flag] = [{ type: 'string' }, { type: 'boolean' }] as const;
   try {
     return parseArgs({
       allowPositionals: true,
-      options: { source: text, place: text, category: text, 'dry-run': flag, help: flag },
+      options: {
+        source: text,
+        place: text,
+        category: text,
+        column: { ...text, multiple: true },
+        'utc-is-local': flag,
+        pictures: flag,
+        'dry-run': flag,
+        help: flag,
+      },
     });
   } catch (error) {
     throw new CommandError(`${(error as Error).message}\n\n${USAGE}`);
@@ -46,19 +61,22 @@ async function grantCurator(ctx: WriteContext, email: string): Promise<void> {
 
 await runCommand(async () => {
   const { values: flags, positionals } = readArguments();
-  const [command = '', subject] = positionals;
+  const [command = '', subject = ''] = positionals;
   if (flags.help) return console.log(USAGE);
-  if (!COMMANDS.includes(command) || !subject || positionals.length > 2)
-    throw new CommandError(USAGE);
+  const isComplete = subject ? COMMANDS.includes(command) : command === 'refresh-sources';
+  if (!isComplete || positionals.length > 2) throw new CommandError(USAGE);
   // Without the "--" before the command, npm takes this option for itself.
   flags['dry-run'] ||= process.env.npm_config_dry_run === 'true';
 
   const { DATABASE_URL } = readSettings(databaseSettings, process.env);
   const log = createLog('warn', process.stderr);
   const storage = await openPostgres(DATABASE_URL, { log });
-  const ctx = { ...storage, features, clock, log, readImport };
+  const http = createGuardedClient(readSettings(fetchSettings, process.env));
+  const ctx = { ...storage, features, clock, log, readImport, http };
   try {
     if (command === 'grant-curator') await grantCurator(ctx, tidy(subject).toLowerCase());
+    else if (command === 'add-source') await addSourceCommand(ctx, subject, flags);
+    else if (command === 'refresh-sources') await refreshCommand(ctx, flags);
     else
       await importCommand(ctx, command === 'import-places' ? 'places' : 'events', subject, flags);
   } finally {

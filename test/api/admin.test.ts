@@ -44,7 +44,7 @@ test('places and events are imported with a report, and a dry run saves nothing'
   );
   expect(
     await server.database.query(
-      'select title, category, town, source from events join "importedEvents" using (id)',
+      'select title, category, town, (select name from sources) as source from events',
     ),
   ).toEqual([{ title: 'Fest', category: 'concert', town: 'Merzig', source: 'Stadt' }]);
 });

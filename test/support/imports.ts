@@ -1,5 +1,8 @@
 /** Files as organisers send them, and the requests that import them. */
-import { addDays } from '@debei/core/time';
+import { comingOccurrences, horizonOf } from '@debei/core/recurrence';
+import { addDays, wallClockOf } from '@debei/core/time';
+import { applyImport } from '@debei/server/features/imports/service';
+import type { TestServer } from './test-server';
 
 export const entry = (uid: string, ...lines: string[]) =>
   ['BEGIN:VEVENT', `UID:${uid}`, ...lines, 'END:VEVENT'].join('\r\n');
@@ -42,3 +45,43 @@ export const previewFile = (curator, file: string | Buffer, options: Record<stri
     `/imports?${new URLSearchParams({ kind: 'events', ...options })}`,
     Buffer.from(file),
   );
+
+export const table = (...rows: string[]) => ['Titel;Datum;Uhrzeit;Ort;Status', ...rows].join('\n');
+
+export const nonZero = ({ counts }) =>
+  Object.fromEntries(Object.entries(counts).filter(([, count]) => count));
+
+/** As the admin command does it. */
+export const importFile = (server: TestServer, file: string, options: object) =>
+  applyImport(server.ctx, Buffer.from(file), { kind: 'events', ...options });
+
+/** The stored events of the source with that name, in the order of their starts. */
+export async function eventsOf({ stores }: TestServer, name: string) {
+  const source = (await stores.sources.all()).find((each) => each.name === name);
+  const events = await stores.events.byIds(
+    source ? await stores.listings.eventIdsOf(source.id) : [],
+  );
+  return events.sort((a, b) => a.startAt.localeCompare(b.startAt));
+}
+
+/** A source's dates of the next twelve weeks, each with a `label` such as "06-11 19:00 Jazz". */
+export async function datesOf(server: TestServer, name: string) {
+  const now = server.clock.now();
+  return (await eventsOf(server, name))
+    .filter(({ status }) => status === 'active')
+    .flatMap((event) => comingOccurrences(event, now).map((date) => ({ ...event, ...date })))
+    .filter(({ startAt }) => startAt > now && startAt < horizonOf(now))
+    .map((date) => ({
+      ...date,
+      label: `${wallClockOf(date.startAt).slice(5, 16).replace('T', ' ')} ${date.title}`,
+    }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+}
+
+/** Sources find each other's events, so tests that share a server start without any. */
+export async function clearSources({ stores }: TestServer) {
+  for (const { id } of await stores.sources.all()) {
+    await stores.events.remove(await stores.listings.eventIdsOf(id));
+    await stores.sources.remove(id);
+  }
+}

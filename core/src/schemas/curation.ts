@@ -1,6 +1,6 @@
 /** The curator's desk. */
 import { LIMITS } from '../limits';
-import { CURATION_FILTERS } from '../vocabulary';
+import { CATEGORIES, CURATION_FILTERS } from '../vocabulary';
 import { eventDetail } from './event';
 import { id, pageQuery, requiredText } from './fields';
 import { omittable, searchQuery } from './query';
@@ -11,10 +11,23 @@ export const curationQuery = pageQuery.extend({
   /** Words of the title, venue, town or organiser, in any order. */
   q: searchQuery,
   only: omittable(z.enum(CURATION_FILTERS)),
+  category: omittable(z.enum(CATEGORIES)),
+  sourceId: omittable(id),
 });
 export type CurationQuery = z.infer<typeof curationQuery>;
 
-export const waiting = z.object({ requests: z.int(), reports: z.int() });
+export const waiting = z.object({
+  requests: z.int(),
+  reports: z.int(),
+  /** Failing or silent, or with withdrawals that are held. */
+  sources: z.int(),
+  offers: z.int(),
+  conflicts: z.int(),
+  doubles: z.int(),
+  /** Coming events with no position, and with no category. */
+  unlocated: z.int(),
+  uncategorised: z.int(),
+});
 export type Waiting = z.infer<typeof waiting>;
 
 /** A member's event that asks to be published, with all that strangers would read. */

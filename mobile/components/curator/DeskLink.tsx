@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { useWaiting } from './useWaiting';
+import { taskCountOf, useWaiting } from './useWaiting';
 
 /** The way from Profile to the desk. */
 export function DeskLink() {
   const { t } = useTranslation();
-  const { requests, reports } = useWaiting();
-  const count = requests + reports;
+  const count = taskCountOf(useWaiting());
   return (
     <RowGroup>
       <ListRow

@@ -35,6 +35,9 @@ export const errors: typeof english = {
     only_date: 'Das ist der letzte Termin. Sag stattdessen das Event ab.',
     chat_closed: 'Dieser Chat ist geschlossen.',
     request_changed: 'Das Event wurde gerade geändert. Bitte lies es noch einmal.',
+    two_showings: 'Das sind verschiedene Termine, deshalb bleiben es eigene Events.',
+    too_many_offers:
+      'Drei deiner Programme warten schon. Biete das nächste an, sobald wir sie angesehen haben.',
     already_decided: 'Darüber wurde schon entschieden.',
     link_gone: 'Dieses Event ist nicht mehr verfügbar.',
     body_too_large: 'Das ist zu viel auf einmal.',

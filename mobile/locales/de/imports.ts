@@ -86,6 +86,11 @@ export const imports: typeof english = {
     note: 'Hinweis',
     organiser: 'Veranstalter',
     link: 'Link',
+    price: 'Preis',
+    ticketLink: 'Ticket-Link',
+    doors: 'Einlass',
+    soldOut: 'Kartenverkauf',
+    credit: 'Bildnachweis',
     partner: 'Partner',
     status: 'Status',
   },
@@ -97,11 +102,11 @@ export const imports: typeof english = {
     tooManyRules:
       'Die Datei enthält zu viele Wiederholungsregeln. Teile sie in kleinere Dateien auf.',
     workbook:
-      'Das ist eine Arbeitsmappe oder ein Archiv. Öffne die Tabelle in Excel oder LibreOffice, wähle Datei, Speichern unter, CSV und importiere diese Datei. Eine ZIP-Datei musst du erst entpacken.',
+      'Das ist ein Archiv oder eine Arbeitsmappe, aber keine .xlsx. Öffne die Tabelle in Excel oder LibreOffice, wähle Datei, Speichern unter, CSV oder .xlsx und importiere diese Datei. Eine ZIP-Datei musst du erst entpacken.',
     pdf: 'Das ist ein PDF. Frag nach der Tabelle dahinter oder kopiere sie in Excel oder LibreOffice und wähle Datei, Speichern unter, CSV.',
-    notText: 'Das ist weder eine CSV-Tabelle noch eine iCalendar-Datei (.ics).',
+    notText: 'Das ist keine Tabelle (.csv, .xlsx), kein Kalender (.ics) und keine Webseite.',
     calendarForPlaces:
-      'Das ist ein Kalender. Importiere ihn als Events; Orte kommen aus einer CSV-Tabelle.',
+      'Das ist ein Kalender oder eine Webseite. Importiere daraus Events; Orte kommen aus einer Tabelle.',
     noEventHeader: 'Keine Kopfzeile gefunden. Die Tabelle braucht die Spalten Titel und Datum.',
     noPlaceHeader:
       'Keine Kopfzeile gefunden. Die Tabelle braucht die Spalte Name und dazu Adresse oder Breite und Länge.',
@@ -113,6 +118,8 @@ export const imports: typeof english = {
     missing: '{{field}} fehlt.',
     noDate: 'Das Datum fehlt.',
     badDate: '„{{value}}“ ist kein Datum und keine Uhrzeit. Schreib es wie 07.01.2027 und 19:30.',
+    noYear:
+      'Bei „{{value}}“ fehlt das Jahr, und die Tabelle verrät es nicht. Schreib es wie 07.01.2027.',
     ambiguousDate:
       'Bei „{{value}}“ ist unklar, was Tag und was Monat ist. Schreib es wie 07.01.2027.',
     conflictingDates:
@@ -146,7 +153,32 @@ export const imports: typeof english = {
       '„{{value}}“ ist kein bekannter Ort. Es gilt der Standard-Ort, und die Angabe steht in der Beschreibung.',
     noPlace: 'Kein Ort angegeben.',
     townCentre: 'Die Koordinaten fehlen, deshalb steht die Markierung in der Mitte von {{value}}.',
-    onlyThisDate: 'Die Änderung ist auch für spätere Termine gedacht, gilt aber nur für diesen.',
+    ignoredSheets: 'Diese Tabellenblätter wurden nicht gelesen: {{value}}',
+    tooComplex: 'Die Datei ist zu umfangreich. Teile sie auf oder speichere die Tabelle als CSV.',
+    noPageEvents:
+      'Die Seite beschreibt ihre Events nicht für Programme (schema.org als JSON-LD). Frag den Veranstalter nach einem Kalender-Link oder einer Tabelle.',
+    pageInstead: 'Die Adresse liefert eine Webseite statt des Programms.',
+    badAddress: 'Die Adresse muss mit https://, http:// oder webcal:// beginnen.',
+    notPublic: 'Die Adresse liegt nicht im öffentlichen Internet.',
+    unknownHost: 'Diesen Server gibt es nicht. Prüfe die Adresse.',
+    unreachable: 'Der Server war nicht erreichbar oder hat abgebrochen.',
+    badCertificate: 'Das Zertifikat des Servers ist ungültig.',
+    timeout: 'Der Server hat zu lange gebraucht.',
+    tooManyRedirects: 'Der Server leitet zu oft weiter.',
+    httpStatus: 'Der Server antwortet mit Status {{value}}.',
+    robots: 'Die robots.txt der Website erlaubt Programmen nicht, diese Seite zu lesen.',
+    ourFault: 'Das Lesen ist bei uns fehlgeschlagen. Wir versuchen es wieder.',
+    postponed: 'Verschoben, findet an diesem Tag also nicht statt.',
+    conflict: '{{field}}: in der Quelle geändert, aber auch hier. Entscheide unter „Zu tun“.',
+    sameAs: 'Steht schon als „{{value}}“ im Katalog und bleibt ein Event.',
+    maybeDouble: 'Vielleicht dasselbe wie „{{value}}“. Entscheide unter „Zu tun“.',
+    inferred: 'Kategorie abgeleitet: {{value}}.',
+    inferredCount: 'Events mit abgeleiteter Kategorie: {{value}}.',
+    listedElsewhere: 'Eine andere Quelle führt es noch, deshalb bleibt es.',
+    held: 'Bleibt sichtbar, bis die Redaktion entscheidet.',
+    heldCount:
+      'Ungewöhnlich viele Events fehlen ({{value}}). Sie bleiben sichtbar, bis du unter „Zu tun“ entscheidest.',
+    partlyRead: 'Ein Teil der Seite war nicht lesbar, deshalb wird nichts zurückgezogen.',
     ignoredColumns: 'Diese Spalten wurden nicht gelesen: {{value}}',
   },
 };

@@ -35,6 +35,9 @@ export const errors = {
     only_date: 'This is the only date left. Cancel the event instead.',
     chat_closed: 'This chat is closed.',
     request_changed: 'The host has just edited this event. Please read it again.',
+    two_showings: 'These are separate dates, so they stay separate events.',
+    too_many_offers:
+      'Three of your programmes are waiting already. Offer the next once we have looked at them.',
     already_decided: 'This has already been decided.',
     link_gone: 'This event is no longer available.',
     body_too_large: 'That’s too much to send at once.',

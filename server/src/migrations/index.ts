@@ -22,6 +22,8 @@ import { discovery } from './018-discovery';
 import { pictures } from './019-pictures';
 import { wayIn } from './020-way-in';
 
+import { sources } from './021-sources';
+
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
   '001-accounts': accounts,
@@ -47,4 +49,5 @@ export const migrations: Record<string, string> = {
   '018-discovery': discovery,
   '019-pictures': pictures,
   '020-way-in': wayIn,
+  '021-sources': sources,
 };

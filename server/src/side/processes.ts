@@ -18,10 +18,12 @@ export function startSideProcesses(
   return {
     parts: {
       async readImport(request) {
-        const reply = (await reader.run(request)) as ReaderReply;
+        const reply = (await reader.run(request).catch((error: Error) => {
+          // The file took more time or memory than the process has.
+          throw /abort|exited/i.test(error.message) ? new ImportRefusal('tooComplex') : error;
+        })) as ReaderReply;
         if (!('refused' in reply)) return reply;
-        const { code, value, field } = reply.refused;
-        throw new ImportRefusal(code, value, field);
+        throw Object.assign(new ImportRefusal(reply.refused.reason.code), reply.refused);
       },
       async scalePicture(...args) {
         const reply = (await scaler.run(args)) as ScalerReply;

@@ -5,7 +5,7 @@ import { applyImport } from '@debei/server/features/imports/service';
 import { randomUUID } from 'node:crypto';
 import { at } from '../../support/clock';
 import { report } from '../../support/curation';
-import { concertCalendar } from '../../support/imports';
+import { clearSources, concertCalendar, eventsOf } from '../../support/imports';
 import type { TestServer } from '../../support/test-server';
 
 const startAt = at('2027-06-05 18:00');
@@ -65,6 +65,18 @@ type Act = () => Promise<unknown>;
 const idsOf = (people) => people.map(({ id }) => id);
 
 /** Each arranges what it needs, and gives the action itself. */
+/** A newer version of a calendar to whose events all friends are going. */
+const importing =
+  (edit: (file: string) => string) =>
+  async ({ server, size, friends }) => {
+    const options = { kind: 'events', source: randomUUID() } as const;
+    const file = concertCalendar(size, '2027-06-05');
+    await clearSources(server);
+    await applyImport(server.ctx, Buffer.from(file), options);
+    await allGoing(server, friends, await eventsOf(server, options.source));
+    return () => applyImport(server.ctx, Buffer.from(edit(file)), options);
+  };
+
 export const NOTIFYING: Record<string, (circle: Circle) => Act | Promise<Act>> = {
   'creating an event':
     ({ host, friends }) =>
@@ -148,13 +160,20 @@ export const NOTIFYING: Record<string, (circle: Circle) => Act | Promise<Act>> =
     return () =>
       curator.post(`/curation/reports/${event.id}/decision`, { remove: true, suspend: true });
   },
-  async 'importing cancellations'({ server, size, friends }) {
-    const options = { kind: 'events', source: randomUUID() } as const;
-    const file = concertCalendar(size, '2027-06-05');
-    await applyImport(server.ctx, Buffer.from(file), options);
-    await allGoing(server, friends, await server.stores.imported.events(options.source));
-    const cancelled = file.replaceAll('END:VEVENT', 'STATUS:CANCELLED\r\nEND:VEVENT');
-    return () => applyImport(server.ctx, Buffer.from(cancelled), options);
+  'importing cancellations': importing((file) =>
+    file.replaceAll('END:VEVENT', 'STATUS:CANCELLED\r\nEND:VEVENT'),
+  ),
+  'importing a withdrawal': importing((file) =>
+    file.replace(/UID:Konzert 1\b.*?Konzert 1/s, 'UID:new\r\nSUMMARY:Lesung'),
+  ),
+  async 'declining a programme'({ server, host }) {
+    const curator = await server.curator();
+    const { id } = await host.post('/me/programme-offers', {
+      name: 'Chor',
+      contact: 'Mara',
+      address: 'chor.example',
+    });
+    return () => curator.post(`/curation/offers/${id}/decline`, {});
   },
 };
 

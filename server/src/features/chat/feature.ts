@@ -7,6 +7,7 @@ import { chatAlertStores } from './alert-stores';
 import { addChatLine, chatLinesJob, linesForChanges } from './lines';
 import { chatMailJob, unreadChatNotice } from './mail';
 import { chatMemberStores } from './member-stores';
+import { chatMergeStores } from './merge-stores';
 import { chatMessageStores } from './message-stores';
 import { withholdMessages } from './messages';
 import { chatPushJob } from './push';
@@ -17,6 +18,7 @@ import { chatSocket } from './socket';
 export const chatFeature: Feature = {
   stores: (db) => ({
     ...chatMemberStores(db),
+    ...chatMergeStores(db),
     ...chatMessageStores(db),
     ...chatPushStores(db),
     ...chatAlertStores(db),

@@ -9,6 +9,15 @@ import { countWaiting } from './waiting';
 const LABELS: Record<keyof Waiting, Record<Locale, string>> = {
   requests: { en: 'Suggested events', de: 'Vorgeschlagene Events' },
   reports: { en: 'Reports', de: 'Meldungen' },
+  sources: { en: 'Sources that need you', de: 'Quellen, die dich brauchen' },
+  offers: { en: 'Offered programmes', de: 'Angebotene Programme' },
+  conflicts: {
+    en: 'Conflicts with an organiser’s change',
+    de: 'Konflikte mit Änderungen von Veranstaltern',
+  },
+  doubles: { en: 'Possible doubles', de: 'Mögliche Dubletten' },
+  unlocated: { en: 'Events with no position', de: 'Events ohne Position' },
+  uncategorised: { en: 'Events with no category', de: 'Events ohne Kategorie' },
 };
 
 const TEXTS = {

@@ -6,7 +6,7 @@ import {
   verdict,
   waiting,
 } from '@debei/core/schemas/curation';
-import { eventCard } from '@debei/core/schemas/event';
+import { deskEvent } from '@debei/core/schemas/desk';
 import { idParams as params, pageOf, pageQuery } from '@debei/core/schemas/fields';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
@@ -25,7 +25,7 @@ export function curationRoutes(api: Api, ctx: Context): void {
     {
       config,
       schema: {
-        summary: 'How many requests and reported things wait for a decision',
+        summary: 'How many things of each kind wait for a curator',
         response: { 200: waiting },
       },
     },
@@ -39,7 +39,7 @@ export function curationRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'All public events: coming ones soonest first, then those of the last 60 days',
         querystring: curationQuery,
-        response: { 200: pageOf(eventCard) },
+        response: { 200: pageOf(deskEvent) },
       },
     },
     ({ viewer, query }) => search(viewer, query),

@@ -1,8 +1,9 @@
 /** The desk's list: every public event that is coming, however far off, or was until recently. */
+import { groupBy } from '@debei/core/collections';
 import { createLister, type Listable, type Listing } from '@debei/core/discovery/listing';
 import { END_OF_TIME } from '@debei/core/recurrence';
 import type { CurationQuery } from '@debei/core/schemas/curation';
-import type { EventCard } from '@debei/core/schemas/event';
+import type { DeskEvent } from '@debei/core/schemas/desk';
 import type { Page } from '@debei/core/schemas/fields';
 import { SearchIndex, type Matches } from '@debei/core/search/search-index';
 import { searchableEvent } from '@debei/core/search/searchables';
@@ -13,10 +14,17 @@ import { rankedPage, type Ranked } from '../../platform/http/paging';
 import { presentCards, type DatedEvent } from '../events/cards';
 import type { EventRow } from '../events/tables';
 
-const PASSES: Record<CurationFilter, (event: EventRow, isOver: boolean) => boolean> = {
+const isGuessed = ({ categoryInferred, status }: EventRow, isOver: boolean): boolean =>
+  categoryInferred && status === 'active' && !isOver;
+
+export const PASSES: Record<CurationFilter, (event: EventRow, isOver: boolean) => boolean> = {
   recommended: ({ recommended, status }, isOver) => recommended && status === 'active' && !isOver,
   cancelled: ({ status }) => status === 'cancelled',
   past: (_event, isOver) => isOver,
+  unlocated: ({ lat, hostId, status }, isOver) =>
+    lat === null && !hostId && status === 'active' && !isOver,
+  uncategorised: (event, isOver) => event.category === 'other' && isGuessed(event, isOver),
+  inferred: (event, isOver) => event.category !== 'other' && isGuessed(event, isOver),
 };
 
 const LAST_RANK = msOf(END_OF_TIME);
@@ -50,7 +58,8 @@ async function listUnlisted(
 /** Coming events by their next date, soonest first; then past ones by their last, latest first. */
 function* matching(
   sources: [Iterable<Listing<EventRow>>, Matches | undefined][],
-  { only }: CurationQuery,
+  { only, category }: CurationQuery,
+  among: ReadonlySet<string> | null,
   now: number,
 ): Generator<Ranked & DatedEvent> {
   for (const [source, matches] of sources) {
@@ -60,12 +69,13 @@ function* matching(
       const next = listing.find(({ end }) => end > now);
       const { event, occurrence, start } = next ?? last;
       if (only && !PASSES[only](event, !next)) continue;
+      if ((category && event.category !== category) || among?.has(event.id) === false) continue;
       yield { id: event.id, rank: next ? start : LAST_RANK - start, event, occurrence };
     }
   }
 }
 
-type CurationSearch = (viewer: Viewer, query: CurationQuery) => Promise<Page<EventCard>>;
+type CurationSearch = (viewer: Viewer, query: CurationQuery) => Promise<Page<DeskEvent>>;
 
 export function createCurationSearch(ctx: Context): CurationSearch {
   const { catalogue, clock } = ctx;
@@ -81,7 +91,29 @@ export function createCurationSearch(ctx: Context): CurationSearch {
       [catalogue.programme.listings.values(), catalogue.search(query.q)],
       [unlisted.listings, unlisted.index.find(query.q)],
     ];
-    const { items, nextCursor } = rankedPage(matching(sources, query, msOf(clock.now())), query);
-    return { items: await presentCards(ctx, viewer, items), nextCursor };
+    const { listings } = ctx.stores;
+    const among = query.sourceId ? new Set(await listings.eventIdsOf(query.sourceId)) : null;
+    const { items, nextCursor } = rankedPage(
+      matching(sources, query, among, msOf(clock.now())),
+      query,
+    );
+    const [cards, named] = await Promise.all([
+      presentCards(ctx, viewer, items),
+      listings.ofEvents(items.map(({ id }) => id)),
+    ]);
+    const listingsOf = groupBy(named, ({ eventId }) => eventId);
+    return {
+      nextCursor,
+      items: cards.map((card, index) => {
+        const { categoryInferred, withdrawn, hostId } = (items[index] as DatedEvent).event;
+        return {
+          ...card,
+          categoryInferred,
+          withdrawn,
+          hosted: hostId !== null,
+          listings: listingsOf.get(card.id) ?? [],
+        };
+      }),
+    };
   };
 }

@@ -38,6 +38,7 @@ export const newEventRow = (
   groupId: null,
   status: 'active',
   cancelledAt: null,
+  withdrawn: false,
   cancelReason: null,
   recommended: false,
   organiser: null,

@@ -37,6 +37,8 @@ export interface EventRow extends Admission, Schedule, Guarded, Whereabouts {
   groupId: string | null;
   status: 'active' | 'cancelled';
   cancelledAt: Instant | null;
+  /** It is cancelled only because no source lists it any more, and returns if one does. */
+  withdrawn: boolean;
   cancelReason: string | null;
   recommended: boolean;
   organiser: string | null;

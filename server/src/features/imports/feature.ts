@@ -1,9 +1,21 @@
 import type { Feature } from '../../platform/feature';
+import { accountDeleted } from '../accounts/hooks';
 import { personalRows } from '../accounts/personal-rows';
+import { deskRoutes } from './desk/routes';
+import { deskStores } from './desk/stores';
+import { listingStores } from './listings/stores';
+import { IMPORT_NOTICES } from './notices';
+import { offerRoutes } from './offers/routes';
+import { offerStores } from './offers/stores';
 import type { ImportReader } from './read';
 import { importRoutes } from './routes';
 import { applyRun, forgetRuns } from './runs';
+import { fetchPlacePictures, fetchSourcePictures } from './sources/pictures';
+import { refreshDueSources } from './sources/refresh';
+import { sourceRoutes } from './sources/routes';
+import { sourceStores } from './sources/stores';
 import { importStores } from './stores';
+import { explainRefusedFiles } from './uploads';
 
 declare module '../../platform/context' {
   interface Parts {
@@ -12,12 +24,35 @@ declare module '../../platform/context' {
 }
 
 export const importsFeature: Feature = {
-  stores: importStores,
-  routes: importRoutes,
-  jobs: [applyRun, forgetRuns],
+  stores: (db) => ({
+    ...importStores(db),
+    ...sourceStores(db),
+    ...listingStores(db),
+    ...deskStores(db),
+    ...offerStores(db),
+  }),
+  async routes(api, ctx) {
+    explainRefusedFiles(api);
+    for (const addRoutes of [importRoutes, sourceRoutes, deskRoutes, offerRoutes])
+      await addRoutes(api, ctx);
+  },
+  jobs: [applyRun, forgetRuns, refreshDueSources, fetchSourcePictures, fetchPlacePictures],
+  notices: IMPORT_NOTICES,
+  reactions: [accountDeleted.on(({ stores }, { userId }) => stores.offers.removeOf(userId))],
   personalData: {
     'importRuns.curatorId': {
       imports: personalRows('importRuns', 'curatorId', ['options', 'state', 'createdAt']),
+    },
+    'programmeOffers.userId': {
+      programmeOffers: personalRows('programmeOffers', 'userId', [
+        'name',
+        'contact',
+        'address',
+        'fileName',
+        'state',
+        'reason',
+        'createdAt',
+      ]),
     },
   },
 };

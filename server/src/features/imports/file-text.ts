@@ -3,9 +3,9 @@ import { chardet } from 'jschardet';
 import { checkFileSize, ImportRefusal } from './rows';
 
 const SAMPLE_BYTES = 4096;
-const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
-/** Of the one-byte encodings, which a few umlauts cannot tell apart, offices here use only one. */
-const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
+const OLD_WORKBOOK = 'd0cf11e0';
+/** A few umlauts cannot tell all one-byte encodings apart, so only those of offices here count. */
+const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252', 'macroman', 'cp850'];
 
 function decode(bytes: Buffer): string {
   // Leading ASCII tells nothing, and a title such as "BMX" or "MZG" passes for a file signature.
@@ -25,9 +25,12 @@ function mendFolds(bytes: Buffer): Buffer {
 export const isCalendar = (text: string): boolean =>
   /^BEGIN:VCALENDAR/im.test(text.slice(0, SAMPLE_BYTES).trimStart());
 
+export const isPage = (text: string): boolean =>
+  /^\s*(<[!?a-z]|(\[\s*)?\{\s*")/i.test(text.slice(0, SAMPLE_BYTES));
+
 export function fileText(file: Buffer): string {
   checkFileSize(file.length);
-  if (WORKBOOK_SIGNATURES.includes(file.toString('hex', 0, 4))) throw new ImportRefusal('workbook');
+  if (file.toString('hex', 0, 4) === OLD_WORKBOOK) throw new ImportRefusal('workbook');
   if (file.toString('latin1', 0, 5) === '%PDF-') throw new ImportRefusal('pdf');
   const text = decode(mendFolds(file));
   if (!text.trim()) throw new ImportRefusal('emptyFile');

@@ -10,13 +10,27 @@ export interface Merged<Values> {
   reasons: ImportReason[];
 }
 
+/** People would stand at the wrong door if the file were right and nobody looked. */
+const DECISIVE: ImportField[] = ['time', 'dates', 'place'];
+
 export const agree = <Values>(a: Values, b: Values, keys: (keyof Values)[]): boolean =>
-  keys.every((key) => JSON.stringify(a[key]) === JSON.stringify(b[key]));
+  keys.every((key) => a[key] === b[key]);
 
 export const hasChanges = ({ reasons }: Merged<unknown>): boolean =>
   reasons.some(({ code }) => code === 'changed');
 
 /** A field that differs from its last imported value was edited by a curator, and stays. */
+export function verdictOn<Version>(
+  field: ImportField,
+  [stored, imported, incoming]: [Version, Version, Version],
+  isSame: (a: Version, b: Version) => boolean,
+): ImportReason | null {
+  if (isSame(stored, incoming)) return null;
+  if (isSame(stored, imported)) return reason('changed', undefined, field);
+  const isConflict = DECISIVE.includes(field) && !isSame(imported, incoming);
+  return reason(isConflict ? 'conflict' : 'keptEdit', undefined, field);
+}
+
 export function merge<Values extends object, Stored extends Values>(
   groups: FieldGroups<Values>,
   stored: Stored,
@@ -26,10 +40,12 @@ export function merge<Values extends object, Stored extends Values>(
   const values = { ...stored };
   const reasons: ImportReason[] = [];
   for (const [field, keys] of groups) {
-    if (agree(stored, incoming, keys)) continue;
-    const isEdited = !agree(stored, imported, keys);
-    reasons.push(reason(isEdited ? 'keptEdit' : 'changed', undefined, field));
-    if (!isEdited) for (const key of keys) Object.assign(values, { [key]: incoming[key] });
+    const verdict = verdictOn<Values>(field, [stored, imported, incoming], (a, b) =>
+      agree(a, b, keys),
+    );
+    if (verdict) reasons.push(verdict);
+    if (verdict?.code === 'changed')
+      for (const key of keys) Object.assign(values, { [key]: incoming[key] });
   }
   return { values, reasons };
 }

@@ -2,7 +2,7 @@
 import { byId, groupBy } from '@debei/core/collections';
 import { haversineKm, type Position } from '@debei/core/distance';
 import type { ImportOutcome, ImportReason } from '@debei/core/import-reasons';
-import { townAt } from '@debei/core/region/boundaries';
+import { townNameAt } from '@debei/core/region/position';
 import type { ImportLine } from '@debei/core/schemas/imports';
 import type { Place } from '@debei/core/schemas/place';
 import { randomUUID } from 'node:crypto';
@@ -14,8 +14,9 @@ import { updatePlaces } from '../places/save';
 import { hasChanges, merge, type FieldGroups } from './merge';
 import { batchesOf, type OnProgress, type Plan } from './plan';
 import { reason, type FilePlace } from './rows';
+import { fetchPlacePictures, type PlacePicture } from './sources/pictures';
 import type { ImportedPlaceRow } from './tables';
-import { wordKey } from './words';
+import { addressKey, wordKey } from './words';
 
 type PlaceValues = ImportedPlaceRow['values'];
 
@@ -27,19 +28,36 @@ const GROUPS: FieldGroups<PlaceValues> = [
   ['address', ['address']],
   ['position', ['lat', 'lng', 'approximate']],
   ['note', ['note']],
+  ['link', ['website']],
   ['partner', ['partner']],
 ];
 
-/** A town's centre says nothing, so a row without coordinates goes by its address. */
-const isAt = (row: FilePlace, place: Position & { address: string }): boolean =>
-  row.approximate
-    ? wordKey(row.address) === wordKey(place.address)
-    : haversineKm(row, place) < SAME_SPOT_KM;
+type Spot = Position & Pick<Place, 'address' | 'approximate'>;
+
+const streetOf = ({ address }: Spot): string =>
+  addressKey(
+    /[^,\d]+\d{1,3}(?!\d)|[^,]*(str(a(ß|ss)e|\.)|weg\b|gasse|allee)/i.exec(address)?.[0] ?? '',
+  );
+
+const isNextTo = (a: Spot, b: Spot): boolean =>
+  a.approximate || b.approximate
+    ? addressKey(a.address) === addressKey(b.address)
+    : haversineKm(a, b) < SAME_SPOT_KM;
+
+/** A town's centre says nothing, so where coordinates are missing or were mended, the address decides. */
+function mayBeAt(a: Spot, b: Spot): boolean {
+  if (townNameAt(a) !== townNameAt(b)) return false;
+  const [street, otherStreet] = [streetOf(a), streetOf(b)];
+  if (street && otherStreet) return street === otherStreet;
+  return a.approximate && b.approximate
+    ? haversineKm(a, b) < SAME_SPOT_KM
+    : a.approximate || b.approximate;
+}
 
 /** What the row leaves open stays as it was. */
 function valuesOf(row: FilePlace, earlier: PlaceValues | undefined): PlaceValues {
   const { lat, lng, approximate } = (row.approximate && earlier) || row;
-  const town = townAt({ lat, lng })?.name ?? null;
+  const town = townNameAt({ lat, lng });
   return {
     name: row.name,
     type: row.type ?? earlier?.type ?? 'other',
@@ -49,11 +67,16 @@ function valuesOf(row: FilePlace, earlier: PlaceValues | undefined): PlaceValues
     lng,
     approximate,
     note: row.note ?? earlier?.note ?? null,
+    website: row.website ?? earlier?.website ?? null,
     partner: row.partner ?? earlier?.partner ?? false,
   };
 }
 
-export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Plan> {
+export async function planPlaces(
+  stores: Stores,
+  rows: FilePlace[],
+  mayUsePictures = false,
+): Promise<Plan> {
   const stored = byId(await stores.imported.currentPlaces());
   const imported = byId(await stores.imported.places());
   // As last imported first: a curator may have renamed, moved or deleted the place since.
@@ -67,24 +90,42 @@ export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Pla
   const updated: { id: string; earlier: PlaceValues; values: PlaceValues }[] = [];
   const remembered: ImportedPlaceRow[] = [];
 
+  const pictures: PlacePicture[] = [];
+  const wantPicture = ({ picture }: FilePlace, placeId: string): void => {
+    if (picture && mayUsePictures) pictures.push({ ...picture, placeId });
+  };
+  const rowsByName = groupBy(rows, ({ name }) => wordKey(name));
+
+  function matchOf(row: FilePlace, key: string): { id: string } | undefined {
+    const open = known.get(key)?.filter(({ id }) => !matched.has(id)) ?? [];
+    const isUnclaimed = (place: Spot): boolean =>
+      !rowsByName.get(key)?.some((other) => isNextTo(other, place));
+    return (
+      open.find((place) => isNextTo(row, place)) ??
+      open.find((place) => mayBeAt(row, place) && isUnclaimed(place))
+    );
+  }
+
   function decide(row: FilePlace): [ImportOutcome, ...ImportReason[]] {
     const key = wordKey(row.name);
     const namesakes = seen.get(key) ?? [];
-    const twin = namesakes.find((other) => isAt(row, other));
+    const twin = namesakes.find((other) => isNextTo(row, other));
     if (twin) return ['skipped', reason('duplicate', twin.row)];
     namesakes.push(row);
     seen.set(key, namesakes);
 
-    const match = known.get(key)?.find((place) => !matched.has(place.id) && isAt(row, place));
+    const match = matchOf(row, key);
     if (!match) {
       const [id, values] = [randomUUID(), valuesOf(row, undefined)];
-      created.push({ id, website: null, picture: null, ...values });
+      created.push({ id, picture: null, ...values });
+      wantPicture(row, id);
       remembered.push({ id, values });
       return ['created', ...row.remarks];
     }
     matched.add(match.id);
     const place = stored.get(match.id);
     if (!place) return ['skipped', reason('deleted')];
+    if (!place.picture) wantPicture(row, place.id);
     const earlier = imported.get(match.id)?.values;
     const values = valuesOf(row, earlier ?? place);
     if (!isDeepStrictEqual(earlier, values)) remembered.push({ id: place.id, values });
@@ -104,6 +145,7 @@ export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Pla
   async function apply(tx: Write, onProgress: OnProgress): Promise<void> {
     for (const batch of batchesOf(created)) await tx.stores.places.add(batch);
     for (const batch of batchesOf(remembered)) await tx.stores.imported.putPlaces(batch);
+    if (pictures.length > 0) tx.queue(fetchPlacePictures, pictures);
     const batches = batchesOf(updated);
     for (const [index, batch] of batches.entries()) {
       // A curator may have edited one since it was planned.
@@ -116,5 +158,5 @@ export async function planPlaces(stores: Stores, rows: FilePlace[]): Promise<Pla
       onProgress((index + 1) / batches.length);
     }
   }
-  return { lines, apply };
+  return { lines, remarks: [], apply };
 }

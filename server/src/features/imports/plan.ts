@@ -1,4 +1,5 @@
 import { chunksOf } from '@debei/core/collections';
+import type { ImportReason } from '@debei/core/import-reasons';
 import type { ImportLine } from '@debei/core/schemas/imports';
 import type { Write } from '../../platform/write';
 
@@ -8,6 +9,7 @@ export type OnProgress = (share: number) => void;
 /** What a file would do, and the means to do it within the transaction that planned it. */
 export interface Plan {
   lines: ImportLine[];
+  remarks: ImportReason[];
   apply: (tx: Write, onProgress: OnProgress) => Promise<void>;
 }
 

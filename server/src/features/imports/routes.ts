@@ -1,61 +1,56 @@
-import { ERRORS } from '@debei/core/errors';
 import { LIMITS } from '@debei/core/limits';
 import { alphabetically } from '@debei/core/name-order';
 import { idParams as params } from '@debei/core/schemas/fields';
-import { importRun, importSources, newImport, type RefusedFile } from '@debei/core/schemas/imports';
-import type { FastifyError } from 'fastify';
+import {
+  importRun,
+  importSources,
+  newFetchedImport,
+  newImport,
+  readingChanges,
+} from '@debei/core/schemas/imports';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
-import { fileTooLarge, ImportRefusal } from './rows';
-import { confirmRun, getRun, startRun } from './runs';
-import { wordReason } from './wording';
+import { confirmRun, getRun, rereadRun, startFetchedRun, startRun } from './runs';
+import { fileIn, withFileBodies } from './uploads';
 
 const config = { access: 'curator' } as const;
 const response = { 200: importRun };
 
-function uploadRoute(api: Api, ctx: Context): void {
-  // What a file is shows in its bytes; the type that a browser names for it is anyone's guess.
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, file, done) => done(null, file));
-  api.setErrorHandler((thrown: FastifyError, _request, reply) => {
-    const error = thrown.statusCode === 413 ? fileTooLarge() : thrown;
-    if (!(error instanceof ImportRefusal)) throw error;
-    const { reason } = error;
-    const code = ['fileTooLarge', 'tooManyRows'].includes(reason.code)
-      ? 'file_too_large'
-      : 'unreadable_file';
-    return reply
-      .code(ERRORS[code][0])
-      .send({ code, message: wordReason(reason), reason } satisfies RefusedFile);
-  });
+export async function importRoutes(api: Api, ctx: Context): Promise<void> {
+  await withFileBodies(api, (uploads) =>
+    uploads.post(
+      '/imports',
+      {
+        config,
+        bodyLimit: LIMITS.importBytes,
+        schema: {
+          summary: 'Preview the import of the file that is the body',
+          querystring: newImport,
+          response,
+        },
+      },
+      ({ viewer, body, query }) => startRun(ctx, viewer, fileIn(body), query),
+    ),
+  );
 
   api.post(
-    '/imports',
+    '/imports/fetched',
     {
       config,
-      bodyLimit: LIMITS.importBytes,
       schema: {
-        summary: 'Preview the import of the file that is the body',
-        querystring: newImport,
+        summary: "Preview the import of an address, or of a member's offer",
+        body: newFetchedImport,
         response,
       },
     },
-    ({ viewer, body, query }) =>
-      startRun(ctx, viewer, Buffer.isBuffer(body) ? body : Buffer.of(), query),
+    ({ viewer, body }) => startFetchedRun(ctx, viewer, body),
   );
-}
-
-export async function importRoutes(api: Api, ctx: Context): Promise<void> {
-  await api.register(async (scope: Api) => uploadRoute(scope, ctx));
 
   api.get(
     '/imports/sources',
-    {
-      config,
-      schema: { summary: 'The sources imported from so far', response: { 200: importSources } },
-    },
+    { config, schema: { summary: 'The names of all sources', response: { 200: importSources } } },
     async () => ({
-      items: (await ctx.stores.imported.sources()).sort(alphabetically),
+      items: (await ctx.stores.sources.all()).map(({ name }) => name).sort(alphabetically),
       nextCursor: null,
     }),
   );
@@ -64,6 +59,20 @@ export async function importRoutes(api: Api, ctx: Context): Promise<void> {
     '/imports/:id',
     { config, schema: { summary: 'Progress and report of your import', params, response } },
     ({ viewer, params: { id } }) => getRun(ctx, viewer, id),
+  );
+
+  api.patch(
+    '/imports/:id',
+    {
+      config,
+      schema: {
+        summary: 'Preview it again with other columns or times',
+        params,
+        body: readingChanges,
+        response,
+      },
+    },
+    ({ viewer, params: { id }, body }) => rereadRun(ctx, viewer, id, body),
   );
 
   api.post(

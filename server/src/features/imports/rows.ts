@@ -1,4 +1,5 @@
 /** What the readers make of a file, before anything is compared with the database. */
+import type { Admission } from '@debei/core/admission';
 import type { Position } from '@debei/core/distance';
 import {
   FILE_TOO_LARGE,
@@ -8,9 +9,16 @@ import {
 } from '@debei/core/import-reasons';
 import { LIMITS } from '@debei/core/limits';
 import type { Schedule } from '@debei/core/recurrence';
+import type { ImportTable } from '@debei/core/schemas/imports';
 import { shorten } from '@debei/core/text';
 import type { Instant } from '@debei/core/time';
 import type { Category, PlaceType } from '@debei/core/vocabulary';
+
+/** A picture that a file points to. It is fetched only where a curator allows it. */
+export interface PictureLink {
+  url: string;
+  credit: string | null;
+}
 
 export interface EventDetails {
   /** The row of a table, or the line on which a calendar's entry begins. */
@@ -19,11 +27,16 @@ export interface EventDetails {
   title: string;
   description: string | null;
   category: Category | null;
+  /** The file's own word for the kind of event. */
+  label: string | null;
   /** The venue and its address, as the file words them. */
   location: string | null;
   position: Position | null;
   organiser: string | null;
   link: string | null;
+  admission: Admission;
+  picture: PictureLink | null;
+  /** Cancelled, or postponed from this date. */
   cancelled: boolean;
   remarks: ImportReason[];
 }
@@ -32,6 +45,8 @@ export interface FileEvent extends EventDetails, Schedule {
   allDay: boolean;
   /** For one date of a series: its start by the rule, even if it was moved since. */
   seriesDate: Instant | null;
+  /** Of a weekly event: dates with a time or place of their own. They are among the skipped ones. */
+  moved?: FileEvent[];
 }
 
 export interface FilePlace extends Position {
@@ -42,6 +57,8 @@ export interface FilePlace extends Position {
   /** The position is only that of the address's town. */
   approximate: boolean;
   note: string | null;
+  website: string | null;
+  picture: PictureLink | null;
   partner: boolean | null;
   remarks: ImportReason[];
 }
@@ -58,6 +75,9 @@ export interface Reading<Row> {
   rejections: Rejection[];
   /** About the file as a whole. */
   remarks: ImportReason[];
+  table?: ImportTable;
+  /** A calendar of the public entries whose rules go on past the twelve weeks that were read. */
+  openRules?: string;
 }
 
 export const ONCE = {
@@ -85,6 +105,8 @@ export const reason = (
 /** Refuses the row being read or, outside of one, the file. */
 export class ImportRefusal extends Error {
   readonly reason: ImportReason;
+  /** Where a curator can help by saying which column is which. */
+  table?: ImportTable;
 
   constructor(...why: Parameters<typeof reason>) {
     super(why[0]);

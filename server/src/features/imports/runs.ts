@@ -1,6 +1,11 @@
 /** An import from the app: previewed, confirmed, then applied by a job that notes its progress. */
 import { groupBy } from '@debei/core/collections';
-import type { ImportReport, ImportRun, NewImport } from '@debei/core/schemas/imports';
+import type {
+  ImportReport,
+  ImportRun,
+  NewFetchedImport,
+  ReadingChanges,
+} from '@debei/core/schemas/imports';
 import { DAY, plus } from '@debei/core/time';
 import type { Context, Stores, Viewer } from '../../platform/context';
 import type { Job } from '../../platform/jobs/jobs';
@@ -8,8 +13,10 @@ import { Refusal } from '../../platform/refusal';
 import { idFor } from '../../platform/tokens';
 import { markStale, type Write } from '../../platform/write';
 import { chore, write } from '../accounts/write';
+import { decideOffer } from './offers/service';
 import { applyImport, previewImport } from './service';
-import type { ImportRunRow } from './tables';
+import { createFetcher } from './sources/fetch';
+import type { ImportRunRow, RunOptions } from './tables';
 
 const LINES_PER_OUTCOME = 500;
 const KEPT_FOR = DAY;
@@ -27,13 +34,55 @@ export async function startRun(
   ctx: Context,
   viewer: Viewer,
   file: Buffer,
-  { clientId, ...options }: NewImport,
+  { clientId, ...options }: RunOptions & { clientId?: string },
 ): Promise<ImportRun> {
   const id = idFor('import', viewer.id, clientId);
   const report = abridged(await previewImport(ctx, file, options));
   const run = { id, state: 'previewed', percent: 0, report } as const;
   await write(ctx, viewer, ({ stores, now }) =>
     stores.importRuns.add({ ...run, curatorId: viewer.id, options, file, createdAt: now }),
+  );
+  return getRun(ctx, viewer, id);
+}
+
+export async function startFetchedRun(
+  ctx: Context,
+  viewer: Viewer,
+  given: NewFetchedImport,
+): Promise<ImportRun> {
+  const [offer] = given.offerId ? await ctx.stores.offers.find({ id: given.offerId }) : [];
+  if (given.offerId && offer?.state !== 'pending')
+    throw new Refusal(offer ? 'already_decided' : 'not_found');
+  const address = given.address ?? offer?.address ?? undefined;
+  const { file, version } = address
+    ? await createFetcher(ctx.http).whole(address)
+    : { file: (offer && (await ctx.stores.offers.fileOf(offer.id))) ?? Buffer.of(), version: null };
+  return startRun(ctx, viewer, file, {
+    ...given,
+    kind: 'events',
+    source: given.source || offer?.name,
+    address,
+    version,
+  });
+}
+
+export async function rereadRun(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  changes: ReadingChanges,
+): Promise<ImportRun> {
+  await getRun(ctx, viewer, id);
+  const run = await ctx.stores.importRuns.withFile(id);
+  if (run?.state !== 'previewed' || !run.file) throw new Refusal('already_decided');
+  const options = {
+    ...run.options,
+    ...changes,
+    columns: { ...run.options.columns, ...changes.columns },
+  };
+  const report = abridged(await previewImport(ctx, run.file, options));
+  await write(ctx, viewer, ({ stores }) =>
+    stores.importRuns.update(id, 'previewed', { options, report }),
   );
   return getRun(ctx, viewer, id);
 }
@@ -84,13 +133,10 @@ export const applyRun: Job<{ id: string }> = {
     try {
       await applyImport(ctx, run.file, run.options, {
         onProgress: noteProgress,
-        beforeCommit: (tx, report) =>
-          end(tx, {
-            state: 'done',
-            percent: 100,
-            report: abridged(report),
-            file: null,
-          }),
+        async beforeCommit(tx, report) {
+          if (run.options.offerId) await decideOffer(tx, run.options.offerId, 'accepted');
+          await end(tx, { state: 'done', percent: 100, report: abridged(report), file: null });
+        },
       });
     } catch (err) {
       ctx.log.warn({ err }, 'An import failed');

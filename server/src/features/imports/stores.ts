@@ -4,7 +4,7 @@ import type { Instant } from '@debei/core/time';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { putRows } from '../../platform/db/sql';
-import type { ImportedEventRow, ImportedPlaceRow, ImportRunRow } from './tables';
+import type { ImportedPlaceRow, ImportRunRow } from './tables';
 
 export const importStores = (db: Db) => ({
   imported: {
@@ -12,16 +12,6 @@ export const importStores = (db: Db) => ({
     async takeTurn(): Promise<void> {
       await sql`select pg_advisory_xact_lock(hashtext('imports'))`.execute(db);
     },
-
-    async sources(): Promise<string[]> {
-      const rows = await db.selectFrom('importedEvents').select('source').distinct().execute();
-      return rows.map(({ source }) => source);
-    },
-
-    events: (source: string): Promise<ImportedEventRow[]> =>
-      db.selectFrom('importedEvents').selectAll().where('source', '=', source).execute(),
-    putEvents: (rows: readonly ImportedEventRow[]): Promise<void> =>
-      putRows(db, 'importedEvents', ['id'], rows),
 
     places: (): Promise<ImportedPlaceRow[]> =>
       db.selectFrom('importedPlaces').selectAll().execute(),

@@ -1,23 +1,14 @@
 /** Single values as organisers write them. Whatever is changed on the way is added to `remarks`. */
 import { parseDegrees } from '@debei/core/degrees';
 import type { Position } from '@debei/core/distance';
-import type { ImportField, ImportReason } from '@debei/core/import-reasons';
+import type { ImportReason } from '@debei/core/import-reasons';
 import { LIMITS } from '@debei/core/limits';
 import { isFarFromRegion } from '@debei/core/region/towns';
-import { shorten, tidy } from '@debei/core/text';
+import { tidy } from '@debei/core/text';
 import { compile, type FormatCallback } from 'html-to-text';
 import { stripVTControlCharacters } from 'node:util';
-import { ImportRefusal, reason } from './rows';
-
-const TEXT_LIMITS = {
-  title: LIMITS.title,
-  description: LIMITS.description,
-  address: LIMITS.address,
-  organiser: LIMITS.organiser,
-  name: LIMITS.placeName,
-  note: LIMITS.placeNote,
-} satisfies Partial<Record<ImportField, number>>;
-type TextField = keyof typeof TEXT_LIMITS;
+import { ImportRefusal, reason, type PictureLink } from './rows';
+import { TEXT_LIMITS, withinLimit, type TextField } from './shortening';
 
 /** Far more than any field keeps, even of markup, and little enough to convert in a moment. */
 const READ_LENGTH = 50_000;
@@ -59,13 +50,6 @@ function withoutMarkup(text: string): string {
   return htmlToText(HTML_BREAK.test(html) ? html : html.replaceAll('\n', '<br>'));
 }
 
-export function withinLimit(text: string, field: TextField, remarks: ImportReason[]): string {
-  const limit = TEXT_LIMITS[field];
-  const kept = text.length > limit ? shorten(text, limit) : text;
-  if (kept !== text) remarks.push(reason('shortened', limit, field));
-  return kept;
-}
-
 export function readText(raw: string, field: TextField, remarks: ImportReason[]): string | null {
   if (!raw) return null;
   const plain = withoutMarkup(
@@ -89,10 +73,24 @@ export function readRequiredText(raw: string, field: TextField, remarks: ImportR
 export function readLink(raw: string, remarks: ImportReason[]): string | null {
   if (!raw) return null;
   const link = BARE_ADDRESS.test(raw) ? `https://${raw}` : raw;
-  if (link.length <= LIMITS.link && /^https?:\/\/\S+$/i.test(link) && URL.canParse(link))
+  if (
+    link.length <= LIMITS.link &&
+    /^https?:\/\/[^\s\p{Cc}\p{Cs}]+$/iu.test(link) &&
+    URL.canParse(link)
+  )
     return link;
   remarks.push(reason('badLink', raw));
   return null;
+}
+
+export function readPicture(
+  raw: string,
+  credit: string,
+  remarks: ImportReason[],
+): PictureLink | null {
+  // "plakat.jpg" would pass for a host's name.
+  const url = raw.includes('/') ? readLink(raw, remarks) : null;
+  return url ? { url, credit: readText(credit, 'credit', remarks) } : null;
 }
 
 /** Takes decimal commas. Null if the two are no position. */

@@ -1,27 +1,48 @@
 /** Where an imported event is: at one of our places, at an address, or at the default place. */
-import { byId, groupBy } from '@debei/core/collections';
+import { byId, ensure, groupBy } from '@debei/core/collections';
 import { haversineKm, type Position } from '@debei/core/distance';
 import type { ImportReason } from '@debei/core/import-reasons';
-import { locateAddress } from '@debei/core/region/address';
-import { townAt } from '@debei/core/region/boundaries';
+import { locateAddress, placeNamedIn } from '@debei/core/region/address';
+import { townNameAt } from '@debei/core/region/position';
 import type { Place } from '@debei/core/schemas/place';
 import type { Whereabouts } from '../events/tables';
 import { atPlace, NOWHERE } from '../events/whereabouts';
 import { reason, type EventDetails } from './rows';
-import { wordKey } from './words';
+import { addressKey, wordKey, wordsOf } from './words';
 
 export interface Venue {
   whereabouts: Whereabouts;
-  label?: string;
+  place?: Place;
   remark?: ImportReason;
 }
 
+export type VenueFinder = (event: EventDetails, defaultPlaceId: string | null) => Venue;
+
 const SAME_VENUE_KM = 0.5;
-const POSTCODE = /\b\d{4,5}\b/;
+/** Folded, as `wordsOf` gives them. */
+const ROOM =
+  /(saal|raum|zimmer)$|^(foyer|(haupt|studio|probe|hinter|aussen)?buhne|studio|keller|(innen)?hof|(bier)?garten|terrasse|galerie|lounge|bar|cafe|club|halle|haus|kino|platz|feld|hall|room|stage|floor|og|eg|ug)$/;
+const QUALIFIER =
+  /^(\d+|[a-z]|i+|iv|im|in|auf|der|dem|und|main|(gross|klein|ober|unter|alt|neu|rot|blau)(e?[rsnm]?))$/;
+
+/** "Großer Saal" and "Foyer, Stadthalle" are in the Stadthalle. "Arena Trier" is not. */
+function isWithin(place: Place, location: string): boolean {
+  const [name, own] = [
+    wordsOf(place.name),
+    wordsOf(`${place.name} ${place.address} ${place.town}`),
+  ];
+  const words = wordsOf(location);
+  const others = words.filter((word) => !own.includes(word));
+  const isNamed = name.every((word) => words.includes(word));
+  return (
+    (isNamed || others.some((word) => ROOM.test(word))) &&
+    others.every((word) => ROOM.test(word) || (QUALIFIER.test(word) && !/\d{4}/.test(word)))
+  );
+}
 
 const atKnownPlace = (place: Place, remark?: ImportReason): Venue => ({
   whereabouts: atPlace(place),
-  label: place.name,
+  place,
   remark,
 });
 
@@ -31,46 +52,54 @@ const atAddress = (
   remark?: ImportReason,
 ): Venue => ({
   whereabouts: { ...NOWHERE, freeAddress, ...found },
-  label: freeAddress ?? undefined,
   remark,
 });
 
+/** `linked` are the names that curators linked to a place. */
 export function venueFinder(
   places: Place[],
-): (event: EventDetails, defaultPlaceId: string | null) => Venue {
+  linked: { key: string; placeId: string }[],
+): VenueFinder {
   const placesById = byId(places);
   const byName = groupBy(places, ({ name }) => wordKey(name));
-  const byPosition = groupBy(places, ({ lat, lng }) => `${lat} ${lng}`);
+  const byLink = new Map(linked.map(({ key, placeId }) => [key, placesById.get(placeId)]));
 
-  function find(location: string | null, position: Position | null, defaultPlace?: Place): Venue {
-    const text = location ?? '';
-    const located = locateAddress(text, places);
-    const atThatAddress = byPosition
-      .get(`${located?.lat} ${located?.lng}`)
-      ?.filter(({ name }) => wordKey(text).includes(wordKey(name)));
+  function knownPlace(
+    text: string,
+    position: Position | null,
+    defaultPlace?: Place,
+  ): Place | undefined {
     // Coordinates tell namesakes apart, so with them the name may be followed by anything.
     const namesakes = byName.get(wordKey(position ? text.replace(/,.*/, '') : text));
-    const [place, another] = (namesakes ?? atThatAddress ?? []).filter(
-      (candidate) => !position || haversineKm(position, candidate) < SAME_VENUE_KM,
+    const fitting = (namesakes ?? [placeNamedIn(text, places) ?? []].flat()).filter(
+      (place) =>
+        !position ||
+        (place.approximate
+          ? place.town === townNameAt(position)
+          : haversineKm(position, place) < SAME_VENUE_KM),
     );
+    return fitting.length === 1 ? fitting[0] : fitting.find((place) => place === defaultPlace);
+  }
 
-    if (place && !another) return atKnownPlace(place);
-    if (position) return atAddress(location, { ...position, town: townAt(position)?.name ?? null });
-    if (located) return atAddress(location, located);
+  function find(location: string | null, position: Position | null, defaultPlace?: Place): Venue {
+    const place =
+      location &&
+      (byLink.get(addressKey(location)) ?? knownPlace(location, position, defaultPlace));
+    if (place) return atKnownPlace(place);
+    if (position) return atAddress(location, { ...position, town: townNameAt(position) });
     if (!location)
       return defaultPlace ? atKnownPlace(defaultPlace) : atAddress(null, {}, reason('noPlace'));
-    // "Großer Saal" is a room of the default place; an address with a postcode is somewhere else.
-    if (defaultPlace && !POSTCODE.test(location))
+    if (defaultPlace && isWithin(defaultPlace, location))
       return atKnownPlace(defaultPlace, reason('atDefaultPlace', location));
-    return atAddress(location, {}, reason('unlocated', location));
+    const located = locateAddress(location, places);
+    return located
+      ? atAddress(location, located)
+      : atAddress(location, {}, reason('unlocated', location));
   }
 
   const known = new Map<string, Venue>();
-  return ({ location, position }, defaultPlaceId) => {
-    const defaultPlace = placesById.get(defaultPlaceId ?? '');
-    const key = JSON.stringify([location, position, defaultPlace?.id]);
-    const venue = known.get(key) ?? find(location, position, defaultPlace);
-    known.set(key, venue);
-    return venue;
-  };
+  return ({ location, position }, defaultPlaceId) =>
+    ensure(known, JSON.stringify([location, position, defaultPlaceId]), () =>
+      find(location, position, placesById.get(defaultPlaceId ?? '')),
+    );
 }

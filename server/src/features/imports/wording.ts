@@ -10,7 +10,7 @@ import type { ImportLine, ImportReport } from '@debei/core/schemas/imports';
 import { dayOf, timeOf } from '@debei/core/time';
 
 /** Control characters in a file must not reach a terminal. */
-const printable = (text: string): string => text.replace(/\p{Cc}+/gu, ' ');
+export const printable = (text: string): string => text.replace(/\p{Cc}+/gu, ' ');
 
 export const wordReason = ({ code, field, value = '' }: ImportReason): string =>
   IMPORT_REASONS[code]
@@ -34,14 +34,19 @@ function wordLine({
     startAt &&
     [weekly && 'weekly from', dayOf(startAt), !allDay && timeOf(startAt)].filter(Boolean).join(' ');
   const subject = [title && `“${printable(title)}”`, when, where].filter(Boolean).join(', ');
-  const heading = row === null ? 'Left the file, still listed:' : `Row ${row} ${outcome}:`;
+  const heading =
+    row === null
+      ? `Left the file, ${outcome !== 'left' ? 'in part' : reasons.length > 0 ? 'still listed' : 'withdrawn'}:`
+      : `Row ${row} ${outcome}:`;
   return [heading, subject && `${subject}.`, ...reasons.map(wordReason)].filter(Boolean).join(' ');
 }
 
 /** Rows that need no comment are only counted, except that a dry run shows what it would create. */
 export function wordReport({ counts, remarks, lines }: ImportReport, isDryRun: boolean): string {
   const isListed = ({ outcome, reasons }: ImportLine): boolean =>
-    reasons.length > 0 || outcome === 'left' || (isDryRun && outcome === 'created');
+    reasons.some(({ code }) => code !== 'inferred') ||
+    outcome === 'left' ||
+    (isDryRun && outcome === 'created');
   return [
     ...lines.filter(isListed).map(wordLine),
     ...remarks.map(wordReason),

@@ -5,6 +5,11 @@ import type { Category, PlaceType } from '@debei/core/vocabulary';
 /** One spelling for a name, whatever its case, accents, spaces and punctuation. */
 export const wordKey = (text: string): string => fold(fold(text).replace(/[\s\p{P}\p{Cf}]/gu, ''));
 
+/** The same for "Hauptstr. 2" and "Hauptstraße 2". */
+export const addressKey = (text: string): string => wordKey(text).replaceAll('strasse', 'str');
+
+export const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\d]+/gu) ?? [];
+
 /** Makes a look-up from each meaning's comma-separated words. A meaning also names itself. */
 export function dictionary<Meaning extends string>(
   words: Record<Meaning, string>,
@@ -31,19 +36,19 @@ export const categoryNamed = dictionary<Category>({
 
 export const placeTypeNamed = dictionary<PlaceType>({
   sports_field:
-    'sports fields, sport, stadium, Sportplatz, Sportplätze, Sportanlage, Sportstätte, Sporthalle, Stadion',
-  restaurant: 'restaurants, Gaststätte, Gasthaus, Gastronomie, Café',
+    'sports fields, sport, stadium, pitch, track, sports centre, sports hall, ice rink, Sportplatz, Sportplätze, Sportanlage, Sportstätte, Sporthalle, Stadion',
+  restaurant: 'restaurants, fast food, Gaststätte, Gasthaus, Gastronomie, Café',
   cinema: 'cinemas, Kino, Kinos',
-  club: 'clubs, nightclub, Klub, Disco, Diskothek',
-  bar: 'bars, pub, Kneipe, Kneipen',
+  club: 'clubs, nightclub, music venue, Klub, Disco, Diskothek',
+  bar: 'bars, pub, Biergarten, Kneipe, Kneipen',
   theatre: 'theatres, Theater, Bühne',
-  other: 'others, Sonstiges, Sonstige, Andere, Anderes',
+  other:
+    'others, arts centre, community centre, events venue, bowling alley, Sonstiges, Sonstige, Andere, Anderes',
 });
 
 export const statusNamed = dictionary({
   active:
-    'confirmed, tentative, public, sold out, aktiv, bestätigt, geplant, öffentlich, findet statt, ausverkauft',
-  cancelled: 'canceled, abgesagt, entfällt, fällt aus, storniert',
+    'confirmed, tentative, scheduled, public, aktiv, bestätigt, geplant, öffentlich, findet statt, neuer Termin, Nachholtermin',
   private: 'confidential, privat, intern, vertraulich, nicht öffentlich',
 });
 

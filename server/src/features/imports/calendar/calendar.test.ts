@@ -13,6 +13,7 @@ const calendar = (...parts) =>
 const read = (...parts) => readCalendar(calendar(...parts), NOW);
 const startsOf = ({ rows }) =>
   rows
+    .flatMap((row) => [row, ...(row.moved ?? [])])
     .filter((row) => !row.cancelled)
     .flatMap((row) => comingOccurrences(row, NOW).map(({ startAt }) => startAt.slice(5, 16)))
     .sort();
@@ -70,7 +71,7 @@ describe('ends', () => {
 describe('series', () => {
   const tuesday = 'DTSTART;TZID=Europe/Berlin:20270316T190000';
 
-  test('a plain weekly rule is one event; excluded, moved and cancelled dates are skipped', async () => {
+  test('a plain weekly rule is one event, with its excluded, moved and cancelled dates', async () => {
     const reading = await read(
       entry('UID:probe', 'RECURRENCE-ID:20270330T170000Z', 'DTSTART:20270331T180000Z'),
       probe(
@@ -82,9 +83,11 @@ describe('series', () => {
     );
     expect(startsOf(reading)).toEqual(['03-16T18:00', '03-31T18:00', '04-13T17:00']);
     expect(reading.rows).toMatchObject([
-      { title: 'Chorprobe', seriesDate: '2027-03-30T17:00:00.000Z' },
-      { recurrenceUntil: '2027-04-14', skippedDates: ['2027-03-23', '2027-03-30', '2027-04-06'] },
-      { cancelled: true },
+      {
+        recurrenceUntil: '2027-04-14',
+        skippedDates: ['2027-03-23', '2027-03-30', '2027-04-06'],
+        moved: [{ title: 'Chorprobe', seriesDate: '2027-03-30T17:00:00.000Z' }],
+      },
     ]);
   });
 
@@ -105,7 +108,7 @@ describe('series', () => {
       ['RDATE:20270401T100000Z', 'RDATE;VALUE=PERIOD:20270402T100000Z/PT1H'],
       ['03-16T18:00', '04-01T10:00', '04-02T10:00'],
     ],
-  ])('%j gives single events for 12 weeks', async (lines, starts) => {
+  ])('%j gives its dates of the next 12 weeks', async (lines, starts) => {
     expect(startsOf(await read(probe(tuesday, ...lines)))).toEqual(starts);
   });
 

@@ -14,9 +14,9 @@ import {
   type FileEvent,
   type Reading,
 } from '../rows';
-import { instantOf, readEntry, textOf, type Entry, type Stamp } from './entry';
+import { instantOf, readEntry, textOf, type Entry } from './entry';
 import { ruleExpander } from './rules';
-import { eventsOf, mayResume } from './series';
+import { eventsOf, goesOnAfter, withMovedDates } from './series';
 import { zoneFinder, type ZoneFinder } from './zones';
 
 interface Block {
@@ -57,17 +57,24 @@ function refusingInvalid<Result>(read: () => Result): Result {
   }
 }
 
-function parseBlock({ row, text }: Block): ICAL.Component {
+/** Unfolded, and without what is of no use here. */
+function tidied({ text }: Block): string {
   const lines = text
     .replace(/[\r\n]+/g, '\n')
     .replace(/\n[ \t]/g, '')
     .split('\n');
   // Some generators write every property they know, filled or not, and embed whole pictures.
-  const filled = lines
+  return lines
     .map((line) => line.trimEnd())
-    .filter((line) => !/^(ATTACH|(RRULE|DURATION|GEO):$)/i.test(line));
-  const kept = filled.join('\n');
-  if (kept.length > LONGEST_ENTRY) throw new ImportRefusal('oversized', row);
+    .filter(
+      (line) => !/^(ATTENDEE|(ATTACH|IMAGE)(?![^:]*:http)|(RRULE|DURATION|GEO):$)/i.test(line),
+    )
+    .join('\n');
+}
+
+function parseBlock(block: Block): ICAL.Component {
+  const kept = tidied(block);
+  if (kept.length > LONGEST_ENTRY) throw new ImportRefusal('oversized', block.row);
   return refusingInvalid(() => ICAL.Component.fromString(kept));
 }
 
@@ -84,6 +91,7 @@ async function splitCalendar(text: string, reading: Reading<FileEvent>) {
   if (!/^END:VCALENDAR/im.test(text.trimEnd().slice(-4096))) throw new ImportRefusal('cutOff');
   checkRowCount(text.match(/^BEGIN:VEVENT/gim)?.length ?? 0);
   const zones = new Map<string, ICAL.Component>();
+  const zoneBlocks: Block[] = [];
   const events: Block[] = [];
   for await (const block of paced(blocksOf(text))) {
     if (block.isEvent) {
@@ -92,9 +100,14 @@ async function splitCalendar(text: string, reading: Reading<FileEvent>) {
     }
     const zone = attempt(reading, labelOf(block), () => parseBlock(block));
     if (zone) zones.set(textOf(zone, 'tzid'), zone);
+    zoneBlocks.push(block);
   }
   if (events.length === 0) throw new ImportRefusal('emptyFile');
-  return { zones, families: groupBy(events, (block) => uidOf(block) || block.row).values() };
+  return {
+    zones,
+    zoneBlocks,
+    families: groupBy(events, (block) => uidOf(block) || block.row).values(),
+  };
 }
 
 async function readFamily(
@@ -130,36 +143,59 @@ function latestRevisions(entries: Entry[]): (entry: Entry) => Entry {
   };
 }
 
-export async function readCalendar(text: string, now: Instant): Promise<Reading<FileEvent>> {
+export async function readCalendar(
+  written: string,
+  now: Instant,
+  utcIsLocal = false,
+): Promise<Reading<FileEvent>> {
   const reading: Reading<FileEvent> = { rows: [], rejections: [], remarks: [] };
-  const { zones, families } = await splitCalendar(text, reading);
+  const text = utcIsLocal ? written.replace(/(?<=[:,=/]\d{8}T\d{6})Z(?=[\s,;/])/g, '') : written;
+  const { zones, zoneBlocks, families } = await splitCalendar(text, reading);
   const { expand, checkBudget } = ruleExpander();
   const zoneNamed = zoneFinder(zones, expand);
+  const goingOn = new WeakSet<Entry>();
+  const open: Block[][] = [];
   const cancelsAll = /^METHOD:CANCEL/im.test(text.slice(0, 4096));
-  const skip = ({ details }: Entry, ...why: Parameters<typeof reason>): void => {
+  const skip = ({ details }: Entry, ...why: Parameters<typeof reason>): [] => {
     reading.rejections.push(rejection(details, 'skipped', reason(...why)));
+    return [];
   };
 
-  function take(entry: Entry, latest: Entry, replaced: Stamp[]): void {
+  function take(entry: Entry, latest: Entry, changes: Entry[]): FileEvent[] {
     if (latest !== entry) return skip(entry, 'duplicate', latest.details.row);
     if (entry.isPrivate) return skip(entry, 'private');
-    entry.details.cancelled ||= cancelsAll;
-    const events = eventsOf(entry, replaced, now, expand);
-    for (const event of events) reading.rows.push(event);
-    if (events.length > 0) return;
-    if (mayResume(entry, now, expand)) skip(entry, 'noComingDates', HORIZON_WEEKS);
-    else skip(entry, 'past');
+    const events = eventsOf(entry, changes, now, expand);
+    const isWeekly = events.some(({ recurrence }) => recurrence === 'weekly');
+    if (!isWeekly && goesOnAfter(entry, now, expand)) goingOn.add(entry);
+    if (events.length > 0) return events;
+    return goingOn.has(entry) ? skip(entry, 'noComingDates', HORIZON_WEEKS) : skip(entry, 'past');
   }
 
   for (const family of families) {
     const entries = await readFamily(family, zoneNamed, reading);
+    for (const { details } of entries) details.cancelled ||= cancelsAll;
     const latestOf = latestRevisions(entries);
-    const replaced = entries.flatMap(({ replaces }) => replaces ?? []);
+    const changes = entries.filter((entry) => entry.replaces && latestOf(entry) === entry);
+    const hasRule = entries.some(({ replaces, rules }) => !replaces && rules.length > 0);
+    const rows: FileEvent[] = [];
     for await (const entry of paced(entries)) {
-      attempt(reading, entry.details, () => take(entry, latestOf(entry), replaced));
-      checkRowCount(reading.rows.length);
+      if (entry.replacesLater && hasRule) continue;
+      for (const row of attempt(reading, entry.details, () =>
+        take(entry, latestOf(entry), changes),
+      ) ?? [])
+        rows.push(row);
+      checkRowCount(reading.rows.length + rows.length);
     }
+    for (const row of withMovedDates(rows)) reading.rows.push(row);
+    if (entries.some((entry) => goingOn.has(entry)) && !entries.some(({ isPrivate }) => isPrivate))
+      open.push(family);
     checkBudget();
   }
+  if (open.length > 0 && !cancelsAll)
+    reading.openRules = [
+      'BEGIN:VCALENDAR',
+      ...[zoneBlocks, ...open].flat().map(tidied),
+      'END:VCALENDAR',
+    ].join('\n');
   return reading;
 }

@@ -1,9 +1,20 @@
 /** One VEVENT, with its times still on the clock of its own zone. */
 import type { ImportReason } from '@debei/core/import-reasons';
-import { DAY, msOf, plus, SECOND, toInstant, type Instant, type Timed } from '@debei/core/time';
+import {
+  DAY,
+  dayOf,
+  msOf,
+  plus,
+  SECOND,
+  toInstant,
+  type Instant,
+  type Timed,
+} from '@debei/core/time';
 import ICAL from 'ical.js';
-import { ImportRefusal, reason, type EventDetails } from '../rows';
-import { readLink, readPosition, readRequiredText, readText } from '../values';
+import { admissionOf, readPrice } from '../admission';
+import { ImportRefusal, type EventDetails } from '../rows';
+import { isMarkedPrivate, splitTitle, withStatus } from '../status';
+import { readLink, readPicture, readPosition, readRequiredText, readText } from '../values';
 import { categoryNamed, statusNamed } from '../words';
 import type { Wall } from './wall';
 import { regionZone, utcZone, type Zone, type ZoneFinder } from './zones';
@@ -26,6 +37,8 @@ export interface Entry {
   excluded: Stamp[];
   /** The date of its series that this entry stands in for. */
   replaces: Stamp | null;
+  /** It stands in for all later dates too. */
+  replacesLater: boolean;
 }
 
 const LONGEST_DURATION = 3660 * DAY;
@@ -92,7 +105,12 @@ function timesOf({ wall, zone, isDate }: Stamp, { days, ms }: Length): Timed {
 }
 
 /** A moved or cancelled date often says only what differs from its series. */
-function readDetails(own: ICAL.Component, row: number, series?: ICAL.Component): EventDetails {
+function readDetails(
+  own: ICAL.Component,
+  row: number,
+  start: Stamp,
+  series?: ICAL.Component,
+): EventDetails {
   const holderOf = (name: string): ICAL.Component =>
     own.hasProperty(name) ? own : (series ?? own);
   const text = (name: string): string => textOf(holderOf(name), name);
@@ -101,25 +119,34 @@ function readDetails(own: ICAL.Component, row: number, series?: ICAL.Component):
   const remarks: ImportReason[] = [];
   const [lat = '', lng = ''] = list('geo');
   const organiser = holderOf('organizer').getFirstProperty('organizer')?.getFirstParameter('cn');
-  if (own.getFirstProperty('recurrence-id')?.getFirstParameter('range'))
-    remarks.push(reason('onlyThisDate'));
+  const [title, titleStatus] = splitTitle(text('summary'));
   const cancelled = [own, series].some(
-    (entry) => entry && statusNamed(textOf(entry, 'status')) === 'cancelled',
+    (entry) => entry && /^cancell?ed$/i.test(textOf(entry, 'status')),
   );
-  return {
+  const picture =
+    text('image') || (list('attach').find((url) => /\.(jpe?g|png|webp)(\?|$)/i.test(url)) ?? '');
+  const details = {
     row,
     uid: text('uid') || null,
     // A cancellation may name its event by the UID alone.
-    title: readRequiredText(text('summary') || (cancelled ? text('uid') : ''), 'title', remarks),
+    title: readRequiredText(title || (cancelled ? text('uid') : ''), 'title', remarks),
     description: readText(text('description') || text('x-alt-desc'), 'description', remarks),
     category: list('categories').map(categoryNamed).find(Boolean) ?? null,
+    label: readText(list('categories').join(', '), 'title', []),
     location: readText(text('location').replace(/,?\n+/g, ', '), 'address', remarks),
     position: readPosition(lat, lng, remarks),
     organiser: readText(organiser ?? '', 'organiser', remarks),
     link: readLink(text('url'), remarks),
+    picture: readPicture(picture, '', []),
+    admission: admissionOf({
+      ...readPrice(text('x-cost'), remarks),
+      ticketLink: readLink(text('x-tickets-url'), remarks),
+    }),
     cancelled,
     remarks,
   };
+  const [, seriesStatus] = splitTitle(series ? textOf(series, 'summary') : '');
+  return withStatus(details, [titleStatus, seriesStatus, text('status')], dayOf(instantOf(start)));
 }
 
 export function readEntry(
@@ -167,8 +194,9 @@ export function readEntry(
   }
 
   return {
-    details: readDetails(event, row, series),
+    details: readDetails(event, row, start, series),
     isPrivate:
+      isMarkedPrivate(textOf(event, 'summary')) ||
       statusNamed(textOf(event, 'class') || textOf(series ?? event, 'class')) === 'private',
     sequence: Number(textOf(event, 'sequence')),
     start,
@@ -184,5 +212,8 @@ export function readEntry(
       ),
     excluded: stamps('exdate', start.zone),
     replaces,
+    replacesLater: /FUTURE/i.test(
+      event.getFirstProperty('recurrence-id')?.getFirstParameter('range') ?? '',
+    ),
   };
 }

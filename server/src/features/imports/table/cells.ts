@@ -5,14 +5,20 @@ import type { TableRow } from './table';
 
 export const ADDRESS_COLUMNS = {
   address:
-    'street, street address, Adresse, Anschrift, Straße, Str., Straße und Hausnummer, Straße/Nr.',
-  houseNumber: 'Hausnummer, Hausnr.',
-  postcode: 'zip, zip code, postal code, PLZ, Postleitzahl',
-  town: 'city, Stadt, Gemeinde, Ortsteil, Stadtteil, PLZ/Ort',
+    'street, street address, addr:street, Adresse, Anschrift, Straße, Str., Straße und Hausnummer, Straße/Nr.',
+  houseNumber: 'addr:housenumber, Hausnummer, Hausnr.',
+  postcode: 'zip, zip code, postal code, addr:postcode, PLZ, Postleitzahl',
+  town: 'city, addr:city, addr:suburb, Stadt, Gemeinde, Ortsteil, Stadtteil, PLZ/Ort',
   /** "Ort" is the venue in one table and the town in the next. */
   spot: 'Ort, wo, where',
   lat: 'latitude, Breite, Breitengrad',
   lng: 'lon, long, longitude, Länge, Längengrad',
+};
+
+export const PICTURE_COLUMNS = {
+  picture: 'image, image url, photo, Bild, Bild-URL, Bildlink, Foto, Plakat',
+  credit:
+    'image credit, copyright, Bildnachweis, Bildrechte, Bildquelle, Fotograf, Urheber, Urheberschaft',
 };
 
 /** The address cells as one line. Beside a postcode or a named venue, "Ort" is the town. */

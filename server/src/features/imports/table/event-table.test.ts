@@ -3,9 +3,10 @@ import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { fileText } from '../file-text';
+import { csvSheets } from './csv';
 import { readEventTable } from './event-table';
 
-const read = async (file) => readEventTable(fileText(Buffer.from(file)));
+const read = async (file) => readEventTable(await csvSheets(fileText(Buffer.from(file))));
 const clock = (instant) => instant && wallClockOf(instant).slice(5, 16).replace('T', ' ');
 
 describe('files as offices save them', () => {
@@ -59,7 +60,7 @@ describe('files as offices save them', () => {
 
   test.each([
     ['oversized', `Titel;Datum\n${'Fest'.repeat(100_000)};7.1.27`],
-    ['workbook', 'PK\x03\x04workbook'],
+    ['workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     ['pdf', '%PDF-1.7'],
     ['notText', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex')],
     ['emptyFile', ' \n'],
@@ -89,6 +90,12 @@ describe('dates and times', () => {
     ['5.-7.2.2027;;', '02-05 00:00', '02-08 00:00'],
     [';7.1.27 19:00;9.1.27', '01-07 19:00', '01-10 00:00'],
     [';2027-06-11T22:30:00Z;2027-06-12T03:00+02:00', '06-12 00:30', '06-12 03:00'],
+    [';2027-11-08T18:00:00+02:00;', '11-08 18:00', null],
+    [';2027-06-08T18:00:00+01:00;', '06-08 18:00', null],
+    ['46394;0,8125;0.9166666666', '01-07 19:30', '01-07 22:00'],
+    ['46394,75;;', '01-07 18:00', null],
+    ['7.1.27;22.00;0.30', '01-07 22:00', '01-08 00:30'],
+    ['7.1.27;Einlass ab 22 Uhr;', '01-07 22:00', null],
     [';2027-01-07 19:00-22:00;', '01-07 19:00', '01-07 22:00'],
   ])('%s runs from %s to %s', async (cells, start, end) => {
     const { rows } = await readRow(cells);
@@ -100,8 +107,9 @@ describe('dates and times', () => {
   test.each([
     [';19:00;', 'noDate'],
     ['31.2.27;;', 'badDate'],
-    ['7.1.;19:00;', 'badDate'],
-    ['7.1. 20 Uhr;;', 'badDate'],
+    ['7.1.;19:00;', 'noYear'],
+    ['7.1. 20 Uhr;;', 'noYear'],
+    ['14. Feb 19-22 Uhr;;', 'noYear'],
     ['7.1.27;25:00;', 'badDate'],
     ['7.1.27;abends;', 'badDate'],
     ['01/02/2027;;', 'ambiguousDate'],
@@ -123,6 +131,37 @@ describe('dates and times', () => {
   ])('beside %s, 01/02/2027 is %s', async (other, start) => {
     const { rows } = await readRow(`01/02/2027;;\nMarkt;${other};;`);
     expect(clock(rows[0].startAt)).toBe(start);
+  });
+
+  test.each([
+    'Einlass 19:00, Beginn 20:00',
+    'Einlass: 19 Uhr / Beginn: 20 Uhr',
+    'Einlass 19 Uhr | Beginn 20 Uhr',
+    '20.00 Uhr (Einlass ab 19.00 Uhr)',
+    '19:00 Einlass, 20:00 Konzertbeginn',
+  ])('%s starts an hour after its doors', async (cell) => {
+    const { rows } = await readRow(`7.1.27;${cell};`);
+    expect(rows.map((row) => [clock(row.startAt), row.endAt, row.admission.doorsMinutes])).toEqual([
+      ['01-07 20:00', null, 60],
+    ]);
+  });
+
+  test.each([
+    ['', ['10.1.2027', '14. Feb'], '2027-02-14'],
+    ['', ['20.12.2026', 'So, 14.2.'], '2027-02-14'],
+    ['Termine 2027, Stand: 17.11.2026', ['14. Feb'], '2027-02-14'],
+    ['Saison 2026/27', ['3. Okt', '14. Feb'], '2027-02-14'],
+    ['Saison 2026/27', ['3. Okt'], '2026-10-03'],
+    ['Termine 2027', ['Sa, 14. Feb'], 'noYear'],
+    ['Termine 2027', ['20. Dez', '14. Feb'], 'noYear'],
+    ['', ['10.1.2027', '10.1.2028', '14. Feb'], 'noYear'],
+  ])('under the heading “%s”, the last of %j is %s', async (heading, cells, expected) => {
+    const { rows, rejections } = await read(
+      [heading, 'Titel;Datum', ...cells.map((cell) => `Fest;${cell}`)].join('\n'),
+    );
+    expect(rejections.at(-1)?.reason.code ?? wallClockOf(rows.at(-1).startAt).slice(0, 10)).toBe(
+      expected,
+    );
   });
 
   test('every day and time reads the same in its short and its long German form', () =>
@@ -151,7 +190,7 @@ describe('dates and times', () => {
 
 test('address columns make one line, and what is not understood is reported', async () => {
   const reading = await read(
-    'Titel;Datum;Veranstaltungsort;Straße;PLZ;Ort;Breite;Länge;Rubrik;Webseite;Status;Preis\n' +
+    'Titel;Datum;Veranstaltungsort;Straße;PLZ;Ort;Breite;Länge;Rubrik;Webseite;Status;Gage\n' +
       'Fest;7.1.27;Halle;Am Markt 1;66663;Merzig;49,44;6,64;Flohmarkt;www.example.org;abgesagt;3',
   );
   expect(reading).toMatchObject({
@@ -161,9 +200,9 @@ test('address columns make one line, and what is not understood is reported', as
         position: { lat: 49.44, lng: 6.64 },
         link: 'https://www.example.org',
         cancelled: true,
-        remarks: [{ code: 'unknownWord', field: 'category', value: 'Flohmarkt' }],
+        label: 'Flohmarkt',
       },
     ],
-    remarks: [{ code: 'ignoredColumns', value: 'Preis' }],
+    remarks: [{ code: 'ignoredColumns', value: 'Gage' }],
   });
 });

@@ -3,16 +3,28 @@ import type { ImportReason } from '@debei/core/import-reasons';
 import { locateAddress } from '@debei/core/region/address';
 import { paced } from '../../../platform/paced';
 import { attempt, ImportRefusal, reason, type FilePlace, type Reading } from '../rows';
-import { parsePosition, readRequiredText, readText, remarkIfFar } from '../values';
+import {
+  parsePosition,
+  readLink,
+  readPicture,
+  readRequiredText,
+  readText,
+  remarkIfFar,
+} from '../values';
 import { dictionary, placeTypeNamed, yesOrNo } from '../words';
-import { ADDRESS_COLUMNS, addressLine, readWord } from './cells';
-import { readTable, type Layout, type TableRow } from './table';
+import { ADDRESS_COLUMNS, addressLine, PICTURE_COLUMNS, readWord } from './cells';
+import type { Choices, Layout } from './header';
+import { readTable, type Sheet, type TableRow } from './table';
 
 const COLUMNS = {
   ...ADDRESS_COLUMNS,
+  ...PICTURE_COLUMNS,
   name: 'title, venue, place, Bezeichnung, Titel, Einrichtung, Veranstaltungsort, Spielstätte',
   type: 'category, Typ, Art, Kategorie',
   note: 'notes, opening hours, description, Hinweis, Notiz, Bemerkung, Bemerkungen, Öffnungszeiten, Beschreibung',
+  /** OpenStreetMap's. Beside them, its "@type" is a node or a way. */
+  amenity: 'leisure',
+  website: 'url, link, web, www, contact:website, Webseite, Homepage, Internet',
   partner: 'Partnerort',
 };
 type Row = TableRow<keyof typeof COLUMNS>;
@@ -32,7 +44,9 @@ function positionOf({ first }: Row, address: string, remarks: ImportReason[]): P
     remarkIfFar(position, remarks);
     return position;
   }
-  const centre = locateAddress(address, []);
+  // "Kegelbahn Dudweiler" says more than its address "Saarbrücken".
+  const centre =
+    locateAddress(`${first('name').slice(0, 200)}, ${address}`, []) ?? locateAddress(address, []);
   if (!centre) throw new ImportRefusal('noPosition');
   remarks.push(reason('townCentre', centre.town));
   return { lat: centre.lat, lng: centre.lng };
@@ -51,17 +65,22 @@ function placeOf(cells: Row): FilePlace {
     address,
     ...positionOf(cells, address, remarks),
     approximate: !first('lat'),
-    type: readWord(first('type'), placeTypeNamed, 'type', remarks),
+    type: readWord(all('amenity').join() || first('type'), placeTypeNamed, 'type', remarks),
     note: readText(all('note').join(' · '), 'note', remarks),
+    website: readLink(first('website'), remarks),
+    picture: readPicture(first('picture'), first('credit'), remarks),
     partner: partner && partner === 'yes',
     remarks,
   };
 }
 
-export async function readPlaceTable(text: string): Promise<Reading<FilePlace>> {
-  const table = await readTable(text, LAYOUT);
-  const reading: Reading<FilePlace> = { rows: [], rejections: [], remarks: table.remarks };
-  for await (const cells of paced(table.rows)) {
+export async function readPlaceTable(
+  sheets: Sheet[],
+  choices?: Choices,
+): Promise<Reading<FilePlace>> {
+  const { rows, table, remarks } = await readTable(sheets, LAYOUT, choices);
+  const reading: Reading<FilePlace> = { rows: [], rejections: [], remarks, table };
+  for await (const cells of paced(rows)) {
     attempt(reading, { row: cells.row, title: cells.first('name') }, () =>
       reading.rows.push(placeOf(cells)),
     );

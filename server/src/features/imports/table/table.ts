@@ -1,22 +1,21 @@
-/** CSV as offices save it: any common separator, a title above the header, empty rows. */
-import type { ImportReasonCode } from '@debei/core/import-reasons';
-import { CsvError, parse } from 'csv-parse';
-import { Readable } from 'node:stream';
-import { paced } from '../../../platform/paced';
+/** Tables as offices keep them: a title above the header, empty rows, a sheet for each month. */
+import { distinct } from '@debei/core/collections';
 import { checkRowCount, ImportRefusal, LONGEST_ENTRY, reason, type Reading } from '../rows';
 import { wordKey } from '../words';
+import { describeTable, findHeaders, type Choices, type Header, type Layout } from './header';
 
-const DELIMITERS = [';', ',', '\t', '|'];
-const HEADER_WITHIN = { rows: 30, characters: 32_768 };
-const CHUNK_BYTES = 2048;
+/** The header is among so many rows. */
+export const HEAD_ROWS = 30;
 /** Empty rows cost time too, so this many of them count as one towards the limit. */
 const EMPTY_ROWS_PER_ROW = 5;
 const NO_VALUE = /^([-–—]+|#?n\/[av]|null|k\. ?a\.)$/i;
 
-export interface Layout<Column extends string> {
-  columnNamed: (header: string) => Column | undefined;
-  isComplete: (has: (column: Column) => boolean) => boolean;
-  withoutHeader: ImportReasonCode;
+export interface Sheet {
+  name: string;
+  /** Of a CSV file. */
+  delimiter?: string;
+  head: string[][];
+  records(): AsyncIterable<string[]> | Iterable<string[]>;
 }
 
 export interface TableRow<Column extends string> {
@@ -29,120 +28,85 @@ export interface TableRow<Column extends string> {
   checkWidth: () => void;
 }
 
-function* chunksOf(bytes: Buffer): Generator<Buffer> {
-  for (let at = 0; at < bytes.length; at += CHUNK_BYTES) yield bytes.subarray(at, at + CHUNK_BYTES);
-}
-
-const recordsOf = (text: string, delimiter: string, isExcerpt = false): AsyncIterable<string[]> =>
-  Readable.from(paced(chunksOf(Buffer.from(text)))).pipe(
-    parse({
-      delimiter,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      ltrim: delimiter !== '\t',
-      skip_records_with_error: isExcerpt,
-    }),
-  );
-
-/** Spreadsheets save every row that was ever formatted, up to a million empty ones. */
-function withoutEmptyTail(text: string, delimiter: string): string {
-  const blank = `${delimiter} \r\n`;
-  let end = text.length;
-  while (end > 0 && blank.includes(text.charAt(end - 1))) end--;
-  return text.slice(0, end);
-}
-
-async function checkLines(text: string): Promise<void> {
-  let line = 0;
-  for await (const [{ length }] of paced(text.matchAll(/[^\r\n]+/g))) {
-    line++;
-    if (length > LONGEST_ENTRY) throw new ImportRefusal('oversized', line);
-  }
-}
-
-interface Header<Column> {
-  row: number;
-  delimiter: string;
-  names: string[];
-  columns: (Column | undefined)[];
-}
-
-async function findHeader<Column extends string>(
-  text: string,
-  layout: Layout<Column>,
-): Promise<Header<Column>> {
-  for (const delimiter of DELIMITERS) {
-    let row = 0;
-    for await (const record of recordsOf(
-      text.slice(0, HEADER_WITHIN.characters),
-      delimiter,
-      true,
-    )) {
-      if (++row > HEADER_WITHIN.rows) break;
-      const names = record.map((name) => name.trim());
-      // A hint may follow the name: "Datum (TT.MM.JJJJ)".
-      const columns = names.map(
-        (name) => layout.columnNamed(name) ?? layout.columnNamed(name.replace(/[([].*/s, '')),
-      );
-      if (layout.isComplete((column) => columns.includes(column)))
-        return { row, delimiter, names, columns };
-    }
-  }
-  throw new ImportRefusal(layout.withoutHeader);
+interface Table<Column extends string> extends Omit<Reading<TableRow<Column>>, 'rejections'> {
+  /** The sheets' names, and what stands above their headers. */
+  heading: string;
 }
 
 function tableRow<Column extends string>(
-  header: Header<Column>,
+  { sheet, names, columns }: Header<Column>,
   row: number,
   cells: string[],
 ): TableRow<Column> {
   const all = (column: Column): string[] =>
-    cells.filter((cell, index) => header.columns[index] === column && cell && !NO_VALUE.test(cell));
+    cells.filter((cell, index) => columns[index] === column && cell && !NO_VALUE.test(cell));
   return {
     row,
     all,
     first: (column) => all(column)[0] ?? '',
     checkWidth() {
-      if (cells.slice(header.names.length).some(Boolean))
-        throw new ImportRefusal('extraCells', header.delimiter);
+      if (sheet.delimiter && cells.slice(names.length).some(Boolean))
+        throw new ImportRefusal('extraCells', sheet.delimiter);
     },
   };
 }
 
-export async function readTable<Column extends string>(
-  text: string,
-  layout: Layout<Column>,
-): Promise<Omit<Reading<TableRow<Column>>, 'rejections'>> {
-  const header = await findHeader(text, layout);
-  const known = header.names.filter((_, index) => header.columns[index]);
+async function readRows<Column extends string>(
+  header: Header<Column>,
+  rows: TableRow<Column>[],
+): Promise<void> {
+  const known = header.names.filter((name, index) => name && header.columns[index]);
   const repeated = known.find(
     (name, index) => known.findIndex((other) => wordKey(other) === wordKey(name)) < index,
   );
   if (repeated) throw new ImportRefusal('repeatedColumn', repeated);
 
-  const body = withoutEmptyTail(text, header.delimiter);
-  await checkLines(body);
-  const rows: TableRow<Column>[] = [];
   let row = 0;
-  try {
-    for await (const record of recordsOf(body, header.delimiter)) {
-      if (++row <= header.row) continue;
-      checkRowCount(row / EMPTY_ROWS_PER_ROW);
-      const cells = record.map((cell) => cell.slice(0, LONGEST_ENTRY).trim());
-      // Printed lists repeat their header on every page.
-      if (cells.every((cell, index) => !cell || cell === header.names[index])) continue;
-      checkRowCount(rows.push(tableRow(header, row, cells)));
-    }
-  } catch (error) {
-    throw error instanceof CsvError
-      ? new ImportRefusal('openQuote', Number(error.records) + 1)
-      : error;
+  for await (const record of header.sheet.records()) {
+    if (++row <= header.row) continue;
+    checkRowCount(row / EMPTY_ROWS_PER_ROW);
+    const cells = record.map((cell) => cell.slice(0, LONGEST_ENTRY).trim());
+    // Printed lists repeat their header on every page.
+    if (cells.every((cell, index) => !cell || cell === header.names[index])) continue;
+    checkRowCount(rows.push(tableRow(header, row, cells)));
   }
+}
+
+export async function readTable<Column extends string>(
+  sheets: Sheet[],
+  layout: Layout<Column>,
+  choices: Choices,
+): Promise<Table<Column>> {
+  const { headers, unclear } = findHeaders(sheets, layout, choices);
+  const [first] = headers;
+  if (!first)
+    throw Object.assign(new ImportRefusal(layout.withoutHeader), {
+      table: unclear && describeTable(unclear),
+    });
+
+  const rows: TableRow<Column>[] = [];
+  for (const header of headers) await readRows(header, rows);
   if (rows.length === 0) throw new ImportRefusal('emptyFile');
-  const ignored = header.names.filter((name, index) => name && !header.columns[index]);
+
+  const unread = {
+    ignoredColumns: headers.flatMap(({ names, columns }) =>
+      names.filter((name, index) => name && !columns[index]),
+    ),
+    ignoredSheets: sheets
+      .filter(
+        (sheet) =>
+          sheet.name && sheet.head.length > 0 && headers.every((header) => header.sheet !== sheet),
+      )
+      .map(({ name }) => name),
+  };
   return {
     rows,
-    remarks: ignored.length > 0 ? [reason('ignoredColumns', ignored.join(', '))] : [],
+    table: describeTable(first),
+    heading: headers
+      .flatMap(({ sheet, row }) => [sheet.name, ...sheet.head.slice(0, row).flat()])
+      .join(' '),
+    remarks: (['ignoredColumns', 'ignoredSheets'] as const)
+      .filter((code) => unread[code].length > 0)
+      .map((code) => reason(code, distinct(unread[code]).join(', '))),
   };
 }

@@ -1,10 +1,12 @@
 /** A row's start and end, from however many date and time columns the table has. */
 import { addDays, atLocal, daySpan, type Instant, type Timed } from '@debei/core/time';
 import { ImportRefusal } from '../rows';
-import { readMoments, type Moment } from './moments';
+import { readMoments, type DateHints, type Moment } from './moments';
 
 export interface Times extends Timed {
   allDay: boolean;
+  /** The time at which the doors open. */
+  doors?: string;
 }
 
 function combine(moments: Moment[], cells: string[]): Moment {
@@ -26,11 +28,19 @@ function endOf(start: Required<Moment>, end: Moment): Instant | null {
   return endAt === start.instant ? null : endAt;
 }
 
-export function readTimes(startCells: string[], endCells: string[]): Times {
+export function readTimes(startCells: string[], endCells: string[], hints?: DateHints): Times {
   const cells = [...startCells, ...endCells];
-  const starts = startCells.map(readMoments);
-  const ends = endCells.map(readMoments).flatMap(({ from, until }) => [...from, ...until]);
-  const { day, time, instant } = combine(
+  const starts = startCells.map((cell) => readMoments(cell, hints));
+  const ends = endCells
+    .map((cell) => readMoments(cell, hints))
+    .flatMap(({ from, until }) => [...from, ...until]);
+  const doors = starts.find((start) => start.doors)?.doors;
+  // A party that names only its doors begins with them.
+  const {
+    day,
+    time = doors,
+    instant,
+  } = combine(
     starts.flatMap(({ from }) => from),
     cells,
   );
@@ -45,5 +55,5 @@ export function readTimes(startCells: string[], endCells: string[]): Times {
   const startAt = instant ?? atLocal(day, time);
   const endAt = endOf({ day, time, instant: startAt }, end);
   if (endAt && endAt < startAt) throw new ImportRefusal('endBeforeStart');
-  return { startAt, endAt, allDay: false };
+  return { startAt, endAt, allDay: false, doors };
 }

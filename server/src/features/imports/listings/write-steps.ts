@@ -1,0 +1,211 @@
+/** Saves what was planned, a batch at a time. */
+import { rowsOn } from '@debei/core/answers';
+import { byId, distinct, groupBy } from '@debei/core/collections';
+import type { ImportField } from '@debei/core/import-reasons';
+import { isSameTime } from '@debei/core/series';
+import { isSamePlace, whereaboutsOf } from '@debei/core/whereabouts';
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { Write } from '../../../platform/write';
+import { announceChanges } from '../../events/announce';
+import { saveAnswers } from '../../events/answers/record';
+import { saveChanges, type SavedChange } from '../../events/changes';
+import { newEventRow } from '../../events/new-event';
+import type { AnswerRow } from '../../events/tables';
+import { batchesOf, type OnProgress } from '../plan';
+import type { ListingRow } from '../tables';
+import { announceImported } from './announce';
+import { lastsUntil } from './dates';
+import { mergeEvent } from './merge-event';
+import type { Step } from './reconcile';
+import { withdrawEvents } from './withdraw';
+
+export interface PlannedStep {
+  step: Step;
+  /** `remember` leaves the event as it is. */
+  action: 'create' | 'change' | 'remember' | 'withdraw' | 'hold';
+  conflicts?: ImportField[];
+}
+
+interface Writing {
+  sourceId: string;
+  defaultPlaceOf: (listing?: ListingRow) => string | null;
+  onProgress: OnProgress;
+}
+
+type Addressed = PlannedStep & { eventId: string };
+
+function listingAfter(
+  { step, eventId, action, conflicts = [] }: Addressed,
+  writing: Writing,
+): ListingRow {
+  const { listing, row, values } = step;
+  const standing = { values, conflicts, lastsUntil: lastsUntil(values) };
+  if (listing && !row)
+    return {
+      ...listing,
+      ...standing,
+      state: action === 'hold' ? 'held' : step.isDropped ? 'withdrawn' : listing.state,
+    };
+  const said = listing && values.status === 'cancelled' ? listing : row;
+  return {
+    id: listing?.id ?? (action === 'create' ? eventId : randomUUID()),
+    eventId,
+    sourceId: writing.sourceId,
+    uid: row?.uid ?? null,
+    slot: row?.seriesDate ?? values.startAt,
+    location: said?.location ?? null,
+    defaultPlaceId: writing.defaultPlaceOf(listing),
+    state: 'listed',
+    picture: said?.picture ?? null,
+    fetched: listing?.fetched ?? null,
+    ...standing,
+  };
+}
+
+async function create({ stores, now }: Write, batch: Addressed[]): Promise<void> {
+  await stores.events.add(
+    batch.map(({ step, eventId: id }) =>
+      newEventRow({ ...step.values, id, visibility: 'public' }, now),
+    ),
+  );
+  await stores.doubles.add(
+    batch.flatMap(({ step: { twin }, eventId }) =>
+      twin ? { id: randomUUID(), eventId, otherId: twin.id } : [],
+    ),
+  );
+}
+
+/** `gone` are the dates of each event that went to another, whose people hear of it there. */
+async function change(
+  tx: Write,
+  batch: Addressed[],
+  gone: Map<string, { day: string }[]>,
+): Promise<void> {
+  // A curator may have edited one since it was planned, so it is merged once more.
+  const locked = byId(await tx.stores.events.lock(batch.map(({ eventId }) => eventId)));
+  const stepOf = new Map(batch.map(({ eventId, step }) => [eventId, step]));
+  const saved = await saveChanges(
+    tx,
+    batch.flatMap(({ eventId, step }) => {
+      const before = locked.get(eventId);
+      return before
+        ? { before, after: mergeEvent(before, step.listing?.values, step, tx.now).values }
+        : [];
+    }),
+  );
+
+  const told = saved.map((each) => {
+    const {
+      listing,
+      row,
+      renamed = new Map<string, string | null>(),
+    } = stepOf.get(each.after.id) as Step;
+    const skippedDates = [
+      ...each.before.skippedDates,
+      ...(gone.get(each.after.id) ?? []).map(({ day }) => day),
+    ];
+    // We have come to know the place that the file has named all along.
+    const staysPut = !listing || (row?.location && row.location === listing.location);
+    return {
+      ...each,
+      renamed,
+      before: { ...each.before, skippedDates, ...(staysPut && whereaboutsOf(each.after)) },
+    };
+  });
+  const series = told.filter(
+    ({ after, answers }) => after.recurrence === 'weekly' && answers.length > 0,
+  );
+  if (series.length > 0)
+    await tx.stores.answers.replace(
+      series.map(({ after }) => after.id),
+      series.flatMap(({ answers, renamed }) =>
+        answers.flatMap((answer) => {
+          const day = renamed.get(answer.occurrenceDate ?? '');
+          return day === null ? [] : { ...answer, occurrenceDate: day ?? answer.occurrenceDate };
+        }),
+      ),
+    );
+  await announceImported(tx, told);
+}
+
+/** Dates that left their series bring their answers along. People hear only of a new time or place. */
+async function inherit(tx: Write, heirs: Addressed[], answers: AnswerRow[]): Promise<void> {
+  const events = byId(await tx.stores.events.lock(heirs.map(({ eventId }) => eventId)));
+  const answersTo = groupBy(answers, ({ eventId }) => eventId);
+  const moves: SavedChange[] = [];
+  const carried = heirs.flatMap(({ step, eventId }) =>
+    [...(step.inherited ?? [])].flatMap(([day, from]) => {
+      const after = events.get(eventId);
+      if (!after) return [];
+      const occurrenceDate = after.recurrence === 'weekly' ? day : null;
+      const rows = [...rowsOn(answersTo.get(from.listing.eventId) ?? [], from.day).values()];
+      const own = rows.map((row) => ({ ...row, eventId, occurrenceDate }));
+      const before = {
+        ...after,
+        ...whereaboutsOf(from.where),
+        startAt: from.startAt,
+        endAt: from.endAt,
+      };
+      if (!occurrenceDate && !(isSameTime(before, after) && isSamePlace(before, after)))
+        moves.push({ before, after, shift: 0, answers: own });
+      return own;
+    }),
+  );
+  await saveAnswers(tx, carried);
+  await announceChanges(tx, moves);
+}
+
+export async function writeSteps(
+  tx: Write,
+  planned: PlannedStep[],
+  writing: Writing,
+): Promise<void> {
+  const all = planned.map((each): Addressed => {
+    const { listing, twin } = each.step;
+    return {
+      ...each,
+      eventId: (each.action !== 'create' && (listing?.eventId ?? twin?.id)) || randomUUID(),
+    };
+  });
+  const doing = (...actions: PlannedStep['action'][]): Addressed[] =>
+    all.filter(({ action }) => actions.includes(action));
+  const total = all.length + doing('create', 'change', 'withdraw').length;
+  let done = 0;
+  async function inBatches(
+    items: Addressed[],
+    write: (batch: Addressed[]) => Promise<void>,
+  ): Promise<void> {
+    for (const batch of batchesOf(items)) {
+      await write(batch);
+      writing.onProgress((done += batch.length) / total);
+    }
+  }
+
+  const heirs = all.filter(({ step }) => step.inherited);
+  const gone = groupBy(
+    heirs.flatMap(({ step }) => [...(step.inherited?.values() ?? [])]),
+    ({ listing }) => listing.eventId,
+  );
+  const bequeathed = gone.size > 0 ? await tx.stores.answers.ofEvents(distinct(gone.keys())) : [];
+
+  await inBatches(doing('create'), (batch) => create(tx, batch));
+  await inBatches(all, (batch) =>
+    tx.stores.listings.put(
+      batch.flatMap((each) => {
+        const listing = listingAfter(each, writing);
+        return isDeepStrictEqual(listing, each.step.listing) ? [] : listing;
+      }),
+    ),
+  );
+  // Answers wait for an event's lock, so only those that change are locked, and last.
+  await inBatches(doing('change'), (batch) => change(tx, batch, gone));
+  await inBatches(doing('withdraw'), (batch) =>
+    withdrawEvents(
+      tx,
+      writing.sourceId,
+      batch.map(({ eventId }) => eventId),
+    ),
+  );
+  if (bequeathed.length > 0) await inherit(tx, heirs, bequeathed);
+}
