@@ -5,7 +5,17 @@ import type { Schedule } from '../recurrence';
 import { dayOf, plusLocalDays } from '../time';
 import { CATEGORIES, VISIBILITIES } from '../vocabulary';
 import { answer } from './event';
-import { clientId, day, id, instant, optionalText, requiredLine, webLink } from './fields';
+import {
+  clientId,
+  day,
+  id,
+  instant,
+  latitude,
+  longitude,
+  optionalText,
+  requiredLine,
+  webLink,
+} from './fields';
 import { pictureChoice } from './picture';
 import * as z from 'zod';
 
@@ -24,6 +34,8 @@ export const eventFields = z.object({
   allDay: z.boolean(),
   placeId: id.nullable(),
   freeAddress: optionalText(LIMITS.address),
+  /** Where exactly the free address is. It stays until the address changes, or null is sent. */
+  position: z.object({ lat: latitude, lng: longitude }).nullable(),
   visibility: z.enum([...VISIBILITIES, 'public-request']),
   /** Whether strangers see the host's name once a curator has approved the event. */
   showHost: z.boolean(),
@@ -69,6 +81,7 @@ export const dateChanges = eventChanges.pick({
   allDay: true,
   placeId: true,
   freeAddress: true,
+  position: true,
 });
 export type DateChanges = z.infer<typeof dateChanges>;
 

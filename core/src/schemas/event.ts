@@ -140,6 +140,19 @@ export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
   occurrence,
   /** The dates that have not ended. */
   occurrences: z.array(occurrence.extend({ ...turnout.shape, isApart: z.boolean() })),
+  /** The next dates of other public events with this title at this venue, if there are any. */
+  otherShowings: z
+    .array(
+      eventCard.pick({
+        id: true,
+        occurrenceDate: true,
+        recurrence: true,
+        startAt: true,
+        allDay: true,
+        soldOut: true,
+      }),
+    )
+    .optional(),
   ...guestPage.shape,
   /** Whether the viewer would like to meet people. */
   openToMeet: z.boolean(),

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TownSheet } from '@/components/location/TownSheet';
 import { MiniMap } from '@/components/map/MiniMap';
+import { PositionSheet } from '@/components/map/PositionSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -16,7 +17,6 @@ import { TextField } from '@/components/ui/TextField';
 import { useFieldErrorText } from '@/hooks/useErrorText';
 import type { Motif } from '@/theme/motifs';
 import { space } from '@/theme/tokens';
-import { PositionSheet } from './PositionSheet';
 import type { PlaceFormState } from './useSavePlace';
 
 const AXES = ['lat', 'lng'] as const;

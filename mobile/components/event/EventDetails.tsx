@@ -25,6 +25,7 @@ import { EventNotices } from './EventNotices';
 import { HeroHeader } from './HeroHeader';
 import { HeroScreen } from './HeroScreen';
 import { HostTools } from './HostTools';
+import { OtherShowings } from './OtherShowings';
 import { PlaceCard } from './PlaceCard';
 import { SharePrompt } from './SharePrompt';
 import { TitleCard } from './TitleCard';
@@ -76,6 +77,7 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
       <SharePrompt event={event} onShare={share} />
       {!isHostAlone(event) && <PushOffer event={event} />}
       <DateSwitcher event={event} />
+      <OtherShowings event={event} />
       {isVoting(event) ? <PollCard event={event} /> : <WeatherCard event={event} />}
       <TurnoutCard event={event} isOver={isOver} />
       <CompanyCard event={event} />

@@ -47,8 +47,8 @@ export function DateForm({ event }: { event: EventDetail }) {
     write(() => changeDate({ id, day, changes }));
   function save(): void {
     form
-      .handleSubmit(({ startAt, endAt, allDay, placeId, freeAddress }) =>
-        send({ startAt, endAt, allDay, placeId, freeAddress }),
+      .handleSubmit(({ startAt, endAt, allDay, placeId, freeAddress, position }) =>
+        send({ startAt, endAt, allDay, placeId, freeAddress, position }),
       )()
       .catch(() => showToast({ message: t('errors.codes.unreachable'), tone: 'danger' }));
   }

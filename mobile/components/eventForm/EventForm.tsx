@@ -36,6 +36,7 @@ const UPPER_FIELDS = [
   'dateOptions',
   'placeId',
   'freeAddress',
+  'position',
 ];
 const ANNOUNCED_FIELDS = ['startAt', 'endAt', 'placeId', 'freeAddress'] as const;
 
@@ -126,7 +127,7 @@ export function EventForm({ initial, event }: Props) {
       {event?.recurrence === 'weekly' && <Banner message={t('eventForm.wholeSeries')} />}
       {event?.meetup && <Banner icon={Globe} message={t('company.meetup.editNote')} />}
       <TitleField {...parts} control={control} picture={picture} autoFocus={!initial.title} />
-      <CategoryChips {...parts} />
+      <CategoryChips {...parts} isNew={isNew} where={where} />
       <WhenFields {...parts} subject={subjectOf(initial, event)} position={where.position} />
       <WhereField {...parts} where={where} />
       {!isPublic && <WhoFields {...parts} event={event} />}

@@ -8,11 +8,14 @@ import { TownSheet } from '@/components/location/TownSheet';
 import { Banner } from '@/components/ui/Banner';
 import { SelectField } from '@/components/ui/SelectField';
 import { WeatherPreview } from '@/components/weather/WeatherPreview';
+import { PinField } from './PinField';
 import type { DraftProps } from './useDraft';
 import type { Where } from './useWhere';
 import { WhereSheet } from './WhereSheet';
 
-const inTown = (address: string, { name }: Town): string => `${address}, ${name}`;
+/** With the locality or postcode by which the town was found, which is more exact. */
+const inTown = (address: string, { name, by = [] }: Town & { by?: string[] }): string =>
+  [address, ...(by.length === 1 ? by : []), name].join(', ');
 
 /** No town helps an address whose postcode is from elsewhere. */
 const lacksTown = (address: string): boolean =>
@@ -26,8 +29,14 @@ export function WhereField({ draft, change, errorOf, where }: DraftProps & { whe
   const [sheet, setSheet] = useState<'search' | 'towns' | null>(null);
   const [search, setSearch] = useState(freeAddress ?? '');
 
+  const understood = located ? t('eventForm.place.inTown', { town: located.town }) : place?.address;
+
   function choose(venueId: string | null, address: string | null): void {
-    change({ placeId: venueId, freeAddress: address });
+    change({
+      placeId: venueId,
+      freeAddress: address,
+      position: address === freeAddress ? draft.position : null,
+    });
     setSearch(address ?? '');
     setSheet(null);
   }
@@ -40,12 +49,12 @@ export function WhereField({ draft, change, errorOf, where }: DraftProps & { whe
         icon={MapPin}
         text={name ?? freeAddress}
         placeholder={t('eventForm.place.search')}
-        hint={located ? t('eventForm.place.inTown', { town: located.town }) : place?.address}
-        error={errorOf('placeId') ?? errorOf('freeAddress')}
+        hint={draft.position ? t('eventForm.place.pinned') : understood}
+        error={errorOf('placeId') ?? errorOf('freeAddress') ?? errorOf('position')}
         onPress={() => setSheet('search')}
         onClear={() => choose(null, null)}
       />
-      {freeAddress && !located ? (
+      {freeAddress && !position ? (
         <Banner
           icon={MapPinOff}
           {...(lacksTown(freeAddress)
@@ -59,6 +68,7 @@ export function WhereField({ draft, change, errorOf, where }: DraftProps & { whe
             : { message: t('eventForm.place.elsewhere') })}
         />
       ) : null}
+      {freeAddress ? <PinField draft={draft} change={change} where={where} /> : null}
       <WeatherPreview {...{ position, startAt, endAt, allDay }} />
       {sheet === 'search' && (
         <WhereSheet

@@ -2,6 +2,7 @@
 import { UNKNOWN_ADMISSION } from '@debei/core/admission';
 import { LIMITS } from '@debei/core/limits';
 import { daysLater, isWeeklyDay } from '@debei/core/recurrence';
+import { positionOf } from '@debei/core/distance';
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { EventChanges } from '@debei/core/schemas/event-input';
 import type { Picture } from '@debei/core/schemas/picture';
@@ -54,6 +55,7 @@ export function newDraft(params: Params, isCurator: boolean, now: Instant): Draf
     confirmEachDate: false,
     placeId: idsIn(params.placeId)[0] ?? null,
     freeAddress: null,
+    position: null,
     visibility: isCurator && params.visibility === 'public' ? 'public' : 'private',
     groupId: idsIn(params.groupId)[0] ?? null,
     wholeGroup: false,
@@ -88,6 +90,7 @@ export function draftOf(event: EventDetail): Draft {
     placeId: event.placeId,
     freeAddress: event.freeAddress,
     visibility: isRequested ? 'public-request' : event.visibility,
+    position: event.freeAddress && !event.approximate ? positionOf(event) : null,
     groupId: event.groupId,
     wholeGroup: event.wholeGroup && event.groupId !== null,
     showHost: event.showHost,

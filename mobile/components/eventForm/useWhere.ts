@@ -11,8 +11,8 @@ export interface Where extends Venue {
 }
 
 /** What is known of a draft's venue, or understood of its address. */
-export function useWhere({ placeId, freeAddress }: Draft, initial?: Place | null): Where {
+export function useWhere({ placeId, freeAddress, position }: Draft, initial?: Place | null): Where {
   const venue = useVenue(placeId, initial);
   const located = useMemo(() => locateAddress(freeAddress ?? '', []), [freeAddress]);
-  return { ...venue, located, position: venue.place ?? located };
+  return { ...venue, located, position: venue.place ?? position ?? located };
 }

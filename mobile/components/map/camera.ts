@@ -126,3 +126,7 @@ export function overviewOf(
 /** Alike to the eye: a platform's map never comes to rest exactly where it was sent. */
 export const isSameView = (a: Camera, b: Camera): boolean =>
   Math.abs(a.zoom - b.zoom) < 0.1 && isWithin(a, boundsSeen(b, { width: 16, height: 16 }));
+
+const VILLAGE_ZOOM = 13;
+
+export const closeUpOf = ({ lat, lng }: Position): Camera => ({ lat, lng, zoom: VILLAGE_ZOOM });

@@ -23,6 +23,8 @@ export interface PinMapProps {
   /** A tap on the ground. */
   onTap?: (position: Position) => void;
   origin?: Position | null;
+  /** The map opens close up on this spot, instead of following the pins. */
+  around?: Position | null;
   /** The height that a preview card covers. */
   bottomInset?: number;
 }

@@ -39,7 +39,7 @@ const FIT_MARGIN = 72;
 
 /** How a map of pins behaves, whichever map draws it. */
 export function usePinMap(
-  { pins, counts, selectedId, onSelect, origin, bottomInset = 0, size }: Sized<PinMapProps>,
+  { pins, counts, selectedId, onSelect, origin, around, bottomInset = 0, size }: Sized<PinMapProps>,
   { camera, flyTo, margin }: View,
 ): PinMapState {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ export function usePinMap(
   // The overview follows the pins. A view that the user chose stays while it shows any of them.
   const overview = useRef(camera);
   const followPins = useEffectEvent(() => {
-    if (pins.length === 0) return;
+    if (pins.length === 0 || around) return;
     const isUntouched = isSameView(camera, overview.current);
     overview.current = overviewOf(pins, size, origin);
     if (!isUntouched) bringIntoSight(pins);

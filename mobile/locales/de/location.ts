@@ -45,10 +45,10 @@ export const location: typeof english = {
   allow: 'Standort erlauben',
   openSettings: 'Einstellungen öffnen',
   towns: {
-    search: 'Stadt oder Gemeinde suchen',
+    search: 'Gemeinde, Ortsteil oder PLZ',
     list: 'Städte und Gemeinden im Saarland',
     none: 'Keine Gemeinde mit diesem Namen',
-    noneHint: 'Für einen Orts- oder Stadtteil wählst du die Gemeinde, zu der er gehört.',
+    noneHint: 'Versuch es mit deiner Postleitzahl oder wähle die nächste Gemeinde im Saarland.',
     showAll: 'Alle anzeigen',
   },
 };

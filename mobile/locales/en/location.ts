@@ -46,7 +46,7 @@ export const location = {
     search: 'Search towns',
     list: 'Towns in Saarland',
     none: 'No town of that name',
-    noneHint: 'For a village or district, pick the municipality that it belongs to.',
+    noneHint: 'Try your postcode, or pick the nearest town in Saarland.',
     showAll: 'Show all towns',
   },
 };

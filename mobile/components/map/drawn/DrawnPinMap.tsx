@@ -6,7 +6,15 @@ import { View, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/theme/themedStyles';
-import { cameraOverAll, overviewOf, REGION_CORNERS, shifted, toPlane, viewOf } from '../camera';
+import {
+  cameraOverAll,
+  closeUpOf,
+  overviewOf,
+  REGION_CORNERS,
+  shifted,
+  toPlane,
+  viewOf,
+} from '../camera';
 import { MapControls } from '../MapControls';
 import { FACE_SIZE, MarkerFace, OriginFace } from '../MarkerFace';
 import { holdsPin, onlyPin, type MapMarker } from '../markers';
@@ -24,7 +32,9 @@ export function DrawnPinMap(props: Sized<PinMapProps>) {
   const { pins, selectedId, origin, size, onTap } = props;
   const styles = useStyles();
   const surface = useRef<View>(null);
-  const [camera, setCamera] = useState(() => overviewOf(pins, size, origin));
+  const [camera, setCamera] = useState(() =>
+    props.around ? closeUpOf(props.around) : overviewOf(pins, size, origin),
+  );
   const [rig] = useState(() => createCameraRig(camera, setCamera));
 
   useEffect(() => {

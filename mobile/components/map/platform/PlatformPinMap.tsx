@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type MapView from 'react-native-maps';
-import { overviewOf, shifted, type Camera } from '../camera';
+import { closeUpOf, overviewOf, shifted, type Camera } from '../camera';
 import { MapControls } from '../MapControls';
 import { MarkerFace, OriginFace } from '../MarkerFace';
 import { holdsPin, onlyPin } from '../markers';
@@ -17,7 +17,9 @@ export function PlatformPinMap(props: Sized<PinMapProps>) {
   const { pins, selectedId, origin, bottomInset = 0, size, onTap } = props;
   const { t } = useTranslation();
   const view = useRef<MapView>(null);
-  const [camera, setCamera] = useState(() => overviewOf(pins, size, origin));
+  const [camera, setCamera] = useState(() =>
+    props.around ? closeUpOf(props.around) : overviewOf(pins, size, origin),
+  );
   const [isReady, setReady] = useState(false);
   const waitingFlight = useRef<Camera>(null);
 

@@ -30,7 +30,7 @@ export async function applyInput(
   stores: Stores,
   actor: Actor,
   before: EventRow,
-  input: Input,
+  { position, ...input }: Input,
 ): Promise<EventRow> {
   const curatorsOnly =
     (input.visibility === 'public' && !isMeetup(before)) ||
@@ -44,7 +44,7 @@ export async function applyInput(
     input.placeId === undefined && !input.freeAddress ? before.placeId : (input.placeId ?? null);
   const picture = await chosenPicture(stores, actor, before.picture, input.picture);
   const merged = { ...before, ...input, picture, ...audience(before, input.visibility), placeId };
-  const event = { ...merged, ...locate(catalogue.places, merged) };
+  const event = { ...merged, ...locate(catalogue.places, { ...merged, position }, before) };
   if (input.category) event.categoryInferred = false;
   event.free = input.free ?? (before.free && !input.price);
   if (event.free) event.price = null;

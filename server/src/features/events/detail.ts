@@ -19,6 +19,7 @@ import { mayEdit, openEvent, type Opened } from './access';
 import type { Turnout } from './answers/turnout-stores';
 import { loadVoters } from './answers/voters';
 import { answeredDateOf, countsOf, eventOn, presentCard } from './cards';
+import { presentShowings } from './catalogue/showings';
 import { blockedGuests, isOpenToMeet } from './fellow-guests';
 import { knowsHost } from './host';
 import type { EventRow } from './tables';
@@ -133,6 +134,7 @@ export async function presentEvent(
     blockedGuests: viewer.blocks
       ? await blockedGuests(ctx, viewer, opened, occurrence.occurrenceDate)
       : [],
+    otherShowings: presentShowings(ctx, viewer, event),
     invitedBy:
       inviter && !inviter.suspendedAt && !isHiddenFrom(viewer, inviter.id)
         ? presentPerson(ctx, inviter)

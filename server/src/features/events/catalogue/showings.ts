@@ -1,4 +1,5 @@
 import type { ListedDate } from '@debei/core/discovery/listing';
+import type { EventDetail } from '@debei/core/schemas/event';
 import { msOf } from '@debei/core/time';
 import type { Context, Viewer } from '../../../platform/context';
 import { isHiddenFrom } from '../../accounts/hidden';
@@ -17,4 +18,24 @@ export function otherShowings(
     ({ event, start }) =>
       start > now && event.id !== shown.id && !isHiddenFrom(viewer, event.hostId),
   );
+}
+
+const MOST_OFFERED = 60;
+
+export function presentShowings(
+  ctx: Context,
+  viewer: Viewer,
+  shown: EventRow,
+): EventDetail['otherShowings'] {
+  const dates = otherShowings(ctx, viewer, shown);
+  if (dates.length === 0) return undefined;
+  return dates
+    .slice(0, MOST_OFFERED)
+    .map(({ event: { id, recurrence, allDay, soldOut }, occurrence }) => ({
+      id,
+      recurrence,
+      allDay,
+      soldOut,
+      ...occurrence,
+    }));
 }

@@ -1,20 +1,22 @@
 import type { Position } from '@debei/core/distance';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PinMap } from '@/components/map/PinMap';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Motif } from '@/theme/motifs';
+import { PinMap } from './PinMap';
 
 interface Props {
   start: Position | null;
+  /** Where the map opens. */
+  around?: Position | null;
   motif: Motif;
   onChoose: (position: Position) => void;
   onClose: () => void;
 }
 
-export function PositionSheet({ start, motif, onChoose, onClose }: Props) {
+export function PositionSheet({ start, around = start, motif, onChoose, onClose }: Props) {
   const { t } = useTranslation();
   const [position, setPosition] = useState(start);
   const label = t('curator.place.here');
@@ -44,7 +46,7 @@ export function PositionSheet({ start, motif, onChoose, onClose }: Props) {
         />
       }
     >
-      <PinMap pins={pins} counts="places" selectedId={null} onTap={setPosition} />
+      <PinMap pins={pins} around={around} counts="places" selectedId={null} onTap={setPosition} />
     </Sheet>
   );
 }
