@@ -1,6 +1,6 @@
 import type { PageQuery } from '@debei/core/schemas/fields';
 import { readCursor, readNumber, writeCursor } from '../discovery/cursor';
-import { compareText, type ListedDate } from '../discovery/listing';
+import { compareText, dayNumber, type ListedDate } from '../discovery/listing';
 import { Shortlist } from '../discovery/shortlist';
 import type { Page } from '../schemas/fields';
 import { msOf, type Day, type Instant } from '../time';
@@ -32,9 +32,10 @@ export function pageOfDay<Event extends { id: string }>(
 ): Page<ListedDate<Event>> {
   const after = cursor ? readPlace(cursor, day) : null;
   const asOf = after?.asOf ?? msOf(now);
+  const thisDay = dayNumber(day);
   const shortlist = new Shortlist<Key, Key & { date: ListedDate<Event> }>(compare, limit, after);
   for (const date of dates) {
-    const rank = (date.end <= asOf ? 2 : 0) + (date.occurrence.occurrenceDate < day ? 1 : 0);
+    const rank = (date.end <= asOf ? 2 : 0) + (date.firstDay < thisDay ? 1 : 0);
     shortlist.offer({ rank, start: date.start, id: date.event.id, date });
   }
   const page = shortlist.page(({ rank, start, id }) => writeCursor(day, asOf, rank, start, id));

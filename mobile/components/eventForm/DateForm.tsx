@@ -44,7 +44,14 @@ export function DateForm({ event }: { event: EventDetail }) {
   }, [isSuccess, screen]);
 
   const send = (changes?: DateChanges): Promise<boolean> =>
-    write(() => changeDate({ id, day, changes }));
+    write(() => changeDate({ id, day, changes }), {
+      onError({ fields = {} }) {
+        for (const [field, message] of Object.entries(fields))
+          form.setError(field as keyof Draft, { message });
+        return Object.keys(fields).length > 0;
+      },
+    });
+
   function save(): void {
     form
       .handleSubmit(({ startAt, endAt, allDay, placeId, freeAddress, position }) =>

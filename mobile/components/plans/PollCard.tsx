@@ -37,7 +37,7 @@ export function PollCard({ event }: { event: EventDetail }) {
         inCard
         title={t('plans.poll.title')}
         action={{
-          label: t('plans.poll.grid'),
+          label: t('plans.poll.overview'),
           onPress: () => router.push(screenOf(event, 'guests')),
         }}
       />

@@ -83,8 +83,14 @@ export function PollRow({ option, whoCan, isLeading, onVote }: Props) {
 }
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
-  row: { gap: 6, padding: space.sm, borderRadius: radius.row },
-  leading: { backgroundColor: colors.accentTint },
+  row: {
+    gap: 6,
+    padding: space.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.row,
+  },
+  leading: { borderColor: colors.accentTint, backgroundColor: colors.accentTint },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   // It takes all spare room, so the buttons stretch only once they have a line of their own.

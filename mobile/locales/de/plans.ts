@@ -11,6 +11,7 @@ export const plans: typeof english = {
     nobody: 'Noch niemand',
     clash: 'Du hast schon vor: {{plans}}',
     yourVote: 'Deine Antwort für {{date}}',
+    overview: 'Übersicht',
     grid: 'Wer kann wann',
     vote: 'Abstimmen',
     prompt: 'Tipp an, wann du kannst.',

@@ -9,6 +9,7 @@ export const plans = {
     nobody: 'Nobody yet',
     clash: 'You already have: {{plans}}',
     yourVote: 'Your answer for {{date}}',
+    overview: 'All votes',
     grid: 'Who can when',
     vote: 'Vote',
     prompt: 'Tap the days that work for you.',

@@ -1,5 +1,11 @@
 /** What a host does with single dates: change one of a series, or pick one of a poll. */
-import { daysLater, isPoll, occurrenceOn, type Occurrence } from '@debei/core/recurrence';
+import {
+  daysLater,
+  HORIZON_WEEKS,
+  isPoll,
+  occurrenceOn,
+  type Occurrence,
+} from '@debei/core/recurrence';
 import type { DateChanges } from '@debei/core/schemas/event-input';
 import { withDate } from '@debei/core/series';
 import {
@@ -46,7 +52,10 @@ const changeDate = (
       before,
     );
     if (effectiveEnd(wanted) <= tx.now) throw invalidInput({ startAt: 'in_the_past' });
-    await changeEvents(tx, [{ before, after: withDate(before, day, wanted) }]);
+    const after = withDate(before, day, wanted);
+    if (!occurrenceOn(after, day, tx.now))
+      throw invalidInput({ startAt: `too_many_days:${HORIZON_WEEKS * 7}` });
+    await changeEvents(tx, [{ before, after }]);
   });
 
 /** With a new start alone, the date keeps its length. */

@@ -1,3 +1,4 @@
+/** What guests hear about a poll, their place and their missing answer. */
 import { isPoll } from '@debei/core/recurrence';
 import { dotted } from '@debei/core/text';
 import type { Day } from '@debei/core/time';
@@ -5,10 +6,8 @@ import type { Answer } from '@debei/core/vocabulary';
 import { eventNotice, type EventFacts } from '../events/event-notice';
 import { hidesHost } from '../events/host';
 import type { EventRow } from '../events/tables';
-import type { Reading } from '../notices/notice';
-import type { NoticeKind } from '../notices/notice';
+import type { NoticeKind, Reading } from '../notices/notice';
 
-/** What guests hear about a poll, their place and their missing answer. */
 interface About {
   eventId: string;
   /** Null for a single event, and for all dates. */
