@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { friendLink, usernameInLink } from './friend-link';
+import { friendLink, usernameIn, usernameInLink } from './friend-link';
 
 const origin = 'https://debei.example';
 
@@ -14,4 +14,14 @@ it.each([
   ['WIFI:S:Flat;T:WPA;P:secret;;', null],
 ])('reads %s as %s', (text, username) => {
   expect(usernameInLink(text, origin)).toBe(username);
+});
+
+it.each([
+  ['https://debei.example/u/lea_igb', 'lea_igb'],
+  ['debei.example/u/Lea_igb/', 'lea_igb'],
+  ['Add me on Debei! (https://debei.example/u/lea_igb?from=chat)', 'lea_igb'],
+  ['@Lea_igb', 'lea_igb'],
+  ['https://other.example/u/lea_igb', 'https://other.example/u/lea_igb'],
+])('reads the pasted %s', (pasted, username) => {
+  expect(usernameIn(pasted, 'https://debei.example')).toBe(username);
 });

@@ -1,4 +1,5 @@
 import { APPROVAL_LINE } from '@debei/core/chat/approval-line';
+import { DAY } from '@debei/core/time';
 import { expect, test } from 'vitest';
 import { chatAmong, say, textsOf } from '../support/chat';
 import { at } from '../support/clock';
@@ -6,7 +7,6 @@ import { publish } from '../support/curation';
 import { memberWithPhone } from '../support/phones';
 import { uploadPicture } from '../support/pictures';
 import { describeApi } from '../support/use-server';
-import { DAY } from './visibility/scene';
 
 describeApi('open meetups', (server) => {
   const startAt = at('2027-06-05 18:00');

@@ -82,14 +82,15 @@ async function busyMember(name: string) {
   await report(member, 'person', pest, { note: `He follows ${name}` });
   await report(friend, 'event', party);
   await report(stranger, 'person', { id });
-  // Deleting it leaves a cancelled public copy that is no longer linked to it.
   const sale = await member.post('/events', {
     title: `Yard sale of ${name}`,
     startAt,
     visibility: 'public-request',
   });
   await publish(await server.curator(), sale);
-  await member.delete(`/events/${sale.id}`);
+  await stranger.post(`/events/${sale.id}/rsvp`, { answer: 'going' });
+  await member.delete(`/friends/met/${stranger.id}`);
+  await stranger.delete(`/friends/met/${id}`);
   await askForMail(server, member.user.email);
   return { member, friend, stranger, party, quiz };
 }

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@debei/core/time';
+import { DAY, HOUR, MINUTE } from '@debei/core/time';
 import { expect, test } from 'vitest';
 import { chatAmong, say, textsOf } from '../support/chat';
 import { at } from '../support/clock';
@@ -6,7 +6,6 @@ import { publish, report } from '../support/curation';
 import { askForMail } from '../support/mailbox';
 import { registerPhone } from '../support/phones';
 import { describeApi } from '../support/use-server';
-import { DAY } from './visibility/scene';
 
 describeApi('a block', (server) => {
   const startAt = at('2027-06-05 18:00');
@@ -55,6 +54,7 @@ describeApi('a block', (server) => {
         await chatAmong(server, third, [a, b]),
         { id: concert.id, channelId: concert.chatChannelId },
       ];
+      await third.post(`/events/${concert.id}/rsvp`, { answer: 'going' });
       const pairs = [
         [a, b],
         [b, a],

@@ -1,4 +1,5 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
@@ -48,6 +49,12 @@ export function FilterChips({ filtering: { chosen, change }, withSearch }: Props
           />
         )}
       </SheetChip>
+      <Chip
+        icon={Handshake}
+        label={t('company.meet.title')}
+        selected={chosen.meetPeople}
+        onPress={() => change({ meetPeople: !chosen.meetPeople })}
+      />
       <Chip
         icon={Ticket}
         label={t('discover.filters.free')}

@@ -9,6 +9,7 @@ export interface Filters extends CommonFilters {
   categories: Category[];
   free: boolean;
   friendsGoing: boolean;
+  meetPeople: boolean;
 }
 
 export const NO_FILTERS: Filters = {
@@ -18,6 +19,7 @@ export const NO_FILTERS: Filters = {
   categories: [],
   free: false,
   friendsGoing: false,
+  meetPeople: false,
 };
 
 function bounds(when: Filters['when'], today: Day): Pick<EventFilters, 'from' | 'to'> | null {
@@ -31,4 +33,5 @@ export const toQuery = (filters: Filters, today: Day): EventFilters => ({
   category: filters.categories.length > 0 ? filters.categories : undefined,
   free: filters.free || undefined,
   friendsGoing: filters.friendsGoing || undefined,
+  meetPeople: filters.meetPeople || undefined,
 });

@@ -30,6 +30,7 @@ export function useFilterWords(filters: Filters): Record<keyof Filters, string |
         : categories.join(', ') || null,
     maxKm: maxKm ? t('discover.distance.within', { distance: format.distance(maxKm) }) : null,
     free: free ? t('discover.filters.free') : null,
+    meetPeople: filters.meetPeople ? t('company.meet.title') : null,
     friendsGoing: friendsGoing ? t('discover.filters.friends') : null,
   };
 }

@@ -4,6 +4,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFilters } from '@/components/browse/useFilters';
+import { NO_FILTERS } from '@/components/discover/filters';
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -21,6 +23,12 @@ export function Welcome() {
   const styles = useStyles();
   const router = useRouter();
   const { share } = useFriendCode();
+  const discovering = useFilters('discover', NO_FILTERS);
+
+  function findCompany(): void {
+    discovering.change({ ...NO_FILTERS, meetPeople: true });
+    router.navigate('/');
+  }
   return (
     <>
       <Card>
@@ -49,7 +57,7 @@ export function Welcome() {
           icon={Compass}
           title={t('friends.welcome.newHere')}
           subtitle={t('friends.welcome.newHereText')}
-          onPress={() => router.navigate('/')}
+          onPress={findCompany}
         />
       </RowGroup>
     </>

@@ -1,7 +1,17 @@
 /** Every way to learn of an event, and what each person must get from it. */
+import { GROUP_COLORS } from '@debei/core/vocabulary';
 import { send } from '../../support/chat';
 import { askForMail } from '../../support/mailbox';
-import { AUDIENCES, DAY, NEXT_WEEK, PASSWORD, type Kind, type Role, type Scene } from './scene';
+import {
+  AUDIENCES,
+  DAY,
+  NEXT_WEEK,
+  PASSWORD,
+  SHUT_OUT,
+  type Kind,
+  type Role,
+  type Scene,
+} from './scene';
 
 /** `ok`, `absent` from a list, or the code of a refusal. */
 type Outcome = string;
@@ -11,33 +21,41 @@ export type Probes = Record<string, [Rule, Attempt]>;
 
 const sees = (role: Role, kind: Kind) => AUDIENCES[kind].includes(role);
 const reviews = (role: Role, kind: Kind) => role === 'curator' && kind === 'public-request';
-const isListed = (kind: Kind) => kind === 'public' || kind === 'copied';
+const isListed = (kind: Kind) => kind === 'public' || kind === 'meetup';
+/** A removed guest still reads what the public can. */
+const finds = (role: Role, kind: Kind) =>
+  sees(role, kind) || (role === 'removed' && kind === 'meetup');
 
 /** Only those who may read the event are told that they lack a right. */
 const only =
   (may: typeof sees): Rule =>
   (role, kind) => {
     if (may(role, kind)) return 'ok';
-    return sees(role, kind) || reviews(role, kind) ? 'forbidden' : 'not_found';
+    return finds(role, kind) || reviews(role, kind) ? 'forbidden' : 'not_found';
   };
-const readers = only((role, kind) => sees(role, kind) || reviews(role, kind));
+const readers = only((role, kind) => finds(role, kind) || reviews(role, kind));
 const audience = only(sees);
 const editor = only((role, kind) => role === (kind === 'public' ? 'curator' : 'host'));
+const editorOrCurator: Rule = (role, kind) =>
+  role === 'curator' && kind === 'meetup' ? 'ok' : editor(role, kind);
 const anyone: Rule = () => 'ok';
 const notShutOut: Rule = (role, kind) =>
-  role === 'blocked' && kind !== 'public' ? 'link_gone' : 'ok';
+  SHUT_OUT.includes(role) && kind !== 'public' ? 'link_gone' : 'ok';
 
 const presence = (isThere: boolean): Outcome => (isThere ? 'ok' : 'absent');
 const shownToAudience: Rule = (role, kind) => presence(sees(role, kind));
-const shownIfListed: Rule = (role, kind) => presence(isListed(kind) && sees(role, kind));
+const shownIfListed: Rule = (role, kind) => presence(isListed(kind) && finds(role, kind));
+const shownIfFound: Rule = (role, kind) => presence(finds(role, kind));
 const forCurators =
   (rule: Rule): Rule =>
   (role, kind) =>
     role === 'curator' ? rule(role, kind) : 'forbidden';
 // The probe names a revision that nobody read, so the request stays open.
-const verdict = forCurators((role, kind) =>
-  reviews(role, kind) ? 'request_changed' : 'not_found',
-);
+const verdict = (ifApproved: Outcome) =>
+  forCurators(
+    (_role, kind) =>
+      ({ 'public-request': 'request_changed', meetup: ifApproved })[kind] ?? 'not_found',
+  );
 
 const mentions = ({ event, secret }: Scene, reply: unknown) =>
   presence(new RegExp(`${event.id}|${event.chatChannelId}|${secret}`).test(JSON.stringify(reply)));
@@ -45,6 +63,8 @@ const mentions = ({ event, secret }: Scene, reply: unknown) =>
 function request(scene: Scene, role: Role, route: string, body?: unknown) {
   const [method, path] = route
     .replace('/places/:id', `/places/${scene.place.id}`)
+    .replace('/groups/:id', `/groups/${scene.group.id}`)
+    .replace('/blocks/:id', `/blocks/${scene.people.host.id}`)
     .replace('/friends/:id', `/friends/${scene.bystander.id}`)
     .replace(':id', scene.event.id)
     .replace(':userId', scene.bystander.id)
@@ -84,21 +104,42 @@ const finding: Probes = {
   'GET /api/events': [shownIfListed, list()],
   'GET /api/events/recommended': [shownIfListed, list()],
   'GET /api/events/pins': [
-    (_role, kind) => presence(isListed(kind)),
+    shownIfListed,
     async ({ people }, role) => presence((await people[role].get('/events/pins')).items.length > 0),
   ],
-  'GET /api/friends/:id/suggestions': [(_role, kind) => presence(kind === 'public'), list()],
+  'GET /api/friends/:id/suggestions': [shownIfListed, list()],
   'GET /api/places': [
     (_role, kind) => presence(isListed(kind)),
     async ({ people }, role) =>
       presence((await people[role].get('/places')).items.some(({ eventCount }) => eventCount > 0)),
   ],
-  'GET /api/places/:id': [shownToAudience, list()],
-  'GET /api/places/:id/events': [shownToAudience, list()],
-  'GET /api/calendar/invitations': [(role) => presence(role === 'invitee'), list()],
+  'GET /api/places/:id': [shownIfFound, list()],
+  'GET /api/places/:id/events': [shownIfFound, list()],
+  'GET /api/groups/:id/events': [
+    (role, kind) =>
+      ['host', 'groupMember', 'laterMember', 'removed'].includes(role)
+        ? presence(kind !== 'public' && sees(role, kind))
+        : 'not_found',
+    list(),
+  ],
+  'GET /api/blocks/:id/effects': [
+    (role, kind) =>
+      presence(
+        kind !== 'public' && (role === 'host' || (role === 'linkGuest' && kind !== 'meetup')),
+      ),
+    list(),
+  ],
+  'GET /api/calendar/invitations': [
+    (role, kind) =>
+      presence(
+        role === 'invitee' ||
+          (kind === 'wholeGroup' && ['groupMember', 'laterMember'].includes(role)),
+      ),
+    list(),
+  ],
   // It leaves out what the calendar itself lists, so the two count as one.
   'GET /api/calendar/:day/public': [
-    shownToAudience,
+    shownIfFound,
     async (scene, role, route) => {
       const outcome = await list()(scene, role, route);
       return outcome === 'absent' ? calendar(scene, role, 'GET /api/calendar') : outcome;
@@ -113,13 +154,16 @@ const finding: Probes = {
 };
 
 const curating: Probes = {
-  'GET /api/curation/events': [forCurators((_role, kind) => presence(kind === 'public')), list()],
+  'GET /api/curation/events': [forCurators((_role, kind) => presence(isListed(kind))), list()],
   'GET /api/curation/requests': [
     forCurators((role, kind) => presence(reviews(role, kind))),
     list(),
   ],
-  'POST /api/curation/requests/:id/approve': [verdict, call(() => ({ revision: 'unread' }))],
-  'POST /api/curation/requests/:id/decline': [verdict, call(() => ({ revision: 'unread' }))],
+  'POST /api/curation/requests/:id/approve': [verdict('ok'), call(() => ({ revision: 'unread' }))],
+  'POST /api/curation/requests/:id/decline': [
+    verdict('already_decided'),
+    call(() => ({ revision: 'unread' })),
+  ],
   'GET /api/curation/reports': [forCurators(() => 'absent'), list()],
   'POST /api/curation/reports/:id/decision': [
     forCurators(() => 'already_decided'),
@@ -177,14 +221,18 @@ const refusedAs =
 
 const hosting: Probes = {
   'POST /api/events/:id/guests': [
-    only((role, kind) => role === 'host' || kind === 'public'),
+    only((role, kind) => role === 'host' || (isListed(kind) && sees(role, kind))),
     call(({ bystander }) => ({ inviteeIds: [bystander.id] })),
   ],
   'DELETE /api/events/:id/guests/:userId': [
     only((role, kind) => role === 'host' && kind !== 'public'),
     call(),
   ],
-  'PATCH /api/events/:id': [editor, call(() => ({ description: 'Bring a ball' }))],
+  'POST /api/events/:id/group': [
+    hostOnly,
+    call(() => ({ name: 'Guests', color: GROUP_COLORS.blue })),
+  ],
+  'PATCH /api/events/:id': [editorOrCurator, call(() => ({ category: 'sport' }))],
   'PATCH /api/events/:id/dates/:day': [editor, call(() => ({ startAt: `${NEXT_WEEK}T18:00:00Z` }))],
   'DELETE /api/events/:id/dates/:day': [editor, call()],
   // These three pass the check of access, and are then refused for what they ask.
@@ -208,8 +256,12 @@ const hosting: Probes = {
   'PUT /api/events/:id/skipped-dates/:day': [editor, call()],
   'DELETE /api/events/:id/skipped-dates/:day': [editor, call()],
   'DELETE /api/events/:id/invite-link': [editor, call()],
-  'POST /api/events/:id/cancel': [editor, call()],
-  'DELETE /api/events/:id': [editor, call()],
+  'POST /api/events/:id/cancel': [editorOrCurator, call()],
+  // By now the curator has taken a meetup out of the catalogue.
+  'DELETE /api/events/:id': [
+    (role, kind) => editor(role, kind === 'meetup' ? 'friends' : kind),
+    call(),
+  ],
 };
 
 /** All that a socket was sent so far: the reply to `watch` comes after it. */
@@ -225,7 +277,7 @@ export const WITHOUT_LINK: Probes = {
   ...takingPart,
   ...hosting,
   'message:new': [shownToAudience, overhear],
-  stale: [shownToAudience, overhear],
+  stale: [shownIfFound, overhear],
 };
 
 /** A link is the key: whoever holds it gets in, unless the host has shut them out. */

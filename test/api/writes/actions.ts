@@ -1,10 +1,11 @@
 /** The writes that notify or that reach many rows. `size` scales all that an action has to do with. */
+import { GROUP_COLORS } from '@debei/core/vocabulary';
 import { sendMessage } from '@debei/server/features/chat/send';
 import { saveAnswers } from '@debei/server/features/events/answers/record';
 import { applyImport } from '@debei/server/features/imports/service';
 import { randomUUID } from 'node:crypto';
 import { at } from '../../support/clock';
-import { report } from '../../support/curation';
+import { publish, report } from '../../support/curation';
 import { clearSources, concertCalendar, eventsOf } from '../../support/imports';
 import type { TestServer } from '../../support/test-server';
 
@@ -150,6 +151,26 @@ export const NOTIFYING: Record<string, (circle: Circle) => Act | Promise<Act>> =
         clientId: 'one',
         text: 'Hi',
       }),
+  'planning for the whole group':
+    ({ host, group }) =>
+    () =>
+      host.post('/events', { title: 'Game', startAt, groupId: group.id, wholeGroup: true }),
+  'making a group of guests':
+    ({ host, path }) =>
+    () =>
+      host.post(`${path}/group`, { name: 'Team', color: GROUP_COLORS.blue }),
+  async 'adding a member to a team'({ server, host, group }) {
+    const plans = await server.stores.events.byKey('groupId', [group.id]);
+    await server.stores.events.replace(plans.map((plan) => ({ ...plan, wholeGroup: true })));
+    const newcomer = await server.member('Newcomer');
+    await server.befriend(host, newcomer);
+    return () => host.post(`/groups/${group.id}/members`, { memberIds: [newcomer.id] });
+  },
+  async 'approving a suggestion'({ server, host, event, path }) {
+    const curator = await server.curator();
+    await host.patch(path, { visibility: 'public-request' });
+    return () => publish(curator, event);
+  },
   async 'asking for friendship'({ server, host }) {
     const { username } = await server.member('Stranger');
     return () => host.post('/friends/requests', { username });
