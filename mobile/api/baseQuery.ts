@@ -1,6 +1,7 @@
 import { fetchBaseQuery, type BaseQueryFn, type FetchArgs } from '@reduxjs/toolkit/query';
 import { serverOrigin } from '@/services/serverOrigin';
 import { checkConnection, connectionChanged, selectOnline } from '@/store/connection';
+import { selectOrigin } from '@/store/origin';
 import { selectPosition } from '@/store/position';
 import { selectToken, signedOut } from '@/store/session';
 import { toRequestError, type RequestError } from './errors';
@@ -22,7 +23,8 @@ const request = fetchBaseQuery({
   prepareHeaders(headers, { getState }) {
     const state = getState() as State;
     const token = selectToken(state);
-    const position = selectPosition(state);
+    // The server knows a member's home town, but not a visitor's.
+    const position = token ? selectPosition(state) : selectOrigin(state);
     if (token && !headers.has('Authorization')) headers.set('Authorization', `Bearer ${token}`);
     if (position) headers.set('Geo-Position', `${position.lat};${position.lng}`);
   },
@@ -47,7 +49,7 @@ export const baseQuery: BaseQueryFn<
   } else if (!error && !selectOnline(getState())) {
     dispatch(connectionChanged(true));
   } else if (error?.code === 'unauthorized' && token && token === selectToken(getState())) {
-    dispatch(signedOut('expired'));
+    dispatch(signedOut(error.endedBy === 'deletion' ? 'deleted' : 'expired'));
   }
   return error ? { error, meta: options } : { data: result.data };
 };

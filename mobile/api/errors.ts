@@ -2,7 +2,7 @@ import { ERRORS, type ApiError, type ErrorCode } from '@debei/core/errors';
 import type { FetchBaseQueryError } from '@reduxjs/toolkit/query';
 
 /** How every query and mutation fails. */
-export interface RequestError extends Pick<ApiError, 'fields'> {
+export interface RequestError extends Pick<ApiError, 'fields' | 'endedBy'> {
   /** The HTTP status, or 0 when no answer came. */
   status: number;
   code: ErrorCode | 'unreachable';

@@ -1,4 +1,9 @@
-import type { AcceptedInvite, InviteLink, InvitePreview } from '@debei/core/schemas/invite';
+import type {
+  AcceptedInvite,
+  InviteLink,
+  InvitePreview,
+  LinkAnswer,
+} from '@debei/core/schemas/invite';
 import { api } from './base';
 import { tagsOfEvent } from './events';
 
@@ -9,8 +14,8 @@ const invitesApi = api.injectEndpoints({
     invitePreview: build.query<InvitePreview, string>({
       query: pathOf,
     }),
-    acceptInvite: build.mutation<AcceptedInvite, string>({
-      query: (token) => ({ url: `${pathOf(token)}/accept`, method: 'POST' }),
+    acceptInvite: build.mutation<AcceptedInvite, LinkAnswer & { token: string }>({
+      query: ({ token, ...body }) => ({ url: `${pathOf(token)}/accept`, method: 'POST', body }),
       invalidatesTags: (accepted) => (accepted ? tagsOfEvent(accepted.eventId) : []),
     }),
     inviteLink: build.mutation<InviteLink, string>({

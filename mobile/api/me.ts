@@ -21,9 +21,10 @@ const meApi = api.injectEndpoints({
         if (!before) return;
         latestChange = requestId;
         const notifications = { ...before.notifications, ...changes.notifications };
-        // Setup ends only once that is saved, since its screen leaves with it.
+        // These wait for the reply: Setup's screen leaves with one, and a form follows the others.
+        const { setupDone, displayName, username } = before;
         dispatch(
-          userUpdated({ ...before, ...changes, notifications, setupDone: before.setupDone }),
+          userUpdated({ ...before, ...changes, notifications, setupDone, displayName, username }),
         );
         const after = await queryFulfilled.then(
           ({ data }) => data,

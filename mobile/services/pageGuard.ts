@@ -1,5 +1,8 @@
-/** Makes the browser ask before it leaves the page. Gives the way to lift that again. */
-export type GuardPage = (mayLeave: () => Promise<boolean>) => () => void;
+/** Has the browser's Back call `onBack`, which may `leave` after all. Gives the way to end that. */
+export type HoldBack = (onBack: (leave: () => void) => void) => () => void;
 
 /** On a phone every way out of a screen goes through the navigator. */
-export const guardPage: GuardPage = () => () => undefined;
+export const holdBack: HoldBack = () => () => undefined;
+
+/** Makes the browser ask before it reloads or closes the page. Gives the way to end that. */
+export const holdUnload = (): (() => void) => () => undefined;

@@ -1,34 +1,83 @@
-import type { GuardPage } from './pageGuard';
+/** A browser's Back cannot be refused. So it is undone, and done again if its holder agrees. */
+import type { HoldBack } from './pageGuard';
 
-let onBack: ((event: PopStateEvent) => unknown) | undefined;
+/** The router names its entries. A doormat is a copy beneath the first, for Back to land on. */
+type Entry = { id?: string; isDoormat?: boolean } | null;
+
+interface Hold {
+  onBack: Parameters<HoldBack>[0];
+  at?: { id?: string; index: number };
+}
+
+/** Older browsers lack it. There, Back from the first entry leaves the page. */
+const { navigation } = window as unknown as {
+  navigation?: {
+    currentEntry: { index: number };
+    entries(): { sameDocument: boolean; url: string }[];
+  };
+};
+
+const entry = (): Entry => history.state as Entry;
+const index = (): number => navigation?.currentEntry.index ?? 0;
+const neighbour = (offset: number) => navigation?.entries()[index() + offset];
+
+let holds: Hold[] = [];
+let stepsBack = 0;
+let isLeaving = false;
+
+function layDoormat(): void {
+  if (!navigation || neighbour(-1)?.sameDocument) return;
+  const first = entry();
+  history.replaceState({ ...first, isDoormat: true }, '');
+  history.pushState(first, '');
+}
+
+function undo({ at, onBack }: Required<Hold>): void {
+  if (entry()?.id !== at.id || entry()?.isDoormat) {
+    const towardsHold = index() > at.index ? -1 : 1;
+    stepsBack += towardsHold;
+    return history.go(towardsHold);
+  }
+  const steps = stepsBack;
+  stepsBack = 0;
+  if (steps === 0) return;
+  onBack(() => {
+    isLeaving = true;
+    history.go(-steps);
+  });
+}
 
 // Only a listener older than the router's can hide an event from it, so index.ts loads this first.
-addEventListener('popstate', (event) => onBack?.(event));
-
-const holdUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
-
-export const guardPage: GuardPage = (mayLeave) => {
-  const here = location.href;
-  let stepsBack = 0;
-
-  function lift(): void {
-    onBack = undefined;
-    removeEventListener('beforeunload', holdUnload);
-  }
-
-  // Back cannot be refused. So it is undone, and done again if the user agrees.
-  onBack = async (event) => {
+addEventListener('popstate', (event) => {
+  const hold = isLeaving ? undefined : holds.at(-1);
+  isLeaving = false;
+  if (hold?.at) {
     event.stopImmediatePropagation();
-    if (location.href !== here) {
-      stepsBack += 1;
-      return history.forward();
-    }
-    const steps = stepsBack;
-    stepsBack = 0;
-    if (steps === 0 || !(await mayLeave())) return;
-    lift();
-    history.go(-steps);
+    undo({ ...hold, at: hold.at });
+  } else if (entry()?.isDoormat) {
+    event.stopImmediatePropagation();
+    // Should there be no page before it, it takes the place of the entry that it copied.
+    history.replaceState({ id: entry()?.id }, '', neighbour(1)?.url);
+    history.back();
+  }
+});
+
+export const holdBack: HoldBack = (onBack) => {
+  const hold: Hold = { onBack };
+  holds.push(hold);
+  // The router makes a new screen's entry just after that screen's effects.
+  const settling = setTimeout(() => {
+    layDoormat();
+    hold.at = { id: entry()?.id, index: index() };
+  });
+  return () => {
+    clearTimeout(settling);
+    holds = holds.filter((other) => other !== hold);
   };
-  addEventListener('beforeunload', holdUnload);
-  return lift;
 };
+
+export function holdUnload(): () => void {
+  const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
+}

@@ -10,7 +10,7 @@ import { api } from '@/api/base';
 import type { Permission, Services } from '@/services/types';
 import { positionChanged, selectPosition } from './position';
 import { addSlice, type RootState } from './rootReducer';
-import { selectUser, signedOut } from './session';
+import { selectWhereabouts, signedOut } from './session';
 
 const FIX_TIMEOUT_MS = 10_000;
 /** A phone's fix wanders about this much while it lies on a table. */
@@ -66,7 +66,7 @@ export const locate =
       if (selectLocating(getState()).attempt === attempt) dispatch(outcome);
     }
 
-    if (selectUser(getState())?.locationMode !== 'device') return report(conclude('idle'));
+    if (selectWhereabouts(getState()).locationMode !== 'device') return report(conclude('idle'));
     const permission = await location.permission();
     if (permission !== 'granted') return report(conclude(permission));
 

@@ -4,7 +4,14 @@ import { sessionApi } from '@/api/session';
 import type { TokenStorage } from '@/services/types';
 import type { AppStore } from './createStore';
 import { onPersistedSliceAdded } from './rootReducer';
-import { navigationSettled, selectToken, signedIn, signedOut, tokenLoaded } from './session';
+import {
+  appStarted,
+  navigationSettled,
+  selectToken,
+  signedIn,
+  signedOut,
+  tokenLoaded,
+} from './session';
 
 /** Follows a token that this store did not save: another tab's, or one whose user is not stored. */
 export async function adoptToken(
@@ -36,6 +43,7 @@ export async function restoreStore(
   );
 
   const token = await tokenStorage.load().catch(() => null);
+  store.dispatch(appStarted(Date.now()));
   store.dispatch(tokenLoaded(token));
   await adoptToken(store, token);
   // Resuming a session is no change of account.

@@ -1,11 +1,13 @@
 import { combineSlices, type Slice } from '@reduxjs/toolkit';
 import { api } from '@/api/base';
 import { connectionSlice } from './connection';
+import { draftsSlice } from './drafts';
 import { CACHE_VERSION, offlineCacheSlice } from './offlineCache';
 import { persisted, type PersistOptions } from './persisted';
 import { positionSlice } from './position';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
+import { signInSlice } from './signIn';
 
 type AnySlice = Pick<Slice, 'reducerPath' | 'reducer'>;
 
@@ -22,7 +24,12 @@ export function createRootReducer() {
     positionSlice,
     persisted(preferencesSlice, { version: 1 }),
     // The token belongs in secure storage.
-    persisted(sessionSlice, { version: 1, whitelist: ['user', 'destination'] }),
+    persisted(sessionSlice, {
+      version: 1,
+      whitelist: ['user', 'destination', 'isLooking', 'whereabouts'],
+    }),
+    persisted(signInSlice, { version: 1 }),
+    persisted(draftsSlice, { version: 1 }),
     persisted(offlineCacheSlice, { version: CACHE_VERSION, throttle: 500 }),
   );
   injectAddedSlice = reducer.inject;

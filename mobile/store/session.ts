@@ -1,5 +1,5 @@
 import type { User } from '@debei/core/schemas/user';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** `expired` is every end that the user did not ask for in this app or tab. */
 export type SignOutReason = 'requested' | 'expired' | 'deleted';
@@ -9,6 +9,11 @@ interface Credentials {
   user: User;
 }
 
+export type Whereabouts = Pick<User, 'locationMode' | 'homeTown'>;
+
+/** With the time, once what the device has kept is read. */
+export const appStarted = createAction<number>('appStarted');
+
 export interface SessionState {
   token: string | null;
   user: User | null;
@@ -16,15 +21,27 @@ export interface SessionState {
   destination: string | null;
   /** From a change of account until navigation has caught up with it. */
   changing: boolean;
+  /** Someone without an account is looking at the catalogue. */
+  isLooking: boolean;
+  /** Theirs, until an account has its own. */
+  whereabouts: Whereabouts;
 }
 
-const initialState: SessionState = { token: null, user: null, destination: null, changing: false };
+const initialState: SessionState = {
+  token: null,
+  user: null,
+  destination: null,
+  changing: false,
+  isLooking: false,
+  whereabouts: { locationMode: 'home', homeTown: null },
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
     signedIn: (state, { payload }: PayloadAction<Credentials & { destination?: string }>) => ({
+      ...initialState,
       token: payload.token,
       user: payload.user,
       destination: payload.destination ?? state.destination,
@@ -45,6 +62,12 @@ export const sessionSlice = createSlice({
     destinationSet(state, { payload }: PayloadAction<string | null>) {
       state.destination = payload;
     },
+    lookedAround(state) {
+      state.isLooking = true;
+    },
+    whereaboutsChosen(state, { payload }: PayloadAction<Partial<Whereabouts>>) {
+      Object.assign(state.whereabouts, payload);
+    },
     navigationSettled(state) {
       state.changing = false;
     },
@@ -52,9 +75,18 @@ export const sessionSlice = createSlice({
   selectors: {
     selectToken: (state) => state.token,
     selectUser: (state) => state.user,
+    selectWhereabouts: (state): Whereabouts => state.user ?? state.whereabouts,
   },
 });
 
-export const { signedIn, signedOut, tokenLoaded, userUpdated, destinationSet, navigationSettled } =
-  sessionSlice.actions;
-export const { selectToken, selectUser } = sessionSlice.selectors;
+export const {
+  signedIn,
+  signedOut,
+  tokenLoaded,
+  userUpdated,
+  destinationSet,
+  navigationSettled,
+  lookedAround,
+  whereaboutsChosen,
+} = sessionSlice.actions;
+export const { selectToken, selectUser, selectWhereabouts } = sessionSlice.selectors;

@@ -18,6 +18,7 @@ import { picturesFeature } from './features/pictures/feature';
 import { placesFeature } from './features/places/feature';
 import { plansFeature } from './features/plans/feature';
 import { privacyFeature } from './features/privacy/feature';
+import { publicPagesFeature } from './features/public-pages/feature';
 import { remindersFeature } from './features/reminders/feature';
 import { signInFeature } from './features/sign-in/feature';
 import { teamsFeature } from './features/teams/feature';
@@ -42,6 +43,7 @@ export const features: readonly Feature[] = [
   companyFeature,
   picturesFeature,
   discoverFeature,
+  publicPagesFeature,
   availabilityFeature,
   calendarFeature,
   calendarFeedFeature,

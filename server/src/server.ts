@@ -5,6 +5,7 @@ import { features } from './features';
 import { findSession } from './features/accounts/viewer';
 import { Catalogue } from './features/events/catalogue/catalogue';
 import { explainRefusal } from './features/privacy/deleted-sessions';
+import { Snapshots } from './features/weather/snapshots';
 import type { Authenticate, Context, Parts } from './platform/context';
 import { serveApi } from './platform/http/api';
 import { serveAppLinks } from './platform/http/app-links';
@@ -39,7 +40,8 @@ export function buildServer(parts: Parts): {
     maxHttpBufferSize: LIMITS.jsonBytes,
   });
   const catalogue = new Catalogue(parts);
-  const ctx: Context = { ...parts, features, catalogue, live: createLive(io, parts) };
+  const base = { ...parts, features, catalogue, live: createLive(io, parts) };
+  const ctx: Context = Object.assign(base, { snapshots: new Snapshots(base) });
 
   const authenticate: Authenticate = async (token) => {
     const { viewer, catalogueVersion } = await findSession(ctx.stores, token).catch(

@@ -68,6 +68,8 @@ describeApi('who learns of an event', (server) => {
       socket?.(server.ctx)({ on: (name) => served.push(name) });
     const known = [
       ...Object.keys({ ...WITHOUT_LINK, ...WITH_LINK }),
+      // Pages read no session, so the signed-out role is all that they have.
+      ...Object.keys(SIGNED_OUT).filter((route) => !route.includes(' /api/')),
       ...REVEALING_NOTHING.trim().split(/\s*[,\n]\s*/),
     ];
     expect(served.filter((name) => !known.includes(name))).toEqual([]);

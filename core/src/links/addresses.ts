@@ -1,10 +1,14 @@
 /** Where a shared link leads, from the server's pages and from the app alike. */
 import type { Errand } from '../schemas/auth';
-import { ANSWERS } from '../vocabulary';
+import { ANSWERS, type Answer } from '../vocabulary';
 
 /** Messengers often take the punctuation after a link for a part of it. */
 export const linkTokenIn = (segment: string): string | null =>
   /^[A-Za-z0-9]{22}(?![A-Za-z0-9])/.exec(segment)?.[0] ?? null;
+
+/** With `answer`, a member who has not answered yet gets that one in place of going. */
+export const linkPath = (token: string, answer?: Answer | null): string =>
+  `/i/${encodeURIComponent(token)}${answer ? `?answer=${answer}` : ''}`;
 
 export const installedAppUrl = (token: string): string => `debei://i/${token}`;
 
@@ -37,5 +41,3 @@ export function errandIn(params: Partial<Record<string, string | string[]>>): Er
     next: next && isAppPath(next) ? next : undefined,
   };
 }
-
-export const joinPath = (inviteToken: string): string => signInPath({ inviteToken });

@@ -1,5 +1,6 @@
 import { answer, eventCard, eventDetail } from './event';
 import { id, instant } from './fields';
+import { eventForecast } from './weather';
 import * as z from 'zod';
 
 export const inviteToken = z.string().regex(/^[A-Za-z0-9]{22}$/);
@@ -13,11 +14,12 @@ export const inviteLink = z.object({
 });
 export type InviteLink = z.infer<typeof inviteLink>;
 
-/** What anyone who holds a link may read. */
-export const invitePreview = eventCard
+/** One date of an event at a glance, with no person. */
+const glance = eventCard
   .pick({
     title: true,
     category: true,
+    picture: true,
     startAt: true,
     endAt: true,
     allDay: true,
@@ -25,8 +27,25 @@ export const invitePreview = eventCard
     placeName: true,
     freeAddress: true,
     town: true,
+    counts: true,
+    capacity: true,
   })
-  .extend({ eventId: id, hostFirstName: z.string().nullable() });
+  .extend({
+    eventId: id,
+    /** The starts that a poll still offers. */
+    dateOptions: z.array(instant),
+    /** Null unless one is at hand. */
+    forecast: eventForecast.nullable(),
+  });
+export type Glance = z.infer<typeof glance>;
+
+/** What anyone who holds a link may read. */
+export const invitePreview = glance.extend({
+  hostFirstName: z.string().nullable(),
+  sharerFirstName: z.string().nullable(),
+  /** Where to get the app, as far as the operator has said. */
+  appStores: z.object({ ios: z.string().nullable(), android: z.string().nullable() }),
+});
 export type InvitePreview = z.infer<typeof invitePreview>;
 
 /** Without an `answer` it is going, unless one has answered already. */

@@ -25,7 +25,7 @@ export const headline = conditions.extend({
 });
 export type Headline = z.infer<typeof headline>;
 
-const eventForecast = headline.extend({
+export const eventForecast = headline.extend({
   status: z.literal('ok'),
   hours: z.array(weatherHour),
   hint: z.object({ kind: z.enum(HINT_KINDS), from: instant.nullable() }).nullable(),

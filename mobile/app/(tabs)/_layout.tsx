@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { RouteScript } from '@/components/shell/RouteScript';
+import { RouteGate } from '@/components/shell/RouteGate';
 import { TabBar } from '@/components/shell/TabBar';
 
 export default function TabsLayout() {
@@ -7,7 +7,7 @@ export default function TabsLayout() {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
-        <RouteScript route={`(tabs)/${route.name}`}>{children}</RouteScript>
+        <RouteGate route={`(tabs)/${route.name}`}>{children}</RouteGate>
       )}
       tabBar={(props) => <TabBar {...props} />}
     />

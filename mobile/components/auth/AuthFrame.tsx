@@ -14,11 +14,14 @@ import { useLegalPages } from './useLegalPages';
 import { WarmBackdrop } from './WarmBackdrop';
 
 interface Props {
+  /** To the step before. */
   onBack?: () => void;
+  /** To the screen before, where the system's Back leads by itself. */
+  onLeave?: () => void;
   children: ReactNode;
 }
 
-export function AuthFrame({ onBack, children }: Props) {
+export function AuthFrame({ onBack, onLeave = onBack, children }: Props) {
   const { t } = useTranslation();
   const legalPages = useLegalPages();
   const { isWide } = useRoom();
@@ -30,7 +33,7 @@ export function AuthFrame({ onBack, children }: Props) {
     >
       <View style={styles.top}>
         <View>
-          {onBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
+          {onLeave && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onLeave} />}
         </View>
         <LanguageChip />
       </View>

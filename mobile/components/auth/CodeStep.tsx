@@ -1,73 +1,104 @@
 import { bareCode, CODE_LENGTH, SIGN_IN_MINUTES } from '@debei/core/sign-in';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useVerifyMutation } from '@/api/auth';
-import { isTransient } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toasts';
-import { useErrorText } from '@/hooks/useErrorText';
-import { useWrite } from '@/hooks/useWrite';
+import { UNMAILED } from '@/store/signIn';
 import { fonts, type } from '@/theme/tokens';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
-import type { StepProps } from './steps';
-import { useSendMail } from './useSendMail';
-import { useStartSession } from './useStartSession';
+import { useAskForCode } from './useAskForCode';
+import { useProgress } from './useProgress';
+import { useProof } from './useProof';
+import { useSignInForm } from './useSignInForm';
 
 const isWhole = (typed: string): boolean => bareCode(typed).length === CODE_LENGTH;
 
-export function CodeStep({ progress, inviteToken, goTo }: StepProps) {
+/** `password` is the one chosen a step ago. A reload loses it, and it is asked for again. */
+export function CodeStep({ password: chosen }: { password: string }) {
   const { t } = useTranslation();
-  const write = useWrite();
-  const startSession = useStartSession();
-  const errorText = useErrorText();
-  const [verify, { isLoading }] = useVerifyMutation();
-  const [sendMail, isSending] = useSendMail();
-  const [typed, setTyped] = useState('');
+  const [progress, advance] = useProgress();
+  const { form, email, code, surprise } = progress;
   const [problem, setProblem] = useState<string>();
-  const { email, password } = progress;
-  const purpose = password ? 'password' : 'signIn';
+  const [prove, isProving] = useProof(setProblem);
+  const [askForCode, isSending] = useAskForCode();
+  const { control, handleSubmit } = useSignInForm(chosen);
+  const setsPassword = form !== 'welcome';
+  const goBack = (): void => advance(UNMAILED);
 
-  function submit(code: string): void {
-    if (isLoading) return;
-    if (!isWhole(code)) return setProblem(t('auth.code.incomplete', { length: CODE_LENGTH }));
-    void write(() => verify({ email, code, password }), {
-      onSuccess: startSession,
-      onError(error) {
-        if (isTransient(error)) return false;
-        setProblem(error.code === 'invalid_code' ? t('auth.code.wrong') : errorText(error));
-        return true;
-      },
-    });
+  const proveWithPassword: typeof prove = (proof) =>
+    void handleSubmit(({ password }) => prove({ ...proof, password }))();
+
+  function submit(typed: string): void {
+    if (isProving) return;
+    if (!isWhole(typed)) setProblem(t('auth.code.incomplete', { length: CODE_LENGTH }));
+    else if (!setsPassword) prove({ code: typed });
+    else proveWithPassword({ code: typed, account: form === 'signUp' ? 'new' : 'existing' });
   }
 
-  function change(code: string): void {
-    setTyped(code);
+  function change(typed: string): void {
+    advance({ code: typed });
     setProblem(undefined);
     // Adding the hyphen to a wrong code must not cost another of its five tries.
-    if (isWhole(code) && bareCode(code) !== bareCode(typed)) submit(code);
+    if (isWhole(typed) && bareCode(typed) !== bareCode(code)) submit(typed);
   }
 
   const resend = (): void =>
-    void sendMail({ email, inviteToken, purpose }, (isNew) => {
-      if (!isNew) return;
+    void askForCode(progress, () => {
       change('');
       showToast({ message: t('auth.code.resent'), tone: 'positive' });
     });
 
+  const passwordField = setsPassword && !chosen && (
+    <FormTextField
+      control={control}
+      name="password"
+      label={t('auth.newPassword')}
+      hint={t('auth.code.passwordAgain')}
+      icon={Lock}
+      password
+      autoComplete="new-password"
+    />
+  );
+
+  if (surprise) {
+    const keepPassword = (): void => prove({ code });
+    const setPassword = (): void => proveWithPassword({ code });
+    const [main, other] =
+      surprise === 'account_exists' ? [keepPassword, setPassword] : [setPassword, goBack];
+    return (
+      <AuthFrame onBack={goBack}>
+        <AuthHeading title={t(`auth.${surprise}.title`)}>
+          {t(`auth.${surprise}.text`, { email })}
+        </AuthHeading>
+        {passwordField}
+        <Button label={t(`auth.${surprise}.main`)} busy={isProving} onPress={main} />
+        <Button
+          label={t(`auth.${surprise}.other`)}
+          variant="secondary"
+          disabled={isProving}
+          onPress={other}
+        />
+      </AuthFrame>
+    );
+  }
   return (
-    <AuthFrame onBack={() => goTo({ ...progress, mailed: false })}>
+    <AuthFrame onBack={goBack}>
       <AuthHeading title={t('auth.code.title')}>
-        {t(`auth.code.sent.${purpose}`)} <Text variant="strong">{email}</Text>
+        {t(`auth.code.sent.${setsPassword ? 'password' : 'signIn'}`)}{' '}
+        <Text variant="strong">{email}</Text>
       </AuthHeading>
+      {passwordField}
       <TextField
         label={t('auth.code.label')}
         hint={t('auth.code.hint', { minutes: SIGN_IN_MINUTES })}
         error={problem}
-        value={typed}
+        value={code}
         onChangeText={change}
         placeholder="••••-••••"
         autoFocus
@@ -75,10 +106,10 @@ export function CodeStep({ progress, inviteToken, goTo }: StepProps) {
         autoComplete="one-time-code"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={() => submit(typed)}
+        onSubmitEditing={() => submit(code)}
         inputStyle={styles.code}
       />
-      <Button label={t('auth.signIn')} busy={isLoading} onPress={() => submit(typed)} />
+      <Button label={t('auth.signIn')} busy={isProving} onPress={() => submit(code)} />
       <Button label={t('auth.code.resend')} variant="quiet" busy={isSending} onPress={resend} />
     </AuthFrame>
   );

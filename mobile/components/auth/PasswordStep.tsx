@@ -1,62 +1,59 @@
 import { PASSWORD_LENGTH } from '@debei/core/sign-in';
 import Lock from 'lucide-react-native/icons/lock';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLogInMutation } from '@/api/auth';
 import { isTransient } from '@/api/errors';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { resolverFor } from '@/forms/resolverFor';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useWrite } from '@/hooks/useWrite';
+import type { Progress } from '@/store/signIn';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
-import { EmailField } from './EmailField';
-import type { Progress, StepProps } from './steps';
-import { useSendMail } from './useSendMail';
+import { NameAndEmail } from './NameAndEmail';
+import { useAskForCode } from './useAskForCode';
+import { useProgress } from './useProgress';
+import { useSignInForm } from './useSignInForm';
 import { useStartSession } from './useStartSession';
 
-interface Props extends StepProps {
+interface Props {
   form: Exclude<Progress['form'], 'welcome'>;
+  /** The new password, for someone who comes back from the code. */
+  chosen: string;
+  onChoose: (password: string) => void;
 }
 
 /** Signing up and resetting differ only in their words: both prove the mailbox with a code. */
-export function PasswordStep({ form, progress, inviteToken, goTo }: Props) {
+export function PasswordStep({ form, chosen, onChoose }: Props) {
   const { t } = useTranslation();
   const write = useWrite();
   const startSession = useStartSession();
   const errorText = useErrorText();
+  const [{ errand }, advance] = useProgress();
   const [logIn, { error }] = useLogInMutation();
-  const [sendMail] = useSendMail();
+  const [askForCode] = useAskForCode();
   const isNew = form !== 'logIn';
-  const { control, handleSubmit, getValues, setFocus, formState } = useForm({
-    resolver: resolverFor(({ accountForms }) =>
-      isNew ? accountForms.newPassword : accountForms.logIn,
-    ),
-    defaultValues: { email: progress.email, password: progress.password ?? '' },
-  });
+  const fields = useSignInForm(isNew ? chosen : '');
+  const { control, handleSubmit, setFocus, formState } = fields;
 
-  const switchTo = (next: Progress['form']): void =>
-    goTo({ form: next, email: getValues('email') });
+  const switchTo = (next: Progress['form']): void => advance({ form: next });
   const submit = (): void =>
-    void handleSubmit(({ email, password }) =>
-      isNew
-        ? sendMail({ email, inviteToken, purpose: 'password' }, () =>
-            goTo({ form, email, password, mailed: true }),
-          )
-        : write(() => logIn({ email, password, inviteToken }), {
-            onSuccess: startSession,
+    void handleSubmit(({ email, password, displayName }) => {
+      if (isNew) onChoose(password);
+      return isNew
+        ? askForCode({ email, displayName })
+        : write(() => logIn({ ...errand, email, password }), {
+            onSuccess: (session) => startSession(session, errand),
             onError: (refusal) => !isTransient(refusal),
-          }),
-    )();
+          });
+    })();
 
   return (
     <AuthFrame onBack={() => switchTo(isNew ? 'logIn' : 'welcome')}>
       <AuthHeading title={t(`auth.${form}.title`)}>{t(`auth.${form}.text`)}</AuthHeading>
-      <EmailField
-        control={control}
-        name="email"
+      <NameAndEmail
+        form={fields}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />

@@ -1,16 +1,24 @@
+import { errandIn, signInPath } from '@debei/core/links/addresses';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { combineErrands } from '@/store/signIn';
 import { CodeStep } from './CodeStep';
 import { PasswordStep } from './PasswordStep';
-import type { Progress } from './steps';
+import { useProgress } from './useProgress';
 import { WelcomeStep } from './WelcomeStep';
 
 /** One route for all steps, so that no address or password ends up in a URL or the history. */
 export function SignInScreen() {
-  const { invite } = useLocalSearchParams<{ invite?: string }>();
-  const [progress, goTo] = useState<Progress>({ form: 'welcome', email: '' });
-  const step = { progress, goTo, inviteToken: invite };
-  if (progress.mailed) return <CodeStep {...step} />;
-  if (progress.form === 'welcome') return <WelcomeStep {...step} />;
-  return <PasswordStep key={progress.form} form={progress.form} {...step} />;
+  const [{ form, mailedAt, errand }, advance] = useProgress();
+  // A new password waits here to be sent along with the code.
+  const [password, setPassword] = useState('');
+
+  const given = errandIn(useLocalSearchParams());
+  const address = signInPath(given);
+  const takeErrand = useEffectEvent(() => advance({ errand: combineErrands(errand, given) }));
+  useLayoutEffect(() => takeErrand(), [address]);
+
+  if (mailedAt) return <CodeStep password={password} />;
+  if (form === 'welcome') return <WelcomeStep />;
+  return <PasswordStep key={form} form={form} chosen={password} onChoose={setPassword} />;
 }

@@ -1,3 +1,4 @@
+import { errandIn, signInPath } from '@debei/core/links/addresses';
 import { SIGN_IN_MINUTES } from '@debei/core/sign-in';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { useOptionalMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { useAppDispatch } from '@/store/hooks';
 import { endSession, endSessionLater } from '@/store/leftSessions';
+import { attemptId, progressed, UNMAILED } from '@/store/signIn';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
 import { SignedInNotice } from './SignedInNotice';
@@ -15,7 +17,8 @@ import { useStartSession } from './useStartSession';
 /** Mail scanners open links, and some run their scripts. So only the button spends the link. */
 export function VerifyScreen() {
   const { t } = useTranslation();
-  const { token, invite } = useLocalSearchParams<{ token?: string; invite?: string }>();
+  const { token, ...params } = useLocalSearchParams<{ token?: string }>();
+  const errand = errandIn(params);
   const me = useOptionalMe();
   const dispatch = useAppDispatch();
   const write = useWrite();
@@ -26,14 +29,19 @@ export function VerifyScreen() {
   const state = isSpent ? 'spent' : 'ready';
 
   const signIn = (): void =>
-    void write(() => verify({ token }), {
+    void write(() => verify({ token, clientId: dispatch(attemptId()) }), {
       async onSuccess(session) {
         // The earlier session would go on sending its pushes to this device.
         if (!(await dispatch(endSession()))) await dispatch(endSessionLater());
-        startSession(session);
+        startSession(session, errand);
       },
       onError: ({ code }) => code === 'invalid_code',
     });
+
+  function goOn(): void {
+    dispatch(progressed(UNMAILED));
+    router.replace(signInPath(errand));
+  }
 
   return (
     <AuthFrame>
@@ -52,7 +60,7 @@ export function VerifyScreen() {
         <Button
           label={t(me ? 'auth.link.stay' : 'auth.link.askAgain')}
           variant={isSpent ? 'primary' : 'secondary'}
-          onPress={() => router.replace({ pathname: '/sign-in', params: { invite } })}
+          onPress={goOn}
         />
       )}
     </AuthFrame>

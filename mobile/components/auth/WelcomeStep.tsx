@@ -1,68 +1,90 @@
-import PartyPopper from 'lucide-react-native/icons/party-popper';
-import { useForm } from 'react-hook-form';
+import { eventPath, linkPath } from '@debei/core/links/addresses';
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
-import { resolverFor } from '@/forms/resolverFor';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useLookAround } from '@/hooks/useLookAround';
 import { useRoom } from '@/hooks/useRoom';
+import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/tokens';
 import { AuthFrame } from './AuthFrame';
-import { EmailField } from './EmailField';
-import type { StepProps } from './steps';
-import { useSendMail } from './useSendMail';
+import { ErrandCard } from './ErrandCard';
+import { NameAndEmail } from './NameAndEmail';
+import { useAskForCode } from './useAskForCode';
+import { useProgress } from './useProgress';
+import { useSignInForm } from './useSignInForm';
 
-export function WelcomeStep({ progress, inviteToken, goTo }: StepProps) {
+export function WelcomeStep() {
   const { t } = useTranslation();
-  const { isTall } = useRoom();
-  const [sendMail] = useSendMail();
-  const { control, handleSubmit, getValues, formState } = useForm({
-    resolver: resolverFor(({ accountForms }) => accountForms.email),
-    defaultValues: { email: progress.email },
-  });
-  const submit = (): void =>
-    void handleSubmit(({ email }) =>
-      sendMail({ email, inviteToken }, () => goTo({ form: 'welcome', email, mailed: true })),
-    )();
+  const [{ errand }, advance] = useProgress();
+  const isLooking = useAppSelector(({ session }) => session.isLooking);
+  const [askForCode] = useAskForCode();
+  const lookAround = useLookAround();
+  const goBack = useGoBack();
+  const form = useSignInForm();
+  const submit = (): void => void form.handleSubmit((typed) => askForCode(typed))();
+
+  const { inviteToken, eventId, occurrenceDate } = errand;
+  const answered = inviteToken
+    ? linkPath(inviteToken)
+    : eventId && eventPath(eventId, occurrenceDate);
+  const backToCatalogue = isLooking ? goBack : undefined;
 
   return (
-    <AuthFrame>
-      <View style={[styles.pitch, isTall && styles.roomy]}>
-        <View style={[styles.brand, !isTall && styles.inLine]}>
-          <Logo size={isTall ? 84 : 56} />
-          <Text variant="display" color="accent" level={1}>
-            Debei
+    <AuthFrame onLeave={answered ? () => router.dismissTo(answered) : backToCatalogue}>
+      {answered ? (
+        <>
+          <Text variant="title" level={1}>
+            {t('auth.errand.title')}
           </Text>
-        </View>
-        <Text variant="subtitle">{t('auth.claim')}</Text>
-        {inviteToken ? (
-          <Banner
-            icon={PartyPopper}
-            tone="positive"
-            message={t('auth.invited')}
-            style={styles.invited}
-          />
-        ) : (
-          <Text color="softInk">{t('auth.pitch')}</Text>
-        )}
-      </View>
-      <EmailField control={control} name="email" enterKeyHint="send" onSubmitEditing={submit} />
-      <Button label={t('auth.sendLink')} busy={formState.isSubmitting} onPress={submit} />
+          <ErrandCard />
+        </>
+      ) : (
+        <Pitch text={t(errand.next ? 'auth.toGoOn' : 'auth.pitch')} />
+      )}
+      <NameAndEmail form={form} enterKeyHint="send" onSubmitEditing={submit} />
+      <Button label={t('auth.sendLink')} busy={form.formState.isSubmitting} onPress={submit} />
       <Button
         label={t('auth.withPassword')}
         variant="secondary"
-        onPress={() => goTo({ form: 'logIn', email: getValues('email') })}
+        onPress={() => advance({ form: 'logIn' })}
       />
+      {!answered && (
+        <Button
+          icon={Compass}
+          label={t('auth.lookAround')}
+          variant="secondary"
+          onPress={lookAround}
+        />
+      )}
     </AuthFrame>
+  );
+}
+
+function Pitch({ text }: { text: string }) {
+  const { t } = useTranslation();
+  const { isTall } = useRoom();
+  return (
+    <View style={[styles.pitch, isTall && styles.roomy]}>
+      <View style={[styles.brand, !isTall && styles.inLine]}>
+        <Logo size={isTall ? 84 : 56} />
+        <Text variant="display" color="accent" level={1}>
+          Debei
+        </Text>
+      </View>
+      <Text variant="subtitle">{t('auth.claim')}</Text>
+      <Text color="softInk">{text}</Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   pitch: { gap: space.sm },
-  invited: { marginTop: space.sm },
-  roomy: { paddingBottom: space.xl },
+  roomy: { paddingBottom: space.lg },
   brand: { gap: space.lg, marginBottom: -space.xs },
   inLine: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginBottom: space.xs },
 });

@@ -8,7 +8,7 @@ type SendMail = (
   onMailed: (isNew: boolean) => void,
 ) => Promise<boolean>;
 
-/** Calls `onMailed` when there is a code to enter, which is also so once the address has had its five. */
+/** Calls `onMailed` when there is a code to enter, which is also so for a late mail, or when there were too many. */
 export function useSendMail(): [send: SendMail, isSending: boolean] {
   const [sendMail, { isLoading }] = useSendSignInMailMutation();
   const locale = useLanguage();
@@ -17,7 +17,7 @@ export function useSendMail(): [send: SendMail, isSending: boolean] {
     write(() => sendMail({ ...request, locale }), {
       onSuccess: () => onMailed(true),
       onError({ code }) {
-        if (code === 'too_many_mails') onMailed(false);
+        if (code === 'too_many_mails' || code === 'mail_delayed') onMailed(false);
       },
     });
   return [send, isLoading];

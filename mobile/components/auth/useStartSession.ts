@@ -1,21 +1,21 @@
-import type { NewSession } from '@debei/core/schemas/auth';
+import { eventPath } from '@debei/core/links/addresses';
+import type { Errand, NewSession } from '@debei/core/schemas/auth';
 import { useTranslation } from 'react-i18next';
 import { useJoinedToast } from '@/components/invite/useJoinedToast';
 import { showToast } from '@/components/ui/Toasts';
 import { useAppDispatch } from '@/store/hooks';
 import { signedIn } from '@/store/session';
 
-/** Starts using a new session. A link's guest is led on to their event. */
-export function useStartSession(): (session: NewSession) => void {
+/** Starts using a new session, and leads on to what its owner came for. */
+export function useStartSession(): (session: NewSession, errand: Errand) => void {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const announceJoined = useJoinedToast();
-  return ({ token, user, invite, inviteGone }) => {
-    dispatch(
-      signedIn({ token, user, destination: invite ? `/events/${invite.eventId}` : undefined }),
-    );
-    // A newcomer had no answer to lose, and the toast's Undo would lie on Setup's button.
-    if (invite && user.setupDone) announceJoined(invite);
+  return ({ token, user, invite, answer, inviteGone, next }, { occurrenceDate }) => {
+    const event = invite ? eventPath(invite.eventId, occurrenceDate) : undefined;
+    dispatch(signedIn({ token, user, destination: next ?? event }));
+    // The toast's Undo would lie on Setup's button.
+    if (invite && user.setupDone) announceJoined(invite, { answer, occurrenceDate });
     if (inviteGone) showToast({ message: t('errors.codes.link_gone') });
   };
 }

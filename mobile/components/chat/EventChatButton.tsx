@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { chatsIn, useChatsInfiniteQuery } from '@/api/chats';
 import { IconButton } from '@/components/ui/IconButton';
+import { useOptionalMe } from '@/hooks/useMe';
 
 interface Props {
   event: Pick<EventDetail, 'id'>;
@@ -11,7 +12,7 @@ interface Props {
 
 export function EventChatButton({ event }: Props) {
   const { t } = useTranslation();
-  const chats = chatsIn(useChatsInfiniteQuery().data);
+  const chats = chatsIn(useChatsInfiniteQuery(undefined, { skip: !useOptionalMe() }).data);
   return (
     <IconButton
       icon={MessageCircle}

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { useMe } from '@/hooks/useMe';
+import { useOptionalMe } from '@/hooks/useMe';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { offerDeclined, selectOffer } from '@/store/personaliseOffer';
 import { space } from '@/theme/tokens';
@@ -16,9 +16,11 @@ import { space } from '@/theme/tokens';
 export function PersonaliseOffer({ onAccept }: { onAccept: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { id, interests, personalise } = useMe();
+  const me = useOptionalMe();
   const { origin, isSearching } = useOrigin();
   const { declinedBy } = useAppSelector(selectOffer);
+  if (!me) return null;
+  const { id, interests, personalise } = me;
   const ranksByDistance = personalise && (origin !== null || isSearching);
   if (declinedBy === id || interests.length > 0 || ranksByDistance) return null;
 

@@ -9,7 +9,7 @@ import { RowContent } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
 import { useDistanceText } from '@/hooks/useDistanceText';
 import { useFormat } from '@/hooks/useFormat';
-import { useMe } from '@/hooks/useMe';
+import { useOptionalMe } from '@/hooks/useMe';
 import { space } from '@/theme/tokens';
 import { reasonIcons } from './reasonIcons';
 
@@ -17,7 +17,7 @@ import { reasonIcons } from './reasonIcons';
 export function ReasonList({ event }: { event: RecommendedCard }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const me = useMe();
+  const me = useOptionalMe() ?? { interests: [], personalise: false };
   const km = distanceKm(useOrigin().origin, event);
   const { category } = event;
   const reasons = reasonsFor({ category, recommended: event.reasons.includes('pick') }, me, km);

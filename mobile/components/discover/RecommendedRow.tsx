@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { WeatherChips } from '@/components/weather/WeatherChips';
-import { useMe } from '@/hooks/useMe';
+import { useOptionalMe } from '@/hooks/useMe';
 import { space } from '@/theme/tokens';
 import { PICTURE_HEIGHT, RecommendedTile } from './RecommendedTile';
 
@@ -24,7 +24,7 @@ interface Props {
 export function RecommendedRow({ pages, onExplain }: Props) {
   const { t } = useTranslation();
   const title = t(
-    useMe().personalise ? 'discover.recommended.personal' : 'discover.recommended.picks',
+    useOptionalMe()?.personalise ? 'discover.recommended.personal' : 'discover.recommended.picks',
   );
   const events = pages?.[0]?.items;
   if (events?.length === 0) return null;

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { WeatherChips } from '@/components/weather/WeatherChips';
-import { useMe } from '@/hooks/useMe';
+import { useOptionalMe } from '@/hooks/useMe';
 import { RecommendedTile } from './RecommendedTile';
 import { StillOnEntry } from './StillOnEntry';
 import { useWhySheet } from './useWhySheet';
@@ -18,7 +18,7 @@ import { useWhySheet } from './useWhySheet';
 /** The whole ranking, of which Discover's row shows the top. */
 export function RecommendedScreen() {
   const { t } = useTranslation();
-  const { personalise } = useMe();
+  const personalise = useOptionalMe()?.personalise;
   const why = useWhySheet();
   const query = useRecommendedInfiniteQuery({});
   const pages = query.data?.pages;

@@ -4,15 +4,14 @@ import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAnswerEventMutation } from '@/api/events';
 import { EventChatButton } from '@/components/chat/EventChatButton';
 import { PollBar } from '@/components/plans/PollBar';
 import { isVoting, mustWait } from '@/components/plans/standing';
 import { Text } from '@/components/ui/Text';
-import { useWrite } from '@/hooks/useWrite';
 import { space } from '@/theme/tokens';
 import { AnswerButton } from './AnswerButton';
 import { AnswerScopeSheet } from './AnswerScopeSheet';
+import { useAnswer } from './useAnswer';
 
 interface Props {
   event: EventDetail;
@@ -21,15 +20,14 @@ interface Props {
 
 export function AnswerBar({ event, isOver }: Props) {
   const { t } = useTranslation();
-  const write = useWrite();
-  const [answerEvent] = useAnswerEventMutation();
+  const give = useAnswer(event.id);
   const [undecided, setUndecided] = useState<Answer | null>(null);
   const isSeries = event.recurrence === 'weekly';
   const isCancelled = event.status === 'cancelled';
 
   function send(input: AnswerInput): void {
     setUndecided(null);
-    void write(() => answerEvent({ id: event.id, ...input }));
+    give(input);
   }
 
   function choose(answer: Answer): void {

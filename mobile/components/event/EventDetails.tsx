@@ -14,7 +14,6 @@ import { PushOffer } from '@/components/notifications/PushOffer';
 import { PlanNotices } from '@/components/plans/PlanNotices';
 import { PollCard } from '@/components/plans/PollCard';
 import { isVoting } from '@/components/plans/standing';
-import { ReportAction } from '@/components/safety/ReportAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { WeatherCard } from '@/components/weather/WeatherCard';
 import { useNow } from '@/hooks/useNow';
@@ -27,10 +26,11 @@ import { HeroScreen } from './HeroScreen';
 import { HostTools } from './HostTools';
 import { OtherShowings } from './OtherShowings';
 import { PlaceCard } from './PlaceCard';
+import { ReportEvent } from './ReportEvent';
 import { SharePrompt } from './SharePrompt';
 import { TitleCard } from './TitleCard';
 import { TurnoutCard } from './TurnoutCard';
-import { isHostAlone, isOpen } from './standing';
+import { isHostAlone, isHosting, isOpen } from './standing';
 import { useAddToCalendar } from './useAddToCalendar';
 
 interface Props {
@@ -42,7 +42,9 @@ interface Props {
 
 export function EventDetails({ event, askedDate, refreshControl }: Props) {
   const { t } = useTranslation();
-  const { share, linkSheet } = useShareLink(event);
+  const { share, linkSheet } = useShareLink(event, {
+    plain: event.visibility === 'public' && !isHosting(event),
+  });
   const addToCalendar = useAddToCalendar(event);
   const isOver = msOf(effectiveEnd(event.occurrence)) <= useNow();
 
@@ -84,7 +86,7 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
       <AboutCard event={event} />
       <PlaceCard event={event} />
       {event.canEdit && <HostTools event={event} isOver={isOver} />}
-      {!event.canEdit && <ReportAction quiet target={{ kind: 'event', id: event.id }} />}
+      {!event.canEdit && <ReportEvent id={event.id} />}
       {linkSheet}
     </HeroScreen>
   );

@@ -18,7 +18,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
-import { useMe } from '@/hooks/useMe';
+import { useOptionalMe } from '@/hooks/useMe';
 import { space } from '@/theme/tokens';
 import { isHostAlone, mayInvite, screenOf } from './standing';
 
@@ -32,7 +32,7 @@ interface Props {
 export function TurnoutCard({ event, isOver }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const me = useMe();
+  const me = useOptionalMe();
   const { counts, capacity, friendsGoingCount } = event;
   if (isVoting(event) || !event.canTakePart) return null;
 
@@ -46,7 +46,7 @@ export function TurnoutCard({ event, isOver }: Props) {
     ({ answer, waitingPlace }) => answer === 'going' && !waitingPlace,
   );
   const names = going.map(({ id, displayName }) =>
-    id === me.id ? t('common.you') : firstName(displayName),
+    id === me?.id ? t('common.you') : firstName(displayName),
   );
   // One more name is shorter than "and 1 other".
   const named = counts.going === MOST_NAMED + 1 ? counts.going : MOST_NAMED;

@@ -1,7 +1,6 @@
-import { installedAppUrl } from '@debei/core/links/addresses';
-import type { InvitePreview } from '@debei/core/schemas/invite';
+import { choicesFor, greetingsOf } from '@debei/core/links/glance-words';
+import type { InvitePreview, LinkAnswer } from '@debei/core/schemas/invite';
 import { whereInWords } from '@debei/core/where';
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { HeroScreen } from '@/components/event/HeroScreen';
@@ -12,24 +11,30 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/hooks/useFormat';
 import { useOptionalMe } from '@/hooks/useMe';
 import { themedStyles } from '@/theme/themedStyles';
+import { GlanceCard } from './GlanceCard';
+import { OpenInApp } from './OpenInApp';
 
 const IN_BROWSER = Platform.OS === 'web';
 
 interface Props {
   token: string;
   preview: InvitePreview;
-  onJoin: () => void;
+  onJoin: (wish: LinkAnswer) => void;
   isJoining: boolean;
 }
 
 /** Laid out like the server's page for the link, which it replaces. */
 export function Invitation({ token, preview, onJoin, isJoining }: Props) {
   const { t } = useTranslation();
+  const { locale } = useFormat();
   const styles = useStyles();
   const me = useOptionalMe();
-  const name = preview.hostFirstName;
+  const [greeting, host] = greetingsOf(locale, preview);
+  const [main, ...others] = choicesFor(locale, preview);
 
   const brand = (
     <View style={styles.brand}>
@@ -40,26 +45,41 @@ export function Invitation({ token, preview, onJoin, isJoining }: Props) {
   );
   const buttons = (
     <>
-      <Button label={t('invite.link.join')} busy={isJoining} onPress={onJoin} />
-      {IN_BROWSER && (
+      <View style={[styles.row, styles.wrapping]}>
         <Button
-          variant="secondary"
-          label={t('invite.link.openInApp')}
-          onPress={() => void openURL(installedAppUrl(token))}
+          label={main.label}
+          busy={isJoining}
+          onPress={() => onJoin({ answer: main.answer })}
+          style={styles.growing}
         />
-      )}
+        <View style={[styles.row, styles.growing]}>
+          {others.map(({ answer, label }) => (
+            <Touchable
+              key={answer}
+              disabled={isJoining}
+              onPress={() => onJoin({ answer })}
+              style={[styles.other, styles.growing]}
+            >
+              <Text variant="strong">{label}</Text>
+            </Touchable>
+          ))}
+        </View>
+      </View>
+      {IN_BROWSER && <OpenInApp token={token} stores={preview.appStores} />}
     </>
   );
 
   return (
     <HeroScreen
       subject={{ ...preview, id: preview.eventId }}
+      link={token}
       header={() => (me ? <BackHeader /> : brand)}
       footer={buttons}
     >
       <Card>
         <View style={styles.tags}>
-          <Tag label={name ? t('invite.link.invitedBy', { name }) : t('invite.link.invited')} />
+          <Tag label={greeting} />
+          {host ? <Tag tone="neutral" label={host} /> : null}
           {preview.recurrence === 'weekly' && (
             <Tag tone="neutral" label={t('invite.link.weekly')} />
           )}
@@ -67,8 +87,13 @@ export function Invitation({ token, preview, onJoin, isJoining }: Props) {
         <Text variant="subtitle" level={1}>
           {preview.title}
         </Text>
-        <WhenAndWhere when={preview} where={whereInWords(preview)} />
+        <WhenAndWhere
+          when={preview}
+          where={whereInWords(preview)}
+          optionCount={preview.dateOptions.length}
+        />
       </Card>
+      <GlanceCard glance={preview} />
       {!me && (
         <Card>
           <SectionHeading
@@ -76,13 +101,19 @@ export function Invitation({ token, preview, onJoin, isJoining }: Props) {
             title={t(IN_BROWSER ? 'invite.link.howTitle' : 'invite.signInTitle')}
           />
           <Text color="softInk">{t('invite.link.howText')}</Text>
+          <Button
+            compact
+            variant="secondary"
+            label={t('invite.link.answered')}
+            onPress={() => onJoin({})}
+          />
         </Card>
       )}
     </HeroScreen>
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, space }) => ({
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   brand: {
     alignSelf: 'flex-start',
     margin: space.gutter,
@@ -93,4 +124,17 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.surface,
   },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', gap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  growing: { flexGrow: 1 },
+  // Tighter than a button, so that all three fit in one line.
+  other: {
+    minHeight: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.control,
+  },
 }));

@@ -1,23 +1,27 @@
+import type { Errand } from '@debei/core/schemas/auth';
 import type { AcceptedInvite } from '@debei/core/schemas/invite';
 import { useTranslation } from 'react-i18next';
-import { useAnswerEventMutation, useWithdrawAnswerMutation } from '@/api/events';
+import { useWithdrawAnswerMutation } from '@/api/events';
 import { showToast } from '@/components/ui/Toasts';
 import { useWrite } from '@/hooks/useWrite';
 
-/** Says that a link changed one's answer, and offers to take that back. */
-export function useJoinedToast(): (accepted: AcceptedInvite) => void {
+/** Says which answer a link or a sign-in has given, and offers to take a first one back. */
+export function useJoinedToast(): (accepted: AcceptedInvite, errand: Errand) => void {
   const { t } = useTranslation();
   const write = useWrite();
-  const [answerEvent] = useAnswerEventMutation();
   const [withdraw] = useWithdrawAnswerMutation();
 
-  return ({ eventId: id, changed, previousAnswer: answer }) => {
+  return ({ eventId: id, changed, previousAnswer, waiting }, { answer, occurrenceDate }) => {
     if (!changed) return;
     const undo = (): void =>
-      void write(() => (answer ? answerEvent({ id, answer }) : withdraw({ id })), {
+      void write(() => withdraw({ id, occurrenceDate: occurrenceDate ?? undefined }), {
         onSuccess: () => showToast({ message: t('invite.undone') }),
       });
-    const action = { label: t('common.undo'), onPress: undo };
-    showToast({ message: t('invite.joined'), tone: 'positive', action });
+    const outcome = waiting ? 'waiting' : (answer ?? 'going');
+    showToast({
+      message: t(`invite.answered.${outcome}`),
+      tone: outcome === 'going' ? 'positive' : 'neutral',
+      action: previousAnswer ? undefined : { label: t('common.undo'), onPress: undo },
+    });
   };
 }

@@ -1,3 +1,4 @@
+import { eventPath } from '@debei/core/links/addresses';
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { InviteLink } from '@debei/core/schemas/invite';
 import { dateWording } from '@debei/core/wording';
@@ -8,10 +9,17 @@ import { showToast } from '@/components/ui/Toasts';
 import { useServices } from '@/context/ServicesContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrite } from '@/hooks/useWrite';
+import { serverOrigin } from '@/services/serverOrigin';
 import { LinkSheet } from './LinkSheet';
 
-/** `linkSheet` shows the link itself, should the device neither share nor copy it. */
-export function useShareLink(event: EventDetail): { share: () => void; linkSheet: ReactNode } {
+/**
+ * Shares an invitation, or with `plain` the event's own address, which answers nothing. `linkSheet`
+ * shows the link itself, should the device neither share nor copy it.
+ */
+export function useShareLink(
+  event: EventDetail,
+  { plain = false } = {},
+): { share: () => void; linkSheet: ReactNode } {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const { sharing } = useServices();
@@ -19,9 +27,9 @@ export function useShareLink(event: EventDetail): { share: () => void; linkSheet
   const [makeLink, { isLoading }] = useInviteLinkMutation();
   const [unshared, setUnshared] = useState<string | null>(null);
 
-  async function handOver({ url }: InviteLink): Promise<void> {
-    // The link opens at a series' next date, and the message may be read on another day.
-    const next = event.occurrences[0] ?? event.occurrence;
+  async function handOver({ url }: Pick<InviteLink, 'url'>): Promise<void> {
+    // An invitation opens at a series' next date, and the message may be read on another day.
+    const next = (!plain && event.occurrences[0]) || event.occurrence;
     const when = dateWording(locale).when({ ...next, allDay: event.allDay });
     const message = t('invite.message', { title: event.title, when });
     try {
@@ -34,7 +42,9 @@ export function useShareLink(event: EventDetail): { share: () => void; linkSheet
 
   return {
     share() {
-      if (!isLoading) void write(() => makeLink(event.id), { onSuccess: handOver });
+      const day = event.recurrence === 'weekly' ? event.occurrence.occurrenceDate : null;
+      if (plain) void handOver({ url: serverOrigin + eventPath(event.id, day) });
+      else if (!isLoading) void write(() => makeLink(event.id), { onSuccess: handOver });
     },
     linkSheet: unshared && <LinkSheet url={unshared} onClose={() => setUnshared(null)} />,
   };

@@ -1,2 +1,2 @@
-/** Replaces the server's page for a link once the screen is ready. Phones never show that page. */
+/** Replaces the page that the server drew once the screen is ready. Phones never show such a page. */
 export function useTakeOver(_isReady: boolean): void {}

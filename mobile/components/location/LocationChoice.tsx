@@ -10,10 +10,11 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useServices } from '@/context/ServicesContext';
-import { useMe } from '@/hooks/useMe';
+import { useOptionalMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { locate } from '@/store/locating';
+import { selectWhereabouts, whereaboutsChosen } from '@/store/session';
 import { TownSheet } from './TownSheet';
 import { TroubleBanner } from './TroubleBanner';
 import { useOrigin } from './useOrigin';
@@ -23,10 +24,11 @@ export interface LocationChoiceProps {
   personalises?: boolean;
 }
 
-/** The location mode and home town. Each choice is saved as it is made. */
+/** The location mode and home town. Each choice is saved as it is made, a visitor's on the device. */
 export function LocationChoice({ personalises }: LocationChoiceProps) {
   const { t } = useTranslation();
-  const { locationMode, homeTown } = useMe();
+  const me = useOptionalMe();
+  const { locationMode, homeTown } = useAppSelector(selectWhereabouts);
   const { origin, isSearching, trouble } = useOrigin();
   const { location } = useServices();
   const dispatch = useAppDispatch();
@@ -35,7 +37,8 @@ export function LocationChoice({ personalises }: LocationChoiceProps) {
   // Set while the town list is open: the mode that will go with the town.
   const [townFor, setTownFor] = useState<'home' | 'device'>();
   const optIn = personalises ? { personalise: true } : {};
-  const save = (changes: UserChanges): void => void write(() => updateMe(changes));
+  const save = (changes: UserChanges): void =>
+    void (me ? write(() => updateMe(changes)) : dispatch(whereaboutsChosen(changes)));
 
   // The mode is kept after a refusal, so that allowing it in the system's settings is enough.
   async function chooseDevice(): Promise<void> {

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import type { Action } from '@/components/ui/Button';
 import { useServices } from '@/context/ServicesContext';
-import { useMe } from '@/hooks/useMe';
+import { useAppSelector } from '@/store/hooks';
 import type { LocatingTrouble } from '@/store/locating';
+import { selectWhereabouts } from '@/store/session';
 
 interface Props {
   trouble: LocatingTrouble;
@@ -14,7 +15,7 @@ interface Props {
 /** Why the device's position is not used, what is used instead, and the way out. */
 export function TroubleBanner({ trouble, onRetry }: Props) {
   const { t } = useTranslation();
-  const { homeTown } = useMe();
+  const { homeTown } = useAppSelector(selectWhereabouts);
   const { openSettings } = useServices().location;
   const allow = { label: t('location.allow'), onPress: onRetry };
   const actions: Record<LocatingTrouble, Action | undefined> = {

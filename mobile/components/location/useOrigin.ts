@@ -1,7 +1,7 @@
-import { useMe } from '@/hooks/useMe';
 import { useAppSelector } from '@/store/hooks';
 import { selectLocating, type LocatingTrouble } from '@/store/locating';
 import { selectOrigin, type Origin } from '@/store/origin';
+import { selectWhereabouts } from '@/store/session';
 
 interface Bearings {
   origin: Origin | null;
@@ -11,7 +11,7 @@ interface Bearings {
 
 /** Where distances are measured from, and how the search for the device's position is going. */
 export function useOrigin(): Bearings {
-  const { locationMode } = useMe();
+  const { locationMode } = useAppSelector(selectWhereabouts);
   const origin = useAppSelector(selectOrigin);
   const status = useAppSelector((state) => selectLocating(state).status);
 

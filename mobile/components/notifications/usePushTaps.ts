@@ -22,7 +22,8 @@ export function usePushTaps(): void {
   const { notifications } = useServices();
   const route = useSegments().join('/');
   const isInside = useAppSelector(
-    ({ session }) => session.user?.setupDone && !redirectFrom(route, session),
+    ({ session }) =>
+      session.user?.setupDone && !redirectFrom({ route, href: '/', errand: {} }, session, false),
   );
   useEffect(
     () => (isInside ? notifications.onTap(openPush) : undefined),

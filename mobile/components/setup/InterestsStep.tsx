@@ -5,7 +5,7 @@ import { StepFrame, type StepProps } from './StepFrame';
 
 export function InterestsStep(step: StepProps) {
   const { t } = useTranslation();
-  const form = useTasteForm();
+  const form = useTasteForm('setup.taste');
   return (
     <StepFrame
       step={step}

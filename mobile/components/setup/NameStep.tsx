@@ -6,7 +6,7 @@ import { StepFrame, type StepProps } from './StepFrame';
 
 export function NameStep(step: StepProps) {
   const { t } = useTranslation();
-  const form = useNamesForm();
+  const form = useNamesForm('setup.names');
   const avatar = useAvatar({ atOnce: true });
   return (
     <StepFrame step={step} title={t('setup.name.title')} text={t('setup.name.text')} draft={form}>

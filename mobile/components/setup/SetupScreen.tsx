@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useUpdateMeMutation } from '@/api/me';
+import { useKept } from '@/hooks/useKept';
 import { useWrite } from '@/hooks/useWrite';
 import { useAppSelector } from '@/store/hooks';
 import { InterestsStep } from './InterestsStep';
@@ -10,8 +10,8 @@ import { NotificationsStep } from './NotificationsStep';
 const STEPS = [NameStep, InterestsStep, LocationStep, NotificationsStep];
 
 export function SetupScreen() {
-  const [number, setNumber] = useState(1);
-  const isGuest = useAppSelector(({ session }) => session.destination?.startsWith('/events/'));
+  const [number = 1, setNumber] = useKept<number>('setup.step');
+  const destination = useAppSelector(({ session }) => session.destination);
   const [updateMe, { isLoading }] = useUpdateMeMutation();
   const write = useWrite();
   const finish = (): void => void write(() => updateMe({ setupDone: true }));
@@ -25,7 +25,8 @@ export function SetupScreen() {
       finishing={isLoading}
       onNext={isLast ? finish : () => setNumber(number + 1)}
       onBack={number > 1 ? () => setNumber(number - 1) : undefined}
-      onShortcut={isGuest && !isLast ? finish : undefined}
+      onShortcut={destination && !isLast ? finish : undefined}
+      isGuest={/^\/events\/(?!new)/.test(destination ?? '')}
     />
   );
 }

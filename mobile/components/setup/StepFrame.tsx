@@ -19,8 +19,10 @@ export interface StepProps {
   finishing: boolean;
   onNext: () => void;
   onBack?: () => void;
-  /** Skips all that is left, for someone on their way to an event. */
+  /** Skips all that is left, for someone on their way somewhere. */
   onShortcut?: () => void;
+  /** That is to an event. */
+  isGuest: boolean;
 }
 
 interface Props {
@@ -80,7 +82,7 @@ export function StepFrame({ step, title, text, draft, main, children }: Props) {
       />
       {onShortcut && (
         <Button
-          label={t('setup.toEvent')}
+          label={t(step.isGuest ? 'setup.toEvent' : 'setup.later')}
           onPress={saveAnd(onShortcut)}
           variant="secondary"
           disabled={finishing}

@@ -2,6 +2,7 @@ import { DefaultTheme, Stack, ThemeProvider as NavigationTheme } from 'expo-rout
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
+import { useDevicePosition } from '@/components/location/useDevicePosition';
 import { useOptionalMe } from '@/hooks/useMe';
 import { useTheme } from '@/theme/ThemeProvider';
 import { BrowserEffects } from './BrowserEffects';
@@ -12,6 +13,11 @@ import { useGatekeeper } from './useGatekeeper';
 /** Apart from the stack, so that following the route does not render every screen's frame again. */
 function Gatekeeper() {
   useGatekeeper();
+  return null;
+}
+
+function VisitorEffects() {
+  useDevicePosition();
   return null;
 }
 
@@ -38,7 +44,7 @@ export function RootStack() {
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => <RouteGate route={route.name}>{children}</RouteGate>}
       />
-      {user && <SignedInEffects key={user.id} />}
+      {user ? <SignedInEffects key={user.id} /> : <VisitorEffects />}
       <Gatekeeper />
       <BrowserEffects />
     </NavigationTheme>

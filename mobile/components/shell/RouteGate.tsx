@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { CuratorsOnly } from '@/components/curator/CuratorsOnly';
 import { useOptionalMe } from '@/hooks/useMe';
+import { useAppSelector } from '@/store/hooks';
 import { lacksRole, maySee } from './access';
 import { RouteScript } from './RouteScript';
 
@@ -12,7 +13,8 @@ interface Props {
 /** Mounts a screen only for those who may see it, and afresh for each account. */
 export function RouteGate({ route, children }: Props) {
   const user = useOptionalMe();
-  if (!maySee(route, user)) return null;
+  const isAllowed = useAppSelector(({ session }) => maySee(route, session));
+  if (!isAllowed) return null;
   if (lacksRole(route, user)) return <CuratorsOnly />;
   return (
     <RouteScript key={user?.id} route={route}>

@@ -1,3 +1,5 @@
+import { signInPath } from '@debei/core/links/addresses';
+import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,18 +12,22 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useOptionalMe } from '@/hooks/useMe';
 import { themedStyles } from '@/theme/themedStyles';
 import { TIGHT_FONT_SCALE } from '@/theme/tokens';
+import { isCatalogue } from './access';
 import { TABS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const invitations = useOpenInvitationsQuery(undefined, { skip: !useOptionalMe() }).currentData;
+  const me = useOptionalMe();
+  const invitations = useOpenInvitationsQuery(undefined, { skip: !me }).currentData;
   const counts: Partial<Record<string, number>> = {
     friends: useRequestCount(),
     calendar: invitations?.items.length,
   };
 
-  function open(name: string): void {
+  function open(name: string, path: string): void {
+    if (!me && !isCatalogue(`(tabs)/${name}`))
+      return router.push(signInPath({ next: name === 'profile' ? '/' : path }));
     // Lists hear this event through `useScrollToTop`.
     const target = state.routes.find((route) => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
@@ -30,7 +36,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ route, label, icon }) => {
+      {TABS.map(({ route, path, label: title, icon }) => {
+        const label = !me && route === 'profile' ? 'auth.signIn' : title;
         const selected = state.routes[state.index]?.name === route;
         const color = selected ? 'accent' : 'softInk';
         const count = counts[route] ?? 0;
@@ -40,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={count ? t('common.withNew', { label: t(label), number: count }) : t(label)}
             aria-selected={selected}
-            onPress={() => open(route)}
+            onPress={() => open(route, path)}
             style={styles.tab}
           >
             <Icon icon={icon} size={24} color={color} strokeWidth={selected ? 2.4 : 1.8} />

@@ -42,8 +42,11 @@ export function useFailureToasts(): void {
     () =>
       dispatch(
         addListener({
-          predicate: (action) => signedOut.match(action) && action.payload === 'expired',
-          effect: () => showToast({ message: t('errors.codes.unauthorized') }),
+          actionCreator: signedOut,
+          effect({ payload: reason }) {
+            if (reason === 'expired') showToast({ message: t('errors.codes.unauthorized') });
+            if (reason === 'deleted') showToast({ message: t('account.deletion.done') });
+          },
         }),
       ),
     [dispatch, t],

@@ -1,8 +1,10 @@
+import { errandIn } from '@debei/core/links/addresses';
 import { router, useGlobalSearchParams, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { useEffect } from 'react';
+import { useTakeOver } from '@/components/invite/useTakeOver';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { destinationSet, navigationSettled } from '@/store/session';
-import { isInside, redirectFrom } from './access';
+import { destinationSet, lookedAround, navigationSettled } from '@/store/session';
+import { goalOf, isCatalogue, isInside, redirectFrom } from './access';
 import { TABS } from './tabs';
 
 function clearHistory(route: string): void {
@@ -25,23 +27,27 @@ export function useGatekeeper(): void {
   const dispatch = useAppDispatch();
   const session = useAppSelector((state) => state.session);
   const route = useSegments().join('/');
-  const href = useUnstableGlobalHref();
-  const { invite } = useGlobalSearchParams<{ invite?: string }>();
-  const redirect = redirectFrom(route, session, invite);
+  const awaitsCode = useAppSelector((state) => state.signIn.mailedAt !== null);
+  const spot = { route, href: useUnstableGlobalHref(), errand: errandIn(useGlobalSearchParams()) };
+  const redirect = redirectFrom(spot, session, awaitsCode);
+  const goal = goalOf(spot, session);
+  const isVisitor = session.user === null;
   const isAdmitted = session.user?.setupDone ?? false;
-  const { changing } = session;
+  // Sign-in only takes the place of the screen that needs it, so Back returns to the catalogue.
+  const keepsHistory = session.isLooking && !route.startsWith('(tabs)');
+  useTakeOver(redirect !== null);
 
   useEffect(() => {
     if (!redirect) return;
-    clearHistory(route);
+    if (!keepsHistory) clearHistory(route);
     open(redirect, isAdmitted);
-  }, [isAdmitted, redirect, route]);
+  }, [isAdmitted, keepsHistory, redirect, route]);
 
   useEffect(() => {
     if (!redirect) dispatch(navigationSettled());
-    if (!isInside(route)) return;
-    if (!redirect) dispatch(destinationSet(null));
-    // The screen that one account left behind is no destination for the next.
-    else if (!changing && href !== '/') dispatch(destinationSet(href));
-  }, [changing, dispatch, href, redirect, route]);
+    if (isVisitor) {
+      if (!redirect && isCatalogue(route)) dispatch(lookedAround());
+    } else if (route === 'setup') dispatch(destinationSet(goal));
+    else if (isInside(route) && !redirect) dispatch(destinationSet(null));
+  }, [dispatch, goal, isVisitor, redirect, route, session.changing]);
 }

@@ -1,10 +1,11 @@
-import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { holdBack } from '@/services/pageGuard';
 
 export interface OverlayProps {
   label: string;
-  /** Android's back button, or Escape. */
+  /** Back on Android or in a browser, or Escape. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -31,6 +32,9 @@ function useCovered(): boolean {
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const covered = useCovered();
   const [isOverAnother] = useState(() => layers.length > 0);
+
+  const close = useEffectEvent(onClose);
+  useEffect(() => holdBack(() => close()), []);
 
   // A keyboard that is open already would cover it. In a browser the focus moves by itself.
   useLayoutEffect(() => {

@@ -3,7 +3,32 @@ import type { auth as english } from '../en/auth';
 export const auth: typeof english = {
   claim: 'Was im Saarland los ist.\nUnd wer mitkommt.',
   pitch: 'Konzerte, Feste und eure eigenen Pläne in einem Kalender.',
-  invited: 'Bestätige deine E-Mail-Adresse, und du bist dabei.',
+  toGoOn: 'Melde dich an, dann geht es weiter. Neu hier? Deine E-Mail-Adresse genügt.',
+  forPersonal: 'Für Empfehlungen nach deinen Interessen und deinem Ort',
+  lookAround: 'Erst mal umschauen',
+  name: 'Dein Name',
+  nameHint: 'Damit die anderen wissen, wer du bist. Ein bestehendes Konto behält seinen Namen.',
+  errand: {
+    title: 'Wer antwortet?',
+    unnamed: 'Dein Event',
+    going: 'Du sagst zu',
+    maybe: 'Du kommst vielleicht',
+    no: 'Du kannst nicht',
+    vote: 'Gleich stimmst du über den Tag ab',
+    putAside: 'Anmelden, ohne zu antworten',
+  },
+  account_exists: {
+    title: 'Du hast schon ein Konto',
+    text: '{{email}} ist schon bei Debei. Am Passwort haben wir nichts geändert.',
+    main: 'Einfach anmelden',
+    other: 'Mein Passwort ersetzen',
+  },
+  no_account: {
+    title: 'Kein Konto zu dieser Adresse',
+    text: '{{email}} ist noch nicht bei Debei. Hast du dich mit einer anderen Adresse angemeldet?',
+    main: 'Konto erstellen',
+    other: 'Andere Adresse versuchen',
+  },
   switchLanguage: 'Deutsch, zu Englisch wechseln',
   email: 'E-Mail-Adresse',
   emailExample: 'name@example.org',
@@ -35,10 +60,10 @@ export const auth: typeof english = {
     label: 'Code aus der E-Mail',
     hint: 'Er gilt {{minutes}} Minuten. Nichts angekommen? Schau im Spam-Ordner nach.',
     incomplete: 'Der Code hat {{length}} Buchstaben und Ziffern.',
-    wrong:
-      'Der Code ist falsch oder gilt nicht mehr. Nimm den neuesten oder fordere einen neuen an.',
+    wrong: 'Der Code ist falsch oder gilt nicht mehr. Prüfe ihn oder fordere einen neuen an.',
+    passwordAgain: 'Bitte gib es noch einmal ein. Wir speichern es nicht auf diesem Gerät.',
     resend: 'Neue E-Mail senden',
-    resent: 'Gesendet. Es gilt nur der neueste Code.',
+    resent: 'Gesendet. Der vorige Code gilt auch weiter.',
   },
   link: {
     ready: {

@@ -4,8 +4,22 @@ import type { invite as english } from '../en/invite';
 export const invite: typeof english = {
   link: LINK_TEXTS.de,
   signInTitle: 'Bist du dabei?',
-  joined: 'Du bist dabei!',
-  undone: 'Deine Zusage ist zurückgenommen',
+  answered: {
+    going: 'Du bist dabei!',
+    waiting: 'Du stehst auf der Warteliste',
+    maybe: 'Du kommst vielleicht',
+    no: 'Du hast abgesagt',
+  },
+  noApp: {
+    title: 'Die App hat sich nicht geöffnet',
+    text: 'Debei ist hier wohl nicht installiert. Das macht nichts: Antworten und chatten kannst du auch im Browser.',
+    withStores:
+      'Debei ist hier wohl nicht installiert. Antworte im Browser, oder hol dir die App und öffne den Link noch einmal.',
+    ios: 'Im App Store laden',
+    android: 'Bei Google Play laden',
+    stay: 'Im Browser weitermachen',
+  },
+  undone: 'Deine Antwort ist zurückgenommen',
   share: 'Link teilen',
   copy: 'Link kopieren',
   copied: 'Link kopiert',

@@ -2,6 +2,7 @@ import type { setup as english } from '../en/setup';
 
 export const setup: typeof english = {
   progress: 'Schritt {{number}} von {{total}}',
+  later: 'Den Rest später',
   toEvent: 'Direkt zum Event',
   finish: 'Los geht’s',
   name: {

@@ -1,3 +1,4 @@
+import { SKY_TEXTS } from '@debei/core/weather/sky-texts';
 import type { weather as english } from '../en/weather';
 
 export const weather: typeof english = {
@@ -28,34 +29,5 @@ export const weather: typeof english = {
     heat: 'Ab {{hour}} Uhr wird es heiß',
     frost: 'Ab {{hour}} Uhr Frost',
   },
-  sky: {
-    sunny: 'Sonnig',
-    mostlySunny: 'Meist sonnig',
-    clear: 'Klar',
-    mostlyClear: 'Meist klar',
-    partlyCloudy: 'Leicht bewölkt',
-    overcast: 'Bedeckt',
-    fog: 'Nebel',
-    freezingFog: 'Nebel mit Reif',
-    lightDrizzle: 'Leichter Nieselregen',
-    drizzle: 'Nieselregen',
-    heavyDrizzle: 'Dichter Nieselregen',
-    freezingDrizzle: 'Gefrierender Nieselregen',
-    lightRain: 'Leichter Regen',
-    rain: 'Regen',
-    heavyRain: 'Starker Regen',
-    freezingRain: 'Gefrierender Regen',
-    lightSnow: 'Leichter Schneefall',
-    snow: 'Schneefall',
-    heavySnow: 'Starker Schneefall',
-    snowGrains: 'Schneegriesel',
-    lightShowers: 'Leichte Schauer',
-    showers: 'Schauer',
-    heavyShowers: 'Kräftige Schauer',
-    snowShowers: 'Schneeschauer',
-    heavySnowShowers: 'Kräftige Schneeschauer',
-    thunderstorm: 'Gewitter',
-    heavyThunderstorm: 'Schweres Gewitter',
-    unknown: 'Vorhersage',
-  },
+  sky: SKY_TEXTS.de,
 };

@@ -1,5 +1,6 @@
 export const setup = {
   progress: 'Step {{number}} of {{total}}',
+  later: 'Do the rest later',
   toEvent: 'Straight to the event',
   finish: 'Let’s go',
   name: {

@@ -35,6 +35,10 @@ export const SIGNED_OUT: Record<string, Rule> = {
   'GET /api/places/:id': ifPublic('absent'),
   'GET /api/places/:id/events': ifPublic('absent'),
 
+  'GET /events/:id': ifPublic('absent'),
+  'GET /sitemap.xml': (kind) => (kind === 'public' ? 'shown' : 'absent'),
+  'GET /robots.txt': always('absent'),
+
   'GET /api/invites/:token': always('shown'),
   'GET /i/:token': always('shown'),
 };

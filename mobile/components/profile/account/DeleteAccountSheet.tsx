@@ -11,7 +11,6 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toasts';
 import { useWrite } from '@/hooks/useWrite';
 import { useAppDispatch } from '@/store/hooks';
 import { signedOut } from '@/store/session';
@@ -33,10 +32,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
 
   const remove = (): void =>
     void write(() => deleteMe(), {
-      onSuccess() {
-        dispatch(signedOut('deleted'));
-        showToast({ message: t('account.deletion.done') });
-      },
+      onSuccess: () => dispatch(signedOut('deleted')),
     });
 
   const footer = (

@@ -1,43 +1,45 @@
 /** What a shared link shows before any script has loaded. */
-import { installedAppUrl, joinPath } from '@debei/core/links/addresses';
+import { installedAppUrl } from '@debei/core/links/addresses';
+import { greetingsOf } from '@debei/core/links/glance-words';
 import { LINK_TEXTS } from '@debei/core/links/texts';
+import { picturePath } from '@debei/core/pictures';
 import type { InvitePreview } from '@debei/core/schemas/invite';
-import { whereInWords } from '@debei/core/where';
-import { dateWording } from '@debei/core/wording';
 import { html } from '../../platform/pages/html';
 import type { PageContent, Visit } from '../../platform/pages/page';
-import { pageHeader, pageNotice, previewTags, whenAndWhere } from '../../platform/pages/parts';
+import { pageHeader, pageNotice, previewTags } from '../../platform/pages/parts';
+import { answerLinks, messengerPreview, timeAndPlace, turnoutAndForecast } from './glance-parts';
 
-export function invitationPage(visit: Visit, token: string, preview: InvitePreview): PageContent {
+export function invitationPage(
+  visit: Visit,
+  token: string,
+  preview: InvitePreview & { isPublic: boolean },
+): PageContent {
   const texts = LINK_TEXTS[visit.locale];
-  const { title, hostFirstName } = preview;
-  const greeting = hostFirstName
-    ? texts.invitedBy.replace('{{name}}', () => hostFirstName)
-    : texts.invited;
-  // A messenger keeps its preview, so "tomorrow" would soon be wrong.
-  const summary = dateWording(visit.locale).timeRange(preview);
+  const { title, picture } = preview;
+  const [greeting, host] = greetingsOf(visit.locale, preview);
+  const tags = [host, preview.recurrence === 'weekly' && texts.weekly].map(
+    (tag) => tag && html`<b class="plain">${tag}</b>`,
+  );
 
   return {
     title,
-    head: previewTags(visit, { title, summary }),
+    head: messengerPreview(visit, preview, preview.isPublic),
     body: html`<div class="content">
-        ${pageHeader(preview.category)}
+        ${pageHeader(preview.category, picture && picturePath(picture, 'tile', token))}
         <section>
-          <p class="tags">
-            <b>${greeting}</b
-            >${preview.recurrence === 'weekly' && html`<b class="plain">${texts.weekly}</b>`}
-          </p>
+          <p class="tags"><b>${greeting}</b>${tags}</p>
           <h1>${title}</h1>
-          ${whenAndWhere(visit, preview, whereInWords(preview))}
+          ${timeAndPlace(visit, preview)}
         </section>
+        ${turnoutAndForecast(visit, preview)}
         <section>
           <h2>${texts.howTitle}</h2>
           <p class="soft">${texts.howText}</p>
         </section>
       </div>
       <footer>
-        <a class="primary" href="${joinPath(token)}">${texts.join}</a>
-        <a href="${installedAppUrl(token)}">${texts.openInApp}</a>
+        ${answerLinks(visit, preview, { inviteToken: token })}
+        <a class="minor" href="${installedAppUrl(token)}">${texts.openInApp}</a>
       </footer>`,
   };
 }

@@ -7,7 +7,7 @@ import { sendPage } from '../../platform/http/web-app';
 import { drawPage, visitOf } from '../../platform/pages/page';
 import { Refusal } from '../../platform/refusal';
 import { gonePage, invitationPage } from './link-page';
-import { previewLink } from './links';
+import { FORECAST_PATIENCE_MS, previewLink } from './preview';
 
 export function serveLinkPages(app: FastifyInstance, ctx: Context): void {
   app.get<{ Params: { token: string } }>('/i/:token', async (request, reply) => {
@@ -17,8 +17,8 @@ export function serveLinkPages(app: FastifyInstance, ctx: Context): void {
     try {
       const token = linkTokenIn(request.params.token);
       if (!token) throw new Refusal('not_found');
-      const content = invitationPage(visit, token, await previewLink(ctx, token));
-      return await sendPage(reply, drawPage(visit, content, appPage));
+      const preview = await previewLink(ctx, token, FORECAST_PATIENCE_MS.page);
+      return await sendPage(reply, drawPage(visit, invitationPage(visit, token, preview), appPage));
     } catch (error) {
       const [status] = ERRORS[asRefusal(error, ctx.log, 'GET /i/:token').code];
       // A fault says nothing about the link, so the app alone takes over and tries again.

@@ -1,19 +1,14 @@
-/** Share links: making, previewing, accepting and resetting them. */
+/** Share links: making, accepting and resetting them. */
 import { linkExpiry } from '@debei/core/links/expiry';
-import { defaultOccurrence, nextOccurrence } from '@debei/core/recurrence';
-import type {
-  AcceptedInvite,
-  InviteLink,
-  InvitePreview,
-  LinkAnswer,
-} from '@debei/core/schemas/invite';
-import { firstName } from '@debei/core/text';
+import { nextOccurrence } from '@debei/core/recurrence';
+import type { AcceptedInvite, InviteLink, LinkAnswer } from '@debei/core/schemas/invite';
 import { dayOf, type Instant } from '@debei/core/time';
 import { isForAll, isShutOut } from '@debei/core/visibility';
 import { customAlphabet } from 'nanoid';
 import type { Actor, Context, Stores } from '../../platform/context';
 import { onlyRow } from '../../platform/db/sql';
 import { Refusal } from '../../platform/refusal';
+import type { PersonRow } from '../accounts/tables';
 import { write } from '../accounts/write';
 import { lockEditable, lockEvent, sees, stillOn } from '../events/access';
 import type { EventRow } from '../events/tables';
@@ -57,36 +52,19 @@ async function findLink(stores: Stores, token: string): Promise<LinkRow> {
   return link;
 }
 
-export async function followLink(stores: Stores, token: string, now: Instant): Promise<EventRow> {
+export async function followLink(
+  stores: Stores,
+  token: string,
+  now: Instant,
+): Promise<EventRow & { sharer: PersonRow }> {
   const { eventId, inviterId, revoked, createdAt } = await findLink(stores, token);
   const [event] = await stores.ties.withEvents(inviterId, [eventId]);
+  const [sharer] = await stores.users.people([inviterId]);
   // A link opens no door that has closed for the person who shared it.
   const isOpen = event?.status === 'active' && sees(event, inviterId, event.ties);
-  if (revoked || !isOpen || linkExpiry(event, createdAt) <= now) throw new Refusal('link_gone');
-  return event;
-}
-
-/** Changes nothing, since messengers fetch links by themselves. */
-export async function previewLink(ctx: Context, token: string): Promise<InvitePreview> {
-  const event = await followLink(ctx.stores, token, ctx.clock.now());
-  const [[host], [place]] = await Promise.all([
-    event.hostId ? ctx.stores.users.people([event.hostId]) : [],
-    event.placeId ? ctx.stores.catalogue.places([event.placeId]) : [],
-  ]);
-  const { startAt, endAt } = defaultOccurrence(event, ctx.clock.now());
-  return {
-    eventId: event.id,
-    title: event.title,
-    category: event.category,
-    startAt,
-    endAt,
-    allDay: event.allDay,
-    recurrence: event.recurrence,
-    placeName: place?.name ?? null,
-    freeAddress: event.freeAddress,
-    town: event.town,
-    hostFirstName: host ? firstName(host.displayName) : null,
-  };
+  if (revoked || !isOpen || !sharer || sharer.suspendedAt || linkExpiry(event, createdAt) <= now)
+    throw new Refusal('link_gone');
+  return { ...event, sharer };
 }
 
 export async function acceptLink(

@@ -13,7 +13,8 @@ import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { getEvent } from '../events/detail';
 import { inviteFriends, removeGuest } from './guests';
-import { acceptLink, previewLink, resetLinks, shareLink } from './links';
+import { acceptLink, resetLinks, shareLink } from './links';
+import { previewLink } from './preview';
 import * as z from 'zod';
 
 const tokenParams = z.object({ token: inviteToken });

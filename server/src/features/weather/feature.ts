@@ -3,7 +3,7 @@ import { SNAPSHOT_LIFE } from '@debei/core/weather/snapshot';
 import type { Feature } from '../../platform/feature';
 import { chore } from '../accounts/write';
 import { weatherRoutes } from './routes';
-import { Snapshots } from './snapshots';
+import type { Snapshots } from './snapshots';
 import { weatherStores } from './stores';
 import type { WeatherSource } from './weather-source';
 
@@ -11,6 +11,9 @@ declare module '../../platform/context' {
   interface Parts {
     /** Null where the operator has connected none. */
     weather: WeatherSource | null;
+  }
+  interface Context {
+    snapshots: Snapshots;
   }
 }
 
@@ -20,6 +23,6 @@ const pruneSnapshots = chore('prune-weather-snapshots', 30, ({ stores, now }) =>
 
 export const weatherFeature: Feature = {
   stores: weatherStores,
-  routes: (api, ctx) => weatherRoutes(api, { ...ctx, snapshots: new Snapshots(ctx) }),
+  routes: weatherRoutes,
   jobs: [pruneSnapshots],
 };

@@ -17,11 +17,6 @@ import { hintFor } from '@debei/core/weather/hint';
 import { lifeLeft, older } from '@debei/core/weather/snapshot';
 import type { Context } from '../../platform/context';
 import type { AppSettings } from '../../platform/settings';
-import type { Snapshots } from './snapshots';
-
-export interface WeatherContext extends Context {
-  snapshots: Snapshots;
-}
 
 function creditFrom(settings: AppSettings): EventForecast['credit'] {
   const url = settings.WEATHER_CREDIT_URL ?? null;
@@ -31,7 +26,7 @@ function creditFrom(settings: AppSettings): EventForecast['credit'] {
 
 /** The one hour that a chip shows. If it must be fetched, the card's other hours come along. */
 async function headlineFor(
-  { snapshots, clock }: WeatherContext,
+  { snapshots, clock }: Context,
   outing: Outing,
 ): Promise<Headline | null> {
   const at = headlineHour(outing);
@@ -49,7 +44,7 @@ async function headlineFor(
 
 /** Leaves out those that have no forecast, and says whether any of them should have had one. */
 export async function headlinesFor<Wanted extends Outing, Item>(
-  ctx: WeatherContext,
+  ctx: Context,
   outings: readonly Wanted[],
   present: (headline: Headline, outing: Wanted) => Item,
 ): Promise<Forecasts<Item>> {
@@ -64,7 +59,7 @@ export async function headlinesFor<Wanted extends Outing, Item>(
 }
 
 /** The headline's hour decides whether there is a forecast. Other hours that lack one are left out. */
-export async function forecastFor(ctx: WeatherContext, outing: Outing): Promise<EventWeather> {
+export async function forecastFor(ctx: Context, outing: Outing): Promise<EventWeather> {
   if (!isInForecastWindow(outing, ctx.clock.now())) return { status: 'hidden' };
   if (!ctx.weather) return { status: 'unavailable', outage: 'permanent' };
 

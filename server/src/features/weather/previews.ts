@@ -10,15 +10,16 @@ import {
   watchedHours,
   type Outing,
 } from '@debei/core/weather/coverage';
+import type { Context } from '../../platform/context';
 import { invalidInput } from '../../platform/refusal';
-import { forecastFor, headlinesFor, type WeatherContext } from './forecast';
+import { forecastFor, headlinesFor } from './forecast';
 
 /** Counts a request to the source against the person who causes it, or refuses. */
 export type Charge = () => Promise<void>;
 
 /** People try one time after another, so a place's whole week is fetched at once, and counted once. */
 async function prepare(
-  ctx: WeatherContext,
+  ctx: Context,
   position: Position,
   outings: readonly Outing[],
   charge: Charge,
@@ -32,7 +33,7 @@ async function prepare(
 }
 
 export async function previewWeather(
-  ctx: WeatherContext,
+  ctx: Context,
   { retry, ...outing }: Outing & { retry: boolean },
   charge: Charge,
 ): Promise<EventWeather> {
@@ -45,7 +46,7 @@ export async function previewWeather(
 }
 
 export async function previewWeek(
-  ctx: WeatherContext,
+  ctx: Context,
   { time, ...position }: WeekQuery,
   charge: Charge,
 ): Promise<Forecasts<Headline>> {

@@ -10,18 +10,18 @@ import {
   weekQuery,
 } from '@debei/core/schemas/weather';
 import type { FastifyRequest } from 'fastify';
+import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { networkOf } from '../../platform/http/network';
 import { spend } from '../../platform/rate-limit';
 import { isVisitor } from '../../platform/visitor';
-import type { WeatherContext } from './forecast';
 import { previewWeather, previewWeek, type Charge } from './previews';
 import { getEventWeather, listChips } from './service';
 
 /** Of previews for a place that is not cached, and of retries: each costs the source a request. */
 export const PREVIEW_RATE = { points: 30, seconds: 60 };
 
-export function weatherRoutes(api: Api, ctx: WeatherContext): void {
+export function weatherRoutes(api: Api, ctx: Context): void {
   const previews = ctx.limiters('weather-previews', PREVIEW_RATE);
 
   /** At most once for each request. Visitors count by their network. */

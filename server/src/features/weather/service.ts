@@ -8,15 +8,15 @@ import type {
   Forecasts,
 } from '@debei/core/schemas/weather';
 import { forecastPosition, watchedHours, type Outing } from '@debei/core/weather/coverage';
-import type { Actor } from '../../platform/context';
+import type { Actor, Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { findVisible, openEvent } from '../events/access';
 import { eventOn } from '../events/cards';
 import type { EventRow } from '../events/tables';
-import { forecastFor, headlinesFor, type WeatherContext } from './forecast';
+import { forecastFor, headlinesFor } from './forecast';
 import type { Charge } from './previews';
 
-function outingOf(event: EventRow, occurrence: Occurrence): Outing | null {
+export function outingOf(event: EventRow, occurrence: Occurrence): Outing | null {
   const date = eventOn({ event, occurrence });
   const position = forecastPosition(date);
   const { startAt, endAt } = occurrence;
@@ -25,7 +25,7 @@ function outingOf(event: EventRow, occurrence: Occurrence): Outing | null {
 
 /** Without an `occurrenceDate`, for the event's next date. */
 export async function getEventWeather(
-  ctx: WeatherContext,
+  ctx: Context,
   viewer: Actor,
   id: string,
   { occurrenceDate: day, retry }: CardQuery,
@@ -46,7 +46,7 @@ export async function getEventWeather(
 
 /** Dates without a forecast are left out, and so are events that the viewer may not see. */
 export async function listChips(
-  ctx: WeatherContext,
+  ctx: Context,
   viewer: Actor,
   dates: readonly EventDate[],
 ): Promise<Forecasts<ChipForecast>> {

@@ -46,7 +46,7 @@ export class Snapshots {
     { cache: false },
   );
 
-  constructor(private readonly ctx: Context) {}
+  constructor(private readonly ctx: Omit<Context, 'snapshots'>) {}
 
   /** A snapshot that is under an hour old, or null if none is to be had. */
   get(position: Position, hour: Instant): Promise<WeatherSnapshot | null> {

@@ -67,6 +67,11 @@ export const PAGE_STYLE = `
 }
 #drawn-page :is(a, button):active { opacity: 0.65 }
 #drawn-page .primary { border-color: var(--accent); background: var(--accent); color: var(--on-accent) }
+#drawn-page .minor { padding: 12px; border: 0; color: var(--accent); font-size: 14px; line-height: 20px }
+#drawn-page .choices { display: flex; flex-wrap: wrap; gap: 8px }
+#drawn-page .choices > * { flex: auto }
+#drawn-page .facts { grid-auto-flow: column; grid-auto-columns: 1fr; gap: 16px }
+#drawn-page .prose { white-space: pre-line }
 #drawn-page .notice {
   display: grid; justify-items: center; gap: 6px; max-width: 384px; margin: auto; padding: 32px;
   text-align: center;

@@ -1,0 +1,29 @@
+import { useAppDispatch } from '@/store/hooks';
+import { attemptId, type Progress } from '@/store/signIn';
+import { needsName, useProgress } from './useProgress';
+import { useSendMail } from './useSendMail';
+
+type Ask = (who: Pick<Progress, 'email' | 'displayName'>, onSent?: () => void) => Promise<boolean>;
+
+/** Asks for the mail of the current form, and goes on to its code. */
+export function useAskForCode(): [ask: Ask, isSending: boolean] {
+  const dispatch = useAppDispatch();
+  const [progress, advance] = useProgress();
+  const [sendMail, isSending] = useSendMail();
+
+  const ask: Ask = async ({ email, displayName: typed }, onSent) => {
+    const displayName = needsName(progress) ? typed : '';
+    const request = {
+      ...progress.errand,
+      email,
+      displayName: displayName || undefined,
+      purpose: progress.form === 'welcome' ? undefined : ('password' as const),
+      clientId: dispatch(attemptId()),
+    };
+    return sendMail(request, (isNew) => {
+      advance({ email, displayName, mailedAt: Date.now() });
+      if (isNew) onSent?.();
+    });
+  };
+  return [ask, isSending];
+}

@@ -1,0 +1,11 @@
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { progressed, selectProgress, type Progress } from '@/store/signIn';
+
+export function useProgress(): [Progress, (changes: Partial<Progress>) => void] {
+  const dispatch = useAppDispatch();
+  return [useAppSelector(selectProgress), (changes) => void dispatch(progressed(changes))];
+}
+
+/** Whoever is on their way to a guest list or a group is asked their name along with the address. */
+export const needsName = ({ errand }: Progress): boolean =>
+  Boolean(errand.inviteToken ?? errand.eventId ?? errand.next?.startsWith('/g/'));
