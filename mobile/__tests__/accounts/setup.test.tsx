@@ -70,7 +70,9 @@ test('a failed save keeps the step and what was typed, and can be retried', asyn
 
 test('a chosen photo is uploaded at once', async () => {
   start({
-    services: { photos: { pick: async () => new Blob(['jpeg']) } },
+    services: {
+      photos: { pick: async () => ({ file: new Blob(['jpeg']), uri: 'file:///me.jpg' }) },
+    },
     routes: { 'PUT /me/avatar': { ...user, avatarUrl: 'http://localhost/api/avatars/1' } },
   });
   await press('Add a photo');

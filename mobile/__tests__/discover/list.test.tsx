@@ -133,7 +133,7 @@ test('a place hands its position to the phone’s maps app', async () => {
     path: '/places/werft',
     routes: { 'GET /places/:id': place },
   });
-  await tap('Map: Open in Maps');
+  await tap('Map: Route');
   expect(services.mapsApp.show).toHaveBeenCalledWith(
     expect.objectContaining({ lat: 49.235, lng: 6.997, label: 'Alte Werft' }),
   );

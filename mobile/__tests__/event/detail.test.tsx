@@ -151,7 +151,7 @@ describe('the device', () => {
 
   test('gets the link, the calendar file and the position', async () => {
     const { sharing, mapsApp } = (await show({}, { routes })).services;
-    for (const name of ['Share link', 'Add to my calendar', 'Open in Maps']) await press(name);
+    for (const name of ['Share link', 'Add to my calendar', 'Route']) await press(name);
     expect(sharing.shareLink).toHaveBeenCalledWith({
       url,
       message: 'Jazz night · Sat 5 Jun 2027, 20:00. Are you in?',
@@ -173,7 +173,7 @@ describe('the device', () => {
     const refuse = () => Promise.reject(new Error('Refused'));
     const services = { sharing: { shareLink: refuse }, mapsApp: { show: refuse } };
     const { sharing } = (await show({}, { routes, services })).services;
-    await press('Open in Maps');
+    await press('Route');
     expect(sharing.copy).toHaveBeenCalledWith('Alte Werft, Uferweg 1');
     await press('Share link');
     expect(screen.getByText(url)).toBeOnTheScreen();

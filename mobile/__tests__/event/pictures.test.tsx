@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { StandingTag } from '@/components/cards/StandingTag';
 import { Admission } from '@/components/event/Admission';
 import { Cover } from '@/components/pictures/Cover';
+import { en } from '@/locales/en';
 import { anEventDetail } from '../support/events';
 import { renderScreen } from '../support/renderScreen';
 
@@ -25,6 +26,7 @@ test('a card has one tag at most, the most decisive', () => {
   const reasons = [
     ['Sold out', { soldOut: true }],
     ['Full', { capacity: 2, counts: { going: 2 } }],
+    [en.company.meet.title, { openToMeetCount: 1 }],
     ['Free entry', { free: true }],
   ];
   renderScreen(<></>);
