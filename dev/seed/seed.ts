@@ -4,6 +4,7 @@ import { saveAnswers } from '@debei/server/features/events/answers/record';
 import type { Context } from '@debei/server/platform/context';
 import { seedCompany } from './company';
 import { between, oneOf } from './dice';
+import { seedNews } from './news';
 import { LOGINS, madeUpPeople } from './people';
 import { seedPhones } from './phones';
 import { seedPictures } from './pictures';
@@ -48,6 +49,7 @@ export async function seedOnce(ctx: Context): Promise<void> {
   await seedSocialLife(ctx, cast, places);
   await seedPlans(ctx, cast, places);
   await seedCompany(ctx, { cast, crowd }, places);
+  await seedNews(ctx, cast);
   await seedPictures(ctx, [cast.lea.id]);
   const concert = events.find(
     ({ category, startAt, status }) =>

@@ -104,18 +104,19 @@ describeApi('the calendar', (server) => {
     await expect(server.anonymous.get(JUNE)).rejects.toMatchObject({ status: 401 });
   });
 
-  test('a declined date stays and is marked, and a skipped one goes', async () => {
+  test('a declined date and a skipped one stay, and are marked', async () => {
     const { mara, lea } = await friends();
     const series = await lea.post('/events', { ...thursdays, inviteeIds: [mara.id] });
     await answer(mara, series, 'going');
     await answer(mara, series, 'no', '2027-06-10');
     await lea.put(`/events/${series.id}/skipped-dates/2027-06-17`);
     await answer(mara, await server.publicEvent(saturday), 'no');
-    expect(await listed(mara, 'occurrenceDate', 'source', 'myAnswer')).toEqual([
-      '2027-06-03 own going',
-      '2027-06-05 own no',
-      '2027-06-10 own no',
-      '2027-06-24 own going',
+    expect(await listed(mara, 'occurrenceDate', 'source', 'myAnswer', 'status')).toEqual([
+      '2027-06-03 own going active',
+      '2027-06-05 own no active',
+      '2027-06-10 own no active',
+      '2027-06-17 own going cancelled',
+      '2027-06-24 own going active',
     ]);
     expect((await mara.get(JUNE)).publicCounts).toEqual({});
   });

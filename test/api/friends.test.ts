@@ -47,7 +47,9 @@ describeApi('friends', (server) => {
       expect(notices()).toMatchObject([
         { userIds: [jonas.id], notice: { kind: 'friendRequest', actorId: mara.id } },
       ]);
-      await expect.poll(() => socket.heard('stale')).toEqual([{ topic: 'friends' }]);
+      await expect
+        .poll(() => socket.heard('stale'))
+        .toEqual([{ topic: 'friends' }, { topic: 'news' }]);
       expect(await requestsOf(mara)).toEqual(['outgoing Jonas']);
       expect(await requestsOf(jonas)).toEqual(['incoming Mara']);
       expect(await friendsOf(mara)).toEqual([]);

@@ -163,7 +163,7 @@ it.each(['failing', 'garbled', 'ok'] as const)(
   },
 );
 
-it('tells 500 people in a few requests, and tries again only for those it missed', async () => {
+it('tells 500 people in a few requests, and mails only those it missed', async () => {
   const { stores } = server;
   const { id: eventId } = await server.publicEvent();
   const crowd = await Promise.all(Array.from({ length: 500 }, () => server.member('Fan')));
@@ -180,7 +180,9 @@ it('tells 500 people in a few requests, and tries again only for those it missed
   expect([gateway.requests.length, gateway.delivered.length]).toEqual([5, 470]);
   gateway.errors.clear();
   await wait(MINUTE);
-  expect(new Set(crowd.map(({ id }) => gateway.to(id).length))).toEqual(new Set([1]));
+  expect(
+    new Set(crowd.map(({ id, email }) => gateway.to(id).length + server.mailer.to(email).length)),
+  ).toEqual(new Set([1]));
 });
 
 it.each([

@@ -79,6 +79,14 @@ describe('what version 1 stored', () => {
       .toContainEqual(expect.stringContaining('18:30'));
   });
 
+  test('reaches its members by push and by mail', async () => {
+    expect((await as('mara').get('/me')).notifications).toMatchObject({
+      push: true,
+      mail: true,
+      answers: true,
+    });
+  });
+
   test('keeps passwords, mailed codes, pictures and links', async () => {
     const { user } = await server.anonymous.post('/auth/password', {
       email: 'mara@example.org',
