@@ -91,7 +91,7 @@ export const {
       onQueryStarted: showWhenSaved,
       invalidatesTags: ['Groups'],
     }),
-    editGroup: build.mutation<Group, GroupLook & { id: string }>({
+    editGroup: build.mutation<Group, Partial<GroupLook> & { id: string }>({
       query: ({ id, ...body }) => ({ url: `/groups/${id}`, method: 'PATCH', body }),
       onQueryStarted: showWhenSaved,
       invalidatesTags: GROUPS,

@@ -8,6 +8,7 @@ import {
   optionalText,
   pageOf,
   pageQuery,
+  requiredLine,
   requiredText,
   webLink,
 } from './fields';
@@ -72,7 +73,7 @@ export type PlacesQuery = z.infer<typeof placesQuery>;
 
 /** What a curator sends. The town is derived from the position. */
 export const placeFields = z.object({
-  name: requiredText(LIMITS.placeName),
+  name: requiredLine(LIMITS.placeName),
   type: z.enum(PLACE_TYPES),
   address: requiredText(LIMITS.address),
   lat: latitude,

@@ -1,11 +1,13 @@
 import { presetOf, PRESETS, proposeTime, type Preset } from '@debei/core/availability';
 import { LIMITS } from '@debei/core/limits';
+import type { availabilityInput } from '@debei/core/schemas/availability';
 import { DAY, plus, timeOf, type Instant, type Span } from '@debei/core/time';
 import { MOODS } from '@debei/core/vocabulary';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
 import { StyleSheet, View } from 'react-native';
 import { useClearAvailabilityMutation, useSetAvailabilityMutation } from '@/api/availability';
 import { Banner } from '@/components/ui/Banner';
@@ -15,6 +17,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { useChanges } from '@/forms/changes';
 import { resolverFor } from '@/forms/resolverFor';
 import { useFieldErrorText } from '@/hooks/useErrorText';
 import { useGuardedClose } from '@/hooks/useGuardedClose';
@@ -39,15 +42,20 @@ export function AvailabilitySheet({ onClose }: { onClose: () => void }) {
   const write = useWrite();
   const [save, saving] = useSetAvailabilityMutation();
   const [clear, clearing] = useClearAvailabilityMutation();
-  const [when, setWhen] = useState<When>(mine ? (presetOf(mine, now) ?? 'range') : 'tonight');
-  const { control, formState, handleSubmit, setError, setValue } = useForm({
+  const [chosen, setWhen] = useState<When>();
+  const when = chosen ?? (mine ? (presetOf(mine, now) ?? 'range') : 'tonight');
+  const [tonight] = useState(() => spanFor('tonight', now));
+  const stored: z.input<typeof availabilityInput> = {
+    ...(mine ?? tonight),
+    mood: mine?.mood ?? null,
+    note: mine?.note ?? '',
+  };
+  const form = useForm({
     resolver: resolverFor((schemas) => schemas.availabilityInput),
-    defaultValues: {
-      ...(mine ?? spanFor(when, now)),
-      mood: mine?.mood ?? null,
-      note: mine?.note ?? '',
-    },
+    defaultValues: stored,
   });
+  const { control, formState, handleSubmit, setError, setValue } = form;
+  useChanges(form, stored);
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const spanError = fieldError((formState.errors.to ?? formState.errors.from)?.message);
   const close = useGuardedClose(Boolean(formState.dirtyFields.note), onClose);

@@ -15,6 +15,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useChanges } from '@/forms/changes';
 import type { PlaceDraft, PlaceValues } from '@/forms/placeForm';
 import { resolverFor } from '@/forms/resolverFor';
 import { useFieldErrorText } from '@/hooks/useErrorText';
@@ -46,6 +47,7 @@ export function PlaceForm({ id, start }: Props) {
     defaultValues: draftOf(start),
     resolver: resolverFor((schemas) => schemas.placeForm),
   });
+  useChanges(form, draftOf(start));
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });
   const { field: partner } = useController({ control, name: 'partner' });

@@ -12,13 +12,13 @@ export function PlaceFormScreen() {
   return sourceId ? <FromPlace key={sourceId} sourceId={sourceId} id={id} /> : <PlaceForm />;
 }
 
-/** Starts the form from the place as it is now, and then leaves it alone. */
+/** Starts the form from the place as it is now, and has an edit follow it. */
 function FromPlace({ sourceId, id }: { sourceId: string; id?: string }) {
   const query = useGetPlaceQuery(sourceId);
   const [start, setStart] = useState<Place>();
   if (!start && query.data && !query.isFetching) setStart(query.data);
 
-  if (start) return <PlaceForm id={id} start={start} />;
+  if (start) return <PlaceForm id={id} start={(id ? query.data : undefined) ?? start} />;
   return (
     <FormFrame>
       <QueryState query={query} skeleton={<FormSkeleton />}>

@@ -12,6 +12,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toasts';
+import { useChanges } from '@/forms/changes';
 import { resolverFor } from '@/forms/resolverFor';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrite } from '@/hooks/useWrite';
@@ -32,6 +33,7 @@ export function DateForm({ event }: { event: EventDetail }) {
     defaultValues: draftOfDate(event),
     resolver: resolverFor((schemas) => schemas.eventForm()),
   });
+  const changesIn = useChanges(form, draftOfDate(event));
   const parts = useDraft(form);
   const where = useWhere(parts.draft, event.place);
   const { id, occurrence } = event;
@@ -55,7 +57,7 @@ export function DateForm({ event }: { event: EventDetail }) {
   function save(): void {
     form
       .handleSubmit(({ startAt, endAt, allDay, placeId, freeAddress, position }) =>
-        send({ startAt, endAt, allDay, placeId, freeAddress, position }),
+        send(changesIn({ startAt, endAt, allDay, placeId, freeAddress, position })),
       )()
       .catch(() => showToast({ message: t('errors.codes.unreachable'), tone: 'danger' }));
   }

@@ -2,6 +2,7 @@ import { LIMITS } from '@debei/core/limits';
 import type { EventDetail } from '@debei/core/schemas/event';
 import { router } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,7 @@ import { WhereField } from './WhereField';
 import { WhoFields } from './WhoFields';
 import type { Draft, EventInput } from './draft';
 import { useDraft } from './useDraft';
+import { useKeptDraft } from './useKeptDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSave } from './useSave';
 import { useWhere } from './useWhere';
@@ -69,12 +71,14 @@ export function EventForm({ initial, event }: Props) {
     formState: { isDirty, dirtyFields },
   } = form;
   const parts = useDraft(form);
+  const kept = useKeptDraft(form, initial, event?.id);
   const picture = usePictureChoice((chosen) => parts.change({ picture: chosen }));
   const where = useWhere(parts.draft, event?.place);
   const { save, isBusy, savedId } = useSave({
     form,
     initial,
     event,
+    kept,
     onRefused(fields) {
       if (fields.some((field) => UPPER_FIELDS.includes(field)))
         scroller.current?.scrollTo({ y: 0 });
@@ -85,7 +89,7 @@ export function EventForm({ initial, event }: Props) {
   const hasGuests = event && event.counts.going + event.counts.maybe > (isPublic ? 0 : 1);
   const isAnnounced = hasGuests && ANNOUNCED_FIELDS.some((field) => dirtyFields[field]);
 
-  useLeaveGuard(isDirty && !savedId);
+  useLeaveGuard(isDirty && !savedId, kept.forget);
   // An effect, so that the guard has been lifted by the time the screen goes.
   useEffect(() => {
     if (savedId) router[isNew ? 'replace' : 'dismissTo'](`/events/${savedId}`);
@@ -124,6 +128,13 @@ export function EventForm({ initial, event }: Props) {
         </>
       }
     >
+      {kept.isRestored && (
+        <Banner
+          icon={PencilLine}
+          message={t('eventForm.restored')}
+          action={{ label: t('eventForm.startOver'), onPress: kept.startOver }}
+        />
+      )}
       {event?.recurrence === 'weekly' && <Banner message={t('eventForm.wholeSeries')} />}
       {event?.meetup && <Banner icon={Globe} message={t('company.meetup.editNote')} />}
       <TitleField {...parts} control={control} picture={picture} autoFocus={!initial.title} />

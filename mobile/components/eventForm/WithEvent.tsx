@@ -11,11 +11,11 @@ interface Props {
   children: (event: EventDetail) => ReactNode;
 }
 
-/** Hands on the event as it stood when the form opened, so that no refetch disturbs the typing. */
+/** Waits for the event as it stands now. After that it follows, and no failure takes the form away. */
 export function WithEvent({ id, date, children }: Props) {
   const query = useEvent(id, date);
   const [event, setEvent] = useState<EventDetail>();
-  if (event) return children(event);
+  if (event) return children(query.data ?? event);
   if (query.data && !query.isFetching) setEvent(query.data);
   return (
     <FormFrame>

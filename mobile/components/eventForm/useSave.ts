@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { isTransient, type RequestError } from '@/api/errors';
 import { useCreateEventMutation, useUpdateEventMutation } from '@/api/events';
 import { showToast } from '@/components/ui/Toasts';
-import { useClientId } from '@/hooks/useClientId';
+import { changedFields } from '@/forms/changes';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useWrite } from '@/hooks/useWrite';
 import { changesSince, type Draft, type DraftForm, type EventInput } from './draft';
+import type { KeptDraft } from './useKeptDraft';
 
 interface Options {
   form: DraftForm;
   initial: Draft;
   event?: EventDetail;
+  kept: KeptDraft;
   onRefused: (fields: string[]) => void;
 }
 
@@ -23,20 +25,19 @@ interface Saving {
   savedId?: string;
 }
 
-export function useSave({ form, initial, event, onRefused }: Options): Saving {
+export function useSave({ form, initial, event, kept, onRefused }: Options): Saving {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const write = useWrite();
   const [create] = useCreateEventMutation();
   const [update] = useUpdateEventMutation();
-  const clientId = useClientId();
   const [savedId, setSavedId] = useState<string>();
   const [isSending, setSending] = useState(false);
   const isBusy = isSending || savedId !== undefined;
   // State would come too late for a double tap, and for a Retry that outlives the form.
   const mayStart = useRef(false);
-  // What the server may hold. A save whose reply was lost counts, so later edits go on top of it.
-  const maybeStored = useRef(event ? [initial] : []);
+  // The server may hold a save whose reply was lost, so later edits go on top of each.
+  const sent = useRef<Partial<Draft>[]>([]);
 
   useEffect(() => {
     mayStart.current = !isBusy;
@@ -45,11 +46,17 @@ export function useSave({ form, initial, event, onRefused }: Options): Saving {
 
   async function send(input: EventInput): Promise<string> {
     const draft = { ...form.getValues() };
-    const changes = changesSince(maybeStored.current, draft, input);
-    maybeStored.current.push(draft);
+    const maybeStored = [...(event ? [{}] : []), ...sent.current].map((edits) => ({
+      ...initial,
+      ...edits,
+    }));
+    const changes = changesSince(maybeStored, draft, input);
+    sent.current.push(changedFields(initial, draft));
+    const clientId = kept.clientId();
     const { id } =
       event ?? (await create({ ...input, copyOf: draft.original?.id, clientId }).unwrap());
     if (Object.keys(changes).length > 0) await update({ id, ...changes }).unwrap();
+    kept.forget();
     return id;
   }
 

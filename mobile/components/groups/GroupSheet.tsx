@@ -19,6 +19,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toasts';
+import { useChanges } from '@/forms/changes';
 import { resolverFor } from '@/forms/resolverFor';
 import { useClientId } from '@/hooks/useClientId';
 import { useGuardedClose } from '@/hooks/useGuardedClose';
@@ -49,10 +50,14 @@ export function GroupSheet({ group, guestsOf, onClose }: Props) {
   const [createFromGuests] = useGroupFromGuestsMutation();
   const [edit] = useEditGroupMutation();
   const [memberIds, setMemberIds] = useState<string[]>([]);
-  const { control, formState, handleSubmit } = useForm({
+  const [blank] = useState({ name: '', color: unusedColor(groups) });
+  const stored = group ? { name: group.name, color: group.color } : blank;
+  const form = useForm({
     resolver: resolverFor((schemas) => schemas.groupLook),
-    defaultValues: { name: group?.name ?? '', color: group?.color ?? unusedColor(groups) },
+    defaultValues: stored,
   });
+  const { control, formState, handleSubmit } = form;
+  const changesIn = useChanges(form, stored);
   const close = useGuardedClose(formState.isDirty || memberIds.length > 0, onClose);
 
   function openNew({ id }: Group): void {
@@ -68,7 +73,9 @@ export function GroupSheet({ group, guestsOf, onClose }: Props) {
         })
       : write(
           () =>
-            group ? edit({ id: group.id, ...look }) : create({ ...look, memberIds, clientId }),
+            group
+              ? edit({ id: group.id, ...changesIn(look) })
+              : create({ ...look, memberIds, clientId }),
           {
             onSuccess: onClose,
           },

@@ -3,17 +3,15 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAnswerEventMutation } from '@/api/events';
+import { useAnswer } from '@/components/event/useAnswer';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useWrite } from '@/hooks/useWrite';
 import { PickDateSheet } from './PickDateSheet';
 
 /** In the answer bar while guests vote. The host ends the poll here. */
 export function PollBar({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
-  const write = useWrite();
-  const [answerEvent] = useAnswerEventMutation();
+  const give = useAnswer(event.id);
   const [isPicking, setPicking] = useState(false);
 
   if (event.canEdit) {
@@ -40,7 +38,7 @@ export function PollBar({ event }: { event: EventDetail }) {
           compact
           variant="secondary"
           label={t('plans.poll.none')}
-          onPress={() => void write(() => answerEvent({ id: event.id, answer: 'no' }))}
+          onPress={() => give({ answer: 'no' })}
         />
       )}
     </>

@@ -4,13 +4,12 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAnswerEventMutation } from '@/api/events';
+import { useAnswer } from '@/components/event/useAnswer';
 import { isHostAlone, mayInvite, screenOf } from '@/components/event/standing';
 import { InviteButton } from '@/components/invite/InviteButton';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { WeatherChips } from '@/components/weather/WeatherChips';
-import { useWrite } from '@/hooks/useWrite';
 import { space } from '@/theme/tokens';
 import { PollRow } from './PollRow';
 import { SilentGuests } from './SilentGuests';
@@ -18,8 +17,7 @@ import { SilentGuests } from './SilentGuests';
 /** The days on offer, each with its forecast, those who can, and one's own vote. */
 export function PollCard({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
-  const write = useWrite();
-  const [answerEvent] = useAnswerEventMutation();
+  const give = useAnswer(event.id);
   const { id, lat, lng, allDay, status, occurrences, voters } = event;
   const pages = useMemo(
     () =>
@@ -49,9 +47,7 @@ export function PollCard({ event }: { event: EventDetail }) {
               option={option}
               whoCan={voters.filter(({ votes }) => votes[index] === 'going')}
               isLeading={option === leading}
-              onVote={(answer) =>
-                void write(() => answerEvent({ id, answer, occurrenceDate: option.occurrenceDate }))
-              }
+              onVote={(answer) => give({ answer, occurrenceDate: option.occurrenceDate })}
             />
           ))}
         </View>

@@ -78,6 +78,8 @@ export const eventForm: typeof english = {
   offline: 'Speichern geht, sobald du wieder online bist. Deine Eingaben bleiben hier.',
   announced:
     'Wer dabei ist, vielleicht kommt oder noch nicht geantwortet hat, erfährt von der Änderung.',
+  restored: 'Dein Entwurf ist noch da.',
+  startOver: 'Neu anfangen',
   keepEditing: 'Weiter bearbeiten',
   locked: {
     title: 'Dieses Event lässt sich nicht bearbeiten',

@@ -74,6 +74,8 @@ export const eventForm = {
   recommendedEffect: 'Shows as a curators’ pick in Discover',
   offline: 'You can save once you’re back online. Your entries stay here.',
   announced: 'Those going, maybe or still to answer will be told of the change.',
+  restored: 'Here’s what you’d written so far.',
+  startOver: 'Start over',
   keepEditing: 'Keep editing',
   locked: {
     title: 'This event can’t be edited',

@@ -5,8 +5,10 @@ import type { TestServer } from '../../support/test-server';
 type WithInbox = Pick<TestServer, 'mailer'>;
 
 /** From the sign-in screen, in English. Gives the mail that arrives. */
-export async function askForLink(page: Page, server: WithInbox, email: string) {
+export async function askForLink(page: Page, server: WithInbox, email: string, name = 'Samir') {
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  const nameField = page.getByRole('textbox', { name: 'Your name' });
+  if (await nameField.isVisible()) await nameField.fill(name);
   await page.getByRole('button', { name: 'Send sign-in link' }).click();
   await expect(page.getByRole('heading', { name: 'Check your inbox' })).toBeVisible();
   return newestMail(server, email);
