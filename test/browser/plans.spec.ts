@@ -3,6 +3,7 @@ import { askToConfirm } from '@debei/server/features/plans/asking';
 import type { Page } from '@playwright/test';
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
+import { agendaRows, dayButton } from './steps/calendar';
 import { button, field } from './steps/controls';
 import { answerButton, choose, expectAnswer } from './steps/event';
 import { saveEvent } from './steps/event-form';
@@ -44,6 +45,12 @@ test('a dinner finds its date', async ({ server, open }) => {
   await button(option(guest, '2 June'), 'No').click();
   await button(option(guest, '5 June'), 'Going').click();
   await expectAccessible(guest);
+  await guest.context().setOffline(true);
+  await guest.goBack();
+  await dayButton(guest, '5 June').click();
+  await agendaRows(guest, 'Tentative').click();
+  await expect(option(guest, '5 June')).toContainText('2 can');
+  await guest.context().setOffline(false);
 
   await tom.post(`/invites/${(await nele.post(`/events/${id}/invite-link`)).token}/accept`);
   await tom.post(`/events/${id}/rsvp`, { answer: 'maybe', occurrenceDate: '2027-06-05' });

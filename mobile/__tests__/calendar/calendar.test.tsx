@@ -156,3 +156,16 @@ test('an invitation to one date is answered for that date, and stays open if tha
   });
   expect(screen.queryByText('Lea invites you')).toBeNull();
 });
+
+test('what is over stands last and apart, and a series that goes on says so', async () => {
+  const today = [anItem('Run', 'own', '2027-06-01 06:00'), items[0]];
+  const laterDates = [{ title: 'Football', source: 'own', occurrenceDate: '2027-06-03' }];
+  await openCalendar({
+    routes: {
+      'GET /calendar': ({ query }) => ({ ...query, items: today, publicCounts: {}, laterDates }),
+    },
+  });
+  expectRows(/Dinner/, /Run/);
+  expect(screen.getByText('Earlier today')).toBeOnTheScreen();
+  expect(screen.getByText('Football goes on')).toBeOnTheScreen();
+});

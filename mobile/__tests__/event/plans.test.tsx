@@ -1,0 +1,49 @@
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { button, press } from '../support/controls';
+import { EVENT_ID, anEventDetail } from '../support/events';
+import { renderApp } from '../support/renderApp';
+import { refusal } from '../support/server';
+import { pass } from '../support/time';
+
+const RSVP = 'POST /events/:id/rsvp';
+
+beforeEach(() => jest.setSystemTime(new Date('2027-06-01T10:00:00Z')));
+
+async function show(event, routes) {
+  await renderApp(`/events/${EVENT_ID}`, {
+    routes: { [`GET /events/${EVENT_ID}`]: anEventDetail(event), ...routes },
+  });
+  await pass(100);
+}
+
+test('a yes to a full date shows as waiting at once, never as going', async () => {
+  await show(
+    { capacity: 2, counts: { going: 2, maybe: 0, no: 0 }, waitingCount: 1 },
+    { [RSVP]: () => new Promise(() => {}) },
+  );
+  await press('Waitlist');
+  await pass(100);
+  for (const text of ['You’re no. 2 on the waiting list', '2 of 2', 'Full · 2 waiting'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(button('Going')).toBeNull();
+});
+
+test('a vote that fails is taken back', async () => {
+  const days = ['2027-06-05', '2027-06-06'];
+  await show(
+    {
+      days,
+      recurrence: 'none',
+      visibility: 'private',
+      dateOptions: days.map((day) => `${day}T18:00:00.000Z`),
+    },
+    { [RSVP]: () => refusal('internal'), 'GET /calendar': { items: [] } },
+  );
+  const yes = () =>
+    within(screen.getByLabelText('Your answer for Sunday, 6 June')).getByLabelText('Going');
+  fireEvent.press(yes());
+  await pass(500);
+  expect(yes()).not.toBeSelected();
+  expect(screen.queryByText('Best day')).toBeNull();
+  expect(button('Retry')).toBeOnTheScreen();
+});
