@@ -1,4 +1,5 @@
 import type { Approval, CurationQuery, PublicRequest, Waiting } from '@debei/core/schemas/curation';
+import type { DeskEvent } from '@debei/core/schemas/desk';
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Page } from '@debei/core/schemas/fields';
 import type { NewPlace, PlaceChanges } from '@debei/core/schemas/place';
@@ -19,7 +20,7 @@ const curationApi = api.injectEndpoints({
       query: () => '/curation/waiting',
       providesTags: ['Curation'],
     }),
-    deskEvents: build.infiniteQuery<Page<EventCard>, Partial<CurationQuery>, Cursor>({
+    deskEvents: build.infiniteQuery<Page<DeskEvent>, Partial<CurationQuery>, Cursor>({
       infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam }) => pageRequest('/curation/events', pageParam, queryArg),
       providesTags: ['Curation', 'EventList'],

@@ -1,32 +1,58 @@
-import type { ImportReason } from '@debei/core/import-reasons';
-import type { Page } from '@debei/core/schemas/fields';
-import type { ImportOptions, ImportRun, RefusedFile } from '@debei/core/schemas/imports';
+import type {
+  ImportOptions,
+  ImportRun,
+  NewFetchedImport,
+  ReadingChanges,
+  RefusedFile,
+} from '@debei/core/schemas/imports';
 import { api } from './base';
 import type { RequestError } from './errors';
 
-/** Ten megabytes over a slow mobile connection. */
-const UPLOAD_TIMEOUT_MS = 180_000;
+/** Ten megabytes over a slow mobile connection, or an organiser's slow server. */
+export const SLOW_TIMEOUT_MS = 180_000;
 
 /** Why the server could not read a file at all. */
-export const fileRefusalOf = (error: RequestError): ImportReason | undefined =>
-  (error as Partial<RefusedFile>).reason;
+export const fileRefusalOf = (
+  error: RequestError,
+): Partial<Pick<RefusedFile, 'reason' | 'table'>> => error as Partial<RefusedFile>;
 
 const importsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getImportSources: build.query<Page<string>, void>({
-      query: () => '/imports/sources',
-      providesTags: ['Curation'],
-      extraOptions: { quiet: true },
-    }),
-
     previewImport: build.mutation<ImportRun, { file: ArrayBuffer; options: ImportOptions }>({
-      query: ({ file, options: { placeId, category, ...options } }) => ({
+      query: ({ file, options: { placeId, category, columns, ...options } }) => ({
         url: '/imports',
         method: 'POST',
-        params: { ...options, ...(placeId && { placeId }), ...(category && { category }) },
+        params: {
+          ...options,
+          placeId: placeId ?? undefined,
+          category: category ?? undefined,
+          columns: JSON.stringify(columns),
+        },
         body: file,
-        timeout: UPLOAD_TIMEOUT_MS,
+        timeout: SLOW_TIMEOUT_MS,
       }),
+    }),
+
+    previewFetched: build.mutation<ImportRun, NewFetchedImport>({
+      query: (body) => ({
+        url: '/imports/fetched',
+        method: 'POST',
+        body,
+        timeout: SLOW_TIMEOUT_MS,
+      }),
+    }),
+
+    rereadImport: build.mutation<ImportRun, { id: string } & ReadingChanges>({
+      query: ({ id, ...body }) => ({
+        url: `/imports/${id}`,
+        method: 'PATCH',
+        body,
+        timeout: SLOW_TIMEOUT_MS,
+      }),
+      async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
+        const reply = await queryFulfilled.catch(() => null);
+        if (reply) dispatch(importsApi.util.updateQueryData('getImport', id, () => reply.data));
+      },
     }),
 
     getImport: build.query<ImportRun, string>({
@@ -57,7 +83,8 @@ const importsApi = api.injectEndpoints({
 });
 
 export const {
-  useGetImportSourcesQuery,
+  usePreviewFetchedMutation,
+  useRereadImportMutation,
   usePreviewImportMutation,
   useGetImportQuery,
   useConfirmImportMutation,

@@ -24,6 +24,12 @@ const REVEALING_NOTHING = `
   GET /api/places, GET /api/places/pins, POST /api/places
   PATCH /api/places/:id, DELETE /api/places/:id
   POST /api/imports, GET /api/imports/sources, GET /api/imports/:id, POST /api/imports/:id/confirm
+  POST /api/imports/fetched, PATCH /api/imports/:id, GET /api/sources, GET /api/sources/:id, PATCH /api/sources/:id
+  DELETE /api/sources/:id, POST /api/sources/:id/refresh, POST /api/sources/:id/decision
+  GET /api/me/programme-offers, POST /api/me/programme-offers, POST /api/me/programme-offers/file
+  GET /api/curation/tasks, POST /api/curation/offers/:id/decline, PUT /api/curation/venue-names
+  POST /api/curation/events/bulk, DELETE /api/curation/doubles/:id
+  POST /api/curation/listings/:id/part, POST /api/curation/conflicts/:id/decision
   GET /api/curation/waiting, GET /api/curation/suspensions, DELETE /api/curation/suspensions/:id
 `;
 

@@ -111,6 +111,8 @@ export const eventDetail = eventCard.omit({ occurrenceDate: true }).extend({
   recurrenceUntil: day.nullable(),
   skippedDates: z.array(day),
   cancelReason: z.string().nullable(),
+  /** It is cancelled only because its source no longer lists it, and may return. */
+  withdrawn: z.boolean(),
   /** The series' own, where the date being viewed has a time or place apart. */
   usual: eventCard
     .pick({

@@ -50,7 +50,7 @@ const importSettings = readingChanges.extend({
   category: z.enum(CATEGORIES).nullish(),
 });
 
-export const importOptions = importSettings.extend({
+const importOptions = importSettings.extend({
   kind: z.enum(['events', 'places']),
   /** In place of `source`: the file belongs to the source of that name, or to the one that has its events. */
   fileName: text(255).optional(),

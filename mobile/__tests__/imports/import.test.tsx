@@ -33,10 +33,13 @@ async function previewWith(routes) {
   const app = await renderApp('/curator/import', {
     user: aUser({ role: 'curator' }),
     services: { documents },
-    routes: { 'GET /imports/sources': page(['Stadt Merzig']), ...routes },
+    routes: {
+      'GET /sources': page([{ id: 'merzig', name: 'Stadt Merzig', address: null }]),
+      ...routes,
+    },
   });
   fireEvent.press(await screen.findByText('Choose a file'));
-  expect(await screen.findByDisplayValue('Programm')).toBeOnTheScreen();
+  expect(await screen.findByText('Programm (2).csv')).toBeOnTheScreen();
   fireEvent.press(await screen.findByText('Stadt Merzig'));
   fireEvent.press(screen.getByText('Concert'));
   fireEvent.press(screen.getByText('Show preview'));
@@ -54,6 +57,7 @@ test('a curator previews a file, confirms it and follows its progress', async ()
   expect(server.requestsTo('POST /imports')[0].query).toEqual({
     kind: 'events',
     source: 'Stadt Merzig',
+    fileName: 'Programm (2).csv',
     category: 'concert',
   });
 

@@ -33,6 +33,8 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType'> {
   /** What else a pull refreshes. */
   alsoRefresh?: Parameters<typeof usePullToRefresh>;
   underFab?: boolean;
+  /** No room between the rows, as in a table. */
+  flush?: boolean;
 }
 
 /** An endless list with pull to refresh and its loading, failed and offline states. */
@@ -44,6 +46,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   alsoRefresh = [],
   underFab,
+  flush,
   ...list
 }: Props<Item>) {
   const { t } = useTranslation();
@@ -71,7 +74,9 @@ export function PagedList<Item extends { id: string }>({
       {...list}
       data={isAnswered || (!error && wasAnswered) ? items : []}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={flush ? styles.flush : styles.row}>{renderRow(item)}</View>
+      )}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryState
@@ -95,6 +100,7 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.gutter, paddingTop: 2, paddingBottom: space.sm },
+  flush: { paddingHorizontal: space.gutter },
   content: { paddingBottom: space.lg },
   underFab: { paddingBottom: size.fabClearance },
 });

@@ -12,9 +12,14 @@ import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useFormat } from '@/hooks/useFormat';
 import { DeskRow } from './DeskRow';
+import { TableHead, TableRow } from './DeskTable';
 import { DeskTools } from './DeskTools';
 import { ItemSheet } from './ItemSheet';
 import { NothingFound } from './NothingFound';
+import { useRowKeys } from './useRowKeys';
+import { useWideDesk } from './useWideDesk';
+
+const SHARES = [3, 2.5, 4];
 
 export function DeskPlaces() {
   const { t } = useTranslation();
@@ -26,6 +31,8 @@ export function DeskPlaces() {
   const q = useDebounced(search.trim());
   const query = usePlacesInfiniteQuery({ q, sort: 'name' });
   const places = useMemo(() => itemsOf(query.data?.pages), [query.data]);
+  const isWide = useWideDesk();
+  useRowKeys(places.map(({ id }) => id));
   const close = (): void => setChosen(undefined);
 
   const remove = ({ id }: PlaceCard): Promise<void> =>
@@ -47,22 +54,33 @@ export function DeskPlaces() {
       count > 0 && t('places.events', { count, number: format.number(count) }),
     );
 
+  const addressOf = ({ address, approximate }: PlaceCard): string =>
+    dotted(address, approximate && t('desk.approximate'));
+  const tools = <DeskTools kind="places" search={search} onSearch={setSearch} />;
+
   return (
     <>
+      {isWide && tools}
+      {isWide && places.length > 0 && (
+        <TableHead
+          shares={SHARES}
+          labels={[t('curator.place.name'), t('curator.place.type'), t('curator.place.address')]}
+        />
+      )}
       <PagedList
         underFab
+        flush={isWide}
         query={query}
         items={places}
-        renderRow={(place) => (
-          <DeskRow
-            picture={{ placeType: place.type, seed: place.id }}
-            kicker={kickerOf(place)}
-            title={place.name}
-            detail={place.address}
-            onPress={() => setChosen(place)}
-          />
-        )}
-        header={<DeskTools kind="places" search={search} onSearch={setSearch} />}
+        renderRow={(place) => {
+          const row = { subject: place, title: place.name, onPress: () => setChosen(place) };
+          return isWide ? (
+            <TableRow {...row} shares={SHARES} cells={[kickerOf(place), addressOf(place)]} />
+          ) : (
+            <DeskRow {...row} kicker={kickerOf(place)} detail={addressOf(place)} />
+          );
+        }}
+        header={isWide ? undefined : tools}
         empty={
           q ? (
             <NothingFound onReset={() => setSearch('')} />

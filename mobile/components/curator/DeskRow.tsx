@@ -1,13 +1,13 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Artwork } from '@/components/ui/Artwork';
+import { Cover, type Pictured } from '@/components/pictures/Cover';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/theme/tokens';
 
 interface Props {
-  picture: ComponentProps<typeof Artwork>;
+  subject: Pictured;
   kicker: string;
   kickerColor?: 'accent' | 'softInk' | 'danger';
   title: string;
@@ -19,7 +19,7 @@ interface Props {
 
 /** Denser than the rows that members see: a curator goes through hundreds. */
 export function DeskRow({
-  picture,
+  subject,
   kicker,
   kickerColor = 'accent',
   title,
@@ -30,7 +30,7 @@ export function DeskRow({
   return (
     <Card compact testID="desk-row" style={styles.card}>
       <Touchable onPress={onPress} style={styles.target}>
-        <Artwork {...picture} iconSize={22} style={styles.picture} />
+        <Cover subject={subject} iconSize={22} style={styles.picture} />
         <View style={styles.words}>
           <Text variant="caption" weight="bold" color={kickerColor}>
             {kicker}

@@ -1,21 +1,32 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import Inbox from 'lucide-react-native/icons/inbox';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Rss from 'lucide-react-native/icons/rss';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useRoom } from '@/hooks/useRoom';
 import { themedStyles } from '@/theme/themedStyles';
 import { TIGHT_FONT_SCALE } from '@/theme/tokens';
-import { useWaiting } from './useWaiting';
+import { taskCountOf, useWaiting } from './useWaiting';
+import { useWideDesk } from './useWideDesk';
 
-export const SECTIONS = ['events', 'places', 'requests', 'reports'] as const;
+export const SECTIONS = ['tasks', 'events', 'places', 'sources', 'requests', 'reports'] as const;
 type Section = (typeof SECTIONS)[number];
 
-const ICONS = { events: CalendarDays, places: MapPin, requests: Inbox, reports: Flag };
+const ICONS = {
+  tasks: ListChecks,
+  sources: Rss,
+  events: CalendarDays,
+  places: MapPin,
+  requests: Inbox,
+  reports: Flag,
+};
 
 interface Props {
   selected: Section;
@@ -25,9 +36,11 @@ interface Props {
 export function DeskTabs({ selected, onSelect }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const waiting = { events: 0, places: 0, ...useWaiting() };
+  const [isWide, fitsOneRow] = [useWideDesk(), useRoom().isWide];
+  const all = useWaiting();
+  const waiting = { ...all, tasks: taskCountOf(all), events: 0, places: 0, sources: 0 };
   return (
-    <View role="tablist" style={styles.track}>
+    <View role="tablist" style={[styles.track, isWide && styles.wideTrack]}>
       {SECTIONS.map((section) => {
         const label = t(`curator.${section}.tab`);
         const count = waiting[section];
@@ -39,14 +52,19 @@ export function DeskTabs({ selected, onSelect }: Props) {
             aria-label={count > 0 ? `${label}, ${t('curator.waiting', { count })}` : label}
             aria-selected={section === selected}
             onPress={() => onSelect(section)}
-            style={[styles.tab, section === selected && styles.selected]}
+            style={[
+              styles.tab,
+              isWide && styles.wideTab,
+              !fitsOneRow && styles.third,
+              section === selected && styles.selected,
+            ]}
           >
             <View style={styles.face}>
               <Icon icon={ICONS[section]} color={color} />
               <CountBadge count={count} />
             </View>
             <Text
-              variant="caption"
+              variant={isWide ? 'label' : 'caption'}
               weight="bold"
               color={color}
               numberOfLines={1}
@@ -64,6 +82,7 @@ export function DeskTabs({ selected, onSelect }: Props) {
 const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     marginHorizontal: space.gutter,
     marginTop: space.xs,
     marginBottom: space.md,
@@ -80,6 +99,9 @@ const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
     paddingVertical: 6,
     borderRadius: radius.chip,
   },
+  wideTrack: { alignSelf: 'flex-start' },
+  wideTab: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  third: { flexBasis: '33%' },
   selected: { backgroundColor: colors.accent },
   face: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

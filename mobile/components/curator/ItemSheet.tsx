@@ -3,6 +3,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -16,10 +17,12 @@ interface Props {
   duplicate: Href;
   onDelete: () => void;
   onClose: () => void;
+  /** Further groups of rows. */
+  children?: ReactNode;
 }
 
 /** What a curator can do with an event or a place. */
-export function ItemSheet({ title, view, edit, duplicate, onDelete, onClose }: Props) {
+export function ItemSheet({ title, view, edit, duplicate, onDelete, onClose, children }: Props) {
   const { t } = useTranslation();
   const goTo = (href: Href) => (): void => {
     onClose();
@@ -39,6 +42,7 @@ export function ItemSheet({ title, view, edit, duplicate, onDelete, onClose }: P
           onPress={onDelete}
         />
       </RowGroup>
+      {children}
     </Sheet>
   );
 }

@@ -32,7 +32,7 @@ export function RequestQueue() {
         items={requests}
         renderRow={(request) => (
           <DeskRow
-            picture={{ category: request.category, seed: request.id }}
+            subject={request}
             kicker={format.when({ ...request.occurrence, allDay: request.allDay })}
             title={request.title}
             detail={t('curator.requests.from', { name: request.host.displayName })}

@@ -3,9 +3,10 @@ import type { Page } from '@debei/core/schemas/fields';
 import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SideScroller } from '@/components/ui/SideScroller';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { WeatherChips } from '@/components/weather/WeatherChips';
 import { useOptionalMe } from '@/hooks/useMe';
@@ -39,16 +40,15 @@ export function RecommendedRow({ pages, onExplain }: Props) {
       {events ? (
         <WeatherChips pages={pages}>
           {/* Another ranking is another row, which shows its best first. */}
-          <ScrollView
+          <SideScroller
             key={events.map(({ id }) => id).join()}
-            horizontal
-            showsHorizontalScrollIndicator={false}
+
             snapToInterval={TILE_WIDTH + space.md}
             decelerationRate="fast"
             contentContainerStyle={styles.row}
           >
             <Tiles events={events} onExplain={onExplain} />
-          </ScrollView>
+          </SideScroller>
         </WeatherChips>
       ) : (
         <View style={[styles.row, styles.waiting]}>

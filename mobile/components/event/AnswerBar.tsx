@@ -42,7 +42,9 @@ export function AnswerBar({ event, isOver }: Props) {
     <View style={styles.bar}>
       {isCancelled || isOver ? (
         <Text variant="strong" color={isCancelled ? 'danger' : 'softInk'} style={styles.fill}>
-          {isCancelled ? t('errors.codes.event_cancelled') : over}
+          {isCancelled
+            ? t(event.withdrawn ? 'sources.withdrawnText' : 'errors.codes.event_cancelled')
+            : over}
         </Text>
       ) : isVoting(event) ? (
         <PollBar event={event} />

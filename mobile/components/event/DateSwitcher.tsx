@@ -4,9 +4,10 @@ import { dayOf } from '@debei/core/time';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SideScroller } from '@/components/ui/SideScroller';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme/tokens';
 import { DateTile, TILE_WIDTH } from './DateTile';
@@ -44,10 +45,8 @@ export function DateSwitcher({ event }: { event: EventDetail }) {
         title={t('event.dates.every', { weekday: format.weekday(dayOf(event.startAt)) })}
         detail={lastDate ? t('event.dates.until', { date: format.dayAndMonth(lastDate) }) : ''}
       />
-      <ScrollView
+      <SideScroller
         ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
         onContentSizeChange={startAtViewed}
         role="group"
         aria-label={t('event.dates.label')}
@@ -65,7 +64,7 @@ export function DateSwitcher({ event }: { event: EventDetail }) {
             onPress={() => (dates.has(day) ? router.setParams({ date: day }) : restoreDate(day))}
           />
         ))}
-      </ScrollView>
+      </SideScroller>
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SideScroller } from '@/components/ui/SideScroller';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
@@ -21,9 +22,7 @@ export function OtherShowings({ event: { otherShowings } }: { event: EventDetail
   return (
     <Card>
       <SectionHeading inCard title={title} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
+      <SideScroller
         role="group"
         aria-label={title}
         style={styles.scroller}
@@ -49,7 +48,7 @@ export function OtherShowings({ event: { otherShowings } }: { event: EventDetail
             </Text>
           </Touchable>
         ))}
-      </ScrollView>
+      </SideScroller>
     </Card>
   );
 }

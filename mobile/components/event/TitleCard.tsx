@@ -31,7 +31,13 @@ export function TitleCard({ event }: { event: EventDetail }) {
   return (
     <Card>
       <View style={styles.tags}>
-        {isCancelled && <Tag tone="danger" icon={Ban} label={t('event.tags.cancelled')} />}
+        {isCancelled && (
+          <Tag
+            tone="danger"
+            icon={Ban}
+            label={t(event.withdrawn ? 'sources.withdrawnTag' : 'event.tags.cancelled')}
+          />
+        )}
         {!isCancelled && !event.allDay && isRunning(occurrence, now) && (
           <Tag tone="positive" label={t('event.tags.onNow')} />
         )}

@@ -6,25 +6,33 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { isGone } from '@/api/errors';
-import { useConfirmImportMutation, useGetImportQuery, useImportState } from '@/api/imports';
+import {
+  useConfirmImportMutation,
+  useGetImportQuery,
+  useImportState,
+  useRereadImportMutation,
+} from '@/api/imports';
 import { QueryState } from '@/components/shell/QueryState';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrite } from '@/hooks/useWrite';
+import { ColumnsRow } from './ColumnsSheet';
 import { ImportProgress } from './ImportProgress';
 import { ImportReportView } from './ImportReportView';
+import { TimeCheck } from './TimeCheck';
 
 type Kind = ImportOptions['kind'];
 
 const POLL_MS = 500;
 
 const changesIn = ({ counts }: ImportReport): number =>
-  counts.created + counts.updated + counts.cancelled;
+  counts.created + counts.updated + counts.cancelled + counts.left;
 
 function NextStep({ run: { id, state, report }, kind }: { run: ImportRun; kind: Kind }) {
   const { t } = useTranslation();
@@ -34,11 +42,12 @@ function NextStep({ run: { id, state, report }, kind }: { run: ImportRun; kind: 
   const [confirmImport, { isLoading }] = useConfirmImportMutation();
   const count = report ? changesIn(report) : 0;
 
-  if (state === 'done' || (state === 'previewed' && count === 0)) {
+  if (state === 'done' || (state === 'previewed' && count === 0 && !report?.isFetched)) {
+    const hasHeld = report?.remarks.some(({ code }) => code === 'heldCount');
     return (
       <Button
         label={t('common.done')}
-        onPress={() => router.dismissTo(`/curator?section=${kind}`)}
+        onPress={() => router.dismissTo(`/curator?section=${hasHeld ? 'tasks' : kind}`)}
       />
     );
   }
@@ -47,7 +56,9 @@ function NextStep({ run: { id, state, report }, kind }: { run: ImportRun; kind: 
       label={
         state === 'failed'
           ? t('common.retry')
-          : t('imports.confirm', { count, number: format.number(count) })
+          : count === 0
+            ? t('imports.saveSource')
+            : t('imports.confirm', { count, number: format.number(count) })
       }
       busy={isLoading}
       onPress={() => void write(() => confirmImport(id))}
@@ -55,8 +66,9 @@ function NextStep({ run: { id, state, report }, kind }: { run: ImportRun; kind: 
   );
 }
 
-function RunState({ run: { state, percent, report } }: { run: ImportRun }) {
+function RunState({ run: { id, state, percent, report }, kind }: { run: ImportRun; kind: Kind }) {
   const { t } = useTranslation();
+  const [reread] = useRereadImportMutation();
   if (state === 'failed')
     return (
       <EmptyState
@@ -69,14 +81,30 @@ function RunState({ run: { state, percent, report } }: { run: ImportRun }) {
   return (
     <>
       {state === 'done' ? (
-        <Banner icon={CircleCheck} tone="positive" message={t('imports.done')} />
+        <Banner
+          icon={CircleCheck}
+          tone="positive"
+          title={report.source}
+          message={t(report.isFetched ? 'imports.doneFetched' : 'imports.done')}
+        />
       ) : (
         <Banner
           icon={Eye}
+          title={report.source}
           message={t(changesIn(report) > 0 ? 'imports.notSavedYet' : 'imports.nothingNew')}
         />
       )}
-      <ImportReportView report={report} />
+      {state === 'previewed' && <TimeCheck id={id} report={report} />}
+      {state === 'previewed' && report.table && (
+        <RowGroup>
+          <ColumnsRow
+            kind={kind}
+            table={report.table}
+            send={(columns) => reread({ id, columns })}
+          />
+        </RowGroup>
+      )}
+      <ImportReportView key={Object.values(report.counts).join()} report={report} />
     </>
   );
 }
@@ -115,7 +143,7 @@ export function ImportRunScreen({ id, kind }: { id: string; kind: Kind }) {
           />
         }
       >
-        {(loaded) => <RunState run={loaded} />}
+        {(loaded) => <RunState run={loaded} kind={kind} />}
       </QueryState>
     </Screen>
   );

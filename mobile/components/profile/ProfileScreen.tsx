@@ -1,6 +1,7 @@
 import { router, useScrollToTop } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
@@ -72,6 +73,12 @@ export function ProfileScreen() {
 
       <SectionHeading title={t('profile.sections.about')} />
       <RowGroup>
+        <ListRow
+          icon={Megaphone}
+          title={t('sources.offer.title')}
+          subtitle={t('sources.offer.hint')}
+          onPress={() => router.push('/offer')}
+        />
         {legalPages.map(({ label, onPress }) => (
           <ListRow key={label} icon={FileText} title={label} onPress={onPress} />
         ))}

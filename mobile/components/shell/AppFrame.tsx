@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -8,6 +8,7 @@ import { ScreenNotice } from '@/components/ui/Screen';
 import { Toasts } from '@/components/ui/Toasts';
 import { useOnline } from '@/hooks/useOnline';
 import { themedStyles } from '@/theme/themedStyles';
+import { SetFrameWidth } from './frameWidth';
 import { useConnectionWatch } from './useConnectionWatch';
 import { useFailureToasts } from './useFailureToasts';
 import { useLeftSessions } from './useLeftSessions';
@@ -21,17 +22,20 @@ export function AppFrame({ children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const online = useOnline();
+  const [maxWidth, setMaxWidth] = useState<number | null>(null);
   useConnectionWatch();
   useFailureToasts();
   useLeftSessions();
 
   return (
     <View style={styles.page}>
-      <View role="main" style={styles.column}>
+      <View role="main" style={[styles.column, maxWidth !== null && { maxWidth }]}>
         <ScreenNotice
           value={online ? null : <Banner strip icon={WifiOff} message={t('shell.offline')} />}
         >
-          <ConfirmProvider>{children}</ConfirmProvider>
+          <SetFrameWidth value={setMaxWidth}>
+            <ConfirmProvider>{children}</ConfirmProvider>
+          </SetFrameWidth>
         </ScreenNotice>
         <Toasts />
       </View>

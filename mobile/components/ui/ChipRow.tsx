@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme/tokens';
+import { SideScroller } from './SideScroller';
 
 interface Props extends Pick<ViewProps, 'role' | 'aria-label' | 'style'> {
   children: ReactNode;
@@ -12,10 +13,8 @@ interface Props extends Pick<ViewProps, 'role' | 'aria-label' | 'style'> {
 export function ChipRow({ wrap, style, ...rest }: Props) {
   if (wrap) return <View {...rest} style={[styles.wrap, style]} />;
   return (
-    <ScrollView
+    <SideScroller
       {...rest}
-      horizontal
-      showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.scroller, style]}
       contentContainerStyle={styles.row}

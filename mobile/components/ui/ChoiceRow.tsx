@@ -1,8 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
-import { themedStyles } from '@/theme/themedStyles';
-import { Icon } from './Icon';
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
+import { Tick } from './Tick';
 import { Touchable } from './Touchable';
 
 interface Props extends RowContentProps {
@@ -14,7 +11,6 @@ interface Props extends RowContentProps {
 }
 
 export function ChoiceRow({ selected, onPress, multiple, disabled, ...content }: Props) {
-  const styles = useStyles();
   return (
     <Touchable
       role={multiple ? 'checkbox' : 'radio'}
@@ -24,23 +20,7 @@ export function ChoiceRow({ selected, onPress, multiple, disabled, ...content }:
       style={rowStyles.row}
     >
       <RowContent {...content} />
-      <View style={[styles.mark, multiple && styles.square, selected && styles.selected]}>
-        {selected && <Icon icon={Check} size={15} strokeWidth={3} color="onAccent" />}
-      </View>
+      <Tick square={multiple} selected={selected} />
     </Touchable>
   );
 }
-
-const useStyles = themedStyles(({ colors, radius }) => ({
-  mark: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: 1.5,
-    borderColor: colors.grey,
-  },
-  square: { borderRadius: 8 },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
-}));

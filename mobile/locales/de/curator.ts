@@ -12,6 +12,8 @@ export const curator: typeof english = {
   noneHint: 'Leg mit dem Plus los oder importiere eine Datei.',
   nothingFound: 'Nichts gefunden',
   showAll: 'Alle anzeigen',
+  tasks: { tab: 'Zu tun' },
+  sources: { tab: 'Quellen', create: 'Neue Quelle' },
   events: {
     tab: 'Events',
     create: 'Neues öffentliches Event',

@@ -8,6 +8,7 @@ import { common } from './common';
 import { company } from './company';
 import { curator } from './curator';
 import { device } from './device';
+import { desk } from './desk';
 import { discover } from './discover';
 import { errors } from './errors';
 import { event } from './event';
@@ -27,6 +28,7 @@ import { profile } from './profile';
 import { safety } from './safety';
 import { setup } from './setup';
 import { shell } from './shell';
+import { sources } from './sources';
 import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
 import { weather } from './weather';
@@ -42,6 +44,7 @@ export const de = {
   company,
   curator,
   device,
+  desk,
   discover,
   errors,
   event,
@@ -61,6 +64,7 @@ export const de = {
   safety,
   setup,
   shell,
+  sources,
   tabs,
   vocabulary,
   weather,

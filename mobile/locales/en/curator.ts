@@ -10,6 +10,8 @@ export const curator = {
   noneHint: 'Add one with the plus, or import a file.',
   nothingFound: 'Nothing matches',
   showAll: 'Show all',
+  tasks: { tab: 'To do' },
+  sources: { tab: 'Sources', create: 'New source' },
   events: {
     tab: 'Events',
     create: 'New public event',

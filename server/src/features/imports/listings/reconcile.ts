@@ -175,10 +175,11 @@ export function* reconcile({
         ? describe(row, listing)
         : { values: listing.values, remarks: [] };
       const { startAt, endAt, allDay, recurrence, skippedDates } = listing.values;
-      const goesOn = last === own.at(-1) && stays(last);
-      const recurrenceUntil = goesOn
-        ? listing.values.recurrenceUntil
-        : addDays([last.day, dayOf(startAt)].sort()[1] ?? last.day, 1);
+      const { recurrenceUntil: until } = listing.values;
+      const afterLast = addDays(last.day > dayOf(startAt) ? last.day : dayOf(startAt), 1);
+      const keepsItsEnd =
+        (last === own.at(-1) && stays(last)) || (until !== null && until < afterLast);
+      const recurrenceUntil = keepsItsEnd ? until : afterLast;
       step = {
         ...rest,
         row,

@@ -1,0 +1,115 @@
+import type { DeskTasks as Tasks } from '@debei/core/schemas/desk';
+import { MINUTE } from '@debei/core/time';
+import { router, useIsFocused } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Flag from 'lucide-react-native/icons/flag';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Shapes from 'lucide-react-native/icons/shapes';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDeskTasksQuery } from '@/api/sources';
+import { QueryState } from '@/components/shell/QueryState';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { space } from '@/theme/tokens';
+import { CardGrid } from '../CardGrid';
+import { filterEvents, NO_FILTERS } from '../events/useEventFilters';
+import { useWaiting } from '../useWaiting';
+import { useWideDesk } from '../useWideDesk';
+import { ConflictTask, DoubleTask } from './ComparingTasks';
+import { OfferTask } from './OfferTask';
+import { SourceTask } from './SourceTask';
+import { UnknownVenues } from './UnknownVenues';
+
+/** What is worked through in a list of its own. */
+const QUEUES = [
+  { name: 'reports', icon: Flag, onPress: () => router.setParams({ section: 'reports' }) },
+  { name: 'requests', icon: Inbox, onPress: () => router.setParams({ section: 'requests' }) },
+  {
+    name: 'unlocated',
+    icon: MapPinOff,
+    onPress: () => filterEvents({ ...NO_FILTERS, only: 'unlocated' }),
+  },
+  {
+    name: 'uncategorised',
+    icon: Shapes,
+    onPress: () => filterEvents({ ...NO_FILTERS, only: 'uncategorised' }),
+  },
+] as const;
+
+function OpenTasks({ sources, offers, conflicts, doubles, venues }: Tasks) {
+  const { t } = useTranslation();
+  const [waiting, isWide] = [useWaiting(), useWideDesk()];
+  const queues = QUEUES.filter(({ name }) => waiting[name] > 0).map(({ name, ...row }) => (
+    <ListRow key={name} {...row} title={t(`desk.queues.${name}`, { count: waiting[name] })} />
+  ));
+  const decisions = [
+    ...conflicts.map((conflict) => <ConflictTask key={conflict.id} {...conflict} />),
+    ...sources.map((source) => <SourceTask key={source.id} source={source} />),
+    ...doubles.map((double) => <DoubleTask key={double.id} {...double} />),
+    ...offers.map((offer) => <OfferTask key={offer.id} {...offer} />),
+  ];
+
+  return (
+    <>
+      {queues.length + decisions.length === 0 && (
+        <EmptyState
+          icon={CircleCheck}
+          title={t('desk.allDone')}
+          text={t('desk.allDoneHint')}
+          action={{
+            label: t('curator.sources.create'),
+            onPress: () => router.push('/curator/import?from=address'),
+          }}
+        />
+      )}
+      {queues.length > 0 &&
+        (isWide ? (
+          <CardGrid columns={4}>
+            {queues.map((row) => (
+              <RowGroup key={row.key}>{row}</RowGroup>
+            ))}
+          </CardGrid>
+        ) : (
+          <RowGroup>{queues}</RowGroup>
+        ))}
+      {decisions.length > 0 && (
+        <>
+          <SectionHeading title={t('desk.decisions')} />
+          <CardGrid>{decisions}</CardGrid>
+        </>
+      )}
+      <UnknownVenues venues={venues} />
+    </>
+  );
+}
+
+export function DeskTasks() {
+  const query = useDeskTasksQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+    pollingInterval: useIsFocused() ? MINUTE : 0,
+    skipPollingIfUnfocused: true,
+  });
+  return (
+    <ScrollView contentContainerStyle={styles.content} refreshControl={usePullToRefresh(query)}>
+      <QueryState query={query} skeleton={<SkeletonRows />}>
+        {(tasks) => <OpenTasks {...tasks} />}
+      </QueryState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    padding: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+  },
+});
