@@ -2,7 +2,7 @@
 import { groupBy } from '../collections';
 import { fold } from '../text';
 import { CATEGORIES, type Category, type PlaceType } from '../vocabulary';
-import { LINE_UP, SIGNS, USUAL_AT } from './words';
+import { FALSE_FRIENDS, LINE_UP, MEETING_POINT, SIGNS, USUAL_AT } from './words';
 
 export interface CategoryClues {
   title: string;
@@ -46,6 +46,7 @@ function patternOf(list: string): RegExp {
   return new RegExp(words.join('|'), 'g');
 }
 
+const MISLEADING = patternOf(FALSE_FRIENDS);
 const PATTERNS = CATEGORIES.map((category) => {
   const { sure, likely, venues } = SIGNS[category];
   return { category, sure: patternOf(sure), likely: patternOf(likely), venues: patternOf(venues) };
@@ -65,9 +66,9 @@ const shareOf = (category: Category, counts: CategoryCounts = {}): number =>
 type Points = [Category, number][];
 
 function ownPoints(clues: CategoryClues): Points {
-  const venue = plain(clues.venue ?? '');
+  const venue = clues.venue && !MEETING_POINT.test(clues.venue) ? plain(clues.venue) : '';
   const texts = (['label', 'title', 'description'] as const).map((field) => ({
-    text: plain((clues[field] ?? '').slice(0, DESCRIPTION_START)),
+    text: plain((clues[field] ?? '').slice(0, DESCRIPTION_START)).replace(MISLEADING, ''),
     worth: POINTS[field],
   }));
   const usual = clues.venueType && USUAL_AT[clues.venueType];

@@ -20,9 +20,10 @@ export const SIGNS: Record<Category, Signs> = {
       *symphon*, livemusik, live musik, live music, liveband, *chor, *chöre, choir, bigband,
       big band, unplugged, tribute*, jam session, jamsession, liederabend, klavierabend, recital,
       rezital, kammermusik*, orgel*, *oratorium, requiem, *kantate, *quartett, quartet, *quintett,
-      quintet, sextett, a cappella, gospel*, serenade, *musikverein, *gesangverein, *kantorei,
-      rudelsingen, mitsing*, abendmusik, blasmusik, evensong, coverband, singer songwriter,
-      *orchestre, chorgemeinschaft, musikkorps, musikzug`,
+      quintet, sextett, a cappella, serenade, *musikverein, *gesangverein, *kantorei, rudelsingen,
+      mitsing*, abendmusik, blasmusik, evensong, coverband, singer songwriter, *orchestre,
+      chorgemeinschaft, musikkorps, musikzug, tour 20*, record release, ep release, albumrelease,
+      *gospel`,
     likely: `jazz*, *jazz, blues*, rock, *rock, pop, punk*, *metal, folk, soul, funk, swing,
       indie, reggae, rap, hardcore, klassik*, barock*, chanson*, schlager*, shanty*, music, *band,
       trio, duo, ensemble, live, tour, *tournee, support, special guest, album, song, *lieder,
@@ -32,7 +33,7 @@ export const SIGNS: Record<Category, Signs> = {
       händel, chopin, haydn, mahler, mendelssohn, schumann, tschaikowsky, dvorak, session, feat,
       guest, plays, spielt, jam, country, motette, sonate, vesper, matinee, chorus, singers,
       brothers, schütz, verdi, liszt, ravel, debussy, bruckner, *musik, musik*, *musiker,
-      *musikerin, *album, vocals, schlagzeug*, drums, riffs`,
+      *musikerin, *album, vocals, schlagzeug*, drums, riffs, gospel*, boogie*`,
     venues: `*philharmonie, konzert*, concert, jazz*, musik*, music, *kirche, dom, basilika,
       *kapelle, abtei, rockhal, liveclub, live club, konservatorium, *musikschule`,
   },
@@ -70,7 +71,8 @@ export const SIGNS: Record<Category, Signs> = {
       *ballett, ballet, *kabarett*, cabaret, *comedy, comedy*, comedian, *komödie, tragödie,
       lustspiel, schwank, stand up, standup, impro, improv*, varieté*, *zirkus, circus, cirque,
       puppenspiel, kasper*, zaubershow, *revue, travestie*, burlesque, inszenierung, *märchen,
-      krimidinner, dinnershow, *comedyshow, poetry slam, kleinkunst*, puppenbühne, marionette*`,
+      krimidinner, dinnershow, *comedyshow, poetry slam, kleinkunst*, puppenbühne, marionette*,
+      *aufführung`,
     likely: `*show, premiere, *aufführung, *stück, drama, regie, bühne*, satire, *slam, magie,
       magier, zauberer, zauberkunst, märchen*, shakespeare, molière, brecht, schiller, kleist,
       loriot, hamlet, faust, nussknacker, schwanensee, zauberflöte, aschenputtel, dornröschen,
@@ -156,3 +158,10 @@ export const USUAL_AT: Partial<Record<PlaceType, Category>> = {
 /** How a bill is written: "The Owls + Low Tide", "Low Tide (UK)". */
 export const LINE_UP =
   /\p{L} \+ \p{L}|\((?:at|au|be|ca|ch|de|dk|es|fi|fr|gb|ie|it|nl|no|se|uk|usa?)\)/iu;
+
+/** Words that only end like a sign: an "Einführung" is no guided tour, a "Transport" no sport. */
+export const FALSE_FRIENDS = `Einführung, Durchführung, Entführung, Verführung, Vorführung, Transport,
+  Manifest, Ablauf, Verlauf, Lebenslauf, Verband, Cooper, Developer, Aftershowparty, Afterparty, Release Show`;
+
+/** A tour that meets at a church is no church concert. */
+export const MEETING_POINT = /^\s*(?:treffpunkt|start|meeting point):/i;

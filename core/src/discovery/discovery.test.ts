@@ -76,6 +76,8 @@ const someFilter = fc
     q: sometimes(fc.constantFrom('ueberherrn', 'FEST merz', 'event', 'ro', '%', '🎸', 'nothing')),
     categories: sometimes(fc.subarray(CATEGORIES)),
     free: sometimes(fc.boolean()),
+    // Many matches are looked for in another way than a few.
+    asIfMany: fc.boolean(),
     ongoing: sometimes(fc.constantFrom('only', 'exclude', 'unlessPicked')),
     hidden: sometimes(fc.constant(['e0', 'e3'])),
     maxKm: sometimes(fc.constantFrom(2, 10, 15, 100)),
@@ -154,7 +156,16 @@ function reference(events, { filter, sort, taste, minScore }, now) {
     .sort((a, b) => a.rank - b.rank || byStartAndId(a, b));
 }
 
-const searched = (programme, filter) => ({ ...filter, matches: programme.search.find(filter.q) });
+function searched(programme, filter) {
+  const matches = programme.search.find(filter.q);
+  if (!filter.asIfMany) return { ...filter, matches };
+  const unlisted = Array.from({ length: 100 }, (_, index) => [`f${index}`, () => true]);
+  return {
+    ...filter,
+    matches: matches && { ...matches, ids: () => null },
+    only: filter.only && new Map([...filter.only, ...unlisted]),
+  };
+}
 
 function save(programme, events) {
   programme.search ??= new SearchIndex();

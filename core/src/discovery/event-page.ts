@@ -92,18 +92,21 @@ export function pageOfEvents<Event extends Listable>(
     // No event of the source that is still to come has a better rank than this.
     const rank = sharedRank ?? reached;
     if (rank < reached || !wants(rank)) return;
-    const { to, firstAfter, horizon, categories, reach, matches } = initial;
+    const { to, firstAfter, horizon, categories, reach, matches, fingerprints } = initial;
     const from =
       after && sharedRank === reached ? Math.max(initial.from, after.start) : initial.from;
-    source.scan({ from, to, firstAfter, horizon, categories, reach, matches }, (date) => {
-      if (!initial.shows(date)) return true;
-      const { id } = date.event;
-      if (shortlist.isFullBefore({ rank, start: date.start, id })) return false;
-      if (changed.size === 0 || !changed.has(id)) {
-        offer(date, date.end > now ? date : present.dateOf(programme.listings.get(id)));
-      }
-      return true;
-    });
+    source.scan(
+      { from, to, firstAfter, horizon, categories, reach, matches, fingerprints },
+      (date) => {
+        if (!initial.shows(date)) return true;
+        const { id } = date.event;
+        if (shortlist.isFullBefore({ rank, start: date.start, id })) return false;
+        if (changed.size === 0 || !changed.has(id)) {
+          offer(date, date.end > now ? date : present.dateOf(programme.listings.get(id)));
+        }
+        return true;
+      },
+    );
   }
 
   const sources = narrowSources(programme, filter);

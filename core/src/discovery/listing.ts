@@ -49,6 +49,10 @@ export type Listing<Event> = readonly ListedDate<Event>[];
 
 export const dayNumber = (day: Day): number => Math.round(Date.parse(day) / DAY);
 
+export const FINGERPRINTS = 2 ** 16;
+/** Tells most events apart without reading them, since ids are random. */
+export const fingerprintOf = (id: string): number => parseInt(id.slice(-4), 16) || 0;
+
 /** Empty for an unknown position. */
 export const pinIdOf = ({ lat, lng }: MaybePositioned): string =>
   lat === null || lng === null ? '' : `${lat},${lng}`;

@@ -1,6 +1,7 @@
 /** Which events a filter lets through, and at which of their dates. */
 import type { Position } from '../distance';
 import { horizonOf } from '../recurrence';
+import { EntrySet } from '../search/entry-set';
 import type { Matches } from '../search/search-index';
 import { DAY, msOf, toInstant, type Day, type Instant } from '../time';
 import type { Category } from '../vocabulary';
@@ -9,6 +10,8 @@ import {
   ALL_CATEGORIES,
   categoryBits,
   dueAt,
+  fingerprintOf,
+  FINGERPRINTS,
   FREE_BITS,
   type Listable,
   type ListedDate,
@@ -46,6 +49,7 @@ export class Selection<Event extends Listable> implements Scope {
   readonly categories: number;
   readonly reach: Reach | null;
   readonly matches: Matches | undefined;
+  readonly fingerprints: EntrySet | undefined;
   /** Only a place's list reaches as far as the horizon of a series. */
   readonly horizon: number;
 
@@ -70,6 +74,8 @@ export class Selection<Event extends Listable> implements Scope {
     if (free) this.categories &= FREE_BITS;
     this.reach = reachOf(origin, maxKm);
     this.matches = matches;
+    this.fingerprints = filter.only && new EntrySet(FINGERPRINTS);
+    for (const id of filter.only?.keys() ?? []) this.fingerprints?.add(fingerprintOf(id));
   }
 
   /** Whether a list shows the event at this date: a series appears at its first that matches. */

@@ -41,7 +41,7 @@ export function gatherByPosition<Event extends Listable>(
   filter: Omit<Filter, 'ongoing'>,
   now: Instant,
 ): Gathering<Event>[] {
-  if (narrowSources(programme, filter)) {
+  if (filter.only || narrowSources(programme, filter)) {
     const byPin = new Map<string, Gathering<Event>>();
     for (const date of allMatches(programme, filter, now).sort(compareDates))
       ensure(byPin, date.pin, () => ({ count: 0, soonest: date })).count++;

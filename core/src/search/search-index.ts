@@ -36,15 +36,17 @@ type OnOffer = (id: string, entry: number) => Searchable | undefined;
 /** Shorter words would be found in too many others, and are one slip from too many. */
 const TELLING = { inName: 3, inProse: 4, withSlip: 4 };
 
-const runsOfThree = (text: string): string[] =>
-  Array.from({ length: text.length - 2 }, (_, at) => text.slice(at, at + 3));
+/** Each run of three characters, and a word's initial. */
+function keysOfName(text: string): string[] {
+  const keys = text.startsWith(' ') ? [text.slice(0, 2)] : [];
+  for (let at = 3; at <= text.length; at++) keys.push(text.slice(at - 3, at));
+  return keys;
+}
 
 /** Only grows: whatever changes is added again, and its old entry is no longer asked about. */
 export class SearchIndex {
   private readonly ids: string[] = [];
-  private readonly names = new WordIndex((text) =>
-    runsOfThree(text).concat(text.startsWith(' ') ? text.slice(0, 2) : []),
-  );
+  private readonly names = new WordIndex(keysOfName);
   private readonly prose = new WordIndex((text) => [text.slice(0, TELLING.inProse + 1)]);
 
   get size(): number {
@@ -122,15 +124,15 @@ export class SearchIndex {
       entries.first(1, (entry) => offered(entry) !== undefined).map(offered)[0];
     if (word.length < TELLING.withSlip || /\d/.test(word) || sampleOf(asTyped)) return undefined;
 
-    for (const form of [word, ...singularsOf(word)]) {
-      if (form.length < TELLING.withSlip) continue;
+    const singulars = singularsOf(word).filter(({ length }) => length > TELLING.withSlip);
+    for (const form of [word, ...singulars]) {
       const candidates = distinct(
         slipsOf(form).filter((slip) => this.names.has(slip) || this.prose.has(slip)),
       )
-        .map((slip) => ({ slip, entries: this.entriesWith(slip) }))
-        .map((each) => ({ ...each, count: each.entries.first(100).length }))
+        .map((slip) => ({ slip, count: this.names.countOf(slip) + this.prose.countOf(slip) }))
         .sort((a, b) => b.count - a.count);
-      for (const { slip, entries } of candidates) {
+      for (const { slip } of candidates) {
+        const entries = this.entriesWith(slip);
         const sample = sampleOf(entries);
         if (!sample) continue;
         const kinds = sample.kinds.map((kind) => KIND_NAMES[kind]);

@@ -5,7 +5,7 @@ import type { Category, PlaceType } from '../vocabulary';
 const WORD = /[\p{L}\p{N}]+/gu;
 const SYMBOL = /[^\s\p{L}\p{N}]/gu;
 /** "AC/DC", "Rock'n'Roll" */
-const CHAIN = /[\p{L}\p{N}]+(?:[-/.'&·][\p{L}\p{N}]+)+/gu;
+const CHAIN = /\b[a-z\d]+(?:[-/.'&·][a-z\d]+)+/g;
 
 export const wordsIn = (text: string): string[] => fold(text).match(WORD) ?? [];
 
@@ -38,9 +38,13 @@ export const KIND_NAMES: Record<Category | PlaceType, string> = {
 export function nameWords(names: readonly (string | null | undefined)[]): string[] {
   const text = searchText(...names);
   const chains = (text.match(CHAIN) ?? []).map((chain) => chain.replace(SYMBOL, ''));
-  return [...(text.match(WORD) ?? []), ...chains]
-    .flatMap((word) => [word.endsWith('str') ? `${word}asse` : word, OTHER_FORM.get(word) ?? word])
-    .concat(text.match(SYMBOL) ?? []);
+  const words: string[] = text.match(SYMBOL) ?? [];
+  for (const word of chains.concat(text.match(WORD) ?? [])) {
+    words.push(word.endsWith('str') ? `${word}asse` : word);
+    const other = OTHER_FORM.get(word);
+    if (other) words.push(other);
+  }
+  return words;
 }
 
 const FILLERS = new Set(wordsIn('in im am bei mit und für der die das at and for the'));

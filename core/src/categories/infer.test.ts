@@ -1,0 +1,58 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { CATEGORIES } from '../vocabulary';
+import { inferCategories, inferCategory } from './infer';
+
+test.each([
+  ['concert', { title: 'ORGELKONZERTE IM ADVENT' }],
+  ['concert', { title: 'The Owls + Low Tide (UK)' }],
+  ['concert', { title: 'Ida Quenzel', label: 'Rock & Pop' }],
+  ['concert', { title: 'Ida Quenzel', description: 'Die Sängerin stellt ihr neues Album vor.' }],
+  ['concert', { title: 'Neujahrskonzert', venue: 'Theater am Ring' }],
+  ['theatre', { title: 'Der Besuch', venue: 'Theater am Ring' }],
+  ['theatre', { title: 'Der Besuch', venueType: 'theatre' }],
+  ['theatre', { title: 'Uraufführung: Der Besuch' }],
+  ['festival', { title: 'Straßenfest' }],
+  ['sport', { title: 'Fussball am Samstag' }],
+  ['nightlife', { title: 'Ue30-Party' }],
+  ['games', { title: 'Board games at mine' }],
+  ['food', { title: 'Schwenken bei Jonas' }],
+  ['culture', { title: 'Stadtführung' }],
+  ['other', { title: 'Kinderflohmarkt', venue: 'Sportplatz' }],
+  ['other', { title: 'Einführung in die Steuererklärung' }],
+  ['other', { title: 'Ida Quenzel' }],
+  ['other', { title: 'Konzert oder Party' }],
+])('%s: %j', (category, clues) => {
+  expect(inferCategory(clues)).toBe(category);
+});
+
+test('a venue’s and a source’s other events speak for one that says nothing', () => {
+  const at = (venue, ...titles) => titles.map((title) => ({ title, venue }));
+  const concerts = ['Chorkonzert', 'Liederabend', 'Bigband', 'Serenade'];
+  const mixed = at('Stadthalle', 'Kabarett', 'Lesung', 'Party', 'Weinprobe', 'Yoga');
+  const last = (events, listedAt?) => inferCategories(events, listedAt).at(-1);
+
+  expect(last([...mixed, ...at('Werft', ...concerts, 'Ida')])).toBe('concert');
+  expect(last([...at('Werft', ...concerts), ...at('Scheune', 'Ida')])).toBe('concert');
+  expect(last(at('Werft', 'Ida'), () => ['sport', 'sport', 'sport'])).toBe('sport');
+  expect(last([...mixed, ...at('Stadthalle', 'Ida')])).toBe('other');
+  expect(last(at('Werft', ...Array(20).fill('Kabarett'), 'Lesung', 'Ida'))).toBe('other');
+  expect(last(at('Werft', ...concerts, 'Lesung'))).toBe('culture');
+});
+
+test('a given category stays, and any text gives a category', () => {
+  const text = fc.string({ unit: 'binary' });
+  const event = fc.record({
+    title: text,
+    venue: fc.option(text),
+    description: fc.option(text),
+    category: fc.option(fc.constantFrom(...CATEGORIES)),
+  });
+  fc.assert(
+    fc.property(fc.array(event), (events) => {
+      inferCategories(events).forEach((category, index) => {
+        expect(events[index].category ? [events[index].category] : CATEGORIES).toContain(category);
+      });
+    }),
+  );
+});
