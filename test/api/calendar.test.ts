@@ -35,7 +35,7 @@ describeApi('the calendar', (server) => {
     return { mara, lea };
   }
 
-  test('an event is a friend’s or public until one attends it, and then takes its group’s colour', async () => {
+  test('an event is a friend’s or public until one attends it, and has its group’s colour throughout', async () => {
     const { mara, lea } = await friends();
     const group = await server.group(lea, [mara]);
     const dinner = await lea.post('/events', {
@@ -48,7 +48,9 @@ describeApi('the calendar', (server) => {
     const gig = await server.publicEvent({ title: 'Gig', startAt: at('2027-06-05 21:00'), place });
     await answer(lea, gig, 'going');
     expect(await mara.get(JUNE)).toMatchObject({
-      items: [{ eventId: dinner.id, source: 'friends', color: null, hostName: 'Lea' }],
+      items: [
+        { eventId: dinner.id, source: 'friends', color: GROUP_COLORS.green, hostName: 'Lea' },
+      ],
       publicCounts: { '2027-06-05': 1 },
     });
     expect((await mara.get('/calendar/2027-06-05/public')).items).toMatchObject([
@@ -94,7 +96,7 @@ describeApi('the calendar', (server) => {
       'Invited null null',
       'Linked null null',
       'Shared null null',
-      'Team Kickers null',
+      `Team Kickers ${GROUP_COLORS.green}`,
     ]);
     const ids = await listed(mara, 'eventId');
     for (const { id } of events) {

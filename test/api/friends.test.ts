@@ -186,7 +186,7 @@ describeApi('friends', (server) => {
   });
 
   describe('blocking', () => {
-    it('ends the friendship, and their requests look sent but never arrive', async () => {
+    it('ends the friendship, and looks like a deleted account to them', async () => {
       const [mara, jonas] = await friends();
       await mara.put(`/blocks/${jonas.id}`);
       await mara.put(`/blocks/${jonas.id}`);
@@ -197,25 +197,18 @@ describeApi('friends', (server) => {
         [],
       ]);
 
-      expect(await jonas.get(`/people/${mara.username}`)).toMatchObject({ id: mara.id });
-      const request = await ask(jonas, mara);
-      expect(request.status).toBe('pending');
-      expect([await requestsOf(jonas), await requestsOf(mara), notices()]).toEqual([
-        ['outgoing Mara'],
-        [],
-        [],
-      ]);
+      const unknown = { code: 'unknown_username' };
+      await expect(jonas.get(`/people/${mara.username}`)).rejects.toMatchObject(unknown);
+      await expect(ask(jonas, mara)).rejects.toMatchObject(unknown);
+      expect([await requestsOf(jonas), await requestsOf(mara), notices()]).toEqual([[], [], []]);
       await expect(ask(mara, jonas)).rejects.toMatchObject({ code: 'person_blocked' });
-      await expect(mara.post(`/friends/requests/${request.id}/accept`)).rejects.toMatchObject({
-        status: 404,
-      });
 
       await mara.delete(`/blocks/${jonas.id}`);
       expect([await list(mara, '/blocks'), await friendsOf(mara)]).toEqual([[], []]);
-      expect(await ask(mara, jonas)).toMatchObject({ status: 'accepted' });
+      expect(await ask(mara, jonas)).toMatchObject({ status: 'pending' });
     });
 
-    it("closes a request in either direction, and leaves the other's own as it looked", async () => {
+    it('closes a request in either direction', async () => {
       const [mara, jonas] = await pair();
       const lea = await server.member('Lea');
       await ask(jonas, mara);
@@ -224,16 +217,12 @@ describeApi('friends', (server) => {
       await mara.put(`/blocks/${jonas.id}`);
       await mara.put(`/blocks/${lea.id}`);
       expect(markStale.mock.calls.flatMap(([userIds]) => userIds)).not.toContain(jonas.id);
-      expect(await Promise.all([mara, jonas, lea].map(requestsOf))).toEqual([
-        [],
-        ['outgoing Mara'],
-        [],
-      ]);
-      expect(await ask(lea, mara)).toMatchObject({ status: 'pending' });
+      expect(await Promise.all([mara, jonas, lea].map(requestsOf))).toEqual([[], [], []]);
+      await expect(ask(lea, mara)).rejects.toMatchObject({ status: 404 });
       expect(await friendsOf(mara)).toEqual([]);
     });
 
-    it("ends open invitations between the two, and their place at the blocker's events", async () => {
+    it("ends open invitations between the two, and their place at each other's events", async () => {
       const [mara, jonas] = await friends();
       const concert = await server.publicEvent();
       const hers = await plan(mara, { inviteeIds: [jonas.id] });
@@ -245,7 +234,7 @@ describeApi('friends', (server) => {
       await mara.put(`/blocks/${jonas.id}`);
       await expect(mara.get(`/events/${open.id}`)).rejects.toMatchObject({ status: 404 });
       expect(await mara.get(`/events/${concert.id}`)).toMatchObject({ invitedBy: null });
-      expect(await mara.get(`/events/${answered.id}`)).toMatchObject({ myAnswer: 'going' });
+      await expect(mara.get(`/events/${answered.id}`)).rejects.toMatchObject({ status: 404 });
       expect(await mara.get(`/events/${hers.id}`)).toMatchObject({
         counts: { going: 1 },
         unanswered: [],

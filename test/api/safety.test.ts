@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@debei/core/time';
+import { chatMailJob } from '@debei/server/features/chat/mail';
 import { expect, test } from 'vitest';
 import { chatAmong, say, textsOf } from '../support/chat';
 import { at } from '../support/clock';
@@ -70,6 +71,7 @@ describeApi('a block', (server) => {
         for (const event of events) await say(author, event, `From ${author.displayName}`);
       for (const pause of [0, MINUTE, 20 * MINUTE, 2 * DAY]) {
         server.clock.advance(pause);
+        await chatMailJob.run(server.ctx, null);
         await server.runJobs();
       }
 

@@ -1,6 +1,7 @@
 import { features } from '@debei/server/features';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { describeApi } from '../support/use-server';
+import { whoIsTold } from './visibility/notices';
 import { WITH_LINK, WITHOUT_LINK, type Probes } from './visibility/probes';
 import { AUDIENCES, ROLES, setScene, type Kind, type Role } from './visibility/scene';
 import { SIGNED_OUT, visit } from './visibility/signed-out';
@@ -17,6 +18,10 @@ const REVEALING_NOTHING = `
   GET /api/friends, DELETE /api/friends/:id, GET /api/friends/code, GET /api/people/:username
   GET /api/friends/requests, POST /api/friends/requests, DELETE /api/friends/requests/:id
   POST /api/friends/requests/:id/accept, POST /api/friends/requests/:id/decline
+  DELETE /api/friends/requests/:id/decline, DELETE /api/friends/met/:id
+  POST /api/groups/:id/link, DELETE /api/groups/:id/link, GET /g/:token
+  GET /api/group-links/:token, POST /api/group-links/:token/accept, GET /api/groups/invitations
+  POST /api/groups/:id/invitation/accept, DELETE /api/groups/:id/invitation
   GET /api/blocks, PUT /api/blocks/:id, DELETE /api/blocks/:id
   GET /api/groups, POST /api/groups, GET /api/groups/:id, PATCH /api/groups/:id
   DELETE /api/groups/:id, POST /api/groups/:id/members, DELETE /api/groups/:id/members/:userId
@@ -37,15 +42,13 @@ describeApi('who learns of an event', (server) => {
   async function tryAll(probes: Probes, kind: Kind) {
     const scene = await setScene(server, kind);
     onTestFinished(scene.strike);
-    const edits = (role: Role) => scene.people[role] === scene.editor;
+    const last: Role[] = kind === 'public' ? ['host', 'curator'] : ['curator', 'host'];
     for (const [name, [rule, attempt]] of Object.entries(probes)) {
       const tryAs = (roles: Role[]) =>
         Promise.all(roles.map(async (role) => [role, await attempt(scene, role, name)]));
-      // The one who may change the event goes last, so that the others find it unchanged.
-      const outcomes = [
-        ...(await tryAs(ROLES.filter((role) => !edits(role)))),
-        ...(await tryAs(ROLES.filter(edits))),
-      ];
+      // Those who may change the event go last, so that the others find it unchanged.
+      const outcomes = await tryAs(ROLES.filter((role) => !last.includes(role)));
+      for (const role of last) outcomes.push(...(await tryAs([role])));
       expect
         .soft(Object.fromEntries(outcomes), name)
         .toEqual(Object.fromEntries(ROLES.map((role) => [role, rule(role, kind)])));
@@ -60,6 +63,16 @@ describeApi('who learns of an event', (server) => {
   describe.each(Object.keys(AUDIENCES) as Kind[])('%s', (kind) => {
     it('without its link', () => tryAll(WITHOUT_LINK, kind));
     it('with its link', () => tryAll(WITH_LINK, kind));
+    it.each(['push', 'mail'] as const)('by %s, in the news and afterwards', async (way) => {
+      const scene = await setScene(server, kind);
+      onTestFinished(scene.strike);
+      const audience = ROLES.filter((role) => AUDIENCES[kind].includes(role));
+      expect(await whoIsTold(scene, way)).toEqual({
+        sent: audience,
+        news: audience,
+        met: audience,
+      });
+    });
     it('signed out, by every route and page', async () => {
       const scene = await setScene(server, kind);
       onTestFinished(scene.strike);
@@ -73,6 +86,7 @@ describeApi('who learns of an event', (server) => {
     for (const { socket } of Object.values(features))
       socket?.(server.ctx)({ on: (name) => served.push(name) });
     const known = [
+      'GET /api/friends/met',
       ...Object.keys({ ...WITHOUT_LINK, ...WITH_LINK }),
       // Pages read no session, so the signed-out role is all that they have.
       ...Object.keys(SIGNED_OUT).filter((route) => !route.includes(' /api/')),

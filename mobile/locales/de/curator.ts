@@ -76,7 +76,7 @@ export const curator: typeof english = {
     from: 'Von {{name}}',
     weeklyUntil: 'Wöchentlich bis {{date}}',
     nowhere: 'Kein Ort angegeben',
-    hint: 'Alle sehen dann diesen Text und die Adresse. Wer einlädt, die Gäste und ihr Chat bleiben privat.',
+    hint: 'Alle sehen dann diese Angaben und können zusagen. Die Namen der Gäste und der bisherige Chat bleiben privat.',
     approve: 'Freigeben',
     decline: 'Ablehnen',
     approved: 'Das Event ist jetzt öffentlich.',
@@ -115,7 +115,7 @@ export const curator: typeof english = {
     },
     suspend: {
       label: '{{name}} sperren',
-      text: 'Das Konto wird überall abgemeldet und bleibt gesperrt, bis du die Sperre aufhebst.',
+      text: 'Bis du die Sperre aufhebst, ist das Konto abgemeldet, seine Nachrichten sind verborgen und seine Events pausiert.',
     },
     confirm: 'Bestätigen',
     done: 'Erledigt. Der Fall ist geschlossen.',

@@ -74,7 +74,7 @@ export const curator = {
     from: 'From {{name}}',
     weeklyUntil: 'Weekly until {{date}}',
     nowhere: 'No place given',
-    hint: 'Everyone will see this text and address, but not the host, the guests or their chat.',
+    hint: 'Everyone will see all of this and can join. The guests’ names and the chat so far stay private.',
     approve: 'Approve',
     decline: 'Decline',
     approved: 'The event is public now.',
@@ -110,7 +110,7 @@ export const curator = {
     },
     suspend: {
       label: 'Suspend {{name}}',
-      text: 'They are signed out everywhere, and can’t sign in until you lift it.',
+      text: 'Until you lift it, they can’t sign in, their messages are hidden and their events are paused.',
     },
     confirm: 'Confirm',
     done: 'Done. The case is closed.',

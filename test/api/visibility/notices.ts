@@ -1,5 +1,6 @@
 /** What leaves the app: who gets a push, a mail or news of the scene's event. */
 import { HOUR, plus } from '@debei/core/time';
+import { chatMailJob } from '@debei/server/features/chat/mail';
 import { reminderJob } from '@debei/server/features/reminders/job';
 import type { Member } from '../../support/arrange';
 import { say } from '../../support/chat';
@@ -22,10 +23,9 @@ export async function whoIsTold(
   await say(people.linkGuest, { channelId: event.chatChannelId }, 'Hi');
   for (const now of [START, plus(START, HOUR), event.startAt]) {
     server.clock.set(now);
+    for (const chore of [reminderJob, chatMailJob]) await chore.run(server.ctx, null);
     await server.runJobs();
   }
-  await reminderJob.run(server.ctx, null);
-  await server.runJobs();
   server.clock.advance(24 * HOUR);
   await editor.post(`${path}/cancel`);
   await server.runJobs();

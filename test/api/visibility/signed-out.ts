@@ -39,6 +39,8 @@ export const SIGNED_OUT: Record<string, Rule> = {
   'GET /sitemap.xml': (kind) => (kind === 'public' ? 'shown' : 'absent'),
   'GET /robots.txt': always('absent'),
 
+  'GET /api/group-links/:token': always(404),
+  'GET /g/:token': always(404),
   'GET /api/invites/:token': always('shown'),
   'GET /i/:token': always('shown'),
 };

@@ -39,7 +39,12 @@ export async function listRequests(ctx: Context, userId: string): Promise<Friend
   const open = (await ctx.stores.friendships.involving(userId))
     .filter((row) => isOpenFor(row, userId))
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt) || a.id.localeCompare(b.id));
-  const people = byId(await ctx.stores.users.people(open.map((row) => otherSideOf(row, userId))));
+  if (open.length === 0) return [];
+  const hiddenIds = await ctx.stores.blocks.hiddenFrom(userId);
+  const others = open
+    .map((row) => otherSideOf(row, userId))
+    .filter((id) => !hiddenIds.includes(id));
+  const people = byId(await ctx.stores.users.people(others));
   return open.flatMap((row) => {
     const person = people.get(otherSideOf(row, userId));
     if (!person || person.suspendedAt) return [];

@@ -4,21 +4,16 @@ import { nextOccurrence } from '@debei/core/recurrence';
 import type { AcceptedInvite, InviteLink, LinkAnswer } from '@debei/core/schemas/invite';
 import { dayOf, type Instant } from '@debei/core/time';
 import { isForAll, isShutOut } from '@debei/core/visibility';
-import { customAlphabet } from 'nanoid';
 import type { Actor, Context, Stores } from '../../platform/context';
 import { onlyRow } from '../../platform/db/sql';
 import { Refusal } from '../../platform/refusal';
+import { newLinkToken } from '../../platform/tokens';
 import type { PersonRow } from '../accounts/tables';
 import { write } from '../accounts/write';
 import { lockEditable, lockEvent, sees, stillOn } from '../events/access';
 import type { EventRow } from '../events/tables';
 import { answerOnArrival } from './arrival';
 import type { LinkRow } from './tables';
-
-const newToken = customAlphabet(
-  '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz',
-  22,
-);
 
 export const shareLink = (ctx: Context, actor: Actor, eventId: string): Promise<InviteLink> =>
   write(ctx, actor, async (tx) => {
@@ -31,7 +26,7 @@ export const shareLink = (ctx: Context, actor: Actor, eventId: string): Promise<
     let link = (await stores.links.find(mine)).find(
       ({ createdAt }) => event.recurrence === 'none' || dayOf(createdAt) === dayOf(now),
     );
-    if (!link) await stores.links.add((link = { ...mine, token: newToken(), createdAt: now }));
+    if (!link) await stores.links.add((link = { ...mine, token: newLinkToken(), createdAt: now }));
     return {
       token: link.token,
       url: `${ctx.settings.PUBLIC_URL}/i/${link.token}`,
