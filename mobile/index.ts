@@ -1,5 +1,4 @@
 import './locales/polyfills';
-import './components/shell/headStart';
 import './services/pageGuard';
 import 'expo-router/entry';
 import './components/shell/firstScreen';

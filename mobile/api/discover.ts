@@ -1,3 +1,4 @@
+import { LIMITS } from '@debei/core/limits';
 import type {
   EventFilters,
   EventPage,
@@ -11,7 +12,10 @@ import { api, turnoutTags } from './base';
 import { asksForRadius, measurePages } from './distances';
 import { byCursor, itemsOf, notingSort, pageRequest, type Cursor, type Sorted } from './paging';
 
-const discoverApi = api.injectEndpoints({
+export const WITHOUT_ONGOING = { ongoing: 'exclude' } as const;
+export const RECOMMENDED_ROW = { limit: LIMITS.recommendedRow };
+
+export const discoverApi = api.injectEndpoints({
   endpoints: (build) => ({
     events: build.infiniteQuery<Sorted<EventPage>, Partial<EventsQuery>, Cursor>({
       infiniteQueryOptions: byCursor,

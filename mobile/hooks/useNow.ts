@@ -8,7 +8,10 @@ export function useNow(intervalMs = 30_000): number {
     const tick = (): void => setNow(Date.now());
     const timer = setInterval(tick, intervalMs);
     // Timers rest while the app is in the background.
-    const subscription = AppState.addEventListener('change', tick);
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && tick(),
+    );
     return () => {
       clearInterval(timer);
       subscription.remove();

@@ -11,7 +11,8 @@ self.addEventListener('fetch', (event) => {
   if (mode === 'navigate' && method === 'GET' && isAppPage(url))
     event.respondWith(openPage(event.request));
 });
-precacheAndRoute(self.__WB_MANIFEST);
+// A page fetches "/" to learn of a new release, so that must reach the server.
+precacheAndRoute(self.__WB_MANIFEST, { directoryIndex: '' });
 
 // Not sooner, since taking over deletes the files that pages of the earlier release still need.
 self.addEventListener('message', ({ data }) => {

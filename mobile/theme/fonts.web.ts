@@ -1,17 +1,12 @@
-import { useEffect, useState } from 'react';
 import { fontFiles } from './fontFiles';
 
-const settled = Promise.allSettled(
-  Object.entries(fontFiles).map(([family, address]) => {
-    const face = new FontFace(family, `url("${address}")`);
+queueMicrotask(() => {
+  for (const [family, address] of Object.entries(fontFiles)) {
+    const face = new FontFace(family, `url("${address}")`, { display: 'block' });
     document.fonts.add(face);
-    return face.load();
-  }),
-);
+    face.load().catch(() => undefined);
+  }
+});
 
-/** True once text can be drawn. The fonts are on their way from when this module first runs. */
-export function useAppFonts(): boolean {
-  const [areSettled, setSettled] = useState(false);
-  useEffect(() => void settled.then(() => setSettled(true)), []);
-  return areSettled;
-}
+/** Nothing waits for the fonts: the browser hides text until they are there, or take too long. */
+export const useAppFonts = (): boolean => true;

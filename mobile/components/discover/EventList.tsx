@@ -1,9 +1,13 @@
-import { LIMITS } from '@debei/core/limits';
 import type { EventsQuery } from '@debei/core/schemas/discover';
 import { dayOf, toInstant } from '@debei/core/time';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEventsInfiniteQuery, useRecommendedInfiniteQuery } from '@/api/discover';
+import {
+  RECOMMENDED_ROW,
+  useEventsInfiniteQuery,
+  useRecommendedInfiniteQuery,
+  WITHOUT_ONGOING,
+} from '@/api/discover';
 import { itemsOf } from '@/api/paging';
 import { CorrectionNote } from '@/components/browse/CorrectionNote';
 import type { NoResults } from '@/components/browse/useNoResults';
@@ -34,8 +38,8 @@ export function EventList({ request, summary, noResults }: Props) {
   const why = useWhySheet();
   const list = useResultList<ListItem>(request);
   // Whoever searches for an exhibition wants to see it.
-  const events = useEventsInfiniteQuery(request.q ? request : { ...request, ongoing: 'exclude' });
-  const recommended = useRecommendedInfiniteQuery({ limit: LIMITS.recommendedRow });
+  const events = useEventsInfiniteQuery(request.q ? request : { ...request, ...WITHOUT_ONGOING });
+  const recommended = useRecommendedInfiniteQuery(RECOMMENDED_ROW);
   const pages = events.data?.pages;
   const askedDay = request.from ? dayOf(toInstant(request.from)) : today;
   const firstDay = askedDay > today ? askedDay : today;

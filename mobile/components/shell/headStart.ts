@@ -1,2 +1,4 @@
-/** A phone has its fonts and texts on board. */
-export {};
+import type { AppStore } from '@/store/createStore';
+
+/** A phone draws its first screen quickly enough for that to ask by itself. */
+export const askAhead: (store: AppStore) => void = () => {};

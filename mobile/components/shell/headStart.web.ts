@@ -1,9 +1,12 @@
-/** Sends for the fonts and the likely language first, so that they arrive while the app's code runs. */
-import '@/theme/fonts';
-// It sets up `import()`.
-import 'expo';
+import { discoverApi, RECOMMENDED_ROW, WITHOUT_ONGOING } from '@/api/discover';
+import type { AppStore } from '@/store/createStore';
+import { selectToken } from '@/store/session';
 
-// Should this fail, they are asked for again when they are needed.
-(/^de\b/.test(navigator.language) ? import('@/locales/de') : import('@/locales/en')).catch(
-  () => {},
-);
+/** Sends for Discover's lists, so that they arrive while the frame around them is drawn. */
+export function askAhead({ dispatch, getState }: AppStore): void {
+  if (location.pathname !== '/' || !selectToken(getState())) return;
+  const { events, recommended } = discoverApi.endpoints;
+  const options = { subscribe: false, forceRefetch: true };
+  void dispatch(events.initiate(WITHOUT_ONGOING, options));
+  void dispatch(recommended.initiate(RECOMMENDED_ROW, options));
+}

@@ -4,6 +4,7 @@ import type { Persistor } from 'redux-persist';
 import type { Services } from '@/services/types';
 import { createStore, type AppStore } from '@/store/createStore';
 import { adoptToken, restoreStore } from '@/store/restore';
+import { askAhead } from './headStart';
 
 /** The store, once it holds what the device has kept. */
 export function useRestoredStore(services: Services): AppStore | null {
@@ -12,7 +13,10 @@ export function useRestoredStore(services: Services): AppStore | null {
   const { tokenStorage } = services;
 
   useEffect(() => {
-    void restoreStore(store, tokenStorage).then(setPersistor);
+    void restoreStore(store, tokenStorage).then((restored) => {
+      askAhead(store);
+      setPersistor(restored);
+    });
     return tokenStorage.onChange?.((token) => void adoptToken(store, token));
   }, [store, tokenStorage]);
 
