@@ -4,6 +4,7 @@ import { saveAnswers } from '@debei/server/features/events/answers/record';
 import type { Context } from '@debei/server/platform/context';
 import { seedCompany } from './company';
 import { between, oneOf } from './dice';
+import { madeUpLongRuns } from './long-runs';
 import { seedNews } from './news';
 import { LOGINS, madeUpPeople } from './people';
 import { seedPhones } from './phones';
@@ -21,7 +22,7 @@ export async function seedOnce(ctx: Context): Promise<void> {
   const now = clock.now();
   const { cast, crowd } = await madeUpPeople(now);
   const places = madeUpPlaces();
-  const events = madeUpEvents(places, now);
+  const events = [...madeUpEvents(places, now), ...madeUpLongRuns(places, now)];
   const answers = events.flatMap((event) => {
     const appeal = event.recommended ? 45 : between(0, 25);
     return [cast.mara, cast.lea, cast.samir, ...crowd]

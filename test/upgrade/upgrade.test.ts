@@ -195,3 +195,11 @@ describe('what version 1 stored', () => {
     expect(await as('kim').get(`/imports/${ids.preview}`)).toMatchObject({ state: 'previewed' });
   });
 });
+
+test('a place that was imported without coordinates is approximate', async () => {
+  const { items } = await as('mara').get('/places?sort=name');
+  expect(items).toMatchObject([
+    { name: 'Kegelbahn', approximate: true },
+    { name: 'Stadthalle', approximate: false },
+  ]);
+});

@@ -33,6 +33,7 @@ export async function openDiscover({
       'PATCH /me': ({ body }) => (user = { ...user, ...body }),
       'GET /events': page(events),
       'GET /events/recommended': page([]),
+      'GET /places': page([]),
       ...routes,
     },
   });

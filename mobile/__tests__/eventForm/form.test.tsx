@@ -138,7 +138,7 @@ test('a group brings its members, other than oneself and those blocked', async (
 test.each([
   ['Lebacher Straße 5, Saarbrücken', /^Address in Saarbrücken/],
   ['bei uns im Garten', /^Which town/],
-  ['54290 Trier', /^We can’t place this/],
+  ['50667 Köln', /^We can’t place this/],
 ])('says what it makes of %j', async (address, note) => {
   await open('/events/new');
   await press(/^Place/);
