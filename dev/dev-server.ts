@@ -40,7 +40,10 @@ export async function runDevServer(
   const settings = readSettings(appSettings, {
     PUBLIC_URL: publicUrl,
     WEATHER_CREDIT: 'Made-up weather',
-    FETCH_ALLOW_HOSTS: process.env.FETCH_ALLOW_HOSTS,
+    // The made-up organiser's feed is beside the inbox.
+    FETCH_ALLOW_HOSTS: [`localhost:${dev.DEV_INBOX_PORT}`, process.env.FETCH_ALLOW_HOSTS]
+      .filter(Boolean)
+      .join(),
   });
   const { app, ctx } = buildServer({
     ...side.parts,
@@ -55,7 +58,7 @@ export async function runDevServer(
   const inbox = buildInboxPage(standIns, storage.stores);
 
   await app.ready();
-  await seedOnce(ctx);
+  await seedOnce(ctx, `http://localhost:${dev.DEV_INBOX_PORT}`);
   await app.listen({ host: '0.0.0.0', port: dev.DEV_PORT }).catch(portTaken('DEV_PORT'));
   // It shows everyone's sign-in codes, so it stays on this computer.
   await inbox

@@ -1,10 +1,12 @@
 /** One page for the three stand-ins: the mails and pushes they caught, and the weather's mode. */
 import { byId } from '@debei/core/collections';
+import { toInstant } from '@debei/core/time';
 import type { Stores } from '@debei/server/platform/context';
 import escape from 'escape-html';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { FixedWeather } from './stand-ins/fixed-weather';
 import type { MailInbox } from './stand-ins/mail-inbox';
+import { organiserFeed } from './stand-ins/organiser-feed';
 import type { PushRecorder } from './stand-ins/push-recorder';
 
 interface StandIns {
@@ -56,6 +58,10 @@ export function buildInboxPage(
         <small>Forecasts that were fetched stay cached for an hour.</small></form>
       <main>${column('Mails', mails)}${column('Pushes', pushes)}</main></html>`);
   });
+
+  app.get('/programme.ics', (_request, reply) =>
+    reply.type('text/calendar').send(organiserFeed(toInstant(Date.now()))),
+  );
 
   for (const mode of WEATHER_MODES) {
     app.post(`/weather/${mode}`, (_request, reply) => {

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addDays, dayOf, toInstant } from '@debei/core/time';
 import { afterAll, expect, test } from 'vitest';
+import { startOrganiserSite } from '../support/organiser-site';
 import { useServer } from '../support/use-server';
 
 const server = useServer();
@@ -12,7 +13,12 @@ afterAll(() => rm(folder, { recursive: true }));
 
 const admin = (...words) =>
   new Promise((resolve) => {
-    const env = { ...process.env, DATABASE_URL: server.database.url, INIT_CWD: folder };
+    const env = {
+      ...process.env,
+      DATABASE_URL: server.database.url,
+      INIT_CWD: folder,
+      FETCH_ALLOW_HOSTS: '127.0.0.1',
+    };
     execFile(
       process.execPath,
       ['--import', 'tsx', 'server/src/admin.ts', ...words],
@@ -47,4 +53,28 @@ test('places and events are imported with a report, and a dry run saves nothing'
       'select title, category, town, (select name from sources) as source from events',
     ),
   ).toEqual([{ title: 'Fest', category: 'concert', town: 'Merzig', source: 'Stadt' }]);
+});
+
+test('add-source reads an address once, and refresh-sources again with its columns', async ({
+  onTestFinished,
+}) => {
+  const site = await startOrganiserSite();
+  onTestFinished(site.close);
+  const fixtures = (time) =>
+    `Gegner;Datum\nSV Wadern;${addDays(dayOf(toInstant(Date.now())), 3)} ${time}`;
+  site.files['/spiele.csv'] = fixtures('15:00');
+  expect(
+    await admin(
+      'add-source',
+      `${site.url}/spiele.csv`,
+      '--source',
+      'Verein',
+      '--column',
+      'Gegner=title',
+    ),
+  ).toMatch(/^exit 0: .*1 created/s);
+  site.files['/spiele.csv'] = fixtures('16:00');
+  expect(await admin('refresh-sources')).toMatch(
+    /^exit 0: Verein:\nRow 2 updated.*0 created, 1 updated/s,
+  );
 });

@@ -22,6 +22,7 @@ test('a curator creates, finds, recommends, previews, duplicates and deletes eve
   ]);
   const page = await open('/profile', { as: await server.curator() });
   await button(page, /^Curator’s desk/).click();
+  await tab(page, 'Events').click();
   await expect(rows(page)).toHaveCount(3);
   await expectAccessible(page);
 

@@ -21,11 +21,12 @@ it('lights the star at once, and puts it out if saving fails', async () => {
   let respond;
   const reply = new Promise((resolve) => (respond = resolve));
   const event = anEventDetail({ title: 'Jazz night', days: ['2099-06-05'] });
-  await renderApp('/curator', {
+  await renderApp('/curator?section=events', {
     user,
     routes: {
       'GET /curation/waiting': { requests: 2, reports: 0 },
-      'GET /curation/events': page([{ ...event, ...event.occurrence }]),
+      'GET /curation/events': page([{ ...event, ...event.occurrence, listings: [] }]),
+      'GET /sources': page([]),
       'PATCH /events/:id': () => reply,
     },
   });

@@ -9,6 +9,7 @@ import type { Member } from '../../support/arrange';
 import { say } from '../../support/chat';
 import { at } from '../../support/clock';
 import { report } from '../../support/curation';
+import { calendar, clearSources, entry, eventsOf, importFile } from '../../support/imports';
 import type { TestServer } from '../../support/test-server';
 
 const QUIZ = {
@@ -37,6 +38,17 @@ export async function sceneFor(server: TestServer, reader: Member) {
 }
 
 type Scene = Awaited<ReturnType<typeof sceneFor>>;
+
+/** The reader goes to an organiser's weekly quiz, whose calendar then becomes another. */
+const importing =
+  (uid: string, ...lines: string[]) =>
+  async ({ server, reader }: Scene) => {
+    const quiz = ['SUMMARY:Quiz', 'DTSTART:20270605T180000', 'RRULE:FREQ=WEEKLY'];
+    await clearSources(server);
+    await importFile(server, calendar(entry('quiz', ...quiz)), { source: 'Pub' });
+    await reader.post(`/events/${(await eventsOf(server, 'Pub'))[0].id}/rsvp`, { answer: 'going' });
+    return () => importFile(server, calendar(entry(uid, ...lines, ...quiz)), { source: 'Pub' });
+  };
 
 interface Row {
   says: RegExp;
@@ -248,6 +260,28 @@ export const KINDS: Record<string, Row> = {
     not: ['list', 'push'],
     always: true,
     arrange: async ({ server, host, reader }) => (await suspension(server, host, reader)).impose,
+  },
+  withdrawn: {
+    says: /left the organiser’s programme/,
+    always: true,
+    arrange: importing('darts', 'SUMMARY:Darts'),
+  },
+  datesChanged: {
+    says: /Not taking place: .*12.*19/,
+    arrange: importing('quiz', 'EXDATE:20270612T180000,20270619T180000'),
+  },
+  offerDecided: {
+    says: /not taken on/,
+    always: true,
+    async arrange({ server, reader }) {
+      const { id } = await reader.post('/me/programme-offers', {
+        name: 'Pub',
+        contact: '0681',
+        address: 'pub.example',
+      });
+      const curator = await server.curator();
+      return () => curator.post(`/curation/offers/${id}/decline`, {});
+    },
   },
   reinstated: {
     says: /Your account is open again/,

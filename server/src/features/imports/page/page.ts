@@ -93,8 +93,8 @@ function eventOf(graph: Graph, thing: Thing, row: number, { base, utcIsLocal }: 
   const offers = graph.all(thing, 'offers');
   const link = readLink(absolute(text('url')), remarks);
   const status = text('eventStatus');
-  const hasNoNewDate =
-    /Rescheduled/i.test(status) && text('previousStartDate') === text('startDate');
+  const isRescheduled = /Rescheduled/i.test(status);
+  const hasNoNewDate = isRescheduled && text('previousStartDate') === text('startDate');
 
   const event: FileEvent = {
     row,
@@ -127,6 +127,8 @@ function eventOf(graph: Graph, thing: Thing, row: number, { base, utcIsLocal }: 
     ...ONCE,
     seriesDate: null,
   };
+  // Its text may still say "verschoben", but this is the new date.
+  if (isRescheduled && !hasNoNewDate) return event;
   const postponed = /Postponed/i.test(status) || hasNoNewDate ? 'postponed' : '';
   return withStatus(event, [titleStatus, postponed], dayOf(times.startAt));
 }
