@@ -1,9 +1,8 @@
 /** Made-up pictures, drawn in code. */
 import { Canvas } from './canvas';
 
-/** Scatters things evenly between 0 and 1, the same way each time. */
-const scatter = (index: number, strand = 1): number =>
-  (index * Math.sqrt(2 + strand * 3.7) + strand / 7) % 1;
+/** Scatters things between 0 and 1, the same way each time. */
+const scatter = (index: number, strand = 1): number => ((index + strand) ** 2 * Math.SQRT2) % 1;
 
 function crowd(canvas: Canvas, level: number, color: string): void {
   for (let index = 0; index * 64 < canvas.width + 64; index++) {

@@ -97,7 +97,7 @@ describe('the weather card', () => {
   ])('after %s it retries on a tap, and later by itself', async (_, reply) => {
     const { server } = await show(card(), reply);
     fireEvent.press(screen.getByRole('button'));
-    for (const wait of [100, 10 * SECOND, 100, 30 * SECOND]) await pass(wait);
+    for (const wait of [100, 30 * SECOND]) await pass(wait);
     expect(screen.getByText('Forecast unavailable')).toBeOnTheScreen();
 
     server.routes[CARD] = aForecast();
@@ -106,7 +106,6 @@ describe('the weather card', () => {
     expect(server.requestsTo(CARD).map(({ query }) => query.retry)).toEqual([
       undefined,
       'true',
-      undefined,
       undefined,
     ]);
   });

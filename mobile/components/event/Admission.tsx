@@ -18,7 +18,8 @@ import { space } from '@/theme/tokens';
 export function Admission({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { free, price, soldOut, doorsMinutes, occurrence } = event;
+  const { free, soldOut, doorsMinutes, occurrence } = event;
+  const price = event.price?.replace(/(\d) €/g, '$1\u00A0€');
   const isOver = useIsPast(effectiveEnd(occurrence));
   const ticketLink = isOver ? null : event.ticketLink;
   const host = ticketLink && new URL(ticketLink).hostname.replace(/^www\./, '');
