@@ -14,9 +14,10 @@ import { seedPlans } from './plans';
 import { madeUpEvents } from './public-events';
 import { seedReport } from './reports';
 import { seedSocialLife } from './social-life';
+import { seedSources } from './sources';
 
 /** Fills empty stores with a made-up Saarland, relative to today. */
-export async function seedOnce(ctx: Context): Promise<void> {
+export async function seedOnce(ctx: Context, inboxUrl = 'http://localhost:3001'): Promise<void> {
   const { stores, catalogue, clock } = ctx;
   if (catalogue.places.size > 0 || (await stores.users.byEmail(LOGINS[0].email))) return;
   const now = clock.now();
@@ -52,6 +53,7 @@ export async function seedOnce(ctx: Context): Promise<void> {
   await seedCompany(ctx, { cast, crowd }, places);
   await seedNews(ctx, cast);
   await seedPictures(ctx, [cast.lea.id]);
+  await seedSources(ctx, cast.samir, inboxUrl);
   const concert = events.find(
     ({ category, startAt, status }) =>
       category === 'concert' && startAt > now && status === 'active',

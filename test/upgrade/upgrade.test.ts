@@ -189,9 +189,19 @@ describe('what version 1 stored', () => {
       [known.files.calendar, { source: 'Stadt Merzig' }],
       [known.files.table, { source: 'Bücherei' }],
     ]) {
-      const { counts } = (await previewFile(as('kim'), file, options)).report;
-      expect(counts).toMatchObject({ created: 0, cancelled: 0 });
+      const { counts, lines } = (await previewFile(as('kim'), file, options)).report;
+      expect(counts).toMatchObject({ created: 0, cancelled: 0, left: 0 });
+      // Only the category is new: it is inferred now.
+      expect(
+        lines
+          .flatMap(({ reasons }) => reasons)
+          .filter(({ field }) => field && field !== 'category'),
+      ).toEqual([]);
     }
+    expect((await as('kim').get('/sources')).items).toMatchObject([
+      { name: 'Bücherei', eventCount: 1 },
+      { name: 'Stadt Merzig', eventCount: 5 },
+    ]);
     expect(await as('kim').get(`/imports/${ids.preview}`)).toMatchObject({ state: 'previewed' });
   });
 });
