@@ -1,5 +1,5 @@
 import { DAY } from '@debei/core/time';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { at } from '../support/clock';
 import { describeApi, useServer } from '../support/use-server';
 
@@ -23,13 +23,15 @@ describeApi('the page of a shared link', (server) => {
     return { host, id, ...(await host.post(`/events/${id}/invite-link`)) };
   }
 
-  test('holds title, time, place, first name and both ways to join', async () => {
+  test('holds title, time, place, first name, turnout and each way to answer', async () => {
     const { url, token } = await shared();
     const { status, body, html } = await load(url);
     expect(status).toBe(200);
     for (const text of ['Barbecue', 'Tomorrow, 18:00', 'Gartenweg 3, Merzig', 'Mara invites you'])
       expect(body).toContain(text);
-    expect(body).toContain(`href="/sign-in?invite=${token}"`);
+    for (const answer of ['going', 'maybe', 'no'])
+      expect(body).toContain(`href="/sign-in?invite=${token}&amp;answer=${answer}"`);
+    expect(body).toContain('1 going');
     expect(body).toContain(`href="debei://i/${token}"`);
     expect(html).not.toMatch(/Klein|under the mat/);
   });
@@ -47,11 +49,41 @@ describeApi('the page of a shared link', (server) => {
     });
   });
 
-  test('speaks German to a German browser', async () => {
-    const { html } = await load((await shared()).url, 'de-DE,de;q=0.9,en;q=0.8');
-    for (const text of ['<html lang="de">', 'Mara lädt dich ein', 'Morgen, 18:00'])
-      expect(html).toContain(text);
+  test('names who shared it beside the host, and shows a forecast without waiting for one', async () => {
+    const { id, token } = await shared({ freeAddress: 'Markt 1, Homburg' });
+    const jonas = await server.member('Jonas Weber');
+    await jonas.post(`/invites/${token}/accept`);
+    const { url } = await jonas.post(`/events/${id}/invite-link`);
+    let deliver;
+    const slow = new Promise((resolve) => (deliver = resolve));
+    const source = vi.spyOn(server.weather, 'get').mockReturnValue(slow);
+    onTestFinished(() => source.mockRestore());
+
+    const { body } = await load(url);
+    expect(body).toMatch(/Jonas invites you.*Hosted by Mara.*2 going/s);
+    expect(body).not.toMatch(/Weber|°/);
+    deliver({ tempC: 17.6, precipProb: 40, code: 3 });
+    await expect.poll(async () => (await load(url)).body).toMatch(/18°.*Overcast · 40% rain/s);
   });
+
+  test.each([
+    [{ capacity: 1 }, /No places left.*Waiting list/s],
+    [
+      { dateOptions: [at('2027-06-02 18:00'), at('2027-06-04 18:00')] },
+      /Date still open.*Wed 2 Jun · Fri 4 Jun.*Vote on a day/s,
+    ],
+  ])('promises no place or date that %j does not have', async (input, words) => {
+    expect((await load((await shared(input)).url)).body).toMatch(words);
+  });
+
+  test.each(['de-DE,de;q=0.9,en;q=0.8', '*', ''])(
+    'speaks German when asked for %j',
+    async (language) => {
+      const { html } = await load((await shared()).url, language);
+      for (const text of ['<html lang="de">', 'Mara lädt dich ein', 'Morgen, 18:00'])
+        expect(html).toContain(text);
+    },
+  );
 
   test('keeps what people wrote as text', async () => {
     const text = '"></title><script>$`$&</script>';

@@ -27,6 +27,10 @@ test('acceptance 12: after deletion the same address starts afresh, and old mess
   await button(page, 'Delete my account').click();
   await expect(shown(page, 'Your chat messages stay, under “Deleted user”.')).toBeVisible();
   await expectAccessible(page);
+  // The reply is lost, so the app learns of the deletion from its next request.
+  await page.route('**/api/me', async (route) =>
+    route.request().method() === 'DELETE' ? void (await route.fetch()) : route.continue(),
+  );
   await button(page, 'Delete account for good').click();
   await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
 

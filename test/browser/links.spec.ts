@@ -30,7 +30,6 @@ test('acceptance 6: a guest opens a shared link, signs up, is going and can chat
   await button(guest, 'Join').click();
   await signUp(guest, server, 'guest@example.org');
   await expect(shown(hosting, '2 going')).toBeVisible();
-  await guest.getByLabel('Name', { exact: true }).fill('Samir');
   await button(guest, 'Straight to the event').click();
   await expect(shown(hosting, 'You and Samir')).toBeVisible();
   await expect(guest).toHaveURL(path);
@@ -82,7 +81,7 @@ test('a link reads without scripts, and never goes blank as the app takes over',
   const plain = await open(url, { javaScriptEnabled: false });
   await expect(plain.getByRole('heading', { name: 'Barbecue' })).toBeVisible();
   await plain.getByRole('link', { name: 'Join' }).click();
-  await expect(plain).toHaveURL(`/sign-in?invite=${token}`);
+  await expect(plain).toHaveURL(`/sign-in?invite=${token}&answer=going`);
 
   const page = await open('about:blank');
   await page.addInitScript(() => {
@@ -98,18 +97,23 @@ test('a link reads without scripts, and never goes blank as the app takes over',
   expect(await page.evaluate(() => [...new Set(window.headings)])).toEqual(['Barbecue']);
 });
 
-test('a member who opens a link is going, and can undo that', async ({ server, open }) => {
+test('opening a link answers only for a member who has not answered, with Undo', async ({
+  server,
+  open,
+}) => {
   const { path, makeLink } = await barbecue(server);
   const { url, token } = await makeLink();
   const jonas = await server.member('Jonas');
-  await jonas.post(`/invites/${token}/accept`);
-  await jonas.post(`${path}/rsvp`, { answer: 'no' });
 
   const page = await open(url, { as: jonas });
   await expectAnswer(page, 'Going');
   await button(page, 'Undo').click();
+  await expect(shown(page, 'Your answer was taken back')).toBeVisible();
+  await jonas.post(`${path}/rsvp`, { answer: 'no' });
+  await page.goto(url);
   await expectAnswer(page, 'No');
-  await page.reload();
+  // The tab that he once asked for a mail in.
+  await page.goto(`/sign-in?invite=${token}&answer=going`);
   await expectAnswer(page, 'No');
 });
 
@@ -125,5 +129,5 @@ test('Join before scripts load also works for a member, and a dead link leads a 
 
   const visitor = await open(`/i/${'A'.repeat(22)}`);
   await button(visitor, 'Discover other events').click();
-  await expect(button(visitor, 'Send sign-in link')).toBeVisible();
+  await expect(tab(visitor, 'Discover')).toBeVisible();
 });
