@@ -51,6 +51,12 @@ test('someone with no friends finds a meetup, and a friend there', async ({
   await lea.post(`/friends/requests/${(await lea.get('/friends/requests')).items[0].id}/accept`);
   await expect(shown(page, 'All friends')).toBeVisible();
   await expect(shown(page, '@lea')).toHaveCount(1);
+
+  await host.post('/friends/requests', { username: finn.username });
+  await button(page, 'Decline Mara').click();
+  await expect(button(page, 'Accept Mara')).toBeHidden();
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Accept Mara')).toBeVisible();
 });
 
 test('a stranger joins a team by its link, and friends meet before a concert', async ({

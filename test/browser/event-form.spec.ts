@@ -84,10 +84,9 @@ test('a weekly event for a group and one more friend', async ({ server, open }) 
 
   await button(page, /Invite friends/).click();
   await expect(page.getByRole('checkbox', { name: 'Jonas' })).toBeChecked();
-  await page.getByRole('checkbox', { name: 'Lea' }).click();
   await page.getByRole('checkbox', { name: 'Samir' }).click();
   await choose(page, 'Done');
-  await expect(shown(page, 'Jonas and Samir')).toBeVisible();
+  await expect(shown(page, 'Samir')).toBeVisible();
   await button(page, /^Visibility/).click();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Ask to make it public' }).click();
@@ -102,7 +101,11 @@ test('a weekly event for a group and one more friend', async ({ server, open }) 
   expect(event.occurrences.map(({ startAt }) => startAt)).toEqual(
     ['01', '08', '15', '22'].map((day) => at(`2027-06-${day} 19:00`)),
   );
-  expect(event.unanswered.map(({ displayName }) => displayName).sort()).toEqual(['Jonas', 'Samir']);
+  expect(event.unanswered.map(({ displayName }) => displayName).sort()).toEqual([
+    'Jonas',
+    'Lea',
+    'Samir',
+  ]);
 });
 
 test('a double tap and a retry after a lost reply make one event', async ({ server, open }) => {

@@ -116,7 +116,7 @@ test('nonsense in the address is left out', async () => {
   ]);
 });
 
-test('a group brings its members, other than oneself and those blocked', async () => {
+test('choosing a group makes it a plan for all of its members', async () => {
   const members = [aUser(), { ...jonas, id: uuid(2) }, { ...lea, id: uuid(3) }];
   const group = {
     id: uuid(1),
@@ -127,12 +127,11 @@ test('a group brings its members, other than oneself and those blocked', async (
   };
   const { sent } = await open('/events/new?title=Match', {
     'GET /groups': page([group]),
-    'GET /blocks': page([members[2]]),
   });
   await press(/^Group/);
   await press(/^Kickers/, 'radio');
   await press('Save');
-  expect(sent(CREATE)).toMatchObject([{ groupId: group.id, inviteeIds: [uuid(2)] }]);
+  expect(sent(CREATE)).toMatchObject([{ groupId: group.id, wholeGroup: true, inviteeIds: [] }]);
 });
 
 test.each([

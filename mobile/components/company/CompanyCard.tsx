@@ -4,22 +4,22 @@ import type { Person } from '@debei/core/schemas/user';
 import { isAmongStrangers } from '@debei/core/visibility';
 import { router } from 'expo-router';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Handshake from 'lucide-react-native/icons/handshake';
 import { useState, Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnswerEventMutation } from '@/api/events';
 import { isDateOpen } from '@/components/event/standing';
 import { PersonSheet } from '@/components/people/PersonSheet';
 import { useShowMore } from '@/components/people/useShowMore';
 import { isVoting } from '@/components/plans/standing';
 import { Avatar } from '@/components/ui/Avatar';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
 import { useOptionalMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { space } from '@/theme/tokens';
@@ -60,15 +60,7 @@ export function CompanyCard({ event }: { event: EventDetail }) {
     <>
       {(isGoing || count > 0) && (
         <Card flush>
-          <View style={[styles.head, !isGoing && styles.alone]}>
-            <SectionHeading inCard title={t('company.meet.title')} />
-            {note ? (
-              <Text variant="small" color="softInk">
-                {note}
-              </Text>
-            ) : null}
-          </View>
-          {isGoing && (
+          {isGoing ? (
             <SwitchRow
               title={t('company.meet.switch')}
               subtitle={t(
@@ -81,7 +73,10 @@ export function CompanyCard({ event }: { event: EventDetail }) {
                 void write(() => answer({ id, answer: 'going', occurrenceDate, openToMeet }))
               }
             />
+          ) : (
+            <ListRow icon={Handshake} title={t('company.meet.title')} subtitle={note} />
           )}
+          {isGoing && note ? <Banner icon={Handshake} message={note} style={styles.note} /> : null}
           {isOn &&
             shown.map((person) => (
               <Fragment key={person.id}>
@@ -130,6 +125,5 @@ function Companion({
 }
 
 const styles = StyleSheet.create({
-  head: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.lg },
-  alone: { paddingBottom: space.lg },
+  note: { marginHorizontal: space.md, marginBottom: space.md },
 });

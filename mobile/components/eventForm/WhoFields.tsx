@@ -105,7 +105,7 @@ export function WhoFields({ event, ...parts }: DraftProps & { event?: EventDetai
         >
           <PeoplePicker
             selectedIds={draft.inviteeIds}
-            lockedIds={guestIds}
+            lockedIds={draft.wholeGroup && group && !event ? group.memberIds : guestIds}
             others={draft.original?.guests}
             onChange={(inviteeIds) => change({ inviteeIds })}
           />

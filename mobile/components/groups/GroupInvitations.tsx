@@ -1,19 +1,20 @@
+import { dotted } from '@debei/core/text';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { View, StyleSheet } from 'react-native';
 import {
   useAcceptGroupInvitationMutation,
   useDeclineGroupInvitationMutation,
   useGroupInvitationsQuery,
 } from '@/api/groups';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useWrite } from '@/hooks/useWrite';
+import { space } from '@/theme/tokens';
 
 /** The groups that wait for the user's yes, or nothing. */
 export function GroupInvitations() {
@@ -27,35 +28,48 @@ export function GroupInvitations() {
   return (
     <>
       <SectionHeading title={t('company.team.invitations')} />
-      <RowGroup>
-        {groups.map(({ id, name, color, ownerFirstName }) => (
+      {groups.map(({ id, name, color, ownerFirstName, memberCount: count }) => (
+        <Card key={id} compact flush role="group" aria-label={name}>
           <ListRow
-            key={id}
             leading={<IconTile icon={UsersRound} groupColor={color} size={40} />}
             title={name}
-            subtitle={t('company.team.from', { name: ownerFirstName })}
-            trailing={
-              <>
-                <IconButton
-                  vanishes
-                  icon={X}
-                  label={t('company.team.decline', { name })}
-                  onPress={() => void write(() => decline(id))}
-                />
-                <IconButton
-                  vanishes
-                  icon={Check}
-                  variant="primary"
-                  label={t('company.team.accept', { name })}
-                  onPress={() =>
-                    void write(() => accept(id), { onSuccess: () => router.push(`/groups/${id}`) })
-                  }
-                />
-              </>
-            }
+            subtitle={dotted(
+              t('company.team.from', { name: ownerFirstName }),
+              t('groups.memberCount', { count }),
+            )}
           />
-        ))}
-      </RowGroup>
+          <View style={styles.answers}>
+            <Button
+              vanishes
+              compact
+              variant="secondary"
+              label={t('friends.requests.decline')}
+              style={styles.answer}
+              onPress={() => void write(() => decline(id))}
+            />
+            <Button
+              vanishes
+              compact
+              label={t('company.team.link.join')}
+              style={styles.answer}
+              onPress={() =>
+                void write(() => accept(id), { onSuccess: () => router.push(`/groups/${id}`) })
+              }
+            />
+          </View>
+        </Card>
+      ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
+  answer: { flexGrow: 1 },
+});

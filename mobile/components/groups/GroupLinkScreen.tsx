@@ -83,11 +83,11 @@ export function GroupLinkScreen() {
               </Text>
               <Text variant="label" color="accent" align="center">
                 {t('company.team.link.whose', { name: ownerFirstName })}
+                {`\n${t('groups.memberCount', { count: memberCount })}`}
               </Text>
-              <Text
-                color="softInk"
-                align="center"
-              >{`${t('groups.memberCount', { count: memberCount })}. ${t('company.team.link.effect')}`}</Text>
+              <Text color="softInk" align="center">
+                {t('company.team.link.effect')}
+              </Text>
             </Card>
           </View>
         )}

@@ -44,10 +44,6 @@ export const company: typeof en = {
     why: 'Warum nicht?',
     whyHint: 'Das Mitglied liest das, kann das Event ändern und neu anfragen.',
     whyExample: 'Bitte nimm die Telefonnummer heraus.',
-    unlist: 'Aus Entdecken nehmen',
-    unlistText:
-      'Es bleibt für Freunde und alle, die geantwortet haben. Das Mitglied erfährt davon.',
-    unlisted: 'Aus Entdecken genommen',
     suspensionNote: 'Hinweis an die Person',
     suspensionHint:
       'Sie bekommt eine E-Mail mit dem gemeldeten Verstoß, diesem Hinweis und einer Kontaktadresse.',
@@ -71,8 +67,6 @@ export const company: typeof en = {
     resetDone: 'Link zurückgesetzt. Teile erneut für einen neuen.',
     invitations: 'Gruppeneinladungen',
     from: 'Von {{name}}',
-    accept: '{{name}} beitreten',
-    decline: '{{name}} ablehnen',
     fromGuests: 'Gruppe aus den Gästen machen',
     fromGuestsText:
       'Alle, die zugesagt haben oder vielleicht kommen, bekommen eine Einladung in deinem Namen und entscheiden selbst.',
@@ -81,8 +75,9 @@ export const company: typeof en = {
     link: GROUP_LINK_TEXTS.de,
   },
   block: {
-    youLeave: 'Du verlässt: {{names}}.',
-    theyLeave: 'Die Person verlässt: {{names}}. Links, über die sie hineinkam, gelten nicht mehr.',
+    youLeave: 'Du verlässt: {{names}}',
+    theyLeave:
+      'Hier wird die Person entfernt, und Links, über die sie kam, gelten nicht mehr: {{names}}',
     warning: 'Blockiert und auch zu Gast: {{names}}',
     warningText:
       'Wen du blockiert hast, erfährt nichts von dir und sieht weder deinen Namen noch deine Nachrichten.',

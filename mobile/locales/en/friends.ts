@@ -73,7 +73,7 @@ export const friends = {
     block: 'Block',
     blockTitle: 'Block {{name}}?',
     blockText:
-      'You’ll no longer see or reach each other anywhere in Debei. Any friendship ends, and each of you leaves the other’s events and groups. They aren’t told. You are, if you’re guests of the same private event.',
+      'You’ll no longer see or reach each other anywhere in Debei. Any friendship ends, and each of you leaves the other’s events and groups. They aren’t told. If you’re both guests of a private event, we tell only you.',
     unblock: 'Unblock',
     unblockName: 'Unblock {{name}}',
     unknownTitle: 'Nobody has this username',
