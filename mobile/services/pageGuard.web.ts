@@ -6,7 +6,7 @@ type Entry = { id?: string; isDoormat?: boolean } | null;
 
 interface Hold {
   onBack: Parameters<HoldBack>[0];
-  at?: { id?: string; index: number };
+  at: { id?: string; index: number };
 }
 
 /** Older browsers lack it. There, Back from the first entry leaves the page. */
@@ -25,14 +25,17 @@ let holds: Hold[] = [];
 let stepsBack = 0;
 let isLeaving = false;
 
-function layDoormat(): void {
-  if (!navigation || neighbour(-1)?.sameDocument) return;
-  const first = entry();
-  history.replaceState({ ...first, isDoormat: true }, '');
-  history.pushState(first, '');
+/** Gives the current entry, with one beneath it that belongs to this page. */
+function standFirm(): Hold['at'] {
+  const here = entry();
+  if (navigation && !neighbour(-1)?.sameDocument) {
+    history.replaceState({ ...here, isDoormat: true }, '');
+    history.pushState(here, '');
+  }
+  return { id: here?.id, index: index() };
 }
 
-function undo({ at, onBack }: Required<Hold>): void {
+function undo({ at, onBack }: Hold): void {
   if (entry()?.id !== at.id || entry()?.isDoormat) {
     const towardsHold = index() > at.index ? -1 : 1;
     stepsBack += towardsHold;
@@ -51,9 +54,9 @@ function undo({ at, onBack }: Required<Hold>): void {
 addEventListener('popstate', (event) => {
   const hold = isLeaving ? undefined : holds.at(-1);
   isLeaving = false;
-  if (hold?.at) {
+  if (hold) {
     event.stopImmediatePropagation();
-    undo({ ...hold, at: hold.at });
+    undo(hold);
   } else if (entry()?.isDoormat) {
     event.stopImmediatePropagation();
     // Should there be no page before it, it takes the place of the entry that it copied.
@@ -63,12 +66,11 @@ addEventListener('popstate', (event) => {
 });
 
 export const holdBack: HoldBack = (onBack) => {
-  const hold: Hold = { onBack };
+  const hold: Hold = { onBack, at: standFirm() };
   holds.push(hold);
   // The router makes a new screen's entry just after that screen's effects.
   const settling = setTimeout(() => {
-    layDoormat();
-    hold.at = { id: entry()?.id, index: index() };
+    if (stepsBack === 0) hold.at = standFirm();
   });
   return () => {
     clearTimeout(settling);

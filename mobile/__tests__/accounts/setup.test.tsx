@@ -55,6 +55,16 @@ test('refusing notifications ends Setup all the same', async () => {
   expect(selectUser(store.getState()).setupDone).toBe(true);
 });
 
+test('a username is offered from the name, until one is typed', async () => {
+  const guest = { ...user, displayName: 'Guest 678', username: 'gast12345678' };
+  renderScreen(<SetupScreen />, { user: guest });
+  await type('Name', 'Jörg');
+  expect(screen.getByLabelText('Username')).toHaveDisplayValue('joerg678');
+  await type('Username', 'jay');
+  await type('Name', 'Jörg Müller');
+  expect(screen.getByLabelText('Username')).toHaveDisplayValue('jay');
+});
+
 test('a failed save keeps the step and what was typed, and can be retried', async () => {
   const { server, store } = start({ routes: { 'PATCH /me': refusal('internal') } });
   await type('Name', 'Mara Klein');

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
@@ -12,6 +13,7 @@ import { aUser } from '../support/users';
 import { accountRoutes, bodiesOf } from './steps';
 
 const INVITE = 'A'.repeat(22);
+const clientId = expect.any(String);
 const user = aUser({ setupDone: false });
 const session = { token: 'fresh', user, invite: null, inviteGone: false };
 const joined = { ...session, invite: { eventId: 'party', changed: true, previousAnswer: null } };
@@ -38,11 +40,12 @@ const visit = (path, routes = {}) =>
 
 test('a whole code signs in by itself, and a new member goes on to Setup', async () => {
   const app = await visit(`/sign-in?invite=${INVITE}`, { 'POST /auth/verify': joined });
+  await type('Your name', 'Mara ');
   await type('E-mail address', ' Mara@Example.org ');
   await press('Send sign-in link');
   await type('Code from the e-mail', 'k7qm-2xh');
   expect(bodiesOf(app, 'POST /auth/magic-link')).toEqual([
-    { email: 'mara@example.org', inviteToken: INVITE, locale: 'en' },
+    { email: 'mara@example.org', displayName: 'Mara', inviteToken: INVITE, locale: 'en', clientId },
   ]);
   expect(bodiesOf(app, 'POST /auth/verify')).toEqual([]);
 
@@ -63,12 +66,51 @@ test('a new password leaves the device only along with the code', async () => {
   await type('Code from the e-mail', 'K7QM-2XHD');
 
   expect(bodiesOf(app, 'POST /auth/magic-link')).toEqual([
-    { email: 'mara@example.org', purpose: 'password', locale: 'en' },
+    { email: 'mara@example.org', purpose: 'password', locale: 'en', clientId },
   ]);
   expect(bodiesOf(app, 'POST /auth/verify')).toEqual([
-    { email: 'mara@example.org', code: 'K7QM2XHD', password: 'lyoner im ring' },
+    {
+      email: 'mara@example.org',
+      code: 'K7QM2XHD',
+      password: 'lyoner im ring',
+      account: 'new',
+      clientId,
+    },
   ]);
 });
+
+test.each([
+  ['Create account', 'Password', 'account_exists', 'Just sign in', undefined],
+  ['Forgot your password?', 'New password', 'no_account', 'Create account', 'lyoner im ring'],
+])(
+  '"%s" goes on after the app was ended, and asks when the account is not as expected',
+  async (way, label, surprise, choice, password) => {
+    const first = await visit('/sign-in');
+    await press('Sign in with password');
+    await press(way);
+    await type('E-mail address', 'mara@example.org');
+    await type(label, 'lyoner im ring');
+    await press('Send code');
+    await pass(1000);
+    first.unmount();
+    expect(await AsyncStorage.getItem('debei.signIn')).not.toContain('lyoner');
+
+    const app = await visit('/', {
+      'POST /auth/verify': ({ body }) => (body.account ? refusal(surprise) : session),
+    });
+    await type('New password', 'lyoner im ring');
+    await type('Code from the e-mail', 'K7QM2XHD');
+    await press(choice);
+    expect(await screen.findByText('What’s your name?')).toBeOnTheScreen();
+    const [{ email, clientId }] = bodiesOf(first, 'POST /auth/magic-link');
+    expect(bodiesOf(app, 'POST /auth/verify')[1]).toEqual({
+      email,
+      clientId,
+      code: 'K7QM2XHD',
+      password,
+    });
+  },
+);
 
 test('a mail that cannot be sent is said so in the chosen language, and the address stays', async () => {
   await visit('/sign-in', { 'POST /auth/magic-link': refusal('mail_unavailable') });
@@ -83,7 +125,7 @@ test('after five mails the newest code can still be entered', async () => {
   await visit('/sign-in', { 'POST /auth/magic-link': refusal('too_many_mails') });
   await type('E-mail address', 'mara@example.org');
   await press('Send sign-in link');
-  expect(await screen.findByText(/already sent 5 e-mails/)).toBeOnTheScreen();
+  expect(await screen.findByText(/already sent several e-mails/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Code from the e-mail')).toBeOnTheScreen();
 });
 

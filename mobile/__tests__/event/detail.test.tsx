@@ -142,14 +142,13 @@ test('watches the event on every connection, until the screen is left', async ()
 });
 
 describe('the device', () => {
-  const url = 'https://debei.example/i/token';
+  const url = `${serverOrigin}/events/${EVENT_ID}`;
   const routes = {
-    'POST /events/:id/invite-link': { url },
     'GET /events/:id/calendar.ics': () =>
       new Response('BEGIN:VCALENDAR', { headers: { 'content-type': 'text/calendar' } }),
   };
 
-  test('gets the link, the calendar file and the position', async () => {
+  test('gets the plain address, the calendar file and the position', async () => {
     const { sharing, mapsApp } = (await show({}, { routes })).services;
     for (const name of ['Share link', 'Add to my calendar', 'Route']) await press(name);
     expect(sharing.shareLink).toHaveBeenCalledWith({

@@ -24,7 +24,7 @@ async function start(path, { routes, ...options } = {}) {
   const app = await renderApp(path, {
     ...options,
     routes: {
-      [`GET /invites/${TOKEN}`]: { ...anEventDetail(), eventId: EVENT_ID, hostFirstName: 'Lea' },
+      [`GET /invites/${TOKEN}`]: { ...anEventDetail(), eventId: EVENT_ID, sharerFirstName: 'Lea' },
       [`GET ${EVENT}`]: anEventDetail(),
       [`DELETE ${EVENT}/rsvp`]: anEventDetail(),
       [ACCEPT]: accepted,
@@ -64,7 +64,7 @@ test('a visitor joins by way of sign-in, which accepts the link for them', async
   expect(screen.getByText('Lea invites you')).toBeOnTheScreen();
   expect(screen.queryByText('Open in app')).toBeNull();
   await press('Join');
-  expect(app.getPathnameWithParams()).toBe(`/sign-in?invite=${TOKEN}`);
+  expect(app.getPathnameWithParams()).toBe(`/sign-in?invite=${TOKEN}&answer=going`);
 
   app.server.routes['GET /me'] = aUser();
   act(() => void app.store.dispatch(signedIn({ token: 't', user: aUser(), destination: EVENT })));

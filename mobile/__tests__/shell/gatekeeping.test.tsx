@@ -15,19 +15,33 @@ async function signIn(app, user, destination) {
 }
 
 test('a visitor of a deep link signs in, returns to it, and can go back to the tabs', async () => {
-  const app = await start('/events/7?date=2027-06-11', { user: null, routes });
+  const app = await start('/groups/7?date=2027-06-11', { user: null, routes });
   expect(app.getPathname()).toBe('/sign-in');
   expect(router.canGoBack()).toBe(false);
   expect(app.server.requestsTo('GET /plans/7')).toEqual([]);
 
   await signIn(app, member);
   await screen.findByText(/Picnic/i);
-  expect(app.getPathnameWithParams()).toBe('/events/7?date=2027-06-11');
+  expect(app.getPathnameWithParams()).toBe('/groups/7?date=2027-06-11');
 
   act(() => router.back());
   expect(app.getPathname()).toBe('/');
   expect(router.canGoBack()).toBe(false);
   expect(app.store.getState().session.destination).toBeNull();
+});
+
+test('a visitor who opened an event has Discover beneath it, and comes back from sign-in', async () => {
+  const app = await start('/events/7', { user: null, routes });
+  await screen.findByText(/Picnic/i);
+  act(() => router.push('/groups/7'));
+  expect(app.getPathname()).toBe('/sign-in');
+  act(() => router.back());
+  expect(app.getPathname()).toBe('/events/7');
+  act(() => router.back());
+  expect(screen.getByText('Home of a visitor')).toBeVisible();
+  fireEvent.press(screen.getByRole('tab', { name: 'Calendar' }));
+  await signIn(app, member);
+  expect(app.getPathname()).toBe('/calendar');
 });
 
 test.each([

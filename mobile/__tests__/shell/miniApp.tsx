@@ -5,7 +5,7 @@ import { api } from '@/api/base';
 import NotFound from '@/app/+not-found';
 import TabsLayout from '@/app/(tabs)/_layout';
 import { QueryState } from '@/components/shell/QueryState';
-import { useMe } from '@/hooks/useMe';
+import { useOptionalMe } from '@/hooks/useOptionalMe';
 import { useWrite } from '@/hooks/useWrite';
 import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
 import { renderApp } from '../support/renderApp';
@@ -56,7 +56,7 @@ function Plans() {
 }
 
 function Home() {
-  return <Text>Home of {useMe().displayName}</Text>;
+  return <Text>Home of {useOptionalMe()?.displayName ?? 'a visitor'}</Text>;
 }
 
 const titled = (title) => () => <Text>{title}</Text>; // eslint-disable-line react/display-name -- bare screens
@@ -71,6 +71,7 @@ const screens = {
   credits: titled('Credits'),
   setup: titled('Setup'),
   'events/[id]': Plan,
+  'groups/[id]': Plan,
   plans: Plans,
   '+not-found': NotFound,
 };
