@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { serverOrigin } from '@/services/serverOrigin';
 import { button, press } from '../support/controls';
 import { EVENT_ID, aPerson, anEventDetail } from '../support/events';
 import { renderApp } from '../support/renderApp';

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SideScroller } from '@/components/ui/SideScroller';
-import { SideScroller } from '@/components/ui/SideScroller';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
