@@ -11,7 +11,7 @@ const REVEALING_NOTHING = `
   OPTIONS *, GET /api/openapi.json, GET /api/health, GET /api/legal
   POST /api/auth/magic-link, POST /api/auth/logout
   GET /api/me, PATCH /api/me, DELETE /api/me, PUT /api/me/password, PUT /api/me/push-token
-  GET /api/me/push-key, PUT /api/me/push-subscription
+  POST /api/activity/read, GET /api/me/reach, GET /api/me/push-key, PUT /api/me/push-subscription
   POST /api/me/calendar-feed, DELETE /api/me/calendar-feed
   PUT /api/me/avatar, DELETE /api/me/avatar, GET /api/avatars/:id, POST /api/pictures
   GET /api/availability, PUT /api/availability, DELETE /api/availability
@@ -90,6 +90,8 @@ describeApi('who learns of an event', (server) => {
       socket?.(server.ctx)({ on: (name) => served.push(name) });
     const known = [
       'GET /api/friends/met',
+      'GET /api/activity',
+      'GET /api/activity/unseen',
       ...Object.keys({ ...WITHOUT_LINK, ...WITH_LINK }),
       // Pages read no session, so the signed-out role is all that they have.
       ...Object.keys(SIGNED_OUT).filter((route) => !route.includes(' /api/')),

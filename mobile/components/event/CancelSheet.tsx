@@ -38,15 +38,12 @@ export function CancelSheet({ event, onClose }: { event: EventDetail; onClose: (
       title={t(`event.tools.${cancelling}.question`)}
       onClose={close}
       footer={
-        <>
-          <Button
-            variant="danger"
-            label={t(`event.tools.${cancelling}.label`)}
-            busy={formState.isSubmitting}
-            onPress={() => void send()}
-          />
-          <Button variant="secondary" label={t('event.tools.keep')} onPress={close} />
-        </>
+        <Button
+          variant="danger"
+          label={t(`event.tools.${cancelling}.label`)}
+          busy={formState.isSubmitting}
+          onPress={() => void send()}
+        />
       }
     >
       <Text color="softInk">{t(`event.tools.${cancelling}.text`)}</Text>

@@ -86,7 +86,8 @@ export function EventForm({ initial, event }: Props) {
     },
   });
 
-  const hasGuests = event && event.counts.going + event.counts.maybe > (isPublic ? 0 : 1);
+  const hasGuests =
+    event && event.counts.going + event.counts.maybe + event.unanswered.length > (isPublic ? 0 : 1);
   const isAnnounced = hasGuests && ANNOUNCED_FIELDS.some((field) => dirtyFields[field]);
 
   useLeaveGuard(isDirty && !savedId, kept.forget);

@@ -50,7 +50,7 @@ export function NewsRow({ item, isNew }: { item: NewsItem; isNew: boolean }) {
         )}
         <View style={styles.fill}>
           <View style={styles.head}>
-            <Text variant="strong" numberOfLines={2} style={styles.fill}>
+            <Text variant="strong" numberOfLines={3} style={styles.fill}>
               {item.title}
             </Text>
             <View style={styles.stamp}>

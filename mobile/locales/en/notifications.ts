@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Notifications',
-  off: 'Notifications are off',
+  off: 'Notifications are off here',
   allow: 'Tap to allow them on this device.',
   openSettings: 'Turn them on in your phone’s settings.',
   push: { title: 'Push', text: 'On your phones and in your browsers' },

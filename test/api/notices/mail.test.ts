@@ -161,6 +161,20 @@ describeApi('mails', (server) => {
       expect((await fetch(`${server.url}/api/me`, { headers })).status).toBe(401);
     });
 
+    it('offers a poll’s days, and takes a vote for each', async () => {
+      const { lea, path, linkTo } = await party(server, {
+        dateOptions: [at('2027-06-05 18:00'), at('2027-06-06 18:00')],
+      });
+      expect(server.mailer.to(lea.email)[0].text).toContain(
+        'Mara invites you: 5 Jun or 6 Jun · Merzig',
+      );
+      await post(`${linkTo('answer', lea)}?answer=maybe&day=2027-06-06`);
+      expect((await lea.get(path)).occurrences).toMatchObject([
+        { myAnswer: null },
+        { myAnswer: 'maybe' },
+      ]);
+    });
+
     it('says when the event is full or cancelled, and shows a removed guest nothing', async () => {
       const { mara, jonas, lea, path, linkTo } = await party(server, { capacity: 2 });
       const sayYes = (member) => post(`${linkTo('answer', member)}?answer=going&day=2027-06-05`);

@@ -38,7 +38,9 @@ export async function whoIsTold(
     sent: await rolesWith(({ id, email }) =>
       way === 'push' ? server.push.to(id) : server.mailer.mails.filter(({ to }) => to === email),
     ),
-    news: await rolesWith((person) => person.get('/activity')),
+    news: await rolesWith((person) =>
+      Promise.all([person.get('/activity'), person.get('/activity/unseen')]),
+    ),
     met: await rolesWith((person) => person.get('/friends/met')),
   };
 }

@@ -87,6 +87,10 @@ export const NOTIFYING: Record<string, (circle: Circle) => Act | Promise<Act>> =
     ({ host, friends, path }) =>
     () =>
       host.post(`${path}/guests`, { inviteeIds: idsOf(friends) }),
+  answering:
+    ({ friend, path }) =>
+    () =>
+      friend.post(`${path}/rsvp`, { answer: 'maybe' }),
   'moving an event':
     ({ host, path }) =>
     () =>
@@ -171,6 +175,11 @@ export const NOTIFYING: Record<string, (circle: Circle) => Act | Promise<Act>> =
     await host.patch(path, { visibility: 'public-request' });
     return () => publish(curator, event);
   },
+  async 'accepting a friend request'({ server, host }) {
+    const stranger = await server.member('Stranger');
+    const { id } = await stranger.post('/friends/requests', { username: host.username });
+    return () => host.post(`/friends/requests/${id}/accept`);
+  },
   async 'asking for friendship'({ server, host }) {
     const { username } = await server.member('Stranger');
     return () => host.post('/friends/requests', { username });
@@ -199,10 +208,6 @@ export const NOTIFYING: Record<string, (circle: Circle) => Act | Promise<Act>> =
 };
 
 export const QUIET: typeof NOTIFYING = {
-  answering:
-    ({ friend, path }) =>
-    () =>
-      friend.post(`${path}/rsvp`, { answer: 'maybe' }),
   renaming:
     ({ friend }) =>
     () =>

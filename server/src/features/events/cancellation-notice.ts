@@ -2,6 +2,7 @@ import { byId, distinct } from '@debei/core/collections';
 import { dayOf, effectiveEnd } from '@debei/core/time';
 import { dateWording } from '@debei/core/wording';
 import { noticeKind } from '../notices/notice';
+import { loadSights } from './access';
 import { spotWording, type AboutEvent, type EventFacts } from './event-notice';
 import type { Slot } from './move-notice';
 import { TEXTS } from './notice-texts';
@@ -28,7 +29,14 @@ export const cancellationNotice = noticeKind<Cancellation, Facts>({
     const events = byId(
       await ctx.stores.events.byIds(distinct(all.map(({ notice }) => notice.eventId))),
     );
-    return ({ notice }) => ({ event: events.get(notice.eventId), spotInWords: spotWording(ctx) });
+    const pairs = all.map(({ userId, notice: { eventId } }) => ({ eventId, userId }));
+    const isSeen = await loadSights(ctx.stores, [...events.values()], pairs);
+    return ({ userId, notice: { eventId } }) => {
+      const event = events.get(eventId);
+      return event && !isSeen({ eventId, userId })
+        ? null
+        : { event, spotInWords: spotWording(ctx) };
+    };
   },
   word(notice, { event, spotInWords, locale }) {
     if (event?.status === 'active') return null;

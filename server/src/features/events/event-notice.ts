@@ -94,10 +94,12 @@ export function eventWords(
   { event, date, where }: EventFacts,
 ): Omit<Words, 'body'> {
   const isSeries = event.recurrence === 'weekly';
+  // A poll's first day must not pass for the date.
+  const isSet = day || !isPoll(event);
   return {
     title: event.title,
     path: `/events/${event.id}${day && date && isSeries ? `?date=${day}` : ''}`,
-    ...(date && { happening: { ...date, where }, expiresAt: effectiveEnd(date) }),
+    ...(date && isSet && { happening: { ...date, where }, expiresAt: effectiveEnd(date) }),
   };
 }
 

@@ -1,5 +1,7 @@
 const en = {
   invites: (name: string) => `${name} invites you`,
+  weekly: (invitation: string) => `${invitation} to a weekly event`,
+  oneOf: (days: string[]) => new Intl.ListFormat('en-GB', { type: 'disjunction' }).format(days),
   newTime: 'New time',
   newPlace: 'New place',
   newTimeAndPlace: 'New time and place',
@@ -21,6 +23,8 @@ const en = {
 
 const de: typeof en = {
   invites: (name) => `${name} lädt dich ein`,
+  weekly: (invitation) => `${invitation}, jede Woche dabei zu sein`,
+  oneOf: (days) => new Intl.ListFormat('de', { type: 'disjunction' }).format(days),
   newTime: 'Neue Zeit',
   newPlace: 'Neuer Ort',
   newTimeAndPlace: 'Neue Zeit und neuer Ort',

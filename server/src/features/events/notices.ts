@@ -1,4 +1,4 @@
-import { comingOccurrences, occurrenceOn } from '@debei/core/recurrence';
+import { comingOccurrences, isPoll, occurrenceOn } from '@debei/core/recurrence';
 import { dotted } from '@debei/core/text';
 import { dayOf, effectiveEnd, type Day } from '@debei/core/time';
 import type { NoticeKind } from '../notices/notice';
@@ -21,12 +21,22 @@ export const EVENT_NOTICES: Record<string, NoticeKind> = {
     switch: 'invitations',
     icon: 'invitation',
     answerable: true,
-    word: (_, { actor, date, where, dates, locale }) =>
-      actor &&
-      date && {
-        body: TEXTS[locale].invites(actor.displayName),
+    word({ occurrenceDate }, { actor, event, date, where, dates, locale, now }) {
+      if (!actor || !date) return null;
+      const texts = TEXTS[locale];
+      const body = texts.invites(actor.displayName);
+      if (isPoll(event)) {
+        const days = comingOccurrences(event, now).map(({ startAt }) =>
+          dates.dayAndMonth(dayOf(startAt)),
+        );
+        return { body, detail: dotted(texts.oneOf(days), where) };
+      }
+      const isWeekly = event.recurrence === 'weekly' && !occurrenceDate;
+      return {
+        body: isWeekly ? texts.weekly(body) : body,
         detail: dotted(dates.when(date), where),
-      },
+      };
+    },
   }),
   moved: moveNotice,
   shortened: eventNotice({

@@ -92,15 +92,18 @@ async function showAnswers(
         </section>
         ${dates.map((date) => html`<section id="${date.occurrenceDate}">${when(date)}${buttons(date)}</section>`)}`
     : html`<section>
-          ${isAboutAllDates(event, visit) && html`<p class="tags"><b>${texts.weekly}</b></p>`}
-          <h1>${event.title}</h1>
-          ${when(dates[0])}
-        </section>
-        <section>${question(standing ?? texts.ask)}${buttons(dates[0])}</section>`;
+        ${isAboutAllDates(event, visit) && html`<p class="tags"><b>${texts.weekly}</b></p>`}
+        <h1>${event.title}</h1>
+        ${when(dates[0])}
+      </section>`;
+  const answerBar =
+    !isPoll(event) &&
+    html`<div>${question(standing ?? texts.ask)}</div>
+      ${buttons(dates[0])}`;
   return {
     title: event.title,
     body: html`<div class="content">${pageHeader(event.category)}${sections}</div>
-      <footer><a href="/events/${event.id}">${texts.open}</a></footer>`,
+      <footer>${answerBar}<a href="/events/${event.id}">${texts.open}</a></footer>`,
   };
 }
 

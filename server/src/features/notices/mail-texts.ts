@@ -36,7 +36,7 @@ const de: typeof en = {
   open: 'Debei öffnen',
   viewEvent: 'Event ansehen',
   answer: 'Antworten',
-  changeAnswer: 'Antwort ansehen oder ändern',
+  changeAnswer: 'Zu deiner Antwort',
   severalChanges: 'Der Plan hat sich geändert',
   whyOptional: 'Du bekommst diese E-Mail, weil keine Mitteilung eines deiner Geräte erreicht hat.',
   whyAlways: 'Du bekommst diese E-Mail von Debei, weil du das nicht verpassen solltest.',

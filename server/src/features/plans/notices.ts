@@ -94,12 +94,12 @@ export const PLAN_NOTICES: Record<string, NoticeKind> = {
   }),
   nudgeToVote: eventNotice({
     ...QUESTION,
+    answerable: true,
     word: (_, { actor, event, locale }) =>
       actor && isPoll(event)
         ? {
             body: TEXTS[locale].nudgeToVote(actor.displayName),
             button: TEXTS[locale].vote,
-            happening: undefined,
           }
         : null,
   }),

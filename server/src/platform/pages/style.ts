@@ -77,5 +77,6 @@ export const PAGE_STYLE = `
   text-align: center;
 }
 #drawn-page .notice .brand { margin: 14px 0 24px }
-#drawn-page .notice a { margin-top: 10px }
+#drawn-page .notice :is(a, .primary) { margin-top: 10px }
+#drawn-page .notice button { width: 100% }
 `;
