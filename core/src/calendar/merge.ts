@@ -56,7 +56,8 @@ export function mergeDates<Event extends Mergeable>(
       (invitationsTo.get(event.id) ?? []).some((each) => (each.occurrenceDate ?? day) === day);
 
     function sourceOn(day: Day, answer: Answer | null): Source | null {
-      if (event.status === 'cancelled' && !answer) return null;
+      const isOwnPlan = isHost && event.visibility !== 'public';
+      if (event.status === 'cancelled' && !answer && !isOwnPlan) return null;
       // A skipped date stays, for those who had reason to expect it.
       if (event.skippedDates.includes(day) && !isHost && !answer && !isInvitedOn(day)) return null;
       // A week off from a series that one attends stays among one's own plans.

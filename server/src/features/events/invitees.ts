@@ -2,7 +2,6 @@ import { distinct } from '@debei/core/collections';
 import { LIMITS } from '@debei/core/limits';
 import { isPoll } from '@debei/core/recurrence';
 import type { Invitation } from '@debei/core/schemas/event-input';
-import type { Day } from '@debei/core/time';
 import type { Actor, Stores } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { markStale, type Write } from '../../platform/write';
@@ -84,17 +83,11 @@ export async function addInvitees(
   await stores.guests.put(fresh);
   const userIds = fresh.map(({ userId }) => userId);
   await spendInvitations(tx, inviterId, event.id, userIds);
-  announceInvitation(tx, userIds, { eventId: event.id, actorId: inviterId, occurrenceDate });
-}
-
-export function announceInvitation(
-  tx: Write,
-  userIds: readonly string[],
-  invitation: { eventId: string; actorId: string; occurrenceDate: Day | null },
-): void {
   notify<EventNotice>(tx, userIds, {
     kind: 'invitation',
-    ...invitation,
+    eventId: event.id,
+    actorId: inviterId,
+    occurrenceDate,
   });
-  markStale(tx, userIds, { topic: 'event', id: invitation.eventId });
+  markStale(tx, userIds, { topic: 'event', id: event.id });
 }

@@ -4,12 +4,13 @@ import { isComing } from '@debei/core/recurrence';
 import type { Instant } from '@debei/core/time';
 import type { Write } from '../../platform/write';
 import { membersJoined, membersLeft } from '../groups/hooks';
+import { notify } from '../notices/notify';
 import { saveChanges } from './changes';
 import { spendInvitations } from './invitation-limit';
-import { announceInvitation } from './invitees';
 import { joinedGuest } from './keep-guests';
 import { markEventsStale } from './live-updates';
 import { dropFromHiddenEvents, takeOffLists } from './lost-sight';
+import type { EventNotice } from './notices';
 import type { EventRow, GuestRow } from './tables';
 
 /** Passes over those who are on a plan's list already, or whom its host removed or cannot reach. */
@@ -29,10 +30,10 @@ async function inviteMembers(
   const guests = plans.flatMap(({ id: eventId, hostId }) => {
     if (!hostId) return [];
     const invited = (missing.get(eventId) ?? []).filter(({ userId }) => userId !== hostId);
-    announceInvitation(
+    notify<EventNotice>(
       tx,
       invited.map(({ userId }) => userId),
-      { eventId, actorId: hostId, occurrenceDate: null },
+      { kind: 'invitation', eventId, actorId: hostId, occurrenceDate: null },
     );
     return invited.map((pair): GuestRow => ({
       ...joinedGuest(pair, tx.now),
