@@ -16,7 +16,7 @@ describeApi('the calendar file', (server) => {
     expect(body).toContain('DTEND;TZID=Europe/Berlin:20270605T210000\r\nSUMMARY:Barbecue');
     expect(body).toContain('LOCATION:Alte Werft');
     await expect(stranger.get(path)).rejects.toMatchObject({ status: 404 });
-    await expect(server.anonymous.get(path)).rejects.toMatchObject({ status: 401 });
+    await expect(server.anonymous.get(path)).rejects.toMatchObject({ status: 404 });
 
     await host.post(`/events/${id}/cancel`);
     expect(await host.get(path)).toContain('STATUS:CANCELLED');

@@ -177,6 +177,14 @@ describe('what version 1 stored', () => {
     expect(await as('mara').patch(path, changes)).toMatchObject(changes);
   });
 
+  test('keeps its phones, and fills a calendar subscription', async () => {
+    const [phone] = tables.devices;
+    expect(await server.stores.devices.ofUsers([phone.userId])).toEqual([{ ...phone, keys: null }]);
+    const { url } = await as('mara').post('/me/calendar-feed');
+    const feed = await fetch(server.url + new URL(url).pathname);
+    expect(await feed.text()).toContain(`UID:${ids.game}`);
+  });
+
   test('makes nothing twice for a repeated request or file', async () => {
     const again = await as('mara').post('/events', {
       title: 'Football',

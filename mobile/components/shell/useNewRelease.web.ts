@@ -8,18 +8,21 @@ import { keepNewestRelease } from '@/services/serviceWorker.web';
 import { useAppDispatch } from '@/store/hooks';
 
 const AFTER_FIRST_SCREEN_MS = 3 * SECOND;
+const TRIED_KEY = 'debei.triedRelease';
 /** Screens with no form. A chat's draft and its outbox are stored, so a reload keeps them. */
 const RESTING_ROUTE = /^(\(tabs\)|chats|recommended|places|events\/\[id\](\/chat)?$)/;
 
-const scriptsOf = (page: Document): string =>
-  [...page.querySelectorAll('body > script[defer]')].map((tag) => tag.getAttribute('src')).join();
-
 /** A script's name holds a hash of its content, and of all that it loads later. */
-async function serverHasAnother(): Promise<boolean> {
+const releaseOf = (page: Document): string =>
+  [...page.querySelectorAll('script[defer][src^="/_expo/"]')]
+    .map((tag) => tag.getAttribute('src'))
+    .join();
+
+async function releaseOnServer(): Promise<string> {
   const reply = await fetch('/', { headers: { accept: 'text/html' } });
-  const theirs = scriptsOf(new DOMParser().parseFromString(await reply.text(), 'text/html'));
-  if (!reply.ok || !theirs) throw new Error('The server sent no app');
-  return theirs !== scriptsOf(document);
+  const release = releaseOf(new DOMParser().parseFromString(await reply.text(), 'text/html'));
+  if (!reply.ok || !release) throw new Error('The server sent no release');
+  return release;
 }
 
 const isInUse = (): boolean =>
@@ -32,11 +35,15 @@ export function useNewRelease(): void {
   const { socket } = useServices();
   const online = useOnline();
   const route = useSegments().join('/');
-  const isOutdated = useRef(false);
+  const newRelease = useRef<string | null>(null);
 
   const takeUp = useEffectEvent(() => {
-    if (!isOutdated.current || !online || !RESTING_ROUTE.test(route) || isInUse()) return;
-    if (dispatch(api.util.getRunningMutationsThunk()).length === 0) location.reload();
+    if (!newRelease.current || !online || !RESTING_ROUTE.test(route) || isInUse()) return;
+    if (dispatch(api.util.getRunningMutationsThunk()).length > 0) return;
+    // On a poor connection a reload starts the kept release again, so one try is all.
+    if (sessionStorage.getItem(TRIED_KEY) === newRelease.current) return;
+    sessionStorage.setItem(TRIED_KEY, newRelease.current);
+    location.reload();
   });
 
   useEffect(() => {
@@ -46,8 +53,9 @@ export function useNewRelease(): void {
   useEffect(() => {
     if (!online) return undefined;
     async function look(): Promise<void> {
-      isOutdated.current = await serverHasAnother();
-      if (!isOutdated.current) await keepNewestRelease();
+      const release = await releaseOnServer();
+      newRelease.current = release === releaseOf(document) ? null : release;
+      if (!newRelease.current) await keepNewestRelease();
       else if (document.hidden) takeUp();
     }
     let soon: ReturnType<typeof setTimeout>;

@@ -22,8 +22,8 @@ export const device = {
   feed: {
     heading: 'Your own calendar',
     title: 'Calendar subscription',
-    hint: 'Your plans, kept up to date by themselves',
-    text: 'Everything you host, or said going or maybe to, shows in your calendar. It can take that a few hours to notice a change.',
+    hint: 'Keeps your plans up to date',
+    text: 'Everything you host, or said going or maybe to, shows in your calendar, which may take a few hours to notice a change.',
     open: { title: 'Open in calendar app', text: 'On an iPhone or Mac, or with Outlook' },
     copy: {
       title: 'Copy address',
