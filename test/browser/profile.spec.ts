@@ -44,9 +44,9 @@ test('Setup saves a name, a photo, interests and a town, and Profile shows them'
   await expect(page.getByRole('radio', { name: 'My home town Völklingen' })).toBeChecked();
   await expectAccessible(page);
   await button(page, 'Next').click();
-  await expect(shown(page, 'Notifications come with the phone app')).toBeVisible();
+  await expect(button(page, 'Allow notifications')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Let’s go').click();
+  await button(page, 'Skip').click();
 
   await tab(page, 'Profile').click();
   await expect(shown(page, '@mara.k')).toBeVisible();

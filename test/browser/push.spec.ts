@@ -47,7 +47,7 @@ test('the switches are saved, and a sign-out while offline ends the session late
   const signInPreloaded = page.waitForEvent('requestfinished', (request) =>
     request.url().includes('/sign-in-'),
   );
-  await expect(shown(page, 'The browser gets no notifications')).toBeVisible();
+  await expect(shown(page, 'Notifications are off')).toBeVisible();
   await page.getByRole('switch', { name: /Reminders/ }).click();
   await expect
     .poll(() => mara.get('/me'))
