@@ -1,4 +1,3 @@
-import type { Schedule } from '@debei/core/recurrence';
 import { eventFields, pollErrors, scheduleErrors } from '@debei/core/schemas/event-input';
 import { effectiveEnd, toInstant, type Timed } from '@debei/core/time';
 import { SERIES_WEEKS } from '@debei/core/timing';
@@ -14,15 +13,11 @@ const draft = eventFields.extend({
 
 const isOver = (timed: Timed): boolean => effectiveEnd(timed) <= toInstant(Date.now());
 
-type Planned = Timed & Pick<Schedule, 'recurrence'>;
-
 /** A past event may be corrected and a series may have begun, but nothing else lands in the past. */
-function landsInPast(event: Planned, stored?: Planned): boolean {
-  const stopsRepeating = stored?.recurrence === 'weekly' && event.recurrence === 'none';
-  return isOver(event) && (!stored || !isOver(stored) || stopsRepeating);
-}
+const landsInPast = (event: Timed, stored?: Timed): boolean =>
+  isOver(event) && !(stored && isOver(stored));
 
-export const eventForm = (stored?: Planned) =>
+export const eventForm = (stored?: Timed) =>
   draft
     .superRefine((event, context) => {
       const errors =

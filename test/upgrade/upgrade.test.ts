@@ -43,6 +43,11 @@ beforeAll(async () => {
     ['Bring cards', ids.cardsCopy],
   ])
     await database.query('update events set description = $1 where id = $2', values);
+  // As if Jonas had answered while the game was open to friends.
+  await database.query(
+    `delete from guests where "eventId" = $1 and "userId" = (select id from users where username = 'jonas')`,
+    [ids.game],
+  );
   for (const { name, payload } of jobs)
     await database.query('select graphile_worker.add_job($1, $2)', [name, payload]);
 
@@ -100,18 +105,6 @@ describe('what version 1 stored', () => {
     expect(
       await createClient(server.url, token).post(`/invites/${known.link}/accept`),
     ).toMatchObject({ eventId: ids.game });
-  });
-
-  test('has series that take places, and keep their skips on a new weekday', async () => {
-    const path = `/events/${ids.game}`;
-    const { counts } = await as('mara').get(path);
-    expect(
-      await as('mara').patch(path, { startAt: at('2027-06-03 18:30'), capacity: 2 }),
-    ).toMatchObject({
-      counts,
-      waitingCount: 0,
-      skippedDates: ['2027-06-17'],
-    });
   });
 
   test('lists its chats in their order, and takes a message from its outbox', async () => {
@@ -220,4 +213,20 @@ test('a place that was imported without coordinates is approximate', async () =>
     { name: 'Kegelbahn', approximate: true },
     { name: 'Stadthalle', approximate: false },
   ]);
+});
+
+test('a friend whom a change to private had locked out is a guest again', async () => {
+  expect((await as('jonas').get(`/events/${ids.game}`)).myAnswer).toBe('going');
+});
+
+test('a stored series takes places, and keeps its skips on a new weekday', async () => {
+  const path = `/events/${ids.game}`;
+  const { counts } = await as('mara').get(path);
+  expect(
+    await as('mara').patch(path, { startAt: at('2027-06-03 18:30'), capacity: 2 }),
+  ).toMatchObject({
+    counts,
+    waitingCount: 0,
+    skippedDates: ['2027-06-17'],
+  });
 });

@@ -135,6 +135,7 @@ test('an invitation to one date is answered for that date, and stays open if tha
   const invitation = {
     ...anItem('Quiz', 'friends', '2027-06-10 19:00', { recurrence: 'weekly' }),
     id: 'quiz',
+    counts: { going: 1, maybe: 0, no: 0 },
     invitedBy: aPerson('Lea'),
     invitedDate: '2027-06-10',
   };

@@ -37,7 +37,7 @@ test('a vote that fails is taken back', async () => {
       visibility: 'private',
       dateOptions: days.map((day) => `${day}T18:00:00.000Z`),
     },
-    { [RSVP]: () => refusal('internal'), 'GET /calendar': { items: [] } },
+    { [RSVP]: refusal('internal'), 'GET /calendar': { items: [] } },
   );
   const yes = () =>
     within(screen.getByLabelText('Your answer for Sunday, 6 June')).getByLabelText('Going');

@@ -140,7 +140,7 @@ test.each([
   ['50667 Köln', /^We can’t place this/],
 ])('says what it makes of %j', async (address, note) => {
   await open('/events/new');
-  await press(/^Place/);
+  await press(/^Place:/);
   await type('Venue or address', address);
   await press(/^Use/);
   expect(screen.getByText(note)).toBeOnTheScreen();
@@ -168,14 +168,15 @@ test.each([
   expect(sent(UPDATE)).toHaveLength(saves);
 });
 
-test('a series that has begun needs a coming day to become a single event', async () => {
+test('a series that has begun is edited at its next date, and stays a series', async () => {
   const series = mine({ startAt: '2027-05-20T17:00:00.000Z', endAt: null, recurrence: 'weekly' });
   const { sent } = await open(EDIT, { [READ]: series });
-  await press('Weekly', 'checkbox');
-  expect(screen.getByText('Must not be in the past')).toBeOnTheScreen();
-  await press('Thursday');
+  expect(screen.queryByText('Weekly')).toBeNull();
+  await press('All day', 'checkbox');
   await press('Save');
-  expect(sent(UPDATE)).toEqual([{ recurrence: 'none', startAt: '2027-06-03T17:00:00.000Z' }]);
+  expect(sent(UPDATE)).toEqual([
+    { allDay: true, startAt: '2027-06-02T22:00:00.000Z', endAt: '2027-06-03T22:00:00.000Z' },
+  ]);
 });
 
 test.each([{ canEdit: false }, { status: 'cancelled' }])('%j has no form', async (fields) => {
