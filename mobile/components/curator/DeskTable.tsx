@@ -101,6 +101,8 @@ export function TableRow({
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   row: {
     minHeight: 46,
+    // A click with Shift selects rows, not their text.
+    userSelect: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.xs,

@@ -5,12 +5,12 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Rss from 'lucide-react-native/icons/rss';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useRoom } from '@/hooks/useRoom';
+
 import { themedStyles } from '@/theme/themedStyles';
 import { TIGHT_FONT_SCALE } from '@/theme/tokens';
 import { taskCountOf, useWaiting } from './useWaiting';
@@ -19,6 +19,7 @@ import { useWideDesk } from './useWideDesk';
 export const SECTIONS = ['tasks', 'events', 'places', 'sources', 'requests', 'reports'] as const;
 type Section = (typeof SECTIONS)[number];
 
+const NARROWEST_ROW = 375;
 const ICONS = {
   tasks: ListChecks,
   sources: Rss,
@@ -36,11 +37,15 @@ interface Props {
 export function DeskTabs({ selected, onSelect }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isWide, fitsOneRow] = [useWideDesk(), useRoom().isWide];
+  const { width, fontScale } = useWindowDimensions();
+  const [isWide, fitsOneRow] = [useWideDesk(), width >= NARROWEST_ROW * fontScale];
   const all = useWaiting();
   const waiting = { ...all, tasks: taskCountOf(all), events: 0, places: 0, sources: 0 };
   return (
-    <View role="tablist" style={[styles.track, isWide && styles.wideTrack]}>
+    <View
+      role="tablist"
+      style={[styles.track, isWide && styles.wideTrack, !fitsOneRow && styles.twoRows]}
+    >
       {SECTIONS.map((section) => {
         const label = t(`curator.${section}.tab`);
         const count = waiting[section];
@@ -82,7 +87,7 @@ export function DeskTabs({ selected, onSelect }: Props) {
 const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     marginHorizontal: space.gutter,
     marginTop: space.xs,
     marginBottom: space.md,
@@ -101,6 +106,7 @@ const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
   },
   wideTrack: { alignSelf: 'flex-start' },
   wideTab: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  twoRows: { flexWrap: 'wrap' },
   third: { flexBasis: '33%' },
   selected: { backgroundColor: colors.accent },
   face: { flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -50,8 +50,9 @@ function OpenTasks({ sources, offers, conflicts, doubles, venues }: Tasks) {
   ));
   const decisions = [
     ...conflicts.map((conflict) => <ConflictTask key={conflict.id} {...conflict} />),
-    ...sources.map((source) => <SourceTask key={source.id} source={source} />),
     ...doubles.map((double) => <DoubleTask key={double.id} {...double} />),
+    ...sources.map((source) => <SourceTask key={source.id} source={source} />),
+
     ...offers.map((offer) => <OfferTask key={offer.id} {...offer} />),
   ];
 

@@ -9,6 +9,7 @@ import { wordKey } from '../words';
 import type { ListedDate } from './dates';
 import { isSimilarTitle } from './titles';
 
+const REUSABLE_UID = /^http|^\D*\d{1,3}(@.*)?$/;
 const SMALLEST_CAP = 5;
 const LONG_RUNNING = 3 * DAY;
 /** Dropping so many at once is ordinary, however small the source. */
@@ -61,7 +62,7 @@ export function coverageOf(
   const hasItsEntry = ({ uid, title }: ListedDate): boolean => {
     const row = uid ? byUid.get(uid)?.[0] : undefined;
     if (!row || (content.format !== 'calendar' && /^\d{1,3}$/.test(uid ?? ''))) return false;
-    return !/\d/.test(uid ?? '') || isSimilarTitle(row.title, title);
+    return !REUSABLE_UID.test(uid ?? '') || isSimilarTitle(row.title, title);
   };
   // A row that could not be read is still there.
   const unread = new Set(

@@ -1,10 +1,12 @@
 import type { ImportReport } from '@debei/core/schemas/imports';
-import { DAY, HOUR, plus } from '@debei/core/time';
+import { DAY, HOUR, MINUTE, plus } from '@debei/core/time';
 import type { Write } from '../../../platform/write';
 import { entryCountOf } from '../listings/coverage';
 import type { Delivery } from '../listings/plan-events';
 import { queuePictures } from './pictures';
 
+/** A little under an hour, so that it is due when the same job runs an hour later. */
+export const FETCH_EVERY = HOUR - MINUTE;
 const REFUSED_ROWS_KEPT = 10;
 
 /** Saves the source with what this import tells about it. */
@@ -33,7 +35,7 @@ export async function recordImport(
       readAt: now,
       checkedAt: now,
       changedAt: counts.created + counts.updated + counts.cancelled > 0 ? now : source.changedAt,
-      dueAt: address ? plus(now, HOUR) : content.openRules ? plus(now, DAY) : source.dueAt,
+      dueAt: address ? plus(now, FETCH_EVERY) : content.openRules ? plus(now, DAY) : source.dueAt,
     });
   if (address || content.format === 'calendar')
     await stores.sources.keepRules(

@@ -3,7 +3,7 @@ import { groupBy } from '@debei/core/collections';
 import type { ImportReason } from '@debei/core/import-reasons';
 import { horizonOf } from '@debei/core/recurrence';
 import type { ImportReport } from '@debei/core/schemas/imports';
-import { DAY, HOUR, MINUTE, plus } from '@debei/core/time';
+import { DAY, HOUR, plus } from '@debei/core/time';
 import { setTimeout } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { Job } from '../../../platform/jobs/jobs';
@@ -14,6 +14,7 @@ import { ImportRefusal, reason } from '../rows';
 import { planDelivery, type ImportContext } from '../service';
 import type { SourceRow } from '../tables';
 import { createFetcher, ErrorReply, type Fetched, type Fetcher } from './fetch';
+import { FETCH_EVERY } from './record';
 
 /** Neither for a source that has nothing new. */
 export interface Refreshed {
@@ -174,9 +175,8 @@ export const refreshDueSources: Job = {
   everyMinutes: 5,
   isLong: true,
   async run(ctx) {
-    // A little under an hour, so that it is due again when this job runs an hour later.
     const due = await write(ctx, null, ({ stores, now }) =>
-      stores.sources.claim(now, plus(now, HOUR - MINUTE), SOURCES_A_JOB),
+      stores.sources.claim(now, plus(now, FETCH_EVERY), SOURCES_A_JOB),
     );
     await refreshSources(ctx, due);
     if (due.length === SOURCES_A_JOB)
