@@ -20,7 +20,7 @@ describeApi('A catalogue as publishers fill it', (server) => {
     const { catalogue } = server.ctx;
     await catalogue.refresh();
     await server.stores.events.remove([...catalogue.events.keys()]);
-    for (const id of catalogue.places.keys()) await server.stores.places.remove(id);
+    for (const id of catalogue.places.keys()) await curator.delete(`/places/${id}`);
   });
 
   test('ongoing events are left out on request, and summed up', async () => {

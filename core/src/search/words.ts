@@ -59,7 +59,9 @@ export function queryWords(query: string): string[] {
 
 const PLURALS: [RegExp, string][] = [
   [/[ens]$/, ''],
-  [/e[nrs]$/, ''],
+  [/e[ns]$/, ''],
+  // "Lieder", "Bücher", "Häuser", "Lichter"
+  [/([dfhns]|ht)er$/, '$1'],
   [/ies$/, 'y'],
   [/een$/, 'eum'],
 ];
@@ -82,10 +84,10 @@ export function slipsOf(word: string): string[] {
   return slips;
 }
 
-/** A folded word as one of the texts writes it. */
-export const spellingOf = (word: string, texts: readonly (string | null | undefined)[]): string =>
-  texts
-    .join(' ')
-    .match(WORD)
-    ?.find((written) => Math.abs(written.length - word.length) < 3 && fold(written) === word) ??
-  word;
+/** A folded word as one of the texts writes it, though not in capitals throughout. */
+export function spellingOf(word: string, texts: readonly (string | null | undefined)[]): string {
+  const isIt = (each: string): boolean =>
+    Math.abs(each.length - word.length) < 3 && fold(each) === word;
+  const written = texts.join(' ').match(WORD)?.find(isIt) ?? word;
+  return written.charAt(0) + written.slice(1).toLowerCase();
+}
