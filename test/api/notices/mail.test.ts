@@ -110,7 +110,10 @@ describeApi('mails', (server) => {
 
     it('is not mailed if it is muted, was pushed, or belongs to an event with no host', async () => {
       const { mara, jonas, lea, samir, path, channelId, wait, subjects } = await party(server);
-      const concert = await server.publicEvent();
+      const concert = await server.publicEvent({
+        category: 'concert',
+        place: await server.place(),
+      });
       for (const member of [mara, samir])
         await member.post(`/events/${concert.id}/rsvp`, { answer: 'going' });
       await lea.post(`${path}/rsvp`, { answer: 'going' });
