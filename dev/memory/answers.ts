@@ -1,4 +1,5 @@
 import { answersOn, countAnswers, isAttending, rowsOn } from '@debei/core/answers';
+import { LIMITS } from '@debei/core/limits';
 import { distinct } from '@debei/core/collections';
 import { compareText } from '@debei/core/discovery/listing';
 import { hasPlace } from '@debei/core/seating';
@@ -11,6 +12,7 @@ import {
   type GuestQuery,
   type Turnout,
   type turnoutStores,
+  type Voter,
 } from '@debei/server/features/events/answers/turnout-stores';
 import { personIn } from './accounts';
 import { tiesIn } from './events';
@@ -89,6 +91,25 @@ export function memoryAnswerStores(
       }));
   }
 
+  function votersOf({ viewerId, eventId, names }: GuestQuery): Voter[] {
+    const isNamed = (id: string): boolean =>
+      id === viewerId ||
+      (names === 'friends' ? friendIdsIn(db, viewerId).includes(id) : names !== 'none');
+    return distinct(answers.find({ eventId }).map(({ userId }) => userId))
+      .filter(isNamed)
+      .sort((a, b) => Number(b === viewerId) - Number(a === viewerId) || compareText(a, b))
+      .slice(0, LIMITS.guestPage)
+      .flatMap((id) => personIn(db, id) ?? [])
+      .map((person) => ({
+        ...person,
+        votes: Object.fromEntries(
+          answers
+            .find({ eventId, userId: person.id })
+            .map((row) => [row.occurrenceDate ?? 'all', row.answer]),
+        ),
+      }));
+  }
+
   return {
     answers: {
       put: async (rows) =>
@@ -126,6 +147,7 @@ export function memoryAnswerStores(
         return {
           turnouts: days.map((day) => turnoutOf(userId, { eventId, day })),
           guests: guestsOf(query),
+          voters: event.dateOptions.length > 0 ? votersOf(query) : null,
           host: personIn(db, event.hostId),
           inviter: personIn(db, invitation?.inviterId),
           group: group && tiesIn(db, event, userId).inGroup ? group : null,

@@ -17,7 +17,7 @@ import { isHiddenFrom } from '../accounts/hidden';
 import { presentPerson } from '../accounts/people';
 import { mayEdit, openEvent, type Opened } from './access';
 import type { Turnout } from './answers/turnout-stores';
-import { loadVoters } from './answers/voters';
+import { presentVoters } from './answers/voters';
 import { answeredDateOf, countsOf, eventOn, presentCard } from './cards';
 import { presentShowings } from './catalogue/showings';
 import { blockedGuests, isOpenToMeet } from './fellow-guests';
@@ -102,10 +102,7 @@ export async function presentEvent(
     occurrence,
     ...coming.filter((date) => date.occurrenceDate !== occurrence.occurrenceDate),
   ];
-  const [{ company, guests, openToMeet }, voters] = await Promise.all([
-    loadCompany(ctx, viewer, opened, dates),
-    loadVoters(ctx, viewer, opened, coming),
-  ]);
+  const { company, guests, openToMeet } = await loadCompany(ctx, viewer, opened, dates);
   const { turnouts, inviter, group } = company;
   const host = company.host && (await knowsHost(ctx, viewer, opened)) ? company.host : null;
   const turnoutOn = ({ occurrenceDate }: Occurrence): Turnout =>
@@ -119,7 +116,7 @@ export async function presentEvent(
     place: ctx.catalogue.places.get(viewed.placeId ?? '') ?? null,
     hasEarlierDates: event.ownDates.some(({ startAt }) => startAt < event.startAt),
     usual: viewed === event ? null : event,
-    voters,
+    voters: presentVoters(ctx, viewer, company, coming),
     waitingCount: turnoutOn(occurrence).waiting?.count ?? 0,
     nudgedAt: event.hostId === viewer.id ? event.nudgedAt : null,
     hostId: host && host.id,

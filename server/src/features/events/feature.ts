@@ -4,7 +4,6 @@ import { latestAnswerStores } from './answers/latest-stores';
 import { answerRoutes } from './answers/routes';
 import { answerStores } from './answers/stores';
 import { turnoutStores } from './answers/turnout-stores';
-import { voteStores } from './answers/vote-stores';
 import { calendarFileRoute } from './calendar-route';
 import { pruneCatalogueChanges } from './catalogue/catalogue';
 import { catalogueStores } from './catalogue/stores';
@@ -26,7 +25,6 @@ export const eventsFeature: Feature = {
     ...answerStores(db),
     ...latestAnswerStores(db),
     ...turnoutStores(db),
-    ...voteStores(db),
     ...catalogueStores(db),
   }),
   routes(api, ctx) {

@@ -3,7 +3,7 @@ import type { Day, Instant } from '@debei/core/time';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database';
 import { prepared } from '../../../platform/db/prepared';
-import { anyOf, insertRows, onlyRow, rowsOf } from '../../../platform/db/sql';
+import { anyOf, insertRows, onlyRow } from '../../../platform/db/sql';
 import { friendIdsOf } from '../../friends/stores';
 import { mayLastUntil } from '../may-last';
 import type { AnswerRow, Participant } from '../tables';
@@ -19,6 +19,13 @@ const put = prepared(
     insert into answers select * from json_populate_recordset(null::answers, ${answers})
     on conflict on constraint "answeredOnce"
     do update set ${sql.join(overwritten)}`,
+);
+
+const removeRows = prepared(
+  (answers: string) => sql`
+    delete from answers using json_populate_recordset(null::answers, ${answers}) gone
+    where (answers."eventId", answers."userId") = (gone."eventId", gone."userId")
+      and answers."occurrenceDate" is not distinct from gone."occurrenceDate"`,
 );
 
 const since = prepared(
@@ -59,11 +66,8 @@ export const answerStores = (db: Db) => ({
     /** Adds them, or writes over the same people's answers for the same dates. */
     put: async (answers: readonly NewAnswer[]): Promise<void> =>
       void (await put(db, JSON.stringify(answers.map(newAnswerRow)))),
-    async removeRows(answers: readonly AnswerRow[]): Promise<void> {
-      await sql`delete from answers using (${rowsOf('answers', answers)}) gone
-        where (answers."eventId", answers."userId") = (gone."eventId", gone."userId")
-          and answers."occurrenceDate" is not distinct from gone."occurrenceDate"`.execute(db);
-    },
+    removeRows: async (answers: readonly AnswerRow[]): Promise<void> =>
+      void (await removeRows(db, JSON.stringify(answers))),
     /** Those for all dates, and for single dates from a day on. */
     since: (eventId: string, from: Day): Promise<AnswerRow[]> => since(db, eventId, from),
     /** Null stands for the answer for all dates. */

@@ -1,5 +1,6 @@
 /** Who comes, counted and named by the database. */
 import type { Counts } from '@debei/core/answers';
+import { LIMITS } from '@debei/core/limits';
 import type { Day } from '@debei/core/time';
 import type { NamesShown } from '@debei/core/visibility';
 import type { Answer, Category } from '@debei/core/vocabulary';
@@ -47,10 +48,17 @@ export type Guest = Omit<PersonRow, 'suspendedAt'> & {
   interests: Category[] | null;
 };
 
+export type Voter = Omit<PersonRow, 'suspendedAt'> & {
+  /** By day, and under `all` their answer for the other days. */
+  votes: Partial<Record<string, Answer>>;
+};
+
 /** All that an event's screen shows beside the event. */
 export interface Company {
   turnouts: Turnout[];
   guests: Guest[];
+  /** In a poll: one page of those whose names the viewer may see, the viewer first. */
+  voters?: Voter[] | null;
   host: PersonRow | null;
   inviter: PersonRow | null;
   /** Only for the group's members. */
@@ -144,27 +152,53 @@ const turnouts = prepared(
     from json_to_recordset(${requests}) request (viewer uuid, ids uuid[], days date[])`,
 );
 
-const company = prepared(
-  (
-    viewerId: string,
-    eventId: string,
-    day: Day | null,
-    names: NamesShown,
-    offset: number,
-    limit: number,
-    eventIds: readonly string[],
-    days: readonly (Day | null)[],
-  ) => sql<Company>`
-    ${withFriends(viewerId)}
-    select to_json(array(select turnout from (${turnoutsOf(viewerId, eventIds, days)}) turnout)) as turnouts,
-      to_json(array(select guest from (${guestsOf(viewerId, eventId, day, names, offset, limit)}) guest)) as guests,
+const votersOf = (viewerId: string, eventId: string, names: NamesShown) => sql<Voter>`
+  select id, username, "displayName", "avatarId", votes
+  from (
+    select "userId", json_object_agg(coalesce("occurrenceDate"::text, 'all'), answer) as votes
+    from answers
+    where "eventId" = ${eventId} and ("userId" = ${viewerId} or ${names}::text in ('all', 'attending')
+      or (${names}::text = 'friends' and "userId" in (table friend)))
+    group by "userId" order by "userId" <> ${viewerId}, "userId" limit ${sql.lit(LIMITS.guestPage)}
+  ) voter join users on id = "userId" and "deletionRequestedAt" is null and "suspendedAt" is null
+  order by id <> ${viewerId}, id`;
+
+type GuestPage = Parameters<typeof guestsOf>;
+type Days = readonly (Day | null)[];
+
+function peopleOf(...page: GuestPage) {
+  const [viewerId, eventId] = page;
+  return sql`to_json(array(select guest from (${guestsOf(...page)}) guest)) as guests,
       ${personJson(sql`events."hostId"`)} as host,
       (select ${personJson(sql`"inviterId"`)} from guests
         where "eventId" = events.id and "userId" = ${viewerId} and guests.status = 'invited') as inviter,
       (select json_build_object('id', groups.id, 'name', name, 'color', color)
         from groups join "groupMembers" member on member."groupId" = groups.id
         where groups.id = events."groupId" and "userId" = ${viewerId}) as group
-    from events where id = ${eventId}`,
+    from events where id = ${eventId}`;
+}
+
+const companyOfSingle = prepared<[...GuestPage, eventIds: readonly string[], days: Days], Company>(
+  (viewerId, eventId, day, names, offset, limit, eventIds, days) => sql`
+    ${withFriends(viewerId)}
+    select to_json(array(select turnout from (${turnoutsOf(viewerId, eventIds, days)}) turnout)) as turnouts,
+      ${peopleOf(viewerId, eventId, day, names, offset, limit)}`,
+);
+
+/** Dates that nobody answered singly all have one turnout, which is counted once and comes first. */
+const companyOfDates = prepared<[...GuestPage, days: Days], Company & { countedDays: Days }>(
+  (viewerId, eventId, day, names, offset, limit, days) => {
+    const eventIds = sql`(select array_fill(${eventId}::uuid, array[cardinality(days)]) from answered)`;
+    return sql`
+      ${withFriends(viewerId)}, answered as materialized (
+        select array[null::date] || array(select day from ${eachOf(days, 'date')} day
+          where exists(select from answers where "eventId" = ${eventId} and "occurrenceDate" = day offset 0)) as days)
+      select to_json((table answered)) as "countedDays",
+        to_json(array(select turnout from (${turnoutsOf(viewerId, eventIds, sql`(table answered)`)}) turnout)) as turnouts,
+        case when "dateOptions" <> '[]' then
+          to_json(array(select voter from (${votersOf(viewerId, eventId, names)}) voter)) end as voters,
+        ${peopleOf(viewerId, eventId, day, names, offset, limit)}`;
+  },
 );
 
 export const turnoutStores = (db: Db) => ({
@@ -181,10 +215,17 @@ export const turnoutStores = (db: Db) => ({
     /** With a turnout for each of `days`. Nothing if the event is gone. */
     async withCompany(
       { viewerId, eventId, day, names, offset, limit }: GuestQuery,
-      days: readonly (Day | null)[],
+      days: Days,
     ): Promise<Company | undefined> {
-      const eventIds = days.map(() => eventId);
-      return (await company(db, viewerId, eventId, day, names, offset, limit, eventIds, days))[0];
+      const page: GuestPage = [viewerId, eventId, day, names, offset, limit];
+      if (!day) return (await companyOfSingle(db, ...page, [eventId], days))[0];
+      const [company] = await companyOfDates(db, ...page, days);
+      if (!company) return undefined;
+      const { turnouts: counted, countedDays } = company;
+      company.turnouts = days.map(
+        (each) => counted[Math.max(0, countedDays.indexOf(each))] as Turnout,
+      );
+      return company;
     },
   },
 });
