@@ -63,7 +63,7 @@ describeApi('the page of a shared link', (server) => {
     expect(body).toMatch(/Jonas invites you.*Hosted by Mara.*2 going/s);
     expect(body).not.toMatch(/Weber|°/);
     deliver({ tempC: 17.6, precipProb: 40, code: 3 });
-    await expect.poll(async () => (await load(url)).body).toMatch(/18°.*Overcast · 40% rain/s);
+    await expect.poll(async () => (await load(url)).body).toMatch(/18°.*Overcast\n40% rain/s);
   });
 
   test.each([

@@ -221,6 +221,20 @@ describeApi('signing in by mail', (server) => {
     expect((await ask(email)).status).toBe(204);
   });
 
+  test('a slow mail server is not waited for, and its mail works when it comes', async () => {
+    const email = 'slow@example.org';
+    let deliver;
+    const send = vi.spyOn(server.mailer, 'send').mockImplementation((mail) => {
+      send.mockRestore();
+      vi.useFakeTimers({ toFake: ['setTimeout'] });
+      queueMicrotask(() => vi.advanceTimersByTime(8000).useRealTimers());
+      return new Promise((resolve) => (deliver = () => resolve(server.mailer.send(mail))));
+    });
+    expect(await ask(email)).toMatchObject({ status: 503, body: { code: 'mail_delayed' } });
+    deliver();
+    expect((await verify({ email, code: newestMail(server, email).code })).user.email).toBe(email);
+  });
+
   test('a suspended account is refused, but only once the mailbox is proved', async () => {
     const { email } = await server.member('Troll', { suspendedAt: server.clock.now() });
     const { token } = await askForMail(server, email);

@@ -7,6 +7,7 @@ import { MINUTE, plus } from '@debei/core/time';
 import { migrations } from '@debei/server/migrations/index';
 import { migrate } from '@debei/server/platform/db/migrate';
 import { createLog } from '@debei/server/platform/log';
+import { hashToken } from '@debei/server/platform/tokens';
 import { readFileSync } from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { say, textsOf } from '../support/chat';
@@ -47,6 +48,10 @@ beforeAll(async () => {
   await database.query(
     `delete from guests where "eventId" = $1 and "userId" = (select id from users where username = 'jonas')`,
     [ids.game],
+  );
+  await database.query(
+    `insert into "signInRequests" values (gen_random_uuid(), $1, 'guest@example.org', 'de', $2, $3)`,
+    [hashToken('mailed to a guest'), known.link, plus(START, 15 * MINUTE)],
   );
   for (const { name, payload } of jobs)
     await database.query('select graphile_worker.add_job($1, $2)', [name, payload]);
@@ -105,6 +110,11 @@ describe('what version 1 stored', () => {
     expect(
       await createClient(server.url, token).post(`/invites/${known.link}/accept`),
     ).toMatchObject({ eventId: ids.game });
+  });
+
+  test('keeps the invitation in a sign-in mail that is under way', async () => {
+    const { invite } = await server.anonymous.post('/auth/verify', { token: 'mailed to a guest' });
+    expect(invite).toMatchObject({ eventId: ids.game, changed: true });
   });
 
   test('lists its chats in their order, and takes a message from its outbox', async () => {

@@ -12,7 +12,8 @@ const en = {
   invited: 'You’re invited',
   invitedBy: (name: string) => `${name} invites you`,
   hostedBy: (name: string) => `Hosted by ${name}`,
-  going: (count: number): string => (count === 0 ? 'Be the first' : `${count} going`),
+  going: (count: number): string => (count === 0 ? 'Nobody yet' : `${count} going`),
+  beFirst: 'Be the first!',
   maybe: (count: number) => `${count} maybe`,
   placesLeft: (count: number) => `${count || 'No'} ${count === 1 ? 'place' : 'places'} left`,
   dateOpen: 'Date still open',
@@ -27,7 +28,8 @@ const de: typeof en = {
   invited: 'Du bist eingeladen',
   invitedBy: (name) => `${name} lädt dich ein`,
   hostedBy: (name) => `Organisiert von ${name}`,
-  going: (count) => (count === 0 ? 'Mach den Anfang' : `${count} dabei`),
+  going: (count) => (count === 0 ? 'Noch niemand' : `${count} dabei`),
+  beFirst: 'Mach den Anfang!',
   maybe: (count) => `${count} vielleicht`,
   placesLeft: (count) => `${count || 'Keine'} ${count === 1 ? 'Platz' : 'Plätze'} frei`,
   dateOpen: 'Termin noch offen',
@@ -44,6 +46,8 @@ export interface GlanceFact {
   figure: string;
   detail: string;
 }
+
+const lines = (...parts: (string | false)[]): string => parts.filter(Boolean).join('\n');
 
 const placesLeft = ({ capacity, counts }: Glance): number | null =>
   capacity === null ? null : Math.max(0, capacity - counts.going);
@@ -71,7 +75,8 @@ export function turnoutFact(locale: Locale, glance: Glance, today: Day): GlanceF
   const left = placesLeft(glance);
   return {
     figure: words.going(counts.going),
-    detail: dotted(
+    detail: lines(
+      counts.going === 0 && words.beFirst,
       counts.maybe > 0 && words.maybe(counts.maybe),
       left !== null && words.placesLeft(left),
     ),
@@ -85,7 +90,7 @@ export function forecastFact(
   const { tempC, precipProb } = forecast;
   return {
     figure: `${wholeDegrees(tempC)}°`.replace('-', '−'),
-    detail: dotted(
+    detail: lines(
       SKY_TEXTS[locale][skyOf(forecast)],
       precipProb !== null && WORDS[locale].chance(precipProb, isSnowLikely(forecast)),
     ),

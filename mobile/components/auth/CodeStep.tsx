@@ -28,6 +28,7 @@ export function CodeStep({ password: chosen }: { password: string }) {
   const [prove, isProving] = useProof(setProblem);
   const [askForCode, isSending] = useAskForCode();
   const { control, handleSubmit } = useSignInForm(chosen);
+  const [resumesAtSurprise] = useState(surprise !== null);
   const setsPassword = form !== 'welcome';
   const goBack = (): void => advance(UNMAILED);
 
@@ -76,7 +77,7 @@ export function CodeStep({ password: chosen }: { password: string }) {
         <AuthHeading title={t(`auth.${surprise}.title`)}>
           {t(`auth.${surprise}.text`, { email })}
         </AuthHeading>
-        {passwordField}
+        {resumesAtSurprise && passwordField}
         <Button label={t(`auth.${surprise}.main`)} busy={isProving} onPress={main} />
         <Button
           label={t(`auth.${surprise}.other`)}

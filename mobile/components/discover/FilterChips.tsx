@@ -9,6 +9,7 @@ import { DistanceChip } from '@/components/browse/DistanceChip';
 import { SheetChip } from '@/components/browse/SheetChip';
 import type { Filtering } from '@/components/browse/useFilters';
 import { Chip } from '@/components/ui/Chip';
+import { useOptionalMe } from '@/hooks/useMe';
 import type { Filters } from './filters';
 import { useFilterWords } from './useFilterWords';
 
@@ -20,6 +21,7 @@ interface Props {
 
 export function FilterChips({ filtering: { chosen, change }, withSearch }: Props) {
   const { t } = useTranslation();
+  const me = useOptionalMe();
   const words = useFilterWords(chosen);
   const range = typeof chosen.when === 'object' ? chosen.when : null;
   const toggle = (when: 'today' | 'weekend') => ({
@@ -71,12 +73,14 @@ export function FilterChips({ filtering: { chosen, change }, withSearch }: Props
           <DatesSheet value={range} onChange={(when) => change({ when })} onClose={close} />
         )}
       </SheetChip>
-      <Chip
-        icon={Users}
-        label={t('discover.filters.friends')}
-        selected={chosen.friendsGoing}
-        onPress={() => change({ friendsGoing: !chosen.friendsGoing })}
-      />
+      {me && (
+        <Chip
+          icon={Users}
+          label={t('discover.filters.friends')}
+          selected={chosen.friendsGoing}
+          onPress={() => change({ friendsGoing: !chosen.friendsGoing })}
+        />
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { api } from '@/api/base';
 import { useUpdateMeMutation } from '@/api/me';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
@@ -37,8 +38,12 @@ export function LocationChoice({ personalises }: LocationChoiceProps) {
   // Set while the town list is open: the mode that will go with the town.
   const [townFor, setTownFor] = useState<'home' | 'device'>();
   const optIn = personalises ? { personalise: true } : {};
-  const save = (changes: UserChanges): void =>
-    void (me ? write(() => updateMe(changes)) : dispatch(whereaboutsChosen(changes)));
+
+  function save(changes: UserChanges): void {
+    if (me) return void write(() => updateMe(changes));
+    dispatch(whereaboutsChosen(changes));
+    dispatch(api.util.invalidateTags(['EventList', 'Place', 'Event']));
+  }
 
   // The mode is kept after a refusal, so that allowing it in the system's settings is enough.
   async function chooseDevice(): Promise<void> {

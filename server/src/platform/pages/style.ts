@@ -71,7 +71,7 @@ export const PAGE_STYLE = `
 #drawn-page .choices { display: flex; flex-wrap: wrap; gap: 8px }
 #drawn-page .choices > * { flex: auto }
 #drawn-page .facts { grid-auto-flow: column; grid-auto-columns: 1fr; gap: 16px }
-#drawn-page .prose { white-space: pre-line }
+#drawn-page :is(.prose, .facts small) { white-space: pre-line }
 #drawn-page .notice {
   display: grid; justify-items: center; gap: 6px; max-width: 384px; margin: auto; padding: 32px;
   text-align: center;
