@@ -53,7 +53,7 @@ export function memoryEventStores(
         ),
       answeredBy: async (userId) =>
         events.find({ id: answers.find({ userId }).map(({ eventId }) => eventId) }),
-      successorOf: async () => undefined,
+      successorOf: async (id) => db.table('formerIds').find({ id })[0]?.eventId,
       lock: async (id) => events.find({ id }),
       lockByChannel: async (chatChannelId) => events.find({ chatChannelId }),
     },

@@ -13,7 +13,11 @@ export function startSideProcesses(
   parts: Pick<Parts, 'readImport' | 'scalePicture'>;
   close(): Promise<unknown>;
 } {
-  const reader = startSideProcess(scriptOf('read-import'), execArgv);
+  // One stray cell in a workbook's far corner makes a table of billions.
+  const reader = startSideProcess(scriptOf('read-import'), [
+    ...(execArgv ?? []),
+    '--max-old-space-size=768',
+  ]);
   const scaler = startSideProcess(scriptOf('scale-picture'), execArgv);
   return {
     parts: {

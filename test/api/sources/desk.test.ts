@@ -65,7 +65,7 @@ describeApi('the desk', (server) => {
         [jonas, second],
       ]) {
         await member.post(`/events/${id}/rsvp`, { answer: 'going' });
-        await say(member, await member.get(`/events/${id}`), `Hier ${member.displayName}`);
+        await say(member, await member.get(`/events/${id}/chat`), `Hier ${member.displayName}`);
       }
       await bulk('merge', [first, second]);
       expect(await jonas.get(`/events/${second.id}`)).toMatchObject({
@@ -155,6 +155,19 @@ describeApi('the desk', (server) => {
     await from('Verein', 'Lesung;13.6.27;19:00;MECHANISCHE WERKSTATT');
     expect((await listed()).map(({ placeId }) => placeId)).toEqual(Array(3).fill(place.id));
     expect([await listed('only=unlocated'), (await tasks()).venues]).toEqual([[], []]);
+  });
+
+  test('a source’s new default place moves its events with the next file', async () => {
+    const [wrong, right] = [
+      await server.place({ name: 'Halle Ost' }),
+      await server.place({ name: 'Halle West' }),
+    ];
+    await importFile(server, table('Basar;11.6.27;10:00'), { source: 'Stadt', placeId: wrong.id });
+    await curator.patch(`/sources/${(await listed())[0].listings[0].sourceId}`, {
+      placeId: right.id,
+    });
+    await importFile(server, table('Basar;11.6.27;10:00'), { source: 'Stadt', placeId: right.id });
+    expect(await listed()).toMatchObject([{ placeId: right.id }]);
   });
 
   test('a category is said to be inferred until a curator chooses one, which stays', async () => {

@@ -135,6 +135,19 @@ describe('a weekly series', () => {
     expect(heard()).toEqual([notice]);
   });
 
+  test('that has ended gains no week while it keeps a later date', async () => {
+    const from = (first, third) =>
+      calendar(
+        choir(`DTSTART:${first}T190000`, 'RRULE:FREQ=WEEKLY;COUNT=4'),
+        choir(`RECURRENCE-ID;RANGE=THISANDFUTURE:${third}T190000`, `DTSTART:${third}T190000`),
+      );
+    await run(from(20270602, 20270616));
+    await run(from(20270525, 20270608));
+    server.clock.advance(3 * DAY);
+    await run(from(20270525, 20270608));
+    expect(await days()).toBe('06-08 06-15');
+  });
+
   test('that becomes fortnightly tells a regular once which dates are off', async () => {
     await run(calendar(choir('RRULE:FREQ=WEEKLY')));
     await attend();

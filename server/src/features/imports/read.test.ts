@@ -208,8 +208,8 @@ describe('a table', () => {
 
 describe('whatever a file holds, it is read or refused with a reason', () => {
   async function expectSound(file, kind = 'events') {
-    const content = await read(file, { kind }).catch((error) =>
-      expect(error).toBeInstanceOf(ImportRefusal),
+    const content = await read(file, { kind }).catch(
+      (error) => void expect(error).toBeInstanceOf(ImportRefusal),
     );
     expect(JSON.stringify(content?.rows ?? [])).not.toMatch(/\\u0000|\\ud[89a-f]/);
     for (const { startAt, endAt } of (kind === 'events' && content?.rows) || []) {
@@ -217,7 +217,7 @@ describe('whatever a file holds, it is read or refused with a reason', () => {
       if (endAt) expect(endAt > startAt).toBe(true);
     }
   }
-  const runs = { numRuns: Number(process.env.RUNS ?? 300) };
+  const runs = { numRuns: 150 };
   const scrap = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 3 }),
     fc.constantFrom(

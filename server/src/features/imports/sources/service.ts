@@ -89,6 +89,20 @@ export async function refreshSource(ctx: Context, id: string): Promise<void> {
   if (source.address) await refreshSources(ctx, [source]);
 }
 
+/** Events remember the default that they came with, which would outlast the source's. */
+async function replaceDefaultPlace(
+  { stores, now }: Write,
+  before: SourceRow,
+  defaultPlaceId: string | null,
+): Promise<void> {
+  for (const ids of batchesOf(await stores.listings.comingIds(before.id, now))) {
+    const listings = (await stores.listings.byIds(ids)).filter(
+      (listing) => listing.defaultPlaceId === before.placeId,
+    );
+    await stores.listings.put(listings.map((listing) => ({ ...listing, defaultPlaceId })));
+  }
+}
+
 /** An address is read again at once, since new settings may give other events. */
 export async function editSource(
   ctx: Context,
@@ -111,6 +125,7 @@ export async function editSource(
       dueAt: tx.now,
     };
     await tx.stores.sources.put({ ...source, ...moved });
+    if (source.placeId !== before.placeId) await replaceDefaultPlace(tx, before, source.placeId);
     if (source.mayUsePictures !== before.mayUsePictures) queuePictures(tx, id);
   });
   await refreshSource(ctx, id);
