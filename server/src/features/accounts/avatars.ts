@@ -2,6 +2,7 @@ import type { User } from '@debei/core/schemas/user';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../platform/context';
 import type { PictureSize } from '../../platform/pictures/scaler';
+import { markStale } from '../../platform/write';
 import { profileChanged } from './hooks';
 import { presentUser } from './profile';
 import { write } from './write';
@@ -22,6 +23,7 @@ export async function setAvatar(
     if (avatar) await tx.stores.avatars.add(avatar);
     await tx.stores.users.update(userId, { avatarId });
     await tx.raise(profileChanged, { userId });
+    markStale(tx, [userId], { topic: 'me' });
     return presentUser(ctx, { ...user, avatarId });
   });
 }

@@ -6,7 +6,6 @@ import { day } from '@debei/core/schemas/fields';
 import { hasPlace } from '@debei/core/seating';
 import { ANSWERS } from '@debei/core/vocabulary';
 import type { FastifyInstance } from 'fastify';
-import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { html, type Markup } from '../../platform/pages/html';
 import type { PageContent, Visit } from '../../platform/pages/page';
@@ -17,6 +16,7 @@ import { spotWording } from '../events/event-notice';
 import type { EventRow } from '../events/tables';
 import { serveMailPage, type MailVisit } from '../notices/mail-links';
 import { ANSWER_TEXTS } from './answer-texts';
+import * as z from 'zod';
 
 const choice = z.object({ answer, day });
 
@@ -102,7 +102,7 @@ async function showAnswers(
       ${buttons(dates[0])}`;
   return {
     title: event.title,
-    body: html`<div class="content">${pageHeader(event.category)}${sections}</div>
+    body: html`<div class="content">${pageHeader(event)}${sections}</div>
       <footer>${answerBar}<a href="/events/${event.id}">${texts.open}</a></footer>`,
   };
 }

@@ -25,7 +25,7 @@ export function invitationPage(
     title,
     head: messengerPreview(visit, preview, preview.isPublic),
     body: html`<div class="content">
-        ${pageHeader(preview.category, picture && picturePath(picture, 'tile', token))}
+        ${pageHeader(preview, picture && picturePath(picture, 'tile', token))}
         <section>
           <p class="tags"><b>${greeting}</b>${tags}</p>
           <h1>${title}</h1>

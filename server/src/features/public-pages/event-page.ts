@@ -55,7 +55,7 @@ function body(
   };
 
   return html`<div class="content">
-      ${pageHeader(event.category, picture && picturePath(picture, 'tile'))}
+      ${pageHeader(event, picture && picturePath(picture, 'tile'))}
       <section>
         <p class="tags">${tags.map((tag) => tag && html`<b>${tag}</b>`)}</p>
         <h1>${event.title}</h1>

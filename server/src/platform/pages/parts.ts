@@ -1,14 +1,16 @@
-import { CATEGORY_GRADIENTS } from '@debei/core/category-gradients';
 import type { EventCard } from '@debei/core/schemas/event';
+import { lookOf } from '@debei/core/subjects';
 import { dayOf } from '@debei/core/time';
-import type { Category } from '@debei/core/vocabulary';
 import { dateWording } from '@debei/core/wording';
 import { html, type Markup } from './html';
 import type { Visit } from './page';
 
-/** The picture, or else the category's colours. The first `section` after it overlaps it. */
-export function pageHeader(category: Category, pictureUrl?: string | null): Markup {
-  const sky = `--sky:linear-gradient(to top right,${CATEGORY_GRADIENTS[category].join()})`;
+/** The picture, or else the artwork's colours. The first `section` after it overlaps it. */
+export function pageHeader(
+  { title, category }: Pick<EventCard, 'title' | 'category'>,
+  pictureUrl?: string | null,
+): Markup {
+  const sky = `--sky:linear-gradient(to top right,${lookOf(title, category).gradient.join()})`;
   const picture = pictureUrl && html`<img src="${pictureUrl}" alt="" />`;
   return html`<header style="${sky}">${picture}<b class="brand">Debei</b></header>`;
 }
