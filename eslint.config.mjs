@@ -99,7 +99,8 @@ export default defineConfig(
         {
           patterns: [
             {
-              regex: '^(zod|@hookform/resolvers|@debei/core/schemas)(/|$)|^@/forms/(?!resolverFor)',
+              regex:
+                '^(zod|@hookform/resolvers|@debei/core/schemas)(/|$)|^@/forms/(?!resolverFor|changes)',
               allowTypeImports: true,
               message: 'Go through forms/resolverFor, or zod lands in the first download.',
             },

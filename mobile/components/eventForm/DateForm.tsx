@@ -56,9 +56,11 @@ export function DateForm({ event }: { event: EventDetail }) {
 
   function save(): void {
     form
-      .handleSubmit(({ startAt, endAt, allDay, placeId, freeAddress, position }) =>
-        send(changesIn({ startAt, endAt, allDay, placeId, freeAddress, position })),
-      )()
+      .handleSubmit(({ startAt, endAt, allDay, placeId, freeAddress, position }) => {
+        const changes = changesIn({ startAt, endAt, allDay, placeId, freeAddress, position });
+        // A new start alone would take the end along.
+        return send(changes.startAt ? { ...changes, endAt } : changes);
+      })()
       .catch(() => showToast({ message: t('errors.codes.unreachable'), tone: 'danger' }));
   }
 
