@@ -124,6 +124,18 @@ describeApi('A catalogue as publishers fill it', (server) => {
     expect(await titles('/events?pin=none')).toEqual(['Somewhere']);
   });
 
+  test('a friend who only waits for a place is not going', async () => {
+    const [stranger, friend] = [await server.member('Sam'), await server.member('Jonas')];
+    await server.befriend(mara, friend);
+    for (const { id } of await server.publicEvents([
+      { title: 'Full', capacity: 1 },
+      { title: 'Open' },
+    ]))
+      for (const guest of [stranger, friend])
+        await guest.post(`/events/${id}/rsvp`, { answer: 'going' });
+    expect(await titles('/events?friendsGoing=true')).toEqual(['Open']);
+  });
+
   test('a venue on its town’s centre is approximate, and lends its name to no pin', async () => {
     const { lat, lng } = townNamed('Merzig');
     const place = await curator.post('/places', {

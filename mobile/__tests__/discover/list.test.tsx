@@ -16,8 +16,27 @@ test('typing asks the server once, when it pauses', async () => {
   await pass(500);
   expect(server.requestsTo('GET /events').map(({ query }) => query)).toEqual([
     { ongoing: 'exclude' },
-    { q: 'jazz' },
+    { q: 'jazz', ongoing: 'exclude' },
   ]);
+});
+
+test('an exhibition is folded away, until it is searched for', async () => {
+  const stillOn = { count: 1, titles: ['Old masters'] };
+  await openDiscover({
+    routes: {
+      'GET /events': ({ query }) =>
+        query.ongoing === 'only'
+          ? page([aCard({ title: 'Old masters' })])
+          : { ...page([]), stillOn },
+    },
+  });
+  expect(screen.getByRole('button', { name: /^Still on/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing is listed yet')).toBeNull();
+  expect(screen.queryByTestId('event-row')).toBeNull();
+
+  fireEvent.changeText(screen.getByLabelText('Search events and places'), 'masters');
+  await pass(500);
+  expect(await screen.findByTestId('event-row')).toHaveTextContent(/Old masters/);
 });
 
 test('chips, sheets and the slider become one query', async () => {

@@ -37,8 +37,7 @@ export function EventList({ request, summary, noResults }: Props) {
   const { today, dayHeading } = useFormat();
   const why = useWhySheet();
   const list = useResultList<ListItem>(request);
-  // Whoever searches for an exhibition wants to see it.
-  const events = useEventsInfiniteQuery(request.q ? request : { ...request, ...WITHOUT_ONGOING });
+  const events = useEventsInfiniteQuery({ ...request, ...WITHOUT_ONGOING });
   const recommended = useRecommendedInfiniteQuery(RECOMMENDED_ROW);
   const pages = events.data?.pages;
   const askedDay = request.from ? dayOf(toInstant(request.from)) : today;

@@ -64,5 +64,5 @@ function PlaceLine({ place }: { place: PlaceCard }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  section: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
 });

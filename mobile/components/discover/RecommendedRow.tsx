@@ -42,7 +42,6 @@ export function RecommendedRow({ pages, onExplain }: Props) {
           {/* Another ranking is another row, which shows its best first. */}
           <SideScroller
             key={events.map(({ id }) => id).join()}
-
             snapToInterval={TILE_WIDTH + space.md}
             decelerationRate="fast"
             contentContainerStyle={styles.row}

@@ -1,7 +1,8 @@
-import { answersOn, rowsOn } from '@debei/core/answers';
+import { rowsOn } from '@debei/core/answers';
 import { groupBy } from '@debei/core/collections';
 import type { Filter } from '@debei/core/discovery/selection';
 import type { EventFilters } from '@debei/core/schemas/discover';
+import { hasPlace } from '@debei/core/seating';
 import { addDays, dayOf, daySpan, type Day, type Instant, type Span } from '@debei/core/time';
 import type { Context, Viewer } from '../../platform/context';
 import { invalidInput } from '../../platform/refusal';
@@ -19,7 +20,7 @@ async function whereFriendsGo(ctx: Context, viewer: Viewer): Promise<Filter['onl
 
   const only = new Map<string, (day: Day) => boolean>(eventIds.map((id) => [id, always]));
   for (const [id, answers] of groupBy(bySeries, ({ eventId }) => eventId))
-    only.set(id, (day) => [...answersOn(answers, day).values()].includes('going'));
+    only.set(id, (day) => [...rowsOn(answers, day).values()].some(hasPlace));
 
   return only;
 }

@@ -35,21 +35,26 @@ const since = prepared(
 );
 
 interface FriendsAnswers {
-  /** The events to which a friend said going as a whole. */
+  /** The events to which a friend goes as a whole, and does not just wait for a place. */
   eventIds: string[];
   /** Friends' answers to those series of which a friend answered a single date. */
-  bySeries: (Answered & Participant)[];
+  bySeries: (Answered & Participant & Pick<AnswerRow, 'queued'>)[];
 }
 
 const ofFriends = prepared(
   (userId: string, from: Day) => sql<FriendsAnswers>`
-    with theirs as (
-      select "eventId", "userId", "occurrenceDate", answer
-      from (${friendIdsOf(userId)}) friend join answers on "userId" = friend.id
-      where "occurrenceDate" >= ${from} or ("occurrenceDate" is null and answer = 'going'))
-    select to_json(array(select distinct "eventId" from theirs where "occurrenceDate" is null)) as "eventIds",
-      to_json(array(select theirs from theirs where "eventId" in
-        (select "eventId" from theirs where "occurrenceDate" is not null))) as "bySeries"`,
+    with friends as (select array(${friendIdsOf(userId)}) as ids)
+    select to_json(array(
+        select distinct "eventId" from answers
+        where "userId" = any((table friends)::uuid[])
+          and "occurrenceDate" is null and answer = 'going' and queued is null)) as "eventIds",
+      to_json(array(select theirs from (
+        select "eventId", "userId", "occurrenceDate", answer, queued from answers
+        where "eventId" = any(array(
+            select "eventId" from answers
+            where "userId" = any((table friends)::uuid[]) and "occurrenceDate" >= ${from}))
+          and "userId" = any((table friends)::uuid[])
+          and ("occurrenceDate" is null or "occurrenceDate" >= ${from})) theirs)) as "bySeries"`,
 );
 
 const openToMeet = prepared(
