@@ -5,7 +5,7 @@ import { api } from '@/api/base';
 import NotFound from '@/app/+not-found';
 import TabsLayout from '@/app/(tabs)/_layout';
 import { QueryState } from '@/components/shell/QueryState';
-import { useOptionalMe } from '@/hooks/useOptionalMe';
+import { useOptionalMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
 import { renderApp } from '../support/renderApp';
