@@ -34,7 +34,7 @@ test('personalisation that was switched off again stays off through further choi
   fireEvent.press(screen.getByRole('radio', { name: /My current location/ }));
   await pass(100);
   expect(bodiesOf(app, 'PATCH /me')).toEqual([
-    { interests: ['concert', 'games'], personalise: false },
+    { interests: ['concert', 'games'] },
     { locationMode: 'device' },
   ]);
 });

@@ -149,7 +149,7 @@ test('a mailed link is spent by its button, and one tap takes a guest past Setup
   await press('Sign in');
   await press('Straight to the event');
   await pass(100);
-  expect(bodiesOf(app, 'POST /auth/verify')).toEqual([{ token: 'mailed' }]);
+  expect(bodiesOf(app, 'POST /auth/verify')).toEqual([{ token: 'mailed', clientId }]);
   expect(app.getPathname()).toBe('/events/party');
 });
 
