@@ -33,8 +33,10 @@ export const importsFeature: Feature = {
   }),
   async routes(api, ctx) {
     explainRefusedFiles(api);
-    for (const addRoutes of [importRoutes, sourceRoutes, deskRoutes, offerRoutes])
-      await addRoutes(api, ctx);
+    sourceRoutes(api, ctx);
+    deskRoutes(api, ctx);
+    await importRoutes(api, ctx);
+    await offerRoutes(api, ctx);
   },
   jobs: [applyRun, forgetRuns, refreshDueSources, fetchSourcePictures, fetchPlacePictures],
   notices: IMPORT_NOTICES,

@@ -5,7 +5,7 @@ import { checkFileSize, ImportRefusal } from '../rows';
 import { HEAD_ROWS, type Sheet } from './table';
 
 const MOST_UNPACKED_BYTES = 100 * 2 ** 20;
-const DIRECTORY_ENTRY = /PK\x01\x02.{20}(.{4})/gs; // eslint-disable-line no-control-regex
+const DIRECTORY_ENTRY = /PK\x01\x02.{20}(.{4})/gs;
 
 export const isWorkbook = (file: Buffer): boolean => file.toString('hex', 0, 4) === '504b0304';
 
