@@ -9,7 +9,7 @@ export function friendIdsIn(db: MemoryDb, userId: string): string[] {
   ];
 }
 
-export const blockedIn = (db: MemoryDb, blockerId: string): string[] =>
+const blockedIn = (db: MemoryDb, blockerId: string): string[] =>
   db
     .table('blocks')
     .find({ blockerId })

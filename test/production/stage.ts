@@ -25,7 +25,7 @@ export async function aProcess(databaseUrl: string, env = {}) {
 
 export async function signUp(server, smtp, email = 'nele@example.org') {
   await server.anonymous.post('/auth/magic-link', { email });
-  const [code] = /^\w{4}-\w{4}$/m.exec(smtp.mails.at(-1).text);
+  const [code] = /^\w{4}-\w{4}$/m.exec(smtp.mails.findLast(({ to }) => to.text === email).text);
   const session = await server.anonymous.post('/auth/verify', { email, code });
   return { ...session, code, ...createClient(server.url, session.token) };
 }
