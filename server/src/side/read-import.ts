@@ -3,8 +3,9 @@ import { ImportRefusal } from '../features/imports/rows';
 
 export type ReaderReply = FileContent | { refused: Pick<ImportRefusal, 'reason' | 'table'> };
 
-export default (request: ReadRequest): Promise<ReaderReply> =>
-  readImport(request).catch((error: unknown) => {
+/** A Buffer arrives here as a plain Uint8Array. */
+export default (request: Omit<ReadRequest, 'file'> & { file: Uint8Array }): Promise<ReaderReply> =>
+  readImport({ ...request, file: Buffer.from(request.file) }).catch((error: unknown) => {
     if (error instanceof ImportRefusal)
       return { refused: { reason: error.reason, table: error.table } };
     throw error;

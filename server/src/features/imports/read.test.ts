@@ -173,6 +173,7 @@ describe('a table', () => {
     ['+++ abgesagt +++ Jazz', 'Jazz', true],
     ['Jazz (fällt leider aus)', 'Jazz', true],
     ['Jazz – abgesagt wegen Krankheit', 'Jazz', true],
+    ['Jazz - Fällt aus bis September', 'Jazz', true],
     ['ENTFÄLLT Jazz', 'Jazz', true],
     ['Jazz - verschoben auf den 12.3.', 'Jazz', true],
     ['Jazz - verschoben auf den 7.1.', 'Jazz', false],

@@ -10,7 +10,7 @@ const MARK = String.raw`(?<!\p{L})(?:(?<cancelled>${OFF})|(?<postponed>${LATER})
 const ANYWHERE = new RegExp(MARK, 'iu');
 /** A phrase that says nothing else. "Weihnachten fällt aus" is a play, and "entfällt bei Regen" an if. */
 const ALONE = new RegExp(
-  String.raw`^(?:(?:leider|achtung|d(?:ie|as|er)|diese[sr]?|veranstaltung|konzert|vorstellung|termin|ist|wurde|wird|muss|krankheitsbedingt) )*${MARK}(?: werden| leider|,? (?:wegen|wg|aufgrund|auf|aus|due|to|until)\b.*)?$`,
+  String.raw`^(?:(?:leider|achtung|d(?:ie|as|er)|diese[sr]?|veranstaltung|konzert|vorstellung|termin|ist|wurde|wird|muss|krankheitsbedingt) )*${MARK}(?: werden| leider|,? (?:wegen|wg|aufgrund|auf|aus|bis|due|to|until)\b.*)?$`,
   'iu',
 );
 const SHOUTED = /^(?:ABGESAGT|ENTFÄLLT|FÄLLT AUS|VERSCHOBEN|AUSVERKAUFT|CANCELL?ED)(?= )/;
