@@ -31,7 +31,7 @@ export function EventNotices({ event, askedDate }: Props) {
           message={t('event.dates.askedIsSkipped', { date: format.longDate(askedDate) })}
         />
       ) : null}
-      {invitedBy && !event.myAnswer && (
+      {invitedBy && !event.myAnswer && event.dateOptions.length === 0 && (
         <Banner icon={MailOpen} message={t('event.invitedBy', { name: invitedBy.displayName })} />
       )}
       <StandingNotices event={event} />
