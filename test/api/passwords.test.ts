@@ -119,8 +119,8 @@ describeApi('passwords', (server) => {
     });
 
     const { code } = await askForMail(server, email);
-    for (const _try of [1, 2])
-      await member.put('/me/password', { password: NEW, currentPassword: OLD });
+    const change = () => member.put('/me/password', { password: NEW, currentPassword: OLD });
+    expect(await change()).toEqual(await change());
     await expect(verify({ email, code })).rejects.toMatchObject({ code: 'invalid_code' });
   });
 

@@ -29,7 +29,9 @@ test('acceptance 12: after deletion the same address starts afresh, and old mess
   await expectAccessible(page);
   // The reply is lost, so the app learns of the deletion from its next request.
   await page.route('**/api/me', async (route) =>
-    route.request().method() === 'DELETE' ? void (await route.fetch()) : route.continue(),
+    route.request().method() === 'DELETE'
+      ? route.fetch().then(() => route.abort())
+      : route.continue(),
   );
   await button(page, 'Delete account for good').click();
   await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
