@@ -36,6 +36,9 @@ type OnOffer = (id: string, entry: number) => Searchable | undefined;
 /** Shorter words would be found in too many others, and are one slip from too many. */
 const TELLING = { inName: 3, inProse: 4, withSlip: 4 };
 
+/** Numbers have no spelling, and trying every slip in an endless word would hold up others. */
+const NO_WORD = /\d|.{40}/;
+
 /** Each run of three characters, and a word's initial. */
 function keysOfName(text: string): string[] {
   const keys = text.startsWith(' ') ? [text.slice(0, 2)] : [];
@@ -122,7 +125,7 @@ export class SearchIndex {
       onOffer(this.ids[entry] ?? '', entry);
     const sampleOf = (entries: EntrySet): Searchable | undefined =>
       entries.first(1, (entry) => offered(entry) !== undefined).map(offered)[0];
-    if (word.length < TELLING.withSlip || /\d/.test(word) || sampleOf(asTyped)) return undefined;
+    if (word.length < TELLING.withSlip || NO_WORD.test(word) || sampleOf(asTyped)) return undefined;
 
     const singulars = singularsOf(word).filter(({ length }) => length > TELLING.withSlip);
     for (const form of [word, ...singulars]) {

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useOrigin } from '@/components/location/useOrigin';
 import { useDebounced } from '@/hooks/useDebounced';
 
@@ -41,6 +42,12 @@ export function useFilters<Filters extends CommonFilters>(
   const [stored, change] = useSetting(tab, none);
   // Without an origin the distance filter is hidden, and nothing hidden may go on filtering.
   const chosen = origin ? stored : { ...stored, maxKm: null };
+  // An origin that is still being found after a reload was not taken away.
+  const hadOrigin = useRef(false);
+  useEffect(() => {
+    if (hadOrigin.current && !origin && stored.maxKm !== null) change(chosen);
+    hadOrigin.current = origin !== null;
+  });
   const typed = chosen.search.trim();
   const settled = useDebounced(typed);
   return {
