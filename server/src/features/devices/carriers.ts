@@ -2,6 +2,7 @@
 import type { PushToken } from '@debei/core/schemas/push';
 import { plus, SECOND } from '@debei/core/time';
 import DataLoader from 'dataloader';
+import pLimit from 'p-limit';
 import type { Parts } from '../../platform/context';
 import {
   isDeadToken,
@@ -17,6 +18,8 @@ import type { DeviceRow } from './tables';
 
 /** A gateway that hangs is left alone for this long, or it would tie up every job worker. */
 const REST_MS = 15 * SECOND;
+/** Hundreds at once would use up each other's time limit, and hold up requests, while encrypting. */
+const BROWSERS_AT_ONCE = 32;
 
 export interface Carrier {
   deliver(device: DeviceRow, parcel: Parcel): Promise<Outcome>;
@@ -60,18 +63,20 @@ export function webCarrier(
   publicUrl: string,
   parts: Pick<Parts, 'stores' | 'transaction' | 'http'>,
 ): Carrier {
-  const signingKeys = new DataLoader(
+  // Pushes that are sent together share the keys and one limit, so other jobs never wait for them.
+  const batches = new DataLoader(
     async (endpoints: readonly string[]) => {
-      const keys = await ensurePushKeys(parts);
-      return endpoints.map(() => keys);
+      const sender = { http: parts.http, keys: await ensurePushKeys(parts), publicUrl };
+      const inTurn = pLimit(BROWSERS_AT_ONCE);
+      return endpoints.map(() => ({ sender, inTurn }));
     },
     { cache: false },
   );
   return {
     async deliver({ token: endpoint, keys }, parcel) {
       if (!keys) return 'gone';
-      const sender = { http: parts.http, keys: await signingKeys.load(endpoint), publicUrl };
-      return postWebPush(sender, { endpoint, keys }, parcel);
+      const { sender, inTurn } = await batches.load(endpoint);
+      return inTurn(() => postWebPush(sender, { endpoint, keys }, parcel));
     },
     serves: () => true,
   };
