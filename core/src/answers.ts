@@ -7,6 +7,8 @@ export interface Answered {
   userId: string;
   /** Null for a single event and for a whole series. */
   occurrenceDate: Day | null;
+  /** An answer for a series that had begun does not reach back before this date. */
+  firstDate?: Day | null;
   answer: Answer;
 }
 
@@ -22,7 +24,8 @@ export function rowsOn<Row extends Answered>(
 ): Map<string, Row> {
   const byUser = new Map<string, Row>();
   for (const row of answers) {
-    const { userId, occurrenceDate } = row;
+    const { userId, occurrenceDate, firstDate } = row;
+    if (!occurrenceDate && date && firstDate && date < firstDate) continue;
     if (occurrenceDate === date || (occurrenceDate === null && !byUser.has(userId)))
       byUser.set(userId, row);
   }
@@ -68,6 +71,7 @@ export function carryAnswers<Row extends Answered>(
   const dated = new Set(kept.filter((row) => row.occurrenceDate).map((row) => row.userId));
   return kept.flatMap((row) => {
     if (row.occurrenceDate) return { ...row, occurrenceDate: null };
-    return dated.has(row.userId) ? [] : row;
+    if (dated.has(row.userId)) return [];
+    return row.firstDate ? { ...row, firstDate: null } : row;
   });
 }

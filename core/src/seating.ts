@@ -8,7 +8,7 @@ export interface Seated extends Answered {
   companions: number;
   /** Set while a yes waits for a place. The lowest number came first. */
   queued: number | null;
-  /** No answer of its own: it notes where a yes to all dates stands on this one, if that differs. */
+  /** No answer of its own: it notes where an answer for all dates stands or stood on this one, if that differs. */
   inherited: boolean;
   updatedAt: Instant;
 }

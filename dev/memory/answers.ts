@@ -114,6 +114,13 @@ export function memoryAnswerStores(
     answers: {
       put: async (rows) =>
         answers.put(rows.map(newAnswerRow), 'eventId', 'userId', 'occurrenceDate'),
+      add: async (rows) =>
+        answers.insert(
+          rows.filter(
+            ({ eventId, userId, occurrenceDate }) =>
+              answers.find({ eventId, userId, occurrenceDate: [occurrenceDate] }).length === 0,
+          ),
+        ),
       removeRows: async (rows) =>
         rows.forEach(({ eventId, userId, occurrenceDate }) =>
           answers.remove({ eventId, userId, occurrenceDate: [occurrenceDate] }),

@@ -22,7 +22,7 @@ export const standingIn = (db: MemoryDb, event: EventRow, userId: string): Stand
   attends: db
     .table('answers')
     .find({ eventId: event.id, userId })
-    .some(({ answer }) => isAttending(answer)),
+    .some(({ answer, inherited }) => isAttending(answer) && !inherited),
   joined: db.table('chatMembers').find({ eventId: event.id, userId }).length > 0,
 });
 

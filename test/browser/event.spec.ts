@@ -2,7 +2,14 @@ import { readFile } from 'node:fs/promises';
 import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { button } from './steps/controls';
-import { CLIPBOARD, answerButton, choose, copyShareLink, expectAnswer } from './steps/event';
+import {
+  CLIPBOARD,
+  answerButton,
+  choose,
+  copyShareLink,
+  expectAnswer,
+  pickTool,
+} from './steps/event';
 
 test('a public event: answering, live changes, its address and its calendar file', async ({
   server,
@@ -99,7 +106,7 @@ test('a host invites, sees who answered, removes a guest and resets the links', 
 
   await button(page, 'Back').click();
   const oldLink = await copyShareLink(page);
-  await button(page, 'Reset links').click();
+  await pickTool(page, 'Reset links');
   await choose(page, 'Reset links');
   await expect(shown(page, 'Links reset')).toBeVisible();
   expect((await fetch(oldLink)).status).toBe(410);
@@ -144,7 +151,7 @@ test('a series: answers for one date or all, skipping a date, cancelling every d
     .poll(() => host.get(`/events/${id}?occurrenceDate=2027-06-10`))
     .toMatchObject({ myAnswer: 'going' });
 
-  await button(page, 'Cancel series').click();
+  await pickTool(page, 'Cancel series');
   await expect(shown(page, 'This ends every date')).toBeVisible();
   await choose(page, 'Cancel series');
   await expect(shown(page, 'This event is cancelled')).toBeVisible();

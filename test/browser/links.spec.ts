@@ -2,7 +2,14 @@ import { at } from '../support/clock';
 import type { TestServer } from '../support/test-server';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { button, tab } from './steps/controls';
-import { CLIPBOARD, answerButton, choose, copyShareLink, expectAnswer } from './steps/event';
+import {
+  CLIPBOARD,
+  answerButton,
+  choose,
+  copyShareLink,
+  expectAnswer,
+  pickTool,
+} from './steps/event';
 import { signUp } from './steps/sign-up';
 
 async function barbecue(server: TestServer) {
@@ -59,7 +66,7 @@ test('acceptance 7: the link of a cancelled event is no longer available', async
   await expectAnswer(attending, 'Going');
 
   const hosting = await open(path, { as: host });
-  await button(hosting, 'Cancel event').click();
+  await pickTool(hosting, 'Cancel event');
   await choose(hosting, 'Cancel event');
   await expect(shown(attending, 'This event is cancelled')).toBeVisible();
   await expect(answerButton(attending, 'Going')).toBeHidden();

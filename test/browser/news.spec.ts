@@ -3,7 +3,7 @@ import { at } from '../support/clock';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { agendaRows, dayButton } from './steps/calendar';
 import { button, tab } from './steps/controls';
-import { choose } from './steps/event';
+import { choose, pickTool } from './steps/event';
 
 test('a guest answers in the news, and sees a change until she has opened the event', async ({
   server,
@@ -49,7 +49,7 @@ test('a guest who only reads mail answers there, and hears why it is cancelled',
   const host = await open('/chats?tab=news', { as: mara });
   await shown(host, 'Lea and Jonas said yes.').click();
   await expect(host).toHaveURL(path);
-  await button(host, 'Cancel event').click();
+  await pickTool(host, 'Cancel event');
   await host.getByLabel('Reason').fill('I have the flu');
   await choose(host, 'Cancel event');
   await expect(shown(host, 'Why it’s cancelled')).toBeVisible();

@@ -23,7 +23,7 @@ interface Mergeable extends Schedule {
 /** One member's own answers and invitations. */
 interface Involvement {
   userId: string;
-  answers: readonly (Answered & { eventId: string })[];
+  answers: readonly (Answered & { eventId: string; inherited?: boolean })[];
   invitations: readonly { eventId: string; occurrenceDate: Day | null }[];
 }
 
@@ -51,7 +51,7 @@ export function mergeDates<Event extends Mergeable>(
   function entriesOf(event: Event): Entry<Event>[] {
     const answers = answersTo.get(event.id) ?? [];
     const isHost = event.hostId === userId;
-    const attendsSome = answers.some(({ answer }) => isAttending(answer));
+    const attendsSome = answers.some(({ answer, inherited }) => isAttending(answer) && !inherited);
     const isInvitedOn = (day: Day): boolean =>
       (invitationsTo.get(event.id) ?? []).some((each) => (each.occurrenceDate ?? day) === day);
 
@@ -61,7 +61,7 @@ export function mergeDates<Event extends Mergeable>(
       // A skipped date stays, for those who had reason to expect it.
       if (event.skippedDates.includes(day) && !isHost && !answer && !isInvitedOn(day)) return null;
       // A week off from a series that one attends stays among one's own plans.
-      if (isHost || (answer && attendsSome)) return 'own';
+      if (isHost || isAttending(answer) || (answer && attendsSome)) return 'own';
       if (event.visibility !== 'public' || isInvitedOn(day)) return 'friends';
       // A declined public date must not vanish with the public ones when those are switched off.
       return answer ? 'own' : null;

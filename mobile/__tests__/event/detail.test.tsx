@@ -38,7 +38,7 @@ test('shows what, when, where and who', async () => {
   ])
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(button('Invite friends')).toBeOnTheScreen();
-  expect(button('Cancel event')).toBeNull();
+  expect(button(/^More tools/)).toBeNull();
 });
 
 test.each([

@@ -1,25 +1,20 @@
 import type { EventDetail } from '@debei/core/schemas/event';
 import { dayOf } from '@debei/core/time';
 import { router } from 'expo-router';
-import Ban from 'lucide-react-native/icons/ban';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
-import Trash from 'lucide-react-native/icons/trash';
-import Unlink from 'lucide-react-native/icons/unlink';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateEventMutation } from '@/api/events';
-import { GroupFromGuestsRow } from '@/components/groups/GroupFromGuestsRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useWrite } from '@/hooks/useWrite';
-import { CancelSheet } from './CancelSheet';
+import { HostMenu } from './HostMenu';
 import { isHosting, isOpen } from './standing';
 import { useHostActions } from './useHostActions';
 
@@ -33,13 +28,11 @@ export function HostTools({ event, isOver }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useHostActions(event);
-  const [isCancelling, setIsCancelling] = useState(false);
   const open = isOpen(event);
   const isCurating = !isHosting(event);
   const day = event.occurrence.occurrenceDate;
   const date = format.longDate(dayOf(event.occurrence.startAt));
   const isComingWeek = open && !isOver && event.recurrence === 'weekly';
-  const cancelling = event.recurrence === 'weekly' ? 'cancelSeries' : 'cancel';
 
   return (
     <>
@@ -58,9 +51,6 @@ export function HostTools({ event, isOver }: Props) {
           title={t(isCurating ? 'event.tools.duplicate' : 'event.tools.planAgain')}
           onPress={() => router.push(`/events/new?copyOf=${event.id}`)}
         />
-        {!isCurating && !event.group && event.attendees.length > 1 && (
-          <GroupFromGuestsRow event={event} />
-        )}
         {isComingWeek && (
           <ListRow
             icon={CalendarCog}
@@ -78,34 +68,8 @@ export function HostTools({ event, isOver }: Props) {
             onPress={() => actions.skipDate(day)}
           />
         )}
-        {open && (
-          <ListRow
-            icon={Unlink}
-            title={t('event.tools.resetLinks.label')}
-            chevron={false}
-            onPress={actions.resetLinks}
-          />
-        )}
-        {open && (
-          <ListRow
-            danger
-            icon={Ban}
-            title={t(`event.tools.${cancelling}.label`)}
-            chevron={false}
-            onPress={() => setIsCancelling(true)}
-          />
-        )}
-        {(isCurating || !open) && (
-          <ListRow
-            danger
-            icon={Trash}
-            title={t('event.tools.delete.label')}
-            chevron={false}
-            onPress={actions.deleteEvent}
-          />
-        )}
+        <HostMenu event={event} />
       </RowGroup>
-      {isCancelling && <CancelSheet event={event} onClose={() => setIsCancelling(false)} />}
     </>
   );
 }

@@ -99,6 +99,8 @@ export const event: typeof english = {
     curator: 'Für die Redaktion',
     recommended: 'Empfohlen',
     recommendedHint: 'Erscheint bei allen als Tipp',
+    more: 'Weitere Aktionen',
+    moreHint: 'Links zurücksetzen oder absagen',
     planAgain: 'Noch mal planen',
     duplicate: 'Duplizieren',
     keep: 'Behalten',

@@ -99,6 +99,8 @@ export const event = {
     recommendedHint: 'Shows to everyone as a pick',
     planAgain: 'Plan it again',
     duplicate: 'Duplicate',
+    more: 'More tools',
+    moreHint: 'Reset links or cancel',
     keep: 'Keep it',
     skip: {
       label: 'Skip this date',

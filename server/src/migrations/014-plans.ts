@@ -14,6 +14,7 @@ create index on events (id) where "confirmEachDate" and status = 'active';
 /** Places are counted from the index alone, as answers are. */
 const answers = /* sql */ `
 alter table answers
+  add "firstDate" date,
   add companions smallint not null default 0,
   add queued integer,
   add inherited boolean not null default false,
@@ -21,6 +22,8 @@ alter table answers
   drop constraint "answeredOnce",
   add constraint "answeredOnce"
     unique nulls not distinct ("eventId", "occurrenceDate", "userId") include (answer, companions, queued);
+drop index "answers_userId_eventId_occurrenceDate_answer_idx";
+create index on answers ("userId", "eventId", "occurrenceDate") include (answer, "firstDate", inherited);
 `;
 
 /** Those who had answered when an event became private were still counted, but no longer saw it. */

@@ -39,7 +39,7 @@ const tables = /* sql */ `
     add "openToMeet" boolean not null default false,
     drop constraint "answeredOnce",
     add constraint "answeredOnce" unique nulls not distinct ("eventId", "occurrenceDate", "userId")
-      include (answer, companions, queued, "openToMeet");
+      include (answer, companions, queued, "firstDate", "openToMeet");
   create index on answers ("eventId", "userId") where "openToMeet";
 `;
 

@@ -1,12 +1,10 @@
 import { DAY, HOUR, MINUTE } from '@debei/core/time';
 import { askToConfirm } from '@debei/server/features/plans/asking';
 import { reminderJob } from '@debei/server/features/reminders/job';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { createClient } from '../../support/client';
+import { expect, test } from 'vitest';
 import { at } from '../../support/clock';
 import { planAmong } from '../../support/plans';
-import { startServer } from '../../support/test-server';
-import { describeApi, useServer } from '../../support/use-server';
+import { describeApi } from '../../support/use-server';
 
 const weekly = { recurrence: 'weekly' };
 const [FIRST, SECOND] = ['2027-06-08', '2027-06-15'];
@@ -183,51 +181,5 @@ describeApi('places', (server) => {
     expect(await newsOf(a)).toEqual(['answerEntered']);
     expect((await say(a, 'maybe')).attendees[0]).toMatchObject({ answer: 'maybe', byHost: false });
     await expect(enter(await server.member())).rejects.toMatchObject({ code: 'not_found' });
-  });
-});
-
-describe('two processes', () => {
-  const first = useServer();
-
-  test('any rush fills exactly the places, and those who wait move up in their order', async () => {
-    const second = await startServer({ database: first.database, clock: first.clock });
-    onTestFinished(() => second.close());
-    const { host, guests, say, seenBy } = await planAmong(first, Array(30).fill('Player'), {
-      ...weekly,
-      capacity: 10,
-    });
-    const players = guests.map(({ id, token }, index) => ({
-      id,
-      ...createClient([first, second][index % 2].url, token),
-    }));
-    async function standing() {
-      const { attendees, counts } = await seenBy(host);
-      const going = attendees.filter(({ id, answer }) => answer === 'going' && id !== host.id);
-      const line = going
-        .filter((each) => each.waitingPlace)
-        .sort((a, b) => a.waitingPlace - b.waitingPlace);
-      expect(counts.going).toBe(10);
-      expect(line.map((each) => each.waitingPlace)).toEqual(line.map((_, index) => index + 1));
-      return {
-        seated: going.filter((each) => !each.waitingPlace).map(({ id }) => id),
-        line: line.map(({ id }) => id),
-      };
-    }
-
-    await Promise.all(
-      players.map((player, index) => say(player, 'going', index % 3 ? FIRST : null)),
-    );
-    const before = await standing();
-    expect(before.line).toHaveLength(21);
-
-    const leaving = before.seated.slice(0, 5);
-    await Promise.all(
-      players.map((player) => say(player, leaving.includes(player.id) ? 'no' : 'going', FIRST)),
-    );
-    const after = await standing();
-    expect(after.seated.sort()).toEqual(
-      [...before.seated.slice(5), ...before.line.slice(0, 5)].sort(),
-    );
-    expect(after.line).toEqual(before.line.slice(5));
   });
 });

@@ -22,3 +22,9 @@ export async function copyShareLink(page: Page, name = 'Share link') {
   await expect(page.getByText('Link copied')).toBeVisible();
   return page.evaluate(() => navigator.clipboard.readText());
 }
+
+/** Picks one of the host's rarer tools from their menu. */
+export async function pickTool(page: Page, name: string) {
+  await button(page, /^More tools/).click();
+  await choose(page, name);
+}

@@ -36,7 +36,7 @@ const involvement = prepared(
           or "groupId" = any(array(select id from own_group)))
         and ("startAt" < ${to} or "ownDates" <> '[]') and ${mayLastUntil(from)}),
     given as (
-      select "eventId", "userId", "occurrenceDate", answer,
+      select "eventId", "userId", "occurrenceDate", answer, "firstDate", inherited,
         "occurrenceDate" < ${from}::timestamptz - interval '9 days' and not exists(
           select from events where id = "eventId" and "ownDates" <> '[]'
             and "ownDates" @> jsonb_build_array(jsonb_build_object('occurrenceDate', "occurrenceDate"))) as past
@@ -44,7 +44,7 @@ const involvement = prepared(
     select to_json(array(table near)) as "eventIds",
       to_json(array(
         select given from given where past is not true
-        union all select distinct on ("eventId") given from given where past and answer <> 'no')) as answers,
+        union all select distinct on ("eventId") given from given where past and answer <> 'no' and not inherited)) as answers,
       to_json(array(
         select json_build_object('eventId', "eventId", 'occurrenceDate', "occurrenceDate") from guests
         where "userId" = ${userId} and status = 'invited' and "eventId" in (table near))) as invitations,

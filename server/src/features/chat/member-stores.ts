@@ -18,7 +18,7 @@ export const UNREAD_COUNTED = 100;
 
 /** Whether someone is going or maybe on any date, for use inside a query that reads `events`. */
 export const attendsAnyDate = (userId: Operand): RawBuilder<boolean> => sql`exists(
-  select from answers given where given."eventId" = events.id and given."userId" = ${userId} and answer <> 'no')`;
+  select from answers given where given."eventId" = events.id and given."userId" = ${userId} and answer <> 'no' and not inherited)`;
 
 /** The facts for core's rules on who sees an event and who may use its chat. */
 export interface Standing {

@@ -138,7 +138,11 @@ export async function announceChanges(tx: Write, changes: readonly SavedChange[]
     ({ eventId }) => eventId,
   );
   const told = changes
-    .map((change) => ({ ...change, guests: guestsOf.get(change.after.id) ?? [] }))
+    .map((change) => ({
+      ...change,
+      answers: change.answers.filter(({ inherited }) => !inherited),
+      guests: guestsOf.get(change.after.id) ?? [],
+    }))
     .filter(({ answers, guests }) => answers.length + guests.length > 0)
     .flatMap((change) => noticesFor(change, tx.now));
   const isSeen = await loadSights(

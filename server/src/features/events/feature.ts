@@ -45,6 +45,7 @@ export const eventsFeature: Feature = {
       answers: personalRows('answers', 'userId', [
         'eventId',
         'occurrenceDate',
+        'firstDate',
         'answer',
         'companions',
         'queued',

@@ -1,23 +1,25 @@
 /** Keeps answers, places and invitations in step with an event that changed. */
 import { carryAnswers, isAttending } from '@debei/core/answers';
 import { groupBy } from '@debei/core/collections';
-import { hasSeveralDates, isPoll, nextOccurrence, occurrencesIn } from '@debei/core/recurrence';
+import { hasSeveralDates, isPoll, nextOccurrence } from '@debei/core/recurrence';
 import type { Seating } from '@debei/core/seating';
 import { dayAfterChange } from '@debei/core/series';
-import { plus, type Instant } from '@debei/core/time';
+import type { Instant } from '@debei/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { Write } from '../../../platform/write';
 import type { SavedChange } from '../changes';
 import type { AnswerRow, EventRow } from '../tables';
+import { keepingPast } from './history';
 import { answerKey, hasPlaces, seatAnswers, tellMovedUp } from './places';
 
-/** A yes to all dates now holds for those that were, and the next. The host is not asked. */
-function onlyUpToNextDate(
+/** Of the dates to come, a yes to all now holds for the next. The host is not asked. */
+function onlyForNextDate(
   event: EventRow,
   answers: readonly AnswerRow[],
   now: Instant,
 ): AnswerRow[] {
-  const to = plus(nextOccurrence(event, now)?.startAt ?? now, 1);
+  const occurrenceDate = nextOccurrence(event, now)?.occurrenceDate;
+  if (!occurrenceDate) return [...answers];
   const standing = answers.filter(
     (row) => !row.occurrenceDate && isAttending(row.answer) && row.userId !== event.hostId,
   );
@@ -25,10 +27,8 @@ function onlyUpToNextDate(
     answers.filter((row) => !standing.includes(row)).map((row) => [answerKey(row), row]),
   );
   for (const row of standing) {
-    for (const { occurrenceDate } of occurrencesIn(event, { from: row.updatedAt, to }, now)) {
-      const dated = { ...row, occurrenceDate };
-      rows.set(answerKey(dated), { ...(rows.get(answerKey(dated)) ?? dated), inherited: false });
-    }
+    const dated = { ...row, occurrenceDate, firstDate: null };
+    rows.set(answerKey(dated), { ...(rows.get(answerKey(dated)) ?? dated), inherited: false });
   }
   return [...rows.values()];
 }
@@ -38,10 +38,21 @@ function carried({ before, after, shift, answers }: SavedChange, now: Instant): 
     row.inherited && !row.occurrenceDate ? { ...row, inherited: false } : row,
   );
   const rows =
-    after.confirmEachDate && !before.confirmEachDate ? onlyUpToNextDate(after, kept, now) : kept;
+    after.confirmEachDate && !before.confirmEachDate ? onlyForNextDate(after, kept, now) : kept;
   if (!hasPlaces(before) && !hasPlaces(after)) return { rows, movedUp: [], isOverbooked: false };
   // Votes hold no places. They get them in the order in which they were cast.
   return seatAnswers(after, isPoll(before) ? [] : kept, rows, now);
+}
+
+function withPast(
+  { before, after, answers }: SavedChange,
+  wanted: AnswerRow[],
+  now: Instant,
+): AnswerRow[] {
+  if (before.recurrence !== 'weekly') return wanted;
+  const { rows, past } = keepingPast(after, answers, wanted, now);
+  const taken = new Set(rows.map(answerKey));
+  return rows.concat(past.filter((row) => !taken.has(answerKey(row))));
 }
 
 /** An invitation to one date follows that date. */
@@ -73,8 +84,9 @@ async function carryInvitations({ stores }: Write, changes: readonly SavedChange
 export async function carryOver(tx: Write, changes: readonly SavedChange[]): Promise<void> {
   const revised = changes.flatMap((change) => {
     if (change.answers.length === 0) return [];
-    const { rows, movedUp } = carried(change, tx.now);
-    tellMovedUp(tx, change.after, movedUp);
+    const seating = carried(change, tx.now);
+    tellMovedUp(tx, change.after, seating.movedUp);
+    const rows = withPast(change, seating.rows, tx.now);
     return isDeepStrictEqual(rows, change.answers) ? [] : { id: change.after.id, rows };
   });
   if (revised.length > 0)

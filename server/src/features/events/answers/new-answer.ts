@@ -1,6 +1,7 @@
 import type { AnswerRow } from '../tables';
 
 export const ANSWER_DEFAULTS = {
+  firstDate: null,
   companions: 0,
   queued: null,
   inherited: false,

@@ -3,12 +3,13 @@ import { rowsOn } from '@debei/core/answers';
 import { distinct, groupBy } from '@debei/core/collections';
 import { comingOccurrences, isPoll } from '@debei/core/recurrence';
 import { seat, type Seating } from '@debei/core/seating';
-import { dayOf, type Day, type Instant } from '@debei/core/time';
+import type { Day, Instant } from '@debei/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '../../../platform/refusal';
 import { markStale, type Write } from '../../../platform/write';
 import { notify } from '../../notices/notify';
 import type { AnswerRow, EventRow } from '../tables';
+import { firstOpenDay, isOver, keepingPast } from './history';
 
 export interface MovedUp {
   kind: 'movedUp';
@@ -22,13 +23,6 @@ export const hasPlaces = (event: EventRow): boolean => event.capacity !== null &
 export const answerKey = ({ userId, occurrenceDate }: AnswerRow): string =>
   `${userId} ${occurrenceDate}`;
 
-/** Dates from this name on may still change hands. */
-const firstOpenDay = (event: EventRow, now: Instant): Day =>
-  comingOccurrences(event, now).reduce(
-    (first, { occurrenceDate: day }) => (day < first ? day : first),
-    dayOf(now),
-  );
-
 /** All answers that bear on who has a place. */
 export const currentAnswers = ({ stores, now }: Write, event: EventRow): Promise<AnswerRow[]> =>
   stores.answers.since(event.id, firstOpenDay(event, now));
@@ -41,7 +35,8 @@ export function seatAnswers(
 ): Seating<AnswerRow> {
   const first = firstOpenDay(event, now);
   const capacity = hasPlaces(event) ? event.capacity : null;
-  return seat(before, wanted, { capacity, hostId: event.hostId }, (day) => day >= first);
+  const isOpen = (day: Day): boolean => day >= first && !isOver(event, day, now);
+  return seat(before, wanted, { capacity, hostId: event.hostId }, isOpen);
 }
 
 /** Someone who gets a place on all dates hears of it once. */
@@ -71,17 +66,21 @@ export interface AnswerRevision {
 export async function settlePlaces(tx: Write, revisions: readonly AnswerRevision[]): Promise<void> {
   const changed: AnswerRow[] = [];
   const gone: AnswerRow[] = [];
+  const pasts: AnswerRow[][] = [];
   for (const { event, before, wanted } of revisions) {
-    const { rows, movedUp, isOverbooked } = seatAnswers(event, before, wanted, tx.now);
-    if (isOverbooked) throw new Refusal('not_enough_places');
+    const seating = seatAnswers(event, before, wanted, tx.now);
+    if (seating.isOverbooked) throw new Refusal('not_enough_places');
+    const { rows, past } = keepingPast(event, before, seating.rows, tx.now);
+    pasts.push(past);
     const stored = new Map(before.map((row) => [answerKey(row), row]));
     for (const row of rows) {
       if (!isDeepStrictEqual(row, stored.get(answerKey(row)))) changed.push(row);
       stored.delete(answerKey(row));
     }
     gone.push(...stored.values());
-    tellMovedUp(tx, event, movedUp);
+    tellMovedUp(tx, event, seating.movedUp);
   }
+  await tx.stores.answers.add(pasts.flat());
   if (gone.length > 0) await tx.stores.answers.removeRows(gone);
   if (changed.length > 0) await tx.stores.answers.put(changed);
 }

@@ -16,6 +16,7 @@ import { peopleJoined, peopleLeft } from '../hooks';
 import { joinedGuest } from '../keep-guests';
 import type { AnswerRow, EventRow, Participant } from '../tables';
 import { tellHost } from './answered-notice';
+import { isBegunSeries } from './history';
 import { newAnswerRow, type NewAnswer } from './new-answer';
 import { currentAnswers, hasPlaces, refillPlaces, settlePlaces } from './places';
 
@@ -53,10 +54,19 @@ function companionsFor(event: EventRow, { answer, companions }: GivenAnswer, ear
   return companions;
 }
 
+/** Whether an answer bears on other rows: on places, or on the weeks that are over. */
+const needsSettling = (event: EventRow, day: Day | null, now: Instant): boolean =>
+  hasPlaces(event) || (!day && isBegunSeries(event, now));
+
 /** Only as many as a new answer depends on. */
-async function earlierAnswers(tx: Write, event: EventRow, userId: string): Promise<AnswerRow[]> {
+async function earlierAnswers(
+  tx: Write,
+  event: EventRow,
+  userId: string,
+  day: Day | null,
+): Promise<AnswerRow[]> {
   if (hasPlaces(event)) return currentAnswers(tx, event);
-  return event.maxCompanions > 0 || isAmongStrangers(event)
+  return event.maxCompanions > 0 || isAmongStrangers(event) || needsSettling(event, day, tx.now)
     ? tx.stores.answers.ofEvents([event.id], [userId])
     : [];
 }
@@ -67,6 +77,17 @@ const without = (
   days: readonly (Day | null)[],
 ): AnswerRow[] =>
   answers.filter((row) => row.userId !== userId || !days.includes(row.occurrenceDate));
+
+const SAID = [
+  'userId',
+  'occurrenceDate',
+  'answer',
+  'companions',
+  'openToMeet',
+  'byHost',
+  'inherited',
+] as const;
+const saysTheSame = (a: AnswerRow, b: AnswerRow): boolean => SAID.every((key) => a[key] === b[key]);
 
 type GivenAnswer = AnswerInput & { byHost?: boolean };
 
@@ -85,7 +106,7 @@ export async function recordAnswer(
   if (replaceDates && !occurrenceDate)
     replaced.push(...comingOccurrences(event, now).map((date) => date.occurrenceDate));
 
-  const before = await earlierAnswers(tx, event, userId);
+  const before = await earlierAnswers(tx, event, userId, named);
   const earlier = rowsOn(before, occurrenceDate).get(userId);
   const companions = companionsFor(event, input, earlier?.companions);
   // Nobody else can say this for them.
@@ -99,7 +120,15 @@ export async function recordAnswer(
     byHost,
     updatedAt: now,
   });
-  if (hasPlaces(event)) {
+  // As after a lost reply: there is nothing to save, and nothing to tell.
+  if (
+    earlier &&
+    saysTheSame(earlier, row) &&
+    without(before, userId, replaced).length === before.length
+  )
+    return;
+
+  if (needsSettling(event, named, now)) {
     const wanted = [...without(before, userId, [occurrenceDate, ...replaced]), row];
     await settlePlaces(tx, [{ event, before, wanted }]);
   } else {
@@ -107,7 +136,8 @@ export async function recordAnswer(
     await stores.answers.put([row]);
   }
   if (dateToConfirm(event, userId, now)) await stores.guests.add([joinedGuest(participant, now)]);
-  await welcome(tx, [row]);
+  if (!before.some((each) => each.userId === userId && !each.inherited && isAttending(each.answer)))
+    await welcome(tx, [row]);
   tellHost(tx, event);
 }
 
@@ -121,11 +151,12 @@ export async function eraseAnswer(
   const participant = { eventId: event.id, userId };
   const named = answerDate(event, day, tx.now);
   const days = [named, named ?? dateToConfirm(event, userId, tx.now)];
-  if (hasPlaces(event)) {
-    const before = await currentAnswers(tx, event);
+  if (needsSettling(event, named, tx.now)) {
+    const before = await earlierAnswers(tx, event, userId, named);
     await settlePlaces(tx, [{ event, before, wanted: without(before, userId, days) }]);
   } else await answers.remove(participant, days);
-  if (userId !== event.hostId && (await answers.ofEvents([event.id], [userId])).length === 0)
+  if (userId === event.hostId) return;
+  if ((await answers.ofEvents([event.id], [userId])).every(({ inherited }) => inherited))
     await tx.raise(peopleLeft, [participant]);
 }
 

@@ -28,10 +28,11 @@ const removeRows = prepared(
       and answers."occurrenceDate" is not distinct from gone."occurrenceDate"`,
 );
 
+// The subquery hides the day from PostgreSQL, which would otherwise plan this anew for each answer.
 const since = prepared(
   (eventId: string, from: Day) => sql<AnswerRow>`
     select * from answers where "eventId" = ${eventId} and "occurrenceDate" is null
-    union all select * from answers where "eventId" = ${eventId} and "occurrenceDate" >= ${from}`,
+    union all select * from answers where "eventId" = ${eventId} and "occurrenceDate" >= (select ${from}::date)`,
 );
 
 interface FriendsAnswers {
@@ -71,6 +72,9 @@ export const answerStores = (db: Db) => ({
     /** Adds them, or writes over the same people's answers for the same dates. */
     put: async (answers: readonly NewAnswer[]): Promise<void> =>
       void (await put(db, JSON.stringify(answers.map(newAnswerRow)))),
+    /** Those who have an answer for the same date keep it. */
+    add: (answers: readonly AnswerRow[]): Promise<void> =>
+      insertRows(db, 'answers', answers, { skipTaken: true }),
     removeRows: async (answers: readonly AnswerRow[]): Promise<void> =>
       void (await removeRows(db, JSON.stringify(answers))),
     /** Those for all dates, and for single dates from a day on. */

@@ -72,7 +72,7 @@ const answersFor = (eventId: Operand, day: Operand<Day | null>, more = sql``) =>
   union all
   select "userId", answer, companions, queued, "openToMeet" ${more}
   from answers where "eventId" = ${eventId} and "occurrenceDate" is null
-    and (${day}::date is null or "userId" not in
+    and (${day}::date is null or ("firstDate" > ${day}) is not true and "userId" not in
       (select "userId" from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day})))`;
 
 /** The ids of those who wait for a place, in their order. */
@@ -86,6 +86,7 @@ const turnoutsOf = (
   viewerId: Operand,
   eventIds: Operand<readonly string[]>,
   days: Operand<readonly (Day | null)[]>,
+  namesFriends = sql`true`,
 ) => sql<Turnout>`
   select going, maybe, no, "openToMeet", "myAnswer", coalesce(cardinality(friends), 0) as "friendsGoingCount",
     case when turns is not null then json_build_object('count', cardinality(turns),
@@ -103,7 +104,7 @@ const turnoutsOf = (
       count(*) filter (where answer = 'no') as no,
       count(*) filter (where "openToMeet") as "openToMeet",
       min(answer) filter (where "userId" = ${viewerId}) as "myAnswer",
-      array_agg("userId") filter (where answer = 'going' and queued is null and "userId" in (table friend)) as friends
+      array_agg("userId") filter (where ${namesFriends} and answer = 'going' and queued is null and "userId" in (table friend)) as friends
     from ${answersFor(sql`wanted.id`, sql`wanted.day`)} given
   ) counted
   order by position`;
@@ -185,16 +186,21 @@ const companyOfSingle = prepared<[...GuestPage, eventIds: readonly string[], day
       ${peopleOf(viewerId, eventId, day, names, offset, limit)}`,
 );
 
-/** Dates that nobody answered singly all have one turnout, which is counted once and comes first. */
+/** Dates that nobody answered singly have one turnout, counted once under null. Only the first date names friends. */
 const companyOfDates = prepared<[...GuestPage, days: Days], Company & { countedDays: Days }>(
   (viewerId, eventId, day, names, offset, limit, days) => {
     const eventIds = sql`(select array_fill(${eventId}::uuid, array[cardinality(days)]) from answered)`;
     return sql`
       ${withFriends(viewerId)}, answered as materialized (
-        select array[null::date] || array(select day from ${eachOf(days, 'date')} day
-          where exists(select from answers where "eventId" = ${eventId} and "occurrenceDate" = day offset 0)) as days)
+        select array(
+          select case
+            when exists(select from answers where "eventId" = ${eventId} and "occurrenceDate" = day offset 0)
+              or day < (select max("firstDate") from answers where "eventId" = ${eventId} and "occurrenceDate" is null)
+            then day end
+          from ${eachOf(days, 'date')} with ordinality wanted (day, position)
+          group by 1 order by min(position)) as days)
       select to_json((table answered)) as "countedDays",
-        to_json(array(select turnout from (${turnoutsOf(viewerId, eventIds, sql`(table answered)`)}) turnout)) as turnouts,
+        to_json(array(select turnout from (${turnoutsOf(viewerId, eventIds, sql`(table answered)`, sql`position = 1`)}) turnout)) as turnouts,
         case when "dateOptions" <> '[]' then
           to_json(array(select voter from (${votersOf(viewerId, eventId, names)}) voter)) end as voters,
         ${peopleOf(viewerId, eventId, day, names, offset, limit)}`;
@@ -223,7 +229,7 @@ export const turnoutStores = (db: Db) => ({
       if (!company) return undefined;
       const { turnouts: counted, countedDays } = company;
       company.turnouts = days.map(
-        (each) => counted[Math.max(0, countedDays.indexOf(each))] as Turnout,
+        (each) => counted[countedDays.indexOf(countedDays.includes(each) ? each : null)] as Turnout,
       );
       return company;
     },
