@@ -152,4 +152,3 @@ export const newFetchedImport = importSettings
   })
   .refine(({ address, offerId }) => address ?? offerId, { path: ['address'], error: 'required' });
 export type NewFetchedImport = z.infer<typeof newFetchedImport>;
-export type NewImport = z.infer<typeof newImport>;
