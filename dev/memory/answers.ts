@@ -1,7 +1,7 @@
 import { answersOn, countAnswers, isAttending, rowsOn } from '@debei/core/answers';
-import { LIMITS } from '@debei/core/limits';
 import { distinct } from '@debei/core/collections';
 import { compareText } from '@debei/core/discovery/listing';
+import { LIMITS } from '@debei/core/limits';
 import { hasPlace } from '@debei/core/seating';
 import { newAnswerRow } from '@debei/server/features/events/answers/new-answer';
 import type { answerStores } from '@debei/server/features/events/answers/stores';
@@ -15,8 +15,8 @@ import {
   type Voter,
 } from '@debei/server/features/events/answers/turnout-stores';
 import { personIn } from './accounts';
-import { tiesIn } from './events';
 import { friendIdsIn } from './friends';
+import { namedGroupsIn } from './groups';
 import type { MemoryDb } from './memory-db';
 
 export function memoryAnswerStores(
@@ -150,14 +150,13 @@ export function memoryAnswerStores(
         const [event] = db.table('events').find({ id: eventId });
         if (!event) return undefined;
         const [invitation] = db.table('guests').find({ eventId, userId, status: 'invited' });
-        const [group] = db.table('groups').find({ id: event.groupId ?? [] });
         return {
           turnouts: days.map((day) => turnoutOf(userId, { eventId, day })),
           guests: guestsOf(query),
           voters: event.dateOptions.length > 0 ? votersOf(query) : null,
           host: personIn(db, event.hostId),
           inviter: personIn(db, invitation?.inviterId),
-          group: group && tiesIn(db, event, userId).inGroup ? group : null,
+          group: namedGroupsIn(db, userId).find(({ id }) => id === event.groupId) ?? null,
         };
       },
     },

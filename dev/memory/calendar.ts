@@ -1,7 +1,7 @@
 import type { calendarStores } from '@debei/server/features/calendar/stores';
 import type { GuestRow } from '@debei/server/features/events/tables';
 import { personIn } from './accounts';
-import { groupsIn } from './groups';
+import { namedGroupsIn } from './groups';
 import type { MemoryDb } from './memory-db';
 
 export function memoryCalendarStores(db: MemoryDb): ReturnType<typeof calendarStores> {
@@ -15,8 +15,10 @@ export function memoryCalendarStores(db: MemoryDb): ReturnType<typeof calendarSt
           .find()
           .map(({ id }) => id),
         answers: db.table('answers').find({ userId }),
-        invitations: invitationsOf(userId),
-        groups: groupsIn(db, userId),
+        invitations: invitationsOf(userId).filter(
+          ({ inviterId }) => !personIn(db, inviterId)?.suspendedAt,
+        ),
+        groups: namedGroupsIn(db, userId),
       }),
       invitations: async (userId) =>
         invitationsOf(userId).map((guest) => ({

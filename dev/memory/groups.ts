@@ -1,5 +1,6 @@
 import type { groupStores } from '@debei/server/features/groups/stores';
 import type { GroupRow } from '@debei/server/features/groups/tables';
+import { personIn } from './accounts';
 import type { MemoryDb } from './memory-db';
 
 export const groupsIn = (db: MemoryDb, userId: string): GroupRow[] =>
@@ -9,6 +10,9 @@ export const groupsIn = (db: MemoryDb, userId: string): GroupRow[] =>
       .find({ userId })
       .map(({ groupId }) => groupId),
   });
+
+export const namedGroupsIn = (db: MemoryDb, userId: string): GroupRow[] =>
+  groupsIn(db, userId).filter(({ ownerId }) => !personIn(db, ownerId)?.suspendedAt);
 
 export function memoryGroupStores(db: MemoryDb): ReturnType<typeof groupStores> {
   const groups = db.table('groups');

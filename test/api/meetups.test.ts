@@ -135,6 +135,24 @@ describeApi('open meetups', (server) => {
     expect(await isListed(lea, id)).toBe(false);
   });
 
+  test('only its guests read why it was cancelled', async () => {
+    const { host, finn, lea, path } = await meetup();
+    await finn.post(`${path}/rsvp`, going);
+    await host.post(`${path}/cancel`, { reason: 'Call 0681 456' });
+    const reasons = [host, finn, lea, server.anonymous].map(
+      async (reader) => (await reader.get(path)).cancelReason,
+    );
+    expect(await Promise.all(reasons)).toEqual(['Call 0681 456', 'Call 0681 456', null, null]);
+  });
+
+  test('an unnamed host can remind guests to vote', async () => {
+    const { host, early, path } = await meetup({ dateOptions: [startAt, at('2027-06-06 18:00')] });
+    await host.post(`${path}/nudge`, {});
+    expect((await early.get('/activity')).items).toMatchObject([
+      { actor: null, body: 'The host would like to know when you can.' },
+    ]);
+  });
+
   test('only the host lets a removed guest back in', async () => {
     const { host, finn, lea, path } = await meetup();
     await server.befriend(finn, lea);

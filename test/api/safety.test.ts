@@ -114,6 +114,39 @@ describeApi('a block', (server) => {
     expect((await a.get(path)).blockedGuests).toEqual([]);
   });
 
+  test("warns her on a mail's answer page too, and him not", async () => {
+    const [a, b, third] = await trio();
+    await a.put(`/blocks/${b.id}`);
+    for (const guest of [a, b]) await server.befriend(third, guest);
+    await third.post('/events', { title: 'Party', startAt, inviteeIds: [a.id, b.id] });
+    await server.runJobs();
+    const isWarned = async ({ email }) => {
+      const [path] = /\/mail\/[\w-]+\/answer/.exec(server.mailer.to(email).at(-1).text);
+      return (await (await fetch(server.url + path)).text()).includes('Someone you blocked');
+    };
+    expect([await isWarned(a), await isWarned(b)]).toEqual([true, false]);
+  });
+
+  test("keeps him from following her link into a third person's event", async () => {
+    const [a, b, third] = await trio();
+    const { path } = await chatAmong(server, third, [a]);
+    const { token } = await a.post(`${path}/invite-link`);
+    await a.put(`/blocks/${b.id}`);
+    await expect(b.post(`/invites/${token}/accept`)).rejects.toMatchObject({ status: 410 });
+  });
+
+  test('takes his words out of her news, though he has deleted the event', async () => {
+    const [a, b] = await trio();
+    const { path } = await chatAmong(server, b, [a]);
+    await b.post(`${path}/cancel`, { reason: 'Because of you' });
+    await b.delete(path);
+    expect((await a.get('/activity')).items).toMatchObject([{ quote: 'Because of you' }]);
+    await a.put(`/blocks/${b.id}`);
+    await server.runJobs();
+    expect((await a.get('/activity')).items).toEqual([]);
+    expect(server.mailer.to(a.email)).toEqual([]);
+  });
+
   test('keeps a group from passing to either of the two', async () => {
     const [a, b, owner] = await trio();
     const [{ id }, heir] = [await server.group(owner, [a, b]), await server.member()];
@@ -192,6 +225,52 @@ describeApi('a block', (server) => {
 describeApi(
   'a suspension',
   (server) => {
+    async function suspend(reporter, member) {
+      await report(reporter, 'person', member);
+      const curator = await server.curator();
+      await curator.post(`/curation/reports/${member.id}/decision`, {
+        remove: false,
+        suspend: true,
+      });
+    }
+
+    test("leaves no name or word of theirs on other people's plans, in the news or the export", async () => {
+      const [troll, guest] = [await server.member('Pest'), await server.member()];
+      await server.befriend(troll, guest);
+      const group = await server.group(troll, [guest], { name: 'Junk team' });
+      const plan = await chatAmong(server, guest, [], { groupId: group.id });
+      const [concert, advertised] = [await server.publicEvent(), await server.publicEvent()];
+      for (const fan of [troll, guest])
+        await fan.post(`/events/${concert.id}/rsvp`, { answer: 'going' });
+      await troll.post(`/events/${advertised.id}/guests`, { inviteeIds: [guest.id] });
+      await troll.delete((await chatAmong(server, troll, [guest], { title: 'Junk party' })).path);
+      const traces = () =>
+        Promise.all(
+          [plan.path, '/calendar?from=2027-06-01&to=2027-06-30', '/activity', '/me/export'].map(
+            async (path) => /Junk|Pest/.test(JSON.stringify(await guest.get(path))),
+          ),
+        );
+      expect(await traces()).toEqual([true, true, true, true]);
+      await suspend(guest, troll);
+      expect(await traces()).toEqual([false, false, false, false]);
+      expect((await guest.get('/activity')).items).toMatchObject([
+        { title: 'Cancelled: one of your plans' },
+      ]);
+      expect((await guest.get('/calendar?from=2027-06-01&to=2027-06-30')).items).toHaveLength(2);
+    });
+
+    test('gives their place to the next in line', async () => {
+      const [host, troll, waiting] = [
+        await server.member(),
+        await server.member(),
+        await server.member(),
+      ];
+      const { path } = await chatAmong(server, host, [troll, waiting], { capacity: 2 });
+      await suspend(host, troll);
+      expect(await waiting.get(path)).toMatchObject({ myWaitingPlace: null, counts: { going: 2 } });
+      expect((await waiting.get('/activity')).items).toMatchObject([{ kind: 'movedUp' }]);
+    });
+
     test('hides what the member wrote and pauses their events until it is lifted', async () => {
       const [troll, guest, curator] = [
         await server.member('Troll'),

@@ -2,6 +2,7 @@ import { GROUP_COLORS } from '@debei/core/vocabulary';
 import { expect, test } from 'vitest';
 import { chatAmong } from '../support/chat';
 import { at } from '../support/clock';
+import { askForMail } from '../support/mailbox';
 import { describeApi } from '../support/use-server';
 
 describeApi('teams', (server) => {
@@ -64,6 +65,34 @@ describeApi('teams', (server) => {
 
     await owner.delete(group);
     expect(await member.get(path)).toMatchObject({ group: null });
+  });
+
+  test('an existing plan invites the members once it is for the whole group', async () => {
+    const { owner, member, event } = await team();
+    const { id } = await owner.post('/events', { ...weekly, groupId: event.groupId });
+    await expect(member.get(`/events/${id}`)).rejects.toMatchObject(gone);
+    const notices = server.watchNotices();
+    await owner.patch(`/events/${id}`, { wholeGroup: true });
+    await owner.patch(`/events/${id}`, { title: 'Renamed' });
+    expect((await member.get(`/events/${id}`)).invitedBy.id).toBe(owner.id);
+    expect(notices()).toMatchObject([{ userIds: [member.id] }]);
+  });
+
+  test('signing in from the link joins the group, and a dead link fails no sign-in', async () => {
+    const { owner, group, link, event } = await team();
+    const next = link.replace('/group-links', '/g');
+    async function arrive(email) {
+      const { token } = await askForMail(server, email, { next });
+      return server.anonymous.post('/auth/verify', { token });
+    }
+    const session = await arrive('joiner@example.org');
+    expect(session.next).toBe(group);
+    expect((await owner.get(`/events/${event.id}`)).unanswered).toContainEqual(
+      expect.objectContaining({ id: session.user.id }),
+    );
+    await owner.delete(`${group}/link`);
+    expect((await arrive('late@example.org')).next).toBe(next);
+    expect((await owner.get(group)).memberIds).toHaveLength(3);
   });
 
   test('a host who leaves takes the plan along', async () => {

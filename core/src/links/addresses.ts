@@ -10,6 +10,12 @@ export const linkTokenIn = (segment: string): string | null =>
 export const linkPath = (token: string, answer?: Answer | null): string =>
   `/i/${encodeURIComponent(token)}${answer ? `?answer=${answer}` : ''}`;
 
+export const groupLinkPath = (token: string): string => `/g/${token}`;
+
+/** The link of the group that signing in will join. */
+export const groupTokenOf = ({ next }: Errand): string | null =>
+  next?.startsWith('/g/') ? linkTokenIn(next.slice('/g/'.length)) : null;
+
 export const installedAppUrl = (token: string): string => `debei://i/${token}`;
 
 /** An event's plain address. Opening it answers nothing. */

@@ -1,4 +1,4 @@
-import { eventPath, linkPath } from '@debei/core/links/addresses';
+import { eventPath, groupLinkPath, groupTokenOf, linkPath } from '@debei/core/links/addresses';
 import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/tokens';
 import { AuthFrame } from './AuthFrame';
 import { ErrandCard } from './ErrandCard';
+import { GroupErrandCard } from './GroupErrandCard';
 import { NameAndEmail } from './NameAndEmail';
 import { useAskForCode } from './useAskForCode';
 import { useProgress } from './useProgress';
@@ -32,16 +33,19 @@ export function WelcomeStep() {
   const answered = inviteToken
     ? linkPath(inviteToken)
     : eventId && eventPath(eventId, occurrenceDate);
+  const groupToken = groupTokenOf(errand);
+  const cameFrom = groupToken ? groupLinkPath(groupToken) : answered;
   const backToCatalogue = isLooking ? goBack : undefined;
 
   return (
-    <AuthFrame onLeave={answered ? () => router.dismissTo(answered) : backToCatalogue}>
-      {answered ? (
+    <AuthFrame onLeave={cameFrom ? () => router.dismissTo(cameFrom) : backToCatalogue}>
+      {cameFrom ? (
         <>
           <Text variant="title" level={1}>
-            {t('auth.errand.title')}
+            {t(answered ? 'auth.errand.title' : 'company.team.link.who')}
           </Text>
-          <ErrandCard />
+          {answered ? <ErrandCard /> : null}
+          {groupToken ? <GroupErrandCard token={groupToken} /> : null}
         </>
       ) : (
         <Pitch text={t(errand.next ? 'auth.toGoOn' : 'auth.pitch')} />
@@ -53,7 +57,7 @@ export function WelcomeStep() {
         variant="secondary"
         onPress={() => advance({ form: 'logIn' })}
       />
-      {!answered && (
+      {!cameFrom && (
         <Button
           icon={Compass}
           label={t('auth.lookAround')}

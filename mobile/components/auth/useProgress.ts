@@ -1,3 +1,4 @@
+import { groupTokenOf } from '@debei/core/links/addresses';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { progressed, selectProgress, type Progress } from '@/store/signIn';
 
@@ -8,4 +9,4 @@ export function useProgress(): [Progress, (changes: Partial<Progress>) => void] 
 
 /** Whoever is on their way to a guest list or a group is asked their name along with the address. */
 export const needsName = ({ errand }: Progress): boolean =>
-  Boolean(errand.inviteToken ?? errand.eventId ?? errand.next?.startsWith('/g/'));
+  Boolean(errand.inviteToken ?? errand.eventId ?? groupTokenOf(errand));

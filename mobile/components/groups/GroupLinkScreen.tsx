@@ -1,4 +1,4 @@
-import { linkTokenIn, signInPath } from '@debei/core/links/addresses';
+import { groupLinkPath, linkTokenIn, signInPath } from '@debei/core/links/addresses';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams, router } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -58,7 +58,7 @@ export function GroupLinkScreen() {
           onSuccess: ({ id }) => router.replace(`/groups/${id}`),
           onError: isGone,
         })
-      : router.push(signInPath({ next: `/g/${token}` }));
+      : router.push(signInPath({ next: groupLinkPath(token) }));
 
   return (
     <Screen

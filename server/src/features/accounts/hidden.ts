@@ -1,4 +1,5 @@
 import type { Viewer } from '../../platform/context';
+import type { PersonRow } from './tables';
 
 declare module '../../platform/context' {
   interface Viewer {
@@ -13,3 +14,7 @@ export const isHiddenFrom = ({ id, blocks }: Viewer, personId: string | null): b
   Boolean(
     blocks?.some(({ blockerId, blockedId }) => blockerId === personId || blockedId === personId),
   );
+
+/** Whether the viewer may read this person's name. */
+export const isShownTo = (viewer: Viewer, { id, suspendedAt }: PersonRow): boolean =>
+  !suspendedAt && !isHiddenFrom(viewer, id);

@@ -5,6 +5,7 @@ import { nextOccurrence, occurrenceOn, type Occurrence } from '@debei/core/recur
 import type { OpenInvitation } from '@debei/core/schemas/calendar';
 import { effectiveEnd, type Instant } from '@debei/core/time';
 import type { Context, Viewer } from '../../platform/context';
+import { isShownTo } from '../accounts/hidden';
 import { presentPerson } from '../accounts/people';
 import { findVisible } from '../events/access';
 import { presentCards, type DatedEvent } from '../events/cards';
@@ -30,7 +31,7 @@ export async function listOpenInvitations(ctx: Context, viewer: Viewer): Promise
   const { stores } = ctx;
   const now = ctx.clock.now();
   const guests = (await stores.calendar.invitations(viewer.id, now)).filter(
-    ({ inviter }) => !inviter?.suspendedAt,
+    ({ inviter }) => !inviter || isShownTo(viewer, inviter),
   );
   if (guests.length === 0) return [];
 

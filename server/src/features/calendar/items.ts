@@ -25,7 +25,9 @@ export async function presentItems(
     const { occurrence, source, myAnswer } = entry;
     const event = eventOn(entry);
     const group = groups.get(event.groupId ?? '');
-    const friend = event.visibility === 'public' && turnout.friendsGoing?.[0];
+    const friend =
+      event.visibility === 'public' &&
+      turnout.friendsGoing?.find((each) => each && !each.suspendedAt);
     return {
       eventId: event.id,
       title: event.title,

@@ -9,6 +9,7 @@ import type { PersonRow } from '../accounts/tables';
 import { mayLastUntil } from '../events/may-last';
 import type { GuestRow, Participant } from '../events/tables';
 import { friendIdsOf } from '../friends/stores';
+import { ownerIsActive } from '../groups/stores';
 import type { GroupRow } from '../groups/tables';
 
 export interface Involvement {
@@ -23,7 +24,8 @@ export interface Involvement {
 const involvement = prepared(
   (userId: string, from: Instant, to: Instant) => sql<Involvement>`
     with own_group as (
-      select id, name, color from groups join "groupMembers" on "groupId" = id where "userId" = ${userId}),
+      select id, name, color, ${ownerIsActive} as "isNamed"
+      from groups join "groupMembers" on "groupId" = id where "userId" = ${userId}),
     near as (
       select id from events
       where id = any(array(
@@ -47,8 +49,9 @@ const involvement = prepared(
         union all select distinct on ("eventId") given from given where past and answer <> 'no' and not inherited)) as answers,
       to_json(array(
         select json_build_object('eventId', "eventId", 'occurrenceDate', "occurrenceDate") from guests
-        where "userId" = ${userId} and status = 'invited' and "eventId" in (table near))) as invitations,
-      to_json(array(select own_group from own_group)) as groups`,
+        where "userId" = ${userId} and status = 'invited' and "eventId" in (table near)
+          and (select "suspendedAt" from users where id = "inviterId") is null)) as invitations,
+      to_json(array(select own_group from own_group where "isNamed")) as groups`,
 );
 
 export interface PendingInvitation extends Pick<

@@ -5,6 +5,7 @@ import type { Actor, Context } from '../../platform/context';
 import type { Write } from '../../platform/write';
 import { eventNotice } from '../events/event-notice';
 import { hidesHost } from '../events/host';
+import { TEXTS } from '../events/notice-texts';
 import type { EventRow, Participant } from '../events/tables';
 import { notify } from '../notices/notify';
 
@@ -55,13 +56,8 @@ export async function warnOfBlockedGuests(
     notify(tx, [blockerId], { kind: 'blockedGuest', eventId });
 }
 
-const WARNING = {
-  en: 'Someone you blocked is a guest too. You are hidden from them.',
-  de: 'Eine Person, die du blockiert hast, ist auch zu Gast. Sie sieht dich in Debei nicht.',
-};
-
 export const blockedGuestNotice = eventNotice({
   switch: 'changes',
   icon: 'info',
-  word: (_, { locale }) => ({ body: WARNING[locale] }),
+  word: (_, { locale }) => ({ body: TEXTS[locale].blockedGuest }),
 });

@@ -94,6 +94,7 @@ function noticesFor(change: Change, now: Instant): Told[] {
       title: before.title,
       series: hasSeveralDates(before),
       reason: after.cancelReason,
+      hostId: after.hostId,
     };
     return [[{ kind: 'cancelled', eventId, ...facts, ...slotOf(before, next) }, everyone(change)]];
   }

@@ -16,9 +16,12 @@ export interface Cancellation extends AboutEvent, Partial<Slot> {
   allDay: boolean;
   series: boolean;
   reason?: string | null;
+  /** Whose words these are. */
+  hostId?: string | null;
 }
 
-type Facts = Pick<EventFacts, 'spotInWords'> & Partial<Pick<EventFacts, 'event'>>;
+type Facts = Pick<EventFacts, 'spotInWords'> &
+  Partial<Pick<EventFacts, 'event'>> & { isHostSuspended?: boolean };
 
 /** A cancellation reaches everyone, whatever they have muted. */
 export const cancellationNotice = noticeKind<Cancellation, Facts>({
@@ -31,15 +34,22 @@ export const cancellationNotice = noticeKind<Cancellation, Facts>({
     );
     const pairs = all.map(({ userId, notice: { eventId } }) => ({ eventId, userId }));
     const isSeen = await loadSights(ctx.stores, [...events.values()], pairs);
-    return ({ userId, notice: { eventId } }) => {
+    const hosts = byId(
+      await ctx.stores.users.people(distinct(all.map(({ notice }) => notice.hostId))),
+    );
+    const spotInWords = spotWording(ctx);
+    return ({ userId, notice: { eventId, hostId } }) => {
+      if (hosts.get(hostId ?? '')?.suspendedAt) return { spotInWords, isHostSuspended: true };
       const event = events.get(eventId);
-      return event && !isSeen({ eventId, userId })
-        ? null
-        : { event, spotInWords: spotWording(ctx) };
+      return event && !isSeen({ eventId, userId }) ? null : { event, spotInWords };
     };
   },
-  word(notice, { event, spotInWords, locale }) {
-    if (event?.status === 'active') return null;
+  word(told, { event, spotInWords, isHostSuspended, blockedIds, locale }) {
+    if (event?.status === 'active' || blockedIds.includes(told.hostId ?? '')) return null;
+    // Guests must still learn that it is off, but read none of a suspended host's words.
+    const notice = isHostSuspended
+      ? { ...told, title: TEXTS[locale].unnamedPlan, reason: null, freeAddress: null }
+      : told;
     const { startAt, endAt = null, allDay, series, reason } = notice;
     const texts = TEXTS[locale];
     const { longDate, timeRange } = dateWording(locale);

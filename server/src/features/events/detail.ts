@@ -9,11 +9,11 @@ import {
 } from '@debei/core/recurrence';
 import type { EventDetail, GuestPage, GuestsQuery } from '@debei/core/schemas/event';
 import type { Day, Instant } from '@debei/core/time';
-import { namesShown } from '@debei/core/visibility';
+import { isMeetup, namesShown } from '@debei/core/visibility';
 import type { Context, Viewer } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { isVisitor } from '../../platform/visitor';
-import { isHiddenFrom } from '../accounts/hidden';
+import { isHiddenFrom, isShownTo } from '../accounts/hidden';
 import { presentPerson } from '../accounts/people';
 import { mayEdit, openEvent, type Opened } from './access';
 import type { Turnout } from './answers/turnout-stores';
@@ -122,6 +122,11 @@ export async function presentEvent(
     hostId: host && host.id,
     host: host && presentPerson(ctx, host),
     reviewReason: event.hostId === viewer.id ? event.reviewReason : null,
+    // No curator has read it, so it is not for the public.
+    cancelReason:
+      isMeetup(event) && event.hostId !== viewer.id && !card.myAnswer && !inviter
+        ? null
+        : event.cancelReason,
     groupId: group?.id ?? null,
     group,
     review: event.hostId === viewer.id || sight === 'review' ? event.review : null,
@@ -132,10 +137,7 @@ export async function presentEvent(
       ? await blockedGuests(ctx, viewer, opened, occurrence.occurrenceDate)
       : [],
     otherShowings: presentShowings(ctx, viewer, event),
-    invitedBy:
-      inviter && !inviter.suspendedAt && !isHiddenFrom(viewer, inviter.id)
-        ? presentPerson(ctx, inviter)
-        : null,
+    invitedBy: inviter && isShownTo(viewer, inviter) ? presentPerson(ctx, inviter) : null,
     canEdit: mayEdit(event, viewer),
     canTakePart: sight === 'full',
   });

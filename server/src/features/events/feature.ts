@@ -51,6 +51,7 @@ export const eventsFeature: Feature = {
         'queued',
         'inherited',
         'byHost',
+        'openToMeet',
         'updatedAt',
       ]),
     },

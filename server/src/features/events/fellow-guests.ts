@@ -22,7 +22,7 @@ export async function isOpenToMeet(
 /** Those whom the viewer blocked and may run into. Among strangers that would tell where someone goes. */
 export async function blockedGuests(
   ctx: Context,
-  viewer: Viewer,
+  viewer: Pick<Viewer, 'id' | 'blocks'>,
   { event, sight }: Opened,
   day: Day,
 ): Promise<Person[]> {

@@ -18,7 +18,9 @@ const en = {
   cancelled: (title: string) => `Cancelled: ${title}`,
   cancelledDate: (when: string) => `It was planned for ${when}.`,
   cancelledSeries: (date: string) => `All dates from ${date} on are cancelled.`,
+  unnamedPlan: 'one of your plans',
   viewCalendar: 'Open calendar',
+  blockedGuest: 'Someone you blocked is a guest too. You are hidden from them.',
 };
 
 const de: typeof en = {
@@ -41,7 +43,10 @@ const de: typeof en = {
   cancelled: (title) => `Abgesagt: ${title}`,
   cancelledDate: (when) => `Geplant war: ${when}.`,
   cancelledSeries: (date) => `Alle Termine ab ${date} fallen aus.`,
+  unnamedPlan: 'einer deiner Pläne',
   viewCalendar: 'Kalender öffnen',
+  blockedGuest:
+    'Eine Person, die du blockiert hast, ist auch zu Gast. Sie sieht dich in Debei nicht.',
 };
 
 export const TEXTS = { de, en };

@@ -1,16 +1,15 @@
 /** What changes to accounts, friendships and groups mean for events. */
-import { byId } from '@debei/core/collections';
 import { isComing } from '@debei/core/recurrence';
 import { markStale, type Write } from '../../platform/write';
-import { accountDeleted, profileChanged } from '../accounts/hooks';
+import { accountDeleted, accountSuspended, profileChanged } from '../accounts/hooks';
 import { peopleParted, personBlocked } from '../friends/hooks';
-import { eachOnce, sees } from './access';
+import { giveUpPlaces } from './answers/give-up-places';
 import { dropParticipants } from './answers/record';
 import { changeEvents } from './changes';
+import { keepAsGuests } from './keep-guests';
 import { markEventsStale } from './live-updates';
 import { dropFromHiddenEvents, takeOffLists } from './lost-sight';
 import { pausingReactions } from './pausing';
-import type { EventRow } from './tables';
 import { groupPlanReactions } from './whole-group';
 
 /** Takes back the invitations that have no answer. */
@@ -25,31 +24,6 @@ async function endInvitations(tx: Write, inviterId: string, userId: string): Pro
   const pending = invitedTo.filter((eventId) => !answered.has(eventId));
   await guests.remove(userId, pending);
   if (pending.length > 0) markStale(tx, [userId], { topic: 'event' });
-}
-
-/** Those who came as the host's friends become guests, or they would lose the event and its chat. */
-async function keepParticipants(
-  { stores, now }: Write,
-  hosted: readonly EventRow[],
-): Promise<void> {
-  const eventWith = byId(hosted);
-  const pairs = await stores.ties.of(
-    eachOnce(await stores.answers.ofEvents([...eventWith.keys()])),
-  );
-  const guest = {
-    status: 'joined',
-    inviterId: null,
-    occurrenceDate: null,
-    createdAt: now,
-  } as const;
-  await stores.guests.put(
-    pairs.flatMap(({ eventId, userId, ties }) => {
-      const event = eventWith.get(eventId);
-      const wouldLoseIt =
-        event && !ties.guest && userId !== event.hostId && sees(event, userId, ties);
-      return wouldLoseIt ? { ...guest, eventId, userId } : [];
-    }),
-  );
 }
 
 async function leaveEventsOf(tx: Write, hostId: string, userId: string): Promise<void> {
@@ -73,7 +47,7 @@ async function withdraw(tx: Write, { userId }: { userId: string }): Promise<void
     tx,
     calledOff.map((before) => ({ before, after: { ...before, status: 'cancelled' } })),
   );
-  await keepParticipants(tx, hosted);
+  await keepAsGuests(tx, hosted);
   await dropParticipants(
     tx,
     events.map(({ id }) => ({ eventId: id, userId })),
@@ -84,6 +58,7 @@ async function withdraw(tx: Write, { userId }: { userId: string }): Promise<void
 
 export const eventReactions = [
   accountDeleted.on(withdraw),
+  accountSuspended.on(giveUpPlaces),
   // A link's guest is going before they have a name or a picture.
   profileChanged.on(async (tx, { userId }) =>
     markEventsStale(tx, await tx.stores.events.answeredBy(userId, tx.now)),

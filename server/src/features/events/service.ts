@@ -60,6 +60,7 @@ export const editEvent = (
     const change = fromNowOn(before, wanted, input, tx.now);
     await changeEvents(tx, [change]);
     await addInvitees(tx, actor, change.after, { inviteeIds });
+    await inviteWholeGroup(tx, change.after);
   });
 
 /** For a locked event. A second time it does nothing. */

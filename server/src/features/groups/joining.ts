@@ -1,6 +1,7 @@
 /** The two ways into a group that need no friendship: its link, and an invitation. */
 import { byId, distinct } from '@debei/core/collections';
 import { LIMITS } from '@debei/core/limits';
+import { groupLinkPath } from '@debei/core/links/addresses';
 import type { Group, GroupLink, GroupPreview } from '@debei/core/schemas/group';
 import { firstName } from '@debei/core/text';
 import type { Context, Stores } from '../../platform/context';
@@ -58,7 +59,7 @@ export const shareGroupLink = (ctx: Context, userId: string, groupId: string): P
     await lockAs(tx, 'member', userId, groupId);
     let link = await tx.stores.groupLinks.find({ groupId });
     if (!link) await tx.stores.groupLinks.add((link = { groupId, token: newLinkToken() }));
-    return { token: link.token, url: `${ctx.settings.PUBLIC_URL}/g/${link.token}` };
+    return { token: link.token, url: ctx.settings.PUBLIC_URL + groupLinkPath(link.token) };
   });
 
 export const resetGroupLink = (ctx: Context, userId: string, groupId: string): Promise<void> =>

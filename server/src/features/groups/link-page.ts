@@ -1,5 +1,5 @@
 import { ERRORS } from '@debei/core/errors';
-import { linkTokenIn, signInPath } from '@debei/core/links/addresses';
+import { groupLinkPath, linkTokenIn, signInPath } from '@debei/core/links/addresses';
 import { GROUP_LINK_TEXTS } from '@debei/core/links/group-texts';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../platform/context';
@@ -22,7 +22,7 @@ export function serveGroupLinkPages(app: FastifyInstance, ctx: Context): void {
       const summary = texts.whose.replace('{{name}}', () => ownerFirstName);
       const body = pageNotice(title, summary, {
         label: texts.join,
-        href: signInPath({ next: `/g/${token}` }),
+        href: signInPath({ next: groupLinkPath(token) }),
       });
       return await sendPage(
         reply,

@@ -1,10 +1,15 @@
 import { distinct } from '@debei/core/collections';
 import { markStale, type Write } from '../../platform/write';
-import { accountDeleted } from '../accounts/hooks';
+import {
+  accountDeleted,
+  accountSuspended,
+  profileChanged,
+  suspensionLifted,
+} from '../accounts/hooks';
 import { announceTies } from '../friends/announce';
 import { personBlocked } from '../friends/hooks';
 import { invitedGroupIds } from './joining';
-import { dismiss, lockRosters, takeOut } from './members';
+import { dismiss, loadRosters, lockRosters, takeOut } from './members';
 
 async function leaveAll(tx: Write, { userId }: { userId: string }): Promise<void> {
   const { stores } = tx;
@@ -33,7 +38,21 @@ async function leaveGroupsOf(tx: Write, ownerId: string, userId: string): Promis
   );
 }
 
+/** They need not be friends, who hear of such changes anyway. */
+async function tellFellowMembers(tx: Write, { userId }: { userId: string }): Promise<void> {
+  const rosters = await loadRosters(tx.stores, await tx.stores.groups.ofMember(userId));
+  const fellows = distinct(rosters.flatMap(({ memberIds }) => memberIds));
+  announceTies(
+    tx,
+    'groups',
+    fellows.filter((id) => id !== userId),
+  );
+}
+
 export const groupReactions = [
+  profileChanged.on(tellFellowMembers),
+  accountSuspended.on(tellFellowMembers),
+  suspensionLifted.on(tellFellowMembers),
   accountDeleted.on(leaveAll),
   personBlocked.on(async (tx, { pair: [blockerId, blockedId] }) => {
     await leaveGroupsOf(tx, blockerId, blockedId);

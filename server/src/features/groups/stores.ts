@@ -4,6 +4,9 @@ import { prepared } from '../../platform/db/prepared';
 import { anyOf, insertRows, putRows } from '../../platform/db/sql';
 import type { GroupInvitationRow, GroupLinkRow, GroupMemberRow, GroupRow } from './tables';
 
+/** For use inside a query that reads `groups`: its name is its owner's words. */
+export const ownerIsActive = sql`(select "suspendedAt" is null from users where users.id = "ownerId")`;
+
 const ofMember = prepared(
   (userId: string) => sql<GroupRow>`
     select groups.* from groups join "groupMembers" on "groupId" = id where "userId" = ${userId}`,

@@ -13,6 +13,8 @@ import { pageHeader, pageNotice, whenAndWhere } from '../../platform/pages/parts
 import { whoSees } from '../events/access';
 import { answerEvent } from '../events/answers/service';
 import { spotWording } from '../events/event-notice';
+import { blockedGuests } from '../events/fellow-guests';
+import { TEXTS } from '../events/notice-texts';
 import type { EventRow } from '../events/tables';
 import { serveMailPage, type MailVisit } from '../notices/mail-links';
 import { ANSWER_TEXTS } from './answer-texts';
@@ -78,6 +80,14 @@ async function showAnswers(
     return html`<form class="row" method="post">${each}</form>`;
   };
 
+  const avoided = await blockedGuests(
+    ctx,
+    { id: reader.id, blocks: await ctx.stores.blocks.involving(reader.id) },
+    { event, sight: 'full' },
+    dates[0].occurrenceDate,
+  );
+  const warning =
+    avoided.length > 0 && html`<section><b>${TEXTS[locale].blockedGuest}</b></section>`;
   const given = givenOn(dates[0]);
   const standing =
     given &&
@@ -102,7 +112,7 @@ async function showAnswers(
       ${buttons(dates[0])}`;
   return {
     title: event.title,
-    body: html`<div class="content">${pageHeader(event)}${sections}</div>
+    body: html`<div class="content">${pageHeader(event)}${sections}${warning}</div>
       <footer>${answerBar}<a href="/events/${event.id}">${texts.open}</a></footer>`,
   };
 }

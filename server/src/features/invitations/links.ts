@@ -75,6 +75,10 @@ export async function acceptLink(
     const event = await followLink(stores, token, now);
     const { ties } = onlyRow(await stores.ties.of([{ eventId, userId }]));
     if (!isForAll(event) && isShutOut(ties)) throw new Refusal('link_gone');
+    // Nor does a guest's link let in someone whom a block parts from that guest.
+    const comesThroughGuest = inviterId !== event.hostId && !sees(event, userId, ties);
+    if (comesThroughGuest && (await stores.blocks.among([userId, inviterId])).length > 0)
+      throw new Refusal('link_gone');
 
     if (userId !== event.hostId && userId !== inviterId) {
       await stores.links.addUse(token, userId);

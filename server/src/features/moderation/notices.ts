@@ -15,7 +15,8 @@ const en = {
   } satisfies Record<ReportReason, string>,
   effect: 'Until this is lifted, your messages are hidden and your events are paused.',
   lifted: 'Your account is open again',
-  liftedText: 'You can sign in, and your messages and events are back.',
+  liftedText:
+    'You can sign in, and your messages and events are back. Where places are limited, say yes again.',
 };
 
 const de: typeof en = {
@@ -30,7 +31,8 @@ const de: typeof en = {
   },
   effect: 'Solange die Sperre gilt, sind deine Nachrichten verborgen und deine Events pausiert.',
   lifted: 'Dein Konto ist wieder frei',
-  liftedText: 'Du kannst dich anmelden, und deine Nachrichten und Events sind wieder da.',
+  liftedText:
+    'Du kannst dich anmelden, und deine Nachrichten und Events sind wieder da. Wo Plätze begrenzt sind, sag bitte neu zu.',
 };
 
 const TEXTS = { de, en };

@@ -95,13 +95,12 @@ export const PLAN_NOTICES: Record<string, NoticeKind> = {
   nudgeToVote: eventNotice({
     ...QUESTION,
     answerable: true,
-    word: (_, { actor, event, locale }) =>
-      actor && isPoll(event)
-        ? {
-            body: TEXTS[locale].nudgeToVote(actor.displayName),
-            button: TEXTS[locale].vote,
-          }
-        : null,
+    word(_, facts) {
+      const texts = TEXTS[facts.locale];
+      return isPoll(facts.event)
+        ? { body: texts.nudgeToVote(hostName(facts)), button: texts.vote }
+        : null;
+    },
   }),
   answerEntered: eventNotice<AnswerEntered>({
     switch: 'changes',

@@ -1,3 +1,4 @@
+import { groupTokenOf } from '@debei/core/links/addresses';
 import type { Errand, NewSession } from '@debei/core/schemas/auth';
 import type { AcceptedInvite } from '@debei/core/schemas/invite';
 import type { Context } from '../../platform/context';
@@ -6,6 +7,7 @@ import { presentUser } from '../accounts/profile';
 import type { UserRow } from '../accounts/tables';
 import { write } from '../accounts/write';
 import { lockEvent, stillOn } from '../events/access';
+import { joinByLink } from '../groups/joining';
 import { answerOnArrival } from '../invitations/arrival';
 import { acceptLink } from '../invitations/links';
 
@@ -22,6 +24,17 @@ async function answerFor(
   });
 }
 
+/** Whoever signs in from a group's link has pressed Join. If that fails, the link's screen says why. */
+async function destinationOf(ctx: Context, user: UserRow, errand: Errand): Promise<string | null> {
+  const token = groupTokenOf(errand);
+  try {
+    if (token) return `/groups/${(await joinByLink(ctx, user.id, token)).id}`;
+  } catch (error) {
+    asRefusal(error, ctx.log, 'pending group link');
+  }
+  return errand.next ?? null;
+}
+
 /** Does what they came for. The session exists by now, so nothing here may fail the sign-in. */
 export async function welcome(
   ctx: Context,
@@ -29,7 +42,7 @@ export async function welcome(
   user: UserRow,
   errand: Errand,
 ): Promise<NewSession> {
-  const { answer = null, next = null } = errand;
+  const [answer, next] = [errand.answer ?? null, await destinationOf(ctx, user, errand)];
   const session = { token, user: presentUser(ctx, user), answer, next };
   try {
     return { ...session, invite: await answerFor(ctx, user, errand), inviteGone: false };

@@ -11,6 +11,7 @@ import { eachOf, type Operand } from '../../../platform/db/sql';
 import { personJson } from '../../accounts/stores';
 import type { PersonRow } from '../../accounts/tables';
 import { friendIdsOf } from '../../friends/stores';
+import { ownerIsActive } from '../../groups/stores';
 import type { GroupRow } from '../../groups/tables';
 
 export const FRIENDS_SHOWN = 3;
@@ -175,7 +176,7 @@ function peopleOf(...page: GuestPage) {
         where "eventId" = events.id and "userId" = ${viewerId} and guests.status = 'invited') as inviter,
       (select json_build_object('id', groups.id, 'name', name, 'color', color)
         from groups join "groupMembers" member on member."groupId" = groups.id
-        where groups.id = events."groupId" and "userId" = ${viewerId}) as group
+        where groups.id = events."groupId" and "userId" = ${viewerId} and ${ownerIsActive}) as group
     from events where id = ${eventId}`;
 }
 
