@@ -33,8 +33,8 @@ export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStor
     },
     sessions: {
       add: async (rows) => sessions.insert(rows),
-      viewers: async (tokenHashes) =>
-        sessions.find({ tokenHash: tokenHashes }).flatMap(({ id: sessionId, tokenHash, userId }) =>
+      viewer: async (tokenHash) =>
+        sessions.find({ tokenHash }).flatMap(({ id: sessionId, userId }) =>
           users.find({ id: userId }).map((user) => ({
             ...user,
             sessionId,
@@ -44,7 +44,7 @@ export function memoryAccountStores(db: MemoryDb): ReturnType<typeof accountStor
               .table('blocks')
               .find((block) => [block.blockerId, block.blockedId].includes(userId)),
           })),
-        ),
+        )[0],
       idsOfUsers: async (userId) => sessions.find({ userId }).map(({ id }) => id),
       remove: async (id) => void sessions.remove({ id }),
     },

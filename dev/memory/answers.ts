@@ -143,12 +143,11 @@ export function memoryAnswerStores(
       }),
     },
     turnouts: {
-      of: async (requests) =>
-        requests.map(({ viewerId, dates }) => dates.map((date) => turnoutOf(viewerId, date))),
+      of: async (viewerId, dates) => dates.map((date) => turnoutOf(viewerId, date)),
       async withCompany(query, days) {
         const { viewerId: userId, eventId } = query;
         const [event] = db.table('events').find({ id: eventId });
-        if (!event) return undefined;
+        if (!event) return null;
         const [invitation] = db.table('guests').find({ eventId, userId, status: 'invited' });
         return {
           turnouts: days.map((day) => turnoutOf(userId, { eventId, day })),

@@ -115,7 +115,7 @@ describeApi(
     test('a database fault is no 401', async () => {
       const member = await server.member();
       const outage = Object.assign(new Error('connect ECONNREFUSED'), { code: 'ECONNREFUSED' });
-      vi.spyOn(server.ctx.stores.sessions, 'viewers').mockRejectedValueOnce(outage);
+      vi.spyOn(server.ctx.stores.sessions, 'viewer').mockRejectedValueOnce(outage);
       await expect(member.get('/me')).rejects.toMatchObject({ status: 503 });
       expect((await member.get('/me')).id).toBe(member.id);
     });

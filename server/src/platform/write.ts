@@ -25,6 +25,8 @@ export interface Write {
   raise<Facts>(hook: Hook<Facts>, facts: NoInfer<Facts>): Promise<void>;
   /** Tells sockets after the commit. Only for what may be lost, since apps catch up. */
   signal(send: Signal): void;
+  /** What `markStale` has noted, by member. */
+  stale: Map<string, Stale[]>;
 }
 
 /** The admin command has no sockets. */
@@ -56,6 +58,7 @@ export async function runWrite<Result>(
         }
       },
       signal: (send) => void signals.push(send),
+      stale: new Map(),
     };
     const result = await work(tx);
     for (const [save, items] of collected) await save(tx, items as never[]);
@@ -73,6 +76,9 @@ export async function runWrite<Result>(
   return result;
 }
 
-/** Has these members' apps fetch something again. */
-export const markStale = (tx: Write, userIds: readonly string[], ...stale: Stale[]): void =>
-  tx.signal((live) => live.markStale(userIds, ...stale));
+/** Has these members' apps fetch something again. All of a write's calls share one query. */
+export function markStale(tx: Write, userIds: readonly string[], ...stale: Stale[]): void {
+  if (tx.stale.size === 0 && userIds.length > 0)
+    tx.signal((live) => live.markStale([...tx.stale.keys()], (id) => tx.stale.get(id) ?? []));
+  for (const userId of userIds) ensure(tx.stale, userId, () => []).push(...stale);
+}

@@ -50,6 +50,29 @@ test('deleting a busy account sends a friend a handful of signals', async () => 
   expect(socket.heard('stale').length).toBeLessThan(8);
 });
 
+test('a member who leaves many full events costs those who move up no more than with few', async () => {
+  async function leave(count: number) {
+    const [host, player, next] = [
+      await server.member(),
+      await server.member(),
+      await server.member(),
+    ];
+    await server.befriend(host, player, next);
+    const games = Array(count).fill({ hostId: host.id, visibility: 'friends', capacity: 1 });
+    for (const { id } of await server.publicEvents(games))
+      for (const each of [player, next]) await each.post(`/events/${id}/rsvp`, { answer: 'going' });
+    const socket = await next.connect();
+    const queries = await queriesOf(() => player.delete('/me'));
+    await expect.poll(() => socket.heard('stale')).toContainEqual({ topic: 'news' });
+    expect(socket.heard('stale').filter(({ only }) => !only).length).toBeLessThan(8);
+    return queries;
+  }
+  // Answers are announced a little later, which would count as the deletion's queries.
+  const coalesce = vi.spyOn(server.ctx.live, 'coalesce').mockResolvedValue();
+  onTestFinished(() => coalesce.mockRestore());
+  expect(await leave(12)).toBe(await leave(2));
+});
+
 test('of a burst of signals the first goes at once, and the rest as one', async () => {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());

@@ -1,4 +1,4 @@
-import { distinct } from '@debei/core/collections';
+import { byId, distinct } from '@debei/core/collections';
 import type { Instant } from '@debei/core/time';
 import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
@@ -6,6 +6,7 @@ import type { Viewer } from '../../platform/context';
 import type { Database, Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
 import { anyOf, eachOf, insertRows, type Operand } from '../../platform/db/sql';
+import { together } from '../../platform/db/together';
 import type { AvatarRow, PersonRow, SessionRow, UserRow } from './tables';
 
 /** Someone as a `PersonRow` for use inside other queries, or null if their account is deleted. */
@@ -34,11 +35,21 @@ const viewers = prepared(
     join sessions using ("tokenHash") join users on users.id = "userId"`,
 );
 
-const people = prepared(
+const viewer = together(100, async (db, hashes: readonly string[]) => {
+  const byHash = new Map((await viewers(db, hashes)).map((row) => [row.tokenHash, row]));
+  return hashes.map((hash) => byHash.get(hash));
+});
+
+const peopleWith = prepared(
   (ids: readonly string[]) => sql<PersonRow>`
     select id, username, "displayName", "avatarId", "suspendedAt"
     from ${eachOf(ids)} id join users using (id) where "deletionRequestedAt" is null`,
 );
+
+const people = together(30, async (db, lists: readonly (readonly string[])[]) => {
+  const found = byId(await peopleWith(db, distinct(lists.flat())));
+  return lists.map((ids) => distinct(ids.map((id) => found.get(id))));
+});
 
 const lockUsers = prepared(
   (ids: readonly string[]) => sql<UserRow>`
@@ -87,7 +98,7 @@ export const accountStores = (db: Db) => ({
       db.selectFrom('users').selectAll().where('username', '=', username).executeTakeFirst(),
 
     /** Leaves out deleted accounts. */
-    people: (ids: readonly string[]): Promise<PersonRow[]> => people(db, distinct(ids)),
+    people: (ids: readonly string[]): Promise<PersonRow[]> => people(db, ids),
 
     update: (id: string, changes: Partial<UserRow>): Promise<UserRow | undefined> =>
       db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirst(),
@@ -112,7 +123,7 @@ export const accountStores = (db: Db) => ({
     add: (sessions: readonly SessionRow[]): Promise<void> => insertRows(db, 'sessions', sessions),
 
     /** All that a request needs to know before it starts, in one query. */
-    viewers: (tokenHashes: readonly string[]): Promise<ViewerRow[]> => viewers(db, tokenHashes),
+    viewer: (tokenHash: string): Promise<ViewerRow | undefined> => viewer(db, tokenHash),
 
     async idsOfUsers(userIds: readonly string[]): Promise<string[]> {
       const rows = await db

@@ -3,7 +3,8 @@ import type { Instant, Span } from '@debei/core/time';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
-import { onlyRow } from '../../platform/db/sql';
+import type { Operand } from '../../platform/db/sql';
+import { forEachRequest } from '../../platform/db/together';
 import { personJson } from '../accounts/stores';
 import type { PersonRow } from '../accounts/tables';
 import { mayLastUntil } from '../events/may-last';
@@ -13,7 +14,7 @@ import { ownerIsActive } from '../groups/stores';
 import type { GroupRow } from '../groups/tables';
 
 export interface Involvement {
-  /** The events that they answered, are a guest of or host, and those of their friends and groups. */
+  /** The events that they answered, are a guest of or host, and those open to them as a friend or in a group. */
   eventIds: string[];
   /** Of their answers for dates before the span, only one that says they took part. */
   answers: (Answered & Participant)[];
@@ -21,8 +22,7 @@ export interface Involvement {
   groups: Pick<GroupRow, 'id' | 'name' | 'color'>[];
 }
 
-const involvement = prepared(
-  (userId: string, from: Instant, to: Instant) => sql<Involvement>`
+const involvementOf = (userId: Operand, from: Operand, to: Operand) => sql<Involvement>`
     with own_group as (
       select id, name, color, ${ownerIsActive} as "isNamed"
       from groups join "groupMembers" on "groupId" = id where "userId" = ${userId}),
@@ -36,6 +36,7 @@ const involvement = prepared(
       select id from events
       where ("hostId" = any(${userId}::uuid || array(${friendIdsOf(userId)}))
           or "groupId" = any(array(select id from own_group)))
+        and (visibility = 'friends' or "hostId" = ${userId})
         and ("startAt" < ${to} or "ownDates" <> '[]') and ${mayLastUntil(from)}),
     given as (
       select "eventId", "userId", "occurrenceDate", answer, "firstDate", inherited,
@@ -51,7 +52,11 @@ const involvement = prepared(
         select json_build_object('eventId', "eventId", 'occurrenceDate', "occurrenceDate") from guests
         where "userId" = ${userId} and status = 'invited' and "eventId" in (table near)
           and (select "suspendedAt" from users where id = "inviterId") is null)) as invitations,
-      to_json(array(select own_group from own_group where "isNamed")) as groups`,
+      to_json(array(select own_group from own_group where "isNamed")) as groups`;
+
+const involvement = forEachRequest<Span & { userId: string }, Involvement>(
+  sql`"userId" uuid, "from" timestamptz, "to" timestamptz`,
+  involvementOf(sql`request."userId"`, sql`request."from"`, sql`request."to"`),
 );
 
 export interface PendingInvitation extends Pick<
@@ -73,8 +78,8 @@ const invitations = prepared(
 export const calendarStores = (db: Db) => ({
   calendar: {
     /** At least for the events with a date in the span. */
-    involvement: async (userId: string, { from, to }: Span): Promise<Involvement> =>
-      onlyRow(await involvement(db, userId, from, to)),
+    involvement: (userId: string, span: Span): Promise<Involvement> =>
+      involvement(db, { userId, ...span }),
     /** At least those that still wait for an answer. */
     invitations: (userId: string, now: Instant): Promise<PendingInvitation[]> =>
       invitations(db, userId, now),

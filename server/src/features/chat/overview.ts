@@ -9,7 +9,6 @@ import { onlyRow } from '../../platform/db/sql';
 import { invalidInput } from '../../platform/refusal';
 import { presentPerson } from '../accounts/people';
 import { sees } from '../events/access';
-import { readTurnouts } from '../events/cards';
 import { accessTo, openChat } from './access';
 import type { ChatKey, Overview } from './member-stores';
 import { presentMessage } from './messages';
@@ -42,9 +41,7 @@ export async function getChat(ctx: Context, actor: Actor, eventId: string): Prom
   const now = ctx.clock.now();
   const chat = await openChat(ctx.stores, actor, eventId);
   const { occurrenceDate: day } = defaultOccurrence(chat, now);
-  const { going } = onlyRow(
-    await readTurnouts(ctx.stores, { viewerId: actor.id, dates: [{ eventId, day }] }),
-  );
+  const { going } = onlyRow(await ctx.stores.turnouts.of(actor.id, [{ eventId, day }]));
   return { ...presentChat(ctx, chat, actor.id, now), goingCount: going };
 }
 

@@ -5,9 +5,8 @@ import { hasSeveralDates, isApart, type Occurrence } from '@debei/core/recurrenc
 import type { EventCard } from '@debei/core/schemas/event';
 import { isMeetup } from '@debei/core/visibility';
 import type { Actor, Context, Viewer } from '../../platform/context';
-import { together } from '../../platform/db/together';
 import { presentPerson } from '../accounts/people';
-import type { AnsweredDate, Turnout, TurnoutRequest } from './answers/turnout-stores';
+import type { AnsweredDate, Turnout } from './answers/turnout-stores';
 import type { EventRow } from './tables';
 
 export interface DatedEvent {
@@ -20,10 +19,6 @@ export const answeredDateOf = ({ event, occurrence }: DatedEvent): AnsweredDate 
   day: hasSeveralDates(event) ? occurrence.occurrenceDate : null,
 });
 
-export const readTurnouts = together(6, (stores, requests: readonly TurnoutRequest[]) =>
-  stores.turnouts.of(requests),
-);
-
 /** Presents each date with who comes to it, after one query. */
 export async function withTurnouts<Dated extends DatedEvent, Item>(
   { stores }: Context,
@@ -32,10 +27,7 @@ export async function withTurnouts<Dated extends DatedEvent, Item>(
   present: (date: Dated, turnout: Turnout) => Item,
 ): Promise<Item[]> {
   if (dates.length === 0) return [];
-  const turnouts = await readTurnouts(stores, {
-    viewerId: viewer.id,
-    dates: dates.map(answeredDateOf),
-  });
+  const turnouts = await stores.turnouts.of(viewer.id, dates.map(answeredDateOf));
   return dates.map((date, index) => present(date, turnouts[index] as Turnout));
 }
 

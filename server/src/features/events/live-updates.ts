@@ -3,7 +3,7 @@ import type { Stale } from '@debei/core/live';
 import { id } from '@debei/core/schemas/fields';
 import type { Context, Stores } from '../../platform/context';
 import type { Connection } from '../../platform/sockets/connections';
-import type { Live } from '../../platform/sockets/live';
+import { MOST_NAMED, type Live } from '../../platform/sockets/live';
 import { markStale, type Write } from '../../platform/write';
 import { openEvent, sees } from './access';
 import type { EventRow } from './tables';
@@ -30,8 +30,6 @@ export async function audienceOf(stores: Stores, events: readonly EventRow[]): P
     if (visibility === 'public') audience.set(watchersOf(id), [id]);
   return audience;
 }
-
-const MOST_NAMED = 10;
 
 /** One signal for each: it names the event if only one concerns them, and few changed at all. */
 export function tellAudience(live: Live, audience: Audience, detail?: Pick<Stale, 'only'>): void {

@@ -1,3 +1,4 @@
+import { ensure } from '@debei/core/collections';
 import type { ClientEvents, ServerEvents, Stale } from '@debei/core/live';
 import type { DefaultEventsMap, Server } from 'socket.io';
 import type { Parts } from '../context';
@@ -10,6 +11,16 @@ interface SocketData {
 }
 
 export type SocketServer = Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
+
+/** Beyond so many events, one signal stands for all. */
+export const MOST_NAMED = 10;
+
+const keyOf = ({ topic, id, only }: Stale): string => [topic, id, only].join();
+
+function fewestOf(all: Stale[]): Stale[] {
+  const others = all.filter(({ topic }) => topic !== 'event');
+  return all.length - others.length > MOST_NAMED ? [...others, { topic: 'event' }] : all;
+}
 
 export type Live = ReturnType<typeof createLive>;
 
@@ -34,10 +45,18 @@ export function createLive(io: SocketServer, { stores, log }: Pick<Parts, 'store
     /** On this process. */
     sizeOf: (room: string): number => io.sockets.adapter.rooms.get(room)?.size ?? 0,
 
-    async markStale(userIds: readonly string[], ...stale: Stale[]): Promise<void> {
-      if (userIds.length === 0) return;
-      const sessionIds = (await stores.presence.ofUsers(userIds)).map(({ sessionId }) => sessionId);
-      for (const each of stale) emit(sessionIds, 'stale', each);
+    /** Each session hears each thing once. */
+    async markStale(
+      userIds: readonly string[],
+      staleFor: (userId: string) => Stale[],
+    ): Promise<void> {
+      const signals = new Map<string, { stale: Stale; rooms: Set<string> }>();
+      for (const { sessionId, userId } of await stores.presence.ofUsers(userIds))
+        for (const stale of fewestOf(staleFor(userId)))
+          ensure(signals, keyOf(stale), () => ({ stale, rooms: new Set<string>() })).rooms.add(
+            sessionId,
+          );
+      for (const { stale, rooms } of signals.values()) emit([...rooms], 'stale', stale);
     },
 
     closeSessions(sessionIds: string[]): void {

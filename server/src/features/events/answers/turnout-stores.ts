@@ -6,8 +6,8 @@ import type { NamesShown } from '@debei/core/visibility';
 import type { Answer, Category } from '@debei/core/vocabulary';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database';
-import { prepared } from '../../../platform/db/prepared';
 import { eachOf, type Operand } from '../../../platform/db/sql';
+import { forEachRequest } from '../../../platform/db/together';
 import { personJson } from '../../accounts/stores';
 import type { PersonRow } from '../../accounts/tables';
 import { friendIdsOf } from '../../friends/stores';
@@ -66,6 +66,8 @@ export interface Company {
   group: Pick<GroupRow, 'id' | 'name' | 'color'> | null;
 }
 
+const viewerId = sql`request."viewerId"`;
+
 /** Each person's answer for one date, as core's `answersOn` gives it. */
 const answersFor = (eventId: Operand, day: Operand<Day | null>, more = sql``) => sql`(
   select "userId", answer, companions, queued, "openToMeet" ${more}
@@ -80,11 +82,9 @@ const answersFor = (eventId: Operand, day: Operand<Day | null>, more = sql``) =>
 const lineOf = (given: Operand) =>
   sql`array(select "userId" from ${given} given where queued is not null order by queued)`;
 
-const withFriends = (viewerId: Operand) =>
-  sql`with friend as materialized (${friendIdsOf(viewerId)})`;
+const withFriends = sql`with friend as materialized (${friendIdsOf(viewerId)})`;
 
 const turnoutsOf = (
-  viewerId: Operand,
   eventIds: Operand<readonly string[]>,
   days: Operand<readonly (Day | null)[]>,
   namesFriends = sql`true`,
@@ -110,14 +110,23 @@ const turnoutsOf = (
   ) counted
   order by position`;
 
-const guestsOf = (
-  viewerId: string,
-  eventId: string,
-  day: Day | null,
-  names: NamesShown,
-  offset: number,
-  limit: number,
-) => sql<Guest>`
+const turnouts = forEachRequest<
+  { viewerId: string; ids: string[]; days: Days },
+  { page: Turnout[] }
+>(
+  sql`"viewerId" uuid, ids uuid[], days date[]`,
+  sql`${withFriends}
+    select array(select turnout from (${turnoutsOf(sql`request.ids`, sql`request.days`)}) turnout) as page`,
+);
+
+type Days = readonly (Day | null)[];
+type CompanyRequest = GuestQuery & { days: Days };
+
+const companyRequest = sql`
+  "viewerId" uuid, "eventId" uuid, day date, days date[], names text, "offset" int, "limit" int`;
+const [eventId, day, names] = [sql`request."eventId"`, sql`request.day`, sql`request.names`];
+
+const guests = sql<Guest>`
   with given as ${answersFor(eventId, day, sql`, "byHost"`)}
   select id, username, "displayName", "avatarId", answer, companions, "byHost",
     case when "openToMeet" then interests end as interests,
@@ -127,50 +136,31 @@ const guestsOf = (
       when "userId" in (table friend) then 1 else 2 end as distance
     from (
       select * from given
-      where "userId" = ${viewerId} or ${names}::text = 'all' or (answer <> 'no' and
-        (${names}::text = 'attending' or (${names}::text = 'friends' and ("userId" in (table friend)
+      where "userId" = ${viewerId} or ${names} = 'all' or (answer <> 'no' and
+        (${names} = 'attending' or (${names} = 'friends' and ("userId" in (table friend)
           or ("openToMeet" and (select "openToMeet" from given where "userId" = ${viewerId}))))))
       union all
       select "userId", null, 0, null, false, false from guests
-      where ${names}::text = 'all' and "eventId" = ${eventId} and status <> 'removed'
+      where ${names} = 'all' and "eventId" = ${eventId} and status <> 'removed'
         and "userId" not in (select "userId" from given)
     ) everyone
-    order by distance, "userId" offset (select ${offset}::int) limit (select ${limit}::int)
+    order by distance, "userId" offset request."offset" limit request."limit"
   ) named join users on id = "userId" and "deletionRequestedAt" is null and "suspendedAt" is null
   order by distance, id`;
 
-/** One member's page of dates. */
-export interface TurnoutRequest {
-  viewerId: string;
-  dates: readonly AnsweredDate[];
-}
-
-const turnouts = prepared(
-  (requests: string) => sql<{ page: Turnout[] }>`
-    select (
-      ${withFriends(sql`viewer`)}
-      select to_json(array(select turnout from (${turnoutsOf(sql`viewer`, sql`ids`, sql`days`)}) turnout))
-    ) as page
-    from json_to_recordset(${requests}) request (viewer uuid, ids uuid[], days date[])`,
-);
-
-const votersOf = (viewerId: string, eventId: string, names: NamesShown) => sql<Voter>`
+const voters = sql<Voter>`
   select id, username, "displayName", "avatarId", votes
   from (
     select "userId", json_object_agg(coalesce("occurrenceDate"::text, 'all'), answer) as votes
     from answers
-    where "eventId" = ${eventId} and ("userId" = ${viewerId} or ${names}::text in ('all', 'attending')
-      or (${names}::text = 'friends' and "userId" in (table friend)))
+    where "eventId" = ${eventId} and ("userId" = ${viewerId} or ${names} in ('all', 'attending')
+      or (${names} = 'friends' and "userId" in (table friend)))
     group by "userId" order by "userId" <> ${viewerId}, "userId" limit ${sql.lit(LIMITS.guestPage)}
   ) voter join users on id = "userId" and "deletionRequestedAt" is null and "suspendedAt" is null
   order by id <> ${viewerId}, id`;
 
-type GuestPage = Parameters<typeof guestsOf>;
-type Days = readonly (Day | null)[];
-
-function peopleOf(...page: GuestPage) {
-  const [viewerId, eventId] = page;
-  return sql`to_json(array(select guest from (${guestsOf(...page)}) guest)) as guests,
+const people = sql`
+      array(select guest from (${guests}) guest) as guests,
       ${personJson(sql`events."hostId"`)} as host,
       (select ${personJson(sql`"inviterId"`)} from guests
         where "eventId" = events.id and "userId" = ${viewerId} and guests.status = 'invited') as inviter,
@@ -178,56 +168,47 @@ function peopleOf(...page: GuestPage) {
         from groups join "groupMembers" member on member."groupId" = groups.id
         where groups.id = events."groupId" and "userId" = ${viewerId} and ${ownerIsActive}) as group
     from events where id = ${eventId}`;
-}
 
-const companyOfSingle = prepared<[...GuestPage, eventIds: readonly string[], days: Days], Company>(
-  (viewerId, eventId, day, names, offset, limit, eventIds, days) => sql`
-    ${withFriends(viewerId)}
-    select to_json(array(select turnout from (${turnoutsOf(viewerId, eventIds, days)}) turnout)) as turnouts,
-      ${peopleOf(viewerId, eventId, day, names, offset, limit)}`,
+const companyOfSingle = forEachRequest<CompanyRequest, Company | null>(
+  companyRequest,
+  sql`${withFriends}
+    select array(select turnout from (${turnoutsOf(sql`array[${eventId}]`, sql`request.days`)}) turnout) as turnouts,
+      ${people}`,
 );
 
+const onceForEachDay = sql`(select array_fill(${eventId}, array[cardinality(days)]) from answered)`;
+
 /** Dates that nobody answered singly have one turnout, counted once under null. Only the first date names friends. */
-const companyOfDates = prepared<[...GuestPage, days: Days], Company & { countedDays: Days }>(
-  (viewerId, eventId, day, names, offset, limit, days) => {
-    const eventIds = sql`(select array_fill(${eventId}::uuid, array[cardinality(days)]) from answered)`;
-    return sql`
-      ${withFriends(viewerId)}, answered as materialized (
+const companyOfDates = forEachRequest<CompanyRequest, (Company & { countedDays: Days }) | null>(
+  companyRequest,
+  sql`
+      ${withFriends}, answered as materialized (
         select array(
           select case
             when exists(select from answers where "eventId" = ${eventId} and "occurrenceDate" = day offset 0)
               or day < (select max("firstDate") from answers where "eventId" = ${eventId} and "occurrenceDate" is null)
             then day end
-          from ${eachOf(days, 'date')} with ordinality wanted (day, position)
+          from unnest(request.days) with ordinality wanted (day, position)
           group by 1 order by min(position)) as days)
-      select to_json((table answered)) as "countedDays",
-        to_json(array(select turnout from (${turnoutsOf(viewerId, eventIds, sql`(table answered)`, sql`position = 1`)}) turnout)) as turnouts,
-        case when "dateOptions" <> '[]' then
-          to_json(array(select voter from (${votersOf(viewerId, eventId, names)}) voter)) end as voters,
-        ${peopleOf(viewerId, eventId, day, names, offset, limit)}`;
-  },
+      select (table answered) as "countedDays",
+        array(select turnout from (${turnoutsOf(onceForEachDay, sql`(table answered)`, sql`position = 1`)}) turnout) as turnouts,
+        case when "dateOptions" <> '[]' then array(select voter from (${voters}) voter) end as voters,
+        ${people}`,
 );
 
 export const turnoutStores = (db: Db) => ({
   turnouts: {
-    /** In the order of the requests, and of their dates. */
-    async of(requests: readonly TurnoutRequest[]): Promise<Turnout[][]> {
-      const columns = requests.map(({ viewerId, dates }) => ({
-        viewer: viewerId,
-        ids: dates.map(({ eventId }) => eventId),
-        days: dates.map(({ day }) => day),
-      }));
-      return (await turnouts(db, JSON.stringify(columns))).map(({ page }) => page);
+    /** In the order of the dates. */
+    async of(userId: string, dates: readonly AnsweredDate[]): Promise<Turnout[]> {
+      const ids = dates.map((date) => date.eventId);
+      const days = dates.map((date) => date.day);
+      return (await turnouts(db, { viewerId: userId, ids, days })).page;
     },
     /** With a turnout for each of `days`. Nothing if the event is gone. */
-    async withCompany(
-      { viewerId, eventId, day, names, offset, limit }: GuestQuery,
-      days: Days,
-    ): Promise<Company | undefined> {
-      const page: GuestPage = [viewerId, eventId, day, names, offset, limit];
-      if (!day) return (await companyOfSingle(db, ...page, [eventId], days))[0];
-      const [company] = await companyOfDates(db, ...page, days);
-      if (!company) return undefined;
+    async withCompany(query: GuestQuery, days: Days): Promise<Company | null> {
+      if (!query.day) return companyOfSingle(db, { ...query, days });
+      const company = await companyOfDates(db, { ...query, days });
+      if (!company) return null;
       const { turnouts: counted, countedDays } = company;
       company.turnouts = days.map(
         (each) => counted[countedDays.indexOf(countedDays.includes(each) ? each : null)] as Turnout,

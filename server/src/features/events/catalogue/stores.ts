@@ -2,7 +2,9 @@ import type { Place } from '@debei/core/schemas/place';
 import type { Instant, Span } from '@debei/core/time';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database';
+import { prepared } from '../../../platform/db/prepared';
 import { anyOf, onlyRow } from '../../../platform/db/sql';
+import { together } from '../../../platform/db/together';
 import { mayLastUntil } from '../may-last';
 import type { EventRow } from '../tables';
 
@@ -15,10 +17,17 @@ interface CatalogueNews {
   changedIds: string[] | null;
 }
 
+const versionRow = prepared(() => sql<{ version: number }>`select version from catalogue`);
+
+/** Each visitor's request asks. */
+const currentVersion = together(100, async (db, askers: readonly unknown[]) => {
+  const { version } = onlyRow(await versionRow(db));
+  return askers.map(() => version);
+});
+
 export const catalogueStores = (db: Db) => ({
   catalogue: {
-    version: async (): Promise<number> =>
-      (await db.selectFrom('catalogue').select('version').executeTakeFirstOrThrow()).version,
+    version: (): Promise<number> => currentVersion(db, {}),
     /** The log lacks a version that was pruned, or lost in a failover or a restore. */
     async since(version: number): Promise<CatalogueNews> {
       const { rows } = await sql<CatalogueNews>`
