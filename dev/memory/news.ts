@@ -81,7 +81,17 @@ export function memoryNewsStores(
         mails.find({ userId }).filter(({ plannedAt, sentAt }) => (sentAt ?? plannedAt) > since),
       claim: async (now, until) =>
         mails
-          .find(({ dueAt }) => dueAt !== null && dueAt <= now)
+          .find(({ dueAt }) => dueAt !== null)
+          .filter((mail, _, waiting) =>
+            waiting.some(
+              ({ token, userId, bundle, seq: later, dueAt }) =>
+                dueAt !== null &&
+                dueAt <= now &&
+                (bundle
+                  ? userId === mail.userId && bundle === mail.bundle && later >= mail.seq
+                  : token === mail.token),
+            ),
+          )
           .flatMap(({ token, attempts }) =>
             mails.update({ token }, { dueAt: until, attempts: attempts + 1 }),
           ),

@@ -7,7 +7,7 @@ import type { PushData } from '@/services/types';
 import { useAppSelector } from '@/store/hooks';
 
 /** Screens that do nothing by being opened. */
-const SAFE_PATH = /^\/((events|groups)\/[\w-]+(\/chat|\?date=[\d-]+)?|chats(\?tab=news)?)$/;
+const SAFE_PATH = /^\/((events|groups)\/[\w-]+(\/chat|\?date=[\d-]+)?|chats(\?tab=news)?|offer)$/;
 
 /** Any other push, such as one that only a newer app knows, just opens the app. */
 function openPush({ path }: PushData): void {

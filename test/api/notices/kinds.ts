@@ -193,6 +193,13 @@ export const KINDS: Record<string, Row> = {
       POLL,
     ),
   },
+  daysChanged: {
+    says: /days to choose from have changed.*5 Jun or 7 Jun/s,
+    arrange: change(
+      (host, path) => host.patch(path, { dateOptions: [QUIZ.startAt, at('2027-06-07 18:00')] }),
+      POLL,
+    ),
+  },
   movedUp: {
     says: /A place came free/,
     async arrange({ server, host, reader, invited }) {
@@ -272,7 +279,6 @@ export const KINDS: Record<string, Row> = {
   },
   offerDecided: {
     says: /not taken on/,
-    always: true,
     async arrange({ server, reader }) {
       const { id } = await reader.post('/me/programme-offers', {
         name: 'Pub',

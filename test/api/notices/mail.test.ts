@@ -83,6 +83,17 @@ describeApi('mails', (server) => {
     ]);
   });
 
+  it('sends the changes that an outage held up as one, so that none overtakes another', async () => {
+    const { mara, jonas, path, wait, mailsTo } = await party(server);
+    const restart = stopSmtp();
+    await mara.patch(path, { freeAddress: 'Homburg' });
+    for (let tries = 0; tries < 6; tries++) await wait(5);
+    restart();
+    await mara.patch(path, { freeAddress: 'Lebach' });
+    await wait(10);
+    expect(mailsTo(jonas)).toMatchObject([{ text: expect.stringContaining('Merzig → Lebach') }]);
+  });
+
   describe('a chat', () => {
     it('is mailed after 15 unread minutes, then not until it is read or a day has passed', async () => {
       const { mara, jonas, path, channelId, wait, subjects } = await party(server);

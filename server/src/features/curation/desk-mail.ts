@@ -1,5 +1,5 @@
 import type { Waiting } from '@debei/core/schemas/curation';
-import { DAY, plus } from '@debei/core/time';
+import { DAY, plus, type Instant } from '@debei/core/time';
 import type { Locale } from '@debei/core/vocabulary';
 import { chore } from '../accounts/write';
 import { queueMails } from '../notices/mail-queue';
@@ -25,12 +25,15 @@ const TEXTS = {
   de: { title: 'In der Redaktion wartet etwas', open: 'Redaktion öffnen' },
 };
 
+/** It ends when the next is queued, or two would leave together after an outage. */
+type Desk = Notice & { expiresAt: Instant };
+
 const linesOf = (waiting: Waiting, locale: Locale): string[] =>
   (Object.keys(LABELS) as (keyof Waiting)[])
     .filter((key) => waiting[key] > 0)
     .map((key) => `${LABELS[key][locale]}: ${waiting[key]}`);
 
-export const deskNotice = noticeKind<Notice, { waiting: Waiting }>({
+export const deskNotice = noticeKind<Desk, { waiting: Waiting }>({
   switch: 'desk',
   icon: 'info',
   mail: 'always',
@@ -41,10 +44,10 @@ export const deskNotice = noticeKind<Notice, { waiting: Waiting }>({
     const waiting = await countWaiting(ctx);
     return () => ({ waiting });
   },
-  word(_, { waiting, locale }) {
+  word({ expiresAt }, { waiting, locale }) {
     const { title, open } = TEXTS[locale];
     const body = linesOf(waiting, locale).join('\n');
-    return body ? { title, subject: title, body, path: '/curator', button: open } : null;
+    return body ? { title, subject: title, body, path: '/curator', button: open, expiresAt } : null;
   },
 });
 
@@ -53,9 +56,10 @@ export const deskMailJob = chore('desk-mail', 60, async (tx) => {
   const curatorIds = await tx.stores.recipients.curatorIds();
   const recent = await tx.stores.mails.recent(curatorIds, plus(tx.now, -DAY));
   const served = recent.filter(({ notice }) => notice.kind === 'desk').map(({ userId }) => userId);
+  const notice: Desk = { kind: 'desk', expiresAt: plus(tx.now, DAY) };
   await queueMails(
     tx,
-    { kind: 'desk' },
+    notice,
     curatorIds.filter((id) => !served.includes(id)),
   );
 });

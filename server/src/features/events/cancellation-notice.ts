@@ -10,7 +10,7 @@ import { NOWHERE } from './whereabouts';
 
 /** It carries its facts along, for the event may be deleted before it goes out. */
 export interface Cancellation extends AboutEvent, Partial<Slot> {
-  kind: 'cancelled';
+  kind: 'cancelled' | 'withdrawn';
   title: string;
   startAt: Slot['startAt'];
   allDay: boolean;

@@ -26,6 +26,8 @@ export interface SavedChange extends Required<EventChange> {
 /** Whether some who answered may no longer see the event, or be asked about its dates, unless they are guests. */
 const narrowsCircle = ({ before, after }: EventChange): boolean =>
   (after.confirmEachDate && !before.confirmEachDate) ||
+  // Those who voted only for days that go are left with no answer.
+  before.dateOptions.some((start) => !after.dateOptions.includes(start)) ||
   (after.visibility !== 'public' &&
     (before.visibility !== after.visibility || before.groupId !== after.groupId));
 

@@ -10,9 +10,12 @@ import { TEXTS } from './notice-texts';
 
 export type EventNotice = { eventId: string } & (
   | { kind: 'invitation'; actorId: string; occurrenceDate: Day | null }
-  | { kind: 'shortened' | 'revived' }
+  | { kind: 'shortened' | 'revived' | 'datePicked' }
   | { kind: 'skipped' | 'restored' | 'reminder'; occurrenceDate: Day }
 );
+
+/** A poll's days to choose from. */
+export type DaysChanged = AboutEvent & Record<'from' | 'to', Day[]>;
 
 const CHANGE = { switch: 'changes', mail: 'bundled', marksEvent: true } as const;
 
@@ -39,6 +42,23 @@ export const EVENT_NOTICES: Record<string, NoticeKind> = {
     },
   }),
   moved: moveNotice,
+  daysChanged: eventNotice<DaysChanged>({
+    ...CHANGE,
+    icon: 'change',
+    answerable: true,
+    word({ from, to }, { event, dates, locale }) {
+      if (!isPoll(event)) return null;
+      const texts = TEXTS[locale];
+      const inWords = (days: Day[]): string =>
+        texts.oneOf(days.map((day) => dates.dayAndMonth(day)));
+      const change = { label: texts.days, from: inWords(from), to: inWords(to) };
+      return {
+        body: texts.otherDays,
+        detail: change.to,
+        changes: from.length > 0 ? [change] : undefined,
+      };
+    },
+  }),
   shortened: eventNotice({
     ...CHANGE,
     icon: 'change',

@@ -4,10 +4,6 @@ import { cancellationNotice, type Cancellation } from '../events/cancellation-no
 import { eventNotice, type AboutEvent } from '../events/event-notice';
 import { noticeKind, type NoticeKind } from '../notices/notice';
 
-export interface Withdrawal extends Omit<Cancellation, 'kind'> {
-  kind: 'withdrawn';
-}
-
 /** The starts of the reader's dates of one series. */
 export interface DatesChanged extends AboutEvent, Record<'off' | 'moved' | 'back', Instant[]> {
   kind: 'datesChanged';
@@ -51,11 +47,11 @@ const de: typeof en = {
 const TEXTS = { de, en };
 
 export const IMPORT_NOTICES: Record<
-  (Withdrawal | DatesChanged | OfferVerdict)['kind'],
+  'withdrawn' | (DatesChanged | OfferVerdict)['kind'],
   NoticeKind
 > = {
   // It reaches people as a cancellation does, but nobody has said that it is one.
-  withdrawn: noticeKind<Withdrawal>({
+  withdrawn: noticeKind<Cancellation>({
     ...cancellationNotice,
     word(notice, facts) {
       const words = cancellationNotice.word(notice, facts);
@@ -92,7 +88,7 @@ export const IMPORT_NOTICES: Record<
   }),
 
   offerDecided: noticeKind<OfferVerdict>({
-    switch: null,
+    switch: 'changes',
     icon: 'info',
     word: ({ name, state, reason }, { locale }) => ({
       title: name,

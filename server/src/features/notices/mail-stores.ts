@@ -23,12 +23,22 @@ export const mailStores = (db: Db) => ({
         .where('userId', '=', anyOf(userIds))
         .where(sql`greatest("plannedAt", "sentAt")`, '>', since)
         .execute(),
-    /** All that is due for a few members. No other process gets it before `until`. */
+    /**
+     * All that is due for a few members, with the earlier parts of its bundles that wait for another
+     * try: sent after it, they would undo it. No other process gets them before `until`.
+     */
     async claim(now: Instant, until: Instant, limit: number): Promise<MailRow[]> {
       const { rows } = await sql<MailRow>`
+        with due as (
+          select token, "userId", bundle, seq from mails
+          where "dueAt" <= ${now} and "userId" = any(array(
+            select "userId" from mails where "dueAt" <= ${now} order by "dueAt" limit ${limit}))
+          order by seq for update)
         update mails set "dueAt" = ${until}, attempts = attempts + 1
-        where "dueAt" <= ${now} and "userId" = any(array(
-          select "userId" from mails where "dueAt" <= ${now} order by "dueAt" limit ${limit}))
+        where "dueAt" is not null and token = any(array(
+          select token from due
+          union select earlier.token from due join mails earlier using ("userId", bundle)
+          where earlier.seq < due.seq))
         returning *`.execute(db);
       return rows;
     },

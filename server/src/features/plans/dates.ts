@@ -24,10 +24,7 @@ import { write } from '../accounts/write';
 import { lockEditable, stillOn } from '../events/access';
 import { applyInput } from '../events/apply-input';
 import { changeEvents } from '../events/changes';
-import { keepAsGuests } from '../events/keep-guests';
 import type { EventRow } from '../events/tables';
-import { notify } from '../notices/notify';
-import type { DatePicked } from './notices';
 
 function comingDate(event: EventRow, day: Day, now: Instant): Occurrence {
   const date = occurrenceOn(event, day, now);
@@ -85,19 +82,13 @@ export const resetDate = (
 /** Ends a poll. Picking the same day again does nothing. */
 export const pickDate = (ctx: Context, actor: Actor, id: string, day: Day): Promise<void> =>
   write(ctx, actor, async (tx) => {
-    const { stores, now } = tx;
     const before = stillOn(await lockEditable(tx, actor, id));
     if (!isPoll(before)) {
       if (before.recurrence === 'none' && dayOf(before.startAt) === day) return;
       throw new Refusal('already_decided');
     }
-    const { startAt, endAt } = comingDate(before, day, now);
-    // Those who voted only for other days are left with no answer, and must not drop out of the plan.
-    await keepAsGuests(tx, [before]);
+    const { startAt, endAt } = comingDate(before, day, tx.now);
     await changeEvents(tx, [
       { before, after: { ...before, startAt, endAt, dateOptions: [], nudgedAt: null } },
     ]);
-
-    const userIds = (await stores.guests.current([id])).map(({ userId }) => userId);
-    notify<DatePicked>(tx, userIds, { kind: 'datePicked', eventId: id });
   });

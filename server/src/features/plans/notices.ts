@@ -14,10 +14,6 @@ interface About {
   occurrenceDate: Day | null;
 }
 
-export interface DatePicked {
-  kind: 'datePicked';
-  eventId: string;
-}
 export type Question = About &
   ({ kind: 'confirm' } | { kind: 'nudge' | 'nudgeToVote'; actorId?: string });
 export type AnswerEntered = About & { kind: 'answerEntered'; actorId?: string; answer: Answer };
@@ -68,6 +64,7 @@ export const PLAN_NOTICES: Record<string, NoticeKind> = {
     switch: 'changes',
     icon: 'confirmed',
     mail: 'always',
+    marksEvent: true,
     answerable: true,
     word: (_, facts) =>
       withDate(TEXTS[facts.locale][facts.isWaiting ? 'pickedWaiting' : 'picked'], facts),

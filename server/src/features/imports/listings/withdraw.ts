@@ -1,9 +1,5 @@
-import { distinct } from '@debei/core/collections';
-import { nextOccurrence } from '@debei/core/recurrence';
 import type { Write } from '../../../platform/write';
-import { saveChanges } from '../../events/changes';
-import { notify } from '../../notices/notify';
-import type { Withdrawal } from '../notices';
+import { changeEvents } from '../../events/changes';
 
 /**
  * Takes events that a source dropped out of the catalogue, unless they have begun or another source
@@ -20,7 +16,7 @@ export async function withdrawEvents(
     ({ status, recurrence, startAt }) =>
       status === 'active' && (recurrence === 'weekly' || startAt > now),
   );
-  const saved = await saveChanges(
+  await changeEvents(
     tx,
     events.map((before) => ({
       before,
@@ -28,21 +24,4 @@ export async function withdrawEvents(
       shift: 0,
     })),
   );
-  for (const { before, answers } of saved) {
-    const date = nextOccurrence(before, now);
-    if (!date) continue;
-    const { id: eventId, title, allDay, recurrence } = before;
-    const concerned = answers.filter(
-      ({ occurrenceDate: day }) => !day || day >= date.occurrenceDate,
-    );
-    const notice: Withdrawal = {
-      kind: 'withdrawn',
-      eventId,
-      title,
-      allDay,
-      startAt: date.startAt,
-      series: recurrence === 'weekly',
-    };
-    notify(tx, distinct(concerned.map(({ userId }) => userId)), notice);
-  }
 }
