@@ -1,7 +1,7 @@
 import { answersOn, rowsOn } from './answers';
 import { isPoll, occurrencesIn, type Occurrence, type Schedule } from './recurrence';
 import { hasPlace, type Seated } from './seating';
-import { DAY, HOUR, plus, type Day, type Instant } from './time';
+import { DAY, dayOf, HOUR, plus, type Day, type Instant } from './time';
 
 const LEAD = 2 * HOUR;
 /** An all-day event starts at midnight, so its reminder comes at 18:00 on the day before. */
@@ -25,13 +25,13 @@ export const dateToRemindOf = (
 ): DueDate | undefined =>
   isPoll(event) ? undefined : startingWithin(event, event.allDay ? LONGEST_LEAD : LEAD, now)[0];
 
-/** The date that guests are now to confirm, unless they have been asked. */
+/** The date that guests are now to confirm, unless they have been asked. A moved one counts by its new day. */
 export const dateToAskAbout = (
   event: Schedule & { allDay: boolean; askedFor: Day | null },
   now: Instant,
 ): DueDate | undefined =>
   startingWithin(event, CONFIRMATION_LEAD + (event.allDay ? LONGEST_LEAD : 0), now).find(
-    ({ occurrenceDate }) => occurrenceDate > (event.askedFor ?? ''),
+    ({ startAt }) => dayOf(startAt) > (event.askedFor ?? ''),
   );
 
 /** Those who have a place. Whoever said so only after the reminder was due needs none. */

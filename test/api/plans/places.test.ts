@@ -124,6 +124,21 @@ describeApi('places', (server) => {
     expect(server.mailer.to(byLink.email).at(-1).text).toContain('Are you in this time?');
   });
 
+  test('a date that was moved past another is asked about before its new day, and so is the other', async () => {
+    const {
+      host,
+      guests: [a],
+      path,
+      newsOf,
+    } = await planAmong(server, ['A'], { ...weekly, confirmEachDate: true });
+    await host.patch(`${path}/dates/${FIRST}`, { startAt: at('2027-06-19 19:00') });
+    server.clock.set(at('2027-06-12 19:00'));
+    await askAfter(MINUTE);
+    expect(await newsOf(a)).toEqual(['moved', 'confirm']);
+    await askAfter(4 * DAY);
+    expect(await newsOf(a)).toEqual(['moved', 'confirm', 'confirm']);
+  });
+
   test('asking for confirmation later on keeps the weeks that were and the next', async () => {
     const {
       host,

@@ -20,9 +20,8 @@ export async function keepAsGuests(
 ): Promise<void> {
   if (events.length === 0) return;
   const eventWith = byId(events);
-  const pairs = await stores.ties.of(
-    eachOnce(await stores.answers.ofEvents([...eventWith.keys()])),
-  );
+  const answers = await stores.answers.ofEvents([...eventWith.keys()]);
+  const pairs = await stores.ties.of(eachOnce(answers.filter(({ inherited }) => !inherited)));
   const uninvited = pairs.filter(({ eventId, userId, ties }) => {
     const event = eventWith.get(eventId);
     return event && !ties.guest && userId !== event.hostId && sees(event, userId, ties);

@@ -83,7 +83,7 @@ export const askToConfirm = chore('confirmations', 1, async (tx) => {
     // An invitation since then has asked the same.
     const guests = silentOn(event.id, occurrenceDate).filter(({ createdAt }) => createdAt < dueAt);
     notify<Question>(tx, idsOf(guests), { kind: 'confirm', eventId: event.id, occurrenceDate });
-    return { ...event, askedFor: occurrenceDate };
+    return { ...event, askedFor: dayOf(date.startAt) };
   });
   await stores.events.replace(asked);
 });
