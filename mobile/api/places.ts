@@ -1,13 +1,20 @@
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Page } from '@debei/core/schemas/fields';
 import type { PlaceFilters, PlacePage, PlacePins, PlacesQuery } from '@debei/core/schemas/place';
-import type { PlaceDetail } from '@debei/core/schemas/place-detail';
+import type { PlaceDetail, PlaceEventsQuery } from '@debei/core/schemas/place-detail';
 import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
 import { api } from './base';
+import { WITHOUT_ONGOING } from './discover';
 import { asksForRadius, measureCard, measurePage, measurePages } from './distances';
 import { byCursor, notingSort, pageRequest, type Cursor, type Sorted } from './paging';
 
 const pathOf = (id: string): string => `/places/${encodeURIComponent(id)}`;
+
+interface AtPlace extends Pick<PlaceEventsQuery, 'ongoing'> {
+  id: string;
+  /** Where the first page, which comes with the place, has ended. */
+  after?: string;
+}
 
 // A place counts its events, so it also goes stale with the lists of those.
 const placesApi = api.injectEndpoints({
@@ -23,14 +30,13 @@ const placesApi = api.injectEndpoints({
       providesTags: ['Place'],
     }),
     getPlace: build.query<PlaceDetail, string>({
-      query: pathOf,
+      query: (id) => ({ url: pathOf(id), params: WITHOUT_ONGOING }),
       providesTags: ['Place', 'EventList'],
     }),
-    /** Goes on where the first page, which comes with the place, has ended. */
-    laterAtPlace: build.infiniteQuery<Page<EventCard>, { id: string; after: string }, Cursor>({
+    eventsAtPlace: build.infiniteQuery<Page<EventCard>, AtPlace, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg: { id, after }, pageParam }) =>
-        pageRequest(`${pathOf(id)}/events`, pageParam ?? after),
+      query: ({ queryArg: { id, after = null, ongoing }, pageParam }) =>
+        pageRequest(`${pathOf(id)}/events`, pageParam ?? after, { ongoing }),
       providesTags: ['Place', 'EventList'],
     }),
   }),
@@ -44,11 +50,11 @@ keepOffline(placesApi.endpoints.getPlace, {
     events: measurePage(place.events, origin),
   }),
 });
-keepPagesOffline(placesApi.endpoints.laterAtPlace, { measure: measurePages });
+keepPagesOffline(placesApi.endpoints.eventsAtPlace, { measure: measurePages });
 
 export const {
   usePlacesInfiniteQuery,
   usePlacePinsQuery,
   useGetPlaceQuery,
-  useLaterAtPlaceInfiniteQuery,
+  useEventsAtPlaceInfiniteQuery,
 } = placesApi;

@@ -54,6 +54,29 @@ describeApi('A catalogue as publishers fill it', (server) => {
     expect(await titles('/events/recommended?ongoing=only')).toEqual(['Picked', 'Old masters']);
   });
 
+  test('a place folds its ongoing events too, and only those that one may see', async () => {
+    const place = await server.place();
+    const lasting = { place, startAt: inDays(-9), endAt: inDays(9) };
+    await server.publicEvents([
+      { title: 'Old masters', ...lasting },
+      { title: 'Hanging', ...lasting, visibility: 'private', hostId: curator.id },
+      { title: 'Tonight', place, startAt: inDays(0.3) },
+    ]);
+    expect(await mara.get(`/places/${place.id}?ongoing=exclude`)).toMatchObject({
+      events: { items: [{ title: 'Tonight' }] },
+      stillOn: { count: 1, titles: ['Old masters'] },
+    });
+    expect((await curator.get(`/places/${place.id}?ongoing=exclude`)).stillOn.count).toBe(2);
+    expect(await titles(`/places/${place.id}/events?ongoing=only`)).toEqual(['Old masters']);
+    expect(await titles(`/places/${place.id}/events`)).toEqual(['Old masters', 'Tonight']);
+  });
+
+  test('a description comes back as it was written', async () => {
+    const description = '„Größe“ – 12 € 🎷 Łódź\nЗавтра';
+    const [event] = await server.publicEvents([{ title: 'Session', description }]);
+    expect(await mara.get(`/events/${event.id}`)).toMatchObject({ description });
+  });
+
   test('a production takes one place in the ranking, and names its other dates', async () => {
     const [place, other] = [await server.place(), await server.place({ name: 'Studio' })];
     const [, premiere, second, third] = await server.publicEvents(

@@ -2,7 +2,7 @@
 import { groupBy } from '../collections';
 import { fold } from '../text';
 import { CATEGORIES, type Category, type PlaceType } from '../vocabulary';
-import { FALSE_FRIENDS, LINE_UP, MEETING_POINT, SIGNS, USUAL_AT } from './words';
+import { FALSE_FRIENDS, LINE_UP, MEETING_POINT, ONLY_ADDRESS, SIGNS, USUAL_AT } from './words';
 
 export interface CategoryClues {
   title: string;
@@ -27,6 +27,7 @@ const POINTS = {
   title: { sure: 8, likely: 3 },
   description: { sure: 3.5, likely: 1.5 },
   venue: 4,
+  toSettleDraw: 0.01,
   /** These two are shared out among the categories of the other events. */
   atVenue: 7,
   ofSource: 4,
@@ -37,24 +38,54 @@ const DESCRIPTION_START = 400;
 
 const plain = (text: string): string => fold(text).replace(/[^\p{L}\d]+/gu, ' ');
 
+/** Words with their stars in the same places share one branch, which keeps long lists quick. */
 function patternOf(list: string): RegExp {
-  const words = list.split(',').map((word) => {
-    const stem = plain(word).trim();
-    const start = word.trim().startsWith('*') ? '' : '\\b';
-    return start + stem + (word.endsWith('*') ? '' : '(?:e|en|n|s)?\\b');
+  const words = list.split(',').map((word) => word.trim());
+  words.sort((a, b) => b.length - a.length);
+  const branches = groupBy(words, (word) => {
+    const start = word.startsWith('*') ? '' : '\\b';
+    return `${start}(?:%)${word.endsWith('*') ? '' : '(?:e|en|n|s)?\\b'}`;
   });
-  return new RegExp(words.join('|'), 'g');
+  const wholeWordsFirst = [...branches].sort(([a], [b]) => b.length - a.length);
+  const stemsOf = (some: string[]): string => some.map((word) => plain(word).trim()).join('|');
+  return new RegExp(
+    wholeWordsFirst.map(([branch, some]) => branch.replace('%', stemsOf(some))).join('|'),
+    'g',
+  );
 }
 
 const MISLEADING = patternOf(FALSE_FRIENDS);
+const STREET_OR_TOWN = new RegExp(`\\b\\w*(?:${patternOf(ONLY_ADDRESS).source})`, 'g');
 const PATTERNS = CATEGORIES.map((category) => {
-  const { sure, likely, venues } = SIGNS[category];
-  return { category, sure: patternOf(sure), likely: patternOf(likely), venues: patternOf(venues) };
+  const { sure, likely, names, venues } = SIGNS[category];
+  return {
+    category,
+    sure: patternOf(sure),
+    likely: patternOf(names ? `${likely}, ${names}` : likely),
+    venues: patternOf(venues),
+  };
 });
 
 /** 1 for one word, and half as much again for each further one. */
 const strength = (text: string, words: RegExp): number =>
   2 - 2 ** (1 - new Set(text.match(words)).size);
+
+/** A compound is what it ends in ("Theaterführung"), unless it is listed whole ("Sportfest"). */
+function closeness(title: string, words: RegExp): number {
+  const [word] = title.match(words) ?? [];
+  return word ? [`${word} `, ` ${word} `].filter((part) => ` ${title} `.includes(part)).length : 0;
+}
+
+/** "Lesung im Theater" is a reading, with the theatre as its venue. */
+function titleAndVenue(clues: CategoryClues): { title: string; venue: string } {
+  let venue = clues.venue && !MEETING_POINT.test(clues.venue) ? plain(clues.venue) : '';
+  const title = plain(clues.title).replace(/ (?:im|in der) \S+/g, (house) => {
+    if (!PATTERNS.some(({ venues }) => house.match(venues))) return house;
+    venue += house;
+    return '';
+  });
+  return { title, venue: venue.replace(STREET_OR_TOWN, '') };
+}
 
 /**
  * Squared, so that a mixed programme says next to nothing. One event more is assumed, of no
@@ -66,15 +97,17 @@ const shareOf = (category: Category, counts: CategoryCounts = {}): number =>
 type Points = [Category, number][];
 
 function ownPoints(clues: CategoryClues): Points {
-  const venue = clues.venue && !MEETING_POINT.test(clues.venue) ? plain(clues.venue) : '';
+  const { title, venue } = titleAndVenue(clues);
+  const told = { ...clues, title };
   const texts = (['label', 'title', 'description'] as const).map((field) => ({
-    text: plain((clues[field] ?? '').slice(0, DESCRIPTION_START)).replace(MISLEADING, ''),
+    text: plain((told[field] ?? '').slice(0, DESCRIPTION_START)).replace(MISLEADING, ''),
     worth: POINTS[field],
   }));
   const usual = clues.venueType && USUAL_AT[clues.venueType];
   const isLineUp = LINE_UP.test(clues.title);
   return PATTERNS.map(({ category, sure, likely, venues }) => {
     let points = usual === category || venue.match(venues) ? POINTS.venue : 0;
+    points += POINTS.toSettleDraw * closeness(title, sure);
     if (isLineUp && category === 'concert') points += POINTS.title.likely;
     for (const { text, worth } of texts)
       points += worth.sure * strength(text, sure) + worth.likely * strength(text, likely);

@@ -37,6 +37,7 @@ describe('the town of an address', () => {
     ['Zweibrücken', 'Zweibrücken'],
     ['66482 Zweibrücken, Richtung Homburg', 'Zweibrücken'],
     ['Arena Trier', 'Trier'],
+    ['Congress Center Ramstein', 'Ramstein-Miesenbach'],
     ['54290', 'Trier'],
     ['Forbach', 'Forbach'],
     ['3 rue de Metz, 57600 Forbach', 'Forbach'],

@@ -49,9 +49,14 @@ for (const town of TOWNS) {
   const centre = { town: town.name, lat: town.lat, lng: town.lng };
   for (const name of spellingsOf(town)) register(name, 'town', centre);
 }
-for (const { name: town, names, lat, lng } of NEIGHBOURS) {
+for (const { name: town, names, postcodes, lat, lng } of NEIGHBOURS) {
   if (NEEDS_POSTCODE.has(nameKey(town))) continue;
+  // Ramstein-Miesenbach goes by "Ramstein". Short or French first parts can mean other things.
+  const [firstPart = ''] = /^\p{L}{8,}(?=-\p{Lu}\p{L}+$)/u.exec(town) ?? [];
   for (const name of names) register(name, 'neighbour', { town, lat, lng });
+  const isGerman = postcodes[0]?.length === 5;
+  if (firstPart && isGerman && !NAMES.has(nameKey(firstPart)))
+    register(firstPart, 'neighbour', { town, lat, lng });
 }
 const LONGEST_NAME = Math.max(...[...NAMES.keys()].map((key) => key.split(' ').length));
 

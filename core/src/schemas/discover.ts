@@ -28,7 +28,7 @@ export const eventFilters = z.object({
 export type EventFilters = z.infer<typeof eventFilters>;
 
 /** Ongoing events began over a day ago and last over three days. */
-const ongoing = omittable(z.enum(['exclude', 'only']));
+export const ongoing = omittable(z.enum(['exclude', 'only']));
 
 export const eventsQuery = eventFilters.extend({
   ...pageQuery.shape,
@@ -58,7 +58,7 @@ export const recommendedCard = eventCard.extend({
 export type RecommendedCard = z.infer<typeof recommendedCard>;
 
 /** On a first page with `ongoing=exclude`: how many `only` would list, and the latest titles. */
-const stillOn = z.object({ count: z.int(), titles: z.array(z.string()) });
+export const stillOn = z.object({ count: z.int(), titles: z.array(z.string()) });
 export type StillOn = z.infer<typeof stillOn>;
 
 export const eventPage = pageOf(eventCard).extend({ stillOn: stillOn.optional(), corrected });

@@ -6,11 +6,13 @@ import { WordIndex } from './word-index';
 import {
   KIND_NAMES,
   nameWords,
+  proseWords,
   queryWords,
   singularsOf,
+  slipPattern,
   slipsOf,
   spellingOf,
-  wordsIn,
+  withStreetInFull,
 } from './words';
 
 export interface Searchable {
@@ -39,6 +41,9 @@ const TELLING = { inName: 3, inProse: 4, withSlip: 4 };
 /** Numbers have no spelling, and trying every slip in an endless word would hold up others. */
 const NO_WORD = /\d|.{40}/;
 
+/** On its way to a name: "zu" does not ask for every description with that word. */
+const JUST_BEGUN = /^[a-z]{1,2}$/;
+
 /** Each run of three characters, and a word's initial. */
 function keysOfName(text: string): string[] {
   const keys = text.startsWith(' ') ? [text.slice(0, 2)] : [];
@@ -60,8 +65,8 @@ export class SearchIndex {
   add({ id, names, kinds, description }: Searchable): number {
     const entry = this.ids.push(id) - 1;
     for (const word of nameWords(names)) this.names.add(word, entry);
-    for (const word of wordsIn([...kinds.map((kind) => KIND_NAMES[kind]), description].join(' ')))
-      if (word.length >= TELLING.inName) this.prose.add(word, entry);
+    const prose = [...kinds.map((kind) => KIND_NAMES[kind]), description].join(' ');
+    for (const word of proseWords(prose)) this.prose.add(word, entry);
     return entry;
   }
 
@@ -70,7 +75,9 @@ export class SearchIndex {
     const typed = queryWords(query);
     if (typed.length === 0) return undefined;
     const found = typed.map((word, index) => {
-      const entries = this.entriesWith(word, typed[index - 1]);
+      const entries = JUST_BEGUN.test(typed.join(' '))
+        ? this.names.collect([` ${word}`], new EntrySet(this.size))
+        : this.entriesWith(word, typed[index - 1]);
       return (onOffer && this.correct(word, entries, onOffer)) ?? { entries, spelling: undefined };
     });
     const all = found.map(({ entries }) => entries).reduce((kept, next) => kept.keepOnly(next));
@@ -106,7 +113,7 @@ export class SearchIndex {
 
     // "openair" for "Open Air"
     const named = (each: string): EntrySet => names.collect([whole(each)], new EntrySet(this.size));
-    for (const joined of [word, ...singulars]) {
+    for (const joined of [withStreetInFull(word), ...singulars]) {
       for (let at = 1; at < joined.length; at++) {
         const [head, tail] = [joined.slice(0, at), joined.slice(at)];
         if (names.has(head) && names.has(tail)) found.addAll(named(head).keepOnly(named(tail)));
@@ -115,7 +122,7 @@ export class SearchIndex {
     return found;
   }
 
-  /** The most common word that is one slip away, if nothing on offer has the word itself. */
+  /** The likeliest word that is one slip away, if nothing on offer has the word itself. */
   private correct(
     word: string,
     asTyped: EntrySet,
@@ -127,22 +134,32 @@ export class SearchIndex {
       entries.first(1, (entry) => offered(entry) !== undefined).map(offered)[0];
     if (word.length < TELLING.withSlip || NO_WORD.test(word) || sampleOf(asTyped)) return undefined;
 
-    const singulars = singularsOf(word).filter(({ length }) => length > TELLING.withSlip);
-    for (const form of [word, ...singulars]) {
-      const candidates = distinct(
-        slipsOf(form).filter((slip) => this.names.has(slip) || this.prose.has(slip)),
-      )
-        .map((slip) => ({ slip, count: this.names.countOf(slip) + this.prose.countOf(slip) }))
-        .sort((a, b) => b.count - a.count);
-      for (const { slip } of candidates) {
-        const entries = this.entriesWith(slip);
-        const sample = sampleOf(entries);
-        if (!sample) continue;
-        const kinds = sample.kinds.map((kind) => KIND_NAMES[kind]);
-        const spelling = spellingOf(slip, [...sample.names, ...kinds, sample.description]);
-        return { entries, spelling };
-      }
+    for (const slip of this.oneSlipFrom(word)) {
+      const entries = this.entriesWith(slip);
+      const sample = sampleOf(entries);
+      if (!sample) continue;
+      const kinds = sample.kinds.map((kind) => KIND_NAMES[kind]);
+      const spelling = spellingOf(slip, [...sample.names, ...kinds, sample.description]);
+      return { entries, spelling };
     }
     return undefined;
+  }
+
+  /** Whole words, the most common first, and then parts of names: "flomarkt" in "Nachtflohmarkt". */
+  private *oneSlipFrom(word: string): Generator<string> {
+    const { names, prose } = this;
+    const countOf = (slip: string): number => names.countOf(slip) + prose.countOf(slip);
+    const forms = [word, ...singularsOf(word).filter(({ length }) => length > TELLING.withSlip)];
+    for (const form of forms) {
+      const known = slipsOf(form).filter((slip) => names.has(slip) || prose.has(slip));
+      yield* distinct(known).sort((a, b) => countOf(b) - countOf(a));
+    }
+    for (const form of forms.filter(({ length }) => length > 2 * TELLING.inName)) {
+      // One slip spares what comes before the middle letter, or what comes after it.
+      const middle = form.length >> 1;
+      const halves = [form.slice(0, middle), form.slice(middle + 1)];
+      const similar = halves.flatMap((half) => names.wordsWith(half)).join(' ');
+      if (similar) yield* distinct(similar.match(slipPattern(form)) ?? []);
+    }
   }
 }

@@ -28,6 +28,10 @@ const search = searchIn([
   { names: ['Frühschoppen', 'Messe'] },
   { names: ['Kinoevent Ü30-Party'] },
   { names: ['Flomarkt'], isOver: true },
+  {
+    names: ['Kinderweihnachtsmärchen', 'Trierer Str. 4'],
+    description: 'Von Jo Li, Dr. Yıldız und Pat O’Brien, zu Hip-Hop von U2. Ab Mühlstr. 2',
+  },
 ]);
 
 test.each([
@@ -53,7 +57,11 @@ test.each([
     ],
   ],
   ['Flohmarkt', ['flohmärkte', 'Bahnhofstraße', 'St. Ingbert']],
-  ['Zur Linde', ['restaurant', 'Restaurants', 'gaststätte']],
+  [
+    'Kinderweihnachtsmärchen',
+    ['Jo Li', 'dr yildiz', "O'Brien", 'obrien', 'hiphop', 'U2', 'Mühlstraße', 'Triererstr.'],
+  ],
+  ['Zur Linde', ['zu', 'restaurant', 'Restaurants', 'gaststätte']],
   ['Standup & AC/DC', ['stand-up', 'acdc', 'ac dc', 'vhs', '&']],
   ['Kinoevent Ü30-Party', ['event', 'ue30', 'parties', 'ü30party']],
 ])('%s is found as people type it', (title, queries) => {
@@ -68,6 +76,8 @@ test.each([
   ['quensel', 'Quenzel', 'Jazznacht'],
   ['flomärkte', 'Flohmarkt', 'Flohmarkt'],
   ['flomarkt', 'Flohmarkt', 'Flohmarkt'],
+  ['weinachtsmärchen', 'weihnachtsmärchen', 'Kinderweihnachtsmärchen'],
+  ['hochshcule', 'hochschule', 'Standup & AC/DC'],
 ])('%s is one slip from %s, and says so', (query, corrected, title) => {
   expect(search(query)).toEqual({ ids: [title], corrected });
 });
@@ -110,4 +120,15 @@ test('the word index gives exactly the entries that hold a needle', () => {
       expect(index.collect([needle], new EntrySet(all.length)).first(Infinity)).toEqual(holding);
     }),
   );
+});
+
+test('a word keeps its entries beyond the first 65,536', () => {
+  const entries = [0, 65_535, 65_536, 65_537, 131_073, 300_000];
+  const index = new WordIndex(() => []);
+  for (let entry = 0; entry <= 300_000; entry++) {
+    index.add('everywhere', entry);
+    if (entries.includes(entry)) index.add('rare', entry);
+  }
+  expect(index.collect([' rare '], new EntrySet(300_001)).first(Infinity)).toEqual(entries);
+  expect(index.countOf('everywhere')).toBe(300_001);
 });

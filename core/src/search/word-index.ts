@@ -1,13 +1,6 @@
 import { ensure } from '../collections';
+import { EMPTY, EntryLists } from './entry-lists';
 import type { EntrySet } from './entry-set';
-
-// A word's entries lie in a chain of ever larger chunks. Arrays would take thrice the memory.
-const PREVIOUS = 0;
-const ROOM = 1;
-const LENGTH = 2;
-const ENTRIES = 3;
-const NONE = -1;
-const ROOM_RANGE = { first: 3, most: 500 };
 
 /** Words that share a key. Searching them as one text is several times quicker. */
 interface Shelf {
@@ -20,57 +13,37 @@ interface Shelf {
  * start (" jazz"), its end ("markt ") or both.
  */
 export class WordIndex {
-  private readonly latestChunks = new Map<string, number>();
+  private readonly lists = new EntryLists();
+  private readonly listOf = new Map<string, number>();
   private readonly shelves = new Map<string, Shelf>();
-  private chunks = new Int32Array(1024);
-  private used = 0;
 
   /** A needle is looked for only in the words that have its keys. */
   constructor(private readonly keysOf: (text: string) => string[]) {}
 
   add(word: string, entry: number): void {
-    let chunk = this.latestChunks.get(word) ?? this.addWord(word);
-    let length = this.chunks[chunk + LENGTH] ?? 0;
-    if (length > 0 && this.chunks[chunk + ENTRIES + length - 1] === entry) return;
-    if (length === this.chunks[chunk + ROOM]) {
-      chunk = this.addChunk(word, chunk, Math.min(length * 2, ROOM_RANGE.most));
-      length = 0;
-    }
-    this.chunks[chunk + ENTRIES + length] = entry;
-    this.chunks[chunk + LENGTH] = length + 1;
+    const list = this.listOf.get(word) ?? EMPTY;
+    const longer = this.lists.add(list, entry);
+    if (longer !== list) this.listOf.set(list === EMPTY ? this.shelve(word) : word, longer);
   }
 
   has(word: string): boolean {
-    return this.latestChunks.has(word);
+    return this.listOf.has(word);
   }
 
   /** How many entries have the word. */
   countOf(word: string): number {
-    let count = 0;
-    for (const chunk of this.chunksOf(word)) count += this.chunks[chunk + LENGTH] ?? 0;
-    return count;
+    return this.lists.lengthOf(this.listOf.get(word) ?? EMPTY);
   }
 
   /** Adds the entries with a word that holds one of the needles. */
   collect(needles: readonly string[], found: EntrySet): EntrySet {
-    const { chunks } = this;
-    for (const word of needles.flatMap((needle) => this.wordsWith(needle))) {
-      for (const chunk of this.chunksOf(word)) {
-        const end = chunk + ENTRIES + (chunks[chunk + LENGTH] ?? 0);
-        for (let at = chunk + ENTRIES; at < end; at++) found.add(chunks[at] ?? 0);
-      }
-    }
+    for (const needle of needles)
+      for (const word of this.wordsWith(needle))
+        this.lists.copy(this.listOf.get(word) ?? EMPTY, found);
     return found;
   }
 
-  private chunksOf(word: string): number[] {
-    const chain: number[] = [];
-    let chunk = this.latestChunks.get(word) ?? NONE;
-    for (; chunk !== NONE; chunk = this.chunks[chunk + PREVIOUS] ?? NONE) chain.push(chunk);
-    return chain;
-  }
-
-  private wordsWith(needle: string): string[] {
+  wordsWith(needle: string): string[] {
     if (needle.startsWith(' ') && needle.endsWith(' ')) return [needle.trim()];
     const [shelf] = this.keysOf(needle)
       .map((key) => this.shelves.get(key) ?? { words: [], text: '' })
@@ -85,7 +58,7 @@ export class WordIndex {
     return words;
   }
 
-  private addWord(cutOut: string): number {
+  private shelve(cutOut: string): string {
     // A word that was cut out of a description would keep all of it in memory.
     const word = [...cutOut].join('');
     for (const key of this.keysOf(` ${word} `)) {
@@ -93,20 +66,6 @@ export class WordIndex {
       shelf.words.push(word);
       shelf.text = null;
     }
-    return this.addChunk(word, NONE, ROOM_RANGE.first);
-  }
-
-  private addChunk(word: string, previous: number, room: number): number {
-    const chunk = this.used;
-    this.used += ENTRIES + room;
-    if (this.used > this.chunks.length) {
-      const larger = new Int32Array(this.chunks.length * 2);
-      larger.set(this.chunks);
-      this.chunks = larger;
-    }
-    this.chunks[chunk + PREVIOUS] = previous;
-    this.chunks[chunk + ROOM] = room;
-    this.latestChunks.set(word, chunk);
-    return chunk;
+    return word;
   }
 }

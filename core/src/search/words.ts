@@ -7,7 +7,25 @@ const SYMBOL = /[^\s\p{L}\p{N}]/gu;
 /** "AC/DC", "Rock'n'Roll" */
 const CHAIN = /\b[a-z\d]+(?:[-/.'&·][a-z\d]+)+/g;
 
-export const wordsIn = (text: string): string[] => fold(text).match(WORD) ?? [];
+/** Letters of names that have no accent to drop: "Søren", "Łukasz", "Yıldız". */
+const PLAIN_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'a', œ: 'o' };
+const inPlainLetters = (folded: string): string =>
+  folded.replace(/[øłđıæœ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+
+export const wordsIn = (text: string): string[] => inPlainLetters(fold(text)).match(WORD) ?? [];
+
+export const withStreetInFull = (word: string): string =>
+  word.endsWith('str') ? `${word}asse` : word;
+
+/** A chain counts as one word too. */
+function findableWords(folded: string): string[] {
+  const text = inPlainLetters(folded);
+  const chains = (text.match(CHAIN) ?? []).map((chain) => chain.replace(SYMBOL, ''));
+  return chains.concat(text.match(WORD) ?? []).map(withStreetInFull);
+}
+
+/** The words by which a description is found. */
+export const proseWords = (text: string): string[] => findableWords(fold(text));
 
 /** A name with either word of a pair is also found by the other. */
 const SHORT_FORMS = wordsIn(`St Sankt, Hbf Hauptbahnhof, Bhf Bahnhof, Pl Platz, Dr Doktor,
@@ -37,10 +55,9 @@ export const KIND_NAMES: Record<Category | PlaceType, string> = {
 /** The words by which a title, a venue or an address is found. */
 export function nameWords(names: readonly (string | null | undefined)[]): string[] {
   const text = searchText(...names);
-  const chains = (text.match(CHAIN) ?? []).map((chain) => chain.replace(SYMBOL, ''));
   const words: string[] = text.match(SYMBOL) ?? [];
-  for (const word of chains.concat(text.match(WORD) ?? [])) {
-    words.push(word.endsWith('str') ? `${word}asse` : word);
+  for (const word of findableWords(text)) {
+    words.push(word);
     const other = OTHER_FORM.get(word);
     if (other) words.push(other);
   }
@@ -84,10 +101,23 @@ export function slipsOf(word: string): string[] {
   return slips;
 }
 
-/** A folded word as one of the texts writes it, though not in capitals throughout. */
+/** Finds the same slips inside longer words. */
+export function slipPattern(word: string): RegExp {
+  const slips = [...word].flatMap((letter, at, letters) => {
+    const [head, [next = '', ...others]] = [letters.slice(0, at).join(''), letters.slice(at + 1)];
+    const rest = others.join('');
+    return [`${head}(?:\\S|\\S${letter})??${next}${rest}`, head + next + letter + rest];
+  });
+  return new RegExp(slips.join('|'), 'g');
+}
+
+/** A folded word, or the end of one, as one of the texts writes it, though not in capitals throughout. */
 export function spellingOf(word: string, texts: readonly (string | null | undefined)[]): string {
   const isIt = (each: string): boolean =>
     Math.abs(each.length - word.length) < 3 && fold(each) === word;
-  const written = texts.join(' ').match(WORD)?.find(isIt) ?? word;
+  const endsOf = (each: string): string[] =>
+    [0, -1, 1].map((more) => each.slice(-word.length - more));
+  const words = texts.join(' ').match(WORD) ?? [];
+  const written = words.find(isIt) ?? words.flatMap(endsOf).find(isIt) ?? word;
   return written.charAt(0) + written.slice(1).toLowerCase();
 }

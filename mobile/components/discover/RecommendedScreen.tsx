@@ -48,7 +48,7 @@ export function RecommendedScreen() {
           query={query}
           items={events}
           renderRow={(event) => <RecommendedTile event={event} onExplain={why.explain} />}
-          header={<StillOnEntry inList stillOn={stillOn} of="recommended" />}
+          header={<StillOnEntry inList stillOn={stillOn} of={{ ranked: true }} />}
           empty={!stillOn?.count && empty}
         />
       </WeatherChips>

@@ -13,7 +13,7 @@ import { presentCards } from '../events/cards';
 import { hiddenMeetups } from '../events/catalogue/hidden';
 import { findDates, presentPage } from '../events/catalogue/paging';
 import { otherShowings } from '../events/catalogue/showings';
-import { sumUpOngoing } from './still-on';
+import { sumUpOngoing } from '../events/catalogue/still-on';
 
 /** The viewer, or a curator with the town and interests that they chose for a preview. */
 function outlookOf(viewer: Viewer, { town, interests }: RecommendedQuery): Viewer {

@@ -11,7 +11,7 @@ import type { Context, Viewer } from '../../platform/context';
 import { findDates, presentPage } from '../events/catalogue/paging';
 import type { EventRow } from '../events/tables';
 import { readFilter } from './filter';
-import { sumUpOngoing } from './still-on';
+import { sumUpOngoing } from '../events/catalogue/still-on';
 
 export async function listEvents(
   ctx: Context,

@@ -1,3 +1,4 @@
+import type { PageRequest } from '@debei/core/discovery/event-page';
 import { createLister } from '@debei/core/discovery/listing';
 import { soonest } from '@debei/core/discovery/orders';
 import { filterPlaces, pageOfPlaces } from '@debei/core/discovery/place-page';
@@ -5,7 +6,7 @@ import { countAtPlace } from '@debei/core/discovery/totals';
 import { distanceKm } from '@debei/core/distance';
 import { END_OF_TIME } from '@debei/core/recurrence';
 import type { EventCard } from '@debei/core/schemas/event';
-import type { Page, PageQuery } from '@debei/core/schemas/fields';
+import type { Page } from '@debei/core/schemas/fields';
 import type {
   Place,
   PlaceCard,
@@ -14,7 +15,7 @@ import type {
   PlacePins,
   PlacesQuery,
 } from '@debei/core/schemas/place';
-import type { PlaceDetail } from '@debei/core/schemas/place-detail';
+import type { PlaceDetail, PlaceEventsQuery } from '@debei/core/schemas/place-detail';
 import { DAY, plus } from '@debei/core/time';
 import type { Context, Viewer } from '../../platform/context';
 import { refusingBadCursor } from '../../platform/http/paging';
@@ -22,6 +23,8 @@ import { Refusal } from '../../platform/refusal';
 import { findVisible } from '../events/access';
 import { hiddenMeetups } from '../events/catalogue/hidden';
 import { findDates, presentPage } from '../events/catalogue/paging';
+import { sumUp } from '../events/catalogue/still-on';
+import type { EventRow } from '../events/tables';
 
 const FIRST_EVENTS = 20;
 
@@ -66,12 +69,12 @@ export function listPlacePins(
 }
 
 /** The coming events that the viewer may see, members' among the public ones. */
-export async function listEventsAt(
+async function comingAt(
   ctx: Context,
   viewer: Viewer,
   placeId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<EventCard>> {
+  { ongoing, cursor, limit }: PlaceEventsQuery,
+): Promise<PageRequest<EventRow>> {
   requirePlace(ctx, placeId);
   const { stores, catalogue, clock } = ctx;
   const now = clock.now();
@@ -80,15 +83,33 @@ export async function listEventsAt(
   );
   const list = createLister({ from: plus(now, -DAY), to: END_OF_TIME }, now);
   const extras = (await findVisible(ctx, viewer, unlisted)).map((event) => list(event));
-  const filter = { placeId, origin: viewer.origin, hidden: hiddenMeetups(ctx, viewer) };
-  return presentPage(
-    ctx,
-    viewer,
-    findDates(ctx, { filter, order: soonest, cursor, limit, extras }),
-  );
+  const filter = { placeId, ongoing, origin: viewer.origin, hidden: hiddenMeetups(ctx, viewer) };
+  return { filter, order: soonest, cursor, limit, extras };
 }
 
-export const getPlace = async (ctx: Context, viewer: Viewer, id: string): Promise<PlaceDetail> => ({
-  ...presentPlace(ctx, viewer, requirePlace(ctx, id)),
-  events: await listEventsAt(ctx, viewer, id, { limit: FIRST_EVENTS }),
-});
+export const listEventsAt = async (
+  ctx: Context,
+  viewer: Viewer,
+  placeId: string,
+  query: PlaceEventsQuery,
+): Promise<Page<EventCard>> =>
+  presentPage(ctx, viewer, findDates(ctx, await comingAt(ctx, viewer, placeId, query)));
+
+export async function getPlace(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  ongoing?: PlaceEventsQuery['ongoing'],
+): Promise<PlaceDetail> {
+  const coming = await comingAt(ctx, viewer, id, { ongoing, limit: FIRST_EVENTS });
+  const leftOut = {
+    ...coming,
+    filter: { ...coming.filter, ongoing: 'only' },
+    limit: Infinity,
+  } as const;
+  return {
+    ...presentPlace(ctx, viewer, requirePlace(ctx, id)),
+    stillOn: ongoing === 'exclude' ? sumUp(findDates(ctx, leftOut).items) : undefined,
+    events: await presentPage(ctx, viewer, findDates(ctx, coming)),
+  };
+}

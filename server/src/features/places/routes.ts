@@ -1,5 +1,5 @@
 import { eventCard } from '@debei/core/schemas/event';
-import { idParams as params, pageOf, pageQuery } from '@debei/core/schemas/fields';
+import { idParams as params, pageOf } from '@debei/core/schemas/fields';
 import {
   newPlace,
   placeChanges,
@@ -8,7 +8,7 @@ import {
   placePins,
   placesQuery,
 } from '@debei/core/schemas/place';
-import { placeDetail } from '@debei/core/schemas/place-detail';
+import { placeDetail, placeEventsQuery } from '@debei/core/schemas/place-detail';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { getPlace, listEventsAt, listPlacePins, listPlaces } from './browse';
@@ -48,9 +48,14 @@ export function placeRoutes(api: Api, ctx: Context): void {
     '/places/:id',
     {
       config: { access: 'catalogue' },
-      schema: { summary: 'A place with its first coming events', params, response },
+      schema: {
+        summary: 'A place with its first coming events',
+        params,
+        querystring: placeEventsQuery.pick({ ongoing: true }),
+        response,
+      },
     },
-    ({ viewer, params: { id } }) => getPlace(ctx, viewer, id),
+    ({ viewer, params: { id }, query }) => getPlace(ctx, viewer, id, query.ongoing),
   );
 
   api.get(
@@ -60,7 +65,7 @@ export function placeRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'The coming events at a place that one may see',
         params,
-        querystring: pageQuery,
+        querystring: placeEventsQuery,
         response: { 200: pageOf(eventCard) },
       },
     },

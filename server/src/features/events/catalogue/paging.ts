@@ -1,4 +1,5 @@
 import { pageOfEvents, type PageRequest } from '@debei/core/discovery/event-page';
+import type { ListedDate } from '@debei/core/discovery/listing';
 import type { EventCard } from '@debei/core/schemas/event';
 import type { Page } from '@debei/core/schemas/fields';
 import type { Context, Viewer } from '../../../platform/context';
@@ -9,7 +10,7 @@ import type { EventRow } from '../tables';
 export const findDates = (
   { catalogue, clock }: Context,
   request: PageRequest<EventRow>,
-): Page<DatedEvent> =>
+): Page<ListedDate<EventRow>> =>
   refusingBadCursor(() => pageOfEvents(catalogue.programme, request, clock.now()));
 
 /** A card for each date, in the same order. */
