@@ -41,7 +41,7 @@ export const event: typeof english = {
     scope: '„{{answer}}“ für diesen Termin oder alle?',
     thisDate: 'Nur dieser Termin',
     allDates: 'Alle Termine',
-    allDatesHint: 'Ersetzt deine Antworten für einzelne Termine',
+    allDatesHint: 'Ab jetzt. Ersetzt deine Antworten für einzelne Termine',
   },
   turnout: {
     title: 'Wer kommt',

@@ -39,7 +39,7 @@ export const event = {
     scope: '“{{answer}}” for this date or all?',
     thisDate: 'Only this date',
     allDates: 'All dates',
-    allDatesHint: 'Replaces your answers for single dates',
+    allDatesHint: 'From now on. Replaces your answers for single dates',
   },
   turnout: {
     title: 'Who’s coming',

@@ -29,6 +29,8 @@ export function asRefusal(thrown: unknown, log: Log, where: string): Refusal {
   if (statusCode === 413) return new Refusal('body_too_large');
   if (statusCode < 500) return new Refusal('invalid_input', { message: err.message });
   if (LOST_RACE.includes(err.code)) return new Refusal('conflict');
+  // The client left while its reply was being compressed.
+  if (err.code === 'ERR_STREAM_PREMATURE_CLOSE') return new Refusal('unavailable');
   const outage = isOutage(err);
   log[outage ? 'warn' : 'error'](
     { err, where },
