@@ -95,6 +95,17 @@ describeApi('teams', (server) => {
     expect((await owner.get(group)).memberIds).toHaveLength(3);
   });
 
+  test('adding someone again and again counts as inviting them', async () => {
+    const { owner, member, group } = await team();
+    await server.befriend(owner, member);
+    async function addAgain() {
+      await owner.delete(`${group}/members/${member.id}`);
+      await owner.post(`${group}/members`, { memberIds: [member.id] });
+    }
+    for (let round = 0; round < 3; round++) await addAgain();
+    await expect(addAgain()).rejects.toMatchObject({ code: 'too_many_invitations' });
+  });
+
   test('a host who leaves takes the plan along', async () => {
     const { owner, member, newcomer, path, group, link } = await team();
     await owner.delete(`${group}/members/${owner.id}`);

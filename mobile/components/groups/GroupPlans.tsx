@@ -26,11 +26,10 @@ export function GroupPlans({ groupId }: { groupId: string }) {
             key={plan.id}
             leading={<DateBadge solid day={dayOf(plan.startAt)} />}
             title={plan.title}
-            subtitle={dotted(
-              format.when(plan),
-              plan.recurrence === 'weekly' && t('invite.link.weekly'),
+            subtitle={[
+              dotted(format.when(plan), plan.recurrence === 'weekly' && t('invite.link.weekly')),
               t('event.turnout.going', { number: format.number(plan.counts.going) }),
-            )}
+            ].join('\n')}
             onPress={() => openEvent(plan)}
           />
         ))}

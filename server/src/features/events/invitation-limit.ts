@@ -15,11 +15,11 @@ declare module '../../platform/db/database' {
 export async function spendInvitations(
   { stores, now }: Write,
   inviterId: string,
-  eventId: string,
+  eventOrGroupId: string,
   userIds: readonly string[],
 ): Promise<void> {
   if (userIds.length === 0) return;
-  const earlier = await stores.guests.noteSent(inviterId, eventId, userIds, {
+  const earlier = await stores.guests.noteSent(inviterId, eventOrGroupId, userIds, {
     from: plus(now, -HOUR),
     to: now,
   });

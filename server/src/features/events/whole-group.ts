@@ -1,5 +1,5 @@
 /** A plan for the whole group follows its members: they are its guests while they are in it. */
-import { groupBy } from '@debei/core/collections';
+import { distinct, groupBy } from '@debei/core/collections';
 import { isComing } from '@debei/core/recurrence';
 import type { Instant } from '@debei/core/time';
 import type { Write } from '../../platform/write';
@@ -85,7 +85,12 @@ export const groupPlanReactions = [
     const plans = (await lockPlans(tx, [groupId], tx.now)).filter(
       (event) => event.wholeGroup && event.status === 'active' && isComing(event, tx.now),
     );
-    await inviteMembers(tx, plans, userIds);
+    const invitedIds = distinct(
+      (await inviteMembers(tx, plans, userIds)).map(({ userId }) => userId),
+    );
+    // Taking someone out and in again must not get round the limit.
+    if (tx.actorId && !userIds.includes(tx.actorId))
+      await spendInvitations(tx, tx.actorId, groupId, invitedIds);
     markEventsStale(tx, plans);
   }),
 
