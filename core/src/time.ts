@@ -23,16 +23,20 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 const ASSUMED_LENGTH = 3 * HOUR;
 
-const padded = (value: number, digits = 2): string => String(value).padStart(digits, '0');
+const padded = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+
+function utcDayOf(date: Date): Day {
+  const year = date.getUTCFullYear();
+  if (!(year >= 1000 && year <= 9999)) return date.toISOString().replace(/T.*/, '');
+  return `${year}-${padded(date.getUTCMonth() + 1)}-${padded(date.getUTCDate())}`;
+}
 
 /** Gives what `toISOString` does, in a third of its time. A calendar needs thousands. */
 export function toInstant(time: number | string | Date): Instant {
   const date = new Date(time);
-  const year = date.getUTCFullYear();
-  if (!(year >= 1000 && year <= 9999)) return date.toISOString();
-  const day = `${year}-${padded(date.getUTCMonth() + 1)}-${padded(date.getUTCDate())}`;
   const minute = `${padded(date.getUTCHours())}:${padded(date.getUTCMinutes())}`;
-  return `${day}T${minute}:${padded(date.getUTCSeconds())}.${padded(date.getUTCMilliseconds(), 3)}Z`;
+  const fraction = String(date.getUTCMilliseconds()).padStart(3, '0');
+  return `${utcDayOf(date)}T${minute}:${padded(date.getUTCSeconds())}.${fraction}Z`;
 }
 
 export const msOf = (instant: Instant): number => Date.parse(instant);
@@ -60,7 +64,11 @@ export function wallClockOf(instant: Instant): string {
   return toInstant(ms + offsetAt(ms)).slice(0, -1);
 }
 
-export const dayOf = (instant: Instant): Day => wallClockOf(instant).slice(0, 10);
+export function dayOf(instant: Instant): Day {
+  const ms = msOf(instant);
+  return utcDayOf(new Date(ms + offsetAt(ms)));
+}
+
 /** The region's time of day, `HH:mm`. */
 export const timeOf = (instant: Instant): string => wallClockOf(instant).slice(11, 16);
 
@@ -82,7 +90,7 @@ export function plusLocalDays(instant: Instant, days: number): Instant {
 }
 
 export const addDays = (day: Day, days: number): Day =>
-  toInstant(Date.parse(day) + days * DAY).slice(0, 10);
+  utcDayOf(new Date(Date.parse(day) + days * DAY));
 export const daysBetween = (from: Day, to: Day): number =>
   (Date.parse(to) - Date.parse(from)) / DAY;
 export const mondayOf = (day: Day): Day => addDays(day, -((new Date(day).getUTCDay() + 6) % 7));

@@ -35,7 +35,7 @@ export function memoryAnswerStores(
       .sort((a, b) => Number(a.queued) - Number(b.queued))
       .map(({ userId }) => userId);
 
-  function turnoutOf(viewerId: string, date: AnsweredDate): Turnout {
+  function turnoutOf(viewerId: string, date: AnsweredDate, shown = FRIENDS_SHOWN): Turnout {
     const [rows, line] = [rowsFor(date), lineFor(date)];
     const byUser = given(date);
     const friendIds = friendIdsIn(db, viewerId)
@@ -51,7 +51,9 @@ export function memoryAnswerStores(
       myAnswer: byUser.get(viewerId) ?? null,
       openToMeet: [...rows.values()].filter((row) => row.openToMeet).length,
       friendsGoingCount: friendIds.length,
-      friendsGoing: distinct(friendIds.slice(0, FRIENDS_SHOWN).map((id) => personIn(db, id))),
+      friendsGoing: distinct(friendIds.map((id) => personIn(db, id)))
+        .filter(({ suspendedAt }) => !suspendedAt)
+        .slice(0, shown),
     };
   }
 
@@ -125,8 +127,13 @@ export function memoryAnswerStores(
         rows.forEach(({ eventId, userId, occurrenceDate }) =>
           answers.remove({ eventId, userId, occurrenceDate: [occurrenceDate] }),
         ),
-      since: async (eventId, from) =>
-        answers.find({ eventId }).filter((row) => (row.occurrenceDate ?? from) >= from),
+      since: async (dates) =>
+        answers.find((row) =>
+          dates.some(
+            ({ eventId, occurrenceDate: from }) =>
+              row.eventId === eventId && (row.occurrenceDate ?? from) >= from,
+          ),
+        ),
       remove: async (participant, occurrenceDate) =>
         void answers.remove({ ...participant, occurrenceDate }),
       removeAll: async (people) =>
@@ -143,7 +150,7 @@ export function memoryAnswerStores(
       }),
     },
     turnouts: {
-      of: async (viewerId, dates) => dates.map((date) => turnoutOf(viewerId, date)),
+      of: async (viewerId, dates, shown) => dates.map((date) => turnoutOf(viewerId, date, shown)),
       async withCompany(query, days) {
         const { viewerId: userId, eventId } = query;
         const [event] = db.table('events').find({ id: eventId });

@@ -128,6 +128,8 @@ export function memoryChatStores(
         chats.update({ eventId }, { openAfter: chats.find({ eventId })[0]?.lastSeq });
       },
       overview: async (member) => overviewOf(member),
+      overviews: async (pairs) =>
+        pairs.flatMap((pair) => distinct([overviewOf(pair)]).map((chat) => ({ ...chat, ...pair }))),
       async latest(userId, _now, before, limit) {
         const rankOf = ({ activeAt, id }: Pick<Overview, 'activeAt' | 'id'>): string =>
           `${activeAt}${id}`;

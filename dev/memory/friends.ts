@@ -45,6 +45,7 @@ export function memoryFriendStores(db: MemoryDb): ReturnType<typeof friendStores
       remove: async (id) => void friendships.remove({ id }),
       byId: async (id) => friendships.find({ id })[0],
       between: async (pair) => friendships.find({ requesterId: pair, addresseeId: pair })[0],
+      among: async (ids) => friendships.find({ requesterId: ids, addresseeId: ids }),
       involving: async (userId) =>
         friendships.find((row) => row.requesterId === userId || row.addresseeId === userId),
     },

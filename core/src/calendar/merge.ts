@@ -1,5 +1,5 @@
 /** Which dates a member's calendar lists by name, and under which source. */
-import { answersOn, isAttending, type Answered } from '../answers';
+import { isAttending, rowsOn, type Answered } from '../answers';
 import { groupBy } from '../collections';
 import { compareText } from '../discovery/listing';
 import {
@@ -48,7 +48,9 @@ export function mergeDates<Event extends Mergeable>(
   const invitationsTo = groupBy(invitations, ({ eventId }) => eventId);
   const span = daySpan(range.from, range.to);
 
-  function entriesOf(event: Event): Entry<Event>[] {
+  const entries: Entry<Event>[] = [];
+
+  function list(event: Event): void {
     const answers = answersTo.get(event.id) ?? [];
     const isHost = event.hostId === userId;
     const attendsSome = answers.some(({ answer, inherited }) => isAttending(answer) && !inherited);
@@ -68,23 +70,22 @@ export function mergeDates<Event extends Mergeable>(
     }
 
     const withSkipped = event.skippedDates.length > 0 ? { ...event, skippedDates: [] } : event;
-    return occurrencesIn(withSkipped, span, now).flatMap((occurrence) => {
+    for (const occurrence of occurrencesIn(withSkipped, span, now)) {
       const day = occurrence.occurrenceDate;
       // An assumed end may reach into the range, but puts nothing on a day.
-      if (day < range.from && lastDayOf(occurrence) < range.from) return [];
-      const myAnswer = answersOn(answers, day).get(userId) ?? null;
+      if (day < range.from && lastDayOf(occurrence) < range.from) continue;
+      const myAnswer = rowsOn(answers, day).get(userId)?.answer ?? null;
       const source = sourceOn(day, myAnswer);
-      return source ? { event, occurrence, source, myAnswer } : [];
-    });
+      if (source) entries.push({ event, occurrence, source, myAnswer });
+    }
   }
 
-  return visible
-    .flatMap(entriesOf)
-    .sort(
-      (a, b) =>
-        compareText(a.occurrence.startAt, b.occurrence.startAt) ||
-        compareText(a.event.id, b.event.id),
-    );
+  visible.forEach(list);
+  return entries.sort(
+    (a, b) =>
+      compareText(a.occurrence.startAt, b.occurrence.startAt) ||
+      compareText(a.event.id, b.event.id),
+  );
 }
 
 /** The dates in a range that series will have, once they are no more than twelve weeks ahead. */

@@ -76,11 +76,14 @@ export function pageOfEvents<Event extends Listable>(
     return rank !== null && compareKeys({ rank, start: date.start, id: date.event.id }, key) < 0;
   }
 
-  function offer({ event, start }: ListedDate<Event>, shown: ListedDate<Event> | undefined): void {
+  function offer(
+    { event, start, pin }: ListedDate<Event>,
+    shown: ListedDate<Event> | undefined,
+  ): void {
     const rank = order.rankOf(event);
     if (!shown || rank === null) return;
     const placed = { rank, start, id: event.id, event, shown };
-    if (firstShowings && programme.showingsOf(event).some((date) => comesBefore(date, placed)))
+    if (firstShowings && programme.showingsOf(event, pin).some((date) => comesBefore(date, placed)))
       return;
     shortlist.offer(placed);
   }

@@ -75,8 +75,11 @@ export class Programme<Event extends Listable> implements Scannable<Event> {
   }
 
   /** All dates of an event's production, in order. None if the event is its only showing. */
-  showingsOf(event: Pick<Event, 'id' | 'lat' | 'lng'>): readonly ListedDate<Event>[] {
-    return this.spots.get(pinIdOf(event))?.showingsOf(event.id) ?? [];
+  showingsOf(
+    event: Pick<Event, 'id' | 'lat' | 'lng'>,
+    pin = pinIdOf(event),
+  ): readonly ListedDate<Event>[] {
+    return this.spots.get(pin)?.showingsOf(event.id) ?? [];
   }
 
   /** All spots within the reach, and some just outside it. */

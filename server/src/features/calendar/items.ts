@@ -4,9 +4,12 @@ import { isPoll, statusOn } from '@debei/core/recurrence';
 import type { CalendarItem } from '@debei/core/schemas/calendar';
 import type { Context, Viewer } from '../../platform/context';
 import { loadPeople } from '../accounts/people';
+import type { Turnout } from '../events/answers/turnout-stores';
 import { eventOn, withTurnouts } from '../events/cards';
 import type { EventRow } from '../events/tables';
 import type { Involvement } from './stores';
+
+const FRIENDS_NAMED = 1;
 
 /** `ownGroups` are the member's: no other group's name or colour is given away. */
 export async function presentItems(
@@ -21,13 +24,11 @@ export async function presentItems(
   );
   const groups = byId(ownGroups);
 
-  return withTurnouts(ctx, viewer, entries, (entry, turnout) => {
+  function present(entry: Entry<EventRow>, turnout: Turnout): CalendarItem {
     const { occurrence, source, myAnswer } = entry;
     const event = eventOn(entry);
     const group = groups.get(event.groupId ?? '');
-    const friend =
-      event.visibility === 'public' &&
-      turnout.friendsGoing?.find((each) => each && !each.suspendedAt);
+    const friend = event.visibility === 'public' && turnout.friendsGoing?.[0];
     return {
       eventId: event.id,
       title: event.title,
@@ -53,5 +54,6 @@ export async function presentItems(
       goingCount: turnout.going,
       friendsGoing: friend ? { name: friend.displayName, count: turnout.friendsGoingCount } : null,
     };
-  });
+  }
+  return withTurnouts(ctx, viewer, entries, present, FRIENDS_NAMED);
 }

@@ -40,17 +40,17 @@ const involvementOf = (userId: Operand, from: Operand, to: Operand) => sql<Invol
         and ("startAt" < ${to} or "ownDates" <> '[]') and ${mayLastUntil(from)}),
     given as (
       select "eventId", "userId", "occurrenceDate", answer, "firstDate", inherited,
-        "occurrenceDate" < ${from}::timestamptz - interval '9 days' and not exists(
+        ("occurrenceDate" < ${from} - interval '9 days') is true and not exists(
           select from events where id = "eventId" and "ownDates" <> '[]'
             and "ownDates" @> jsonb_build_array(jsonb_build_object('occurrenceDate', "occurrenceDate"))) as past
       from answers where "userId" = ${userId} and ("eventId" in (table near)) is true)
     select to_json(array(table near)) as "eventIds",
       to_json(array(
-        select given from given where past is not true
+        select given from given where not past
         union all select distinct on ("eventId") given from given where past and answer <> 'no' and not inherited)) as answers,
       to_json(array(
         select json_build_object('eventId', "eventId", 'occurrenceDate', "occurrenceDate") from guests
-        where "userId" = ${userId} and status = 'invited' and "eventId" in (table near)
+        where "userId" = ${userId} and status = 'invited' and ("eventId" in (table near)) is true
           and (select "suspendedAt" from users where id = "inviterId") is null)) as invitations,
       to_json(array(select own_group from own_group where "isNamed")) as groups`;
 

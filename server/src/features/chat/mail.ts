@@ -9,7 +9,7 @@ import {
   type AboutEvent,
   type EventFacts,
 } from '../events/event-notice';
-import { noticeKind, type Addressed } from '../notices/notice';
+import { noticeKind } from '../notices/notice';
 import { notify } from '../notices/notify';
 import { UNREAD_COUNTED, type Overview } from './member-stores';
 
@@ -61,14 +61,12 @@ export const unreadChatNotice = noticeKind<AboutEvent, EventFacts & { chat: Over
   async gather(ctx, all) {
     const find = await gatherEventFacts(ctx, all);
     // The chat list's own view, so that a mail quotes nothing that its reader could not read there.
-    const chats = new Map<Addressed, Overview | undefined>();
-    for (const one of all)
-      chats.set(
-        one,
-        await ctx.stores.chatMembers.overview({ eventId: one.notice.eventId, userId: one.userId }),
-      );
+    const rows = await ctx.stores.chatMembers.overviews(
+      all.map(({ userId, notice: { eventId } }) => ({ eventId, userId })),
+    );
+    const chats = new Map(rows.map((chat) => [chat.eventId + chat.userId, chat]));
     return (one) => {
-      const [facts, chat] = [find(one), chats.get(one)];
+      const [facts, chat] = [find(one), chats.get(one.notice.eventId + one.userId)];
       return facts && chat ? { ...facts, chat } : null;
     };
   },

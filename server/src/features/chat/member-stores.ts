@@ -49,7 +49,7 @@ export interface Overview
 
 export type ChatKey = { activeAt: Instant; id: string };
 
-const overviewOf = (userId: string) => {
+const overviewOf = (userId: Operand) => {
   const shown = sql`from "chatMessages" message
     where "eventId" = member."eventId" and not removed and line is null
       and ("authorId" = any(array(${hiddenFrom(userId)}))) is not true`;
@@ -70,14 +70,20 @@ const overviewOf = (userId: string) => {
         order by seq desc limit 1) last) as last`;
 };
 
-const memberships = (userId: string) => sql`
+const memberships = (userId: Operand) => sql`
   select "eventId", muted, "readSeq", "joinedAt", "lastSentAt", coalesce("lastSentAt", "joinedAt") as "activeAt"
   from "chatMembers" left join chats using ("eventId") where "userId" = ${userId}`;
 
-const overview = prepared(
-  (eventId: string, userId: string) => sql<Overview>`
-    ${overviewOf(userId)}
-    from events left join (${memberships(userId)}) member on "eventId" = id where id = ${eventId}`,
+const oneOverview = (eventId: Operand, userId: Operand) => sql<Overview>`
+  ${overviewOf(userId)}
+  from events left join (${memberships(userId)}) member on "eventId" = id where id = ${eventId}`;
+
+const overview = prepared(oneOverview);
+
+const overviews = prepared(
+  (pairs: string) => sql<Overview & Participant>`
+    select * from ${participantsIn(pairs)},
+      lateral (${oneOverview(sql`pair."eventId"`, sql`pair."userId"`)} offset 0) overview`,
 );
 
 // Only the chats on the page are looked into.
@@ -159,6 +165,7 @@ export const chatMemberStores = (db: Db) => ({
     },
     overview: async ({ eventId, userId }: Participant): Promise<Overview | undefined> =>
       (await overview(db, eventId, userId))[0],
+    overviews: (pairs: readonly Participant[]) => overviews(db, JSON.stringify(pairs)),
     /** The latest before `key`. It may leave out a silent chat whose event is over or cancelled. */
     latest: (
       userId: string,

@@ -1,6 +1,6 @@
 /** After an event, those whose names a member could see there are offered as friends. */
 import { rowsOn } from '@debei/core/answers';
-import { byId, distinct, groupBy } from '@debei/core/collections';
+import { byId, groupBy } from '@debei/core/collections';
 import { compareText } from '@debei/core/discovery/listing';
 import { otherSideOf } from '@debei/core/friendship';
 import { isPoll, occurrencesIn, statusOn } from '@debei/core/recurrence';
@@ -81,7 +81,9 @@ export async function listMet(ctx: Context, viewer: Viewer): Promise<MetPerson[]
   const dates = await recentDates(ctx, viewer);
   if (dates.length === 0) return [];
   const [answers, bonds, passedOver] = await Promise.all([
-    stores.answers.ofEvents(distinct(dates.map(({ event }) => event.id))),
+    stores.answers.since(
+      dates.map(({ event, occurrence }) => ({ eventId: event.id, ...occurrence })),
+    ),
     stores.friendships.involving(viewer.id),
     stores.users.rowsIn('passedOver', 'userId', viewer.id),
   ]);

@@ -1,5 +1,4 @@
 import type { Counts } from '@debei/core/answers';
-import { distinct } from '@debei/core/collections';
 import { distanceKm } from '@debei/core/distance';
 import { hasSeveralDates, isApart, type Occurrence } from '@debei/core/recurrence';
 import type { EventCard } from '@debei/core/schemas/event';
@@ -25,9 +24,10 @@ export async function withTurnouts<Dated extends DatedEvent, Item>(
   viewer: Actor,
   dates: readonly Dated[],
   present: (date: Dated, turnout: Turnout) => Item,
+  friendsShown?: number,
 ): Promise<Item[]> {
   if (dates.length === 0) return [];
-  const turnouts = await stores.turnouts.of(viewer.id, dates.map(answeredDateOf));
+  const turnouts = await stores.turnouts.of(viewer.id, dates.map(answeredDateOf), friendsShown);
   return dates.map((date, index) => present(date, turnouts[index] as Turnout));
 }
 
@@ -79,9 +79,7 @@ const cardOf = (
   myAnswer: turnout.myAnswer,
   capacity: event.capacity,
   myWaitingPlace: turnout.waiting?.myPlace ?? null,
-  friendsGoing: distinct(turnout.friendsGoing ?? [])
-    .filter(({ suspendedAt }) => !suspendedAt)
-    .map((friend) => presentPerson(ctx, friend)),
+  friendsGoing: turnout.friendsGoing?.map((friend) => presentPerson(ctx, friend)) ?? [],
   friendsGoingCount: turnout.friendsGoingCount,
   meetup: isMeetup(event),
   openToMeetCount: turnout.openToMeet,

@@ -25,11 +25,11 @@ interface Facts {
   friendship: FriendshipRow;
 }
 
-/** Such a notice has one reader, and a list has one too. */
 const gather: Gather<Notice, Facts> = async ({ stores }, all) => {
   const known = new Map<string, Facts>();
-  for (const userId of distinct(all.map((one) => one.userId)))
-    for (const friendship of await stores.friendships.involving(userId))
+  const people = distinct(all.flatMap(({ userId, notice }) => [userId, notice.actorId]));
+  for (const friendship of await stores.friendships.among(people))
+    for (const userId of [friendship.requesterId, friendship.addresseeId])
       known.set(userId + otherSideOf(friendship, userId), { friendship });
   return ({ userId, notice }) => known.get(userId + notice.actorId) ?? null;
 };

@@ -38,6 +38,13 @@ const friends = prepared(
     where "suspendedAt" is null and "deletionRequestedAt" is null`,
 );
 
+const friendshipsAmong = (db: Db, ids: readonly string[]) =>
+  db
+    .selectFrom('friendships')
+    .selectAll()
+    .where('requesterId', '=', anyOf(ids))
+    .where('addresseeId', '=', anyOf(ids));
+
 export const friendStores = (db: Db) => ({
   friendships: {
     add: (friendships: readonly FriendshipRow[]): Promise<void> =>
@@ -68,12 +75,11 @@ export const friendStores = (db: Db) => ({
       db.selectFrom('friendships').selectAll().where('id', '=', id).executeTakeFirst(),
 
     between: (pair: readonly [string, string]): Promise<FriendshipRow | undefined> =>
-      db
-        .selectFrom('friendships')
-        .selectAll()
-        .where('requesterId', '=', anyOf(pair))
-        .where('addresseeId', '=', anyOf(pair))
-        .executeTakeFirst(),
+      friendshipsAmong(db, pair).executeTakeFirst(),
+
+    /** Those between any two of these people. */
+    among: (ids: readonly string[]): Promise<FriendshipRow[]> =>
+      friendshipsAmong(db, ids).execute(),
 
     /** In either direction and with any status. */
     involving: (userId: string): Promise<FriendshipRow[]> =>

@@ -13,7 +13,7 @@ export const reminderJob = chore('reminders', 1, async (tx) => {
     const date = dateToRemindOf(event, now);
     return date ? { ...date, eventId: event.id } : [];
   });
-  const answers = await stores.answers.ofEvents(dates.map(({ eventId }) => eventId));
+  const answers = await stores.answers.since(dates);
   const answersTo = groupBy(answers, ({ eventId }) => eventId);
   const due = dates.flatMap((date) => {
     const { eventId, dueAt, startAt } = date;

@@ -23,9 +23,14 @@ export const hasPlaces = (event: EventRow): boolean => event.capacity !== null &
 export const answerKey = ({ userId, occurrenceDate }: AnswerRow): string =>
   `${userId} ${occurrenceDate}`;
 
+const openDateOf = (event: EventRow, now: Instant): { eventId: string; occurrenceDate: Day } => ({
+  eventId: event.id,
+  occurrenceDate: firstOpenDay(event, now),
+});
+
 /** All answers that bear on who has a place. */
 export const currentAnswers = ({ stores, now }: Write, event: EventRow): Promise<AnswerRow[]> =>
-  stores.answers.since(event.id, firstOpenDay(event, now));
+  stores.answers.since([openDateOf(event, now)]);
 
 export function seatAnswers(
   event: EventRow,
@@ -90,7 +95,7 @@ export async function refillPlaces(tx: Write, eventIds: readonly string[]): Prom
   const events = (await tx.stores.events.byIds(distinct(eventIds))).filter(hasPlaces);
   if (events.length === 0) return;
   const answersTo = groupBy(
-    await tx.stores.answers.ofEvents(events.map(({ id }) => id)),
+    await tx.stores.answers.since(events.map((event) => openDateOf(event, tx.now))),
     ({ eventId }) => eventId,
   );
   await settlePlaces(

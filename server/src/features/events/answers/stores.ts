@@ -28,11 +28,14 @@ const removeRows = prepared(
       and answers."occurrenceDate" is not distinct from gone."occurrenceDate"`,
 );
 
-// The subquery hides the day from PostgreSQL, which would otherwise plan this anew for each answer.
 const since = prepared(
-  (eventId: string, from: Day) => sql<AnswerRow>`
-    select * from answers where "eventId" = ${eventId} and "occurrenceDate" is null
-    union all select * from answers where "eventId" = ${eventId} and "occurrenceDate" >= (select ${from}::date)`,
+  (dates: string) => sql<AnswerRow>`
+    select given.* from (
+      select "eventId" as id, min("occurrenceDate") as day
+      from json_to_recordset(${dates}) dates ("eventId" uuid, "occurrenceDate" date) group by 1
+    ) wanted, lateral (
+      select * from answers where "eventId" = id and "occurrenceDate" is null
+      union all select * from answers where "eventId" = id and "occurrenceDate" >= day offset 0) given`,
 );
 
 interface FriendsAnswers {
@@ -77,8 +80,9 @@ export const answerStores = (db: Db) => ({
       insertRows(db, 'answers', answers, { skipTaken: true }),
     removeRows: async (answers: readonly AnswerRow[]): Promise<void> =>
       void (await removeRows(db, JSON.stringify(answers))),
-    /** Those for all dates, and for single dates from a day on. */
-    since: (eventId: string, from: Day): Promise<AnswerRow[]> => since(db, eventId, from),
+    /** These events' answers for all dates, and for single dates from the one named on. */
+    since: (dates: readonly { eventId: string; occurrenceDate: Day }[]): Promise<AnswerRow[]> =>
+      since(db, JSON.stringify(dates)),
     /** Null stands for the answer for all dates. */
     async remove(participant: Participant, dates: readonly (Day | null)[]): Promise<void> {
       await db

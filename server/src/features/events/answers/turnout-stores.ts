@@ -29,8 +29,8 @@ export interface Turnout extends Counts {
   waiting: { count: number; myPlace: number | null } | null;
   openToMeet: number;
   friendsGoingCount: number;
-  /** The first few, if there are any. */
-  friendsGoing: PersonRow[] | null;
+  /** The first few whose accounts are active, if there are any. */
+  friendsGoing: Omit<PersonRow, 'suspendedAt'>[] | null;
 }
 
 /** A page of the people whom one member may see by name: those who answered, then those who did not. */
@@ -87,14 +87,17 @@ const withFriends = sql`with friend as materialized (${friendIdsOf(viewerId)})`;
 const turnoutsOf = (
   eventIds: Operand<readonly string[]>,
   days: Operand<readonly (Day | null)[]>,
-  namesFriends = sql`true`,
+  { namesFriends = sql`true`, friendsShown = sql`${sql.lit(FRIENDS_SHOWN)}` } = {},
 ) => sql<Turnout>`
   select going, maybe, no, "openToMeet", "myAnswer", coalesce(cardinality(friends), 0) as "friendsGoingCount",
     case when turns is not null then json_build_object('count', cardinality(turns),
       'myPlace', (select nullif(count(*), 0) from unnest(turns) turn where turn <= "myTurn")) end as waiting,
     case when friends is not null then (
-      select json_agg(${personJson(sql`shown`)})
-      from (select unnest(friends) order by 1 limit ${sql.lit(FRIENDS_SHOWN)}) first (shown)
+      select json_agg(person) from (
+        select person.* from (select unnest(friends) order by 1) sorted (shown), lateral (
+          select id, username, "displayName", "avatarId" from users
+          where id = shown and "deletionRequestedAt" is null and "suspendedAt" is null offset 0) person
+        limit ${friendsShown}) person
     ) end as "friendsGoing"
   from rows from (${eachOf(eventIds)}, ${eachOf(days, 'date')}) with ordinality wanted (id, day, position),
   lateral (
@@ -111,12 +114,12 @@ const turnoutsOf = (
   order by position`;
 
 const turnouts = forEachRequest<
-  { viewerId: string; ids: string[]; days: Days },
+  { viewerId: string; ids: string[]; days: Days; friendsShown: number },
   { page: Turnout[] }
 >(
-  sql`"viewerId" uuid, ids uuid[], days date[]`,
+  sql`"viewerId" uuid, ids uuid[], days date[], "friendsShown" int`,
   sql`${withFriends}
-    select array(select turnout from (${turnoutsOf(sql`request.ids`, sql`request.days`)}) turnout) as page`,
+    select array(select turnout from (${turnoutsOf(sql`request.ids`, sql`request.days`, { friendsShown: sql`"friendsShown"` })}) turnout) as page`,
 );
 
 type Days = readonly (Day | null)[];
@@ -191,7 +194,7 @@ const companyOfDates = forEachRequest<CompanyRequest, (Company & { countedDays: 
           from unnest(request.days) with ordinality wanted (day, position)
           group by 1 order by min(position)) as days)
       select (table answered) as "countedDays",
-        array(select turnout from (${turnoutsOf(onceForEachDay, sql`(table answered)`, sql`position = 1`)}) turnout) as turnouts,
+        array(select turnout from (${turnoutsOf(onceForEachDay, sql`(table answered)`, { namesFriends: sql`position = 1` })}) turnout) as turnouts,
         case when "dateOptions" <> '[]' then array(select voter from (${voters}) voter) end as voters,
         ${people}`,
 );
@@ -199,10 +202,14 @@ const companyOfDates = forEachRequest<CompanyRequest, (Company & { countedDays: 
 export const turnoutStores = (db: Db) => ({
   turnouts: {
     /** In the order of the dates. */
-    async of(userId: string, dates: readonly AnsweredDate[]): Promise<Turnout[]> {
+    async of(
+      userId: string,
+      dates: readonly AnsweredDate[],
+      friendsShown = FRIENDS_SHOWN,
+    ): Promise<Turnout[]> {
       const ids = dates.map((date) => date.eventId);
       const days = dates.map((date) => date.day);
-      return (await turnouts(db, { viewerId: userId, ids, days })).page;
+      return (await turnouts(db, { viewerId: userId, ids, days, friendsShown })).page;
     },
     /** With a turnout for each of `days`. Nothing if the event is gone. */
     async withCompany(query: GuestQuery, days: Days): Promise<Company | null> {

@@ -50,12 +50,10 @@ export async function publicDays(
       (date) => date.firstDay <= lastDay && date.lastDay >= firstDay,
     );
 
-  const hidden = new Set([
-    ...hiddenMeetups(ctx, viewer).flatMap(datesOf),
-    ...except.flatMap(({ eventId, occurrenceDate }) =>
-      datesOf(eventId).filter(({ occurrence }) => occurrence.occurrenceDate === occurrenceDate),
-    ),
-  ]);
+  const hidden = new Set(hiddenMeetups(ctx, viewer).flatMap(datesOf));
+  for (const { eventId, occurrenceDate } of except)
+    for (const date of datesOf(eventId))
+      if (date.occurrence.occurrenceDate === occurrenceDate) hidden.add(date);
 
   const { datesOn, countOn } = dayReader(programme, hidden, ctx.clock.now());
   const days = daysOf({ from: first, to: last });
