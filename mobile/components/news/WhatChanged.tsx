@@ -1,5 +1,6 @@
 import { netChanges } from '@debei/core/changes';
 import { distinct, groupBy } from '@debei/core/collections';
+import { isPoll } from '@debei/core/recurrence';
 import type { CalendarItem } from '@debei/core/schemas/calendar';
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { NewsItem } from '@debei/core/schemas/news';
@@ -58,6 +59,7 @@ export function EventChanges({ event, askedDate }: { event: EventDetail; askedDa
   const fresh = useUnseen().items.filter(({ eventId }) => eventId === event.id);
   const changes = useReadOnSight(fresh, event.id).filter(
     ({ marksEvent, kind, occurrenceDate: day }) => {
+      if (kind === 'daysChanged' && !isPoll(event)) return false;
       const isSkipped = event.skippedDates.includes(day ?? '');
       // The screen already says so of the date in its address.
       return marksEvent && (kind === 'skipped' ? isSkipped && day !== askedDate : !isSkipped);

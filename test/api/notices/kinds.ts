@@ -194,7 +194,7 @@ export const KINDS: Record<string, Row> = {
     ),
   },
   daysChanged: {
-    says: /days to choose from have changed.*5 Jun or 7 Jun/s,
+    says: /Other days to choose from.*5 Jun or 7 Jun/s,
     arrange: change(
       (host, path) => host.patch(path, { dateOptions: [QUIZ.startAt, at('2027-06-07 18:00')] }),
       POLL,

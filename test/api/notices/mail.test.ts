@@ -1,4 +1,6 @@
+import { MINUTE, plus } from '@debei/core/time';
 import { deskMailJob } from '@debei/server/features/curation/desk-mail';
+import { mailJob } from '@debei/server/features/notices/mail-queue';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { say } from '../../support/chat';
 import { at } from '../../support/clock';
@@ -94,6 +96,38 @@ describeApi('mails', (server) => {
     expect(mailsTo(jonas)).toMatchObject([{ text: expect.stringContaining('Merzig → Lebach') }]);
   });
 
+  it('sends nothing twice to a mail server that takes minutes', async () => {
+    const { mara, jonas, path, wait, subjects } = await party(server);
+    const restart = stopSmtp();
+    await mara.post(`${path}/cancel`);
+    await wait();
+    restart();
+    server.clock.advance(MINUTE);
+
+    let reply;
+    const replied = new Promise<void>((resolve) => (reply = resolve));
+    const deliver = server.mailer.send.bind(server.mailer);
+    const send = vi
+      .spyOn(server.mailer, 'send')
+      .mockImplementation((mail) => deliver(mail).then(() => replied));
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void (vi.useRealTimers(), send.mockRestore()));
+    const slowRun = mailJob.run(server.ctx, null);
+    await expect.poll(() => subjects(jonas)).toHaveLength(1);
+
+    server.clock.advance(2 * MINUTE);
+    vi.advanceTimersByTime(MINUTE);
+    await expect
+      .poll(() => server.stores.mails.nextDue())
+      .toBe(plus(server.clock.now(), 3 * MINUTE));
+    server.clock.advance(2 * MINUTE);
+    await mailJob.run(server.ctx, null);
+    reply();
+    await slowRun;
+    await wait(10);
+    expect(subjects(jonas)).toEqual(['Cancelled: Party']);
+  });
+
   describe('a chat', () => {
     it('is mailed after 15 unread minutes, then not until it is read or a day has passed', async () => {
       const { mara, jonas, path, channelId, wait, subjects } = await party(server);
@@ -179,8 +213,8 @@ describeApi('mails', (server) => {
       const { lea, path, linkTo } = await party(server, {
         dateOptions: [at('2027-06-05 18:00'), at('2027-06-06 18:00')],
       });
-      expect(server.mailer.to(lea.email)[0].text).toContain(
-        'Mara invites you: 5 Jun or 6 Jun · Merzig',
+      expect(server.mailer.to(lea.email)[0].text).toMatch(
+        /Mara invites you.*Saturday, 5 June 2027, 18:00.*Merzig.*Sunday, 6 June 2027, 18:00.*Vote/s,
       );
       await post(`${linkTo('answer', lea)}?answer=maybe&day=2027-06-06`);
       expect((await lea.get(path)).occurrences).toMatchObject([

@@ -26,7 +26,7 @@ describeApi('promised notices', (server) => {
     });
     expect(await linesIn(jonas, path)).toEqual([
       'New place\nMerzig → Homburg',
-      'The days to choose from have changed\n5 Jun or 6 Jun → 5 Jun or 7 Jun',
+      'Other days to choose from\n5 Jun or 6 Jun → 5 Jun or 7 Jun',
       expect.stringMatching(/^The date is set\. .*5 Jun.*Homburg$/),
     ]);
   });

@@ -1,7 +1,13 @@
 /** What all notices about an event share: who may hear, and the event's title, date and place. */
 import { rowsOn } from '@debei/core/answers';
 import { byId, distinct, ensure, groupBy } from '@debei/core/collections';
-import { defaultOccurrence, isPoll, occurrenceOn, type Occurrence } from '@debei/core/recurrence';
+import {
+  comingOccurrences,
+  defaultOccurrence,
+  isPoll,
+  occurrenceOn,
+  type Occurrence,
+} from '@debei/core/recurrence';
 import { effectiveEnd } from '@debei/core/time';
 import type { Answer } from '@debei/core/vocabulary';
 import { whereInWords } from '@debei/core/where';
@@ -121,9 +127,17 @@ export const eventNotice = <Told extends AboutEvent>({
     gather: gatherEventFacts,
     word(notice, facts) {
       const own = word(notice, facts);
-      const { event, date, myAnswer, isWaiting, now } = facts;
+      const { event, date, where, myAnswer, isWaiting, now } = facts;
       const asked = isPoll(event) ? 'poll' : { myAnswer, isWaiting };
       const question = rules.answerable && date && effectiveEnd(date) > now ? asked : null;
-      return own && { ...eventWords(notice, facts), question, ...own };
+      const options =
+        question === 'poll'
+          ? comingOccurrences(event, now).map((option) => ({
+              ...option,
+              allDay: event.allDay,
+              where,
+            }))
+          : undefined;
+      return own && { ...eventWords(notice, facts), question, options, ...own };
     },
   });

@@ -69,9 +69,8 @@ export const IMPORT_NOTICES: Record<
     icon: 'change',
     mail: 'bundled',
     marksEvent: true,
-    word(notice, { event, locale }) {
+    word(notice, { event, where, dates: { shortDate, when }, locale }) {
       const texts = TEXTS[locale];
-      const { shortDate, when } = dateWording(locale);
       const sentences = (['off', 'moved', 'back'] as const).flatMap((what) => {
         const named = notice[what]
           .slice(0, DATES_NAMED)
@@ -83,7 +82,12 @@ export const IMPORT_NOTICES: Record<
           ? `${texts[what]}: ${named.join('; ')}${more > 0 ? texts.more(more) : ''}`
           : [];
       });
-      return { body: sentences.join(' · '), happening: undefined, expiresAt: undefined };
+      return {
+        body: sentences.join(' · '),
+        note: notice.moved.length > 0 ? null : where,
+        happening: undefined,
+        expiresAt: undefined,
+      };
     },
   }),
 

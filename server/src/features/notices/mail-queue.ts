@@ -81,6 +81,22 @@ const asSent = (
   sentAt,
 });
 
+/** Renews the claim until `sending` ends, or a slow mail server would get these mails twice. */
+async function holdClaim(
+  ctx: Context,
+  claimed: readonly MailRow[],
+  sending: Promise<unknown>,
+): Promise<void> {
+  const renew = (): Promise<void> =>
+    write(ctx, null, ({ stores, now }) =>
+      stores.mails.save(claimed.map((row) => ({ ...row, dueAt: plus(now, CLAIM_MS) }))),
+    ).catch((err: unknown) => ctx.log.warn({ err }, 'Could not renew the claim on mails'));
+  let renewed = Promise.resolve();
+  const timer = setInterval(() => void (renewed = renewed.then(renew)), CLAIM_MS / 3);
+  await sending.finally(() => clearInterval(timer));
+  await renewed;
+}
+
 export const mailJob: Job = {
   name: 'mails',
   // Takes over if the job that was to wake it got lost in an outage of the database.
@@ -104,13 +120,14 @@ export const mailJob: Job = {
 
     const wasTaken = new Map<string, boolean>();
     const bundles = groupBy(due, ({ userId, bundle, token }) => userId + (bundle ?? token));
-    await serveAll(ctx.log, [...bundles.values()], async (parts) => {
+    const sending = serveAll(ctx.log, [...bundles.values()], async (parts) => {
       const mail = noticeMail(ctx.settings, parts);
       if (!mail) return;
       for (const { token } of parts) wasTaken.set(token, false);
       await ctx.mailer.send(mail);
       for (const { token } of parts) wasTaken.set(token, true);
     });
+    await holdClaim(ctx, claimed, sending);
 
     await write(ctx, null, async (tx) => {
       const { stores, now } = tx;

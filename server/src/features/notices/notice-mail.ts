@@ -9,10 +9,10 @@ import type { Mail } from '../../platform/mail/mailer';
 import type { AppSettings } from '../../platform/settings';
 import { MAIL_TEXTS } from './mail-texts';
 import type { MailRow } from './news-tables';
-import type { Words } from './notice';
+import type { Happening } from './notice';
 import { sentenceOf, type Worded } from './wording';
 
-function dateBlock(happening: NonNullable<Words['happening']>, locale: Locale): Block {
+function dateBlock(happening: Happening, locale: Locale): Block {
   const dates = dateWording(locale);
   const day = dayOf(happening.startAt);
   const badge = { month: dates.shortMonth(day), day: Number(day.slice(8)) };
@@ -33,7 +33,8 @@ export function noticeMail(
   if (!last?.recipient.email) return null;
   const { kind, notice, token, words } = last;
   const { email: to, locale } = last.recipient;
-  const { title, happening, quote, note, question } = words;
+  const { title, happening, options = [], quote, note, question } = words;
+  const dates = happening ? [happening] : options;
   const texts = MAIL_TEXTS[locale];
 
   const changes = netChanges(parts.flatMap((part) => part.words.changes ?? []));
@@ -43,14 +44,13 @@ export function noticeMail(
   const lead = isBundle ? texts.severalChanges : words.body;
   const paragraphs = isBundle
     ? [lead, ...distinct(others.map(sentenceOf))]
-    : [happening ? lead : sentenceOf(words)];
+    : [dates.length + changes.length > 0 ? lead : sentenceOf(words)];
 
   const links = `${PUBLIC_URL}/mail/${token}`;
   const button = question
     ? {
         button:
-          words.button ??
-          (question !== 'poll' && question.myAnswer ? texts.changeAnswer : texts.answer),
+          question === 'poll' ? texts.vote : question.myAnswer ? texts.changeAnswer : texts.answer,
         url: `${links}/answer`,
       }
     : {
@@ -67,7 +67,7 @@ export function noticeMail(
       ...paragraphs,
       changes.length > 0 && { changes },
       quote && { quote },
-      happening && dateBlock(happening, locale),
+      ...dates.map((date) => dateBlock(date, locale)),
       note,
       words.button !== null && button,
     ].filter((block): block is Block => Boolean(block)),

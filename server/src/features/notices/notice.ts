@@ -21,11 +21,16 @@ export interface Addressed<Told extends Notice = Notice> {
   notice: Told;
 }
 
+export interface Happening extends Pick<EventCard, 'startAt' | 'endAt' | 'allDay'> {
+  where: string | null;
+  isOff?: boolean;
+}
+
 /** A notice for one reader. The list, the push and the mail are all made from this. */
 export interface Words {
   title: string;
   body: string;
-  /** Follows the body, where there are no `changes` or `happening` to show in its place. */
+  /** Follows the body, where there are no changes or dates to show in its place. */
   detail?: string;
   changes?: Change[];
   /** Someone's own words. */
@@ -39,10 +44,9 @@ export interface Words {
   /** From then on it is no longer sent. It stays in the list. */
   expiresAt?: Instant;
   /** The mail's date badge, time and place. */
-  happening?: Pick<EventCard, 'startAt' | 'endAt' | 'allDay'> & {
-    where: string | null;
-    isOff?: boolean;
-  };
+  happening?: Happening;
+  /** The same for each of a poll's days. */
+  options?: Happening[];
   /** The mail's subject, if not title and body. */
   subject?: string;
   /** The label of the mail's button, or null for no button. */

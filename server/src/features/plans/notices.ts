@@ -25,7 +25,6 @@ const en = {
   confirm: 'Are you in this time?',
   nudge: (name: string) => `${name} is waiting for your answer.`,
   nudgeToVote: (name: string) => `${name} would like to know when you can.`,
-  vote: 'Vote',
   host: 'The host',
   waiting: 'Waiting list',
   answers: { going: 'Going', maybe: 'Maybe', no: 'No' },
@@ -39,7 +38,6 @@ const de: typeof en = {
   confirm: 'Bist du diesmal dabei?',
   nudge: (name) => `${name} wartet auf deine Antwort.`,
   nudgeToVote: (name) => `${name} möchte wissen, wann du kannst.`,
-  vote: 'Abstimmen',
   host: 'Der Gastgeber',
   waiting: 'Warteliste',
   answers: { going: 'Dabei', maybe: 'Vielleicht', no: 'Nein' },
@@ -94,9 +92,7 @@ export const PLAN_NOTICES: Record<string, NoticeKind> = {
     answerable: true,
     word(_, facts) {
       const texts = TEXTS[facts.locale];
-      return isPoll(facts.event)
-        ? { body: texts.nudgeToVote(hostName(facts)), button: texts.vote }
-        : null;
+      return isPoll(facts.event) ? { body: texts.nudgeToVote(hostName(facts)) } : null;
     },
   }),
   answerEntered: eventNotice<AnswerEntered>({
