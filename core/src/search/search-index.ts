@@ -10,7 +10,6 @@ import {
   queryWords,
   singularsOf,
   slipPattern,
-  slipsOf,
   spellingOf,
   withStreetInFull,
 } from './words';
@@ -151,7 +150,7 @@ export class SearchIndex {
     const countOf = (slip: string): number => names.countOf(slip) + prose.countOf(slip);
     const forms = [word, ...singularsOf(word).filter(({ length }) => length > TELLING.withSlip)];
     for (const form of forms) {
-      const known = slipsOf(form).filter((slip) => names.has(slip) || prose.has(slip));
+      const known = [...names.wordsLike(form), ...prose.wordsLike(form)];
       yield* distinct(known).sort((a, b) => countOf(b) - countOf(a));
     }
     for (const form of forms.filter(({ length }) => length > 2 * TELLING.inName)) {

@@ -132,3 +132,14 @@ test('a word keeps its entries beyond the first 65,536', () => {
   expect(index.collect([' rare '], new EntrySet(300_001)).first(Infinity)).toEqual(entries);
   expect(index.countOf('everywhere')).toBe(300_001);
 });
+
+test('a word is found from each of its slips', () => {
+  const [words, letters] = [fc.stringMatching(/^[a-z]{3,12}$/), fc.stringMatching(/^[a-z]?$/)];
+  fc.assert(
+    fc.property(words, fc.nat(12), letters, fc.nat(1), (word, at, typed, lost) => {
+      const index = new WordIndex(() => []);
+      index.add(word, 0);
+      expect(index.wordsLike(word.slice(0, at) + typed + word.slice(at + lost))).toContain(word);
+    }),
+  );
+});

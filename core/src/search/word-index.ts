@@ -1,6 +1,8 @@
 import { ensure } from '../collections';
 import { EMPTY, EntryLists } from './entry-lists';
 import type { EntrySet } from './entry-set';
+import { LetterRuns } from './letter-runs';
+import { slipsOf } from './words';
 
 /** Words that share a key. Searching them as one text is several times quicker. */
 interface Shelf {
@@ -16,6 +18,7 @@ export class WordIndex {
   private readonly lists = new EntryLists();
   private readonly listOf = new Map<string, number>();
   private readonly shelves = new Map<string, Shelf>();
+  private readonly runs = new LetterRuns();
 
   /** A needle is looked for only in the words that have its keys. */
   constructor(private readonly keysOf: (text: string) => string[]) {}
@@ -28,6 +31,11 @@ export class WordIndex {
 
   has(word: string): boolean {
     return this.listOf.has(word);
+  }
+
+  /** Its words that are one slip away. */
+  wordsLike(word: string): string[] {
+    return slipsOf(word, this.runs).filter((slip) => this.has(slip));
   }
 
   /** How many entries have the word. */
@@ -61,6 +69,7 @@ export class WordIndex {
   private shelve(cutOut: string): string {
     // A word that was cut out of a description would keep all of it in memory.
     const word = [...cutOut].join('');
+    this.runs.add(word);
     for (const key of this.keysOf(` ${word} `)) {
       const shelf = ensure(this.shelves, key, (): Shelf => ({ words: [], text: null }));
       shelf.words.push(word);

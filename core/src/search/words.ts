@@ -1,6 +1,7 @@
 /** How texts and queries become words. All words are folded. */
 import { fold, searchText } from '../text';
 import type { Category, PlaceType } from '../vocabulary';
+import type { LetterRuns } from './letter-runs';
 
 const WORD = /[\p{L}\p{N}]+/gu;
 const SYMBOL = /[^\s\p{L}\p{N}]/gu;
@@ -89,14 +90,14 @@ export const singularsOf = (word: string): string[] =>
     (singular) => singular !== word && singular.length > 2,
   );
 
-/** Each word that differs by one letter more, less or other, or by two that changed places. */
-export function slipsOf(word: string): string[] {
+/** Each possible word that differs by one letter more, less or other, or by two that changed places. */
+export function slipsOf(word: string, runs: LetterRuns): string[] {
   const slips: string[] = [];
   for (let at = 0; at <= word.length; at++) {
     const [head, tail, rest] = [word.slice(0, at), word.slice(at), word.slice(at + 1)];
     slips.push(head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
-    for (const letter of 'abcdefghijklmnopqrstuvwxyz')
-      slips.push(head + letter + tail, head + letter + rest);
+    for (const end of [tail, rest])
+      for (const letter of runs.between(head, end)) slips.push(head + letter + end);
   }
   return slips;
 }

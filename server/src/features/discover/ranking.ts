@@ -1,6 +1,5 @@
 import { byScore } from '@debei/core/discovery/orders';
 import type { Filter } from '@debei/core/discovery/selection';
-import { distanceKm } from '@debei/core/distance';
 import { townNamed } from '@debei/core/region/towns';
 import type { RecommendedPage, RecommendedQuery } from '@debei/core/schemas/discover';
 import type { EventCard } from '@debei/core/schemas/event';
@@ -43,12 +42,12 @@ export async function listRecommended(
       : undefined;
   const { items, nextCursor } = await presentPage(ctx, outlook, dates);
   return {
-    items: items.map((card) => {
-      const km = distanceKm(origin, card);
+    items: items.map((card, index) => {
+      const km = card.distanceKm;
       return Object.assign(card, {
         score: scoreOf(card, outlook, km),
         reasons: reasonsFor(card, outlook, km),
-        otherShowingCount: otherShowings(ctx, viewer, card).length,
+        otherShowingCount: otherShowings(ctx, viewer, card, dates.items[index]?.pin).length,
       });
     }),
     nextCursor,

@@ -10,8 +10,9 @@ export function otherShowings(
   { catalogue, clock }: Context,
   viewer: Viewer,
   shown: Pick<EventRow, 'id' | 'lat' | 'lng'>,
+  pin?: string,
 ): readonly ListedDate<EventRow>[] {
-  const dates = catalogue.programme.showingsOf(shown);
+  const dates = catalogue.programme.showingsOf(shown, pin);
   if (dates.length === 0) return dates;
   const now = msOf(clock.now());
   return dates.filter(
