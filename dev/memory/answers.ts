@@ -3,6 +3,7 @@ import { distinct } from '@debei/core/collections';
 import { compareText } from '@debei/core/discovery/listing';
 import { LIMITS } from '@debei/core/limits';
 import { hasPlace } from '@debei/core/seating';
+import { ANSWERS } from '@debei/core/vocabulary';
 import { newAnswerRow } from '@debei/server/features/events/answers/new-answer';
 import type { answerStores } from '@debei/server/features/events/answers/stores';
 import {
@@ -72,14 +73,21 @@ export function memoryAnswerStores(
           (names === 'friends' &&
             (friendIds.includes(id) ||
               [id, viewerId].every((each) => rows.get(each)?.openToMeet)))));
+    const section = (id: string): number => ANSWERS.indexOf(byUser.get(id) ?? 'no');
     const distance = (id: string): number =>
       !byUser.has(id) ? 3 : [id === viewerId, friendIds.includes(id), true].indexOf(true);
     return distinct([...byUser.keys(), ...guests.map(({ userId }) => userId)])
       .filter(isNamed)
-      .sort((a, b) => distance(a) - distance(b) || compareText(a, b))
-      .slice(offset, offset + limit)
+      .sort(
+        (a, b) =>
+          distance(a) - distance(b) ||
+          section(a) - section(b) ||
+          line.indexOf(a) - line.indexOf(b) ||
+          compareText(a, b),
+      )
       .flatMap((id) => personIn(db, id) ?? [])
       .filter(({ suspendedAt }) => !suspendedAt)
+      .slice(offset, offset + limit)
       .map((person) => ({
         ...person,
         interests:

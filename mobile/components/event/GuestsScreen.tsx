@@ -48,8 +48,8 @@ function GuestList({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [chosen, setChosen] = useState<Person | null>(null);
-  const [withGuests, loadMore] = useGuests(event);
-  const items = guestItems(withGuests);
+  const [withGuests, loadMore, hasMore] = useGuests(event);
+  const items = guestItems(withGuests, hasMore);
   const isPublic = isAmongStrangers(event) && !isHosting(event);
   const hidesNames = isPublic ? items.length > 0 : !isHosting(event) && event.counts.no > 0;
 
@@ -58,10 +58,11 @@ function GuestList({ event }: { event: EventDetail }) {
       return (
         <SectionHeading
           title={t(item.name === 'waiting' ? 'plans.places.list' : `event.guests.${item.name}`)}
-          detail={t('event.guests.people', {
-            count: item.total,
-            number: format.number(item.total),
-          })}
+          detail={
+            item.total === null
+              ? undefined
+              : t('event.guests.people', { count: item.total, number: format.number(item.total) })
+          }
           style={styles.heading}
         />
       );

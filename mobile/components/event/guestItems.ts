@@ -5,9 +5,9 @@ import { isVoting, silentGuests } from '@/components/plans/standing';
 
 interface GuestSection {
   name: Answer | 'waiting' | 'unanswered';
-  /** Those whose names the viewer may see; `total` counts all. */
+  /** Those whose names the viewer may see; `total` counts all, where that is known. */
   people: Person[];
-  total: number;
+  total: number | null;
 }
 
 export type GuestItem =
@@ -15,7 +15,7 @@ export type GuestItem =
   | { type: 'person'; person: Person; isFirst: boolean; isLast: boolean };
 
 /** The guest list as one flat run of headings and people. Those who voted in a poll are in its grid. */
-export function guestItems(event: EventDetail): GuestItem[] {
+export function guestItems(event: EventDetail, hasMore: boolean): GuestItem[] {
   const { attendees, counts } = event;
   const whoSaid = (name: Answer): GuestSection => ({
     name,
@@ -29,10 +29,14 @@ export function guestItems(event: EventDetail): GuestItem[] {
   const silent = silentGuests(event);
   const sections: GuestSection[] = [
     ...(isVoting(event) ? [] : [whoSaid('going'), waiting, whoSaid('maybe'), whoSaid('no')]),
-    { name: 'unanswered', people: silent, total: silent.length },
+    { name: 'unanswered', people: silent, total: event.guestsCursor ? null : silent.length },
   ];
+  // The list ends where the next page goes on, or that page's rows would land above the reader.
+  const latest = event.unanswered.at(-1) ?? attendees.at(-1);
+  const growing = sections.findIndex(({ people }) => latest && people.includes(latest));
   return sections
-    .filter(({ total }) => total > 0)
+    .slice(0, hasMore && growing >= 0 ? growing + 1 : undefined)
+    .filter(({ total, people }) => (total ?? people.length) > 0)
     .flatMap((section): GuestItem[] => [
       { type: 'heading', ...section },
       ...section.people.map((person, index, { length }): GuestItem => ({

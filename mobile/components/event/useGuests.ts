@@ -15,9 +15,10 @@ export function useGuests(
   // An answer between two pages moves the others by one.
   const attendees = [...byId(pages.flatMap((page) => page.attendees)).values()];
   const unanswered = [...byId(pages.flatMap((page) => page.unanswered)).values()];
+  const guestsCursor = pages.at(-1)?.guestsCursor ?? null;
   return [
-    { ...event, attendees, unanswered },
+    { ...event, attendees, unanswered, guestsCursor },
     () => void (later.hasNextPage && !later.isFetching && later.fetchNextPage()),
-    Boolean(pages.at(-1)?.guestsCursor) && !later.isError,
+    guestsCursor !== null && !later.isError,
   ];
 }

@@ -33,7 +33,7 @@ export interface Turnout extends Counts {
   friendsGoing: Omit<PersonRow, 'suspendedAt'>[] | null;
 }
 
-/** A page of the people whom one member may see by name: those who answered, then those who did not. */
+/** A page of the people whom one member may see by name, in the order of `GuestPage`. */
 export interface GuestQuery extends AnsweredDate {
   viewerId: string;
   names: NamesShown;
@@ -129,6 +129,9 @@ const companyRequest = sql`
   "viewerId" uuid, "eventId" uuid, day date, days date[], names text, "offset" int, "limit" int`;
 const [eventId, day, names] = [sql`request."eventId"`, sql`request.day`, sql`request.names`];
 
+const guestOrder = sql`distance, section, queued nulls first, "userId"`;
+
+// Sorted before the join, so that nobody past the page is looked up.
 const guests = sql<Guest>`
   with given as ${answersFor(eventId, day, sql`, "byHost"`)}
   select id, username, "displayName", "avatarId", answer, companions, "byHost",
@@ -136,7 +139,8 @@ const guests = sql<Guest>`
     case when queued is not null then array_position(${lineOf(sql`given`)}, id) end as "waitingPlace"
   from (
     select *, case when answer is null then 3 when "userId" = ${viewerId} then 0
-      when "userId" in (table friend) then 1 else 2 end as distance
+      when "userId" in (table friend) then 1 else 2 end as distance,
+      case answer when 'going' then 0 when 'maybe' then 1 else 2 end as section
     from (
       select * from given
       where "userId" = ${viewerId} or ${names} = 'all' or (answer <> 'no' and
@@ -147,9 +151,11 @@ const guests = sql<Guest>`
       where ${names} = 'all' and "eventId" = ${eventId} and status <> 'removed'
         and "userId" not in (select "userId" from given)
     ) everyone
-    order by distance, "userId" offset request."offset" limit request."limit"
-  ) named join users on id = "userId" and "deletionRequestedAt" is null and "suspendedAt" is null
-  order by distance, id`;
+    order by ${guestOrder} offset 0
+  ) named, lateral (
+    select id, username, "displayName", "avatarId", interests from users
+    where id = "userId" and "deletionRequestedAt" is null and "suspendedAt" is null offset 0) person
+  order by ${guestOrder} offset request."offset" limit request."limit"`;
 
 const voters = sql<Voter>`
   select id, username, "displayName", "avatarId", votes
