@@ -68,7 +68,7 @@ const turnout = eventCard
   .extend({ waitingCount: z.int() });
 
 export const guestPage = z.object({
-  /** Those whose names the viewer may see: the viewer first, then friends. */
+  /** Those whose names the viewer may see: the viewer, friends, then others, each by their answer. */
   attendees: z.array(attendee),
   /** Invitees who have not answered, for the host. They follow the last attendee. */
   unanswered: z.array(person),

@@ -4,7 +4,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNudgeMutation } from '@/api/plans';
-import { isDateOpen } from '@/components/event/standing';
+import { isDateOpen, isHosting } from '@/components/event/standing';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
@@ -19,9 +19,9 @@ export function SilentGuests({ event }: { event: EventDetail }) {
   const ask = useConfirmedWrite();
   const [nudge] = useNudgeMutation();
   const count = silentGuests(event).length;
-  if (count === 0 || !isDateOpen(event)) return null;
-  // With more pages of guests to load, the count is not the whole.
-  const isCounted = !event.guestsCursor;
+  // They come last, so with more pages of guests to load the count is not the whole.
+  const isCounted = !event.guestsCursor || !isHosting(event);
+  if ((isCounted && count === 0) || !isDateOpen(event)) return null;
 
   const remind = (): Promise<void> =>
     ask({
