@@ -13,7 +13,7 @@ import type { EventRow, Participant } from './tables';
 export const tiesJson = (userId: Operand): RawBuilder<Ties> => sql`json_build_object(
   'guest', (select tie.status from guests tie where tie."eventId" = events.id and tie."userId" = ${userId}),
   'friendOfHost', ${areFriends(sql`events."hostId"`, userId)},
-  'inGroup', exists(select from "groupMembers" tie where tie."groupId" = events."groupId" and tie."userId" = ${userId}),
+  'inGroup', exists(select from "groupMembers" tie where tie."groupId" = events."groupId" and tie."userId" = ${userId} offset 0),
   'blocked', exists(select from blocks
     where "blockerId" = any(array[events."hostId", ${userId}]) and "blockedId" = any(array[events."hostId", ${userId}])))`;
 

@@ -18,11 +18,12 @@ export const hiddenFrom = (userId: Operand<string | null>): RawBuilder<{ id: str
   union all
   select "blockerId" from blocks where "blockedId" = ${userId}`;
 
+// Without the offset, PostgreSQL reads all friendships into a hash when it expects to be asked often.
 export const areFriends = (one: Operand, other: Operand): RawBuilder<boolean> => sql`exists(
   select from friendships
   where least("requesterId", "addresseeId") = least(${one}, ${other})
     and greatest("requesterId", "addresseeId") = greatest(${one}, ${other})
-    and friendships.status = 'accepted')`;
+    and friendships.status = 'accepted' offset 0)`;
 
 interface FriendRow {
   person: Omit<PersonRow, 'suspendedAt'>;
