@@ -64,7 +64,7 @@ export async function showReply(
 /** Answers go out one after another, so that the last tap is the one that counts. */
 let lastAnswer: Promise<unknown> = Promise.resolve();
 
-const eventsApi = api.injectEndpoints({
+export const eventsApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Without a date, a series answers with its next one. */
     getEvent: build.query<EventDetail, EventDate>({

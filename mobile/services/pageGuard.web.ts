@@ -6,7 +6,7 @@ type Entry = { id?: string; isDoormat?: boolean } | null;
 
 interface Hold {
   onBack: Parameters<HoldBack>[0];
-  at: { id?: string; index: number };
+  at: { id?: string; index: number; path: string };
 }
 
 /** Older browsers lack it. There, Back from the first entry leaves the page. */
@@ -24,6 +24,12 @@ const neighbour = (offset: number) => navigation?.entries()[index() + offset];
 let holds: Hold[] = [];
 let stepsBack = 0;
 let isLeaving = false;
+let shownPath = location.pathname;
+
+/** The app changes its screen first, and the browser's history after that. */
+export function noteShownPath(path: string): void {
+  shownPath = new URL(location.origin + path).pathname;
+}
 
 /** Gives the current entry, with one beneath it that belongs to this page. */
 function standFirm(): Hold['at'] {
@@ -32,7 +38,14 @@ function standFirm(): Hold['at'] {
     history.replaceState({ ...here, isDoormat: true }, '');
     history.pushState(here, '');
   }
-  return { id: here?.id, index: index() };
+  return { id: here?.id, index: index(), path: location.pathname };
+}
+
+/** The router makes a new screen's entry just after that screen's effects. */
+function settle(hold: Hold): void {
+  setTimeout(() => {
+    if (stepsBack === 0 && holds.includes(hold)) hold.at = standFirm();
+  });
 }
 
 function undo({ at, onBack }: Hold): void {
@@ -54,7 +67,10 @@ function undo({ at, onBack }: Hold): void {
 addEventListener('popstate', (event) => {
   const hold = isLeaving ? undefined : holds.at(-1);
   isLeaving = false;
-  if (hold) {
+  if (hold && hold.at.path !== shownPath) {
+    // It began during the app's own Back, and this is the history catching up.
+    holds.forEach(settle);
+  } else if (hold) {
     event.stopImmediatePropagation();
     undo(hold);
   } else if (entry()?.isDoormat) {
@@ -68,12 +84,8 @@ addEventListener('popstate', (event) => {
 export const holdBack: HoldBack = (onBack) => {
   const hold: Hold = { onBack, at: standFirm() };
   holds.push(hold);
-  // The router makes a new screen's entry just after that screen's effects.
-  const settling = setTimeout(() => {
-    if (stepsBack === 0) hold.at = standFirm();
-  });
+  settle(hold);
   return () => {
-    clearTimeout(settling);
     holds = holds.filter((other) => other !== hold);
   };
 };

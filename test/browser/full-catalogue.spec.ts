@@ -31,7 +31,13 @@ test('exhibitions fold away, and a production takes one place', async ({ server,
   await expect(eventRows(page.getByRole('dialog')).first()).toContainText(
     /Until 11 Jul.*Ausstellung 0/,
   );
-  await page.keyboard.press('Escape');
+  await eventRows(page.getByRole('dialog')).first().click();
+  await expect(page).toHaveURL(/events/);
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/');
+  await expect(eventRows(page.getByRole('dialog')).first()).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await recommendedCards(page).last().click();
   await page.getByRole('group', { name: 'Other dates' }).getByRole('button').first().click();

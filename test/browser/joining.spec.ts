@@ -108,6 +108,24 @@ test('a guest who switches browser at every step keeps their place', async ({ se
   for (const page of [last, mailApp]) await expectArrival(page, 'No');
 });
 
+test('a mail asked for before the invitation came still leads to it, with the name', async ({
+  server,
+  open,
+}) => {
+  const { url, expectArrival } = await invitation(server);
+  const page = await open('/');
+  const { link } = await askForLink(page, server, EMAIL);
+  await kept(page).toMatch(/mailedAt\W+\d/);
+  await page.goto(url);
+  await button(page, 'Maybe').click();
+  await askForLink(page, server, EMAIL, NAME);
+  await kept(page).toMatch(/mailedAt\W+\d.*Müller/);
+  await page.goto(link);
+  await button(page, 'Sign in').click();
+  await shortcut(page).click();
+  await expectArrival(page, 'Maybe');
+});
+
 test('with no app and a lost reply, three taps and the code still lead to the event', async ({
   server,
   open,

@@ -65,6 +65,14 @@ test("a public event's address reads without scripts, and answers nothing", asyn
   await button(page, 'Straight to the event').click();
   await expect(answerButton(page, 'Going')).toBeVisible();
   expect((await jonas.get(path)).myAnswer).toBeNull();
+
+  // A member's tap counts even before the scripts have loaded, but an old tab replaces nothing.
+  for (const name of ['Maybe', 'Join']) {
+    await page.goto(await plain.getByRole('link', { name }).getAttribute('href'));
+    await expectAnswer(page, 'Maybe');
+    await expect(page).toHaveURL(path);
+    await expect.poll(async () => (await jonas.get(path)).myAnswer).toBe('maybe');
+  }
 });
 
 test('a plan begun as a visitor opens in the browser that the mail leads to', async ({

@@ -76,7 +76,7 @@ export const mailboxProof = attempt
   .partial();
 export type MailboxProof = z.infer<typeof mailboxProof>;
 
-export const credentials = errand.extend({ email, password });
+export const credentials = attempt.omit({ displayName: true }).extend({ email, password });
 export type Credentials = z.infer<typeof credentials>;
 
 export const newSession = z.object({

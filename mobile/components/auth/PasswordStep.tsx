@@ -8,7 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useWrite } from '@/hooks/useWrite';
-import type { Progress } from '@/store/signIn';
+import { useAppDispatch } from '@/store/hooks';
+import { attemptId, type Progress } from '@/store/signIn';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
 import { NameAndEmail } from './NameAndEmail';
@@ -27,6 +28,7 @@ interface Props {
 /** Signing up and resetting differ only in their words: both prove the mailbox with a code. */
 export function PasswordStep({ form, chosen, onChoose }: Props) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const write = useWrite();
   const startSession = useStartSession();
   const errorText = useErrorText();
@@ -43,7 +45,7 @@ export function PasswordStep({ form, chosen, onChoose }: Props) {
       if (isNew) onChoose(password);
       return isNew
         ? askForCode({ email, displayName })
-        : write(() => logIn({ ...errand, email, password }), {
+        : write(() => logIn({ ...errand, email, password, clientId: dispatch(attemptId()) }), {
             onSuccess: (session) => startSession(session, errand),
             onError: (refusal) => !isTransient(refusal),
           });

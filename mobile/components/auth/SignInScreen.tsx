@@ -1,10 +1,10 @@
 import { errandIn, signInPath } from '@debei/core/links/addresses';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
-import { combineErrands } from '@/store/signIn';
+import { combineErrands, UNMAILED } from '@/store/signIn';
 import { CodeStep } from './CodeStep';
 import { PasswordStep } from './PasswordStep';
-import { useProgress } from './useProgress';
+import { needsName, useProgress } from './useProgress';
 import { WelcomeStep } from './WelcomeStep';
 
 /** One route for all steps, so that no address or password ends up in a URL or the history. */
@@ -15,7 +15,12 @@ export function SignInScreen() {
 
   const given = errandIn(useLocalSearchParams());
   const address = signInPath(given);
-  const takeErrand = useEffectEvent(() => advance({ errand: combineErrands(errand, given) }));
+  const takeErrand = useEffectEvent(() => {
+    const combined = { errand: combineErrands(errand, given) };
+    // A mail that is on its way was asked for without a name. Its code stays good.
+    const lacksName = needsName(combined) && !needsName({ errand });
+    advance({ ...combined, ...(lacksName && UNMAILED) });
+  });
   useLayoutEffect(() => takeErrand(), [address]);
 
   if (mailedAt) return <CodeStep password={password} />;

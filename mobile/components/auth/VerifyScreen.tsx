@@ -12,13 +12,19 @@ import { attemptId, progressed, UNMAILED } from '@/store/signIn';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
 import { SignedInNotice } from './SignedInNotice';
+import { useProgress } from './useProgress';
 import { useStartSession } from './useStartSession';
 
 /** Mail scanners open links, and some run their scripts. So only the button spends the link. */
 export function VerifyScreen() {
   const { t } = useTranslation();
   const { token, ...params } = useLocalSearchParams<{ token?: string }>();
-  const errand = errandIn(params);
+  const [progress] = useProgress();
+  // Whoever waits for the mail here may have chosen something else since it was sent.
+  const latest = progress.mailedAt
+    ? { ...progress.errand, displayName: progress.displayName || undefined }
+    : null;
+  const errand = latest ?? errandIn(params);
   const me = useOptionalMe();
   const dispatch = useAppDispatch();
   const write = useWrite();
@@ -29,7 +35,7 @@ export function VerifyScreen() {
   const state = isSpent ? 'spent' : 'ready';
 
   const signIn = (): void =>
-    void write(() => verify({ token, clientId: dispatch(attemptId()) }), {
+    void write(() => verify({ ...latest, token, clientId: dispatch(attemptId()) }), {
       async onSuccess(session) {
         // The earlier session would go on sending its pushes to this device.
         if (!(await dispatch(endSession()))) await dispatch(endSessionLater());

@@ -8,5 +8,5 @@ export function useProgress(): [Progress, (changes: Partial<Progress>) => void] 
 }
 
 /** Whoever is on their way to a guest list or a group is asked their name along with the address. */
-export const needsName = ({ errand }: Progress): boolean =>
+export const needsName = ({ errand }: Pick<Progress, 'errand'>): boolean =>
   Boolean(errand.inviteToken ?? errand.eventId ?? groupTokenOf(errand));

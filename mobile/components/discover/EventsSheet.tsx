@@ -7,7 +7,6 @@ import { EventRow } from '@/components/cards/EventRow';
 import { PagedList, type PagedQuery } from '@/components/cards/PagedList';
 import { Sheet } from '@/components/ui/Sheet';
 import { WeatherChips } from '@/components/weather/WeatherChips';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 
 interface Props {
@@ -19,13 +18,11 @@ interface Props {
 /** A list that was folded away. It steps aside while one of its events is open, and is back afterwards. */
 export function EventsSheet({ title, query, onClose }: Props) {
   const isFocused = useIsFocused();
-  // Back at once, it would take the browser's step back to this screen as an order to close.
-  const hasArrived = useDebounced(isFocused);
   const pages = query.currentData?.pages;
   const events = useMemo(() => itemsOf(pages), [pages]);
   useRefreshOnReturn([query]);
   return (
-    <Sheet visible={isFocused && hasArrived} scroll={false} title={title} onClose={onClose}>
+    <Sheet visible={isFocused} scroll={false} title={title} onClose={onClose}>
       <WeatherChips pages={pages}>
         <PagedList
           query={query}

@@ -12,6 +12,7 @@ import { space } from '@/theme/tokens';
 import { AnswerButton } from './AnswerButton';
 import { AnswerScopeSheet } from './AnswerScopeSheet';
 import { useAnswer } from './useAnswer';
+import { useEarlyAnswer } from './useEarlyAnswer';
 
 interface Props {
   event: EventDetail;
@@ -36,6 +37,8 @@ export function AnswerBar({ event, isOver }: Props) {
     else if (isSeries) setUndecided(answer);
     else if (answer !== event.myAnswer) send({ answer });
   }
+
+  useEarlyAnswer(event.id, isCancelled || isOver || isVoting(event) ? undefined : choose);
 
   const over = isSeries ? t('errors.codes.event_over') : t('event.answer.over');
   return (

@@ -46,14 +46,19 @@ function redirectVisitor(
   return isCatalogue(route) ? null : signInPath({ next: isInside(route) ? href : errand.next });
 }
 
+function eventOf({ eventId, occurrenceDate, answer }: Errand): string | null {
+  if (!eventId) return null;
+  const path = eventPath(eventId, occurrenceDate);
+  return answer ? `${path}${occurrenceDate ? '&' : '?'}answer=${answer}` : path;
+}
+
 /** Where a member is heading, if not to the start. */
 export function goalOf(
   { route, href, errand }: Spot,
   { destination, changing }: SessionState,
 ): string | null {
   if (isInside(route)) return changing || href === '/' ? destination : href;
-  const event = errand.eventId ? eventPath(errand.eventId, errand.occurrenceDate) : null;
-  return destination ?? errand.next ?? event;
+  return destination ?? errand.next ?? eventOf(errand);
 }
 
 /** Where to send someone who is at this spot, or null to let them stay. */

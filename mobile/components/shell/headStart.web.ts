@@ -1,10 +1,10 @@
 import { discoverApi, RECOMMENDED_ROW, WITHOUT_ONGOING } from '@/api/discover';
 import type { AppStore } from '@/store/createStore';
-import { selectToken } from '@/store/session';
 
 /** Sends for Discover's lists, so that they arrive while the frame around them is drawn. */
 export function askAhead({ dispatch, getState }: AppStore): void {
-  if (location.pathname !== '/' || !selectToken(getState())) return;
+  const { token, isLooking } = getState().session;
+  if (location.pathname !== '/' || !(token ?? isLooking)) return;
   const { events, recommended } = discoverApi.endpoints;
   const options = { subscribe: false, forceRefetch: true };
   void dispatch(events.initiate(WITHOUT_ONGOING, options));

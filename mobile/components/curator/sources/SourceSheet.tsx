@@ -9,6 +9,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { isEmpty, useChanges } from '@/forms/changes';
 import { resolverFor } from '@/forms/resolverFor';
 import { useGuardedClose } from '@/hooks/useGuardedClose';
 import { useWrite } from '@/hooks/useWrite';
@@ -19,25 +20,38 @@ export function SourceSheet({ source, onClose }: { source: SourceDetail; onClose
   const [editSource] = useEditSourceMutation();
   const { id, name, address, placeId, category, columns, utcIsLocal, mayUsePictures } = source;
   const check = resolverFor((schemas) => schemas.sourceSettings);
-  const { control, formState, setValue, setError, handleSubmit } = useForm<SourceSettings>({
-    defaultValues: { name, address, placeId, category, columns, utcIsLocal, mayUsePictures },
+  const stored: SourceSettings = {
+    name,
+    address,
+    placeId,
+    category,
+    columns,
+    utcIsLocal,
+    mayUsePictures,
+  };
+  const form = useForm<SourceSettings>({
+    defaultValues: stored,
     // Without an address, its files are uploaded.
     resolver: (typed, ...rest) =>
       check({ ...typed, address: typed.address?.trim() || null }, ...rest),
   });
+  const { control, formState, setValue, setError, handleSubmit } = form;
+  const changesIn = useChanges(form, stored);
   const values = useWatch({ control });
   const edited = { shouldDirty: true };
 
-  const save = handleSubmit((changes) =>
-    write(() => editSource({ id, ...changes }), {
+  const save = handleSubmit((settings) => {
+    const changes = changesIn(settings);
+    if (isEmpty(changes)) return onClose();
+    return write(() => editSource({ id, ...changes }), {
       onSuccess: onClose,
       onError({ fields = {} }) {
         const shown = (['name', 'address'] as const).filter((field) => fields[field]);
         for (const field of shown) setError(field, { message: fields[field] });
         return shown.length > 0;
       },
-    }),
-  );
+    });
+  });
 
   return (
     <Sheet

@@ -14,9 +14,10 @@ const SECONDS = 15 * 60;
 const POINTS = {
   mails: { addressAndClient: 5, addressAndNetwork: 10, address: 30, network: 600 },
   ownCodes: { addressAndClient: 5 },
-  othersCodes: { addressAndNetwork: 5, address: 500 },
-  passwords: { addressAndNetwork: 10, address: 30, network: 300 },
-  familiarPasswords: { addressAndNetwork: 10 },
+  othersCodes: { addressAndClient: 5, addressAndNetwork: 50, address: 500 },
+  // One client leaves its network some tries, and two networks leave the address some.
+  passwords: { addressAndClient: 10, addressAndNetwork: 14, address: 30, network: 300 },
+  familiarPasswords: { addressAndClient: 10, addressAndNetwork: 14 },
 } satisfies Record<string, Partial<Record<Scope, number>>>;
 /** How long a network counts as the owner's after a sign-in from it. */
 const FAMILIAR: Rate = { points: 1, seconds: 21 * 24 * 60 * 60 };

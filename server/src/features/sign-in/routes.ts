@@ -59,7 +59,7 @@ export function signInRoutes(api: Api, ctx: Context): void {
         response: { 200: newSession },
       },
     },
-    (request) => signInByPassword(ctx, attemptOf(request), request.body),
+    (request) => signInByPassword(ctx, attemptOf(request, request.body.clientId), request.body),
   );
 
   api.post(
