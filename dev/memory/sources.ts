@@ -91,7 +91,12 @@ export function memorySourceStores(db: MemoryDb): SourceStores {
           .slice(0, limit),
     },
     doubles: {
-      add: async (rows) => doubles.insert(rows),
+      async add(rows) {
+        for (const row of rows) {
+          const pair = [row.eventId, row.otherId];
+          if (doubles.find({ eventId: pair, otherId: pair }).length === 0) doubles.insert([row]);
+        }
+      },
       remove: async (id) => void doubles.remove({ id }),
       open: async (now) =>
         doubles.find(

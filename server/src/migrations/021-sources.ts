@@ -32,6 +32,7 @@ create table doubles (
   "eventId" uuid not null references events on delete cascade,
   "otherId" uuid not null references events on delete cascade
 );
+create unique index on doubles (least("eventId", "otherId"), greatest("eventId", "otherId"));
 create index on doubles ("eventId");
 create index on doubles ("otherId");
 

@@ -179,6 +179,9 @@ describe('a table', () => {
   test.each([
     ['Jaznacht;12.6.27;20:00;Merzig', '06-12 20:00 Jaznacht', ['moved']],
     ['Jazznacht;11.6.27;20:00;Merzig', '06-11 20:00 Jazznacht', []],
+    ['Jazznachtt;11.6.27;20:00;Merzig', '06-11 20:00 Jazznachtt', []],
+    ['Jazznacht;12.6.27;20:00;Merzig', '06-12 20:00 Jazznacht', ['moved']],
+    [`${jazz};verschoben\nJaznacht;20.7.27;20:00;Merzig`, '07-20 20:00 Jaznacht', ['moved']],
     ['Jaznacht;11.6.27;20:00;Wadern', '06-11 20:00 Jaznacht', ['moved']],
     [`${jazz};abgesagt wegen Krankheit`, null, ['cancelled']],
     [`${jazz};fällt leider aus`, null, ['cancelled']],
@@ -215,6 +218,22 @@ describe('a table', () => {
     expect(nonZero(await run(table('Markt;1.7.27;8:00;Merzig')))).toEqual({ created: 1 });
     const report = await run(table(jazz, 'Lesung;bald;20:00;Merzig', 'Markt;30.6.27;8:00;Merzig'));
     expect(nonZero(report)).toEqual({ unchanged: 2, refused: 1 });
+  });
+
+  test('moves a row out of a month that it then no longer covers', async () => {
+    await run(table(jazz, 'Markt;1.7.27;8:00;Merzig'));
+    await attend('07-01');
+    await run(table(jazz, 'Markt;30.6.27;8:00;Merzig'));
+    expect([await days(), await attended()]).toEqual(['06-11 06-30', ['06-30 08:00 Markt']]);
+  });
+
+  test('that moves a row onto the same event of another source has the desk ask, once', async () => {
+    const [later, laterStill] = ['20:00', '20:30'].map((time) => `Jaznacht;12.6.27;${time};Merzig`);
+    await run(table(jazz));
+    await run(table(later), { source: 'Halle' });
+    for (const row of [later, laterStill]) await run(table(row));
+    await run(table(laterStill), { source: 'Halle' });
+    expect((await (await server.curator()).get('/curation/tasks')).doubles).toHaveLength(1);
   });
 
   test('under a new file name belongs to the source that has its events', async () => {

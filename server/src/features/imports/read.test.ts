@@ -176,6 +176,21 @@ describe('a table', () => {
     ['Jazz - Fällt aus bis September', 'Jazz', true],
     ['ENTFÄLLT Jazz', 'Jazz', true],
     ['Jazz - verschoben auf den 12.3.', 'Jazz', true],
+    ['Jazz abgesagt wegen Krankheit', 'Jazz', true],
+    ['Jazz (wegen Krankheit abgesagt)', 'Jazz', true],
+    ['Jazz, fällt leider aus!', 'Jazz', true],
+    ['Jazz – muss leider entfallen.', 'Jazz', true],
+    ['Jazz FÄLLT AUS', 'Jazz', true],
+    ['❌ Abgesagt ❌ Jazz', 'Jazz', true],
+    ['ABGESAGT-Jazz', 'Jazz', true],
+    ['Jazz verschoben auf den 7. Februar', 'Jazz', true],
+    ['Jazz (verschoben auf 7.1.2028)', 'Jazz', true],
+    ['Jazz (verschoben in den Oktober)', 'Jazz', true],
+    ['Jazz (verschoben vom 7.1. auf den 9.3.)', 'Jazz', true],
+    ['Jazz (verschoben vom 5.12. auf den 7. Januar)', 'Jazz', false],
+    ['Jazz (verschoben auf 20 Uhr)', 'Jazz', false],
+    ['Jazz (verschoben in den Saal)', 'Jazz', false],
+    ['Jazz nicht abgesagt', 'Jazz nicht abgesagt', false],
     ['Jazz - verschoben auf den 7.1.', 'Jazz', false],
     ['Jazz (verschoben vom 5.12.)', 'Jazz (verschoben vom 5.12.)', false],
     ['Jazz (entfällt bei Regen)', 'Jazz (entfällt bei Regen)', false],
@@ -185,6 +200,17 @@ describe('a table', () => {
     expect((await read(`Titel;Datum\n${written};7.1.27`)).rows).toMatchObject([
       { title, cancelled },
     ]);
+  });
+
+  test.each([
+    ['Die Krimilesung fällt wegen Krankheit leider aus. Karten bleiben gültig.', true],
+    ['Wegen Krankheit muss das Konzert leider abgesagt werden.', true],
+    ['Jazz fällt aus.', true],
+    ['Der Strom fällt aus. Eine Komödie.', false],
+    ['Das Konzert fällt bei Regen aus.', false],
+  ])('reads the note “%s” beside a description as off: %s', async (note, cancelled) => {
+    const file = `Titel;Datum;Beschreibung;Hinweis\nJazz;7.1.27;Ein Abend;${note}`;
+    expect((await read(file)).rows).toMatchObject([{ cancelled }]);
   });
 
   test('of places, as OpenStreetMap exports it', async () => {

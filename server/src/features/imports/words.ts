@@ -56,3 +56,18 @@ export const yesOrNo = dictionary({
   yes: 'y, true, 1, x, ja, j, wahr',
   no: 'n, false, 0, nein, falsch',
 });
+
+export const monthNamed = dictionary({
+  '01': 'Jan, Januar, January',
+  '02': 'Feb, Februar, February',
+  '03': 'Mär, Mrz, März, March',
+  '04': 'Apr, April',
+  '05': 'Mai, May',
+  '06': 'Jun, Juni, June',
+  '07': 'Jul, Juli, July',
+  '08': 'Aug, August',
+  '09': 'Sep, Sept, September',
+  '10': 'Okt, Oct, Oktober, October',
+  '11': 'Nov, November',
+  '12': 'Dez, Dec, Dezember, December',
+});

@@ -2,14 +2,22 @@ import type { DeskTasks } from '@debei/core/schemas/desk';
 import type { Instant } from '@debei/core/time';
 import { sql } from 'kysely';
 import type { Database, Db } from '../../../platform/db/database';
-import { anyOf, insertRows, putRows } from '../../../platform/db/sql';
+import { anyOf, putRows } from '../../../platform/db/sql';
 import type { EventRow } from '../../events/tables';
 import { comingListings } from '../listings/stores';
 import type { DoubleRow, ListingRow } from '../tables';
 
 export const deskStores = (db: Db) => ({
   doubles: {
-    add: (rows: readonly DoubleRow[]): Promise<void> => insertRows(db, 'doubles', rows),
+    /** A pair that is there already, either way round, is not added again. */
+    async add(rows: readonly DoubleRow[]): Promise<void> {
+      if (rows.length > 0)
+        await db
+          .insertInto('doubles')
+          .values(rows)
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
+    },
     async remove(id: string): Promise<void> {
       await db.deleteFrom('doubles').where('id', '=', id).execute();
     },

@@ -7,7 +7,7 @@ import { DAY, dayOf, mondayOf, msOf } from '@debei/core/time';
 import { paced } from '../../../platform/paced';
 import { addressKey } from '../words';
 import type { FileDate, KnownDate, ListedDate } from './dates';
-import { isSimilarTitle } from './titles';
+import { isRespelt, isSimilarTitle } from './titles';
 
 export type Pairs = Map<FileDate, ListedDate>;
 type Test = (date: FileDate, listed: ListedDate) => boolean;
@@ -79,11 +79,35 @@ function judgeUids(sure: Pairs, listed: ListedDate[], count: number) {
   return { sayOne, sayTwo };
 }
 
-/** `isSpokenFor` tells the listed dates that the file would name if they were still on. */
+const production = (date: KnownDate): string => `${date.titleKey} ${spotOf(date)}`;
+const monthOf = ({ startAt }: KnownDate): string => dayOf(startAt).slice(0, 7);
+
+/** A row marked as postponed hands its event to the one new row that gives the later date. */
+function followPostponed(pairs: Pairs, open: Set<FileDate>): void {
+  const isSingle = ({ row }: FileDate): boolean => row.recurrence === 'none';
+  const added = groupBy(
+    [...open].filter((date) => date.isOn && isSingle(date)),
+    production,
+  );
+  for (const [date, match] of [...pairs]) {
+    if (!isSingle(date) || !date.row.remarks.some(({ code }) => code === 'postponed')) continue;
+    const [later, another] = added.get(production(date)) ?? [];
+    if (!later || another || later.startAt < date.startAt) continue;
+    added.delete(production(date));
+    pairs.delete(date);
+    pairs.set(later, match);
+  }
+}
+
+/**
+ * `isSpokenFor` tells the listed dates that the file would name if they were still on, and
+ * `mayMove` those that it can move even from just outside its reach.
+ */
 export async function pairDates(
   dates: FileDate[],
   listed: ListedDate[],
   isSpokenFor: (date: ListedDate) => boolean,
+  mayMove: (date: ListedDate) => boolean,
 ): Promise<Pairs> {
   const pairs: Pairs = new Map();
   const [open, unclaimed] = [new Set(dates), new Set(listed)];
@@ -134,7 +158,9 @@ export async function pairDates(
     { key: (date) => date.startAt + date.titleKey, fits: mayBeOne },
     {
       key: (date) => date.startAt + spotOf(date),
-      fits: (date, match) => isSimilarTitle(date.title, match.title),
+      fits: (date, match) =>
+        isSimilarTitle(date.title, match.title) ||
+        (isRespelt(date.titleKey, match.titleKey) && mayBeOne(date, match)),
     },
   ];
   await pairBy(atTheSameTime, [true, true], [true, false], [false, true], [false, false]);
@@ -147,7 +173,6 @@ export async function pairDates(
       ofFile?.get(date[trait])?.length === 1 && ofListed?.get(date[trait])?.length === 1;
   };
   const [hasOwnUid, hasOwnTitle] = [isAloneWith('uid'), isAloneWith('titleKey')];
-  const production = (date: KnownDate): string => `${date.titleKey} ${spotOf(date)}`;
   const theOnlyOne: Sign[] = [
     {
       key: ({ uid }) => uid,
@@ -173,8 +198,30 @@ export async function pairDates(
         distance(date, match) <= LONGEST_MOVE &&
         (date.row.recurrence === 'weekly' ? isSpokenFor(match) : mayBeOne(date, match)),
     },
+    {
+      key: (date) => `at ${spotOf(date)}`,
+      fits: (date, match) =>
+        isRespelt(date.titleKey, match.titleKey) &&
+        distance(date, match) <= DAY &&
+        isSimilarTitle(date.title, match.title) &&
+        mayBeOne(date, match),
+    },
   ];
   await pairBy(moved, [true, true]);
   await pairBy(theOnlyOne, [true, false], [false, true]);
+
+  // A row that moves from 1 July to 30 June takes July out of the file, if it was the only one there.
+  const leftIn = groupBy(
+    [...unclaimed].filter((date) => date.isOn && mayMove(date)),
+    monthOf,
+  );
+  const overTheEdge: Test = (date, match) =>
+    hasOwnTitle(date, match) &&
+    mayMove(match) &&
+    !uids.sayTwo(date, match) &&
+    distance(date, match) <= LONGEST_MOVE &&
+    leftIn.get(monthOf(match))?.length === 1;
+  if (pairs.size > 0) await pairBy([{ key: production, fits: overTheEdge }], [true, true]);
+  followPostponed(pairs, open);
   return pairs;
 }

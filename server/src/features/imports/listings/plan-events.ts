@@ -116,15 +116,9 @@ async function compare(
       if (!isElsewhere(listing, delivery)) listed.push(...datesOfListing(listing, now));
 
   const isSpokenFor = delivery.onlyAdds ? () => false : coverageOf(content, source, now);
-  const pairs = await pairDates(dates, listed, isSpokenFor);
-  const isUnlisted = (date: FileDate, match = pairs.get(date)): boolean =>
-    !match || (date.isOn && !match.isOn && match.listing.values.recurrence === 'weekly');
-  const twins = await findTwins(
-    stores,
-    source.id,
-    dates.filter((date) => isUnlisted(date)),
-    now,
-  );
+  const mayMove = ({ startAt }: ListedDate): boolean => !delivery.onlyAdds && startAt > now;
+  const pairs = await pairDates(dates, listed, isSpokenFor, mayMove);
+  const twins = await findTwins(stores, source.id, dates, pairs, now);
   for (const [date, { isSure }] of twins) if (isSure) pairs.delete(date);
 
   const given = source.category === 'other' ? null : source.category;
@@ -189,7 +183,8 @@ function judge(step: Step, event: EventRow | undefined, isShared: boolean, now: 
       reasons: [remarks.find(({ code }) => code === 'postponed') ?? reason('cancelled')],
       action,
     };
-  if (twin) return { outcome: 'updated', reasons: [reason('sameAs', twin.title)], action };
+  if (twin?.isSure) return { outcome: 'updated', reasons: [reason('sameAs', twin.title)], action };
+  if (twin) reasons.push(reason('maybeDouble', twin.title));
   return action === 'change'
     ? { outcome: 'updated', reasons: [...reasons, ...remarks], action, conflicts }
     : { outcome: 'unchanged', reasons, action, conflicts };

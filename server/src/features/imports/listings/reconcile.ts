@@ -213,7 +213,12 @@ export function* reconcile({
     const date = pairsOf.get(listing)?.[0]?.date;
     if (listing.values.recurrence === 'weekly') yield* seriesSteps(listing, own);
     else if (date?.isOn)
-      yield { ...describe(asSingle(date), listing), row: asSingle(date), listing };
+      yield {
+        ...describe(asSingle(date), listing),
+        row: asSingle(date),
+        listing,
+        twin: twins.get(date),
+      };
     else if (date || (listing.state !== 'kept' && own.every(isSpokenFor)))
       yield* endingStep(listing, own, date);
   }

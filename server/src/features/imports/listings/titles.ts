@@ -8,6 +8,7 @@ const PADDING = new Set(
   ),
 );
 const SHORTEST_MISSPELT = 4;
+const SHORTEST_RESPELT = 8;
 const LONGEST_SLIP = 2;
 
 export function tellingWords(title: string): string[] {
@@ -38,3 +39,19 @@ export function isSimilarTitle(a: string, b: string): boolean {
     shorter.every((word) => longer.some((other) => word === other || differBySlip(word, other)))
   );
 }
+
+function isWithinEdits(a: string, b: string, edits: number): boolean {
+  if (a === b) return true;
+  if (edits === 0 || Math.abs(a.length - b.length) > edits) return false;
+  let head = 0;
+  while (a[head] === b[head]) head++;
+  const without = (ofA: number, ofB: number): boolean =>
+    isWithinEdits(a.slice(head + ofA), b.slice(head + ofB), edits - 1);
+  return without(1, 1) || without(1, 0) || without(0, 1);
+}
+
+/** Of two `wordKey`s: a letter or two anywhere in a long title, and the same numbers. */
+export const isRespelt = (a: string, b: string): boolean =>
+  a.length >= SHORTEST_RESPELT &&
+  isWithinEdits(a, b, LONGEST_SLIP) &&
+  a.replace(/\D/g, '') === b.replace(/\D/g, '');

@@ -3,12 +3,14 @@ import { distinct, ensure } from '@debei/core/collections';
 import { haversineKm } from '@debei/core/distance';
 import { comingOccurrences } from '@debei/core/recurrence';
 import { dayOf, MINUTE, msOf, type Instant } from '@debei/core/time';
+import type { Whereabouts } from '@debei/core/whereabouts';
 import type { Stores } from '../../../platform/context';
 import { paced } from '../../../platform/paced';
-import type { EventRow, Whereabouts } from '../../events/tables';
+import type { EventRow } from '../../events/tables';
 import { batchesOf } from '../plan';
 import { addressKey } from '../words';
 import type { FileDate } from './dates';
+import type { Pairs } from './pair-dates';
 import { isSameTitle, isSimilarTitle, tellingWords } from './titles';
 
 export interface Twin extends Pick<EventRow, 'id' | 'title' | 'recurrence'> {
@@ -23,6 +25,12 @@ const ELSEWHERE_KM = 0.5;
 /** A word that so many dates of one day share tells none of them apart. */
 const MOST_SHARING = 50;
 
+/** The same for "Garage Saarbrücken" and "Garage, Bleichstraße 11, Saarbrücken". */
+function venueName({ freeAddress, town }: Whereabouts): string {
+  const name = freeAddress?.split(',')[0] ?? '';
+  return addressKey(town && name.endsWith(` ${town}`) ? name.slice(0, -town.length) : name);
+}
+
 function comparePlaces(a: Whereabouts, b: Whereabouts): 'same' | 'unknown' | 'different' {
   if (a.placeId && b.placeId) return a.placeId === b.placeId ? 'same' : 'different';
   if (a.town && b.town && a.town !== b.town) return 'different';
@@ -31,9 +39,7 @@ function comparePlaces(a: Whereabouts, b: Whereabouts): 'same' | 'unknown' | 'di
   );
   const km = here && there ? haversineKm(here, there) : NaN;
   if (km > ELSEWHERE_KM) return 'different';
-  const [name, otherName] = [a, b].map(({ freeAddress }) =>
-    addressKey(freeAddress?.split(',')[0] ?? ''),
-  );
+  const [name, otherName] = [a, b].map(venueName);
   return km < SAME_DOOR_KM || (name && name === otherName) ? 'same' : 'unknown';
 }
 
@@ -48,7 +54,7 @@ function twinOf(date: FileDate, other: EventRow): Twin | null {
 }
 
 /** A source's own events are never twins: what it lists twice are two showings. */
-export async function findTwins(
+async function twinsOf(
   stores: Stores,
   sourceId: string,
   dates: FileDate[],
@@ -100,5 +106,30 @@ export async function findTwins(
       }
     }
   }
+  return twins;
+}
+
+/** Of the dates that are new to a source, or that it moved. Those have people, so a curator is asked. */
+export async function findTwins(
+  stores: Stores,
+  sourceId: string,
+  dates: FileDate[],
+  pairs: Pairs,
+  now: Instant,
+): Promise<Map<FileDate, Twin>> {
+  const isNew = (date: FileDate, match = pairs.get(date)): boolean =>
+    !match || (date.isOn && !match.isOn && match.listing.values.recurrence === 'weekly');
+  const isMoved = (date: FileDate, match = pairs.get(date)): boolean =>
+    date.isOn &&
+    date.row.recurrence === 'none' &&
+    match?.listing.values.recurrence === 'none' &&
+    match.startAt !== date.startAt;
+  const twins = await twinsOf(
+    stores,
+    sourceId,
+    dates.filter((date) => isNew(date) || isMoved(date)),
+    now,
+  );
+  for (const [date, twin] of twins) if (isMoved(date)) twin.isSure = false;
   return twins;
 }

@@ -69,12 +69,14 @@ async function create({ stores, now }: Write, batch: Addressed[]): Promise<void>
       newEventRow({ ...step.values, id, visibility: 'public' }, now),
     ),
   );
-  await stores.doubles.add(
+}
+
+const askAboutTwins = ({ stores }: Write, batch: Addressed[]): Promise<void> =>
+  stores.doubles.add(
     batch.flatMap(({ step: { twin }, eventId }) =>
       twin ? { id: randomUUID(), eventId, otherId: twin.id } : [],
     ),
   );
-}
 
 /** `gone` are the dates of each event that went to another, whose people hear of it there. */
 async function change(
@@ -207,5 +209,7 @@ export async function writeSteps(
       batch.map(({ eventId }) => eventId),
     ),
   );
+  const doubtful = doing('create', 'change').filter(({ step }) => step.twin?.isSure === false);
+  for (const batch of batchesOf(doubtful)) await askAboutTwins(tx, batch);
   if (bequeathed.length > 0) await inherit(tx, heirs, bequeathed);
 }

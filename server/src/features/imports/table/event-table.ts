@@ -13,7 +13,7 @@ import {
   type FileEvent,
   type Reading,
 } from '../rows';
-import { isMarked, isMarkedPrivate, splitTitle, withStatus } from '../status';
+import { announcedIn, isMarked, isMarkedPrivate, splitTitle, withStatus } from '../status';
 import { readLink, readPicture, readPosition, readRequiredText, readText } from '../values';
 import { categoryNamed, dictionary, statusNamed, yesOrNo } from '../words';
 import { ADDRESS_COLUMNS, addressLine, PICTURE_COLUMNS, readWord } from './cells';
@@ -143,6 +143,7 @@ function eventsOf(cells: Row, readDates: () => Times[]): FileEvent[] {
     soldOut: says(cells, 'soldOut'),
   };
   if (!isMarked(first('status'))) readWord(first('status'), statusNamed, 'status', remarks);
+  const notes = all('description').map((cell) => announcedIn(cell, title));
 
   return readDates().map(({ doors, ...times }) =>
     withStatus(
@@ -153,7 +154,7 @@ function eventsOf(cells: Row, readDates: () => Times[]): FileEvent[] {
         admission: admissionOf({ ...admission, doorsMinutes: minutesBefore(times.startAt, doors) }),
         seriesDate: null,
       },
-      [titleStatus, first('status'), ...prices],
+      [titleStatus, first('status'), ...prices, ...notes],
       dayOf(times.startAt),
     ),
   );

@@ -1,7 +1,7 @@
 /** Dates and times as people type them into a cell: "Sa, 7.1.27", "19.30 Uhr", "5.-7.12.2027". */
 import { DAY, dayOf, MINUTE, timeOf, toInstant, type Day, type Instant } from '@debei/core/time';
 import { ImportRefusal } from '../rows';
-import { dictionary } from '../words';
+import { monthNamed } from '../words';
 
 export interface Moment {
   day?: Day;
@@ -27,21 +27,6 @@ interface Moments {
 
 /** A leap year, in which to read a date whose year is still to be found. */
 export const ANY_YEAR = 2000;
-
-const monthNamed = dictionary({
-  '01': 'Jan, Januar, January',
-  '02': 'Feb, Februar, February',
-  '03': 'Mär, Mrz, März, March',
-  '04': 'Apr, April',
-  '05': 'Mai, May',
-  '06': 'Jun, Juni, June',
-  '07': 'Jul, Juli, July',
-  '08': 'Aug, August',
-  '09': 'Sep, Sept, September',
-  '10': 'Okt, Oct, Oktober, October',
-  '11': 'Nov, November',
-  '12': 'Dez, Dec, Dezember, December',
-});
 
 const LONGEST_CELL = 120;
 const WEEKDAY =
