@@ -25,7 +25,7 @@ export const sources: typeof english = {
     text: 'Wer geantwortet hat, bekommt Bescheid. Was die Quelle wieder führt, kehrt mit Zusagen und Chat zurück.',
   },
   withdrawnTag: 'Nicht mehr im Programm',
-  withdrawnText: 'Der Veranstalter führt es nicht mehr.',
+  withdrawnText: 'Es steht nicht mehr im Programm des Veranstalters.',
   heldList: 'Fehlt in der Quelle',
   refusedList: 'Unlesbare Zeilen',
   fetch: 'Jetzt abrufen',
@@ -45,7 +45,7 @@ export const sources: typeof english = {
     title: 'Programm anbieten',
     hint: 'Für dein Haus oder deinen Verein',
     intro:
-      'Du machst Programm für ein Haus oder einen Verein? Schick es uns. Sobald die Redaktion es angesehen hat, sehen alle eure Events.',
+      'Du machst Programm für ein Haus oder einen Verein? Schick es uns. Sobald die Redaktion es angesehen hat, sind eure Events für alle sichtbar.',
     name: 'Haus oder Verein',
     contact: 'Kontakt',
     contactHint: 'E-Mail-Adresse oder Telefonnummer. Das sieht nur die Redaktion.',

@@ -148,6 +148,11 @@ describe('a table', () => {
     },
   );
 
+  test('with unknown headers shows a fraction of a day as its time', () =>
+    expect(read('Gegner;Anpfiff\nSV Wadern;0.458333')).rejects.toMatchObject({
+      table: [{ sample: 'SV Wadern' }, { sample: '11:00' }],
+    }));
+
   test('gives price, tickets, doors and a picture', async () => {
     const { rows } = await read(
       'Titel;Datum;Beginn;Einlass;Eintritt;Tickets;Ausverkauft;Bild;Bildnachweis\n' +

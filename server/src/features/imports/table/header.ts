@@ -2,6 +2,7 @@
 import { columnKey, type ImportReasonCode } from '@debei/core/import-reasons';
 import type { ImportOptions, ImportTable } from '@debei/core/schemas/imports';
 import { shorten } from '@debei/core/text';
+import { DAY, SECOND, toInstant } from '@debei/core/time';
 import type { Sheet } from './table';
 
 export type Choices = ImportOptions['columns'];
@@ -84,6 +85,10 @@ export function findHeaders<Column extends string>(
     : { headers: [], unclear };
 }
 
+/** A workbook's time of day is a fraction with six digits, which may fall just short of its minute. */
+const asShown = (cell: string): string =>
+  /^0\.\d{6}$/.test(cell) ? toInstant(Math.round(Number(cell) * DAY) + SECOND).slice(11, 16) : cell;
+
 /** What a curator needs to see to say which column is which. */
 export const describeTable = ({ sheet, row, names, columns }: Header<string>): ImportTable =>
   names.slice(0, MOST_COLUMNS).flatMap((name, index) => {
@@ -95,7 +100,7 @@ export const describeTable = ({ sheet, row, names, columns }: Header<string>): I
     if (!name && !sample) return [];
     return {
       key: columnKey(name, index),
-      sample: shorten(sample, SAMPLE_LENGTH),
+      sample: shorten(asShown(sample), SAMPLE_LENGTH),
       meaning: columns[index] ?? null,
     };
   });
