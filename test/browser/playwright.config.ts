@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { launchOptions } from '../support/chromium';
 
 // The server runs in this process. Neither it nor the browser is on Saarland's clock.
@@ -9,8 +10,7 @@ export default defineConfig({
   outputDir: 'test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

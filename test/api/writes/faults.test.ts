@@ -13,8 +13,9 @@ let observer: pg.Client;
 let dumpAll: string;
 beforeAll(async () => {
   await (observer = new pg.Client(server.database.url)).connect();
+  // An attempt counts against a rate limit even if it fails.
   const { rows } = await observer.query(
-    `select tablename from pg_tables where schemaname = 'public'`,
+    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'rate_limits'`,
   );
   dumpAll = [...rows.map(({ tablename }) => `"${tablename}"`), 'graphile_worker.jobs']
     .map(
