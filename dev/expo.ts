@@ -26,8 +26,9 @@ export function startExpo(
     cwd: MOBILE,
     stdio: 'inherit',
     env: {
-      ...process.env,
+      // Only a default: Expo Go on an iPhone needs the CLI online and signed in.
       EXPO_OFFLINE: '1',
+      ...process.env,
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_API_PORT: String(DEV_PORT),

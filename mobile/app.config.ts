@@ -5,20 +5,38 @@ const GROUND = { light: '#F7F0E2', dark: '#1C1C1C' };
 const LINK_PATHS = ['/i/', '/g/', '/u/', '/events/', '/verify'];
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
-const permissionTexts = {
-  en: {
-    NSLocationWhenInUseUsageDescription:
-      'Debei uses your location to show events and places near you. It is never stored.',
-    NSCameraUsageDescription: 'Debei uses the camera to scan a friend’s QR code.',
-    NSPhotoLibraryUsageDescription: 'Debei uses the photo you pick as your profile picture.',
-  },
-  de: {
-    NSLocationWhenInUseUsageDescription:
-      'Debei zeigt dir mit deinem Standort Events und Orte in deiner Nähe. Er wird nie gespeichert.',
-    NSCameraUsageDescription: 'Debei nutzt die Kamera, um die QR-Codes deiner Freunde zu scannen.',
-    NSPhotoLibraryUsageDescription: 'Debei nutzt das Foto, das du auswählst, als dein Profilbild.',
-  },
+const english = {
+  location: 'Debei uses your location to show events and places near you. It is never stored.',
+  camera: 'Debei uses the camera to scan a friend’s QR code.',
+  photos: 'Debei uses the photo you pick for your profile, an event or a place.',
+  calendar: 'Debei adds the event you choose to your calendar. It reads none of your entries.',
+  reminders: 'Debei does not read or change your reminders.',
+  motion: 'Debei does not read your motion data. Your location is enough to show what is near.',
 };
+
+const german: typeof english = {
+  location:
+    'Debei zeigt dir mit deinem Standort Events und Orte in deiner Nähe. Er wird nie gespeichert.',
+  camera: 'Debei nutzt die Kamera, um die QR-Codes deiner Freunde zu scannen.',
+  photos: 'Debei nutzt das Foto, das du auswählst, für dein Profil, ein Event oder einen Ort.',
+  calendar: 'Debei trägt das gewählte Event in deinen Kalender ein und liest keine Termine.',
+  reminders: 'Debei liest und ändert deine Erinnerungen nicht.',
+  motion: 'Debei liest keine Bewegungsdaten. Für Events in deiner Nähe genügt dein Standort.',
+};
+
+const usageDescriptions = (texts: typeof english): Record<string, string> => ({
+  NSLocationWhenInUseUsageDescription: texts.location,
+  NSCameraUsageDescription: texts.camera,
+  NSPhotoLibraryUsageDescription: texts.photos,
+  NSCalendarsUsageDescription: texts.calendar,
+  // Never asked for. The libraries link these APIs, and Apple refuses an upload without their texts.
+  NSCalendarsFullAccessUsageDescription: texts.calendar,
+  NSRemindersUsageDescription: texts.reminders,
+  NSRemindersFullAccessUsageDescription: texts.reminders,
+  NSMotionUsageDescription: texts.motion,
+});
+
+const permissionTexts = { en: usageDescriptions(english), de: usageDescriptions(german) };
 
 /** Expo's CLI sets NODE_ENV to "production" whenever it bundles for release. */
 function readServerAddress(): URL | undefined {
@@ -75,6 +93,8 @@ export default function appConfig(): ExpoConfig {
         'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
         'android.permission.USE_BIOMETRIC',
         'android.permission.USE_FINGERPRINT',
+        'android.permission.READ_CALENDAR',
+        'android.permission.WRITE_CALENDAR',
       ],
       intentFilters: linkHosts.map((host) => ({
         action: 'VIEW',
@@ -86,6 +106,9 @@ export default function appConfig(): ExpoConfig {
     extra: { hasAndroidMapsKey: Boolean(process.env.ANDROID_MAPS_API_KEY) },
     web: { output: 'single', favicon: './assets/favicon.png' },
     plugins: [
+      // Built with Xcode 27, an app without scenes does not launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      './plugins/withReleaseSigning.ts',
       ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
       [
         'expo-splash-screen',
@@ -102,7 +125,6 @@ export default function appConfig(): ExpoConfig {
         {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
         },
       ],
       ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],

@@ -1,5 +1,6 @@
 import { Outbox } from '@debei/core/chat/outbox';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { calendarApp } from './calendarApp';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { documents } from './documents';
@@ -15,6 +16,7 @@ import type { Services } from './types';
 const socket = createSocket(serverOrigin);
 
 export const deviceServices: Services = {
+  calendarApp,
   camera,
   connectivity,
   documents,

@@ -3,6 +3,7 @@ import type { Outbox } from '@debei/core/chat/outbox';
 import type { Position } from '@debei/core/distance';
 import type { ClientSocket } from '@debei/core/live';
 import type { PushSubscription, PushToken } from '@debei/core/schemas/push';
+import type { Timed } from '@debei/core/time';
 import type { CameraViewProps } from 'expo-camera';
 import type { ComponentType } from 'react';
 
@@ -33,6 +34,19 @@ export interface SharingService {
   shareLink(link: { url: string; message: string }): Promise<'shared' | 'copied' | 'dismissed'>;
   shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
   copy(text: string): Promise<void>;
+}
+
+export interface CalendarEntry extends Timed {
+  allDay: boolean;
+  title: string;
+  location: string;
+  notes: string;
+  url: string;
+}
+
+export interface CalendarAppService {
+  /** Opens the system's form for a new entry, or rejects if it cannot. Missing in the browser. */
+  add?(entry: CalendarEntry): Promise<void>;
 }
 
 export type MapsSpot = Position & { label: string; approximate: boolean };
@@ -109,6 +123,7 @@ export interface DocumentService {
 }
 
 export interface Services {
+  calendarApp: CalendarAppService;
   camera: CameraService;
   documents: DocumentService;
   photos: PhotoService;

@@ -149,23 +149,40 @@ describe('the device', () => {
       new Response('BEGIN:VCALENDAR', { headers: { 'content-type': 'text/calendar' } }),
   };
 
-  test('gets the plain address, the calendar file and the position', async () => {
-    const { sharing, mapsApp } = (await show({}, { routes })).services;
+  test('gets the plain address, the calendar entry and the position', async () => {
+    const { calendarApp, sharing, mapsApp } = (await show({}, { routes })).services;
     for (const name of ['Share link', 'Add to my calendar', 'Route']) await press(name);
     expect(sharing.shareLink).toHaveBeenCalledWith({
       url,
       message: 'Jazz night · Sat 5 Jun 2027, 20:00. Are you in?',
     });
-    expect(sharing.shareFile).toHaveBeenCalledWith({
-      name: 'Jazz night.ics',
-      mimeType: 'text/calendar',
-      text: 'BEGIN:VCALENDAR',
+    expect(calendarApp.add).toHaveBeenCalledWith({
+      title: 'Jazz night',
+      startAt: '2027-06-05T18:00:00.000Z',
+      endAt: '2027-06-05T21:00:00.000Z',
+      allDay: false,
+      location: 'Alte Werft, Uferweg 1',
+      notes: url,
+      url,
     });
+    expect(sharing.shareFile).not.toHaveBeenCalled();
     expect(mapsApp.show).toHaveBeenCalledWith({
       lat: 49.235,
       lng: 6.997,
       label: 'Alte Werft',
       approximate: false,
+    });
+  });
+
+  test('gets the calendar file if it has no form for an entry', async () => {
+    const services = { calendarApp: { add: () => Promise.reject(new Error('No calendar')) } };
+    const { sharing } = (await show({}, { routes, services })).services;
+    await press('Add to my calendar');
+    await pass(100);
+    expect(sharing.shareFile).toHaveBeenCalledWith({
+      name: 'Jazz night.ics',
+      mimeType: 'text/calendar',
+      text: 'BEGIN:VCALENDAR',
     });
   });
 

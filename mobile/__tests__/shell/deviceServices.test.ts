@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { File } from 'expo-file-system';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
@@ -30,7 +31,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
 }));
 
-const { connectivity, location, notifications, sharing, tokenStorage } = deviceServices;
+const { calendarApp, connectivity, location, notifications, sharing, tokenStorage } =
+  deviceServices;
 const push = (data) => ({ request: { content: { data } } });
 
 test('the token goes into secure storage and is deleted from it', async () => {
@@ -88,6 +90,24 @@ test('a file is shared under a name that is safe whatever the title holds', asyn
   expect(shareAsync).toHaveBeenCalledWith('file:///cache/AC-DC-für-100-.ics', {
     mimeType: 'text/calendar',
   });
+});
+
+test('the calendar’s form gets an assumed end, and whole days from the first to the last', async () => {
+  await calendarApp.add({ allDay: false, startAt: '2027-06-05T18:00:00.000Z', endAt: null });
+  await calendarApp.add({
+    allDay: true,
+    startAt: '2027-06-04T22:00:00.000Z',
+    endAt: '2027-06-06T22:00:00.000Z',
+  });
+  expect(createEventInCalendarAsync.mock.calls.flat()).toEqual([
+    {
+      allDay: false,
+      startDate: '2027-06-05T18:00:00.000Z',
+      endDate: '2027-06-05T21:00:00.000Z',
+      timeZone: 'Europe/Berlin',
+    },
+    { allDay: true, startDate: '2027-06-05T10:00:00.000Z', endDate: '2027-06-06T10:00:00.000Z' },
+  ]);
 });
 
 test('Android has its channel before it asks for notifications', async () => {

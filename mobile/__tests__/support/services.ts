@@ -53,6 +53,7 @@ export function testServices(overrides = {}, storedToken = null) {
     documents: { pick: resolves(null) },
     tokenStorage: testTokenStorage(storedToken),
     leftTokens: testTokenStorage(null),
+    calendarApp: { add: resolves() },
     camera: {
       permission: resolves('undetermined'),
       request: resolves('granted'),

@@ -7,6 +7,10 @@ Error.stackTraceLimit = 10;
 
 process.env.EXPO_PUBLIC_API_URL = 'http://localhost';
 
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(),
+}));
 jest.mock('react-native-maps', () => require('./platformMap'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -6,11 +6,11 @@ import { PlatformMiniMap } from './platform/PlatformMiniMap';
 import { PlatformPinMap } from './platform/PlatformPinMap';
 import type { Maps } from './types';
 
-/** Android's map crashes an app that was built without a key. Expo Go brings its own. */
+/** Android's map crashes an app that was built without a key. In Expo Go it stays black. */
 const hasPlatformMap = (): boolean =>
   Platform.OS !== 'android' ||
-  Constants.executionEnvironment === ExecutionEnvironment.StoreClient ||
-  Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
+  (Constants.executionEnvironment !== ExecutionEnvironment.StoreClient &&
+    Constants.expoConfig?.extra?.hasAndroidMapsKey === true);
 
 export const availableMaps = (): Maps =>
   hasPlatformMap()

@@ -1,0 +1,3 @@
+import type { CalendarAppService } from './types';
+
+export const calendarApp: CalendarAppService = {};
