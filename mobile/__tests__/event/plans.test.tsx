@@ -17,15 +17,20 @@ async function show(event, routes) {
 }
 
 test('a yes to a full date shows as waiting at once, never as going', async () => {
+  let reply;
   await show(
     { capacity: 2, counts: { going: 2, maybe: 0, no: 0 }, waitingCount: 1 },
-    { [RSVP]: () => new Promise(() => {}) },
+    { [RSVP]: () => new Promise((resolve) => (reply = resolve)) },
   );
   await press('Waitlist');
   await pass(100);
   for (const text of ['You’re no. 2 on the waiting list', '2 of 2', 'Full · 2 waiting'])
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(button('Going')).toBeNull();
+
+  // Answers take turns, so one that never ends would hold up the next test's.
+  reply(refusal('internal'));
+  await pass(100);
 });
 
 test('a vote that fails is taken back', async () => {
