@@ -83,7 +83,7 @@ export async function runDevServer(
 Debei is running, with made-up people, venues and events. Ctrl-C stops it.
 
   Browser   http://localhost:${dev.DEV_PORT}
-  Phone     exp://${dev.DEV_HOST}:${dev.DEV_EXPO_PORT} in Expo Go, or ${publicUrl} in its browser
+  Phone     ${publicUrl} in its browser, or exp://${dev.DEV_HOST}:${dev.DEV_EXPO_PORT} in Expo Go
   Inbox     http://localhost:${dev.DEV_INBOX_PORT} (mails, pushes and the weather switch)
 
   Logins, all with the password ${PASSWORD}

@@ -33,7 +33,7 @@ test('two members become friends by QR code, after a refused camera and a foreig
 
   await writeQrVideo(VIDEO, 'https://example.org/u/mara.k');
   const his = await open('/friends/code?side=scan', { as: await server.member('Jonas') });
-  await his.getByRole('button', { name: 'Allow camera' }).click();
+  await his.getByRole('button', { name: 'Continue', exact: true }).click();
   await expect(shown(his, 'No access to the camera')).toBeVisible();
   await his.context().grantPermissions(['camera']);
   await his.getByRole('button', { name: 'Retry' }).click();

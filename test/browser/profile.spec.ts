@@ -44,7 +44,7 @@ test('Setup saves a name, a photo, interests and a town, and Profile shows them'
   await expect(page.getByRole('radio', { name: 'My home town Völklingen' })).toBeChecked();
   await expectAccessible(page);
   await button(page, 'Next').click();
-  await expect(button(page, 'Allow notifications')).toBeVisible();
+  await expect(button(page, 'Continue')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Skip').click();
 

@@ -50,7 +50,7 @@ test('refusing notifications ends Setup all the same', async () => {
   const request = jest.fn(async () => 'blocked');
   const { store } = start({ services: { notifications: { request } } });
   await skip(3);
-  await press('Allow notifications');
+  await press('Continue');
   expect(request).toHaveBeenCalledTimes(1);
   expect(selectUser(store.getState()).setupDone).toBe(true);
 });

@@ -96,7 +96,7 @@ test('a refusal may be asked about again, and one for good leads to the settings
   expect(screen.getByText('Location wasn’t allowed')).toBeOnTheScreen();
   expect(screen.getByText('For now, distances count from Merzig.')).toBeOnTheScreen();
 
-  await tap('Allow location');
+  await tap('Find me');
   await tap('Open settings');
   expect(services.location.openSettings).toHaveBeenCalled();
 

@@ -25,7 +25,7 @@ async function report(event, nativeEvent) {
 
 it('asks for the camera on a tap, names a foreign code, and opens a friend’s', async () => {
   const app = await openScanner(answer('undetermined'), answer('granted'));
-  const allow = await screen.findByRole('button', { name: 'Allow camera' });
+  const allow = await screen.findByRole('button', { name: 'Continue' });
   expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   fireEvent.press(allow);
 

@@ -46,6 +46,7 @@ async function renderMap(props = {}, options = {}) {
 }
 
 function buildWithMapsKey(hasAndroidMapsKey) {
+  Constants.executionEnvironment = 'bare';
   Constants.expoConfig.extra = { hasAndroidMapsKey };
 }
 beforeEach(() => buildWithMapsKey(true));
@@ -132,6 +133,12 @@ test('without a maps key Android gets the drawn map, which works alike', async (
   await pass(1000);
   fireEvent.press(button('Café Würfel'));
   expect(onSelect).toHaveBeenLastCalledWith(cafe);
+});
+
+test('Expo Go on Android gets the drawn map, even with a key', async () => {
+  Constants.executionEnvironment = 'storeClient';
+  await renderMap();
+  expect(platformMap() === null).toBe(Platform.OS === 'android');
 });
 
 test('the small map holds still on its position, from further off if that is vague', async () => {

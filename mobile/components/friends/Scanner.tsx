@@ -74,7 +74,7 @@ export function Scanner() {
           icon={Camera}
           title={t('friends.scan.askTitle')}
           text={t('friends.scan.askText')}
-          action={{ label: t('friends.scan.allow'), onPress: ask }}
+          action={{ label: t('common.continue'), onPress: ask }}
         />
       )}
       {(status === 'denied' || status === 'blocked') && (

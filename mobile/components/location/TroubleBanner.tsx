@@ -17,10 +17,10 @@ export function TroubleBanner({ trouble, onRetry }: Props) {
   const { t } = useTranslation();
   const { homeTown } = useAppSelector(selectWhereabouts);
   const { openSettings } = useServices().location;
-  const allow = { label: t('location.allow'), onPress: onRetry };
+  const find = { label: t('location.find'), onPress: onRetry };
   const actions: Record<LocatingTrouble, Action | undefined> = {
-    undetermined: allow,
-    denied: allow,
+    undetermined: find,
+    denied: find,
     blocked: openSettings && { label: t('location.openSettings'), onPress: openSettings },
     noFix: { label: t('common.retry'), onPress: onRetry },
     farAway: undefined,

@@ -33,7 +33,7 @@ export function NotificationsStep(step: StepProps) {
       text={t('setup.notifications.text')}
       main={
         canAsk
-          ? { label: t('setup.notifications.allow'), onPress: ask }
+          ? { label: t('common.continue'), onPress: ask }
           : { label: t('setup.finish'), onPress: step.onNext }
       }
     >

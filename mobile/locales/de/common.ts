@@ -8,6 +8,7 @@ export const common: typeof english = {
   close: 'Schließen',
   done: 'Fertig',
   next: 'Weiter',
+  continue: 'Weiter',
   skip: 'Überspringen',
   edit: 'Bearbeiten',
   delete: 'Löschen',

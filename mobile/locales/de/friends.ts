@@ -49,7 +49,6 @@ export const friends: typeof english = {
     hint: 'Richte die Kamera auf den Code.',
     askTitle: 'Scanne den Code von Freunden',
     askText: 'Debei liest mit der Kamera nur den Code. Kein Bild wird gespeichert.',
-    allow: 'Kamera erlauben',
     refusedTitle: 'Kein Zugriff auf die Kamera',
     refusedText: 'Erlaube die Kamera in den Einstellungen oder gib den Benutzernamen ein.',
     refusedInBrowser: 'Erlaube dieser Seite im Browser die Kamera oder gib den Benutzernamen ein.',

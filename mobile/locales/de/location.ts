@@ -42,7 +42,7 @@ export const location: typeof english = {
     home: 'Vorerst messen wir ab {{town}}.',
     none: 'Wähle einen Wohnort, um Entfernungen zu sehen.',
   },
-  allow: 'Standort erlauben',
+  find: 'Standort suchen',
   openSettings: 'Einstellungen öffnen',
   towns: {
     search: 'Gemeinde, Ortsteil oder PLZ',

@@ -3,7 +3,7 @@ import type { notifications as english } from '../en/notifications';
 export const notifications: typeof english = {
   title: 'Mitteilungen',
   off: 'Mitteilungen sind hier aus',
-  allow: 'Tippe, um sie auf diesem Gerät zu erlauben.',
+  allow: 'Tippe, um sie auf diesem Gerät einzurichten.',
   openSettings: 'Schalte sie in den Einstellungen deines Handys ein.',
   push: { title: 'Push', text: 'Auf deinen Handys und im Browser' },
   mail: { title: 'E-Mail', text: 'Nur wenn dich kein Push erreicht' },

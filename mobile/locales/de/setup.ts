@@ -20,7 +20,6 @@ export const setup: typeof english = {
   notifications: {
     title: 'Verpass nichts',
     text: 'Wir melden uns nur, wenn es um deine Pläne und deine Leute geht.',
-    allow: 'Mitteilungen erlauben',
     invitations: {
       title: 'Einladungen',
       text: 'Wenn Freunde dich dabeihaben wollen',

@@ -6,6 +6,8 @@ export const common = {
   close: 'Close',
   done: 'Done',
   next: 'Next',
+  /** Before a system's prompt, where Apple's review refuses "Allow". */
+  continue: 'Continue',
   skip: 'Skip',
   edit: 'Edit',
   delete: 'Delete',

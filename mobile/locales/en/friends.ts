@@ -47,7 +47,6 @@ export const friends = {
     hint: 'Point the camera at your friend’s code.',
     askTitle: 'Scan a friend’s code',
     askText: 'Debei uses the camera only to read the code. No picture is kept.',
-    allow: 'Allow camera',
     refusedTitle: 'No access to the camera',
     refusedText: 'Allow the camera in your settings, or add your friend by username.',
     refusedInBrowser:

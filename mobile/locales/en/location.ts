@@ -40,7 +40,7 @@ export const location = {
     home: 'For now, distances count from {{town}}.',
     none: 'Choose a home town to see distances.',
   },
-  allow: 'Allow location',
+  find: 'Find me',
   openSettings: 'Open settings',
   towns: {
     search: 'Search towns',

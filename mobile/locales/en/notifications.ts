@@ -1,7 +1,7 @@
 export const notifications = {
   title: 'Notifications',
   off: 'Notifications are off here',
-  allow: 'Tap to allow them on this device.',
+  allow: 'Tap to set them up on this device.',
   openSettings: 'Turn them on in your phone’s settings.',
   push: { title: 'Push', text: 'On your phones and in your browsers' },
   mail: { title: 'E-mail', text: 'Only when no push reaches you' },

@@ -18,7 +18,6 @@ export const setup = {
   notifications: {
     title: 'Stay in the loop',
     text: 'We only get in touch about your own plans and people.',
-    allow: 'Allow notifications',
     invitations: {
       title: 'Invitations',
       text: 'When friends want you along',
