@@ -46,5 +46,8 @@ export const api = createApi({
 /** Fetches again whatever is on screen, and everything else when it is next shown. */
 export const refreshEverything = createAction('refreshEverything');
 
+/** For `initiate`: fills the cache from the server, with no screen that shows the reply yet. */
+export const FETCH_ANEW = { subscribe: false, forceRefetch: true };
+
 export const turnoutTags = (items: readonly ({ id: string } | { eventId: string })[] = []): Tag[] =>
   items.map((item) => ({ type: 'Turnout', id: 'id' in item ? item.id : item.eventId }));

@@ -1,20 +1,11 @@
-import type { PageQuery } from '@debei/core/schemas/fields';
 import { readCursor, readNumber, writeCursor } from '../discovery/cursor';
-import { compareText, dayNumber, type ListedDate } from '../discovery/listing';
+import { compareKeys, type DateKey } from '../discovery/date-key';
+import { dayNumber, type ListedDate } from '../discovery/listing';
 import { Shortlist } from '../discovery/shortlist';
-import type { Page } from '../schemas/fields';
+import type { Page, PageQuery } from '../schemas/fields';
 import { msOf, type Day, type Instant } from '../time';
 
-interface Key {
-  rank: number;
-  start: number;
-  id: string;
-}
-
-const compare = (a: Key, b: Key): number =>
-  a.rank - b.rank || a.start - b.start || compareText(a.id, b.id);
-
-function readPlace(cursor: string, day: Day): Key & { asOf: number } {
+function readPlace(cursor: string, day: Day): DateKey & { asOf: number } {
   const [asOf, rank, start, id = ''] = readCursor(cursor, day, 4);
   return { asOf: readNumber(asOf), rank: readNumber(rank), start: readNumber(start), id };
 }
@@ -33,7 +24,11 @@ export function pageOfDay<Event extends { id: string }>(
   const after = cursor ? readPlace(cursor, day) : null;
   const asOf = after?.asOf ?? msOf(now);
   const thisDay = dayNumber(day);
-  const shortlist = new Shortlist<Key, Key & { date: ListedDate<Event> }>(compare, limit, after);
+  const shortlist = new Shortlist<DateKey, DateKey & { date: ListedDate<Event> }>(
+    compareKeys,
+    limit,
+    after,
+  );
   for (const date of dates) {
     const rank = (date.end <= asOf ? 2 : 0) + (date.firstDay < thisDay ? 1 : 0);
     shortlist.offer({ rank, start: date.start, id: date.event.id, date });

@@ -134,7 +134,7 @@ function leaderOf(own: Points, { atVenue, ofSource }: OtherEvents = {}): Categor
 export const inferCategory = (clues: CategoryClues, others?: OtherEvents): Category =>
   leaderOf(ownPoints(clues), others) ?? 'other';
 
-export function countCategories(categories: Iterable<Category | undefined>): CategoryCounts {
+function countCategories(categories: Iterable<Category | undefined>): CategoryCounts {
   const counts: CategoryCounts = {};
   for (const category of categories) if (category) counts[category] = (counts[category] ?? 0) + 1;
   return counts;

@@ -6,7 +6,8 @@ import type { Page } from '../schemas/fields';
 import { DAY, msOf, type Instant } from '../time';
 import { readCursor, readNumber, writeCursor } from './cursor';
 import type { Scannable } from './date-index';
-import { compareText, type Listable, type ListedDate, type Listing } from './listing';
+import { compareKeys, type DateKey } from './date-key';
+import { type Listable, type ListedDate, type Listing } from './listing';
 import type { Order } from './orders';
 import type { Programme } from './programme';
 import { Selection, type Filter } from './selection';
@@ -25,14 +26,8 @@ export interface PageRequest<Event> {
   extras?: readonly Listing<Event>[];
 }
 
-interface Key {
-  rank: number;
-  start: number;
-  id: string;
-}
-
 /** `event` and `start` are what gave the place. */
-interface Placed<Event extends Listable> extends Key {
+interface Placed<Event extends Listable> extends DateKey {
   event: Event;
   shown: ListedDate<Event>;
 }
@@ -41,11 +36,8 @@ interface Placed<Event extends Listable> extends Key {
 interface Progress {
   asOf: number;
   version: number;
-  after: Key | null;
+  after: DateKey | null;
 }
-
-const compareKeys = (a: Key, b: Key): number =>
-  a.rank - b.rank || a.start - b.start || compareText(a.id, b.id);
 
 function readProgress(cursor: string, order: Order, now: number): Progress {
   const [asOf, version, mark = '', start, id = ''] = readCursor(cursor, order.name, 5);
@@ -69,9 +61,9 @@ export function pageOfEvents<Event extends Listable>(
   const present = new Selection<Event>(filter, now, now, asOf);
   const initial = asOf === now ? present : new Selection<Event>(filter, now, asOf);
   const changed = programme.listingsBefore(version);
-  const shortlist = new Shortlist<Key, Placed<Event>>(compareKeys, limit, after);
+  const shortlist = new Shortlist<DateKey, Placed<Event>>(compareKeys, limit, after);
 
-  function comesBefore(date: ListedDate<Event>, key: Key): boolean {
+  function comesBefore(date: ListedDate<Event>, key: DateKey): boolean {
     const rank = date.event.id !== key.id && initial.shows(date) ? order.rankOf(date.event) : null;
     return rank !== null && compareKeys({ rank, start: date.start, id: date.event.id }, key) < 0;
   }

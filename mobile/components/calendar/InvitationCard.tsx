@@ -1,13 +1,13 @@
 import type { OpenInvitation } from '@debei/core/schemas/calendar';
 import type { EventDetail } from '@debei/core/schemas/event';
 import { dotted } from '@debei/core/text';
-import { ANSWERS, type Answer } from '@debei/core/vocabulary';
+import type { Answer } from '@debei/core/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnswerEventMutation, useWithdrawAnswerMutation } from '@/api/events';
 import { openEvent } from '@/components/cards/openEvent';
-import { AnswerButton } from '@/components/event/AnswerButton';
+import { AnswerButtons } from '@/components/event/AnswerButtons';
 import { mustWait } from '@/components/plans/standing';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -78,22 +78,13 @@ export function InvitationCard({ invitation }: { invitation: OpenInvitation }) {
           onPress={() => openEvent(invitation)}
         />
       ) : (
-        <View
-          role="group"
-          aria-label={t('calendar.invitations.answer', { title })}
-          style={styles.answers}
-        >
-          {ANSWERS.map((answer) => (
-            <AnswerButton
-              key={answer}
-              answer={answer}
-              selected={answer === chosen}
-              isFull={mustWait(invitation)}
-              vanishes
-              onPress={() => void choose(answer)}
-            />
-          ))}
-        </View>
+        <AnswerButtons
+          label={t('calendar.invitations.answer', { title })}
+          chosen={chosen}
+          isFull={mustWait(invitation)}
+          vanishes
+          onChoose={(answer) => void choose(answer)}
+        />
       )}
     </Card>
   );
@@ -102,5 +93,4 @@ export function InvitationCard({ invitation }: { invitation: OpenInvitation }) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -1,6 +1,6 @@
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { AnswerInput } from '@debei/core/schemas/event-input';
-import { ANSWERS, type Answer } from '@debei/core/vocabulary';
+import type { Answer } from '@debei/core/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { PollBar } from '@/components/plans/PollBar';
 import { isVoting, mustWait } from '@/components/plans/standing';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme/tokens';
-import { AnswerButton } from './AnswerButton';
+import { AnswerButtons } from './AnswerButtons';
 import { AnswerScopeSheet } from './AnswerScopeSheet';
 import { useAnswer } from './useAnswer';
 import { useEarlyAnswer } from './useEarlyAnswer';
@@ -52,21 +52,13 @@ export function AnswerBar({ event, isOver }: Props) {
       ) : isVoting(event) ? (
         <PollBar event={event} />
       ) : (
-        <View
-          role="group"
-          aria-label={t('event.answer.label')}
-          style={[styles.fill, styles.answers]}
-        >
-          {ANSWERS.map((answer) => (
-            <AnswerButton
-              key={answer}
-              answer={answer}
-              selected={answer === event.myAnswer}
-              isFull={mustWait(event)}
-              onPress={() => choose(answer)}
-            />
-          ))}
-        </View>
+        <AnswerButtons
+          label={t('event.answer.label')}
+          chosen={event.myAnswer}
+          isFull={mustWait(event)}
+          onChoose={choose}
+          style={styles.fill}
+        />
       )}
       <EventChatButton event={event} />
       {undecided && (
@@ -84,5 +76,4 @@ export function AnswerBar({ event, isOver }: Props) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -2,10 +2,9 @@ import { errandIn } from '@debei/core/links/addresses';
 import type { Answer } from '@debei/core/vocabulary';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { FETCH_ANEW } from '@/api/base';
 import { eventsApi } from '@/api/events';
 import { useAppDispatch } from '@/store/hooks';
-
-const FRESH = { subscribe: false, forceRefetch: true };
 
 /**
  * Hands over what a member tapped on the server's page before the app had loaded. The address may
@@ -16,7 +15,9 @@ export function useEarlyAnswer(id: string, onTapped?: (answer: Answer) => void):
   const { answer, occurrenceDate } = errandIn(useLocalSearchParams());
   const take = useEffectEvent(async (tapped: Answer) => {
     const date = { id, occurrenceDate: occurrenceDate ?? undefined };
-    const { data, isSuccess } = await dispatch(eventsApi.endpoints.getEvent.initiate(date, FRESH));
+    const { data, isSuccess } = await dispatch(
+      eventsApi.endpoints.getEvent.initiate(date, FETCH_ANEW),
+    );
     if (isSuccess && !data.myAnswer) onTapped?.(tapped);
   });
   useEffect(() => {

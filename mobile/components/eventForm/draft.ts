@@ -71,7 +71,7 @@ export function newDraft(params: Params, isCurator: boolean, now: Instant): Draf
   };
 }
 
-export function draftOf(event: EventDetail): Draft {
+function draftOf(event: EventDetail): Draft {
   const isRequested = event.review === 'pending' || event.review === 'approved';
   return {
     title: event.title,

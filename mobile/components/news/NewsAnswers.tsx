@@ -1,13 +1,11 @@
 import type { NewsItem } from '@debei/core/schemas/news';
-import { ANSWERS, type Answer } from '@debei/core/vocabulary';
+import type { Answer } from '@debei/core/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAnswerEventMutation } from '@/api/events';
-import { AnswerButton } from '@/components/event/AnswerButton';
+import { AnswerButtons } from '@/components/event/AnswerButtons';
 import { Text } from '@/components/ui/Text';
 import { useWrite } from '@/hooks/useWrite';
-import { space } from '@/theme/tokens';
 
 interface Props extends Pick<NewsItem, 'title' | 'occurrenceDate'> {
   eventId: string;
@@ -31,20 +29,11 @@ export function NewsAnswers({ eventId, occurrenceDate, title, question }: Props)
 
   return (
     <>
-      <View
-        role="group"
-        aria-label={t('calendar.invitations.answer', { title })}
-        style={styles.answers}
-      >
-        {ANSWERS.map((answer) => (
-          <AnswerButton
-            key={answer}
-            answer={answer}
-            selected={answer === chosen}
-            onPress={() => void choose(answer)}
-          />
-        ))}
-      </View>
+      <AnswerButtons
+        label={t('calendar.invitations.answer', { title })}
+        chosen={chosen}
+        onChoose={(answer) => void choose(answer)}
+      />
       {chosen === 'going' && question.isWaiting && (
         <Text role="status" variant="label" color="accent">
           {t('news.waiting')}
@@ -53,7 +42,3 @@ export function NewsAnswers({ eventId, occurrenceDate, title, question }: Props)
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});

@@ -12,11 +12,10 @@ import {
   useRestoreFriendRequestMutation,
   useBlockEffectsMutation,
 } from '@/api/friends';
+import { DOUBLE_TAP_MS } from '@/components/ui/strayTaps';
 import { showToast } from '@/components/ui/Toasts';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
 import { useWrite } from '@/hooks/useWrite';
-
-const DOUBLE_TAP_MS = 500;
 
 interface PersonActions {
   ask: (person: Person) => void;

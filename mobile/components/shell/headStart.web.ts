@@ -1,3 +1,4 @@
+import { FETCH_ANEW } from '@/api/base';
 import { discoverApi, RECOMMENDED_ROW, WITHOUT_ONGOING } from '@/api/discover';
 import type { AppStore } from '@/store/createStore';
 
@@ -6,7 +7,6 @@ export function askAhead({ dispatch, getState }: AppStore): void {
   const { token, isLooking } = getState().session;
   if (location.pathname !== '/' || !(token ?? isLooking)) return;
   const { events, recommended } = discoverApi.endpoints;
-  const options = { subscribe: false, forceRefetch: true };
-  void dispatch(events.initiate(WITHOUT_ONGOING, options));
-  void dispatch(recommended.initiate(RECOMMENDED_ROW, options));
+  void dispatch(events.initiate(WITHOUT_ONGOING, FETCH_ANEW));
+  void dispatch(recommended.initiate(RECOMMENDED_ROW, FETCH_ANEW));
 }

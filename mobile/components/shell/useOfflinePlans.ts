@@ -3,6 +3,7 @@ import { groupBy } from '@debei/core/collections';
 import { LIMITS } from '@debei/core/limits';
 import { dayOf, toInstant, addDays, MINUTE } from '@debei/core/time';
 import { useEffect, useState } from 'react';
+import { FETCH_ANEW } from '@/api/base';
 import { fetchCalendar } from '@/api/calendar';
 import { chatsIn, useChatsState } from '@/api/chats';
 import { fetchTranscript } from '@/api/conversation';
@@ -17,13 +18,11 @@ const SETTLE_MS = 3000;
 const MOST_PLANS = 15;
 const MOST_CHATS = 10;
 
-const FRESH = { subscribe: false, forceRefetch: true };
-
 /** Fetches the coming plans that differ from how `kept` has them. */
 async function keepPlans(dispatch: AppDispatch, kept: Map<string, string>): Promise<void> {
   const from = dayOf(toInstant(Date.now()));
   const { data } = await dispatch(
-    fetchCalendar({ from, to: addDays(from, LIMITS.calendarDays - 1) }, FRESH),
+    fetchCalendar({ from, to: addDays(from, LIMITS.calendarDays - 1) }, FETCH_ANEW),
   );
   const dates = data?.items.filter(({ myAnswer }) => isAttending(myAnswer)) ?? [];
   for (const [id, [next]] of [...groupBy(dates, ({ eventId }) => eventId)].slice(0, MOST_PLANS)) {
@@ -32,7 +31,7 @@ async function keepPlans(dispatch: AppDispatch, kept: Map<string, string>): Prom
     // The calendar opens a series at its date, and its chat opens it at none.
     const days = next.recurrence === 'weekly' ? [undefined, next.occurrenceDate] : [undefined];
     const replies = await Promise.all(
-      days.map((occurrenceDate) => dispatch(fetchEvent({ id, occurrenceDate }, FRESH))),
+      days.map((occurrenceDate) => dispatch(fetchEvent({ id, occurrenceDate }, FETCH_ANEW))),
     );
     if (replies.every(({ isSuccess }) => isSuccess)) kept.set(id, state);
   }
@@ -82,7 +81,7 @@ export function useOfflineChats(): void {
         return setTimeout(
           () => {
             kept.set(eventId, { seq: lastMessage.seq, at: Date.now() });
-            void dispatch(fetchTranscript(eventId, FRESH));
+            void dispatch(fetchTranscript(eventId, FETCH_ANEW));
           },
           Math.max(SETTLE_MS, at + MINUTE - Date.now()),
         );

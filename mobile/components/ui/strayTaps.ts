@@ -1,7 +1,7 @@
 import type { GestureResponderEvent } from 'react-native';
 import { size } from '@/theme/tokens';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 let vanished = { at: 0, x: 0, y: 0 };
 

@@ -3,7 +3,10 @@ import { ImportRefusal } from '../features/imports/rows';
 
 export type ReaderReply = FileContent | { refused: Pick<ImportRefusal, 'reason' | 'table'> };
 
-/** A Buffer arrives here as a plain Uint8Array. */
+/**
+ * A Buffer arrives here as a plain Uint8Array.
+ * @public The side process loads this file by its path.
+ */
 export default (request: Omit<ReadRequest, 'file'> & { file: Uint8Array }): Promise<ReaderReply> =>
   readImport({ ...request, file: Buffer.from(request.file) }).catch((error: unknown) => {
     if (error instanceof ImportRefusal)

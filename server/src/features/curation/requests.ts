@@ -10,6 +10,7 @@ import type {
 import type { Page, PageQuery } from '@debei/core/schemas/fields';
 import { msOf } from '@debei/core/time';
 import type { ReviewState } from '@debei/core/vocabulary';
+import { whereaboutsOf } from '@debei/core/whereabouts';
 import { hash } from 'node:crypto';
 import type { Actor, Context } from '../../platform/context';
 import { rankedPage, type Ranked } from '../../platform/http/paging';
@@ -21,16 +22,15 @@ import { write } from '../accounts/write';
 import { stillOn } from '../events/access';
 import type { DatedEvent } from '../events/cards';
 import { wordsOf } from '../events/meetups';
-import { timingOf, whereaboutsOf } from '../events/parts';
 import type { EventRow } from '../events/tables';
 import { keepUnpublished, publish } from '../events/verdicts';
 
-const revisionOf = (event: EventRow): string =>
-  hash(
-    'sha256',
-    JSON.stringify([wordsOf(event), event.category, timingOf(event), whereaboutsOf(event)]),
-    'base64url',
-  );
+function revisionOf(event: EventRow): string {
+  const { startAt, endAt, allDay, recurrence, recurrenceUntil, skippedDates } = event;
+  const timing = { startAt, endAt, allDay, recurrence, recurrenceUntil, skippedDates };
+  const reviewed = [wordsOf(event), event.category, timing, whereaboutsOf(event)];
+  return hash('sha256', JSON.stringify(reviewed), 'base64url');
+}
 
 type OpenRequest = Ranked & DatedEvent & { host: UserRow };
 

@@ -25,9 +25,10 @@ import {
   type Instant,
   type Timed,
 } from '@debei/core/time';
+import type { Whereabouts } from '@debei/core/whereabouts';
 import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { Choice } from './calendar-choice';
-import type { EventRow, Whereabouts } from './tables';
+import type { EventRow } from './tables';
 
 type Times = Pick<ICalEventData, 'start' | 'end' | 'allDay' | 'timezone' | 'repeating'>;
 type Entry = Times & { id: string; status: ICalEventStatus; where: Whereabouts };

@@ -1,9 +1,10 @@
 import type { Place } from '@debei/core/schemas/place';
 import { REGION_ZONE, type Instant } from '@debei/core/time';
+import type { Whereabouts } from '@debei/core/whereabouts';
 import ical, { type ICalCalendarData, type ICalEventData, type ICalLocation } from 'ical-generator';
 import type { Choice } from './calendar-choice';
 import { calendarEntries } from './calendar-entries';
-import type { EventRow, Whereabouts } from './tables';
+import type { EventRow } from './tables';
 
 export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
 

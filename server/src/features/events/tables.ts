@@ -7,8 +7,6 @@ import type { Guarded, GuestStatus } from '@debei/core/visibility';
 import type { Category } from '@debei/core/vocabulary';
 import type { Whereabouts } from '@debei/core/whereabouts';
 
-export type { Whereabouts };
-
 export interface EventRow extends Admission, Schedule, Guarded, Whereabouts {
   id: string;
   title: string;

@@ -5,7 +5,7 @@ import type { ImportReason } from '@debei/core/import-reasons';
 import { locateAddress, placeNamedIn } from '@debei/core/region/address';
 import { townNameAt } from '@debei/core/region/position';
 import type { Place } from '@debei/core/schemas/place';
-import type { Whereabouts } from '../events/tables';
+import type { Whereabouts } from '@debei/core/whereabouts';
 import { atPlace, NOWHERE } from '../events/whereabouts';
 import { reason, type EventDetails } from './rows';
 import { addressKey, wordKey, wordsOf } from './words';

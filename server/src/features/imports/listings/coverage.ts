@@ -20,7 +20,7 @@ export const entryCountOf = ({ rows, rejections }: EventContent): number =>
 
 const lastStartOf = ({ recurrence, recurrenceUntil, startAt }: FileEvent): Instant =>
   recurrence === 'none' ? startAt : recurrenceUntil ? atLocal(recurrenceUntil) : END_OF_TIME;
-const monthOf = (instant: Instant): string => dayOf(instant).slice(0, 7);
+export const monthOf = (instant: Instant): string => dayOf(instant).slice(0, 7);
 
 /** A feed of "the next 30" has as many entries as before, or was cut to a round number. */
 function isCapped(content: EventContent, { entryCount: before }: SourceRow): boolean {

@@ -1,7 +1,8 @@
 /** The fields of an event that a file decides. */
 import type { Admission } from '@debei/core/admission';
 import type { ImportReason } from '@debei/core/import-reasons';
-import type { EventRow, Whereabouts } from '../../events/tables';
+import type { Whereabouts } from '@debei/core/whereabouts';
+import type { EventRow } from '../../events/tables';
 import { reason, type FileEvent } from '../rows';
 import { withinLimit } from '../shortening';
 import type { Venue } from '../venues';

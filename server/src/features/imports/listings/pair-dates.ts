@@ -6,6 +6,7 @@ import { groupBy } from '@debei/core/collections';
 import { DAY, dayOf, mondayOf, msOf } from '@debei/core/time';
 import { paced } from '../../../platform/paced';
 import { addressKey } from '../words';
+import { monthOf } from './coverage';
 import type { FileDate, KnownDate, ListedDate } from './dates';
 import { isRespelt, isSimilarTitle } from './titles';
 
@@ -80,7 +81,6 @@ function judgeUids(sure: Pairs, listed: ListedDate[], count: number) {
 }
 
 const production = (date: KnownDate): string => `${date.titleKey} ${spotOf(date)}`;
-const monthOf = ({ startAt }: KnownDate): string => dayOf(startAt).slice(0, 7);
 
 /** A row marked as postponed hands its event to the one new row that gives the later date. */
 function followPostponed(pairs: Pairs, open: Set<FileDate>): void {
@@ -188,7 +188,7 @@ export async function pairDates(
     { key: ({ uid, slot }) => uid && uid + dayOf(slot), fits: uids.sayOne },
     { key: ({ uid, slot }) => uid && uid + mondayOf(dayOf(slot)), fits: bySameRule },
     {
-      key: ({ uid, slot }) => uid && uid + dayOf(slot).slice(0, 7),
+      key: ({ uid, slot }) => uid && uid + monthOf(slot),
       fits: (date, match) => match.listing.values.recurrence === 'none' && bySameRule(date, match),
     },
     ...theOnlyOne,
@@ -213,14 +213,14 @@ export async function pairDates(
   // A row that moves from 1 July to 30 June takes July out of the file, if it was the only one there.
   const leftIn = groupBy(
     [...unclaimed].filter((date) => date.isOn && mayMove(date)),
-    monthOf,
+    (date) => monthOf(date.startAt),
   );
   const overTheEdge: Test = (date, match) =>
     hasOwnTitle(date, match) &&
     mayMove(match) &&
     !uids.sayTwo(date, match) &&
     distance(date, match) <= LONGEST_MOVE &&
-    leftIn.get(monthOf(match))?.length === 1;
+    leftIn.get(monthOf(match.startAt))?.length === 1;
   if (pairs.size > 0) await pairBy([{ key: production, fits: overTheEdge }], [true, true]);
   followPostponed(pairs, open);
   return pairs;

@@ -1,6 +1,6 @@
-import type { Answer } from '@debei/core/vocabulary';
+import { ANSWERS, type Answer } from '@debei/core/vocabulary';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,16 +11,40 @@ import { answerLooks, waitingLook } from './answerLooks';
 const LEAST_WIDTH_FOR_ICON = 360;
 
 interface Props {
-  answer: Answer;
-  selected: boolean;
+  label: string;
+  chosen: Answer | null;
+  onChoose: (answer: Answer) => void;
   /** All places are taken, so a yes waits for one. */
   isFull?: boolean;
   vanishes?: boolean;
+  style?: ViewStyle;
+}
+
+export function AnswerButtons({ label, chosen, onChoose, style, ...each }: Props) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={[styles.row, style]}>
+      {ANSWERS.map((answer) => (
+        <AnswerButton
+          key={answer}
+          {...each}
+          answer={answer}
+          selected={answer === chosen}
+          onPress={() => onChoose(answer)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface ButtonProps extends Pick<Props, 'isFull' | 'vanishes'> {
+  answer: Answer;
+  selected: boolean;
   onPress: () => void;
 }
 
 /** Tighter than a plain button, so that three fit beside the chat on the narrowest phone. */
-export function AnswerButton({ answer, selected, isFull, ...touch }: Props) {
+function AnswerButton({ answer, selected, isFull, ...touch }: ButtonProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -39,6 +63,7 @@ export function AnswerButton({ answer, selected, isFull, ...touch }: Props) {
 }
 
 const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: {
     flexGrow: 1,
     minHeight: size.target + space.xs,
