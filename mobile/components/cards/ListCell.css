@@ -1,12 +1,8 @@
-div:has(> [style*='reading-order']) {
-  reading-flow: source-order;
-}
-
 /*
  * A covered screen keeps its size if it holds a list. Otherwise the list would measure every row
  * as 0 high, mount them all and lose its place.
  */
-div[style*='display: none']:has([style*='reading-order']) {
+div[style*='display: none']:has([data-list-index]) {
   display: flex !important;
   visibility: hidden;
 }

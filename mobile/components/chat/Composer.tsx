@@ -16,8 +16,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import type { RootState } from '@/store/rootReducer';
 import { themedStyles } from '@/theme/themedStyles';
-import { composerInput } from './composerInput';
 import { draftChanged, selectDrafts } from './drafts';
+import { useComposerInput } from './useComposerInput';
 
 const isSendable = (text: string): boolean => tidy(text) !== '' && lengthOf(text) <= LIMITS.message;
 
@@ -47,7 +47,7 @@ export function Composer({ eventId, channelId }: Pick<ChatSummary, 'eventId' | '
     });
   }
 
-  const forPlatform = composerInput(send);
+  const forPlatform = useComposerInput(input, draft, send);
   return (
     <>
       {isTooLong && (
@@ -67,7 +67,7 @@ export function Composer({ eventId, channelId }: Pick<ChatSummary, 'eventId' | '
             onChangeText={setDraft}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
-            style={[styles.input, forPlatform.style]}
+            style={styles.input}
           />
         </FieldBox>
         <IconButton

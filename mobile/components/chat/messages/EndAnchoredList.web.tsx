@@ -2,6 +2,11 @@ import { Fragment, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
 import { NEAR_END, type EndAnchoredListProps } from './endAnchor';
 
+/** WebKit lacks scroll anchoring, so there a new message would push away what is being read. */
+const holdsStillByItself = CSS.supports('overflow-anchor', 'auto');
+
+const bottomOf = (row: Element): number => row.getBoundingClientRect().bottom;
+
 /**
  * A recycling list shuffles its elements, and screen readers and the Tab key follow the page's
  * order. So this one holds all loaded rows, in a reversed column, whose offset 0 is its end.
@@ -16,12 +21,19 @@ export function EndAnchoredList({
 }: EndAnchoredListProps) {
   const scroller = useRef<ScrollView>(null);
   const isAway = useRef(false);
+  const lastRow = useRef<Element>(null);
   const scrollToEnd = (): void => scroller.current?.scrollTo({ y: 0, animated: false });
   useImperativeHandle(ref, () => ({ scrollToEnd }));
 
   const newest = rows.at(-1)?.key;
   useLayoutEffect(() => {
+    const list = scroller.current?.getScrollableNode() as Element | undefined;
+    const before = lastRow.current;
+    const last = list?.firstElementChild?.lastElementChild ?? null;
+    lastRow.current = last;
     if (!isAway.current) scrollToEnd();
+    else if (!holdsStillByItself && last && before?.isConnected)
+      list?.scrollBy(0, bottomOf(before) - bottomOf(last));
   }, [newest]);
 
   function track({ contentSize, contentOffset, layoutMeasurement: view }: NativeScrollEvent): void {
