@@ -75,3 +75,6 @@ export const GROUP_COLORS = {
   pink: '#C2286F',
 } as const;
 export type GroupColor = (typeof GROUP_COLORS)[keyof typeof GROUP_COLORS];
+
+export const LEGAL_PAGES = ['terms', 'privacy', 'imprint'] as const;
+export type LegalPage = (typeof LEGAL_PAGES)[number];

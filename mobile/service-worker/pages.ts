@@ -1,7 +1,7 @@
 import { matchPrecache } from 'workbox-precaching';
 
 const PATIENCE_MS = 2500;
-const SERVER_ONLY = /^\/(api|mail|assets|_expo|\.well-known)\/|^\/[^/]+\.\w+$/;
+const SERVER_ONLY = /^\/(api|mail|legal|assets|_expo|\.well-known)\/|^\/[^/]+\.\w+$/;
 
 export const isAppPage = (url: string): boolean => !SERVER_ONLY.test(new URL(url).pathname);
 

@@ -1,5 +1,6 @@
 import { tidy } from '@debei/core/text';
 import { parseArgs } from 'node:util';
+import { checkSetup } from './check/check';
 import { features } from './features';
 import { write } from './features/accounts/write';
 import { addSourceCommand, importCommand, refreshCommand } from './features/imports/command';
@@ -8,13 +9,14 @@ import { systemClock as clock } from './platform/clock';
 import { CommandError, runCommand } from './platform/command';
 import { createLog } from './platform/log';
 import { createGuardedClient } from './platform/outgoing/guarded-client';
-import { databaseSettings, fetchSettings, readSettings } from './platform/settings';
+import { databaseSettings, fetchSettings, readSettings, serverSettings } from './platform/settings';
 import type { WriteContext } from './platform/write';
 import { openPostgres } from './postgres';
 
 const COMMANDS = ['grant-curator', 'import-places', 'import-events', 'add-source'];
 const USAGE = `Usage: npm run admin -- COMMAND
 
+  check [EMAIL]          Try all that the settings name, and send a mail to that address
   grant-curator EMAIL    Make the member with that address a curator
   import-places FILE     Import a table of places (.csv, .xlsx)
   import-events FILE     Import a calendar (.ics), a table (.csv, .xlsx) or a saved web page
@@ -59,10 +61,18 @@ async function grantCurator(ctx: WriteContext, email: string): Promise<void> {
   console.log(`${email} is ${user.role === 'curator' ? 'already' : 'now'} a curator.`);
 }
 
+async function check(mailTo: string): Promise<void> {
+  if (mailTo && !mailTo.includes('@')) throw new CommandError(`${mailTo} is no e-mail address.`);
+  const { report, isReady } = await checkSetup(readSettings(serverSettings, process.env), mailTo);
+  if (!isReady) throw new CommandError(report);
+  console.log(report);
+}
+
 await runCommand(async () => {
   const { values: flags, positionals } = readArguments();
   const [command = '', subject = ''] = positionals;
   if (flags.help) return console.log(USAGE);
+  if (command === 'check' && positionals.length <= 2) return check(tidy(subject));
   const isComplete = subject ? COMMANDS.includes(command) : command === 'refresh-sources';
   if (!isComplete || positionals.length > 2) throw new CommandError(USAGE);
   // Without the "--" before the command, npm takes this option for itself.

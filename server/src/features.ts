@@ -12,6 +12,7 @@ import { friendsFeature } from './features/friends/feature';
 import { groupsFeature } from './features/groups/feature';
 import { importsFeature } from './features/imports/feature';
 import { invitationsFeature } from './features/invitations/feature';
+import { legalFeature } from './features/legal/feature';
 import { moderationFeature } from './features/moderation/feature';
 import { noticesFeature } from './features/notices/feature';
 import { picturesFeature } from './features/pictures/feature';
@@ -44,6 +45,7 @@ export const features: readonly Feature[] = [
   picturesFeature,
   discoverFeature,
   publicPagesFeature,
+  legalFeature,
   availabilityFeature,
   calendarFeature,
   calendarFeedFeature,

@@ -2,14 +2,23 @@ import { simpleParser, type ParsedMail } from 'mailparser';
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 
-/** A loopback SMTP server. It accepts each mail once `beforeAccepting` has finished. */
-export async function startSmtpServer({ port = 0, beforeAccepting = async () => {} } = {}) {
+/**
+ * A loopback SMTP server. It accepts each mail once `beforeAccepting` has finished. Given a
+ * `password`, it asks for that after STARTTLS.
+ */
+export async function startSmtpServer({
+  port = 0,
+  password = '',
+  beforeAccepting = async () => {},
+} = {}) {
   const mails: ParsedMail[] = [];
   /** The name that each connection gave. */
   const greetings = new Map<string, string>();
   const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
+    authOptional: !password,
+    disabledCommands: password ? [] : ['STARTTLS'],
+    onAuth: (login, _session, done) =>
+      done(null, { user: login.password === password ? login.username : undefined }),
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, session, done) {

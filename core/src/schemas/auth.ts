@@ -103,5 +103,7 @@ export const legalLinks = z.object({
   terms: z.string().nullable(),
   privacy: z.string().nullable(),
   imprint: z.string().nullable(),
+  /** An e-mail address. */
+  contact: z.string().nullable(),
 });
 export type LegalLinks = z.infer<typeof legalLinks>;

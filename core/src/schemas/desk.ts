@@ -39,6 +39,8 @@ export const deskTasks = z.object({
   doubles: z.array(z.object({ id, first: version.extend({ id }), second: version.extend({ id }) })),
   /** What files name as a venue, without an exact position. */
   venues: z.array(z.object({ name: z.string(), town: z.string().nullable(), eventCount: z.int() })),
+  /** Set while the catalogue has no events. */
+  firstSteps: z.object({ placeCount: z.int() }).optional(),
 });
 export type DeskTasks = z.infer<typeof deskTasks>;
 

@@ -13,6 +13,7 @@ import { attemptId, type Progress } from '@/store/signIn';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
 import { NameAndEmail } from './NameAndEmail';
+import { TermsNote } from './TermsNote';
 import { useAskForCode } from './useAskForCode';
 import { useProgress } from './useProgress';
 import { useSignInForm } from './useSignInForm';
@@ -76,7 +77,9 @@ export function PasswordStep({ form, chosen, onChoose }: Props) {
         busy={formState.isSubmitting}
         onPress={submit}
       />
-      {!isNew && (
+      {isNew ? (
+        <TermsNote />
+      ) : (
         <>
           <Button
             label={t('auth.signUp.title')}

@@ -15,6 +15,7 @@ import { AuthFrame } from './AuthFrame';
 import { ErrandCard } from './ErrandCard';
 import { GroupErrandCard } from './GroupErrandCard';
 import { NameAndEmail } from './NameAndEmail';
+import { TermsNote } from './TermsNote';
 import { useAskForCode } from './useAskForCode';
 import { useProgress } from './useProgress';
 import { useSignInForm } from './useSignInForm';
@@ -52,6 +53,7 @@ export function WelcomeStep() {
       )}
       <NameAndEmail form={form} enterKeyHint="send" onSubmitEditing={submit} />
       <Button label={t('auth.sendLink')} busy={form.formState.isSubmitting} onPress={submit} />
+      <TermsNote />
       <Button
         label={t('auth.withPassword')}
         variant="secondary"

@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { useLegalLinksQuery } from '@/api/auth';
 import { useLegalPages } from '@/components/auth/useLegalPages';
 import { DeskLink } from '@/components/curator/DeskLink';
 import { InterestsRow } from '@/components/interests/InterestsRow';
@@ -25,6 +26,7 @@ import { AccountSection } from './account/AccountSection';
 import { DeleteAccountSheet } from './account/DeleteAccountSheet';
 import { SignOutRow } from './account/SignOutRow';
 import { CalendarFeedRow } from './CalendarFeedRow';
+import { ContactRow } from './ContactRow';
 import { DisplaySettings } from './DisplaySettings';
 import { IdentityCard } from './IdentityCard';
 
@@ -32,6 +34,7 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   const me = useMe();
   const legalPages = useLegalPages();
+  const contact = useLegalLinksQuery().data?.contact;
   const [deleting, setDeleting] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
@@ -79,6 +82,7 @@ export function ProfileScreen() {
           subtitle={t('sources.offer.hint')}
           onPress={() => router.push('/offer')}
         />
+        {contact ? <ContactRow address={contact} /> : null}
         {legalPages.map(({ label, onPress }) => (
           <ListRow key={label} icon={FileText} title={label} onPress={onPress} />
         ))}

@@ -79,6 +79,7 @@ export const auth: typeof english = {
     stay: 'Angemeldet bleiben',
     askAgain: 'Neuen Link anfordern',
   },
+  accepting: { lead: 'Wenn du fortfährst, akzeptierst du die ', terms: 'Nutzungsbedingungen' },
   legal: {
     terms: 'Nutzungsbedingungen',
     privacy: 'Datenschutz',

@@ -9,6 +9,18 @@ export const desk: typeof english = {
   fromDesk: 'Redaktion',
   fromMember: 'Ein Mitglied',
   columns: { event: 'Event', when: 'Wann', where: 'Wo', category: 'Kategorie', source: 'Quelle' },
+  firstSteps: {
+    title: 'Erste Schritte',
+    text: 'Noch gibt es nichts zu entdecken. So änderst du das.',
+    places: 'Orte anlegen',
+    placesHint: 'Am besten zuerst, damit Events ihren Ort finden.',
+    placesDone_one: '1 Ort ist schon da.',
+    placesDone_other: '{{count}} Orte sind schon da.',
+    source: 'Programm anbinden',
+    sourceHint: 'Kalender oder Webseite, stündlich gelesen.',
+    events: 'Ergänzen, was fehlt',
+    eventsHint: 'Trag ein Event ein oder importiere eine Datei.',
+  },
   allDone: 'Alles erledigt',
   allDoneHint:
     'Quellen mit Adresse halten sich selbst aktuell. Was einen Menschen braucht, erscheint hier.',

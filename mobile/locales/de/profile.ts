@@ -35,6 +35,7 @@ export const profile: typeof english = {
     light: 'Hell',
     dark: 'Dunkel',
   },
+  contact: { title: 'Schreib uns', noMailApp: 'Keine Mail-App gefunden. Schreib an {{address}}.' },
   credits: {
     title: 'Quellen und Lizenzen',
     version: 'Version {{version}}',

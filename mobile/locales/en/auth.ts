@@ -77,6 +77,7 @@ export const auth = {
     stay: 'Stay signed in',
     askAgain: 'Get a new link',
   },
+  accepting: { lead: 'By continuing, you accept the ', terms: 'terms of use' },
   legal: {
     terms: 'Terms of use',
     privacy: 'Privacy',

@@ -7,6 +7,18 @@ export const desk = {
   fromDesk: 'Curators',
   fromMember: 'A member',
   columns: { event: 'Event', when: 'When', where: 'Where', category: 'Category', source: 'Source' },
+  firstSteps: {
+    title: 'First steps',
+    text: 'Discover has no events yet. This is how you fill it.',
+    places: 'Add your venues',
+    placesHint: 'Best done first, so that events find their place.',
+    placesDone_one: '1 place is there.',
+    placesDone_other: '{{count}} places are there.',
+    source: 'Connect a programme',
+    sourceHint: 'An organiser’s calendar or web page, read hourly.',
+    events: 'Add what is missing',
+    eventsHint: 'Write an event, or import a file.',
+  },
   allDone: 'Nothing needs you',
   allDoneHint:
     'Sources with an address keep themselves current. Whatever needs a person appears here.',

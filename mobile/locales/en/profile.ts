@@ -33,6 +33,7 @@ export const profile = {
     light: 'Light',
     dark: 'Dark',
   },
+  contact: { title: 'Write to us', noMailApp: 'No mail app opened. Write to {{address}}.' },
   credits: {
     title: 'Credits',
     version: 'Version {{version}}',

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { CommandError } from './command';
 import * as z from 'zod';
 
@@ -11,6 +13,22 @@ const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, abort: true, ...missingOr(`must be an address like ${example}`) });
 const webAddress = address(/^https?$/, 'https://example.org');
 const baseAddress = webAddress.overwrite((url) => url.replace(/\/+$/, ''));
+
+const textFile = z
+  .string()
+  .transform((path, ctx) => {
+    try {
+      return { text: new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path)) };
+    } catch (error) {
+      ctx.addIssue(
+        (error as NodeJS.ErrnoException).syscall
+          ? `names no file that can be read: ${resolve(path)}`
+          : 'must name a text file saved as UTF-8',
+      );
+      return z.NEVER;
+    }
+  })
+  .pipe(z.object({ text: z.string().regex(/\S/, 'names an empty file') }));
 
 export const databaseSettings = z.object({
   DATABASE_URL: z
@@ -60,6 +78,9 @@ export const appSettings = z.object({
   PRIVACY_URL: webAddress.optional(),
   TERMS_URL: webAddress.optional(),
   IMPRINT_URL: webAddress.optional(),
+  PRIVACY_FILE: textFile.optional(),
+  TERMS_FILE: textFile.optional(),
+  IMPRINT_FILE: textFile.optional(),
 });
 export type AppSettings = z.infer<typeof appSettings>;
 

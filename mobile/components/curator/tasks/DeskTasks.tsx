@@ -22,6 +22,7 @@ import { filterEvents, NO_FILTERS } from '../events/useEventFilters';
 import { useWaiting } from '../useWaiting';
 import { useWideDesk } from '../useWideDesk';
 import { ConflictTask, DoubleTask } from './ComparingTasks';
+import { FirstSteps } from './FirstSteps';
 import { OfferTask } from './OfferTask';
 import { SourceTask } from './SourceTask';
 import { UnknownVenues } from './UnknownVenues';
@@ -42,7 +43,7 @@ const QUEUES = [
   },
 ] as const;
 
-function OpenTasks({ sources, offers, conflicts, doubles, venues }: Tasks) {
+function OpenTasks({ sources, offers, conflicts, doubles, venues, firstSteps }: Tasks) {
   const { t } = useTranslation();
   const [waiting, isWide] = [useWaiting(), useWideDesk()];
   const queues = QUEUES.filter(({ name }) => waiting[name] > 0).map(({ name, ...row }) => (
@@ -58,7 +59,7 @@ function OpenTasks({ sources, offers, conflicts, doubles, venues }: Tasks) {
 
   return (
     <>
-      {queues.length + decisions.length === 0 && (
+      {!firstSteps && queues.length + decisions.length === 0 && (
         <EmptyState
           icon={CircleCheck}
           title={t('desk.allDone')}
@@ -86,6 +87,7 @@ function OpenTasks({ sources, offers, conflicts, doubles, venues }: Tasks) {
         </>
       )}
       <UnknownVenues venues={venues} />
+      {firstSteps && <FirstSteps {...firstSteps} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 /** What a suspended member is told, by mail and when they try to sign in. */
 import type { Parts } from '../../platform/context';
+import { contactAddress } from '../../platform/operator';
 import { Refusal } from '../../platform/refusal';
 import type { UserRow } from './tables';
 
@@ -18,7 +19,7 @@ export function suspensionWords(
   { locale, suspendedFor }: UserRow,
 ): { title: string; body: string } {
   const { title, contact } = { de, en }[locale];
-  const address = settings.CONTACT_EMAIL ?? /[^\s<]+@[^\s>]+/.exec(settings.MAIL_FROM ?? '')?.[0];
+  const address = contactAddress(settings);
   return { title, body: [suspendedFor, address && contact(address)].filter(Boolean).join(' ') };
 }
 

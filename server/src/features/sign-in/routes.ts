@@ -1,6 +1,5 @@
 import {
   credentials,
-  legalLinks,
   mailboxProof,
   mailRequest,
   newSession,
@@ -82,16 +81,5 @@ export function signInRoutes(api: Api, ctx: Context): void {
       },
     },
     (request) => changePassword(ctx, attemptOf(request), request.viewer, request.body),
-  );
-
-  const {
-    TERMS_URL: terms = null,
-    PRIVACY_URL: privacy = null,
-    IMPRINT_URL: imprint = null,
-  } = ctx.settings;
-  api.get(
-    '/legal',
-    { config, schema: { summary: "The operator's legal pages", response: { 200: legalLinks } } },
-    async () => ({ terms, privacy, imprint }),
   );
 }

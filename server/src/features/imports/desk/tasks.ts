@@ -76,6 +76,7 @@ export async function listTasks(ctx: Context): Promise<DeskTasks> {
 
   return {
     ...all,
+    firstSteps: catalogue.events.size === 0 ? { placeCount: catalogue.places.size } : undefined,
     // A bare town is no venue.
     venues: venues.filter(({ name, town }) => name.replace(/^\d{5} /, '') !== town).slice(0, SHOWN),
     conflicts: conflicts.map(({ listing: { id, values, conflicts: fields }, event }) => ({
