@@ -62,7 +62,7 @@ export default function appConfig(): ExpoConfig {
     name: 'Debei',
     slug: 'debei',
     scheme: 'debei',
-    version: '1.0.0',
+    version: '2.0.0',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',

@@ -85,7 +85,7 @@ export async function serveApi(
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Debei', version: '1' },
+      info: { title: 'Debei', version: '2' },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       security: [{ session: [] }],
     },
