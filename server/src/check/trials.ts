@@ -13,7 +13,7 @@ import { isLoopback, type ServerSettings } from '../platform/settings';
 import { askUpstream } from '../platform/upstream';
 import { explain } from './explain';
 
-export interface Finding {
+interface Finding {
   state: 'ok' | 'off' | 'fix';
   text: string;
 }
