@@ -19,7 +19,7 @@ export const eventRows = visible('event-row');
 export const placeRows = visible('place-row');
 export const recommendedCards = visible('recommended-card');
 
-/** A list reuses its rows, so their order on the screen is not their order in the page. */
+/** In the order that the eye sees, which a list's absolute positions decide. */
 const textsInOrder = (cards: Locator) =>
   cards.evaluateAll((nodes) =>
     nodes

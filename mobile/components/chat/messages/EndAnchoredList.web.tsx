@@ -5,7 +5,7 @@ import { NEAR_END, type EndAnchoredListProps } from './endAnchor';
 /** WebKit lacks scroll anchoring, so there a new message would push away what is being read. */
 const holdsStillByItself = CSS.supports('overflow-anchor', 'auto');
 
-const bottomOf = (row: Element): number => row.getBoundingClientRect().bottom;
+const boxOf = (row: Element): DOMRect => row.getBoundingClientRect();
 
 /**
  * A recycling list shuffles its elements, and screen readers and the Tab key follow the page's
@@ -21,7 +21,7 @@ export function EndAnchoredList({
 }: EndAnchoredListProps) {
   const scroller = useRef<ScrollView>(null);
   const isAway = useRef(false);
-  const lastRow = useRef<Element>(null);
+  const lastRow = useRef<{ row: Element; height: number }>(null);
   const scrollToEnd = (): void => scroller.current?.scrollTo({ y: 0, animated: false });
   useImperativeHandle(ref, () => ({ scrollToEnd }));
 
@@ -30,10 +30,10 @@ export function EndAnchoredList({
     const list = scroller.current?.getScrollableNode() as Element | undefined;
     const before = lastRow.current;
     const last = list?.firstElementChild?.lastElementChild ?? null;
-    lastRow.current = last;
+    lastRow.current = last && { row: last, height: boxOf(last).height };
     if (!isAway.current) scrollToEnd();
-    else if (!holdsStillByItself && last && before?.isConnected)
-      list?.scrollBy(0, bottomOf(before) - bottomOf(last));
+    else if (!holdsStillByItself && last && before?.row.isConnected)
+      list?.scrollBy(0, boxOf(before.row).top + before.height - boxOf(last).bottom);
   }, [newest]);
 
   function track({ contentSize, contentOffset, layoutMeasurement: view }: NativeScrollEvent): void {
