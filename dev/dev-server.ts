@@ -7,6 +7,7 @@ import { appSettings, readSettings } from '@debei/server/platform/settings';
 import { buildServer } from '@debei/server/server';
 import { startSideProcesses } from '@debei/server/side/processes';
 import closeWithGrace from 'close-with-grace';
+import { fileURLToPath } from 'node:url';
 import { expoAnswers, expoWebApp, requireFreePort, startExpo } from './expo';
 import { buildInboxPage } from './inbox-page';
 import { LOGINS, PASSWORD } from './seed/people';
@@ -15,6 +16,8 @@ import { devSettings, type DevSettings } from './settings';
 import { FixedWeather } from './stand-ins/fixed-weather';
 import { MailInbox } from './stand-ins/mail-inbox';
 import { PushRecorder } from './stand-ins/push-recorder';
+
+const LEGAL_PAGE = fileURLToPath(new URL('stand-ins/legal-page.md', import.meta.url));
 
 const portTaken = (setting: keyof DevSettings) => (error: Error) => {
   throw new CommandError(`${error.message}. Set ${setting} to a free port.`);
@@ -40,6 +43,10 @@ export async function runDevServer(
   const settings = readSettings(appSettings, {
     PUBLIC_URL: publicUrl,
     WEATHER_CREDIT: 'Made-up weather',
+    CONTACT_EMAIL: 'hallo@example.org',
+    TERMS_FILE: LEGAL_PAGE,
+    PRIVACY_FILE: LEGAL_PAGE,
+    IMPRINT_FILE: LEGAL_PAGE,
     // The made-up organiser's feed is beside the inbox.
     FETCH_ALLOW_HOSTS: [`localhost:${dev.DEV_INBOX_PORT}`, process.env.FETCH_ALLOW_HOSTS]
       .filter(Boolean)

@@ -10,11 +10,13 @@ export function ContactRow({ address }: { address: string }) {
     void Linking.openURL(`mailto:${address}`).catch(() =>
       showToast({ message: t('profile.contact.noMailApp', { address }), tone: 'danger' }),
     );
+  // A long address breaks after its @, not in a word.
+  const shown = address.replace('@', '@\u200b');
   return (
     <ListRow
       icon={Mail}
       title={t('profile.contact.title')}
-      subtitle={address}
+      subtitle={shown}
       chevron={false}
       onPress={write}
     />
