@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { lengthOf, matchesSearch, searchText, searchWords, shorten } from './text';
+import { firstName, lengthOf, matchesSearch, searchText, searchWords, shorten } from './text';
 
 const finds = (query, text) => matchesSearch(searchText(text), searchWords(query));
 
@@ -41,4 +41,9 @@ test('a title is found at every keystroke while it is typed', () => {
       expect(finds(text.slice(0, typed).toUpperCase(), text)).toBe(true);
     }),
   );
+});
+
+test('a first name drops the surname, but not the number of an unnamed guest', () => {
+  const names = [' Mara Klein', 'Guest 504', 'Lea 1. FC', 'Samir'];
+  expect(names.map(firstName)).toEqual(['Mara', 'Guest 504', 'Lea', 'Samir']);
 });

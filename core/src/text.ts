@@ -16,7 +16,9 @@ export function shorten(text: string, max: number): string {
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-export const firstName = (displayName: string): string => tidy(displayName).split(/\s/)[0] ?? '';
+/** "Guest 504" keeps its number, which is all that tells it from other guests. */
+export const firstName = (displayName: string): string =>
+  /^\S+(\s\d+$)?/.exec(tidy(displayName))?.[0] ?? '';
 
 /** One spelling for comparing: no case or accents, ü, ue and u alike, ß as ss. */
 export const fold = (text: string): string =>

@@ -8,6 +8,7 @@ import {
   skipDate,
 } from '@debei/server/features/events/service';
 import type { Context } from '@debei/server/platform/context';
+import { seedConversation } from './conversations';
 import type { People } from './people';
 
 export async function seedNews(
@@ -41,6 +42,14 @@ export async function seedNews(
     inviteeIds,
   });
   for (const id of [hike, run, party]) await answerEvent(ctx, nele, id, { answer: 'going' });
+  await seedConversation(ctx, run, [
+    [lea, 'Fünf Kilometer, ganz gemütlich.'],
+    [nele, 'Und danach Kaffee!'],
+  ]);
+  await seedConversation(ctx, party, [
+    [mara, 'Bei mir wird es zu eng. Ich such was Größeres.'],
+    [nele, 'Ich bring Kuchen mit, egal wohin.'],
+  ]);
 
   await cancelEvent(ctx, lea, hike, 'Ich hab mir den Fuß verknackst. Wir holen das nach!');
   await skipDate(ctx, lea, run, dayOf(inDays(5, '07:30')));

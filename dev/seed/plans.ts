@@ -5,6 +5,7 @@ import { answerEvent } from '@debei/server/features/events/answers/service';
 import { createEvent } from '@debei/server/features/events/service';
 import { editDate } from '@debei/server/features/plans/dates';
 import type { Context } from '@debei/server/platform/context';
+import { seedConversation } from './conversations';
 import type { People } from './people';
 
 export async function seedPlans(
@@ -49,6 +50,10 @@ export async function seedPlans(
   });
   await answerEvent(ctx, mara, doubles, { answer: 'going', companions: 1 });
   for (const player of [samir, jonas]) await answerEvent(ctx, player, doubles, { answer: 'going' });
+  await seedConversation(ctx, doubles, [
+    [mara, 'Ich bring meine Schwester mit.'],
+    [nele, 'Gern, ich hab noch einen Schläger übrig.'],
+  ]);
   await editDate(
     ctx,
     nele,

@@ -58,7 +58,9 @@ async function grantCurator(ctx: WriteContext, email: string): Promise<void> {
       `No account has the address ${email}. Sign up in the app first, then run this again.`,
     );
   await write(ctx, null, ({ stores }) => stores.users.update(user.id, { role: 'curator' }));
-  console.log(`${email} is ${user.role === 'curator' ? 'already' : 'now'} a curator.`);
+  console.log(
+    `${email} is ${user.role === 'curator' ? 'already' : 'now'} a curator. Reopen the app to find the desk under Profile.`,
+  );
 }
 
 async function check(mailTo: string): Promise<void> {

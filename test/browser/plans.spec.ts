@@ -88,7 +88,7 @@ test('a weekly game fills its places, with one player reached only by mail', asy
   await button(host, 'Thursday').click();
   await host.getByRole('checkbox', { name: 'Weekly' }).click();
   await host.getByRole('switch', { name: 'Confirm each week' }).click();
-  await button(host, /^Places and companions/).click();
+  await button(host, /^Limit and companions/).click();
   await host.getByLabel('Number of places').fill('3');
   await host.getByRole('radio', { name: '+1' }).click();
   await choose(host, 'Done');

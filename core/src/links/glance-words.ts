@@ -17,7 +17,7 @@ const en = {
   maybe: (count: number) => `${count} maybe`,
   placesLeft: (count: number) => `${count || 'No'} ${count === 1 ? 'place' : 'places'} left`,
   dateOpen: 'Date still open',
-  whichDay: 'When can you?',
+  whichDay: 'Which days work?',
   chance: (percent: number, ofSnow: boolean) => `${percent}% ${ofSnow ? 'snow' : 'rain'}`,
   answers: { going: 'Join', maybe: 'Maybe', no: 'Can’t' },
   vote: 'Vote on a day',

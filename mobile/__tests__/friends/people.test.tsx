@@ -71,6 +71,7 @@ it('picks a whole group, without oneself, the blocked and those already in', asy
   await press('Kickers', 'checkbox');
   expect(onChange).toHaveBeenCalledWith([jonas.id, samir.id]);
   expect(screen.getByRole('checkbox', { name: /Lea/, checked: true })).toBeDisabled();
+  expect(screen.getAllByText(/already added/)).toHaveLength(1);
 });
 
 it('starts a long list short, and searches all of it as people spell', async () => {

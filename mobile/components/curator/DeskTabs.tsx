@@ -66,7 +66,7 @@ export function DeskTabs({ selected, onSelect }: Props) {
           >
             <View style={styles.face}>
               <Icon icon={ICONS[section]} color={color} />
-              <CountBadge count={count} />
+              <CountBadge count={count} inverted={section === selected} />
             </View>
             <Text
               variant={isWide ? 'label' : 'caption'}

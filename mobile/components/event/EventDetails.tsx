@@ -77,10 +77,12 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
       <PlanNotices event={event} />
       <LeadsToCard event={event} />
       <SharePrompt event={event} onShare={share} />
-      {!isHostAlone(event) && <PushOffer event={event} />}
       <DateSwitcher event={event} />
       <OtherShowings event={event} />
-      {isVoting(event) ? <PollCard event={event} /> : <WeatherCard event={event} />}
+      {isVoting(event) && <PollCard event={event} />}
+      {/* It appears with the first yes, and must not move the days from under the finger. */}
+      {!isHostAlone(event) && <PushOffer event={event} />}
+      {!isVoting(event) && <WeatherCard event={event} />}
       <TurnoutCard event={event} isOver={isOver} />
       <CompanyCard event={event} />
       <AboutCard event={event} />

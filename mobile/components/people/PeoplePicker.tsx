@@ -1,5 +1,6 @@
 import { byId, distinct } from '@debei/core/collections';
 import type { Person } from '@debei/core/schemas/user';
+import { dotted } from '@debei/core/text';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -112,12 +113,12 @@ export function PeoplePicker({
                   multiple
                   leading={<Avatar user={person} />}
                   title={person.displayName}
-                  subtitle={`@${person.username}`}
+                  subtitle={dotted(`@${person.username}`, locked && t('friends.picker.locked'))}
                   selected={locked || areChosen([person.id])}
                   disabled={locked}
                   onPress={() => toggle([person.id])}
                 >
-                  {availability && <FreeLine free={availability} now={now} />}
+                  {availability && !locked && <FreeLine free={availability} now={now} />}
                 </ChoiceRow>
               );
             })}

@@ -87,6 +87,7 @@ export const friends: typeof english = {
     emptyText: 'Um jemanden zu blockieren, tipp irgendwo in Debei auf den Namen.',
   },
   picker: {
+    locked: 'schon auf der Liste',
     emptyTitle: 'Noch keine Freunde zur Auswahl',
     emptyText: 'Füg unter „Freunde“ Leute hinzu, dann stehen sie hier.',
   },

@@ -9,7 +9,7 @@ export const plans: typeof english = {
     can_one: '1 kann',
     can_other: '{{count}} können',
     nobody: 'Noch niemand',
-    clash: 'Du hast schon vor: {{plans}}',
+    clash: 'Schon geplant: {{plans}}',
     yourVote: 'Deine Antwort für {{date}}',
     overview: 'Übersicht',
     grid: 'Wer kann wann',

@@ -36,7 +36,7 @@ export const desk = {
   double: { label: 'Possible double', different: 'Not the same' },
   conflict: {
     label: 'Conflict',
-    text: 'The source changed its time or place, which was changed here too.',
+    text: 'Its time or place was changed both here and at the source.',
     datesText: 'The source changed dates of this series that were changed here too.',
     now: 'On Debei now',
     listed: 'Keep ours',

@@ -86,6 +86,7 @@ export const friends = {
     emptyText: 'To block someone, tap their name anywhere in Debei.',
   },
   picker: {
+    locked: 'already added',
     emptyTitle: 'No friends to choose from yet',
     emptyText: 'Add people under Friends, and they’ll show up here.',
   },

@@ -118,7 +118,7 @@ export const imports = {
     left: 'Left the file',
   },
   meanings: {
-    created: 'Public for everyone from the import on.',
+    created: 'Once imported, they are public.',
     updated: 'Answers, chats, picks and curators’ edits stay.',
     unchanged: 'Already listed, with nothing to change.',
     cancelled: 'Everyone who answered gets a notice.',

@@ -10,6 +10,9 @@ export const notifications = {
   chat: { title: 'Messages', text: 'From chats you haven’t muted' },
   invitations: { title: 'Invitations', text: 'When friends want you along' },
   friendRequests: { title: 'Friend requests', text: 'When someone adds you' },
-  changes: { title: 'Changes of plan', text: 'Time, place and dates. Cancellations always come.' },
+  changes: {
+    title: 'Changes of plan',
+    text: 'Time, place and dates. Cancellations are always sent.',
+  },
   reminders: { title: 'Reminders', text: 'Two hours before it starts' },
 };

@@ -2,7 +2,7 @@ export const plans = {
   poll: {
     options_one: 'Date still open',
     options_other: '{{count}} days to choose from',
-    title: 'When can you?',
+    title: 'Which days work?',
     best: 'Best day',
     can_one: '1 can',
     can_other: '{{count}} can',
@@ -27,7 +27,7 @@ export const plans = {
     firstEnd: 'End on the first day',
   },
   places: {
-    label: 'Places and companions',
+    label: 'Limit and companions',
     unlimited: 'No limit',
     count_one: '1 place',
     count_other: '{{count}} places',

@@ -31,8 +31,8 @@ function SourceRow({ id, name, address, need, eventCount, refusedCount }: Source
         leading={<IconTile {...look} size={40} />}
         title={name}
         subtitle={dotted(
-          need ? t(`sources.need.${need}`) : t(address ? 'sources.hourly' : 'sources.uploaded'),
           t('sources.events', { count: eventCount }),
+          need ? t(`sources.need.${need}`) : t(address ? 'sources.hourly' : 'sources.uploaded'),
           refusedCount > 0 && t('sources.refused', { count: refusedCount }),
         )}
         onPress={() => router.push(`/curator/source?id=${id}`)}
