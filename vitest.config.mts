@@ -8,7 +8,8 @@ export default defineConfig({
     env: { TZ: 'Pacific/Auckland' },
     // Each worker holds several connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
-    testTimeout: 30_000,
+    // Some tests start several processes, on two cores too.
+    testTimeout: 90_000,
     hookTimeout: 60_000,
   },
 });

@@ -1,5 +1,5 @@
 import type { Picture } from '@debei/core/schemas/picture';
-import type { pictureStores } from '@debei/server/features/pictures/stores';
+import type { pictureStores } from '@debei/server/features/events/picture-stores';
 import type { MemoryDb } from './memory-db';
 
 export function memoryPictureStores(db: MemoryDb): ReturnType<typeof pictureStores> {

@@ -11,6 +11,7 @@ import { guestStores } from './guest-stores';
 import { forgetSentInvitations } from './invitation-limit';
 import { acceptWatchers } from './live-updates';
 import { EVENT_NOTICES } from './notices';
+import { pictureStores } from './picture-stores';
 import { eventReactions } from './reactions';
 import { eventRoutes } from './routes';
 import { STANDING_NOTICES } from './standing-notices';
@@ -21,6 +22,7 @@ export const eventsFeature: Feature = {
   stores: (db) => ({
     ...eventStores(db),
     ...tieStores(db),
+    ...pictureStores(db),
     ...guestStores(db),
     ...answerStores(db),
     ...latestAnswerStores(db),

@@ -1,10 +1,8 @@
 import type { Feature } from '../../platform/feature';
 import { removePicturesOfAccount, removeUnusedPictures } from './removal';
 import { pictureRoutes } from './routes';
-import { pictureStores } from './stores';
 
 export const picturesFeature: Feature = {
-  stores: pictureStores,
   routes: pictureRoutes,
   jobs: [removeUnusedPictures],
   reactions: [removePicturesOfAccount],

@@ -3,7 +3,7 @@ import { sightOf } from '@debei/core/visibility';
 import type { Actor, Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { followLink } from '../invitations/links';
-import type { ShownImage } from './stores';
+import type { ShownImage } from '../events/picture-stores';
 
 async function maySee(
   { stores, clock }: Context,

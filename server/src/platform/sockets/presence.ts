@@ -41,7 +41,11 @@ export const presenceStores = (db: Db) => ({
 /** A row outlasts its socket by a few minutes, so a killed process leaves nothing to clean up. */
 export function keepPresence(io: SocketServer, { transaction, log }: Parts): NodeJS.Timeout {
   let renewals = 0;
+  let idleMinutes = Infinity;
   return setInterval(() => {
+    // Once the rows of its last sockets have lapsed, a process has nothing to do here.
+    idleMinutes = io.sockets.sockets.size > 0 ? 0 : idleMinutes + 1;
+    if (idleMinutes > 10) return;
     transaction(async ({ presence }) => {
       await presence.renew([...io.sockets.sockets.values()].map(({ data }) => data.sessionId));
       // Right after an outage, the other processes have yet to renew theirs.

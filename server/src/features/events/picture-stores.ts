@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Actor } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
-import type { PictureRow } from './tables';
+import type { PictureRow } from './picture-tables';
 
 /** An image, with what decides who may see it. */
 export interface ShownImage {
