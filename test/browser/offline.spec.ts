@@ -64,9 +64,9 @@ test('without the server, what was seen stays after a restart, and all refreshes
   await see('Outdoor football');
   await expect(shown(page, /^Offline$/)).toHaveCount(0);
   await button(page, 'Back').click();
-  await see('You: On my way');
-  await button(page, 'Back').click();
   await see('Night market');
+  await button(page, /^Chats/).click();
+  await see('You: On my way');
 });
 
 test('a screen whose script cannot be fetched says so, and opens by itself on return', async ({

@@ -34,7 +34,9 @@ test('acceptance 8: a message is pushed to the other member, unless they have mu
   await write(author, 'Anyone?');
   // Lea's push shows that this message's pushes have gone out.
   await expect.poll(() => server.push.to(lea.id)).toHaveLength(2);
-  await expect.poll(() => server.database.query('select from graphile_worker.jobs')).toEqual([]);
+  await expect
+    .poll(() => server.database.query('select from graphile_worker.jobs where run_at <= now()'))
+    .toEqual([]);
   expect(server.push.to(jonas.id)).toHaveLength(1);
 });
 

@@ -43,11 +43,12 @@ test('a member reports, and a curator dismisses, removes, suspends and lifts', a
   await desk.getByRole('checkbox', { name: 'Remove the message' }).click();
   await desk.getByRole('checkbox', { name: 'Suspend Troll' }).click();
   await button(desk, 'Confirm').click();
-  await expectMessages(page, ['Hello']);
+  await expectMessages(page, []);
   await expect(trolls).toHaveURL(/sign-in/);
 
   await button(desk, 'Suspended accounts').click();
   await button(desk, 'Lift: Troll').click();
   await button(desk, 'Lift suspension').click();
   await expect(shown(desk, 'Nobody is suspended')).toBeVisible();
+  await expectMessages(page, ['Hello']);
 });
