@@ -18,10 +18,12 @@ export function memoryPlatformStores(
             sessionId: id,
             userId,
             seenAt: createdAt,
+            sockets: 1,
           })),
           'sessionId',
         );
       },
+      leave: async () => {},
       removeLapsed: async () => {},
       ofUsers: async (userId) => presence.find({ userId }),
     },

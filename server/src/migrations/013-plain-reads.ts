@@ -53,7 +53,8 @@ const processes = /* sql */ `
 create table presence (
   "sessionId" uuid primary key references sessions on delete cascade,
   "userId" uuid not null,
-  "seenAt" timestamptz not null
+  "seenAt" timestamptz not null,
+  sockets integer not null
 );
 create index on presence ("userId");
 

@@ -85,3 +85,13 @@ test('of a burst of signals the first goes at once, and the rest as one', async 
   await vi.advanceTimersByTimeAsync(MINUTE);
   expect(send).toHaveBeenCalledTimes(2);
 });
+
+test('a session counts as online until its last socket closes', async () => {
+  const member = await server.member();
+  const [first, second] = [await member.connect(), await member.connect()];
+  const rows = () => server.stores.users.rowsIn('presence', 'userId', member.id);
+  first.close();
+  await expect.poll(rows, { timeout: 10_000 }).toMatchObject([{ sockets: 1 }]);
+  second.close();
+  await expect.poll(rows, { timeout: 10_000 }).toEqual([]);
+});

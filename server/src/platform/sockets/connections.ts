@@ -34,7 +34,7 @@ export function acceptConnections(
     async function admit(): Promise<void> {
       const { id, sessionId } = await authenticate(token);
       socket.data = { token, sessionId, userId: id };
-      await ctx.transaction(({ presence }) => presence.renew([sessionId]));
+      await ctx.transaction(({ presence }) => presence.renew([sessionId], { areNew: true }));
     }
     admit().then(
       () => next(),
@@ -44,6 +44,11 @@ export function acceptConnections(
 
   io.on('connection', (socket) => {
     void socket.join(socket.data.sessionId);
+    socket.once('disconnect', () => {
+      ctx
+        .transaction(({ presence }) => presence.leave(socket.data.sessionId))
+        .catch((err: unknown) => ctx.log.debug({ err }, 'A closed socket is left to lapse'));
+    });
     let queue = Promise.resolve();
     let waiting = 0;
 

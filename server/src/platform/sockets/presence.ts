@@ -12,8 +12,9 @@ export interface PresenceRow {
   sessionId: string;
   userId: string;
   seenAt: Instant;
+  sockets: number;
 }
-export type Online = Omit<PresenceRow, 'seenAt'>;
+export type Online = Pick<PresenceRow, 'sessionId' | 'userId'>;
 
 const RENEW_MS = MINUTE;
 
@@ -24,12 +25,22 @@ const ofUsers = prepared(
 
 export const presenceStores = (db: Db) => ({
   presence: {
-    /** Passes over sessions that have ended. */
-    async renew(sessionIds: readonly string[]): Promise<void> {
+    /** Takes an id for each socket, and passes over sessions that have ended. */
+    async renew(sessionIds: readonly string[], { areNew = false } = {}): Promise<void> {
       await sql`
         insert into presence
-        select id, "userId", now() from sessions where id = ${anyOf(sessionIds)} order by id for key share
-        on conflict ("sessionId") do update set "seenAt" = excluded."seenAt"`.execute(db);
+        select id, "userId", now(), sockets
+        from (select id, count(*) as sockets from unnest(${sessionIds}::uuid[]) id group by id) open
+        join sessions using (id) order by id for key share of sessions
+        on conflict ("sessionId") do update set "seenAt" = excluded."seenAt",
+          sockets = presence.sockets + ${areNew ? sql`excluded.sockets` : sql`0`}`.execute(db);
+    },
+    /** One of the session's sockets has closed. */
+    async leave(sessionId: string): Promise<void> {
+      await sql`update presence set sockets = sockets - 1 where "sessionId" = ${sessionId}`.execute(
+        db,
+      );
+      await sql`delete from presence where "sessionId" = ${sessionId} and sockets < 1`.execute(db);
     },
     async removeLapsed(): Promise<void> {
       await sql`delete from presence where "seenAt" < now() - interval '5 minutes'`.execute(db);
@@ -38,7 +49,7 @@ export const presenceStores = (db: Db) => ({
   },
 });
 
-/** A row outlasts its socket by a few minutes, so a killed process leaves nothing to clean up. */
+/** Rows lapse unless they are renewed, so a killed process leaves nothing to clean up. */
 export function keepPresence(io: SocketServer, { transaction, log }: Parts): NodeJS.Timeout {
   let renewals = 0;
   let idleMinutes = Infinity;
