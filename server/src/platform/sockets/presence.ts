@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Parts } from '../context';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
-import { anyOf, eachOf } from '../db/sql';
+import { eachOf } from '../db/sql';
 import type { SocketServer } from './live';
 
 export interface PresenceRow {

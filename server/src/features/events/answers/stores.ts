@@ -70,6 +70,13 @@ const openToMeet = prepared(
     where ${mayLastUntil(now)} and (recurrence = 'weekly' or "openToMeet")`,
 );
 
+const ofPeople = prepared(
+  (eventIds: readonly string[], userIds: readonly string[]) => sql<AnswerRow>`
+    select * from answers
+    where "userId" = any((select ${userIds}::uuid[])::uuid[])
+      and "eventId" = any((select ${eventIds}::uuid[])::uuid[])`,
+);
+
 export const answerStores = (db: Db) => ({
   answers: {
     /** Adds them, or writes over the same people's answers for the same dates. */
@@ -102,8 +109,8 @@ export const answerStores = (db: Db) => ({
     },
     /** Everyone's, or only these people's. */
     ofEvents(eventIds: readonly string[], userIds?: readonly string[]): Promise<AnswerRow[]> {
-      const all = db.selectFrom('answers').selectAll().where('eventId', '=', anyOf(eventIds));
-      return (userIds ? all.where('userId', '=', anyOf(userIds)) : all).execute();
+      if (userIds) return ofPeople(db, eventIds, userIds);
+      return db.selectFrom('answers').selectAll().where('eventId', '=', anyOf(eventIds)).execute();
     },
     /** Enough answers to tell on which coming dates someone would like to meet people. */
     openToMeet: (now: Instant) => openToMeet(db, now),
