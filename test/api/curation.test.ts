@@ -47,7 +47,9 @@ describeApi("the desk's list", (server) => {
     expect(await found('&only=recommended')).toEqual(['Next year']);
     expect(await found('&only=cancelled')).toEqual(['Called off']);
     expect(await found('&only=past')).toEqual(['Yesterday', 'In April']);
-    expect(await found(' %25')).toEqual([]);
+    // Punctuation beside words is passed over, and is no wildcard.
+    expect(await found(' %25')).toEqual(await found());
+    expect(await found(' To%25ow')).toEqual([]);
   });
 
   test('finds a series that is on a long break', async () => {

@@ -72,8 +72,7 @@ export class SearchIndex {
   /** Undefined for an empty query. With `onOffer`, it forgives one slip in a word that nothing has. */
   find(query = '', onOffer?: OnOffer): Matches | undefined {
     const typed = queryWords(query);
-    if (!query.trim()) return undefined;
-    if (typed.length === 0) return { has: () => false, ids: () => [], corrected: undefined };
+    if (typed.length === 0) return undefined;
     const found = typed.map((word, index) => {
       const entries = JUST_BEGUN.test(typed.join(' '))
         ? this.names.collect([` ${word}`], new EntrySet(this.size))
