@@ -56,6 +56,8 @@ export const test = base.extend<Fixtures>({
       const localStorage = as ? [{ name: 'debei.token', value: as.token }] : [];
       const context = await browser.newContext({
         baseURL: server.url,
+        // A sheet that has yet to start rising passes for still, and a click on it can miss.
+        reducedMotion: 'reduce',
         locale: as?.locale === 'de' ? 'de-DE' : 'en-GB',
         storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
         ...options,
