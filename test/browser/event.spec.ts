@@ -58,7 +58,10 @@ test('a public event: answering, live changes, its address and its calendar file
 // Renders on every frame would keep a slow phone from ever finishing a lazily loaded screen.
 test('a skeleton pulses without a render', async ({ server, open }) => {
   const { id } = await server.publicEvent();
-  const page = await open('/api/health', { as: await server.member() });
+  const page = await open('/api/health', {
+    reducedMotion: 'no-preference',
+    as: await server.member(),
+  });
   await page.route(`**/api/events/${id}*`, () => undefined);
   await page.goto(`/events/${id}`);
   await expect(button(page, 'Back')).toBeVisible();
