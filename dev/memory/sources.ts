@@ -125,14 +125,17 @@ export function memorySourceStores(db: MemoryDb): SourceStores {
     },
     conflicts: { all: async (now) => coming(now).filter(({ conflicts }) => conflicts.length > 0) },
     eventMerges: {
-      async redirect(eventId, { id, chatChannelId }) {
+      async redirect(eventId, id) {
         for (const table of ['links', 'formerIds'] as const)
           db.table(table).update({ eventId: id }, { eventId });
         for (const guest of db.table('guests').find({ eventId: id }))
           db.table('guests').insertUnique({ ...guest, eventId }, ['eventId', 'userId']);
         events.update({ leadsToId: id }, { leadsToId: eventId });
         db.table('formerIds').insert(
-          [id, chatChannelId].map((former) => ({ id: former, eventId })),
+          events
+            .find({ id })
+            .flatMap((gone) => [gone.id, gone.chatChannelId])
+            .map((former) => ({ id: former, eventId })),
         );
       },
     },

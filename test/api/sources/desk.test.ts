@@ -87,6 +87,33 @@ describeApi('the desk', (server) => {
       expect(await tasks()).toMatchObject({ doubles: [], conflicts: [] });
     });
 
+    test('takes in several at once, each person with their first answer, and the chats in turn', async () => {
+      const events = await server.publicEvents(Array(4).fill({ startAt: at('2027-06-11 20:00') }));
+      const [mara, jonas] = [await server.member('Mara'), await server.member('Jonas')];
+      for (const [member, index, answer] of [
+        [mara, 3, 'going'],
+        [jonas, 3, 'going'],
+        [mara, 1, 'maybe'],
+      ] as const) {
+        const path = `/events/${events[index].id}`;
+        await member.post(`${path}/rsvp`, { answer });
+        await say(member, await member.get(`${path}/chat`), `${member.displayName} in ${index}`);
+      }
+      await bulk('merge', events);
+      const path = `/events/${events[0].id}`;
+      expect(await mara.get(path)).toMatchObject({
+        myAnswer: 'maybe',
+        counts: { going: 1, maybe: 1 },
+      });
+      expect(textsOf((await jonas.get(`${path}/messages`)).items)).toEqual([
+        'Mara in 1',
+        'Mara in 3',
+        'Jonas in 3',
+      ]);
+      for (const { id } of events) expect((await mara.get(`/events/${id}`)).id).toBe(events[0].id);
+      await bulk('delete', events);
+    });
+
     test('is never two showings, or two towns’ markets', async () => {
       await from(
         'Bühne',

@@ -196,6 +196,14 @@ export const NOTIFYING: Record<string, (circle: Circle) => Act | Promise<Act>> =
   'importing a withdrawal': importing((file) =>
     file.replace(/UID:Konzert 1\b.*?Konzert 1/s, 'UID:new\r\nSUMMARY:Lesung'),
   ),
+  async 'merging events'({ server, size, friends }) {
+    const curator = await server.curator();
+    const [kept] = await server.publicEvents([{ startAt: at('2027-06-05 19:00') }]);
+    const others = await server.publicEvents(Array(size).fill({ startAt }));
+    await allGoing(server, friends, others);
+    const ids = [kept, ...others].map(({ id }) => id);
+    return () => curator.post('/curation/events/bulk', { action: 'merge', ids });
+  },
   async 'declining a programme'({ server, host }) {
     const curator = await server.curator();
     const { id } = await host.post('/me/programme-offers', {

@@ -1,22 +1,28 @@
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
+import { isFirstRowOfPerson } from '../events/first-row';
 
 export const chatMergeStores = (db: Db) => ({
   chatMerges: {
-    /** The messages of one locked event's chat follow the other's, and its members come along. */
-    async append(keptId: string, goneId: string): Promise<void> {
+    /** The messages of locked events' chats follow the kept one's in turn, and their members come along. */
+    async append(keptId: string, goneIds: readonly string[]): Promise<void> {
       await sql`
-        with kept as (select coalesce(max("lastSeq"), 0) as seq from chats where "eventId" = ${keptId}),
+        with gone as (
+          select * from (
+            select id as "goneId", sum(coalesce("lastSeq", 0))
+              over (order by position rows between unbounded preceding and 1 preceding) as shift
+            from unnest(${[keptId, ...goneIds]}::uuid[]) with ordinality merged (id, position)
+              left join chats on "eventId" = id) merged
+          where "goneId" <> ${keptId}),
         messages as (
-          update "chatMessages" set "eventId" = ${keptId}, seq = "chatMessages".seq + kept.seq
-          from kept where "eventId" = ${goneId}),
+          update "chatMessages" set "eventId" = ${keptId}, seq = seq + shift from gone where "eventId" = "goneId"),
         members as (
-          update "chatMembers" moved set "eventId" = ${keptId}, "readSeq" = "readSeq" + kept.seq
-          from kept where "eventId" = ${goneId}
-            and not exists(select from "chatMembers" where "eventId" = ${keptId} and "userId" = moved."userId")),
+          update "chatMembers" set "eventId" = ${keptId}, "readSeq" = "readSeq" + shift
+          from gone where "eventId" = "goneId" and ${isFirstRowOfPerson('chatMembers', keptId, goneIds)}),
         counter as (
           insert into chats ("eventId", "lastSeq", revision, "lastSentAt")
-          select ${keptId}, "lastSeq", 1, "lastSentAt" from chats where "eventId" = ${goneId}
+          select ${keptId}, sum("lastSeq"), 1, max("lastSentAt") from chats
+          where "eventId" = any(${goneIds}) having count(*) > 0
           on conflict ("eventId") do update set "lastSeq" = chats."lastSeq" + excluded."lastSeq",
             revision = chats.revision + 1, "lastSentAt" = greatest(chats."lastSentAt", excluded."lastSentAt")
           returning "eventId", "lastSeq")

@@ -10,7 +10,7 @@ import { changeEvents } from '../../events/changes';
 import { audienceOf, tellAudience } from '../../events/live-updates';
 import type { EventRow } from '../../events/tables';
 import { locate } from '../../events/whereabouts';
-import { absorbEvent } from './merge';
+import { absorbEvents } from './merge';
 
 function edited({ catalogue, clock }: Context, event: EventRow, bulk: BulkAction): EventRow {
   switch (bulk.action) {
@@ -40,8 +40,7 @@ async function mergeAll(tx: Write, events: EventRow[]): Promise<number> {
     (a, b) => Number(b.recurrence === 'weekly') - Number(a.recurrence === 'weekly'),
   );
   if (!first || others.length === 0) return 0;
-  let kept = first;
-  for (const gone of others) kept = await absorbEvent(tx, kept, gone);
+  await absorbEvents(tx, first, others);
   return events.length;
 }
 

@@ -1,80 +1,111 @@
-import { occurrencesIn, fallsOn } from '@debei/core/recurrence';
-import { dayOf, daySpan } from '@debei/core/time';
+import { groupBy } from '@debei/core/collections';
+import { fallsOn, occurrencesIn, type Occurrence } from '@debei/core/recurrence';
+import { dayOf, daySpan, type Instant } from '@debei/core/time';
 import { Refusal } from '../../../platform/refusal';
 import { markStale, type Write } from '../../../platform/write';
 import { announceChanges } from '../../events/announce';
 import { saveAnswers } from '../../events/answers/record';
 import { saveChanges } from '../../events/changes';
 import { audienceOf, tellAudience } from '../../events/live-updates';
-import type { EventRow } from '../../events/tables';
+import type { AnswerRow, EventRow } from '../../events/tables';
 import { mergeEvent } from '../listings/merge-event';
 
-/** Makes two locked events one. It keeps its own words, and gains the other's people, chat and sources. */
-export async function absorbEvent(tx: Write, kept: EventRow, gone: EventRow): Promise<EventRow> {
-  const { stores, now } = tx;
-  const named = await stores.listings.ofEvents([kept.id, gone.id]);
-  const keptSources = named.flatMap(({ eventId, sourceId }) =>
-    eventId === kept.id ? sourceId : [],
-  );
-  const arriving = named.filter(({ eventId }) => eventId === gone.id);
-  const isOneOfItsDates = kept.recurrence !== gone.recurrence;
-  const [date] = isOneOfItsDates ? occurrencesIn(kept, daySpan(dayOf(gone.startAt)), now) : [];
-  const areShowings =
-    arriving.some(({ sourceId }) => keptSources.includes(sourceId)) &&
-    (date ?? kept).startAt !== gone.startAt;
-  if (areShowings || (isOneOfItsDates && !date)) throw new Refusal('two_showings');
+interface Absorbed {
+  gone: EventRow;
+  /** Set if it becomes one date of a series. */
+  date: Occurrence | undefined;
+}
 
-  const filled =
-    kept.recurrence === 'none'
-      ? mergeEvent(kept, undefined, { values: { ...gone, status: 'active' } }, now).values
-      : kept;
-  const after = {
-    ...filled,
-    picture: kept.picture ?? gone.picture,
-    recommended: kept.recommended || gone.recommended,
-  };
-  await saveChanges(tx, [{ before: kept, after, shift: 0 }]);
-  // An entry that stays with the deleted event is passed over from now on.
-  const moving = isOneOfItsDates
-    ? []
-    : arriving.filter(({ sourceId }) => !keptSources.includes(sourceId));
-  const listings = await stores.listings.byIds(moving.map(({ id }) => id));
+function absorbed(kept: EventRow, gone: EventRow, now: Instant): Absorbed {
+  if (kept.recurrence === gone.recurrence) return { gone, date: undefined };
+  const [date] = occurrencesIn(kept, daySpan(dayOf(gone.startAt)), now);
+  if (!date) throw new Refusal('two_showings');
+  return { gone, date };
+}
+
+const filledFrom = (kept: EventRow, gone: EventRow, now: Instant): EventRow => ({
+  ...(kept.recurrence === 'none'
+    ? mergeEvent(kept, undefined, { values: { ...gone, status: 'active' } }, now).values
+    : kept),
+  picture: kept.picture ?? gone.picture,
+  recommended: kept.recommended || gone.recommended,
+});
+
+/** An entry that stays with a deleted event is passed over from now on. */
+async function moveListings({ stores }: Write, kept: EventRow, all: Absorbed[]): Promise<void> {
+  const named = await stores.listings.ofEvents([kept.id, ...all.map(({ gone }) => gone.id)]);
+  const listingsOf = groupBy(named, ({ eventId }) => eventId);
+  const keptSources = new Set(listingsOf.get(kept.id)?.map(({ sourceId }) => sourceId));
+  const moving = all.flatMap(({ gone, date }) => {
+    const arriving = listingsOf.get(gone.id) ?? [];
+    const fresh = arriving.filter(({ sourceId }) => !keptSources.has(sourceId));
+    if (fresh.length < arriving.length && (date ?? kept).startAt !== gone.startAt)
+      throw new Refusal('two_showings');
+    if (date) return [];
+    for (const { sourceId } of fresh) keptSources.add(sourceId);
+    return fresh.map(({ id }) => id);
+  });
+  const listings = await stores.listings.byIds(moving);
   await stores.listings.put(listings.map((listing) => ({ ...listing, eventId: kept.id })));
+}
 
-  const answers = await stores.answers.ofEvents([kept.id, gone.id]);
-  const haveAnswered = new Set(
-    answers.flatMap(({ eventId, userId }) => (eventId === kept.id ? userId : [])),
+/** Someone who answered several keeps what they said to the first. */
+function withCarriedAnswers(kept: EventRow, all: Absorbed[], answers: AnswerRow[]) {
+  const answersTo = groupBy(answers, ({ eventId }) => eventId);
+  const haveAnswered = new Set(answersTo.get(kept.id)?.map(({ userId }) => userId));
+  return all.map(({ gone, date }) => {
+    const isSettled = (userId: string): boolean =>
+      haveAnswered.has(userId) || haveAnswered.has(userId + (date?.occurrenceDate ?? ''));
+    const carried = (answersTo.get(gone.id) ?? [])
+      .filter(
+        ({ userId, occurrenceDate: day }) => !isSettled(userId) && (!day || fallsOn(kept, day)),
+      )
+      .map((answer) => ({
+        ...answer,
+        eventId: kept.id,
+        occurrenceDate: date?.occurrenceDate ?? answer.occurrenceDate,
+      }));
+    for (const { userId } of carried) haveAnswered.add(userId + (date?.occurrenceDate ?? ''));
+    return { gone, carried };
+  });
+}
+
+/** Makes locked events one. It keeps its own words, and gains the others' people, chats and sources. */
+export async function absorbEvents(tx: Write, kept: EventRow, others: EventRow[]): Promise<void> {
+  const { stores, now } = tx;
+  const goneIds = others.map(({ id }) => id);
+  const all = others.map((gone) => absorbed(kept, gone, now));
+  await moveListings(tx, kept, all);
+  const after = others.reduce((filled, gone) => filledFrom(filled, gone, now), kept);
+  await saveChanges(tx, [{ before: kept, after, shift: 0 }]);
+
+  const answers = await stores.answers.ofEvents([kept.id, ...goneIds]);
+  const arrivals = withCarriedAnswers(kept, all, answers);
+  const audience = await audienceOf(stores, others);
+  await stores.chatMerges.append(kept.id, goneIds);
+  await saveAnswers(
+    tx,
+    arrivals.flatMap(({ carried }) => carried),
   );
-  const carried = answers
-    .filter(
-      ({ userId, occurrenceDate: day }) =>
-        !haveAnswered.has(userId) && (!day || fallsOn(kept, day)),
-    )
-    .map((answer) => ({
-      ...answer,
-      eventId: kept.id,
-      occurrenceDate: date?.occurrenceDate ?? answer.occurrenceDate,
-    }));
-  const audience = await audienceOf(stores, [gone]);
-  await stores.chatMerges.append(kept.id, gone.id);
-  await saveAnswers(tx, carried);
   // The place is the same under another name, but a different start is news.
-  if (kept.recurrence === 'none' && kept.startAt !== gone.startAt)
-    await announceChanges(tx, [
-      {
-        before: { ...after, startAt: gone.startAt, endAt: gone.endAt },
-        after,
-        shift: 0,
-        answers: carried,
-      },
-    ]);
-  await stores.eventMerges.redirect(kept.id, gone);
-  await stores.events.remove([gone.id]);
+  const moved = arrivals.filter(
+    ({ gone }) => kept.recurrence === 'none' && kept.startAt !== gone.startAt,
+  );
+  await announceChanges(
+    tx,
+    moved.map(({ gone: { startAt, endAt }, carried }) => ({
+      before: { ...after, startAt, endAt },
+      after,
+      shift: 0,
+      answers: carried,
+    })),
+  );
+  await stores.eventMerges.redirect(kept.id, goneIds);
+  await stores.events.remove(goneIds);
   tx.signal((live) => tellAudience(live, audience));
   markStale(
     tx,
     answers.map(({ userId }) => userId),
     { topic: 'chats' },
   );
-  return after;
 }

@@ -3,7 +3,7 @@ import type { Instant } from '@debei/core/time';
 import { sql } from 'kysely';
 import type { Database, Db } from '../../../platform/db/database';
 import { anyOf, putRows } from '../../../platform/db/sql';
-import type { EventRow } from '../../events/tables';
+import { isFirstRowOfPerson } from '../../events/first-row';
 import { comingListings } from '../listings/stores';
 import type { DoubleRow, ListingRow } from '../tables';
 
@@ -68,16 +68,17 @@ export const deskStores = (db: Db) => ({
   },
 
   eventMerges: {
-    /** Links, invitations and meetups that led to one event lead to the other, as does its id. */
-    async redirect(keptId: string, { id, chatChannelId }: EventRow): Promise<void> {
+    /** Links, invitations and meetups that led to the other events lead to the kept one, as do their ids. */
+    async redirect(keptId: string, goneIds: readonly string[]): Promise<void> {
+      const gone = anyOf(goneIds);
       await sql`
-        with links as (update links set "eventId" = ${keptId} where "eventId" = ${id}),
-        earlier as (update "formerIds" set "eventId" = ${keptId} where "eventId" = ${id}),
-        meetups as (update events set "leadsToId" = ${keptId} where "leadsToId" = ${id}),
+        with links as (update links set "eventId" = ${keptId} where "eventId" = ${gone}),
+        earlier as (update "formerIds" set "eventId" = ${keptId} where "eventId" = ${gone}),
+        meetups as (update events set "leadsToId" = ${keptId} where "leadsToId" = ${gone}),
         invited as (
-          update guests moved set "eventId" = ${keptId} where "eventId" = ${id}
-            and not exists(select from guests where "eventId" = ${keptId} and "userId" = moved."userId"))
-        insert into "formerIds" (id, "eventId") values (${id}, ${keptId}), (${chatChannelId}, ${keptId})`.execute(
+          update guests set "eventId" = ${keptId} where ${isFirstRowOfPerson('guests', keptId, goneIds)})
+        insert into "formerIds" (id, "eventId")
+        select unnest(array[id, "chatChannelId"]), ${keptId} from events where id = ${gone}`.execute(
         db,
       );
     },
