@@ -40,15 +40,19 @@ export async function sceneFor(server: TestServer, reader: Member) {
 type Scene = Awaited<ReturnType<typeof sceneFor>>;
 
 /** The reader goes to an organiser's weekly quiz, whose calendar then becomes another. */
-const importing =
-  (uid: string, ...lines: string[]) =>
-  async ({ server, reader }: Scene) => {
-    const quiz = ['SUMMARY:Quiz', 'DTSTART:20270605T180000', 'RRULE:FREQ=WEEKLY'];
-    await clearSources(server);
-    await importFile(server, calendar(entry('quiz', ...quiz)), { source: 'Pub' });
+function importing(uid: string, ...lines: string[]) {
+  const quiz = ['SUMMARY:Quiz', 'DTSTART:20270605T180000', 'RRULE:FREQ=WEEKLY'];
+  // Readers who are arranged at once share the quiz.
+  let imported: Promise<unknown> | undefined;
+  return async ({ server, reader }: Scene) => {
+    await (imported ??= clearSources(server).then(() =>
+      importFile(server, calendar(entry('quiz', ...quiz)), { source: 'Pub' }),
+    ));
+    imported = undefined;
     await reader.post(`/events/${(await eventsOf(server, 'Pub'))[0].id}/rsvp`, { answer: 'going' });
     return () => importFile(server, calendar(entry(uid, ...lines, ...quiz)), { source: 'Pub' });
   };
+}
 
 interface Row {
   says: RegExp;
