@@ -1,3 +1,4 @@
+import { LIMITS } from '@debei/core/limits';
 import {
   calendar,
   calendarItem,
@@ -5,9 +6,10 @@ import {
   dayParams,
   openInvitation,
 } from '@debei/core/schemas/calendar';
-import { pageOf, pageQuery } from '@debei/core/schemas/fields';
+import { offsetQuery, pageOf, pageQuery } from '@debei/core/schemas/fields';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
+import { slicePage } from '../../platform/http/paging';
 import { listOpenInvitations } from './invitations';
 import { getCalendar, listPublicDay } from './service';
 
@@ -42,9 +44,11 @@ export function calendarRoutes(api: Api, ctx: Context): void {
     {
       schema: {
         summary: 'The invitations that wait for your answer',
+        querystring: offsetQuery,
         response: { 200: pageOf(openInvitation) },
       },
     },
-    async ({ viewer }) => ({ items: await listOpenInvitations(ctx, viewer), nextCursor: null }),
+    async ({ viewer, query }) =>
+      slicePage(await listOpenInvitations(ctx, viewer), query, LIMITS.page),
   );
 }

@@ -1,8 +1,10 @@
-import { idParams as params, pageOf } from '@debei/core/schemas/fields';
+import { LIMITS } from '@debei/core/limits';
+import { idParams as params, offsetQuery, pageOf } from '@debei/core/schemas/fields';
 import { group, groupLink, groupPreview } from '@debei/core/schemas/group';
 import { inviteToken } from '@debei/core/schemas/invite';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
+import { slicePage } from '../../platform/http/paging';
 import {
   acceptGroupInvitation,
   declineGroupInvitation,
@@ -54,10 +56,12 @@ export function joiningRoutes(api: Api, ctx: Context): void {
     {
       schema: {
         summary: 'The groups that you are invited to',
+        querystring: offsetQuery,
         response: { 200: pageOf(groupPreview) },
       },
     },
-    async ({ viewer }) => ({ items: await listGroupInvitations(ctx, viewer.id), nextCursor: null }),
+    async ({ viewer, query }) =>
+      slicePage(await listGroupInvitations(ctx, viewer.id), query, LIMITS.page),
   );
 
   api.post(

@@ -8,20 +8,24 @@ import { Refusal } from '../../platform/refusal';
 import { markStale, type Write } from '../../platform/write';
 import { chore, write } from '../accounts/write';
 import { stillOn } from '../events/access';
+import { openDateOf } from '../events/answers/places';
 import { answerDate } from '../events/answers/record';
 import type { AnswerRow, EventRow, GuestRow } from '../events/tables';
 import { notify } from '../notices/notify';
 import { lockHosted } from './hosting';
 import { hostToName, type Question } from './notices';
 
-/** Tells who has no answer for a date of one of these events, or without a day, none at all. */
+/** Tells who has no answer for a date of one of these events, or without a day, for any that is to come. */
 async function loadSilentGuests(
-  { stores }: Write,
+  { stores, now }: Write,
   events: readonly EventRow[],
 ): Promise<(eventId: string, day: Day | null) => GuestRow[]> {
   const ids = events.map(({ id }) => id);
   const guestsOf = groupBy(await stores.guests.current(ids), ({ eventId }) => eventId);
-  const answersTo = groupBy(await stores.answers.ofEvents(ids), ({ eventId }) => eventId);
+  const answersTo = groupBy(
+    await stores.answers.since(events.map((event) => openDateOf(event, now))),
+    ({ eventId }) => eventId,
+  );
   return (eventId, day) => {
     const isAbout = (row: AnswerRow | GuestRow): boolean =>
       !day || (row.occurrenceDate ?? day) === day;

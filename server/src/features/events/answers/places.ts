@@ -23,7 +23,10 @@ export const hasPlaces = (event: EventRow): boolean => event.capacity !== null &
 export const answerKey = ({ userId, occurrenceDate }: AnswerRow): string =>
   `${userId} ${occurrenceDate}`;
 
-const openDateOf = (event: EventRow, now: Instant): { eventId: string; occurrenceDate: Day } => ({
+export const openDateOf = (
+  event: EventRow,
+  now: Instant,
+): { eventId: string; occurrenceDate: Day } => ({
   eventId: event.id,
   occurrenceDate: firstOpenDay(event, now),
 });
