@@ -5,11 +5,10 @@ import {
   dayOf,
   daysBetween,
   effectiveEnd,
+  endsAfter,
   msOf,
-  overlaps,
   plus,
   plusLocalDays,
-  spanOf,
   type Day,
   type Instant,
   type Span,
@@ -115,6 +114,7 @@ function singleDates(schedule: Schedule): Occurrence[] {
   const { startAt: first, dateOptions = [] } = schedule;
   if (dateOptions.length === 0) return [daysLater(schedule, 0)];
   return dateOptions.map((startAt) => {
+    if (!schedule.endAt) return { occurrenceDate: dayOf(startAt), startAt, endAt: null };
     const date = daysLater(schedule, daysBetween(dayOf(first), dayOf(startAt)));
     const endAt = date.endAt && plus(date.endAt, msOf(startAt) - msOf(date.startAt));
     return { occurrenceDate: date.occurrenceDate, startAt, endAt };
@@ -142,7 +142,7 @@ function ownDatesIn(
     for (let week = weeksOverBy(own, span.from); week < (own.weeks ?? 1); week++) {
       const date = ownWeek(own, week);
       if (date.startAt >= span.to || date.startAt >= horizon) break;
-      if (effectiveEnd(date) > span.from && !skippedDates.includes(date.occurrenceDate))
+      if (endsAfter(date, span.from) && !skippedDates.includes(date.occurrenceDate))
         dates.push(date);
     }
   }
@@ -151,9 +151,9 @@ function ownDatesIn(
 
 function* expand(schedule: Schedule, span: Span, now: Instant): Generator<Occurrence, undefined> {
   if (schedule.recurrence === 'none') {
-    if (isPoll(schedule))
-      yield* singleDates(schedule).filter((date) => overlaps(spanOf(date), span));
-    else if (overlaps(spanOf(schedule), span)) yield daysLater(schedule, 0);
+    yield* singleDates(schedule).filter(
+      (date) => date.startAt < span.to && endsAfter(date, span.from),
+    );
     return;
   }
   const { recurrenceUntil, skippedDates, ownDates = [] } = schedule;
@@ -167,7 +167,7 @@ function* expand(schedule: Schedule, span: Span, now: Instant): Generator<Occurr
     if (recurrenceUntil && day >= recurrenceUntil) break;
     if (skippedDates.includes(day) || ownDates.some((each) => standsFor(each, day))) continue;
     while (own[0] && own[0].startAt < startAt) yield* own.splice(0, 1);
-    if (effectiveEnd(date) > span.from) yield date;
+    if (endsAfter(date, span.from)) yield date;
   }
   yield* own;
 }

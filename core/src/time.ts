@@ -85,8 +85,9 @@ export const atLocal = (day: Day, time = '00:00'): Instant =>
 
 /** The same wall-clock time, some days later. */
 export function plusLocalDays(instant: Instant, days: number): Instant {
+  if (days === 0) return instant;
   const ms = msOf(instant);
-  return days === 0 ? instant : fromWallClock(ms + offsetAt(ms) + days * DAY);
+  return fromWallClock(ms + offsetAt(ms) + days * DAY);
 }
 
 export const addDays = (day: Day, days: number): Day =>
@@ -119,6 +120,9 @@ export const effectiveEnd = ({ startAt, endAt }: Timed): Instant =>
 
 export const spanOf = (timed: Timed): Span => ({ from: timed.startAt, to: effectiveEnd(timed) });
 export const overlaps = (a: Span, b: Span): boolean => a.from < b.to && b.from < a.to;
+/** Most dates start after `instant`, which spares working out their end. */
+export const endsAfter = (timed: Timed, instant: Instant): boolean =>
+  timed.startAt >= instant || effectiveEnd(timed) > instant;
 export const isRunning = (timed: Timed, now: Instant): boolean =>
   timed.startAt <= now && now < effectiveEnd(timed);
 

@@ -165,6 +165,7 @@ export function memoryAnswerStores(
         if (!event) return null;
         const [invitation] = db.table('guests').find({ eventId, userId, status: 'invited' });
         return {
+          description: event.description,
           turnouts: days.map((day) => turnoutOf(userId, { eventId, day })),
           guests: guestsOf(query),
           voters: event.dateOptions.length > 0 ? votersOf(query) : null,

@@ -1,6 +1,8 @@
+import { isForAll } from '@debei/core/visibility';
 import type { calendarStores } from '@debei/server/features/calendar/stores';
 import type { GuestRow } from '@debei/server/features/events/tables';
 import { personIn } from './accounts';
+import { tiesIn } from './events';
 import { namedGroupsIn } from './groups';
 import type { MemoryDb } from './memory-db';
 
@@ -10,10 +12,18 @@ export function memoryCalendarStores(db: MemoryDb): ReturnType<typeof calendarSt
   return {
     calendar: {
       involvement: async (userId) => ({
-        eventIds: db
+        publicIds: db
           .table('events')
-          .find()
+          .find(isForAll)
           .map(({ id }) => id),
+        plans: db
+          .table('events')
+          .find((event) => !isForAll(event))
+          .map((event) => ({
+            ...event,
+            ties: tiesIn(db, event, userId),
+            hostName: personIn(db, event.hostId)?.displayName ?? null,
+          })),
         answers: db.table('answers').find({ userId }),
         invitations: invitationsOf(userId).filter(
           ({ inviterId }) => !personIn(db, inviterId)?.suspendedAt,

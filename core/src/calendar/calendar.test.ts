@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { answersOn } from '../answers';
-import { createLister } from '../discovery/listing';
+import { compareDates, createLister } from '../discovery/listing';
 import { occurrencesIn } from '../recurrence';
 import { addDays, atLocal, daysCovered, daySpan, HOUR, mondayOf, plus } from '../time';
 import { ANSWERS, VISIBILITIES } from '../vocabulary';
@@ -126,6 +126,7 @@ test('paging a day neither repeats nor skips an event while the clock runs', () 
         const event = { id: `${index}`, title: '', startAt, endAt: plus(startAt, hours * HOUR) };
         return createLister(daySpan(day), NOW)({ ...event, recurrence: 'none', skippedDates: [] });
       });
+      dates.sort(compareDates);
       const seen = [];
       let [cursor, now] = [undefined, atLocal(day)];
       do {

@@ -13,10 +13,10 @@ function readPlace(cursor: string, day: Day): DateKey & { asOf: number } {
 /**
  * A folded list shows only its first few, so those are what starts that day; then comes what runs
  * on from earlier days, and last what is over. The cursor keeps the first page's clock, so that an
- * event which ends between two pages is not listed twice.
+ * event which ends between two pages is not listed twice. `dates` come by start and id.
  */
 export function pageOfDay<Event extends { id: string }>(
-  dates: readonly ListedDate<Event>[],
+  dates: Iterable<ListedDate<Event>>,
   day: Day,
   { cursor, limit }: PageQuery,
   now: Instant,
@@ -31,7 +31,9 @@ export function pageOfDay<Event extends { id: string }>(
   );
   for (const date of dates) {
     const rank = (date.end <= asOf ? 2 : 0) + (date.firstDay < thisDay ? 1 : 0);
-    shortlist.offer({ rank, start: date.start, id: date.event.id, date });
+    const [start, id] = [date.start, date.event.id];
+    if (shortlist.isFullBefore({ rank: after?.rank ?? 0, start, id })) break;
+    shortlist.offer({ rank, start, id, date });
   }
   const page = shortlist.page(({ rank, start, id }) => writeCursor(day, asOf, rank, start, id));
   return { items: page.items.map(({ date }) => date), nextCursor: page.nextCursor };

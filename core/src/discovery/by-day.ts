@@ -6,7 +6,7 @@ import type { Programme } from './programme';
 
 interface DayReader<Event> {
   /** The dates that cover a day, by start and id. */
-  datesOn: (day: Day) => ListedDate<Event>[];
+  datesOn: (day: Day) => Iterable<ListedDate<Event>>;
   countOn: (day: Day) => number;
 }
 
@@ -17,13 +17,13 @@ export function dayReader<Event extends Listable>(
 ): DayReader<Event> {
   const horizonDay = dayOf(horizonOf(now));
   const horizon = msOf(horizonOf(now));
-  const exists = (date: ListedDate<Event>): boolean => dueAt(date) < horizon;
-
-  const datesOn = (day: Day): ListedDate<Event>[] =>
-    (days.get(dayNumber(day))?.inOrder() ?? []).filter((date) => exists(date) && !hidden.has(date));
+  function* datesOn(day: Day): Generator<ListedDate<Event>> {
+    for (const date of days.get(dayNumber(day))?.inOrder() ?? [])
+      if (dueAt(date) < horizon && !hidden.has(date)) yield date;
+  }
 
   function countOn(day: Day): number {
-    if (day >= horizonDay) return datesOn(day).length;
+    if (day >= horizonDay) return [...datesOn(day)].length;
     const number = dayNumber(day);
     let count = days.get(number)?.size ?? 0;
     for (const { firstDay, lastDay } of hidden) {

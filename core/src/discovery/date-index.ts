@@ -35,7 +35,7 @@ export interface Scannable<Event> {
   scan(scope: Scope, visit: Visitor<Event>): boolean;
 }
 
-// What a scope is checked against lies side by side in memory, while the dates are scattered.
+// What a scope is checked against lies in columns of one table, while the dates are scattered.
 const START = 0;
 const END = 1;
 const CATEGORY = 2;
@@ -44,33 +44,46 @@ const FINGERPRINT = 4;
 const LAT = 5;
 const LNG = 6;
 const PREVIOUS_END = 7;
-const FACTS = 8;
-
 // Running totals over the dates, by which a scan or a count skips ahead.
 /** The latest end of this date and all before it. */
-const LATEST_END = 1;
+const LATEST_END = 8;
 /** The earliest `PREVIOUS_END` that this date or a later one has. */
-const EARLIEST_PREVIOUS_END = 2;
+const EARLIEST_PREVIOUS_END = 9;
 /** How many dates from this one on are their event's first. */
-const FIRSTS_TO_COME = 3;
-const TOTALS = 4;
+const FIRSTS_TO_COME = 10;
+const COLUMNS = 11;
 
-/** By bisection: for how many dates a column that never falls is at most `value`. */
-function countUpTo(totals: Float64Array, column: number, value: number): number {
-  let [low, high] = [0, totals.length / TOTALS];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((totals[middle * TOTALS + column] ?? 0) <= value) low = middle + 1;
-    else high = middle;
+class Facts {
+  private readonly cells: Float64Array;
+
+  constructor(private readonly rows: number) {
+    this.cells = new Float64Array(rows * COLUMNS);
   }
-  return low;
+
+  at(column: number, row: number): number {
+    return this.cells[column * this.rows + row] ?? NaN;
+  }
+
+  set(column: number, row: number, value: number): void {
+    this.cells[column * this.rows + row] = value;
+  }
+
+  /** By bisection: in how many rows a column that never falls is at most `value`. */
+  countUpTo(column: number, value: number): number {
+    let [low, high] = [0, this.at(column, 0) > value ? 0 : this.rows];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.at(column, middle) <= value) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
 }
 
 /** Dates with something in common, such as their day. Sorted and indexed when first read. */
 export class DateIndex<Event extends Listable> implements Scannable<Event> {
   private dates: ListedDate<Event>[] = [];
-  private facts: Float64Array | null = null;
-  private totals = new Float64Array();
+  private facts: Facts | null = null;
 
   get size(): number {
     return this.dates.length;
@@ -95,17 +108,17 @@ export class DateIndex<Event extends Listable> implements Scannable<Event> {
     const { from, to, firstAfter, horizon, categories, reach, matches, fingerprints } = scope;
     const facts = (this.facts ??= this.index());
     const { dates } = this;
-    for (let index = countUpTo(this.totals, LATEST_END, from); index < dates.length; index++) {
-      const row = index * FACTS;
-      const start = facts[row + START] ?? 0;
+    for (let row = facts.countUpTo(LATEST_END, from); row < dates.length; row++) {
+      const start = facts.at(START, row);
       if (start >= to) return false;
-      if (matches && !matches.has(facts[row + ENTRY] ?? 0)) continue;
-      if (fingerprints && !fingerprints.has(facts[row + FINGERPRINT] ?? 0)) continue;
-      if ((facts[row + END] ?? 0) <= from || !((facts[row + CATEGORY] ?? 0) & categories)) continue;
-      if ((facts[row + PREVIOUS_END] ?? 0) > firstAfter) continue;
+      if (matches && !matches.has(facts.at(ENTRY, row))) continue;
+      if (fingerprints && !fingerprints.has(facts.at(FINGERPRINT, row))) continue;
+      if (categories !== ALL_CATEGORIES && !(facts.at(CATEGORY, row) & categories)) continue;
+      if (reach && !reach.mayHold(facts.at(LAT, row), facts.at(LNG, row))) continue;
+      if (start <= from && facts.at(END, row) <= from) continue;
+      if (facts.at(PREVIOUS_END, row) > firstAfter) continue;
 
-      if (reach && !reach.mayHold(facts[row + LAT] ?? NaN, facts[row + LNG] ?? NaN)) continue;
-      const date = dates[index];
+      const date = dates[row];
       if (date === undefined || (start >= horizon && dueAt(date) >= horizon)) continue;
       if (!visit(date)) return false;
     }
@@ -115,11 +128,10 @@ export class DateIndex<Event extends Listable> implements Scannable<Event> {
   /** How many dates a scan would visit, and the first. All dates must share their position. */
   tally(scope: Scope): { count: number; soonest?: ListedDate<Event> } {
     const { from, to, firstAfter, horizon, categories, matches } = scope;
-    this.facts ??= this.index();
-    const { totals } = this;
+    const facts = (this.facts ??= this.index());
     // Once every series under way has had its date, all first dates count and no others do.
-    const underWay = countUpTo(totals, EARLIEST_PREVIOUS_END, firstAfter);
-    const plainFrom = Math.max(from, (totals[(underWay - 1) * TOTALS + START] ?? 0) + 1);
+    const underWay = facts.countUpTo(EARLIEST_PREVIOUS_END, firstAfter);
+    const plainFrom = underWay > 0 ? Math.max(from, facts.at(START, underWay - 1) + 1) : from;
     const skipsAhead =
       categories === ALL_CATEGORIES && !matches && horizon === Infinity && plainFrom < to;
 
@@ -131,8 +143,10 @@ export class DateIndex<Event extends Listable> implements Scannable<Event> {
       count++;
       return true;
     });
-    const firstsFrom = (time: number): number =>
-      totals[countUpTo(totals, START, time - 1) * TOTALS + FIRSTS_TO_COME] ?? 0;
+    const firstsFrom = (time: number): number => {
+      const row = facts.countUpTo(START, time - 1);
+      return row < this.size ? facts.at(FIRSTS_TO_COME, row) : 0;
+    };
     if (skipsAhead && soonest) count += firstsFrom(plainFrom) - firstsFrom(to);
     return { count, soonest };
   }
@@ -146,31 +160,28 @@ export class DateIndex<Event extends Listable> implements Scannable<Event> {
     return date.previous;
   }
 
-  private index(): Float64Array {
-    const facts = new Float64Array(this.dates.length * FACTS);
-    const totals = (this.totals = new Float64Array(this.dates.length * TOTALS));
+  private index(): Facts {
+    const facts = new Facts(this.dates.length);
     let latestEnd = -Infinity;
-    this.dates.sort(compareDates).forEach((date, index) => {
+    this.dates.sort(compareDates).forEach((date, row) => {
       const { start, end, categoryBit, entry, event } = date;
-      const row = index * FACTS;
-      facts[row + START] = start;
-      facts[row + END] = end;
-      facts[row + CATEGORY] = categoryBit;
-      facts[row + ENTRY] = entry;
-      facts[row + FINGERPRINT] = fingerprintOf(event.id);
-      facts[row + LAT] = event.lat ?? NaN;
-      facts[row + LNG] = event.lng ?? NaN;
-      facts[row + PREVIOUS_END] = this.previousOf(date)?.end ?? -Infinity;
-      totals[index * TOTALS + START] = start;
-      totals[index * TOTALS + LATEST_END] = latestEnd = Math.max(latestEnd, end);
+      facts.set(START, row, start);
+      facts.set(END, row, end);
+      facts.set(CATEGORY, row, categoryBit);
+      facts.set(ENTRY, row, entry);
+      facts.set(FINGERPRINT, row, fingerprintOf(event.id));
+      facts.set(LAT, row, event.lat ?? NaN);
+      facts.set(LNG, row, event.lng ?? NaN);
+      facts.set(PREVIOUS_END, row, this.previousOf(date)?.end ?? -Infinity);
+      facts.set(LATEST_END, row, (latestEnd = Math.max(latestEnd, end)));
     });
     let [earliest, firsts] = [Infinity, 0];
-    for (let index = this.dates.length - 1; index >= 0; index--) {
-      const previousEnd = facts[index * FACTS + PREVIOUS_END] ?? 0;
+    for (let row = this.dates.length - 1; row >= 0; row--) {
+      const previousEnd = facts.at(PREVIOUS_END, row);
       if (previousEnd === -Infinity) firsts++;
       else earliest = Math.min(earliest, previousEnd);
-      totals[index * TOTALS + EARLIEST_PREVIOUS_END] = earliest;
-      totals[index * TOTALS + FIRSTS_TO_COME] = firsts;
+      facts.set(EARLIEST_PREVIOUS_END, row, earliest);
+      facts.set(FIRSTS_TO_COME, row, firsts);
     }
     return facts;
   }

@@ -169,9 +169,9 @@ function searched(programme, filter) {
 
 function save(programme, events) {
   programme.search ??= new SearchIndex();
-  const list = createLister(ALWAYS, plus(NOW, 2 * DAY), (event) =>
-    programme.search.add(searchableEvent(event, undefined)),
-  );
+  const lister = createLister(ALWAYS, plus(NOW, 2 * DAY));
+  const list = (event) =>
+    lister(event, (at) => programme.search.add(searchableEvent(at, undefined, at.description)));
   const version = programme.version + 1;
   programme.revise(
     events.map((event) => ({ id: event.id, listing: list(event), version })),
@@ -327,7 +327,10 @@ test('a calendar day has the dates that cover it, up to the horizon', () => {
         .sort(byStartAndId);
       for (const day of offsets.map((offset) => addDays(dayOf(NOW), offset))) {
         const expected = dates.filter(({ days }) => days.includes(day)).map(nameOf);
-        expect([countOn(day), datesOn(day).map(nameOfDate)]).toEqual([expected.length, expected]);
+        expect([countOn(day), [...datesOn(day)].map(nameOfDate)]).toEqual([
+          expected.length,
+          expected,
+        ]);
       }
     }),
   );

@@ -23,7 +23,6 @@ export interface Listable extends Schedule, Scorable, MaybePositioned {
   freeAddress: string | null;
   town: string | null;
   organiser: string | null;
-  description: string | null;
   free: boolean;
 }
 
@@ -89,18 +88,17 @@ const slotOf = (occurrence: Occurrence): Slot => ({
   lastDay: dayNumber(lastDayOf(occurrence)),
 });
 
-type Lister = <Event extends Listable>(event: Event) => Listing<Event>;
+type Lister = <Event extends Listable>(
+  event: Event,
+  addToSearch?: (at: Event) => number,
+) => Listing<Event>;
 
 /** Lists events with their dates in `span`, as they are known at `now`. A cancelled one has none. */
-export function createLister(
-  span: Span,
-  now: Instant,
-  addToSearch: (event: Listable) => number = () => 0,
-): Lister {
+export function createLister(span: Span, now: Instant): Lister {
   // Many events have their times or position in common, and so share the work and the memory.
   const slotsBySchedule = new Map<string, Slot[]>();
   const pins = new Map<string, string>();
-  return <Event extends Listable>(event: Event) => {
+  return <Event extends Listable>(event: Event, addToSearch?: (at: Event) => number) => {
     if (event.status === 'cancelled') return [];
     const { startAt, endAt, recurrence, recurrenceUntil, skippedDates } = event;
     const schedule = event.ownDates?.length
@@ -112,7 +110,7 @@ export function createLister(
     const placed = (at: Event): Pick<ListedDate<Event>, 'event' | 'pin' | 'entry'> => ({
       event: at,
       pin: ensure(pins, pinIdOf(at), (id) => id),
-      entry: addToSearch(at),
+      entry: addToSearch?.(at) ?? 0,
     });
     const usually = placed(event);
     const categoryBit = categoryBits([event.category]) & (event.free ? FREE_BITS : ~FREE_BITS);

@@ -1,9 +1,10 @@
 /** The catalogue's search. Every word of a query must be found, in any order. */
-import { distinct } from '../collections';
+import { distinct, ensure } from '../collections';
 import type { Category, PlaceType } from '../vocabulary';
 import { EntrySet } from './entry-set';
 import { WordIndex } from './word-index';
 import {
+  detached,
   KIND_NAMES,
   nameWords,
   proseWords,
@@ -11,7 +12,9 @@ import {
   singularsOf,
   slipPattern,
   spellingOf,
+  unusualWords,
   withStreetInFull,
+  wordsIn,
 } from './words';
 
 export interface Searchable {
@@ -31,8 +34,10 @@ export interface Matches {
   corrected?: string;
 }
 
+type Named = Pick<Searchable, 'names' | 'kinds'>;
+
 /** What an entry stands for, if that is still on offer. */
-type OnOffer = (id: string, entry: number) => Searchable | undefined;
+type OnOffer = (id: string, entry: number) => Named | undefined;
 
 /** Shorter words would be found in too many others, and are one slip from too many. */
 const TELLING = { inName: 3, inProse: 4, withSlip: 4 };
@@ -56,6 +61,9 @@ export class SearchIndex {
   private readonly names = new WordIndex(keysOfName);
   private readonly prose = new WordIndex((text) => [text.slice(0, TELLING.inProse + 1)]);
 
+  /** How descriptions write those of their words that folding changes: "Müller". */
+  private readonly spellings = new Map<string, string>();
+
   get size(): number {
     return this.ids.length;
   }
@@ -65,7 +73,11 @@ export class SearchIndex {
     const entry = this.ids.push(id) - 1;
     for (const word of nameWords(names)) this.names.add(word, entry);
     const prose = [...kinds.map((kind) => KIND_NAMES[kind]), description].join(' ');
+    const known = this.prose.size;
     for (const word of proseWords(prose)) this.prose.add(word, entry);
+    if (this.prose.size > known)
+      for (const written of unusualWords(prose))
+        ensure(this.spellings, wordsIn(written).join(''), () => detached(written));
     return entry;
   }
 
@@ -127,9 +139,8 @@ export class SearchIndex {
     asTyped: EntrySet,
     onOffer: OnOffer,
   ): { entries: EntrySet; spelling: string } | undefined {
-    const offered = (entry: number): Searchable | undefined =>
-      onOffer(this.ids[entry] ?? '', entry);
-    const sampleOf = (entries: EntrySet): Searchable | undefined =>
+    const offered = (entry: number): Named | undefined => onOffer(this.ids[entry] ?? '', entry);
+    const sampleOf = (entries: EntrySet): Named | undefined =>
       entries.first(1, (entry) => offered(entry) !== undefined).map(offered)[0];
     if (word.length < TELLING.withSlip || NO_WORD.test(word) || sampleOf(asTyped)) return undefined;
 
@@ -138,7 +149,7 @@ export class SearchIndex {
       const sample = sampleOf(entries);
       if (!sample) continue;
       const kinds = sample.kinds.map((kind) => KIND_NAMES[kind]);
-      const spelling = spellingOf(slip, [...sample.names, ...kinds, sample.description]);
+      const spelling = spellingOf(slip, [...sample.names, ...kinds, this.spellings.get(slip)]);
       return { entries, spelling };
     }
     return undefined;

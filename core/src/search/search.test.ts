@@ -21,7 +21,11 @@ function searchIn(things) {
 
 const search = searchIn([
   { names: ['Open Air am See', 'St. Wendel'] },
-  { names: ['Jazznacht', 'Poststraße 4'], kinds: ['concert'], description: 'Mit „Ida Quenzel“.' },
+  {
+    names: ['Jazznacht', 'Poststraße 4'],
+    kinds: ['concert'],
+    description: 'Mit „Ida Quenzel“ und Søren Größling.',
+  },
   { names: ['Flohmarkt', 'Bahnhofstr. 1', 'Sankt Ingbert'] },
   { names: ['Zur Linde'], kinds: ['restaurant'] },
   { names: ['Standup & AC/DC', 'Volkshochschule'] },
@@ -74,6 +78,8 @@ test.each([
   ['frühschopppen', 'Frühschoppen', 'Frühschoppen'],
   ['Jazz konzwrt', 'Jazz Konzert', 'Jazznacht'],
   ['quensel', 'Quenzel', 'Jazznacht'],
+  ['grössleng', 'Größling', 'Jazznacht'],
+  ['sorren', 'Søren', 'Jazznacht'],
   ['flomärkte', 'Flohmarkt', 'Flohmarkt'],
   ['flomarkt', 'Flohmarkt', 'Flohmarkt'],
   ['weinachtsmärchen', 'weihnachtsmärchen', 'Kinderweihnachtsmärchen'],

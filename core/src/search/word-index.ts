@@ -2,7 +2,7 @@ import { ensure } from '../collections';
 import { EMPTY, EntryLists } from './entry-lists';
 import type { EntrySet } from './entry-set';
 import { LetterRuns } from './letter-runs';
-import { slipsOf } from './words';
+import { detached, slipsOf } from './words';
 
 /** Words that share a key. Searching them as one text is several times quicker. */
 interface Shelf {
@@ -22,6 +22,10 @@ export class WordIndex {
 
   /** A needle is looked for only in the words that have its keys. */
   constructor(private readonly keysOf: (text: string) => string[]) {}
+
+  get size(): number {
+    return this.listOf.size;
+  }
 
   add(word: string, entry: number): void {
     const list = this.listOf.get(word) ?? EMPTY;
@@ -67,8 +71,7 @@ export class WordIndex {
   }
 
   private shelve(cutOut: string): string {
-    // A word that was cut out of a description would keep all of it in memory.
-    const word = [...cutOut].join('');
+    const word = detached(cutOut);
     this.runs.add(word);
     for (const key of this.keysOf(` ${word} `)) {
       const shelf = ensure(this.shelves, key, (): Shelf => ({ words: [], text: null }));

@@ -25,8 +25,18 @@ function findableWords(folded: string): string[] {
   return chains.concat(text.match(WORD) ?? []).map(withStreetInFull);
 }
 
+const FILLERS = new Set(wordsIn('in im am bei mit und für der die das at and for the'));
+
 /** The words by which a description is found. */
-export const proseWords = (text: string): string[] => findableWords(fold(text));
+export const proseWords = (text: string): string[] =>
+  findableWords(fold(text)).filter((word) => !FILLERS.has(word));
+
+/** Those that folding changes in more than their case. */
+export const unusualWords = (text: string): string[] =>
+  (text.match(WORD) ?? []).filter((word) => /[^a-z\d]|[aou]e/i.test(word));
+
+/** A word that was cut out of a description would keep all of it in memory. */
+export const detached = (word: string): string => [...word].join('');
 
 /** A name with either word of a pair is also found by the other. */
 const SHORT_FORMS = wordsIn(`St Sankt, Hbf Hauptbahnhof, Bhf Bahnhof, Pl Platz, Dr Doktor,
@@ -64,8 +74,6 @@ export function nameWords(names: readonly (string | null | undefined)[]): string
   }
   return words;
 }
-
-const FILLERS = new Set(wordsIn('in im am bei mit und für der die das at and for the'));
 
 /** Fillers count only in a query with no other words, and punctuation only in one with none. */
 export function queryWords(query: string): string[] {
@@ -115,7 +123,7 @@ export function slipPattern(word: string): RegExp {
 /** A folded word, or the end of one, as one of the texts writes it, though not in capitals throughout. */
 export function spellingOf(word: string, texts: readonly (string | null | undefined)[]): string {
   const isIt = (each: string): boolean =>
-    Math.abs(each.length - word.length) < 3 && fold(each) === word;
+    Math.abs(each.length - word.length) < 3 && inPlainLetters(fold(each)) === word;
   const endsOf = (each: string): string[] =>
     [0, -1, 1].map((more) => each.slice(-word.length - more));
   const words = texts.join(' ').match(WORD) ?? [];

@@ -53,9 +53,9 @@ export async function runWrite<Result>(
       queue: ({ name }, payload, { runAt = now, key } = {}) =>
         void jobs.push({ name, payload, key, delayMs: msOf(runAt) - msOf(now) }),
       async raise(hook, facts) {
-        for (const reaction of features.toReversed().flatMap(({ reactions = [] }) => reactions)) {
-          if (reaction.hook === hook) await reaction.run(tx, facts);
-        }
+        for (const { reactions = [] } of features.toReversed())
+          for (const reaction of reactions)
+            if (reaction.hook === hook) await reaction.run(tx, facts);
       },
       signal: (send) => void signals.push(send),
       stale: new Map(),

@@ -7,7 +7,7 @@ import type { Actor, Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { newToken } from '../../platform/tokens';
 import { write } from '../accounts/write';
-import { findVisible } from '../events/access';
+import { seenBy } from '../events/access';
 import { byAnswers } from '../events/calendar-choice';
 import { calendarFile, describeEntries, type CalendarEntry } from '../events/calendar-file';
 import type { CalendarFeedRow } from './tables';
@@ -32,14 +32,18 @@ export const endFeed = (ctx: Context, actor: Actor): Promise<void> =>
 
 async function entriesOf(ctx: Context, member: Actor, now: Instant): Promise<CalendarEntry[]> {
   const { stores, catalogue, settings } = ctx;
-  // No session look-up has brought this process's copy of the public events up to date.
+  // No session look-up has brought this process's copy of the places up to date.
   await catalogue.refresh();
   const span = { from: plus(now, -LOOK_BACK), to: END_OF_TIME };
-  const { eventIds } = await stores.calendar.involvement(member.id, span);
-  const [events, answers] = await Promise.all([
-    findVisible(ctx, member, eventIds),
-    stores.answers.ofEvents(eventIds, [member.id]),
+  const { publicIds, plans } = await stores.calendar.involvement(member.id, span);
+  const events = seenBy(member, [
+    ...plans,
+    ...(await stores.ties.withEvents(member.id, publicIds)),
   ]);
+  const answers = await stores.answers.ofEvents(
+    events.map(({ id }) => id),
+    [member.id],
+  );
   const answersTo = groupBy(answers, ({ eventId }) => eventId);
   const surroundings = { places: catalogue.places, publicUrl: settings.PUBLIC_URL, now };
   return events

@@ -9,12 +9,12 @@ import { isShownTo } from '../accounts/hidden';
 import { presentPerson } from '../accounts/people';
 import { findVisible } from '../events/access';
 import { presentCards, type DatedEvent } from '../events/cards';
-import type { AnswerRow, EventRow } from '../events/tables';
+import type { AnswerRow, EventFacts } from '../events/tables';
 import type { PendingInvitation } from './stores';
 
 /** The date that an invitation still waits for an answer to. */
 function awaitedDate(
-  event: EventRow,
+  event: EventFacts,
   { occurrenceDate: day, createdAt }: PendingInvitation,
   answers: readonly AnswerRow[],
   now: Instant,

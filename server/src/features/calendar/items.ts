@@ -3,28 +3,25 @@ import { byId } from '@debei/core/collections';
 import { isPoll, statusOn } from '@debei/core/recurrence';
 import type { CalendarItem } from '@debei/core/schemas/calendar';
 import type { Context, Viewer } from '../../platform/context';
-import { loadPeople } from '../accounts/people';
 import type { Turnout } from '../events/answers/turnout-stores';
 import { eventOn, withTurnouts } from '../events/cards';
-import type { EventRow } from '../events/tables';
-import type { Involvement } from './stores';
+import type { EventFacts } from '../events/tables';
+import type { Involvement, Plan } from './stores';
 
 const FRIENDS_NAMED = 1;
 
+type HostedEntry = Entry<EventFacts & Partial<Pick<Plan, 'hostName'>>>;
+
 /** `ownGroups` are the member's: no other group's name or colour is given away. */
-export async function presentItems(
+export function presentItems(
   ctx: Context,
   viewer: Viewer,
-  entries: readonly Entry<EventRow>[],
+  entries: readonly HostedEntry[],
   ownGroups: Involvement['groups'] = [],
 ): Promise<CalendarItem[]> {
-  const hosts = await loadPeople(
-    ctx,
-    entries.map(({ event }) => (event.hostId === viewer.id ? null : event.hostId)),
-  );
   const groups = byId(ownGroups);
 
-  function present(entry: Entry<EventRow>, turnout: Turnout): CalendarItem {
+  function present(entry: HostedEntry, turnout: Turnout): CalendarItem {
     const { occurrence, source, myAnswer } = entry;
     const event = eventOn(entry);
     const group = groups.get(event.groupId ?? '');
@@ -47,7 +44,8 @@ export async function presentItems(
       capacity: event.capacity,
       tentative: isPoll(event),
       groupName: group?.name ?? null,
-      hostName: event.wasPublic ? null : (hosts.get(event.hostId ?? '')?.displayName ?? null),
+      hostName:
+        event.wasPublic || event.hostId === viewer.id ? null : (entry.event.hostName ?? null),
       venue: ctx.catalogue.places.get(event.placeId ?? '')?.name ?? event.freeAddress,
       lat: event.lat,
       lng: event.lng,

@@ -8,7 +8,7 @@ import { dayOf, daysBetween, daySpan, plus, type Day } from '@debei/core/time';
 import type { Context, Viewer } from '../../platform/context';
 import { refusingBadCursor } from '../../platform/http/paging';
 import { invalidInput } from '../../platform/refusal';
-import { findVisible } from '../events/access';
+import { findVisible, seenBy } from '../events/access';
 import { publicDays } from '../events/catalogue/public-days';
 import { presentItems } from './items';
 
@@ -25,11 +25,11 @@ function rangeOf(query: CalendarQuery): DayRange {
 
 /** The dates that are listed by name, and the public ones that remain. */
 async function divide(ctx: Context, viewer: Viewer, range: DayRange) {
-  const { eventIds, groups, answers, invitations } = await ctx.stores.calendar.involvement(
+  const { publicIds, plans, groups, answers, invitations } = await ctx.stores.calendar.involvement(
     viewer.id,
     daySpan(range.from, range.to),
   );
-  const events = await findVisible(ctx, viewer, eventIds);
+  const events = [...(await findVisible(ctx, viewer, publicIds)), ...seenBy(viewer, plans)];
   const involvement = { userId: viewer.id, answers, invitations };
   const listed = mergeDates(events, involvement, range, ctx.clock.now());
   const remaining = await publicDays(

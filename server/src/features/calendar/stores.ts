@@ -7,15 +7,22 @@ import type { Operand } from '../../platform/db/sql';
 import { forEachRequest } from '../../platform/db/together';
 import { personJson } from '../accounts/stores';
 import type { PersonRow } from '../accounts/tables';
+import { eventFromJson } from '../events/from-json';
 import { mayLastUntil } from '../events/may-last';
 import type { GuestRow, Participant } from '../events/tables';
+import { tiesJson, type TiedEvent } from '../events/tie-stores';
 import { friendIdsOf } from '../friends/stores';
 import { ownerIsActive } from '../groups/stores';
 import type { GroupRow } from '../groups/tables';
 
+export type Plan = TiedEvent & { hostName: string | null };
+
+/** The events that someone answered, is a guest of or hosts, and those open to them as a friend or in a group. */
 export interface Involvement {
-  /** The events that they answered, are a guest of or host, and those open to them as a friend or in a group. */
-  eventIds: string[];
+  /** Those that the catalogue may have. */
+  publicIds: string[];
+  /** The others, of which they may not see all. */
+  plans: Plan[];
   /** Of their answers for dates before the span, only one that says they took part. */
   answers: (Answered & Participant)[];
   invitations: Pick<GuestRow, 'eventId' | 'occurrenceDate'>[];
@@ -26,25 +33,30 @@ const involvementOf = (userId: Operand, from: Operand, to: Operand) => sql<Invol
     with own_group as (
       select id, name, color, ${ownerIsActive} as "isNamed"
       from groups join "groupMembers" on "groupId" = id where "userId" = ${userId}),
-    near as (
-      select id from events
+    found as (
+      select id, visibility = 'public' and "hostId" is null as "isForAll" from events
       where id = any(array(
           select "eventId" from answers where "userId" = ${userId}
           union select "eventId" from guests where "userId" = ${userId}))
         and ("startAt" < ${to} or "ownDates" <> '[]') and ${mayLastUntil(from)}
       union
-      select id from events
+      select id, false from events
       where ("hostId" = any(${userId}::uuid || array(${friendIdsOf(userId)}))
           or "groupId" = any(array(select id from own_group)))
         and (visibility = 'friends' or "hostId" = ${userId})
         and ("startAt" < ${to} or "ownDates" <> '[]') and ${mayLastUntil(from)}),
+    near as (select id from found),
     given as (
       select "eventId", "userId", "occurrenceDate", answer, "firstDate", inherited,
         ("occurrenceDate" < ${from} - interval '9 days') is true and not exists(
           select from events where id = "eventId" and "ownDates" <> '[]'
             and "ownDates" @> jsonb_build_array(jsonb_build_object('occurrenceDate', "occurrenceDate"))) as past
       from answers where "userId" = ${userId} and ("eventId" in (table near)) is true)
-    select to_json(array(table near)) as "eventIds",
+    select array(select id from found where "isForAll") as "publicIds",
+      array(select plan from (
+        select events.*, ${tiesJson(userId)} as ties,
+          (select "displayName" from users where id = "hostId" and "deletionRequestedAt" is null) as "hostName"
+        from events where id = any(array(select id from found where not "isForAll"))) plan) as plans,
       to_json(array(
         select given from given where not past
         union all select distinct on ("eventId") given from given where past and answer <> 'no' and not inherited)) as answers,
@@ -78,8 +90,11 @@ const invitations = prepared(
 export const calendarStores = (db: Db) => ({
   calendar: {
     /** At least for the events with a date in the span. */
-    involvement: (userId: string, span: Span): Promise<Involvement> =>
-      involvement(db, { userId, ...span }),
+    async involvement(userId: string, span: Span): Promise<Involvement> {
+      const found = await involvement(db, { userId, ...span });
+      found.plans.forEach(eventFromJson);
+      return found;
+    },
     /** At least those that still wait for an answer. */
     invitations: (userId: string, now: Instant): Promise<PendingInvitation[]> =>
       invitations(db, userId, now),

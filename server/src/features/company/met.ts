@@ -16,14 +16,14 @@ import { presentPerson } from '../accounts/people';
 import { write } from '../accounts/write';
 import { findVisible } from '../events/access';
 import type { DatedEvent } from '../events/cards';
-import type { AnswerRow, EventRow } from '../events/tables';
+import type { AnswerRow, EventFacts } from '../events/tables';
 
 const OFFERED_FOR = 14 * DAY;
 const MOST_OFFERED = 30;
 
 /** Whom someone could see by name on one date, if they went. */
 function seenOn(
-  event: EventRow,
+  event: EventFacts,
   answers: readonly AnswerRow[],
   day: Day,
   userId: string,
@@ -46,7 +46,7 @@ function seenOn(
 async function recentDates(ctx: Context, viewer: Viewer): Promise<DatedEvent[]> {
   const { stores } = ctx;
   const span = { from: plus(ctx.clock.now(), -OFFERED_FOR), to: ctx.clock.now() };
-  const datesOf = (event: EventRow): DatedEvent[] =>
+  const datesOf = (event: EventFacts): DatedEvent[] =>
     occurrencesIn(event, span, span.to)
       .filter(
         (date) =>
@@ -94,7 +94,7 @@ export async function listMet(ctx: Context, viewer: Viewer): Promise<MetPerson[]
     ...passedOver.map(({ personId }) => personId),
   ]);
 
-  const metAt = new Map<string, EventRow>();
+  const metAt = new Map<string, EventFacts>();
   for (const { event, occurrence } of dates)
     for (const id of seenOn(
       event,

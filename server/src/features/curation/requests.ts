@@ -32,7 +32,7 @@ function revisionOf(event: EventRow): string {
   return hash('sha256', JSON.stringify(reviewed), 'base64url');
 }
 
-type OpenRequest = Ranked & DatedEvent & { host: UserRow };
+type OpenRequest = Ranked & DatedEvent<EventRow> & { host: UserRow };
 
 /** Without those that are cancelled or over, or whose host is suspended. */
 export async function openRequests({ stores, clock }: Context): Promise<OpenRequest[]> {

@@ -1,6 +1,6 @@
 /** The desk's list: every public event that is coming, however far off, or was until recently. */
 import { groupBy } from '@debei/core/collections';
-import { createLister, type Listable, type Listing } from '@debei/core/discovery/listing';
+import { createLister, type Listing } from '@debei/core/discovery/listing';
 import { END_OF_TIME } from '@debei/core/recurrence';
 import type { CurationQuery } from '@debei/core/schemas/curation';
 import type { DeskEvent } from '@debei/core/schemas/desk';
@@ -12,12 +12,12 @@ import type { CurationFilter } from '@debei/core/vocabulary';
 import type { Context, Viewer } from '../../platform/context';
 import { rankedPage, type Ranked } from '../../platform/http/paging';
 import { presentCards, type DatedEvent } from '../events/cards';
-import type { EventRow } from '../events/tables';
+import type { EventFacts, EventRow } from '../events/tables';
 
-const isGuessed = ({ categoryInferred, status }: EventRow, isOver: boolean): boolean =>
+const isGuessed = ({ categoryInferred, status }: EventFacts, isOver: boolean): boolean =>
   categoryInferred && status === 'active' && !isOver;
 
-export const PASSES: Record<CurationFilter, (event: EventRow, isOver: boolean) => boolean> = {
+export const PASSES: Record<CurationFilter, (event: EventFacts, isOver: boolean) => boolean> = {
   recommended: ({ recommended, status }, isOver) => recommended && status === 'active' && !isOver,
   cancelled: ({ status }) => status === 'cancelled',
   past: (_event, isOver) => isOver,
@@ -33,19 +33,17 @@ const LAST_RANK = msOf(END_OF_TIME);
 async function listUnlisted(
   { catalogue, stores, clock }: Context,
   index: SearchIndex,
-): Promise<Listing<EventRow>[]> {
-  const addToSearch = (event: Listable): number =>
-    index.add(searchableEvent(event, catalogue.places.get(event.placeId ?? '')));
-  const datesOf = (event: EventRow, from: Instant): Listing<EventRow> =>
-    createLister(
-      { from, to: END_OF_TIME },
-      clock.now(),
-      addToSearch,
-    )<EventRow>({ ...event, status: 'active' }).map((date) => ({ ...date, event }));
+): Promise<Listing<EventFacts>[]> {
+  const datesOf = (event: EventRow, from: Instant): Listing<EventFacts> =>
+    createLister({ from, to: END_OF_TIME }, clock.now())<EventRow>(
+      { ...event, status: 'active' },
+      (at) =>
+        index.add(searchableEvent(at, catalogue.places.get(at.placeId ?? ''), at.description)),
+    ).map((date) => ({ ...date, event }));
 
   const cancelled = await stores.curation.cancelledEvents(catalogue.keptFrom);
-  const resting = [...catalogue.events.values()].filter(
-    ({ id, recurrence }) => recurrence === 'weekly' && !catalogue.programme.listings.has(id),
+  const resting = await stores.events.byIds(
+    [...catalogue.events.keys()].filter((id) => !catalogue.programme.listings.has(id)),
   );
   return [
     ...cancelled
@@ -57,7 +55,7 @@ async function listUnlisted(
 
 /** Coming events by their next date, soonest first; then past ones by their last, latest first. */
 function* matching(
-  sources: [Iterable<Listing<EventRow>>, Matches | undefined][],
+  sources: [Iterable<Listing<EventFacts>>, Matches | undefined][],
   { only, category }: CurationQuery,
   among: ReadonlySet<string> | null,
   now: number,
@@ -79,7 +77,7 @@ type CurationSearch = (viewer: Viewer, query: CurationQuery) => Promise<Page<Des
 
 export function createCurationSearch(ctx: Context): CurationSearch {
   const { catalogue, clock } = ctx;
-  let unlisted = { edition: '', index: new SearchIndex(), listings: [] as Listing<EventRow>[] };
+  let unlisted = { edition: '', index: new SearchIndex(), listings: [] as Listing<EventFacts>[] };
 
   return async (viewer, query) => {
     const edition = `${catalogue.programme.version} ${catalogue.keptFrom}`;

@@ -9,7 +9,7 @@ import type {
 } from '@debei/core/schemas/discover';
 import type { Context, Viewer } from '../../platform/context';
 import { findDates, presentPage } from '../events/catalogue/paging';
-import type { EventRow } from '../events/tables';
+import type { EventFacts } from '../events/tables';
 import { readFilter } from './filter';
 import { sumUpOngoing } from '../events/catalogue/still-on';
 
@@ -36,7 +36,7 @@ export async function listPins(
   const filter = await readFilter(ctx, viewer, query);
   const { programme, places } = ctx.catalogue;
   // Events with only a town's position share it, whatever their venues.
-  const venueOf = ({ placeId, approximate, town, freeAddress }: EventRow): string | null =>
+  const venueOf = ({ placeId, approximate, town, freeAddress }: EventFacts): string | null =>
     approximate ? town : (places.get(placeId ?? '')?.name ?? freeAddress ?? town);
   const items: EventPin[] = [];
   let unplaced = 0;

@@ -13,7 +13,8 @@ import { Refusal } from '../../platform/refusal';
 import { isVisitor } from '../../platform/visitor';
 import type { Write } from '../../platform/write';
 import type { Catalogue } from './catalogue/catalogue';
-import type { EventRow, Participant } from './tables';
+import type { EventFacts, EventRow, Participant } from './tables';
+import type { TiedEvent } from './tie-stores';
 
 const NO_TIES: Ties = { guest: null, friendOfHost: false, inGroup: false, blocked: false };
 
@@ -28,7 +29,7 @@ const listedFor = (
   { events, meetups }: Catalogue,
   actor: Actor,
   id: string,
-): EventRow | undefined => (meetups.has(id) && !isVisitor(actor) ? undefined : events.get(id));
+): EventFacts | undefined => (meetups.has(id) && !isVisitor(actor) ? undefined : events.get(id));
 
 /** Tells for any of these people and events whether the one sees the other, after one query at most. */
 export async function loadSights(
@@ -64,20 +65,22 @@ export async function whoSees(
   return pairs.filter(await loadSights(stores, [event], pairs)).map(({ userId }) => userId);
 }
 
+export const seenBy = <Event extends TiedEvent>({ id }: Actor, events: readonly Event[]): Event[] =>
+  events.filter((event) => sees(event, id, event.ties));
+
 /** Of the events with these ids, those that the actor sees. */
 export async function findVisible(
   { stores, catalogue }: Context,
   actor: Actor,
   ids: readonly string[],
-): Promise<EventRow[]> {
+): Promise<EventFacts[]> {
   const listed = distinct(ids.map((id) => listedFor(catalogue, actor, id)));
   const otherIds = ids.filter((id) => !listedFor(catalogue, actor, id));
   if (otherIds.length === 0) return listed;
-  const others = await stores.ties.withEvents(actor.id, otherIds);
-  return listed.concat(others.filter((event) => sees(event, actor.id, event.ties)));
+  return listed.concat(seenBy(actor, await stores.ties.withEvents(actor.id, otherIds)));
 }
 
-export interface Opened<Event = EventRow> {
+export interface Opened<Event = EventFacts> {
   event: Event;
   sight: Sight;
 }
@@ -108,7 +111,7 @@ async function findWithTies(
   ctx: Context,
   actor: Actor,
   id: string,
-): Promise<(EventRow & { ties?: Ties }) | undefined> {
+): Promise<(EventFacts & { ties?: Ties }) | undefined> {
   const { stores, catalogue } = ctx;
   const event =
     listedFor(catalogue, actor, id) ?? (await stores.ties.withEvents(actor.id, [id]))[0];
@@ -122,9 +125,15 @@ export async function openEvent(ctx: Context, actor: Actor, id: string): Promise
 }
 
 /** For reading: an event that the actor may take part in. */
-export async function requireEvent(ctx: Context, actor: Actor, id: string): Promise<EventRow> {
+export async function requireEvent(ctx: Context, actor: Actor, id: string): Promise<EventFacts> {
   const event = await findWithTies(ctx, actor, id);
   return admit(event, actor, event?.ties);
+}
+
+/** The catalogue keeps no descriptions. */
+export async function withDescription({ stores }: Context, event: EventFacts): Promise<EventRow> {
+  const [row] = await stores.events.byIds([event.id]);
+  return { ...event, description: row?.description ?? null };
 }
 
 /** For writing. The ties are read once the lock is held, so a removal just before it counts. */
@@ -136,7 +145,7 @@ export async function lockEvent({ stores }: Write, actor: Actor, id: string): Pr
   return admit(event, actor, pair?.ties);
 }
 
-export const mayEdit = (event: EventRow, actor: Actor): boolean =>
+export const mayEdit = (event: EventFacts, actor: Actor): boolean =>
   isForAll(event) ? actor.role === 'curator' : event.hostId === actor.id;
 
 export async function lockEditable(tx: Write, actor: Actor, id: string): Promise<EventRow> {

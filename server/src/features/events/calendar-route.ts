@@ -4,7 +4,7 @@ import { msOf, SECOND } from '@debei/core/time';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { Refusal } from '../../platform/refusal';
-import { requireEvent } from './access';
+import { requireEvent, withDescription } from './access';
 import { onRequest } from './calendar-choice';
 import { CALENDAR_TYPE, calendarFile, describeEntries } from './calendar-file';
 
@@ -21,7 +21,7 @@ export function calendarFileRoute(api: Api, ctx: Context): void {
     },
     async ({ viewer, params: { id }, query: { date } }, reply) => {
       const { stores, catalogue, settings, clock } = ctx;
-      const event = await requireEvent(ctx, viewer, id);
+      const event = await withDescription(ctx, await requireEvent(ctx, viewer, id));
       const answers = await stores.answers.ofEvents([event.id], [viewer.id]);
       const now = clock.now();
       const entries = describeEntries(event, onRequest(event, viewer.id, answers, { date, now }), {

@@ -6,10 +6,10 @@ import { isMeetup } from '@debei/core/visibility';
 import type { Actor, Context, Viewer } from '../../platform/context';
 import { presentPerson } from '../accounts/people';
 import type { AnsweredDate, Turnout } from './answers/turnout-stores';
-import type { EventRow } from './tables';
+import type { EventFacts } from './tables';
 
-export interface DatedEvent {
-  event: EventRow;
+export interface DatedEvent<Event = EventFacts> {
+  event: Event;
   occurrence: Occurrence;
 }
 
@@ -34,7 +34,10 @@ export async function withTurnouts<Dated extends DatedEvent, Item>(
 export const countsOf = ({ going, maybe, no }: Turnout): Counts => ({ going, maybe, no });
 
 /** The event with what is that date's own. Most dates have nothing, and need no copy. */
-export const eventOn = ({ event, occurrence }: DatedEvent): EventRow =>
+export const eventOn = <Event extends EventFacts>({
+  event,
+  occurrence,
+}: DatedEvent<Event>): Event =>
   isApart(occurrence)
     ? { ...event, ...occurrence, startAt: event.startAt, endAt: event.endAt }
     : event;
@@ -49,7 +52,7 @@ export const presentCard = (
 const cardOf = (
   ctx: Context,
   viewer: Viewer,
-  event: EventRow,
+  event: EventFacts,
   occurrence: Occurrence,
   turnout: Turnout,
 ): EventCard => ({

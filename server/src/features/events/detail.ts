@@ -22,10 +22,10 @@ import { answeredDateOf, countsOf, eventOn, presentCard } from './cards';
 import { presentShowings } from './catalogue/showings';
 import { blockedGuests, isOpenToMeet } from './fellow-guests';
 import { knowsHost } from './host';
-import type { EventRow } from './tables';
+import type { EventFacts } from './tables';
 
 /** A `day` on which the event no longer takes place gives its next date, so old links still open. */
-const dateToShow = (event: EventRow, day: Day | null | undefined, now: Instant): Occurrence =>
+const dateToShow = (event: EventFacts, day: Day | null | undefined, now: Instant): Occurrence =>
   (day && occurrenceOn(event, day, now)) || defaultOccurrence(event, now);
 
 /** The guests are those of the first of `dates`. */
@@ -113,6 +113,7 @@ export async function presentEvent(
   // The reply's schema decides which of the event's columns are sent.
   return Object.assign(card, viewed, guests, {
     status,
+    description: company.description,
     place: ctx.catalogue.places.get(viewed.placeId ?? '') ?? null,
     hasEarlierDates: event.ownDates.some(({ startAt }) => startAt < event.startAt),
     usual: viewed === event ? null : event,

@@ -1,7 +1,7 @@
 import type { Actor, Context } from '../../platform/context';
 import { isVisitor } from '../../platform/visitor';
 import type { Opened } from './access';
-import type { EventRow } from './tables';
+import type { EventFacts } from './tables';
 
 /** A meetup's host may stay unnamed to all but their friends, their group and their own guests. */
 export async function knowsHost(
@@ -20,4 +20,4 @@ export async function knowsHost(
   return isOwnGuest || Boolean(tied?.ties.friendOfHost || tied?.ties.inGroup);
 }
 
-export const hidesHost = ({ wasPublic, showHost }: EventRow): boolean => wasPublic && !showHost;
+export const hidesHost = ({ wasPublic, showHost }: EventFacts): boolean => wasPublic && !showHost;

@@ -4,20 +4,28 @@ import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
 import { anyOf, eachOf, insertRows, rowsOf } from '../../platform/db/sql';
+import { eventFromJson } from './from-json';
 import { mayLastUntil } from './may-last';
 import type { EventRow } from './tables';
 
 type EventKey = 'clientKey' | 'chatChannelId' | 'placeId' | 'hostId' | 'groupId' | 'review';
 
-const lock = prepared(
-  (ids: readonly string[]) => sql<EventRow>`
-    select events.* from ${eachOf(ids)} id join events using (id) order by id for no key update of events`,
+const lockRows = prepared(
+  (ids: readonly string[]) => sql<{ event: EventRow }>`
+    select to_json(events) as event from ${eachOf(ids)} id join events using (id)
+    order by id for no key update of events`,
 );
 
-const lockByChannel = prepared(
-  (channelId: string) =>
-    sql<EventRow>`select * from events where "chatChannelId" = ${channelId} for no key update`,
+const lockRowsByChannel = prepared(
+  (channelId: string) => sql<{ event: EventRow }>`
+    select to_json(events) as event from events where "chatChannelId" = ${channelId} for no key update`,
 );
+
+const eventsIn = (rows: { event: EventRow }[]): EventRow[] =>
+  rows.map(({ event }) => eventFromJson(event));
+
+const lock = async (db: Db, ids: readonly string[]): Promise<EventRow[]> =>
+  ids.length > 0 ? eventsIn(await lockRows(db, ids)) : [];
 
 const all = (db: Db) => db.selectFrom('events').selectAll();
 
@@ -63,10 +71,9 @@ export const eventStores = (db: Db) => ({
         .where(mayLastUntil(now))
         .execute(),
     /** Changes to these events, their answers and their chats take turns. */
-    lock: async (ids: readonly string[]): Promise<EventRow[]> =>
-      ids.length > 0 ? lock(db, distinct(ids)) : [],
+    lock: (ids: readonly string[]): Promise<EventRow[]> => lock(db, distinct(ids)),
     async lockByChannel(channelId: string): Promise<EventRow[]> {
-      const found = await lockByChannel(db, channelId);
+      const found = eventsIn(await lockRowsByChannel(db, channelId));
       return found.length > 0 ? found : lock(db, distinct([await successorOf(db, channelId)]));
     },
 

@@ -7,13 +7,13 @@ import type { Guarded, GuestStatus } from '@debei/core/visibility';
 import type { Category } from '@debei/core/vocabulary';
 import type { Whereabouts } from '@debei/core/whereabouts';
 
-export interface EventRow extends Admission, Schedule, Guarded, Whereabouts {
+/** An event without its description, which is most of its size and in no list. */
+export interface EventFacts extends Admission, Schedule, Guarded, Whereabouts {
   id: string;
   title: string;
   category: Category;
   /** An import guessed the category, and no curator has chosen one since. */
   categoryInferred: boolean;
-  description: string | null;
   allDay: boolean;
   ownDates: OwnDate[];
   dateOptions: Instant[];
@@ -46,6 +46,10 @@ export interface EventRow extends Admission, Schedule, Guarded, Whereabouts {
   /** Stands for the request that made the event, so that a retry makes no second one. */
   clientKey: string | null;
   createdAt: Instant;
+}
+
+export interface EventRow extends EventFacts {
+  description: string | null;
 }
 
 export interface Participant {

@@ -1,12 +1,13 @@
-import { distinct, groupBy } from '@debei/core/collections';
+import { distinct } from '@debei/core/collections';
 import type { Ties } from '@debei/core/visibility';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
 import { eachOf, type Operand } from '../../platform/db/sql';
-import { together } from '../../platform/db/together';
+import { forEachRequest } from '../../platform/db/together';
 import type { Online } from '../../platform/sockets/presence';
 import { areFriends, friendIdsOf } from '../friends/stores';
+import { eventFromJson } from './from-json';
 import type { EventRow, Participant } from './tables';
 
 /** The facts for core's visibility rule, for use inside a query that reads `events`. */
@@ -17,21 +18,16 @@ export const tiesJson = (userId: Operand): RawBuilder<Ties> => sql`json_build_ob
   'blocked', exists(select from blocks
     where "blockerId" = any(array[events."hostId", ${userId}]) and "blockedId" = any(array[events."hostId", ${userId}])))`;
 
-const eventsOfRequests = prepared(
-  (requests: string) => sql<EventRow & { ties: Ties; request: number }>`
-    select events.*, ${tiesJson(sql`viewer`)} as ties, request
-    from rows from (json_to_recordset(${requests}) as (viewer uuid, ids uuid[]))
-      with ordinality wanted (viewer, ids, request),
-      lateral (select * from events where id = any(ids) offset 0) events`,
-);
+/** An event with one member's ties to it. */
+export type TiedEvent = EventRow & { ties: Ties };
 
-const withEvents = together(
-  16,
-  async (db, requests: readonly { viewer: string; ids: readonly string[] }[]) => {
-    const rows = await eventsOfRequests(db, JSON.stringify(requests));
-    const found = groupBy(rows, ({ request }) => request);
-    return requests.map((_, index) => found.get(index + 1) ?? []);
-  },
+const withEvents = forEachRequest<
+  { viewer: string; ids: readonly string[] },
+  { events: TiedEvent[] }
+>(
+  sql`viewer uuid, ids uuid[]`,
+  sql`select array(select tied from (
+    select events.*, ${tiesJson(sql`viewer`)} as ties from events where id = any(ids)) tied) as events`,
 );
 
 const ofPairs = prepared(
@@ -58,8 +54,8 @@ export const participantsIn = (json: string): RawBuilder<Participant> =>
 
 export const tieStores = (db: Db) => ({
   ties: {
-    withEvents: (userId: string, ids: readonly string[]): Promise<(EventRow & { ties: Ties })[]> =>
-      withEvents(db, { viewer: userId, ids }),
+    withEvents: async (userId: string, ids: readonly string[]): Promise<TiedEvent[]> =>
+      (await withEvents(db, { viewer: userId, ids })).events.map(eventFromJson),
     of: (pairs: readonly Participant[]) => ofPairs(db, JSON.stringify(pairs)),
     /** Whether they came through the host, or before the event was public. */
     async knowsHost(guest: Participant, hostId: string): Promise<boolean> {

@@ -7,7 +7,7 @@ import { profileChanged } from '../accounts/hooks';
 import { newUser } from '../accounts/new-user';
 import { requireChat } from '../chat/access';
 import { removeMessage } from '../chat/messages';
-import { openEvent } from '../events/access';
+import { openEvent, withDescription } from '../events/access';
 import { removeEvent } from '../events/service';
 import type { ReportRow } from './tables';
 
@@ -24,7 +24,7 @@ interface Target {
 
 const event: Target = {
   async snapshot(ctx, reporter, id) {
-    const { event } = await openEvent(ctx, reporter, id);
+    const event = await withDescription(ctx, (await openEvent(ctx, reporter, id)).event);
     const texts = [
       event.title,
       event.freeAddress,

@@ -24,7 +24,7 @@ import { findVisible } from '../events/access';
 import { hiddenMeetups } from '../events/catalogue/hidden';
 import { findDates, presentPage } from '../events/catalogue/paging';
 import { sumUp } from '../events/catalogue/still-on';
-import type { EventRow } from '../events/tables';
+import type { EventFacts } from '../events/tables';
 
 const FIRST_EVENTS = 20;
 
@@ -74,7 +74,7 @@ async function comingAt(
   viewer: Viewer,
   placeId: string,
   { ongoing, cursor, limit }: PlaceEventsQuery,
-): Promise<PageRequest<EventRow>> {
+): Promise<PageRequest<EventFacts>> {
   requirePlace(ctx, placeId);
   const { stores, catalogue, clock } = ctx;
   const now = clock.now();

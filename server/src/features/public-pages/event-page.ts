@@ -13,6 +13,7 @@ import { html, type Markup } from '../../platform/pages/html';
 import type { PageContent, Visit } from '../../platform/pages/page';
 import { pageHeader } from '../../platform/pages/parts';
 import type { DatedEvent } from '../events/cards';
+import type { EventRow } from '../events/tables';
 import {
   answerLinks,
   messengerPreview,
@@ -31,7 +32,7 @@ const TEXTS = {
 
 function body(
   visit: Visit,
-  { event, occurrence }: DatedEvent,
+  { event, occurrence }: DatedEvent<EventRow>,
   glance: Glance,
   place?: Place,
 ): Markup {
@@ -78,7 +79,7 @@ function body(
 
 export function eventPage(
   visit: Visit,
-  date: DatedEvent,
+  date: DatedEvent<EventRow>,
   glance: Glance,
   place?: Place,
 ): PageContent {

@@ -8,7 +8,7 @@ import { sendPage } from '../../platform/http/web-app';
 import { drawPage, visitOf, type PageContent, type Visit } from '../../platform/pages/page';
 import { Refusal } from '../../platform/refusal';
 import { newVisitor } from '../../platform/visitor';
-import { openEvent } from '../events/access';
+import { openEvent, withDescription } from '../events/access';
 import { eventOn } from '../events/cards';
 import { FORECAST_PATIENCE_MS, glanceAt } from '../invitations/preview';
 import { eventPage } from './event-page';
@@ -21,7 +21,7 @@ async function pageFor(
 ): Promise<PageContent> {
   if (!id) throw new Refusal('not_found');
   await ctx.catalogue.refresh();
-  const { event } = await openEvent(ctx, newVisitor(), id);
+  const event = await withDescription(ctx, (await openEvent(ctx, newVisitor(), id)).event);
   const occurrence =
     (asked && occurrenceOn(event, asked, visit.now)) || defaultOccurrence(event, visit.now);
   const date = { event, occurrence };

@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context';
 import { networkOf } from '../../platform/http/network';
 import { paced } from '../../platform/paced';
 import { localLimiter, spend } from '../../platform/rate-limit';
-import type { EventRow } from '../events/tables';
+import type { EventFacts } from '../events/tables';
 
 const PER_FILE = 10_000;
 const RATE = { points: 30, seconds: 60 };
@@ -14,7 +14,7 @@ const RATE = { points: 30, seconds: 60 };
 const NOT_FOR_CRAWLERS = ['/places', '/recommended', '/sign-in', '/verify'];
 
 /** A member agreed to the catalogue, not to search engines. That holds after their account is gone. */
-export const isIndexed = (event: EventRow): boolean => isForAll(event) && !event.wasPublic;
+export const isIndexed = (event: EventFacts): boolean => isForAll(event) && !event.wasPublic;
 
 export function serveSitemap(app: FastifyInstance, { catalogue, clock, settings }: Context): void {
   const downloads = localLimiter(RATE);

@@ -12,11 +12,11 @@ import type { Actor, Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { findVisible, openEvent } from '../events/access';
 import { eventOn } from '../events/cards';
-import type { EventRow } from '../events/tables';
+import type { EventFacts } from '../events/tables';
 import { forecastFor, headlinesFor } from './forecast';
 import type { Charge } from './previews';
 
-export function outingOf(event: EventRow, occurrence: Occurrence): Outing | null {
+export function outingOf(event: EventFacts, occurrence: Occurrence): Outing | null {
   const date = eventOn({ event, occurrence });
   const position = forecastPosition(date);
   const { startAt, endAt } = occurrence;

@@ -17,3 +17,14 @@ test('a field that the schema does not name is not sent, at any depth', () => {
     tags: [{ id: 1 }],
   });
 });
+
+test('text is escaped beside ids, days and keywords, which may be null', () => {
+  const schema = z.object({
+    id: z.guid().nullable(),
+    day: z.iso.date(),
+    answer: z.enum(['going']).nullable(),
+    link: z.url(),
+  });
+  const reply = { id: null, day: '2027-06-05', answer: 'going', link: 'https://example.org/"\\' };
+  expect(JSON.parse(serializerFor(schema)(reply))).toEqual(reply);
+});

@@ -20,7 +20,7 @@ export async function secureTransport(
     });
   }
   // Fastify's plugin for helmet would work all this out again on every request.
-  const protect = helmet({
+  const protectPage = helmet({
     // Browsers complain about these two over plain http, as on a developer's own network.
     crossOriginOpenerPolicy: https,
     originAgentCluster: https,
@@ -37,9 +37,26 @@ export async function secureTransport(
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    protect(request.raw, reply.raw, (error) => done(error as Error | undefined)),
-  );
+  // Data is never a page, so it may load nothing, and is spared the headers that are about pages.
+  const protectData = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    const protect = request.url.startsWith('/api/') ? protectData : protectPage;
+    protect(request.raw, reply.raw, (error) => done(error as Error | undefined));
+  });
   await app.register(cors, {
     origin: [PUBLIC_URL, ...otherOrigins],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

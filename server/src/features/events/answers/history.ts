@@ -1,12 +1,7 @@
 /** An answer for all dates holds from when it is given: the weeks that are over stay as they were. */
 import { rowsOn } from '@debei/core/answers';
-import {
-  comingOccurrences,
-  occurrenceOn,
-  occurrencesIn,
-  START_OF_TIME,
-} from '@debei/core/recurrence';
-import { addDays, dayOf, effectiveEnd, type Day, type Instant } from '@debei/core/time';
+import { END_OF_TIME, occurrenceOn, occurrencesIn, START_OF_TIME } from '@debei/core/recurrence';
+import { addDays, dayOf, daySpan, effectiveEnd, type Day, type Instant } from '@debei/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { AnswerRow, EventRow } from '../tables';
 
@@ -21,7 +16,9 @@ export function isOver(event: EventRow, day: Day, now: Instant): boolean {
 /** No date with an earlier name is still to come. One that was put off has kept its name. */
 export function firstOpenDay(event: EventRow, now: Instant): Day {
   const today = dayOf(now);
-  return comingOccurrences(event, now).reduce(
+  const isPutOff = event.ownDates.some((own) => own.occurrenceDate < dayOf(own.startAt));
+  const span = { from: now, to: isPutOff ? END_OF_TIME : daySpan(today).to };
+  return occurrencesIn(event, span, now).reduce(
     (first, { occurrenceDate: day }) => (day < first ? day : first),
     isOver(event, today, now) ? addDays(today, 1) : today,
   );

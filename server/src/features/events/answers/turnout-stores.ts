@@ -56,6 +56,7 @@ export type Voter = Omit<PersonRow, 'suspendedAt'> & {
 
 /** All that an event's screen shows beside the event. */
 export interface Company {
+  description: string | null;
   turnouts: Turnout[];
   guests: Guest[];
   /** In a poll: one page of those whose names the viewer may see, the viewer first. */
@@ -113,13 +114,32 @@ const turnoutsOf = (
   ) counted
   order by position`;
 
+/** A page has up to hundreds, and without their names they are read in half the time. */
+type BareTurnout = [
+  going: number,
+  maybe: number,
+  no: number,
+  openToMeet: number,
+  myAnswer: Turnout['myAnswer'],
+  waiting: Turnout['waiting'],
+  friendsGoingCount: number,
+  friendsGoing: Turnout['friendsGoing'],
+];
+
+function named(bare: BareTurnout): Turnout {
+  const [going, maybe, no, openToMeet, myAnswer, waiting, friendsGoingCount, friendsGoing] = bare;
+  return { going, maybe, no, openToMeet, myAnswer, waiting, friendsGoingCount, friendsGoing };
+}
+
 const turnouts = forEachRequest<
   { viewerId: string; ids: string[]; days: Days; friendsShown: number },
-  { page: Turnout[] }
+  { page: BareTurnout[] }
 >(
   sql`"viewerId" uuid, ids uuid[], days date[], "friendsShown" int`,
   sql`${withFriends}
-    select array(select turnout from (${turnoutsOf(sql`request.ids`, sql`request.days`, { friendsShown: sql`"friendsShown"` })}) turnout) as page`,
+    select array(
+      select json_build_array(going, maybe, no, "openToMeet", "myAnswer", waiting, "friendsGoingCount", "friendsGoing")
+      from (${turnoutsOf(sql`request.ids`, sql`request.days`, { friendsShown: sql`"friendsShown"` })}) turnout) as page`,
 );
 
 type Days = readonly (Day | null)[];
@@ -169,7 +189,7 @@ const voters = sql<Voter>`
   order by id <> ${viewerId}, id`;
 
 const people = sql`
-      array(select guest from (${guests}) guest) as guests,
+      description, array(select guest from (${guests}) guest) as guests,
       ${personJson(sql`events."hostId"`)} as host,
       (select ${personJson(sql`"inviterId"`)} from guests
         where "eventId" = events.id and "userId" = ${viewerId} and guests.status = 'invited') as inviter,
@@ -215,7 +235,7 @@ export const turnoutStores = (db: Db) => ({
     ): Promise<Turnout[]> {
       const ids = dates.map((date) => date.eventId);
       const days = dates.map((date) => date.day);
-      return (await turnouts(db, { viewerId: userId, ids, days, friendsShown })).page;
+      return (await turnouts(db, { viewerId: userId, ids, days, friendsShown })).page.map(named);
     },
     /** With a turnout for each of `days`. Nothing if the event is gone. */
     async withCompany(query: GuestQuery, days: Days): Promise<Company | null> {

@@ -8,9 +8,8 @@ import { SearchIndex, type Matches } from '@debei/core/search/search-index';
 import { searchableEvent, searchablePlace } from '@debei/core/search/searchables';
 import { DAY, dayOf, msOf, plus, type Day, type Instant } from '@debei/core/time';
 import type { Parts } from '../../../platform/context';
-import { paced } from '../../../platform/paced';
 import { chore } from '../../accounts/write';
-import type { EventRow } from '../tables';
+import type { EventFacts } from '../tables';
 import { readEvents } from './read-events';
 
 /** Enough for the calendar's present month and most of the one before. */
@@ -25,12 +24,12 @@ export const pruneCatalogueChanges = chore('prune-catalogue-changes', 60, ({ sto
   stores.catalogue.prune(VERSIONS_KEPT),
 );
 
-interface EventRevision extends Revision<EventRow> {
-  event: EventRow | undefined;
+interface EventRevision extends Revision<EventFacts> {
+  event?: EventFacts;
 }
 
 /** A series that is on a long break has no dates for now. */
-const mayResume = ({ status, recurrence, recurrenceUntil }: EventRow, after: Day): boolean =>
+const mayResume = ({ status, recurrence, recurrenceUntil }: EventFacts, after: Day): boolean =>
   status === 'active' && recurrence === 'weekly' && (!recurrenceUntil || recurrenceUntil > after);
 
 /**
@@ -39,12 +38,12 @@ const mayResume = ({ status, recurrence, recurrenceUntil }: EventRow, after: Day
  */
 export class Catalogue {
   /** All but the cancelled ones and those long over. */
-  readonly events = new Map<string, EventRow>();
-  readonly programme = new Programme<EventRow>();
+  readonly events = new Map<string, EventFacts>();
+  readonly programme = new Programme<EventFacts>();
   readonly places = new Map<string, Place>();
   readonly listedPlaces = new Map<string, ListedPlace>();
   /** Those of `events` that have a host. */
-  readonly meetups = new Map<string, EventRow>();
+  readonly meetups = new Map<string, EventFacts>();
   /** Dates that ended before this are only in the database. */
   keptFrom: Instant = END_OF_TIME;
   private renewAt: Instant = END_OF_TIME;
@@ -70,7 +69,7 @@ export class Catalogue {
       const date = this.programme.listings
         .get(id)
         ?.find((each) => each.entry === entry && each.end > now);
-      return date && searchableEvent(date.event, this.places.get(date.event.placeId ?? ''));
+      return date && searchableEvent(date.event, this.places.get(date.event.placeId ?? ''), null);
     });
   }
 
@@ -114,7 +113,6 @@ export class Catalogue {
     );
     const ids = [...changed];
     const places = byId(await stores.catalogue.places(ids));
-    const events = await readEvents(stores, ids, keptFrom);
 
     // The index keeps an entry for every revision, so it starts anew when most are outdated.
     const isStale = renewing && this.index.size > 2 * (this.events.size + this.places.size);
@@ -123,21 +121,19 @@ export class Catalogue {
     const placeOf = (id: string | null): Place | undefined =>
       places.get(id ?? '') ?? this.places.get(id ?? '');
 
+    const outdated = isStale ? this.events.keys() : this.outdated(places, renewing && keptFrom);
+    const unseen = new Set([...ids, ...outdated]);
+    const versionOf = (id: string): number | undefined => (changed.has(id) ? version : undefined);
+    const list = createLister({ from: keptFrom, to: END_OF_TIME }, goodUntil);
     const revisions: EventRevision[] = [];
-    const list = createLister({ from: keptFrom, to: END_OF_TIME }, goodUntil, (event) =>
-      index.add(searchableEvent(event, placeOf(event.placeId))),
-    );
-    const revise = (id: string, event: EventRow | undefined, version?: number): void => {
-      const listing = event ? list(event) : [];
-      revisions.push({ id: event?.id ?? id, event, listing, version });
-    };
-    for await (const id of paced(ids)) revise(id, events.get(id), version);
-    if (renewing || places.size > 0) {
-      const outdated = isStale ? this.events.values() : this.outdated(places, renewing && keptFrom);
-      for await (const event of paced(outdated)) {
-        if (!changed.has(event.id)) revise(event.id, event);
-      }
+    for await (const { event, description } of readEvents(stores, [...unseen], keptFrom)) {
+      const listing = list(event, (at) =>
+        index.add(searchableEvent(at, placeOf(at.placeId), description)),
+      );
+      revisions.push({ id: event.id, event, listing, version: versionOf(event.id) });
+      unseen.delete(event.id);
     }
+    for (const id of unseen) revisions.push({ id, listing: [], version: versionOf(id) });
 
     this.keptFrom = keptFrom;
     this.goodUntil = goodUntil;
@@ -150,13 +146,16 @@ export class Catalogue {
   }
 
   /** Events whose listing changes with their place, or with the time that has passed. */
-  private outdated(places: ReadonlyMap<string, Place>, newStart: Instant | false): EventRow[] {
-    return [...this.events.values()].filter(
-      ({ placeId, ownDates, recurrence, startAt }) =>
-        (placeId && places.has(placeId)) ||
-        ownDates.some(({ where }) => where?.placeId && places.has(where.placeId)) ||
-        (newStart && (recurrence === 'weekly' || startAt < newStart)),
-    );
+  private outdated(places: ReadonlyMap<string, Place>, newStart: Instant | false): string[] {
+    if (places.size === 0 && !newStart) return [];
+    return [...this.events.values()]
+      .filter(
+        ({ placeId, ownDates, recurrence, startAt }) =>
+          (placeId && places.has(placeId)) ||
+          ownDates.some(({ where }) => where?.placeId && places.has(where.placeId)) ||
+          (newStart && (recurrence === 'weekly' || startAt < newStart)),
+      )
+      .map(({ id }) => id);
   }
 
   private replacePlaces(changedIds: readonly string[], places: ReadonlyMap<string, Place>): void {

@@ -5,12 +5,12 @@ import type { Page } from '@debei/core/schemas/fields';
 import type { Context, Viewer } from '../../../platform/context';
 import { refusingBadCursor } from '../../../platform/http/paging';
 import { presentCards, type DatedEvent } from '../cards';
-import type { EventRow } from '../tables';
+import type { EventFacts } from '../tables';
 
 export const findDates = (
   { catalogue, clock }: Context,
-  request: PageRequest<EventRow>,
-): Page<ListedDate<EventRow>> =>
+  request: PageRequest<EventFacts>,
+): Page<ListedDate<EventFacts>> =>
   refusingBadCursor(() => pageOfEvents(catalogue.programme, request, clock.now()));
 
 /** A card for each date, in the same order. */

@@ -6,12 +6,12 @@ import { Programme, type Revision } from '@debei/core/discovery/programme';
 import { daySpan, type Day, type Span } from '@debei/core/time';
 import type { Context, Viewer } from '../../../platform/context';
 import { paced } from '../../../platform/paced';
-import type { EventRow } from '../tables';
+import type { EventFacts } from '../tables';
 import { hiddenMeetups } from './hidden';
 
 export interface PublicDays {
   /** The dates that cover a day, by start and id. */
-  on(day: Day): readonly ListedDate<EventRow>[];
+  on(day: Day): Iterable<ListedDate<EventFacts>>;
   /** How many those are, for each day that has any. */
   counts(): Record<Day, number>;
 }
@@ -20,15 +20,15 @@ export interface PublicDays {
 async function sourceFor(
   { catalogue, stores, clock }: Context,
   span: Span,
-): Promise<Programme<EventRow>> {
+): Promise<Programme<EventFacts>> {
   if (span.from >= catalogue.keptFrom) return catalogue.programme;
   const list = createLister(span, clock.now());
   const events = await stores.catalogue.eventsAround(span);
-  const revisions: Revision<EventRow>[] = [];
+  const revisions: Revision<EventFacts>[] = [];
   for await (const event of paced(events)) {
     revisions.push({ id: event.id, listing: list(event) });
   }
-  const programme = new Programme<EventRow>();
+  const programme = new Programme<EventFacts>();
   programme.revise(revisions, 0);
   return programme;
 }
@@ -45,7 +45,7 @@ export async function publicDays(
 ): Promise<PublicDays> {
   const programme = await sourceFor(ctx, daySpan(first, last));
   const [firstDay, lastDay] = [dayNumber(first), dayNumber(last)];
-  const datesOf = (id: string): ListedDate<EventRow>[] =>
+  const datesOf = (id: string): ListedDate<EventFacts>[] =>
     (programme.listings.get(id) ?? []).filter(
       (date) => date.firstDay <= lastDay && date.lastDay >= firstDay,
     );

@@ -3,15 +3,15 @@ import type { EventDetail } from '@debei/core/schemas/event';
 import { msOf } from '@debei/core/time';
 import type { Context, Viewer } from '../../../platform/context';
 import { isHiddenFrom } from '../../accounts/hidden';
-import type { EventRow } from '../tables';
+import type { EventFacts } from '../tables';
 
 /** The coming dates of the other events in an event's production, in order. */
 export function otherShowings(
   { catalogue, clock }: Context,
   viewer: Viewer,
-  shown: Pick<EventRow, 'id' | 'lat' | 'lng'>,
+  shown: Pick<EventFacts, 'id' | 'lat' | 'lng'>,
   pin?: string,
-): readonly ListedDate<EventRow>[] {
+): readonly ListedDate<EventFacts>[] {
   const dates = catalogue.programme.showingsOf(shown, pin);
   if (dates.length === 0) return dates;
   const now = msOf(clock.now());
@@ -26,7 +26,7 @@ const MOST_OFFERED = 60;
 export function presentShowings(
   ctx: Context,
   viewer: Viewer,
-  shown: EventRow,
+  shown: EventFacts,
 ): EventDetail['otherShowings'] {
   const dates = otherShowings(ctx, viewer, shown);
   if (dates.length === 0) return undefined;

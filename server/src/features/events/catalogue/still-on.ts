@@ -4,11 +4,11 @@ import type { Filter } from '@debei/core/discovery/selection';
 import { allMatches } from '@debei/core/discovery/totals';
 import type { StillOn } from '@debei/core/schemas/discover';
 import type { Context } from '../../../platform/context';
-import type { EventRow } from '../tables';
+import type { EventFacts } from '../tables';
 
 const TITLES_NAMED = 3;
 
-export function sumUp(dates: ListedDate<EventRow>[]): StillOn {
+export function sumUp(dates: ListedDate<EventFacts>[]): StillOn {
   const titles = dates.sort((a, b) => compareDates(b, a)).map(({ event }) => event.title);
   return { count: dates.length, titles: distinct(titles).slice(0, TITLES_NAMED) };
 }
@@ -17,7 +17,7 @@ export function sumUp(dates: ListedDate<EventRow>[]): StillOn {
 export function sumUpOngoing(
   { catalogue, clock }: Context,
   filter: Filter,
-  counts: (event: EventRow) => boolean = () => true,
+  counts: (event: EventFacts) => boolean = () => true,
 ): StillOn {
   const dates = allMatches(catalogue.programme, { ...filter, ongoing: 'only' }, clock.now());
   return sumUp(dates.filter(({ event }) => counts(event)));

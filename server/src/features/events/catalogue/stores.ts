@@ -5,6 +5,7 @@ import type { Db } from '../../../platform/db/database';
 import { prepared } from '../../../platform/db/prepared';
 import { anyOf, onlyRow } from '../../../platform/db/sql';
 import { together } from '../../../platform/db/together';
+import { eventFromJson } from '../from-json';
 import { mayLastUntil } from '../may-last';
 import type { EventRow } from '../tables';
 
@@ -55,8 +56,14 @@ export const catalogueStores = (db: Db) => ({
     places: (ids: readonly string[]): Promise<Place[]> =>
       db.selectFrom('places').selectAll().where('id', '=', anyOf(ids)).execute(),
     /** May leave out those that were over before `from`. */
-    events: (ids: readonly string[], from: Instant): Promise<EventRow[]> =>
-      publicEvents(db).selectAll().where('id', '=', anyOf(ids)).where(mayLastUntil(from)).execute(),
+    async events(ids: readonly string[], from: Instant): Promise<EventRow[]> {
+      const rows = await publicEvents(db)
+        .select(sql<EventRow>`to_json(events)`.as('event'))
+        .where('id', '=', anyOf(ids))
+        .where(mayLastUntil(from))
+        .execute();
+      return rows.map(({ event }) => eventFromJson(event));
+    },
     /** At least those with a date in the span. */
     eventsAround: ({ from, to }: Span): Promise<EventRow[]> =>
       publicEvents(db).selectAll().where('startAt', '<', to).where(mayLastUntil(from)).execute(),
