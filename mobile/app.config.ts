@@ -1,8 +1,9 @@
+// JSON, since Expo's loader compiles no TypeScript that this file imports.
+import phoneApp from '@debei/core/links/phone-app.json';
 import type { ExpoConfig } from 'expo/config';
 
 const ACCENT = '#AD4B14';
 const GROUND = { light: '#F7F0E2', dark: '#1C1C1C' };
-const LINK_PATHS = ['/i/', '/g/', '/u/', '/events/', '/verify'];
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const english = {
@@ -68,7 +69,7 @@ export default function appConfig(): ExpoConfig {
     icon: './assets/icon.png',
     locales: { en: { ios: permissionTexts.en }, de: { ios: permissionTexts.de } },
     ios: {
-      bundleIdentifier: 'app.debei',
+      bundleIdentifier: phoneApp.id,
       associatedDomains: linkHosts.map((host) => `applinks:${host}`),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
@@ -78,7 +79,7 @@ export default function appConfig(): ExpoConfig {
       },
     },
     android: {
-      package: 'app.debei',
+      package: phoneApp.id,
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT },
       // The offline cache holds private events and chats.
       allowBackup: false,
@@ -100,7 +101,7 @@ export default function appConfig(): ExpoConfig {
         action: 'VIEW',
         autoVerify: true,
         category: ['BROWSABLE', 'DEFAULT'],
-        data: LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+        data: phoneApp.linkPaths.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
       })),
     },
     extra: { hasAndroidMapsKey: Boolean(process.env.ANDROID_MAPS_API_KEY) },

@@ -1,9 +1,9 @@
+import phoneApp from '@debei/core/links/phone-app.json' with { type: 'json' };
 import { groupBy } from '@debei/core/collections';
 import type { DevicePlatform } from '@debei/core/push';
 import { SECOND } from '@debei/core/time';
 import DataLoader from 'dataloader';
 import type { Parts } from '../../platform/context';
-import { APP_ID } from '../../platform/http/app-links';
 import { pack, type Parcel } from '../../platform/push/parcel';
 import type { PushSender } from '../../platform/push/push-sender';
 import type { ServerSettings } from '../../platform/settings';
@@ -25,7 +25,7 @@ export function createPushSender(
   const { PUBLIC_URL, PUSH_GATEWAY_URL: url, IOS_APP_ID } = settings;
   const { stores, transaction, clock, log } = parts;
   if (!url) log.info('PUSH_GATEWAY_URL is not set: the phone apps get e-mails in place of pushes');
-  const bundleId = IOS_APP_ID?.replace(/^\w+\./, '') ?? APP_ID;
+  const bundleId = IOS_APP_ID?.replace(/^\w+\./, '') ?? phoneApp.id;
   const carriers: Partial<Record<DevicePlatform, Carrier>> = {
     web: webCarrier(PUBLIC_URL, parts),
     ...(url && {
