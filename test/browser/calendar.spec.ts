@@ -181,7 +181,7 @@ test('the month folds and turns by drag, keeps Saarland’s days in New York, an
   await mara.post('/events', { title: 'Stargazing', startAt: '2027-06-11T22:30:00Z' });
   await mara.post('/events', { title: 'Hike', startAt: at('2027-07-17 10:00') });
   await server.publicEvent({ startAt: at('2027-07-17 20:00') });
-  const page = await open('/calendar', { reducedMotion: 'no-preference', as: mara });
+  const page = await open('/calendar', { as: mara });
   await page.waitForFunction(() =>
     Object.values(localStorage).some((kept) => kept.includes('Hike')),
   );

@@ -3,6 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import {
   clamp,
   Easing,
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
@@ -12,7 +13,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { WEEK_HEIGHT } from './DayCell';
 
 const SETTLE = { duration: 240, easing: Easing.out(Easing.cubic) };
-const RELEASE = { duration: 50 };
+/** Nothing moves in it: it outlasts the click that ends a drag. */
+const RELEASE = { duration: 50, reduceMotion: ReduceMotion.Never };
 const SLOP = 12;
 const SWIPE_DISTANCE = 56;
 const ENTRY_DISTANCE = 96;
