@@ -17,6 +17,7 @@ import { isVoting } from '@/components/plans/standing';
 import { IconButton } from '@/components/ui/IconButton';
 import { WeatherCard } from '@/components/weather/WeatherCard';
 import { useNow } from '@/hooks/useNow';
+import { useRoom } from '@/hooks/useRoom';
 import { AboutCard } from './AboutCard';
 import { AnswerBar } from './AnswerBar';
 import { DateSwitcher } from './DateSwitcher';
@@ -47,17 +48,21 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
   });
   const addToCalendar = useAddToCalendar(event);
   const isOver = msOf(effectiveEnd(event.occurrence)) <= useNow();
+  const { isWide } = useRoom();
 
-  const actions = isOpen(event) && (
+  // Once the title moves into the bar, it needs some of the buttons' room.
+  const actions = (collapsed: boolean) => (
     <>
-      {event.canEdit && (
+      {event.canEdit && !collapsed && (
         <IconButton
           icon={Pencil}
           label={t('common.edit')}
           onPress={() => router.push(`/events/${event.id}/edit`)}
         />
       )}
-      <IconButton icon={CalendarPlus} label={t('event.addToCalendar')} onPress={addToCalendar} />
+      {(isWide || !collapsed) && (
+        <IconButton icon={CalendarPlus} label={t('event.addToCalendar')} onPress={addToCalendar} />
+      )}
       <IconButton icon={Share2} label={t('invite.share')} onPress={share} />
     </>
   );
@@ -67,7 +72,11 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
       subject={event}
       refreshControl={refreshControl}
       header={(collapsed) => (
-        <HeroHeader title={event.title} collapsed={collapsed} actions={actions} />
+        <HeroHeader
+          title={event.title}
+          collapsed={collapsed}
+          actions={isOpen(event) && actions(collapsed)}
+        />
       )}
       footer={event.canTakePart && <AnswerBar event={event} isOver={isOver} />}
     >
