@@ -147,7 +147,7 @@ describeApi('notices', (server) => {
       await server.runJobs();
       server.clock.advance(MINUTE);
       await server.runJobs();
-      const text = expect.stringContaining('All dates from Saturday, 5 June 2027 on');
+      const text = expect.stringMatching(/all later ones are cancelled\.\s+Saturday, 5 June/);
       for (const { email } of guests) expect(server.mailer.to(email)).toMatchObject([{ text }]);
     });
   });

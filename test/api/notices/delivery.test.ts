@@ -52,8 +52,8 @@ test.each(Object.entries(KINDS))('%s reaches everyone once', async (kind, row) =
     server.clock.advance(minutes * MINUTE);
     await server.runJobs();
   }
-  const isIt = ({ title, body, message, detail, quote, text }) =>
-    says.test([title, body, message, detail, quote, text].join());
+  const isIt = ({ title, body, message, detail, quote, subject, text }) =>
+    says.test([title, body, message, detail, quote, subject, text].join());
   const mailsTo = ({ email }) => server.mailer.to(email).filter(isIt);
   const received = () =>
     Object.fromEntries(

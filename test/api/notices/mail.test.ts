@@ -41,6 +41,19 @@ describeApi('mails', (server) => {
     expect(subjects(jonas), 'a change that was taken back').toHaveLength(2);
   });
 
+  it.each([
+    ['a cancellation', {}, 'cancel'],
+    ['a cancelled series', { recurrence: 'weekly' }, 'cancel'],
+    ['a skipped date', { recurrence: 'weekly' }, 'skip'],
+  ])('names the day of %s once', async (_, fields, action) => {
+    const { mara, jonas, path, wait, mailsTo } = await party(server, fields);
+    await (action === 'cancel'
+      ? mara.post(`${path}/cancel`)
+      : mara.put(`${path}/skipped-dates/2027-06-05`));
+    await wait();
+    expect(mailsTo(jonas)[0].text.match(/5 June/g)).toHaveLength(1);
+  });
+
   it('stops at 20 a day, but never a change or a cancellation', async () => {
     const { mara, jonas, path, wait, subjects } = await party(server);
     const invite = () =>

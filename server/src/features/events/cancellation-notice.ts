@@ -60,6 +60,7 @@ export const cancellationNotice = noticeKind<Cancellation, Facts>({
       body: series
         ? texts.cancelledSeries(longDate(dayOf(startAt)))
         : texts.cancelledDate(timeRange({ startAt, allDay })),
+      lead: series ? texts.allDatesOff : texts.thisDateOff,
       quote: reason,
       happening: {
         startAt,

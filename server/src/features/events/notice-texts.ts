@@ -20,6 +20,8 @@ const en = {
   cancelled: (title: string) => `Cancelled: ${title}`,
   cancelledDate: (when: string) => `It was planned for ${when}.`,
   cancelledSeries: (date: string) => `All dates from ${date} on are cancelled.`,
+  thisDateOff: 'This date is cancelled.',
+  allDatesOff: 'This date and all later ones are cancelled.',
   unnamedPlan: 'one of your plans',
   viewCalendar: 'Open calendar',
   blockedGuest: 'Someone you blocked is a guest too. You are hidden from them.',
@@ -47,6 +49,8 @@ const de: typeof en = {
   cancelled: (title) => `Abgesagt: ${title}`,
   cancelledDate: (when) => `Geplant war: ${when}.`,
   cancelledSeries: (date) => `Alle Termine ab ${date} fallen aus.`,
+  thisDateOff: 'Dieser Termin fällt aus.',
+  allDatesOff: 'Dieser Termin und alle späteren fallen aus.',
   unnamedPlan: 'einer deiner Pläne',
   viewCalendar: 'Kalender öffnen',
   blockedGuest:

@@ -86,6 +86,7 @@ export const EVENT_NOTICES: Record<string, NoticeKind> = {
       const slot = { ...event, ...planned };
       return {
         body,
+        lead: TEXTS[locale].thisDateOff,
         happening: { ...slot, where: spotInWords(slot), isOff: true },
         expiresAt: effectiveEnd(planned),
       };

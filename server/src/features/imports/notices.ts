@@ -22,6 +22,7 @@ const en = {
   withdrawn: (title: string) => `No longer listed: ${title}`,
   withdrawnDate: (when: string) =>
     `It was planned for ${when}, but has left the organiser’s programme. You’ll hear if it comes back.`,
+  withdrawnLead: 'This date has left the organiser’s programme. You’ll hear if it comes back.',
   withdrawnSeries: 'The series has left the organiser’s programme. You’ll hear if it comes back.',
   off: 'Not taking place',
   moved: 'Changed',
@@ -35,6 +36,8 @@ const de: typeof en = {
   withdrawn: (title) => `Nicht mehr im Programm: ${title}`,
   withdrawnDate: (when) =>
     `Geplant war: ${when}. Der Veranstalter führt den Termin nicht mehr. Kommt er zurück, erfährst du es.`,
+  withdrawnLead:
+    'Der Veranstalter führt diesen Termin nicht mehr. Kommt er zurück, erfährst du es.',
   withdrawnSeries: 'Der Veranstalter führt die Reihe nicht mehr. Kommt sie zurück, erfährst du es.',
   off: 'Fällt aus',
   moved: 'Geändert',
@@ -60,7 +63,8 @@ export const IMPORT_NOTICES: Record<
       const body = notice.series
         ? texts.withdrawnSeries
         : texts.withdrawnDate(dateWording(facts.locale).timeRange(notice));
-      return words && { ...words, title, subject: title, body };
+      const lead = notice.series ? body : texts.withdrawnLead;
+      return words && { ...words, title, subject: title, body, lead };
     },
   }),
 

@@ -41,10 +41,10 @@ export function noticeMail(
   const others = parts.map((part) => part.words).filter((each) => !each.changes?.length);
   if (changes.length + others.length === 0) return null;
   const isBundle = parts.length > 1;
-  const lead = isBundle ? texts.severalChanges : words.body;
+  const gist = isBundle ? texts.severalChanges : words.body;
   const paragraphs = isBundle
-    ? [lead, ...distinct(others.map(sentenceOf))]
-    : [dates.length + changes.length > 0 ? lead : sentenceOf(words)];
+    ? [gist, ...distinct(others.map(sentenceOf))]
+    : [dates.length + changes.length > 0 ? (words.lead ?? gist) : sentenceOf(words)];
 
   const links = `${PUBLIC_URL}/mail/${token}`;
   const button = question
@@ -61,7 +61,7 @@ export function noticeMail(
   return composeMail({
     to,
     locale,
-    subject: words.subject ?? `${title}: ${lead.replace(/\.$/, '')}`,
+    subject: words.subject ?? `${title}: ${gist.replace(/\.$/, '')}`,
     heading: title,
     blocks: [
       ...paragraphs,

@@ -39,7 +39,7 @@ export interface Words {
   note?: string | null;
   /** The screen that it leads to. */
   path: string;
-  /** Set while it can be answered. A poll takes more room than the list has, so only its mail asks. */
+  /** Set while it can be answered. A poll takes more room than the list has, so that leads to it. */
   question?: NewsItem['question'] | 'poll';
   /** From then on it is no longer sent. It stays in the list. */
   expiresAt?: Instant;
@@ -47,6 +47,8 @@ export interface Words {
   happening?: Happening;
   /** The same for each of a poll's days. */
   options?: Happening[];
+  /** Stands in the mail for a body that names the date, since the badge does that there. */
+  lead?: string;
   /** The mail's subject, if not title and body. */
   subject?: string;
   /** The label of the mail's button, or null for no button. */
