@@ -46,6 +46,8 @@ export const newsItem = z.object({
   path: z.string(),
   /** Set while it can be answered, for its `eventId` and `occurrenceDate`. */
   question: z.object({ myAnswer: answer.nullable(), isWaiting: z.boolean() }).nullable(),
+  /** It asks for a vote in a poll, which takes the screen at `path`. */
+  canVote: z.boolean(),
 });
 export type NewsItem = z.infer<typeof newsItem>;
 

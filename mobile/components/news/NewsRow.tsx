@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { howLongAgo } from '@/components/chat/list/howLongAgo';
 import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -39,9 +40,10 @@ export function NewsRow({ item, isNew }: { item: NewsItem; isNew: boolean }) {
   const format = useFormat();
   const styles = useStyles();
   const { actor, changes, detail, quote, eventId, question } = item;
+  const open = (): void => router.navigate(item.path as Href);
   return (
     <Card compact testID="news-row">
-      <Touchable onPress={() => router.navigate(item.path as Href)} style={styles.summary}>
+      <Touchable onPress={open} style={styles.summary}>
         {/* A newer server may know icons that this version of the app does not. */}
         {actor ? (
           <Avatar user={actor} size={40} />
@@ -75,6 +77,7 @@ export function NewsRow({ item, isNew }: { item: NewsItem; isNew: boolean }) {
         </View>
       </Touchable>
       {eventId && question && <NewsAnswers {...item} eventId={eventId} question={question} />}
+      {item.canVote && <Button variant="secondary" label={t('plans.poll.vote')} onPress={open} />}
     </Card>
   );
 }

@@ -27,6 +27,8 @@ describeApi('polls', (server) => {
     expect(await votesOf(b, a)).toEqual([null, 'going', null]);
     expect((await seenBy(c)).occurrences.map(({ counts }) => counts.going)).toEqual([2, 2, 1]);
     expect((await c.get('/calendar/invitations')).items).toMatchObject([{ optionCount: 3 }]);
+    const invitation = async () => (await c.get('/activity')).items.at(-1);
+    expect(await invitation()).toMatchObject({ canVote: true, question: null });
 
     const pick = (occurrenceDate) => host.post(`${path}/pick-date`, { occurrenceDate });
     await expect(pick('2027-06-04')).rejects.toMatchObject({ code: 'not_an_occurrence' });
@@ -40,6 +42,7 @@ describeApi('polls', (server) => {
     await expect(pick(THU)).rejects.toMatchObject({ code: 'already_decided' });
     expect([(await seenBy(a)).myAnswer, (await seenBy(b)).myAnswer]).toEqual(['going', null]);
     for (const guest of [a, b, c]) expect(await newsOf(guest)).toEqual(['datePicked']);
+    expect(await invitation()).toMatchObject({ canVote: false, question: { myAnswer: null } });
   });
 
   test('until then its days are tentative, nothing reminds, and its link outlives the first day', async () => {

@@ -34,6 +34,7 @@ const presentItem = (
   quote: words.quote ?? null,
   path: words.path,
   question: words.question === 'poll' ? null : (words.question ?? null),
+  canVote: words.question === 'poll',
 });
 
 export async function listNews(
