@@ -3,7 +3,9 @@ import {
   daysLater,
   fallsOn,
   isWeeklyDay,
+  lastDateOf,
   ownWeek,
+  untilAfterLastDate,
   type OwnDate,
   type Schedule,
 } from './recurrence';
@@ -135,6 +137,11 @@ export function changedFrom<Event extends Series>(
   return { ...wanted, ownDates: packed(ownDates), skippedDates };
 }
 
+/** The last date of the weekly pattern before the one named `from`. */
+function lastDayBefore({ startAt, recurrenceUntil }: Schedule, from: Day): Day {
+  return lastDateOf(startAt, recurrenceUntil && recurrenceUntil < from ? recurrenceUntil : from);
+}
+
 /** An edit of a series, applied to the dates that have not begun. `wanted` may start at any of its weeks. */
 export function changedFromNow<Event extends Series>(
   before: Series,
@@ -143,17 +150,25 @@ export function changedFromNow<Event extends Series>(
 ): { after: Event; shift: number } {
   const shift = weekdayShift(before, wanted.startAt, now);
   const first = dayOf(before.startAt);
+  let from = firstDayToCome(before, now);
+  const lastBegun = lastDayBefore(before, from);
+  // A series that had ended goes on from now, without the weeks in between.
+  const resumes = addDays(lastBegun, 7) < from && isWeeklyDay(wanted, addDays(lastBegun, 7));
   if (
+    !resumes &&
     isSameTime(before, wanted) &&
     before.allDay === wanted.allDay &&
     isSamePlace(before, wanted)
   ) {
+    const endsTooEarly = wanted.recurrenceUntil && wanted.recurrenceUntil <= lastBegun;
+    const kept = endsTooEarly
+      ? { ...wanted, recurrenceUntil: untilAfterLastDate(lastBegun) }
+      : wanted;
     const remains = ({ occurrenceDate: day }: OwnDate): boolean =>
-      !isWeeklyDay(before, day) || isWeeklyDay(wanted, day);
-    return { after: { ...wanted, ownDates: packed(eachOwnDate(before).filter(remains)) }, shift };
+      !isWeeklyDay(before, day) || isWeeklyDay(kept, day);
+    return { after: { ...kept, ownDates: packed(eachOwnDate(before).filter(remains)) }, shift };
   }
 
-  let from = firstDayToCome(before, now);
   const hasPast = from > first || eachOwnDate(before).some((date) => date.occurrenceDate < first);
   let start = daysLater(wanted, 0);
   if (hasPast && wanted.startAt <= now)

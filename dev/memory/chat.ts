@@ -116,7 +116,7 @@ export function memoryChatStores(
       },
       async closeHistory(eventId) {
         const early = eachOnce([
-          ...db.table('answers').find({ eventId }),
+          ...db.table('answers').find({ eventId, inherited: false }),
           ...db.table('guests').find({ eventId, status: ['invited', 'joined'] }),
           ...events.find({ id: eventId }).map(({ hostId }) => ({ eventId, userId: hostId ?? '' })),
         ]);

@@ -67,6 +67,22 @@ describeApi('open meetups', (server) => {
     });
   });
 
+  test('a guest who was blocked before the approval comes back as a newcomer', async () => {
+    const [host, former] = [await server.member(), await server.member()];
+    const event = await chatAmong(server, host, [former], {
+      startAt,
+      recurrence: 'weekly',
+      visibility: 'public-request',
+    });
+    server.clock.advance(7 * DAY);
+    await host.put(`/blocks/${former.id}`);
+    await say(host, event, 'The key is under the mat');
+    await publish(await server.curator(), event);
+    await host.delete(`/blocks/${former.id}`);
+    await former.post(`${event.path}/rsvp`, going);
+    expect(await said(former, event.path)).toEqual([APPROVAL_LINE.de]);
+  });
+
   test('a move among friends is not told to newcomers, however late its line is written', async () => {
     const [host, friend, finn] = [
       await server.member(),

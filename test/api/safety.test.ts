@@ -271,6 +271,20 @@ describeApi(
       expect((await waiting.get('/activity')).items).toMatchObject([{ kind: 'movedUp' }]);
     });
 
+    test('leaves their yes to a date that ended earlier that day', async () => {
+      const [host, troll] = [await server.member(), await server.member()];
+      const day = '2027-06-08';
+      const { path } = await chatAmong(server, host, [troll], {
+        capacity: 2,
+        recurrence: 'weekly',
+        startAt: at(`${day} 09:00`),
+      });
+      await troll.post(`${path}/rsvp`, { answer: 'going', occurrenceDate: day });
+      server.clock.set(at(`${day} 20:00`));
+      await suspend(host, troll);
+      expect((await host.get(`${path}?occurrenceDate=${day}`)).counts.going).toBe(2);
+    });
+
     test('hides what the member wrote and pauses their events until it is lifted', async () => {
       const [troll, guest, curator] = [
         await server.member('Troll'),

@@ -60,6 +60,8 @@ const attendee = person.extend({
   waitingPlace: z.int().nullable(),
   /** The host entered the answer. */
   byHost: z.boolean(),
+  /** For the host, on a date that is over: they have removed this guest since. */
+  removed: z.boolean().optional(),
 });
 export type Attendee = z.infer<typeof attendee>;
 

@@ -1,4 +1,4 @@
-import type { EventDetail } from '@debei/core/schemas/event';
+import type { Attendee, EventDetail } from '@debei/core/schemas/event';
 import type { Person } from '@debei/core/schemas/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { isDateOpen, isHosting } from './standing';
 
 interface Props {
   event: EventDetail;
-  person: Person;
+  person: Person & Pick<Attendee, 'removed'>;
   onClose: () => void;
 }
 
@@ -21,7 +21,7 @@ export function GuestSheet({ event, person, onClose }: Props) {
   const ask = useConfirmedWrite();
   const [removeGuest] = useRemoveGuestMutation();
   const name = person.displayName;
-  const isOwnGuest = isHosting(event) && person.id !== event.hostId;
+  const isOwnGuest = isHosting(event) && person.id !== event.hostId && !person.removed;
 
   const remove = (): Promise<void> =>
     ask({

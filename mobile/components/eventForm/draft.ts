@@ -123,7 +123,8 @@ export const draftOfDate = (event: EventDetail): Draft =>
 /** For its host, an event's guests are invited again, unless it was open to everyone. */
 function guestsAgain(event: EventDetail): Partial<Draft> {
   if (!event.canEdit || isAmongStrangers(event)) return {};
-  const guests = [...event.attendees, ...event.unanswered].filter(({ id }) => id !== event.hostId);
+  const answered = event.attendees.filter(({ removed }) => !removed);
+  const guests = [...answered, ...event.unanswered].filter(({ id }) => id !== event.hostId);
   return { original: { id: event.id, guests }, inviteeIds: guests.map(({ id }) => id) };
 }
 

@@ -71,8 +71,9 @@ export const event: typeof english = {
     remove: {
       label: 'Vom Event entfernen',
       question: '{{name}} entfernen?',
-      text: 'Die Person verliert ihre Antwort und den Chat. Kam sie über einen Link, gilt er für niemanden mehr. Zurück kommt sie nur mit einer neuen Einladung von dir.',
+      text: 'Die Person verliert den Chat und ihre Antwort, außer für vergangene Termine. Kam sie über einen Link, gilt er für niemanden mehr. Zurück kommt sie nur mit einer neuen Einladung von dir.',
       done: '{{name}} wurde entfernt',
+      mark: 'Inzwischen entfernt',
     },
   },
   about: {

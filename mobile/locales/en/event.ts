@@ -69,8 +69,9 @@ export const event = {
     remove: {
       label: 'Remove from event',
       question: 'Remove {{name}}?',
-      text: 'They lose their answer and the chat. If they joined by a link, it stops working for everyone. Only a new invitation from you lets them back in.',
+      text: 'They lose the chat, and their answer unless the date is over. If they joined by a link, it stops working for everyone. Only a new invitation from you lets them back in.',
       done: '{{name}} was removed',
+      mark: 'Removed',
     },
   },
   about: {

@@ -34,6 +34,113 @@ describeApi('the weeks that are over', (server) => {
     expect((await joiner.get('/chats')).items).toEqual([]);
   });
 
+  /** Two weeks are over. A came to both, and B waited for a place on the first and said maybe to the second. */
+  async function afterTwoWeeks(fields = {}) {
+    const plan = await planAmong(server, [...'AB'], {
+      recurrence: 'weekly',
+      capacity: 2,
+      ...fields,
+    });
+    const { host, say, seenBy } = plan;
+    const [a, b] = plan.guests;
+    await say(a, 'going');
+    await say(a, 'going', week(1));
+    await say(b, 'going');
+    await say(b, 'maybe', week(1));
+    playWeek(1);
+    const whoCame = () =>
+      Promise.all(
+        [0, 1].map(async (number) => {
+          const { occurrence, counts, waitingCount } = await seenBy(host, week(number));
+          return { startAt: occurrence.startAt, counts, waitingCount };
+        }),
+      );
+    const days = async () =>
+      (await host.get(`/calendar?from=${week(0)}&to=${week(5)}`)).items.map(
+        ({ occurrenceDate }) => occurrenceDate,
+      );
+    return { ...plan, a, b, days, whoCame, past: await whoCame() };
+  }
+
+  test.each([
+    ['is removed', ({ host, path, a }) => host.delete(`${path}/guests/${a.id}`)],
+    ['is blocked', ({ host, a }) => host.put(`/blocks/${a.id}`)],
+    ['blocks the host', ({ host, a }) => a.put(`/blocks/${host.id}`)],
+  ])('keep a guest who %s, and who loses all else', async (_, part) => {
+    const plan = await afterTwoWeeks();
+    const { host, a, b, path, past, whoCame, say, seenBy, newsOf } = plan;
+    await say(a, 'maybe', week(3));
+    await part(plan);
+    await part(plan);
+    await host.patch(path, { freeAddress: 'Park' });
+
+    expect(await whoCame()).toEqual(past);
+    for (const number of [2, 3])
+      expect(await seenBy(b, week(number))).toMatchObject({
+        counts: { going: 2, maybe: 0 },
+        myWaitingPlace: null,
+      });
+    await expect(seenBy(a, week(0))).rejects.toMatchObject({ status: 404 });
+    expect((await a.get(`/calendar?from=${week(0)}&to=${week(3)}`)).items).toEqual([]);
+    expect((await a.get('/chats')).items).toEqual([]);
+    expect(await newsOf(a)).toEqual([]);
+    expect((await a.get(`/blocks/${host.id}/effects`)).youLeave).toEqual([]);
+  });
+
+  test('tell only the host who has been removed since', async () => {
+    const { host, a, b, path, seenBy } = await afterTwoWeeks();
+    await host.delete(`${path}/guests/${a.id}`);
+    const removedFor = async (person) =>
+      (await seenBy(person, week(0))).attendees.filter(({ removed }) => removed);
+    expect(await removedFor(host)).toMatchObject([{ id: a.id }]);
+    expect(await removedFor(b)).toEqual([]);
+  });
+
+  test.each([
+    ['is made a single event', { recurrence: 'none' }, []],
+    [
+      'is made a single event on a day to come',
+      { recurrence: 'none', startAt: at('2027-06-23 20:00') },
+      ['2027-06-23'],
+    ],
+    ['gets an end before them', { recurrenceUntil: week(1) }, []],
+  ])('stay when the series %s', async (_, edit, coming) => {
+    const { host, a, path, days, past, whoCame, seenBy, newsOf } = await afterTwoWeeks();
+    await host.patch(path, edit);
+    await host.patch(path, edit);
+
+    expect(await days()).toEqual([week(0), week(1), ...coming]);
+    expect(await whoCame()).toEqual(past);
+    expect((await seenBy(a)).myAnswer).toBe('going');
+    expect(await newsOf(a)).toContain('shortened');
+  });
+
+  test('gain none when a series that had ended goes on', async () => {
+    const { host, path, days, past, whoCame } = await afterTwoWeeks({ recurrenceUntil: week(2) });
+    playWeek(3);
+    await host.patch(path, { recurrenceUntil: null });
+    expect(await days()).toEqual([0, 1, 4, 5].map(week));
+    expect(await whoCame()).toEqual(past);
+  });
+
+  test('gain none that was skipped', async () => {
+    const { host, path } = await afterTwoWeeks();
+    const skip = `${path}/skipped-dates/${week(2)}`;
+    await host.put(skip);
+    playWeek(2);
+    await expect(host.delete(skip)).rejects.toMatchObject({ code: 'event_over' });
+  });
+
+  test('a single event that is over and gets a new day leaves out whoever was blocked since', async () => {
+    const { host, guests, path, say, seenBy } = await planAmong(server, [...'AB'], { capacity: 2 });
+    for (const guest of guests) await say(guest, 'going');
+    playWeek(0);
+    await host.put(`/blocks/${guests[0].id}`);
+    expect(await seenBy(guests[1])).toMatchObject({ counts: { going: 2 }, myWaitingPlace: 1 });
+    await host.patch(path, { startAt: at(`${week(1)} 19:00`) });
+    expect(await seenBy(guests[1])).toMatchObject({ counts: { going: 2 }, myWaitingPlace: null });
+  });
+
   const step = fc.record({
     guest: fc.nat(2),
     answer: fc.constantFrom('going', ...ANSWERS, null),

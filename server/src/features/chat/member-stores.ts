@@ -155,7 +155,7 @@ export const chatMemberStores = (db: Db) => ({
         with closed as (update chats set "openAfter" = "lastSeq" where "eventId" = ${eventId})
         insert into "chatBookmarks" as kept ("eventId", "userId", "readsAfter")
         select "eventId", "userId", "openAfter" from chats, (
-          select "userId" from answers where "eventId" = ${eventId}
+          select "userId" from answers where "eventId" = ${eventId} and not inherited
           union select "userId" from guests where "eventId" = ${eventId} and status <> 'removed'
           union select "hostId" from events where id = ${eventId}) early
         where "eventId" = ${eventId}

@@ -3,6 +3,7 @@ import { isComing } from '@debei/core/recurrence';
 import type { BlockEffects } from '@debei/core/schemas/friend';
 import type { Actor, Context } from '../../platform/context';
 import type { Write } from '../../platform/write';
+import { loadSights } from '../events/access';
 import { eventNotice } from '../events/event-notice';
 import { hidesHost } from '../events/host';
 import { TEXTS } from '../events/notice-texts';
@@ -25,16 +26,21 @@ async function heldBy(
   // Asking must not give away who hosts a meetup unnamed.
   const isNamed = (event: EventRow): boolean =>
     ownerId === viewerId || !(hidesHost(event) || event.paused);
+  const coming = answered.filter(
+    (event) =>
+      event.hostId === ownerId &&
+      event.status === 'active' &&
+      isComing(event, now) &&
+      isNamed(event),
+  );
+  // Past weeks keep the answers of those who were taken out.
+  const isSeen = await loadSights(
+    ctx.stores,
+    coming,
+    coming.map(({ id }) => ({ eventId: id, userId })),
+  );
   return [
-    ...answered
-      .filter(
-        (event) =>
-          event.hostId === ownerId &&
-          event.status === 'active' &&
-          isComing(event, now) &&
-          isNamed(event),
-      )
-      .map(({ title }) => title),
+    ...coming.filter(({ id }) => isSeen({ eventId: id, userId })).map(({ title }) => title),
     ...joined.filter((group) => group.ownerId === ownerId).map(({ name }) => name),
   ];
 }

@@ -1,6 +1,6 @@
 /** The one way to change stored events, for hosts, curators, imports and account deletion. */
-import { groupBy } from '@debei/core/collections';
-import { fallsOn } from '@debei/core/recurrence';
+import { distinct, groupBy } from '@debei/core/collections';
+import { fallsOn, isComing } from '@debei/core/recurrence';
 import { weekdayShift } from '@debei/core/series';
 import type { Instant } from '@debei/core/time';
 import type { Write } from '../../platform/write';
@@ -8,6 +8,7 @@ import { announceChanges } from './announce';
 import { carryOver } from './answers/carry';
 import { keepAsGuests } from './keep-guests';
 import { audienceOf, markEventsStale, tellAudience } from './live-updates';
+import { dropFromHiddenEvents } from './lost-sight';
 import { heldForReview } from './meetups';
 import type { AnswerRow, EventRow } from './tables';
 
@@ -42,6 +43,20 @@ const settled = (event: EventRow, now: Instant): EventRow => ({
     event.recurrence === 'weekly' ? event.skippedDates.filter((day) => fallsOn(event, day)) : [],
   ownDates: event.recurrence === 'weekly' ? event.ownDates : [],
 });
+
+/** An event that is over keeps people who no longer see it. A new date must not count them. */
+async function dropFormerGuests(tx: Write, changes: readonly SavedChange[]): Promise<void> {
+  const resumed = changes.filter(
+    ({ before, after }) =>
+      after.hostId && !after.paused && !isComing(before, tx.now) && isComing(after, tx.now),
+  );
+  if (resumed.length === 0) return;
+  await dropFromHiddenEvents(
+    tx,
+    distinct(resumed.flatMap(({ answers }) => answers.map(({ userId }) => userId))),
+    resumed.map(({ after }) => after),
+  );
+}
 
 /** Saves locked events without notifying anyone. It keeps the answers for dates that remain. */
 export async function saveChanges(
@@ -86,6 +101,7 @@ export async function saveChanges(
     answers: answersTo.get(after.id) ?? [],
   }));
   await carryOver(tx, saved);
+  await dropFormerGuests(tx, saved);
   return saved;
 }
 

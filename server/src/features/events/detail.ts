@@ -8,7 +8,7 @@ import {
   type Occurrence,
 } from '@debei/core/recurrence';
 import type { EventDetail, GuestPage, GuestsQuery } from '@debei/core/schemas/event';
-import type { Day, Instant } from '@debei/core/time';
+import { effectiveEnd, type Day, type Instant } from '@debei/core/time';
 import { isMeetup, namesShown } from '@debei/core/visibility';
 import type { Context, Viewer } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
@@ -22,6 +22,7 @@ import { answeredDateOf, countsOf, eventOn, presentCard } from './cards';
 import { presentShowings } from './catalogue/showings';
 import { blockedGuests, isOpenToMeet } from './fellow-guests';
 import { knowsHost } from './host';
+import { removedAmong } from './keep-guests';
 import type { EventFacts } from './tables';
 
 /** A `day` on which the event no longer takes place gives its next date, so old links still open. */
@@ -54,6 +55,8 @@ async function loadCompany(
   const openToMeet =
     company.guests.some(({ id, interests }) => interests && id === viewer.id) ||
     (offset > 0 && (await isOpenToMeet(ctx, viewer, query)));
+  const listsRemoved = names === 'all' && dates[0] && effectiveEnd(dates[0]) <= ctx.clock.now();
+  const removed = removedAmong(listsRemoved ? await ctx.stores.guests.ofEvent(event.id) : []);
   const guests: GuestPage = {
     attendees: [],
     unanswered: [],
@@ -68,7 +71,14 @@ async function loadCompany(
       : undefined;
     if (answer)
       guests.attendees.push(
-        Object.assign(person, { answer, sharedInterests, companions, waitingPlace, byHost }),
+        Object.assign(person, {
+          answer,
+          sharedInterests,
+          companions,
+          waitingPlace,
+          byHost,
+          removed: removed.has(guest.id) || undefined,
+        }),
       );
     else guests.unanswered.push(person);
   }

@@ -8,6 +8,7 @@ import { markStale, type Write } from '../../platform/write';
 import { notify } from '../notices/notify';
 import { answerDate } from './answers/record';
 import { spendInvitations } from './invitation-limit';
+import { removedAmong } from './keep-guests';
 import type { EventNotice } from './notices';
 import type { EventRow, GuestRow } from './tables';
 
@@ -15,10 +16,11 @@ import type { EventRow, GuestRow } from './tables';
 async function formerGuests(stores: Stores, hostId: string, eventId?: string): Promise<string[]> {
   const [event] = eventId ? await stores.events.byIds([eventId]) : [];
   if (event?.hostId !== hostId || event.wasPublic) return [];
-  const guests = (await stores.guests.ofEvent(event.id)).filter(
-    ({ status }) => status !== 'removed',
-  );
-  return [...guests, ...(await stores.answers.ofEvents([event.id]))].map(({ userId }) => userId);
+  const guests = await stores.guests.ofEvent(event.id);
+  const removed = removedAmong(guests);
+  return [...guests, ...(await stores.answers.ofEvents([event.id]))]
+    .map(({ userId }) => userId)
+    .filter((id) => !removed.has(id));
 }
 
 /** Refuses strangers. Those on either side of a block drop out silently, so it stays unknown. */

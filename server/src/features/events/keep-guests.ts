@@ -13,6 +13,9 @@ export const joinedGuest = ({ eventId, userId }: Participant, now: Instant): Gue
   createdAt: now,
 });
 
+export const removedAmong = (guests: readonly GuestRow[]): Set<string> =>
+  new Set(guests.filter(({ status }) => status === 'removed').map(({ userId }) => userId));
+
 /** Those who answered without an invitation become guests, so that they keep the event and its chat. */
 export async function keepAsGuests(
   { stores, now }: Write,

@@ -1,7 +1,7 @@
 import { isComing } from '@debei/core/recurrence';
 import { markStale, type Write } from '../../platform/write';
 import { eachOnce, loadSights } from './access';
-import { dropParticipants } from './answers/record';
+import { dropParticipants } from './answers/leave';
 import { peopleShutOut } from './hooks';
 import { markEventsStale } from './live-updates';
 import type { EventRow, Participant } from './tables';
@@ -19,7 +19,7 @@ export async function dropFromHiddenEvents(
   const isSeen = await loadSights(stores, coming, answered);
   const leaving = answered.filter((pair) => !isSeen(pair));
 
-  await dropParticipants(tx, leaving);
+  await dropParticipants(tx, coming, leaving);
   const left = new Set(leaving.map(({ eventId }) => eventId));
   markEventsStale(
     tx,
@@ -32,7 +32,7 @@ export async function dropFromHiddenEvents(
   );
 }
 
-/** Takes people off locked events' guest lists. Their answers to those that are over stay. */
+/** Takes people off locked events' guest lists. Their answers for dates that are over stay. */
 export async function takeOffLists(
   tx: Write,
   userIds: readonly string[],
@@ -42,7 +42,8 @@ export async function takeOffLists(
   const everyoneIn = (some: readonly EventRow[]): Participant[] =>
     some.flatMap(({ id }) => userIds.map((userId) => ({ eventId: id, userId })));
   await tx.stores.guests.uninvite(everyoneIn(events));
-  await dropParticipants(tx, everyoneIn(events.filter((event) => isComing(event, tx.now))));
+  const coming = events.filter((event) => isComing(event, tx.now));
+  await dropParticipants(tx, coming, everyoneIn(coming));
   await tx.raise(
     peopleShutOut,
     everyoneIn(events).filter(({ userId }) => userId !== tx.actorId),

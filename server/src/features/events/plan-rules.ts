@@ -1,9 +1,15 @@
 /** What follows from an edit for a poll and for a series. */
-import { defaultOccurrence, isWeeklyDay, START_OF_TIME } from '@debei/core/recurrence';
+import {
+  defaultOccurrence,
+  isWeeklyDay,
+  START_OF_TIME,
+  untilAfterLastDate,
+} from '@debei/core/recurrence';
 import { pollErrors, type EventChanges } from '@debei/core/schemas/event-input';
 import { changedFromNow, weekdayShift } from '@debei/core/series';
 import { addDays, atLocal, dayOf, type Instant } from '@debei/core/time';
 import { invalidInput, Refusal } from '../../platform/refusal';
+import { isBegunSeries } from './answers/history';
 import type { EventChange } from './changes';
 import type { EventRow } from './tables';
 
@@ -21,6 +27,17 @@ export function withOrderedOptions(event: EventRow): EventRow {
   if (errors) throw invalidInput(errors);
   const { startAt, endAt } = defaultOccurrence({ ...event, dateOptions }, START_OF_TIME);
   return { ...event, startAt, endAt, dateOptions };
+}
+
+/** A single event has no room for past dates, so a series that has some ends with its start instead. */
+export function keepingBegunDates(
+  before: EventRow,
+  input: EventChanges,
+  now: Instant,
+): EventChanges {
+  if (input.recurrence !== 'none' || !isBegunSeries(before, now)) return input;
+  const lastDate = dayOf(input.startAt ?? before.startAt);
+  return { ...input, recurrence: 'weekly', recurrenceUntil: untilAfterLastDate(lastDate) };
 }
 
 /** A series' new time or place holds for the dates to come. Those that have begun stay as they were. */

@@ -4,7 +4,7 @@ import { markStale, type Write } from '../../platform/write';
 import { accountDeleted, accountSuspended, profileChanged } from '../accounts/hooks';
 import { peopleParted, personBlocked } from '../friends/hooks';
 import { giveUpPlaces } from './answers/give-up-places';
-import { dropParticipants } from './answers/record';
+import { eraseParticipants } from './answers/leave';
 import { changeEvents } from './changes';
 import { keepAsGuests } from './keep-guests';
 import { markEventsStale } from './live-updates';
@@ -48,8 +48,9 @@ async function withdraw(tx: Write, { userId }: { userId: string }): Promise<void
     calledOff.map((before) => ({ before, after: { ...before, status: 'cancelled' } })),
   );
   await keepAsGuests(tx, hosted);
-  await dropParticipants(
+  await eraseParticipants(
     tx,
+    events,
     events.map(({ id }) => ({ eventId: id, userId })),
   );
   await stores.guests.remove(userId, attended);

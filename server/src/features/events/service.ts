@@ -8,13 +8,14 @@ import { hashToken } from '../../platform/tokens';
 import type { Write } from '../../platform/write';
 import { write } from '../accounts/write';
 import { curates, lockEditable, lockEditableOrCurated, stillOn } from './access';
+import { isOver } from './answers/history';
 import { recordAnswer } from './answers/record';
 import { applyInput } from './apply-input';
 import { changeEvents } from './changes';
 import { addInvitees } from './invitees';
 import { audienceOf, markEventsStale, tellAudience } from './live-updates';
 import { newEventRow } from './new-event';
-import { fromNowOn, withOrderedOptions } from './plan-rules';
+import { fromNowOn, keepingBegunDates, withOrderedOptions } from './plan-rules';
 import type { EventRow } from './tables';
 import { keepUnpublished } from './verdicts';
 import { holdMembers, inviteWholeGroup } from './whole-group';
@@ -51,11 +52,12 @@ export const editEvent = (
   ctx: Context,
   actor: Actor,
   id: string,
-  { inviteeIds = [], ...input }: EventChanges,
+  { inviteeIds = [], ...changes }: EventChanges,
 ): Promise<void> =>
   write(ctx, { id: actor.id, with: inviteeIds }, async (tx) => {
-    await holdMembers(tx, input.groupId);
+    await holdMembers(tx, changes.groupId);
     const before = stillOn(await lockEditableOrCurated(tx, actor, id));
+    const input = keepingBegunDates(before, changes, tx.now);
     const wanted = withOrderedOptions(await applyInput(ctx, tx.stores, actor, before, input));
     const change = fromNowOn(before, wanted, input, tx.now);
     await changeEvents(tx, [change]);
@@ -129,5 +131,8 @@ export const skipDate = (ctx: Context, actor: Actor, id: string, day: Day): Prom
 export const restoreDate = (ctx: Context, actor: Actor, id: string, day: Day): Promise<void> =>
   changeEvent(ctx, actor, id, (event) => {
     if (!fallsOn(event, day)) throw new Refusal('not_an_occurrence');
-    return { ...event, skippedDates: event.skippedDates.filter((skipped) => skipped !== day) };
+    if (!event.skippedDates.includes(day)) return event;
+    const restored = { ...event, skippedDates: event.skippedDates.filter((each) => each !== day) };
+    if (isOver(restored, day, ctx.clock.now())) throw new Refusal('event_over');
+    return restored;
   });

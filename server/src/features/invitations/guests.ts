@@ -6,7 +6,7 @@ import { Refusal } from '../../platform/refusal';
 import { markStale } from '../../platform/write';
 import { write } from '../accounts/write';
 import { lockEditable, lockEvent, stillOn, whoSees } from '../events/access';
-import { dropParticipants } from '../events/answers/record';
+import { dropParticipants } from '../events/answers/leave';
 import { addInvitees } from '../events/invitees';
 import { markEventsStale } from '../events/live-updates';
 
@@ -43,7 +43,7 @@ export const removeGuest = (
       { eventId, userId, status: 'removed', inviterId: null, occurrenceDate: null, createdAt: now },
     ]);
     await stores.links.revoke({ eventId, inviterId: userId });
-    await dropParticipants(tx, [{ eventId, userId }]);
+    await dropParticipants(tx, [event], [{ eventId, userId }]);
     markEventsStale(tx, [event]);
     return stores.links.revokeUsedBy([{ eventId, userId }]);
   });

@@ -1,6 +1,12 @@
 /** An answer for all dates holds from when it is given: the weeks that are over stay as they were. */
 import { rowsOn } from '@debei/core/answers';
-import { END_OF_TIME, occurrenceOn, occurrencesIn, START_OF_TIME } from '@debei/core/recurrence';
+import {
+  END_OF_TIME,
+  isComing,
+  occurrenceOn,
+  occurrencesIn,
+  START_OF_TIME,
+} from '@debei/core/recurrence';
 import { addDays, dayOf, daySpan, effectiveEnd, type Day, type Instant } from '@debei/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { AnswerRow, EventRow } from '../tables';
@@ -21,6 +27,32 @@ export function firstOpenDay(event: EventRow, now: Instant): Day {
   return occurrencesIn(event, span, now).reduce(
     (first, { occurrenceDate: day }) => (day < first ? day : first),
     isOver(event, today, now) ? addDays(today, 1) : today,
+  );
+}
+
+/** Tells whether a date of that name is still to end. */
+export function openDays(event: EventRow, now: Instant): (day: Day) => boolean {
+  const first = firstOpenDay(event, now);
+  return (day) => day >= first && !isOver(event, day, now);
+}
+
+const daysOver = (event: EventRow, now: Instant): Day[] =>
+  occurrencesIn(event, { from: START_OF_TIME, to: now }, now)
+    .filter((date) => effectiveEnd(date) <= now)
+    .map((date) => date.occurrenceDate);
+
+const asItStood = (row: AnswerRow, occurrenceDate: Day): AnswerRow => ({
+  ...row,
+  occurrenceDate,
+  firstDate: null,
+  inherited: true,
+});
+
+/** What remains of the answers of people who leave an event. */
+export function onlyPast(event: EventRow, answers: AnswerRow[], now: Instant): AnswerRow[] {
+  if (event.recurrence !== 'weekly') return isComing(event, now) ? [] : answers;
+  return daysOver(event, now).flatMap((day) =>
+    [...rowsOn(answers, day).values()].map((row) => asItStood(row, day)),
   );
 }
 
@@ -49,15 +81,11 @@ export function keepingPast(
   if (replaced.length + added.length === 0) return { rows: after, past: [] };
 
   const firstDate = firstOpenDay(event, now);
-  const pastDays = occurrencesIn(event, { from: START_OF_TIME, to: now }, now)
-    .filter((date) => effectiveEnd(date) <= now)
-    .map((date) => date.occurrenceDate);
+  const pastDays = daysOver(event, now);
   return {
     rows: after.map((row) => (added.includes(row) ? { ...row, firstDate } : row)),
     past: replaced.flatMap((row) =>
-      pastDays
-        .filter((day) => day >= (row.firstDate ?? day))
-        .map((day) => ({ ...row, occurrenceDate: day, firstDate: null, inherited: true })),
+      pastDays.filter((day) => day >= (row.firstDate ?? day)).map((day) => asItStood(row, day)),
     ),
   };
 }

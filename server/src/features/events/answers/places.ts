@@ -1,6 +1,6 @@
 /** Gives out an event's places. The event's lock makes answers take turns, on any number of processes. */
 import { rowsOn } from '@debei/core/answers';
-import { distinct, groupBy } from '@debei/core/collections';
+import { groupBy } from '@debei/core/collections';
 import { comingOccurrences, isPoll } from '@debei/core/recurrence';
 import { seat, type Seating } from '@debei/core/seating';
 import type { Day, Instant } from '@debei/core/time';
@@ -9,7 +9,7 @@ import { Refusal } from '../../../platform/refusal';
 import { markStale, type Write } from '../../../platform/write';
 import { notify } from '../../notices/notify';
 import type { AnswerRow, EventRow } from '../tables';
-import { firstOpenDay, isOver, keepingPast } from './history';
+import { firstOpenDay, keepingPast, openDays } from './history';
 
 export interface MovedUp {
   kind: 'movedUp';
@@ -41,10 +41,8 @@ export function seatAnswers(
   wanted: readonly AnswerRow[],
   now: Instant,
 ): Seating<AnswerRow> {
-  const first = firstOpenDay(event, now);
   const capacity = hasPlaces(event) ? event.capacity : null;
-  const isOpen = (day: Day): boolean => day >= first && !isOver(event, day, now);
-  return seat(before, wanted, { capacity, hostId: event.hostId }, isOpen);
+  return seat(before, wanted, { capacity, hostId: event.hostId }, openDays(event, now));
 }
 
 /** Someone who gets a place on all dates hears of it once. */
@@ -94,8 +92,8 @@ export async function settlePlaces(tx: Write, revisions: readonly AnswerRevision
 }
 
 /** After people have left these locked events. */
-export async function refillPlaces(tx: Write, eventIds: readonly string[]): Promise<void> {
-  const events = (await tx.stores.events.byIds(distinct(eventIds))).filter(hasPlaces);
+export async function refillPlaces(tx: Write, left: readonly EventRow[]): Promise<void> {
+  const events = left.filter(hasPlaces);
   if (events.length === 0) return;
   const answersTo = groupBy(
     await tx.stores.answers.since(events.map((event) => openDateOf(event, tx.now))),

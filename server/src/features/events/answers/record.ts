@@ -14,11 +14,11 @@ import type { Write } from '../../../platform/write';
 import { eachOnce } from '../access';
 import { peopleJoined, peopleLeft } from '../hooks';
 import { joinedGuest } from '../keep-guests';
-import type { AnswerRow, EventRow, Participant } from '../tables';
+import type { AnswerRow, EventRow } from '../tables';
 import { tellHost } from './answered-notice';
 import { isBegunSeries } from './history';
 import { newAnswerRow, type NewAnswer } from './new-answer';
-import { currentAnswers, hasPlaces, refillPlaces, settlePlaces } from './places';
+import { currentAnswers, hasPlaces, settlePlaces } from './places';
 
 /** The date that an answer is stored under: none for a single event or a whole series. */
 export function answerDate(event: EventRow, day: Day | null | undefined, now: Instant): Day | null {
@@ -158,18 +158,4 @@ export async function eraseAnswer(
   if (userId === event.hostId) return;
   if ((await answers.ofEvents([event.id], [userId])).every(({ inherited }) => inherited))
     await tx.raise(peopleLeft, [participant]);
-}
-
-/** For people who no longer see the event beside them. */
-export async function dropParticipants(
-  tx: Write,
-  participants: readonly Participant[],
-): Promise<void> {
-  if (participants.length === 0) return;
-  await tx.stores.answers.removeAll(participants);
-  await refillPlaces(
-    tx,
-    participants.map(({ eventId }) => eventId),
-  );
-  await tx.raise(peopleLeft, participants);
 }
