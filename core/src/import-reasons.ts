@@ -91,6 +91,10 @@ export const IMPORT_REASONS = {
   pageInstead: 'The address answered with a web page in place of the programme.',
   pdf: 'This is a PDF. Ask for the table behind it, or copy it into Excel or LibreOffice, then choose File, Save As, CSV.',
   notText: 'This is no table (.csv, .xlsx), calendar (.ics) or web page.',
+  encoding:
+    'The file is not in UTF-8, UTF-16 or Windows-1252, so its umlauts come out as in “{{value}}”. Save it as “CSV UTF-8” or .xlsx, not for Macintosh or MS-DOS.',
+  whichSource:
+    'The file shares events with the source “{{value}}”, but may be another programme. Name its source: that one if this is a newer version, else a new one.',
   calendarForPlaces:
     'This is a calendar or a web page. Import it as events; places come from a table.',
   noEventHeader:
@@ -144,6 +148,8 @@ export const IMPORT_REASONS = {
   conflict: 'The source changed the {{field}}, which was changed here too. Decide on the desk.',
   sameAs: 'It is listed already as “{{value}}”, and stays one event.',
   maybeDouble: 'It may be the same as “{{value}}”. Decide on the desk.',
+  unclear: '“{{value}}” leaves open whether it takes place. Ask the organiser.',
+  unclearTitles: 'Ask the organiser whether these take place: {{value}}',
   inferred: 'The category was inferred: {{value}}.',
   inferredCount: 'Events whose category was inferred: {{value}}.',
   listedElsewhere: 'Another source still lists it, so it stays.',

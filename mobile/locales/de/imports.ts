@@ -160,6 +160,10 @@ export const imports: typeof english = {
       'Das ist ein Archiv oder eine Arbeitsmappe, aber keine .xlsx. Öffne die Tabelle in Excel oder LibreOffice, wähle Datei, Speichern unter, CSV oder .xlsx und importiere diese Datei. Eine ZIP-Datei musst du erst entpacken.',
     pdf: 'Das ist ein PDF. Frag nach der Tabelle dahinter oder kopiere sie in Excel oder LibreOffice und wähle Datei, Speichern unter, CSV.',
     notText: 'Das ist keine Tabelle (.csv, .xlsx), kein Kalender (.ics) und keine Webseite.',
+    encoding:
+      'Die Datei ist nicht in UTF-8, UTF-16 oder Windows-1252 gespeichert, Umlaute sehen deshalb aus wie in „{{value}}“. Speichere sie als „CSV UTF-8“ oder .xlsx, nicht für Macintosh oder MS-DOS.',
+    whichSource:
+      'Die Datei hat Termine mit der Quelle „{{value}}“ gemeinsam, kann aber ein anderes Programm sein. Gib die Quelle an: diese, wenn es eine neuere Fassung ist, sonst eine neue.',
     calendarForPlaces:
       'Das ist ein Kalender oder eine Webseite. Importiere daraus Events; Orte kommen aus einer Tabelle.',
     noEventHeader: 'Keine Kopfzeile gefunden. Die Tabelle braucht die Spalten Titel und Datum.',
@@ -233,6 +237,8 @@ export const imports: typeof english = {
     held: 'Bleibt sichtbar, bis die Redaktion entscheidet.',
     heldCount:
       'Ungewöhnlich viele Events fehlen ({{value}}). Sie bleiben sichtbar, bis du unter „Zu tun“ entscheidest.',
+    unclear: '„{{value}}“ lässt offen, ob der Termin stattfindet. Frag beim Veranstalter nach.',
+    unclearTitles: 'Frag beim Veranstalter nach, ob diese Termine stattfinden: {{value}}',
     partlyRead: 'Ein Teil der Seite war nicht lesbar, deshalb wird nichts zurückgezogen.',
     ignoredColumns: 'Diese Spalten wurden nicht gelesen: {{value}}',
   },

@@ -10,6 +10,7 @@ import {
   eventsOf,
   importFile,
   nonZero,
+  previewFile,
   table,
 } from '../../support/imports';
 import { useServer } from '../../support/use-server';
@@ -242,6 +243,47 @@ describe('a table', () => {
       fileName: 'Juni final.csv',
     });
     expect([report.source, nonZero(report)]).toEqual(['Programm', { updated: 1, unchanged: 1 }]);
+  });
+
+  const films = (month) =>
+    [12, 13, 14, 15, 16].map((day) => `Film ${day};${day}.${month}.27;20:00;Wadern`);
+  const movedReading = reading.replace('18', '19');
+
+  test.each([
+    ['gains', [], films(8), { created: 5 }],
+    ['loses', films(8), [], {}],
+  ])('under a new file name still does if it %s whole months', async (_, before, after, counts) => {
+    await importFile(server, table(jazz, reading, ...before), { fileName: 'Programm.csv' });
+    const report = await importFile(server, table(jazz, movedReading, ...after), {
+      fileName: 'Neu.csv',
+    });
+    expect([report.source, nonZero(report)]).toEqual([
+      'Programm',
+      { updated: 1, unchanged: 1, ...counts },
+    ]);
+  });
+
+  test('under a new file name that may as well be a wider programme needs its source named', async () => {
+    await run(table(jazz, reading));
+    const grown = table(jazz, movedReading, ...films(6));
+    await expect(importFile(server, grown, { fileName: 'Neu.csv' })).rejects.toMatchObject({
+      reason: { code: 'whichSource', value: source },
+    });
+    const elsewhere = await previewFile(
+      await server.curator(),
+      grown.replaceAll('Merzig', 'Lebach'),
+      { fileName: 'Lebach.csv' },
+    );
+    expect(elsewhere.report.source).toBe('Lebach');
+    expect(nonZero(await run(grown))).toEqual({ created: 5, updated: 1, unchanged: 1 });
+  });
+
+  test('tells the curator each time which rows leave open whether they take place', async () => {
+    await run(table(jazz, 'Lesung fällt aus;18.6.27;20:00;Merzig'));
+    const file = table(`VERLEGT: ${jazz}`, 'Lesung fällt aus;18.6.27;20:00;Merzig');
+    for (const { remarks } of [await run(file), await run(file)])
+      expect(remarks).toEqual([{ code: 'unclearTitles', value: 'Jaznacht; Lesung fällt aus' }]);
+    expect(await days()).toBe('06-18');
   });
 });
 

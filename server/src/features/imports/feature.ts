@@ -3,6 +3,7 @@ import { accountDeleted } from '../accounts/hooks';
 import { personalRows } from '../accounts/personal-rows';
 import { deskRoutes } from './desk/routes';
 import { deskStores } from './desk/stores';
+import { earlierChatJob } from './listings/earlier-chat';
 import { listingStores } from './listings/stores';
 import { IMPORT_NOTICES } from './notices';
 import { offerRoutes } from './offers/routes';
@@ -38,7 +39,14 @@ export const importsFeature: Feature = {
     await importRoutes(api, ctx);
     await offerRoutes(api, ctx);
   },
-  jobs: [applyRun, forgetRuns, refreshDueSources, fetchSourcePictures, fetchPlacePictures],
+  jobs: [
+    earlierChatJob,
+    applyRun,
+    forgetRuns,
+    refreshDueSources,
+    fetchSourcePictures,
+    fetchPlacePictures,
+  ],
   notices: IMPORT_NOTICES,
   reactions: [accountDeleted.on(({ stores }, { userId }) => stores.offers.removeOf(userId))],
   personalData: {

@@ -1,18 +1,21 @@
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
+import { refuseGarbled } from './garbled';
 import { checkFileSize, ImportRefusal } from './rows';
 
 const SAMPLE_BYTES = 4096;
 const OLD_WORKBOOK = 'd0cf11e0';
-/** A few umlauts cannot tell all one-byte encodings apart, so only those of offices here count. */
-const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252', 'macroman', 'cp850'];
+/** Of the one-byte encodings, which a few umlauts cannot tell apart, offices here use only one. */
+const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
 
 function decode(bytes: Buffer): string {
   // Leading ASCII tells nothing, and a title such as "BMX" or "MZG" passes for a file signature.
   const sample = bytes.subarray(bytes.toString('latin1').search(/[\x80-\xff]/));
   const { encoding } = chardet.detect(sample, { includeEncodings: ENCODINGS });
   if (!encoding) throw new ImportRefusal('notText');
-  return iconv.decode(bytes, encoding);
+  const text = iconv.decode(bytes, encoding);
+  if (encoding === 'Windows-1252') refuseGarbled(text);
+  return text;
 }
 
 /** Calendars fold their lines by bytes, some of them in the middle of a character. */
@@ -34,6 +37,6 @@ export function fileText(file: Buffer): string {
   if (file.toString('latin1', 0, 5) === '%PDF-') throw new ImportRefusal('pdf');
   const text = decode(mendFolds(file));
   if (!text.trim()) throw new ImportRefusal('emptyFile');
-  // PostgreSQL cannot store this character.
-  return text.replaceAll('\0', '');
+  // PostgreSQL cannot store this character, and a Mac may write "ä" as two.
+  return text.replaceAll('\0', '').normalize();
 }

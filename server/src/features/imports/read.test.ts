@@ -126,11 +126,28 @@ describe('a table', () => {
     ]);
   });
 
-  test.each(['macintosh', 'cp850', 'windows-1252'])('in %s', async (encoding) => {
-    const { rows } = await read(
-      iconv.encode('Titel;Datum;Ort\nFrühschoppen;7.1.27;Große Bühne', encoding),
-    );
-    expect(rows).toMatchObject([{ title: 'Frühschoppen', location: 'Große Bühne' }]);
+  const saved = (title, encoding) => read(iconv.encode(`Titel;Datum\n${title};7.1.27`, encoding));
+  const german = ['Frühschoppen', 'Märchen', 'Völklingen', 'Straße', 'Café', 'Öffnung', 'Fußball'];
+
+  test.each([
+    ...german,
+    'WERK 2 – Halle',
+    'Miloš & DUŠAN',
+    'Sebastián',
+    'Motto„alles“',
+    'Bach (†1750)',
+  ])('in Windows-1252 keeps “%s”', async (title) =>
+    expect((await saved(title, 'windows-1252')).rows).toMatchObject([{ title }]),
+  );
+
+  test.each(['macintosh', 'cp850'])('in %s is refused for its encoding', async (encoding) => {
+    for (const title of german)
+      await expect(saved(title, encoding)).rejects.toMatchObject({
+        reason: {
+          code: 'encoding',
+          value: expect.stringMatching(`^${title.replace(/\W/, '.')}$`),
+        },
+      });
   });
 
   test.each([
@@ -171,51 +188,6 @@ describe('a table', () => {
       },
       { admission: { free: true, price: null, soldOut: false }, picture: null },
     ]);
-  });
-
-  test.each([
-    ['ABGESAGT: Jazz', 'Jazz', true],
-    ['+++ abgesagt +++ Jazz', 'Jazz', true],
-    ['Jazz (fällt leider aus)', 'Jazz', true],
-    ['Jazz – abgesagt wegen Krankheit', 'Jazz', true],
-    ['Jazz - Fällt aus bis September', 'Jazz', true],
-    ['ENTFÄLLT Jazz', 'Jazz', true],
-    ['Jazz - verschoben auf den 12.3.', 'Jazz', true],
-    ['Jazz abgesagt wegen Krankheit', 'Jazz', true],
-    ['Jazz (wegen Krankheit abgesagt)', 'Jazz', true],
-    ['Jazz, fällt leider aus!', 'Jazz', true],
-    ['Jazz – muss leider entfallen.', 'Jazz', true],
-    ['Jazz FÄLLT AUS', 'Jazz', true],
-    ['❌ Abgesagt ❌ Jazz', 'Jazz', true],
-    ['ABGESAGT-Jazz', 'Jazz', true],
-    ['Jazz verschoben auf den 7. Februar', 'Jazz', true],
-    ['Jazz (verschoben auf 7.1.2028)', 'Jazz', true],
-    ['Jazz (verschoben in den Oktober)', 'Jazz', true],
-    ['Jazz (verschoben vom 7.1. auf den 9.3.)', 'Jazz', true],
-    ['Jazz (verschoben vom 5.12. auf den 7. Januar)', 'Jazz', false],
-    ['Jazz (verschoben auf 20 Uhr)', 'Jazz', false],
-    ['Jazz (verschoben in den Saal)', 'Jazz', false],
-    ['Jazz nicht abgesagt', 'Jazz nicht abgesagt', false],
-    ['Jazz - verschoben auf den 7.1.', 'Jazz', false],
-    ['Jazz (verschoben vom 5.12.)', 'Jazz (verschoben vom 5.12.)', false],
-    ['Jazz (entfällt bei Regen)', 'Jazz (entfällt bei Regen)', false],
-    ['Weihnachten fällt aus', 'Weihnachten fällt aus', false],
-    ['Komödie: Fällt aus allen Wolken', 'Komödie: Fällt aus allen Wolken', false],
-  ])('reads the title “%s” as “%s”, off: %s', async (written, title, cancelled) => {
-    expect((await read(`Titel;Datum\n${written};7.1.27`)).rows).toMatchObject([
-      { title, cancelled },
-    ]);
-  });
-
-  test.each([
-    ['Die Krimilesung fällt wegen Krankheit leider aus. Karten bleiben gültig.', true],
-    ['Wegen Krankheit muss das Konzert leider abgesagt werden.', true],
-    ['Jazz fällt aus.', true],
-    ['Der Strom fällt aus. Eine Komödie.', false],
-    ['Das Konzert fällt bei Regen aus.', false],
-  ])('reads the note “%s” beside a description as off: %s', async (note, cancelled) => {
-    const file = `Titel;Datum;Beschreibung;Hinweis\nJazz;7.1.27;Ein Abend;${note}`;
-    expect((await read(file)).rows).toMatchObject([{ cancelled }]);
   });
 
   test('of places, as OpenStreetMap exports it', async () => {

@@ -50,15 +50,16 @@ function withoutMarkup(text: string): string {
   return htmlToText(HTML_BREAK.test(html) ? html : html.replaceAll('\n', '<br>'));
 }
 
-export function readText(raw: string, field: TextField, remarks: ImportReason[]): string | null {
-  if (!raw) return null;
-  const plain = withoutMarkup(
-    stripVTControlCharacters(raw.slice(0, READ_LENGTH)).replace(/\r\n?/g, '\n'),
-  )
+export const plainText = (raw: string, field: TextField): string =>
+  withoutMarkup(stripVTControlCharacters(raw.slice(0, READ_LENGTH)).replace(/\r\n?/g, '\n'))
     .replace(field === 'description' ? /[^\S\n]+/g : /\s+/g, ' ')
     .replace(/[^\P{Cc}\n]|[\p{Cs}\u200b\u00ad]/gu, '')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n');
+
+export function readText(raw: string, field: TextField, remarks: ImportReason[]): string | null {
+  if (!raw) return null;
+  const plain = plainText(raw, field);
   if (raw.length > READ_LENGTH && plain.length <= TEXT_LIMITS[field])
     remarks.push(reason('shortened', plain.length, field));
   return withinLimit(tidy(plain), field, remarks) || null;

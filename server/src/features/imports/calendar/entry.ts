@@ -13,7 +13,8 @@ import {
 import ICAL from 'ical.js';
 import { admissionOf, readPrice } from '../admission';
 import { ImportRefusal, type EventDetails } from '../rows';
-import { isMarkedPrivate, splitTitle, withStatus } from '../status';
+import { withStatus } from '../status/status';
+import { isMarkedPrivate, splitTitle } from '../status/title';
 import { readLink, readPicture, readPosition, readRequiredText, readText } from '../values';
 import { categoryNamed, statusNamed } from '../words';
 import type { Wall } from './wall';
@@ -125,12 +126,13 @@ function readDetails(
   );
   const picture =
     text('image') || (list('attach').find((url) => /\.(jpe?g|png|webp)(\?|$)/i.test(url)) ?? '');
+  const description = text('description') || text('x-alt-desc');
   const details = {
     row,
     uid: text('uid') || null,
     // A cancellation may name its event by the UID alone.
     title: readRequiredText(title || (cancelled ? text('uid') : ''), 'title', remarks),
-    description: readText(text('description') || text('x-alt-desc'), 'description', remarks),
+    description: readText(description, 'description', remarks),
     category: list('categories').map(categoryNamed).find(Boolean) ?? null,
     label: readText(list('categories').join(', '), 'title', []),
     location: readText(text('location').replace(/,?\n+/g, ', '), 'address', remarks),
@@ -146,7 +148,12 @@ function readDetails(
     remarks,
   };
   const [, seriesStatus] = splitTitle(series ? textOf(series, 'summary') : '');
-  return withStatus(details, [titleStatus, seriesStatus, text('status')], dayOf(instantOf(start)));
+  return withStatus(details, {
+    phrases: [titleStatus, seriesStatus, text('status')],
+    texts: [description],
+    day: dayOf(instantOf(start)),
+    isSeries: own.hasProperty('rrule') || own.hasProperty('rdate'),
+  });
 }
 
 export function readEntry(

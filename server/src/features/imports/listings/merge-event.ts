@@ -8,7 +8,7 @@ import { reason } from '../rows';
 import type { ListingRow } from '../tables';
 import type { EventValues } from './event-values';
 import { mergeSeries } from './merge-series';
-import type { Step } from './reconcile';
+import { parentOf, type Step } from './reconcile';
 
 const DETAILS: FieldGroups<EventValues> = [
   ['title', ['title']],
@@ -71,6 +71,21 @@ export function mergeEvent(
     Object.assign(values, whereaboutsOf(incoming));
   }
   return { values, reasons };
+}
+
+/** A date that leaves its series keeps what curators gave that. A fetched picture is fetched anew. */
+export function curatedLike(
+  series: EventRow,
+  step: Step,
+): EventValues & Pick<EventRow, 'recommended' | 'picture'> {
+  const { values: imported = series, fetched } = parentOf(step) ?? {};
+  const values = { ...step.values };
+  const edited = series.withdrawn ? { ...series, status: imported.status } : series;
+  for (const [, keys] of DETAILS)
+    if (!agree<EventValues>(edited, imported, keys) && agree(step.values, imported, keys))
+      for (const key of keys) Object.assign(values, { [key]: edited[key] });
+  const { recommended, picture } = series;
+  return { ...values, recommended, picture: picture?.id === fetched?.pictureId ? null : picture };
 }
 
 /** Settles a listing's conflicts for its source, as if nobody else had touched those fields. */

@@ -22,7 +22,7 @@ interface Sign {
 }
 
 const MOST_COMPARISONS = 10_000;
-const LONGEST_MOVE = 6 * DAY;
+export const LONGEST_MOVE = 6 * DAY;
 
 const spotOf = ({ where }: KnownDate): string =>
   where.placeId ?? addressKey(where.freeAddress ?? '');

@@ -21,7 +21,7 @@ import { datesOfListing, datesOfRow, type FileDate, type ListedDate } from './da
 import { describeRow, type EventValues, type Sorted } from './event-values';
 import { mergeEvent } from './merge-event';
 import { pairDates } from './pair-dates';
-import { reconcile, type Comparison, type Step } from './reconcile';
+import { parentOf, reconcile, type Comparison, type Step } from './reconcile';
 import { findTwins } from './twins';
 import { writeSteps, type PlannedStep } from './write-steps';
 
@@ -148,13 +148,22 @@ async function compare(
   return { dates, listed, pairs, twins, isSpokenFor, describe };
 }
 
+const doubtsIn = (reasons: ImportReason[]): ImportReason[] =>
+  reasons.filter(({ code }) => code === 'unclear');
+
+const whyOff = (remarks: ImportReason[]): ImportReason[] => [
+  remarks.find(({ code }) => code === 'postponed') ?? reason('cancelled'),
+  ...doubtsIn(remarks),
+];
+
 type Verdict = Omit<PlannedStep, 'step'> & { outcome: ImportOutcome; reasons: ImportReason[] };
+
+const DELETED: Verdict = { outcome: 'skipped', reasons: [reason('deleted')], action: 'remember' };
 
 /** `isShared`: another source lists the event too. */
 function judge(step: Step, event: EventRow | undefined, isShared: boolean, now: Instant): Verdict {
   const { listing, twin, remarks } = step;
   if (!event) {
-    if (listing) return { outcome: 'skipped', reasons: [reason('deleted')], action: 'remember' };
     return {
       outcome: 'created',
       reasons: twin ? [...remarks, reason('maybeDouble', twin.title)] : remarks,
@@ -180,14 +189,14 @@ function judge(step: Step, event: EventRow | undefined, isShared: boolean, now: 
   if (event.status === 'active' && merged.values.status === 'cancelled')
     return {
       outcome: 'cancelled',
-      reasons: [remarks.find(({ code }) => code === 'postponed') ?? reason('cancelled')],
+      reasons: whyOff(remarks),
       action,
     };
   if (twin?.isSure) return { outcome: 'updated', reasons: [reason('sameAs', twin.title)], action };
   if (twin) reasons.push(reason('maybeDouble', twin.title));
   return action === 'change'
     ? { outcome: 'updated', reasons: [...reasons, ...remarks], action, conflicts }
-    : { outcome: 'unchanged', reasons, action, conflicts };
+    : { outcome: 'unchanged', reasons: [...reasons, ...doubtsIn(remarks)], action, conflicts };
 }
 
 /** Rows whose dates are all off, or in events that other rows speak for. */
@@ -202,13 +211,7 @@ function linesWithoutStep({ dates, twins }: Comparison, steps: Step[]): ImportLi
   ].flatMap(([row, own]) => {
     if (row.recurrence === 'weekly' && spokenRows.has(row.row)) return [];
     const twin = own.map((date) => twins.get(date)).find(Boolean);
-    if (row.cancelled)
-      return lineOf(
-        row,
-        row.row,
-        'skipped',
-        row.remarks.find(({ code }) => code === 'postponed') ?? reason('cancelled'),
-      );
+    if (row.cancelled) return lineOf(row, row.row, 'skipped', ...whyOff(row.remarks));
     return twin
       ? lineOf(row, row.row, 'skipped', reason('sameAs', twin.title))
       : lineOf(row, row.row, 'unchanged');
@@ -243,16 +246,21 @@ export async function planEvents(stores: Stores, delivery: Delivery, now: Instan
   const planned: PlannedStep[] = [];
   for (const batch of batchesOf(steps)) {
     const ids = distinct(batch.map(eventIdOf));
-    const events = byId(ids.length > 0 ? await stores.events.byIds(ids) : []);
+    const wanted = distinct([...ids, ...batch.map((step) => parentOf(step)?.eventId)]);
+    const events = byId(wanted.length > 0 ? await stores.events.byIds(wanted) : []);
     const shared = new Set(
       ids.length > 0 ? await stores.listings.listedByOthers(delivery.source.id, ids) : [],
     );
     for await (const step of paced(batch)) {
       if (isHeld && !step.row && !step.isDropped) continue;
       const event = events.get(eventIdOf(step) ?? '');
-      const { outcome, reasons, ...verdict } = judge(step, event, shared.has(event?.id ?? ''), now);
+      const parent = events.get(parentOf(step)?.eventId ?? '');
+      const isDeleted = !event && (step.listing ?? (parentOf(step) && !parent));
+      const { outcome, reasons, ...verdict } = isDeleted
+        ? DELETED
+        : judge(step, event, shared.has(event?.id ?? ''), now);
       const waits = isHeld && step.isDropped;
-      planned.push({ step, ...verdict, ...(waits && event && { action: 'hold' }) });
+      planned.push({ step, parent, ...verdict, ...(waits && event && { action: 'hold' }) });
       if (!step.row && event?.status !== 'active') continue;
       const line = lineOf(
         step.values,
@@ -266,9 +274,13 @@ export async function planEvents(stores: Stores, delivery: Delivery, now: Instan
 
   const count = (code: ImportReason['code']): number =>
     lines.filter(({ reasons }) => reasons.some((each) => each.code === code)).length;
+  const doubtful = lines.flatMap(({ title, reasons }) => doubtsIn(reasons).map(() => title));
   return {
     lines,
     remarks: [
+      ...(doubtful.length > 0
+        ? [reason('unclearTitles', distinct(doubtful).sort().join('; '))]
+        : []),
       ...(count('inferred') > 0 ? [reason('inferredCount', count('inferred'))] : []),
       ...(count('held') > 0 ? [reason('heldCount', count('held'))] : []),
     ],

@@ -27,6 +27,9 @@ export interface Step extends Described {
   twin?: Twin;
 }
 
+export const parentOf = ({ inherited }: Step): ListingRow | undefined =>
+  inherited?.values().next().value?.listing;
+
 export interface Comparison {
   dates: FileDate[];
   listed: ListedDate[];
@@ -62,6 +65,17 @@ function withDateSet(series: EventValues, day: Day, date: Dated): EventValues {
   return { ...known, skippedDates: date.isOn ? others : [...others, day].sort() };
 }
 
+/** The single dates that a series would keep with weeks between them, as if it still were weekly. */
+function strewnDates(pairs: Pair[]): Pair[] {
+  const held = pairs.filter(({ date }) => date.isOn);
+  const days = new Set(held.map(({ match }) => match.day));
+  const singles = held.filter(({ date }) => date.row.recurrence === 'none');
+  const apart = singles.filter(
+    ({ match }) => ![-7, 7].some((by) => days.has(addDays(match.day, by))),
+  );
+  return apart.length > singles.length / 2 ? singles : [];
+}
+
 /** Each series goes on as the weekly row that has its latest date. No row leads two. */
 function chooseLeads(pairsOf: Map<ListingRow, Pair[]>): Map<ListingRow, FileEvent> {
   const leads = new Map<ListingRow, FileEvent>();
@@ -95,7 +109,14 @@ export function* reconcile({
   );
   const leads = chooseLeads(pairsOf);
 
-  // A series has one title, and one date of each name.
+  const paired = new Set(pairs.values());
+  const thinned = new Set(
+    listed.flatMap((match) =>
+      match.isOn && !paired.has(match) && isSpokenFor(match) ? match.listing : [],
+    ),
+  );
+
+  // A series is weekly, and has one title and one date of each name.
   const leaving = new Set<FileDate>();
   for (const [listing, own] of pairsOf) {
     if (listing.values.recurrence === 'none') continue;
@@ -107,6 +128,8 @@ export function* reconcile({
     for (const { date, match } of own)
       if (date.isOn && date.row !== lead && (date.title !== title || names?.includes(match.day)))
         leaving.add(date);
+    for (const { date, match } of thinned.has(listing) ? strewnDates(own) : [])
+      if (isSpokenFor(match)) leaving.add(date);
   }
   const holderOf = (date: FileDate): ListingRow | undefined =>
     leaving.has(date) ? undefined : pairs.get(date)?.listing;
@@ -159,16 +182,17 @@ export function* reconcile({
     const last = remaining.at(-1);
     if (successors.size === 0 && own.every((match) => !match.isOn || stays(match))) return [];
 
+    const heir = [...successors.values()].find((date) => leaving.has(date));
     let step: Step;
     if (lead) step = weeklyStep(lead, listing);
-    else if (!last)
+    else if (!last && !heir)
       return endingStep(
         listing,
         own,
         [...successors.values()].find(({ isOn }) => !isOn),
       );
     else {
-      // The rule is no longer weekly. The series keeps the dates that it has, and ends with them.
+      // The rule is no longer weekly. The series ends with the dates that it still has.
       const first = remaining.map(heldAs).find(Boolean);
       const row = first && asSingle(first);
       const { values, ...rest } = row
@@ -176,13 +200,14 @@ export function* reconcile({
         : { values: listing.values, remarks: [] };
       const { startAt, endAt, allDay, recurrence, skippedDates } = listing.values;
       const { recurrenceUntil: until } = listing.values;
-      const afterLast = addDays(last.day > dayOf(startAt) ? last.day : dayOf(startAt), 1);
+      const lastDay = last?.day ?? addDays(own[0]?.day ?? dayOf(startAt), -1);
+      const afterLast = addDays(lastDay > dayOf(startAt) ? lastDay : dayOf(startAt), 1);
       const keepsItsEnd =
-        (last === own.at(-1) && stays(last)) || (until !== null && until < afterLast);
+        (last && last === own.at(-1) && stays(last)) || (until !== null && until < afterLast);
       const recurrenceUntil = keepsItsEnd ? until : afterLast;
       step = {
         ...rest,
-        row,
+        row: row ?? (heir && asSingle(heir)),
         listing,
         values: { ...values, startAt, endAt, allDay, recurrence, recurrenceUntil, skippedDates },
       };

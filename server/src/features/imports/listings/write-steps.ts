@@ -1,22 +1,19 @@
 /** Saves what was planned, a batch at a time. */
-import { rowsOn } from '@debei/core/answers';
-import { byId, distinct, groupBy } from '@debei/core/collections';
+import { byId, groupBy } from '@debei/core/collections';
 import type { ImportField } from '@debei/core/import-reasons';
-import { isSameTime } from '@debei/core/series';
-import { isSamePlace, whereaboutsOf } from '@debei/core/whereabouts';
+import { whereaboutsOf } from '@debei/core/whereabouts';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Write } from '../../../platform/write';
-import { announceChanges } from '../../events/announce';
-import { saveAnswers } from '../../events/answers/record';
-import { saveChanges, type SavedChange } from '../../events/changes';
+import { saveChanges } from '../../events/changes';
 import { newEventRow } from '../../events/new-event';
-import type { AnswerRow } from '../../events/tables';
+import type { EventRow } from '../../events/tables';
 import { batchesOf, type OnProgress } from '../plan';
 import type { ListingRow } from '../tables';
 import { announceImported } from './announce';
 import { lastsUntil } from './dates';
-import { mergeEvent } from './merge-event';
+import { inherit } from './heirs';
+import { curatedLike, mergeEvent } from './merge-event';
 import type { Step } from './reconcile';
 import { withdrawEvents } from './withdraw';
 
@@ -25,6 +22,8 @@ export interface PlannedStep {
   /** `remember` leaves the event as it is. */
   action: 'create' | 'change' | 'remember' | 'withdraw' | 'hold';
   conflicts?: ImportField[];
+  /** The series that a new event's dates were part of. */
+  parent?: EventRow;
 }
 
 interface Writing {
@@ -65,8 +64,11 @@ function listingAfter(
 
 async function create({ stores, now }: Write, batch: Addressed[]): Promise<void> {
   await stores.events.add(
-    batch.map(({ step, eventId: id }) =>
-      newEventRow({ ...step.values, id, visibility: 'public' }, now),
+    batch.map(({ step, parent, eventId: id }) =>
+      newEventRow(
+        { ...(parent ? curatedLike(parent, step) : step.values), id, visibility: 'public' },
+        now,
+      ),
     ),
   );
 }
@@ -131,33 +133,6 @@ async function change(
   await announceImported(tx, told);
 }
 
-/** Dates that left their series bring their answers along. People hear only of a new time or place. */
-async function inherit(tx: Write, heirs: Addressed[], answers: AnswerRow[]): Promise<void> {
-  const events = byId(await tx.stores.events.lock(heirs.map(({ eventId }) => eventId)));
-  const answersTo = groupBy(answers, ({ eventId }) => eventId);
-  const moves: SavedChange[] = [];
-  const carried = heirs.flatMap(({ step, eventId }) =>
-    [...(step.inherited ?? [])].flatMap(([day, from]) => {
-      const after = events.get(eventId);
-      if (!after) return [];
-      const occurrenceDate = after.recurrence === 'weekly' ? day : null;
-      const rows = [...rowsOn(answersTo.get(from.listing.eventId) ?? [], from.day).values()];
-      const own = rows.map((row) => ({ ...row, eventId, occurrenceDate }));
-      const before = {
-        ...after,
-        ...whereaboutsOf(from.where),
-        startAt: from.startAt,
-        endAt: from.endAt,
-      };
-      if (!occurrenceDate && !(isSameTime(before, after) && isSamePlace(before, after)))
-        moves.push({ before, after, shift: 0, answers: own });
-      return own;
-    }),
-  );
-  await saveAnswers(tx, carried);
-  await announceChanges(tx, moves);
-}
-
 export async function writeSteps(
   tx: Write,
   planned: PlannedStep[],
@@ -167,7 +142,9 @@ export async function writeSteps(
     const { listing, twin } = each.step;
     return {
       ...each,
-      eventId: (each.action !== 'create' && (listing?.eventId ?? twin?.id)) || randomUUID(),
+      eventId:
+        (each.action !== 'create' && (listing?.eventId ?? (twin?.isSure && twin.id))) ||
+        randomUUID(),
     };
   });
   const doing = (...actions: PlannedStep['action'][]): Addressed[] =>
@@ -189,7 +166,11 @@ export async function writeSteps(
     heirs.flatMap(({ step }) => [...(step.inherited?.values() ?? [])]),
     ({ listing }) => listing.eventId,
   );
-  const bequeathed = gone.size > 0 ? await tx.stores.answers.ofEvents(distinct(gone.keys())) : [];
+  const seriesIds = [...gone.keys()];
+  const people = gone.size > 0 && {
+    answers: await tx.stores.answers.ofEvents(seriesIds),
+    guests: await tx.stores.guests.current(seriesIds),
+  };
 
   await inBatches(doing('create'), (batch) => create(tx, batch));
   await inBatches(all, (batch) =>
@@ -211,5 +192,5 @@ export async function writeSteps(
   );
   const doubtful = doing('create', 'change').filter(({ step }) => step.twin?.isSure === false);
   for (const batch of batchesOf(doubtful)) await askAboutTwins(tx, batch);
-  if (bequeathed.length > 0) await inherit(tx, heirs, bequeathed);
+  if (people) await inherit(tx, heirs, people);
 }

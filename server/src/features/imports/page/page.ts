@@ -15,7 +15,8 @@ import {
   type FileEvent,
   type Reading,
 } from '../rows';
-import { splitTitle, withStatus } from '../status';
+import { withStatus } from '../status/status';
+import { splitTitle } from '../status/title';
 import { readLink, readPicture, readPosition, readRequiredText, readText } from '../values';
 import { dictionary, wordKey, yesOrNo } from '../words';
 import { Graph, typesOf, type Thing } from './graph';
@@ -92,6 +93,7 @@ function eventOf(graph: Graph, thing: Thing, row: number, { base, utcIsLocal }: 
   const [image] = graph.all(thing, 'image');
   const offers = graph.all(thing, 'offers');
   const link = readLink(absolute(text('url')), remarks);
+  const description = unescaped(text('description'));
   const status = text('eventStatus');
   const isRescheduled = /Rescheduled/i.test(status);
   const hasNoNewDate = isRescheduled && text('previousStartDate') === text('startDate');
@@ -100,7 +102,7 @@ function eventOf(graph: Graph, thing: Thing, row: number, { base, utcIsLocal }: 
     row,
     uid: text('@id') || text('url') || null,
     title: readRequiredText(title, 'title', remarks),
-    description: readText(unescaped(text('description')), 'description', remarks),
+    description: readText(description, 'description', remarks),
     category: typesOf(thing).map(categoryOfType).find(Boolean) ?? null,
     label: readText(text('genre') || text('keywords'), 'title', []),
     location: readText(unescaped(locationOf(graph, thing, place)), 'address', remarks),
@@ -129,8 +131,12 @@ function eventOf(graph: Graph, thing: Thing, row: number, { base, utcIsLocal }: 
   };
   // Its text may still say "verschoben", but this is the new date.
   if (isRescheduled && !hasNoNewDate) return event;
-  const postponed = /Postponed/i.test(status) || hasNoNewDate ? 'postponed' : '';
-  return withStatus(event, [titleStatus, postponed], dayOf(times.startAt));
+  const postponed = /Postponed/i.test(status) || hasNoNewDate ? 'postponed to a later date' : '';
+  return withStatus(event, {
+    phrases: [titleStatus, postponed],
+    texts: [description],
+    day: dayOf(times.startAt),
+  });
 }
 
 /** Two plug-ins of one site each describe the event. Together they know more. */

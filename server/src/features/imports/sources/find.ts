@@ -1,5 +1,4 @@
 /** Which source a file or an address belongs to. */
-import { distinct, groupBy } from '@debei/core/collections';
 import { SOURCE_LENGTH, sourceOfFile } from '@debei/core/import-reasons';
 import type { Instant } from '@debei/core/time';
 import { randomUUID } from 'node:crypto';
@@ -8,6 +7,7 @@ import { invalidInput } from '../../../platform/refusal';
 import type { FileEvent } from '../rows';
 import type { RunOptions, SourceRow } from '../tables';
 import { wordKey } from '../words';
+import { sourceByContent } from './by-content';
 
 export const sourceNamed = (sources: SourceRow[], name: string): SourceRow | undefined =>
   sources.find((source) => wordKey(source.name) === wordKey(name));
@@ -27,30 +27,6 @@ export function findSource(sources: SourceRow[], options: RunOptions): SourceRow
   // Two programmes under one name would withdraw each other's events.
   if (named?.address && typedName) throw invalidInput({ source: 'taken' });
   return named?.address || (address && !typedName) ? undefined : named;
-}
-
-/** A file under a new name is mostly what one source had already. */
-async function sourceIdByContent(
-  stores: Stores,
-  rows: FileEvent[],
-  now: Instant,
-): Promise<string | undefined> {
-  const coming = rows.filter(({ startAt, recurrence }) => startAt > now || recurrence === 'weekly');
-  const dates = new Set(coming.map(({ title, startAt }) => title + startAt));
-  const known = await stores.listings.uploadedWithTitles(
-    distinct(coming.map(({ title }) => title)),
-    now,
-  );
-  const bySource = groupBy(
-    known.filter(({ title, startAt }) => dates.has(title + startAt)),
-    ({ sourceId }) => sourceId,
-  );
-  const [sourceId, shared = []] =
-    [...bySource].sort(([, a], [, b]) => b.length - a.length)[0] ?? [];
-  if (!sourceId) return undefined;
-  // A town's programme holds a venue's, and is not a newer version of it.
-  const listed = await stores.listings.comingIds(sourceId, now, 'listed');
-  return shared.length >= Math.max(coming.length, listed.length) / 2 ? sourceId : undefined;
 }
 
 function newSource(sources: SourceRow[], wanted: string, now: Instant): SourceRow {
@@ -88,10 +64,8 @@ export async function sourceFor(
 ): Promise<SourceRow> {
   const sources = await stores.sources.all();
   let source = findSource(sources, options);
-  if (!source && !options.source && !options.address && sources.length > 0) {
-    const sourceId = await sourceIdByContent(stores, rows, now);
-    source = sources.find(({ id }) => id === sourceId);
-  }
+  if (!source && !options.source && !options.address && sources.length > 0)
+    source = await sourceByContent(stores, sources, rows, now);
   source ??= newSource(sources, nameOf(options), now);
   return {
     ...source,

@@ -13,7 +13,8 @@ import {
   type FileEvent,
   type Reading,
 } from '../rows';
-import { announcedIn, isMarked, isMarkedPrivate, splitTitle, withStatus } from '../status';
+import { isMarked, withStatus } from '../status/status';
+import { isMarkedPrivate, splitTitle } from '../status/title';
 import { readLink, readPicture, readPosition, readRequiredText, readText } from '../values';
 import { categoryNamed, dictionary, statusNamed, yesOrNo } from '../words';
 import { ADDRESS_COLUMNS, addressLine, PICTURE_COLUMNS, readWord } from './cells';
@@ -143,7 +144,7 @@ function eventsOf(cells: Row, readDates: () => Times[]): FileEvent[] {
     soldOut: says(cells, 'soldOut'),
   };
   if (!isMarked(first('status'))) readWord(first('status'), statusNamed, 'status', remarks);
-  const notes = all('description').map((cell) => announcedIn(cell, title));
+  const phrases = [titleStatus, first('status'), ...prices];
 
   return readDates().map(({ doors, ...times }) =>
     withStatus(
@@ -154,8 +155,7 @@ function eventsOf(cells: Row, readDates: () => Times[]): FileEvent[] {
         admission: admissionOf({ ...admission, doorsMinutes: minutesBefore(times.startAt, doors) }),
         seriesDate: null,
       },
-      [titleStatus, first('status'), ...prices, ...notes],
-      dayOf(times.startAt),
+      { phrases, texts: all('description'), day: dayOf(times.startAt) },
     ),
   );
 }

@@ -17,7 +17,7 @@ const unpackedBytes = (file: Buffer): number =>
   );
 
 function textOf(cell: unknown): string {
-  if (typeof cell === 'string') return cell.replaceAll('\0', '');
+  if (typeof cell === 'string') return cell.replaceAll('\0', '').normalize();
   if (typeof cell === 'boolean') return String(cell);
   if (typeof cell === 'number') {
     // A time of day is a fraction, and "19.30" typed as a number has lost its zero.
