@@ -2,6 +2,7 @@ import { HOUR, MINUTE, plus, SECOND } from '@debei/core/time';
 import {
   createForecastSource,
   MOST_CONCURRENT_REQUESTS,
+  MOST_WAITING_REQUESTS,
 } from '@debei/server/features/weather/forecast-source';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import type { Member } from '../support/arrange';
@@ -231,6 +232,16 @@ test('sends only so many requests at once, and counts the wait into their time',
   timeout.mockRestore();
   upstream.answer = sendForecast;
   expect(await Promise.all(Array.from({ length: 30 }, lookUp))).toHaveLength(30);
+});
+
+test('refuses at once when too many requests wait, and takes them again afterwards', async () => {
+  const source = adapter();
+  const lookUp = (_: unknown, place: number) => source.get(49 + place / 100, 7, new Date(EVENING));
+  const length = MOST_CONCURRENT_REQUESTS + MOST_WAITING_REQUESTS + 1;
+  const outcomes = await Promise.allSettled(Array.from({ length }, lookUp));
+  expect(outcomes[MOST_WAITING_REQUESTS - 1].status).toBe('fulfilled');
+  expect(outcomes.at(-1)).toMatchObject({ reason: { message: expect.stringMatching(/behind/) } });
+  expect(await lookUp(null, length)).toHaveProperty('tempC');
 });
 
 test('200 viewers of a cold event cause one request, and none for the next hour', async () => {

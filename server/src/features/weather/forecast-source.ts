@@ -11,6 +11,8 @@ import { MissingHour, WEATHER_TIMEOUT, type Forecast, type WeatherSource } from 
 import * as z from 'zod';
 
 export const MOST_CONCURRENT_REQUESTS = 8;
+/** More would not be served in time, and each holds on to all the hours that were asked for. */
+export const MOST_WAITING_REQUESTS = 100;
 /** A forecast server that has to load a place's data first takes longer than anyone waits. */
 const DOWNLOAD_TIMEOUT = 15 * SECOND;
 /** Days count from midnight, so seven of them end before an event that is 168 hours away. */
@@ -64,7 +66,9 @@ export function createForecastSource({
   const limit = pLimit(MOST_CONCURRENT_REQUESTS);
   const inFlight = new Map<string, Promise<HourlySeries>>();
 
-  function request({ lat, lng }: Position): Promise<HourlySeries> {
+  async function request({ lat, lng }: Position): Promise<HourlySeries> {
+    if (limit.pendingCount >= MOST_WAITING_REQUESTS)
+      throw new Error('The forecast server is too far behind');
     const url =
       `${WEATHER_URL}/v1/forecast?latitude=${lat}&longitude=${lng}` +
       '&hourly=temperature_2m,precipitation_probability,weather_code' +

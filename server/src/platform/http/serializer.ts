@@ -12,5 +12,6 @@ export function serializerFor(schema: z.ZodType): (reply: unknown) => string {
   let write: ((reply: unknown) => string) | undefined;
   // This dialect says `nullable`, where the others would have each such value validated.
   const options = { target: 'openapi-3.0', io: 'input', override: spareEscaping } as const;
-  return (reply) => (write ??= fastJson(z.toJSONSchema(schema, options) as Schema))(reply);
+  const ajv = { formats: { unsafe: true } } as const;
+  return (reply) => (write ??= fastJson(z.toJSONSchema(schema, options) as Schema, { ajv }))(reply);
 }
