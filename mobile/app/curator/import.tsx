@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/imports/ImportScreen';
+import { curatorRoute } from '@/components/curator/curatorRoute';
+
+export default curatorRoute('ImportScreen');

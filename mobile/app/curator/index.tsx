@@ -1,1 +1,3 @@
-export { DeskScreen as default } from '@/components/curator/DeskScreen';
+import { curatorRoute } from '@/components/curator/curatorRoute';
+
+export default curatorRoute('DeskScreen');

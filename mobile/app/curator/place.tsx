@@ -1,1 +1,3 @@
-export { PlaceFormScreen as default } from '@/components/curator/PlaceFormScreen';
+import { curatorRoute } from '@/components/curator/curatorRoute';
+
+export default curatorRoute('PlaceFormScreen');

@@ -1,1 +1,3 @@
-export { PreviewScreen as default } from '@/components/curator/PreviewScreen';
+import { curatorRoute } from '@/components/curator/curatorRoute';
+
+export default curatorRoute('PreviewScreen');

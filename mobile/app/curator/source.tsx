@@ -1,1 +1,3 @@
-export { SourceScreen as default } from '@/components/curator/sources/SourceScreen';
+import { curatorRoute } from '@/components/curator/curatorRoute';
+
+export default curatorRoute('SourceScreen');

@@ -1,1 +1,3 @@
-export { SuspendedScreen as default } from '@/components/curator/SuspendedScreen';
+import { curatorRoute } from '@/components/curator/curatorRoute';
+
+export default curatorRoute('SuspendedScreen');

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ComponentProps, ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/shell/QueryState';
@@ -13,6 +13,7 @@ import { ListCell } from './ListCell';
 
 const BRIDGE_MS = 600;
 const LONG_LIST = 100;
+const DRAWN_AHEAD = 500;
 
 /** The result of an infinite query's hook. */
 export interface PagedQuery extends Omit<ComponentProps<typeof QueryState>['query'], 'refetch'> {
@@ -60,6 +61,9 @@ export function PagedList<Item extends { id: string }>({
   // The rows of an earlier search bridge a short wait, but must not pass for the answer.
   const isAnswered = currentData !== undefined;
   const wasAnswered = useDebounced(isAnswered, BRIDGE_MS);
+  // Rows out of sight follow those in sight, whose first paint they would hold up.
+  const [isDrawn, setDrawn] = useState(false);
+  const drawsAhead = useDebounced(isDrawn && isAnswered);
   const loadMore = (): void => void query.fetchNextPage();
 
   const more =
@@ -89,6 +93,8 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={hasNextPage ? <View style={styles.row}>{more}</View> : null}
       onEndReached={hasNextPage && !isFetching && !error ? loadMore : undefined}
       onEndReachedThreshold={1.5}
+      onLoad={() => setDrawn(true)}
+      drawDistance={drawsAhead ? DRAWN_AHEAD : 0}
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}

@@ -1,0 +1,13 @@
+import { createElement, type ComponentType } from 'react';
+import { ScriptGate } from '../shell/ScriptGate';
+import type * as AllScreens from './screens';
+
+type Screens = typeof AllScreens.screens;
+
+/** One import for all of them, because Metro moves what two routes share into the first screen's scripts. */
+const loadScreens = (): Promise<Screens> => import('./screens').then(({ screens }) => screens);
+
+export const curatorRoute = (name: keyof Screens): ComponentType =>
+  function CuratorRoute() {
+    return <ScriptGate load={loadScreens}>{(screens) => createElement(screens[name])}</ScriptGate>;
+  };
