@@ -12,7 +12,7 @@ const NEW = 'newEvent ';
 interface Kept {
   /** All of a new event, since its defaults depend on when the form opened. Of an edit, the changes. */
   input: Partial<Draft>;
-  /** Set if exactly this was sent, and the server may have it. */
+  /** Set if this was sent, and the server may have it. */
   sentAs?: string;
 }
 
@@ -23,6 +23,12 @@ export interface KeptDraft {
   forget: () => void;
   startOver: () => void;
 }
+
+/** The category does not count, since it follows the title by itself a moment later. */
+const sendingOf = (kept: Kept | undefined, draft: Draft): string | undefined =>
+  isEmpty(changedFields({ ...kept?.input, category: draft.category }, draft))
+    ? kept?.sentAs
+    : undefined;
 
 /** A form that starts blank takes up the newest unfinished plan, however that was begun. */
 function useDraftKey(eventId?: string): string {
@@ -44,8 +50,6 @@ export function useKeptDraft(form: DraftForm, stored: Draft, eventId?: string): 
   const [restored, setRestored] = useState(kept);
   const sentAs = useRef<string>(undefined);
   const isOver = useRef(false);
-  const isAsRestored = (): boolean =>
-    isEmpty(changedFields(restored?.input ?? {}, form.getValues()));
 
   useChanges(form, stored, {
     restored: restored?.input,
@@ -53,14 +57,14 @@ export function useKeptDraft(form: DraftForm, stored: Draft, eventId?: string): 
       // The form goes on changing its own objects, and the store freezes what it is given.
       const input = changes && structuredClone(eventId ? changes : form.getValues());
       if (!isOver.current && JSON.stringify(input) !== JSON.stringify(kept?.input))
-        keep(input && { input });
+        keep(input && { input, sentAs: sendingOf(kept, form.getValues()) });
     },
   });
 
   return {
     isRestored: restored !== undefined,
     clientId() {
-      sentAs.current ??= (isAsRestored() && restored?.sentAs) || nanoid();
+      sentAs.current ??= sendingOf(restored, form.getValues()) ?? nanoid();
       if (!eventId) keep({ input: structuredClone(form.getValues()), sentAs: sentAs.current });
       return sentAs.current;
     },
