@@ -1,4 +1,5 @@
 /** A browser's Back cannot be refused. So it is undone, and done again if its holder agrees. */
+import { countAsAdded, countAsFirst, countEntry, hasEntryBeneath, index } from './historyPlace.web';
 import type { HoldBack } from './pageGuard';
 
 /** The router names its entries. A doormat is a copy beneath the first, for Back to land on. */
@@ -9,34 +10,33 @@ interface Hold {
   at: { id?: string; index: number; path: string };
 }
 
-/** Older browsers lack it. There, Back from the first entry leaves the page. */
-const { navigation } = window as unknown as {
-  navigation?: {
-    currentEntry: { index: number };
-    entries(): { sameDocument: boolean; url: string }[];
-  };
-};
-
 const entry = (): Entry => history.state as Entry;
-const index = (): number => navigation?.currentEntry.index ?? 0;
-const neighbour = (offset: number) => navigation?.entries()[index() + offset];
 
 let holds: Hold[] = [];
 let stepsBack = 0;
 let isLeaving = false;
 let shownPath = location.pathname;
+let shownUrl = location.href;
+
+function noteEntry(): void {
+  countEntry();
+  shownUrl = location.href;
+}
 
 /** The app changes its screen first, and the browser's history after that. */
 export function noteShownPath(path: string): void {
   shownPath = new URL(location.origin + path).pathname;
+  setTimeout(noteEntry);
 }
 
 /** Gives the current entry, with one beneath it that belongs to this page. */
 function standFirm(): Hold['at'] {
   const here = entry();
-  if (navigation && !neighbour(-1)?.sameDocument) {
+  noteEntry();
+  if (!hasEntryBeneath()) {
     history.replaceState({ ...here, isDoormat: true }, '');
     history.pushState(here, '');
+    countAsAdded();
   }
   return { id: here?.id, index: index(), path: location.pathname };
 }
@@ -65,6 +65,7 @@ function undo({ at, onBack }: Hold): void {
 
 // Only a listener older than the router's can hide an event from it, so index.ts loads this first.
 addEventListener('popstate', (event) => {
+  countEntry({ hasTravelled: true });
   const hold = isLeaving ? undefined : holds.at(-1);
   isLeaving = false;
   if (hold && hold.at.path !== shownPath) {
@@ -76,7 +77,8 @@ addEventListener('popstate', (event) => {
   } else if (entry()?.isDoormat) {
     event.stopImmediatePropagation();
     // Should there be no page before it, it takes the place of the entry that it copied.
-    history.replaceState({ id: entry()?.id }, '', neighbour(1)?.url);
+    history.replaceState({ id: entry()?.id }, '', shownUrl);
+    countAsFirst();
     history.back();
   }
 });

@@ -91,3 +91,30 @@ test('Back closes a sheet before it leaves a screen, and asks before it drops in
   await page.goBack();
   await expect(page).toHaveURL('about:blank');
 });
+
+test('without the Navigation API too, Back and Forward close a sheet and keep the screen', async ({
+  server,
+  open,
+}) => {
+  const page = await open('about:blank', { as: await server.member('Mara') });
+  await page.addInitScript('window.navigation = undefined');
+  await page.goto('/profile');
+  async function expectClosedBy(move: () => Promise<unknown>) {
+    await button(page, /Edit profile/).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await move();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(page).toHaveURL('/profile');
+  }
+
+  await expectClosedBy(() => page.goBack());
+  await button(page, /^Interests/).click();
+  await expect(page.getByRole('checkbox', { name: 'Games' })).toBeVisible();
+  await page.goBack();
+  await expectClosedBy(() => page.goForward());
+  await expectClosedBy(() => page.goBack());
+  await page.reload();
+  await expectClosedBy(() => page.goBack());
+  await page.goBack();
+  await expect(page).toHaveURL('about:blank');
+});
