@@ -146,3 +146,19 @@ test('with no app and a lost reply, three taps and the code still lead to the ev
   await expect(shown(other, 'The app didn’t open')).toBeVisible();
   await expect(other.getByRole('dialog').getByRole('link')).toHaveText(['Get it on Google Play']);
 });
+
+test('"Open in app" explains itself before the app has taken over the page, and after', async ({
+  server,
+  open,
+}) => {
+  const { url } = await invitation(server);
+  const page = await open('about:blank');
+  let takeOver: () => void;
+  const mayTakeOver = new Promise<void>((resolve) => (takeOver = resolve));
+  await page.route('**/api/invites/*', (route) => mayTakeOver.then(() => route.continue()));
+  await Promise.all([page.waitForRequest('**/api/invites/*'), page.goto(url)]);
+  await page.getByRole('link', { name: 'Open in app' }).click();
+  await expect(page.getByRole('link', { name: 'Get it on Google Play' })).toBeVisible();
+  takeOver();
+  await expect(page.getByRole('dialog').getByRole('link')).toHaveText(['Get it on Google Play']);
+});

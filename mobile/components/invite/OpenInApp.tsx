@@ -1,4 +1,5 @@
 import { installedAppUrl } from '@debei/core/links/addresses';
+import { noAppNote } from '@debei/core/links/no-app';
 import type { InvitePreview } from '@debei/core/schemas/invite';
 import { openURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
@@ -7,9 +8,10 @@ import { AppState, Linking } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useLanguage } from '@/hooks/useLanguage';
+import { hasAskedForApp } from './useTakeOver';
 
 const PATIENCE_MS = 1500;
-const PLATFORMS = ['ios', 'android'] as const;
 
 interface Props {
   token: string;
@@ -19,11 +21,11 @@ interface Props {
 /** A browser does not tell whether an app took the link. If the page is still in front, none did. */
 export function OpenInApp({ token, stores }: Props) {
   const { t } = useTranslation();
-  const [state, setState] = useState<'idle' | 'trying' | 'missing'>('idle');
-  const close = (): void => setState('idle');
-  const offers = PLATFORMS.flatMap((platform) =>
-    stores[platform] ? { platform, url: stores[platform] } : [],
+  const [state, setState] = useState<'idle' | 'trying' | 'missing'>(() =>
+    hasAskedForApp() ? 'missing' : 'idle',
   );
+  const close = (): void => setState('idle');
+  const { title, text, offers } = noAppNote(useLanguage(), stores);
 
   useEffect(() => {
     if (state !== 'trying') return undefined;
@@ -51,19 +53,17 @@ export function OpenInApp({ token, stores }: Props) {
       />
       <Sheet
         visible={state === 'missing'}
-        title={t('invite.noApp.title')}
+        title={title}
         onClose={close}
-        footer={<Button label={t('invite.noApp.stay')} onPress={close} />}
+        footer={<Button label={t('invite.link.noApp.stay')} onPress={close} />}
       >
-        <Text color="softInk">
-          {t(offers.length > 0 ? 'invite.noApp.withStores' : 'invite.noApp.text')}
-        </Text>
-        {offers.map(({ platform, url }) => (
+        <Text color="softInk">{text}</Text>
+        {offers.map(({ label, url }) => (
           <Button
-            key={platform}
+            key={label}
             role="link"
             variant="secondary"
-            label={t(`invite.noApp.${platform}`)}
+            label={label}
             onPress={() => void Linking.openURL(url)}
           />
         ))}

@@ -17,3 +17,6 @@ export const useTakeOver: typeof onPhones = (isReady) => {
     [],
   );
 };
+
+export const hasAskedForApp = (): boolean =>
+  Boolean(document.activeElement?.closest('#drawn-page .open-in-app'));

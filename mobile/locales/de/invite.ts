@@ -10,15 +10,6 @@ export const invite: typeof english = {
     maybe: 'Du kommst vielleicht',
     no: 'Du hast abgesagt',
   },
-  noApp: {
-    title: 'Die App hat sich nicht geöffnet',
-    text: 'Debei ist hier wohl nicht installiert. Das macht nichts: Antworten und chatten kannst du auch im Browser.',
-    withStores:
-      'Debei ist hier wohl nicht installiert. Antworte im Browser, oder hol dir die App und öffne den Link noch einmal.',
-    ios: 'Im App Store laden',
-    android: 'Bei Google Play laden',
-    stay: 'Im Browser weitermachen',
-  },
   undone: 'Deine Antwort ist zurückgenommen',
   share: 'Link teilen',
   copy: 'Link kopieren',

@@ -9,15 +9,6 @@ export const invite = {
     maybe: 'You’re down as a maybe',
     no: 'You’ve said that you can’t come',
   },
-  noApp: {
-    title: 'The app didn’t open',
-    text: 'Debei doesn’t seem to be installed here. You don’t need it: you can answer and chat in this browser.',
-    withStores:
-      'Debei doesn’t seem to be installed here. Answer in this browser, or get the app and open the link again.',
-    ios: 'Get it on the App Store',
-    android: 'Get it on Google Play',
-    stay: 'Go on in the browser',
-  },
   undone: 'Your answer was taken back',
   share: 'Share link',
   copy: 'Copy link',

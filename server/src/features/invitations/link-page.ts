@@ -1,13 +1,27 @@
 /** What a shared link shows before any script has loaded. */
 import { installedAppUrl } from '@debei/core/links/addresses';
 import { greetingsOf } from '@debei/core/links/glance-words';
+import { noAppNote } from '@debei/core/links/no-app';
 import { LINK_TEXTS } from '@debei/core/links/texts';
 import { picturePath } from '@debei/core/pictures';
 import type { InvitePreview } from '@debei/core/schemas/invite';
-import { html } from '../../platform/pages/html';
+import { html, type Markup } from '../../platform/pages/html';
 import type { PageContent, Visit } from '../../platform/pages/page';
 import { pageHeader, pageNotice, previewTags } from '../../platform/pages/parts';
 import { answerLinks, messengerPreview, timeAndPlace, turnoutAndForecast } from './glance-parts';
+
+/** With no script, the link's focus shows the note. Safari focuses a link only if it has a tabindex. */
+function openInApp({ locale }: Visit, token: string, { appStores }: InvitePreview): Markup {
+  const { title, text, offers } = noAppNote(locale, appStores);
+  const link = (label: string, url: string): Markup =>
+    html`<a class="minor" tabindex="0" href="${url}">${label}</a>`;
+  return html`<div class="open-in-app">
+    ${link(LINK_TEXTS[locale].openInApp, installedAppUrl(token))}
+    <aside>
+      <b>${title}</b><small>${text}</small>${offers.map(({ label, url }) => link(label, url))}
+    </aside>
+  </div>`;
+}
 
 export function invitationPage(
   visit: Visit,
@@ -38,8 +52,7 @@ export function invitationPage(
         </section>
       </div>
       <footer>
-        ${answerLinks(visit, preview, { inviteToken: token })}
-        <a class="minor" href="${installedAppUrl(token)}">${texts.openInApp}</a>
+        ${answerLinks(visit, preview, { inviteToken: token })} ${openInApp(visit, token, preview)}
       </footer>`,
   };
 }

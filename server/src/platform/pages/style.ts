@@ -68,6 +68,9 @@ export const PAGE_STYLE = `
 #drawn-page :is(a, button):active { opacity: 0.65 }
 #drawn-page .primary { border-color: var(--accent); background: var(--accent); color: var(--on-accent) }
 #drawn-page .minor { padding: 12px; border: 0; color: var(--accent); font-size: 14px; line-height: 20px }
+#drawn-page .open-in-app { display: contents }
+#drawn-page .open-in-app aside { display: none; order: -1; gap: 4px; padding-bottom: 4px }
+#drawn-page .open-in-app:focus-within aside { display: grid }
 #drawn-page .choices { display: flex; flex-wrap: wrap; gap: 8px }
 #drawn-page .choices > * { flex: auto }
 #drawn-page .facts { grid-auto-flow: column; grid-auto-columns: 1fr; gap: 16px }
