@@ -1,4 +1,9 @@
-import type { Availability, AvailabilityInput, Suggestion } from '@debei/core/schemas/availability';
+import type {
+  Availability,
+  AvailabilityChanges,
+  AvailabilityInput,
+  Suggestion,
+} from '@debei/core/schemas/availability';
 import { keepOffline } from '@/store/offlineCache';
 import { api } from './base';
 import { measureCards } from './distances';
@@ -21,6 +26,10 @@ const availabilityApi = api.injectEndpoints({
       query: (body) => ({ url: '/availability', method: 'PUT', body }),
       invalidatesTags: ['Availability'],
     }),
+    changeAvailability: build.mutation<Availability, AvailabilityChanges>({
+      query: (body) => ({ url: '/availability', method: 'PATCH', body }),
+      invalidatesTags: ['Availability'],
+    }),
     clearAvailability: build.mutation<void, void>({
       query: () => ({ url: '/availability', method: 'DELETE' }),
       invalidatesTags: ['Availability'],
@@ -35,5 +44,6 @@ export const {
   useGetAvailabilityQuery,
   useGetSuggestionsQuery,
   useSetAvailabilityMutation,
+  useChangeAvailabilityMutation,
   useClearAvailabilityMutation,
 } = availabilityApi;

@@ -53,6 +53,23 @@ describeApi('availability', (server) => {
     expect((await jonas.get('/friends')).items[0].availability).toBeNull();
   });
 
+  it('takes changes from two devices, but none once it has ended or was cleared', async () => {
+    const { jonas, mara } = await friends();
+    const patch = (changes) => mara.patch('/availability', changes);
+    await mara.put('/availability', { ...tonight, mood: 'games', note: 'Cards?' });
+    await Promise.all([patch({ mood: 'food' }), patch({ note: null })]);
+    const changed = { userId: mara.id, ...tonight, mood: 'food', note: null };
+    expect((await jonas.get('/friends')).items[0].availability).toEqual(changed);
+    await expect(patch({ from: tonight.to })).rejects.toMatchObject({
+      fields: { to: 'end_before_start' },
+    });
+
+    server.clock.set(tonight.to);
+    await expect(patch({ to: at('2027-06-03 04:00') })).rejects.toMatchObject({ code: 'conflict' });
+    await mara.delete('/availability');
+    await expect(patch({ mood: 'sport' })).rejects.toMatchObject({ code: 'conflict' });
+  });
+
   it('names what is wrong, and keeps what was saved', async () => {
     const mara = await server.member('Mara');
     const saved = await mara.put('/availability', { ...tonight, note: '🎲'.repeat(80) });

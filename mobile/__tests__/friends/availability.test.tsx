@@ -42,6 +42,30 @@ describe('the sheet', () => {
     });
   });
 
+  it('sends only what was changed, and all of it once another device has cleared it', async () => {
+    const tonight = { from: '2027-06-01T16:00:00.000Z', to: '2027-06-02T02:00:00.000Z' };
+    const { onClose, server } = openSheet({
+      'GET /availability': { ...tonight, mood: 'food', note: 'Pizza' },
+      'PATCH /availability': refusal('conflict'),
+      'PUT /availability': ({ body }) => body,
+    });
+    await screen.findByDisplayValue('Pizza');
+    await press('Drinks', 'radio');
+    server.routes['GET /availability'] = () => null;
+    await press('Save');
+    expect(await screen.findByText(/changed in the meantime/)).toBeOnTheScreen();
+    expect(server.requestsTo('PATCH /availability')[0].body).toEqual({ mood: 'drinks' });
+
+    await waitFor(() => expect(screen.getByLabelText('Note')).toHaveDisplayValue(''));
+    await press('Save');
+    await waitFor(() => expect(onClose).toHaveBeenCalled());
+    expect(server.requestsTo('PUT /availability')[0].body).toEqual({
+      ...tonight,
+      mood: 'drinks',
+      note: null,
+    });
+  });
+
   it('says what it replaces, asks before losing a note, and clears', async () => {
     const mine = {
       from: '2027-06-01T20:00:00.000Z',

@@ -1,6 +1,6 @@
 import { presetOf, PRESETS, proposeTime, type Preset } from '@debei/core/availability';
 import { LIMITS } from '@debei/core/limits';
-import type { availabilityInput } from '@debei/core/schemas/availability';
+import type { AvailabilityInput, availabilityInput } from '@debei/core/schemas/availability';
 import { DAY, plus, timeOf, type Instant, type Span } from '@debei/core/time';
 import { MOODS } from '@debei/core/vocabulary';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -9,7 +9,11 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { StyleSheet, View } from 'react-native';
-import { useClearAvailabilityMutation, useSetAvailabilityMutation } from '@/api/availability';
+import {
+  useChangeAvailabilityMutation,
+  useClearAvailabilityMutation,
+  useSetAvailabilityMutation,
+} from '@/api/availability';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -40,7 +44,8 @@ export function AvailabilitySheet({ onClose }: { onClose: () => void }) {
   const word = useFreeWording();
   const fieldError = useFieldErrorText();
   const write = useWrite();
-  const [save, saving] = useSetAvailabilityMutation();
+  const [set, setting] = useSetAvailabilityMutation();
+  const [change, changing] = useChangeAvailabilityMutation();
   const [clear, clearing] = useClearAvailabilityMutation();
   const [chosen, setWhen] = useState<When>();
   const when = chosen ?? (mine ? (presetOf(mine, now) ?? 'range') : 'tonight');
@@ -55,8 +60,9 @@ export function AvailabilitySheet({ onClose }: { onClose: () => void }) {
     defaultValues: stored,
   });
   const { control, formState, handleSubmit, setError, setValue } = form;
-  useChanges(form, stored);
+  const onlyChanged = useChanges(form, stored);
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
+  const shown = when === 'range' ? { from, to } : spanFor(when, now);
   const spanError = fieldError((formState.errors.to ?? formState.errors.from)?.message);
   const close = useGuardedClose(Boolean(formState.dirtyFields.note), onClose);
 
@@ -68,6 +74,14 @@ export function AvailabilitySheet({ onClose }: { onClose: () => void }) {
   function choose(choice: When): void {
     if (choice !== when) setSpan(spanFor(choice, now));
     setWhen(choice);
+  }
+
+  function save(input: AvailabilityInput) {
+    if (!mine) return set(input);
+    const changes = onlyChanged(input);
+    // Start and end go together: mixed with another device's, they make a time that nobody chose.
+    const isMoved = 'from' in changes || 'to' in changes;
+    return change(isMoved ? { ...changes, from: input.from, to: input.to } : changes);
   }
 
   const send = handleSubmit((input) =>
@@ -82,7 +96,7 @@ export function AvailabilitySheet({ onClose }: { onClose: () => void }) {
 
   function submit(): void {
     // "Today" may have become another day while the sheet was open.
-    if (when !== 'range') setSpan(spanFor(when, now));
+    setSpan(shown);
     void send();
   }
 
@@ -98,7 +112,7 @@ export function AvailabilitySheet({ onClose }: { onClose: () => void }) {
       )}
       <Button
         label={t('common.save')}
-        busy={saving.isLoading}
+        busy={setting.isLoading || changing.isLoading}
         onPress={submit}
         style={styles.main}
       />
@@ -122,11 +136,11 @@ export function AvailabilitySheet({ onClose }: { onClose: () => void }) {
         hint={
           when === 'range'
             ? undefined
-            : t(`availability.${when}Hint`, { from: timeOf(from), to: timeOf(to) })
+            : t(`availability.${when}Hint`, { from: timeOf(shown.from), to: timeOf(shown.to) })
         }
         error={when === 'range' ? undefined : spanError}
       />
-      {when === 'range' && <RangeFields span={{ from, to }} onChange={setSpan} error={spanError} />}
+      {when === 'range' && <RangeFields span={shown} onChange={setSpan} error={spanError} />}
       <Controller
         control={control}
         name="mood"

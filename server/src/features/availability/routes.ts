@@ -1,8 +1,18 @@
-import { availability, availabilityInput, suggestion } from '@debei/core/schemas/availability';
+import {
+  availability,
+  availabilityChanges,
+  availabilityInput,
+  suggestion,
+} from '@debei/core/schemas/availability';
 import { idParams, pageOf } from '@debei/core/schemas/fields';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
-import { clearAvailability, currentAvailability, setAvailability } from './service';
+import {
+  changeAvailability,
+  clearAvailability,
+  currentAvailability,
+  setAvailability,
+} from './service';
 import { suggestFor } from './suggestions';
 
 export function availabilityRoutes(api: Api, ctx: Context): void {
@@ -24,6 +34,18 @@ export function availabilityRoutes(api: Api, ctx: Context): void {
       },
     },
     ({ viewer, body }) => setAvailability(ctx, viewer.id, body),
+  );
+
+  api.patch(
+    '/availability',
+    {
+      schema: {
+        summary: 'Change a part of your availability; 409 if it has ended or was cleared',
+        body: availabilityChanges,
+        response: { 200: availability },
+      },
+    },
+    ({ viewer, body }) => changeAvailability(ctx, viewer.id, body),
   );
 
   api.delete(

@@ -1,7 +1,11 @@
 import { isCurrent } from '@debei/core/availability';
-import type { Availability, AvailabilityInput } from '@debei/core/schemas/availability';
+import type {
+  Availability,
+  AvailabilityChanges,
+  AvailabilityInput,
+} from '@debei/core/schemas/availability';
 import type { Context } from '../../platform/context';
-import { invalidInput } from '../../platform/refusal';
+import { invalidInput, Refusal } from '../../platform/refusal';
 import { markStale, type Write } from '../../platform/write';
 import { write } from '../accounts/write';
 
@@ -18,18 +22,32 @@ export async function currentAvailability(
   return stored && isCurrent(stored, clock.now()) ? stored : null;
 }
 
-export async function setAvailability(
+async function store(tx: Write, availability: Availability): Promise<Availability> {
+  if (!isCurrent(availability, tx.now)) throw invalidInput({ to: 'in_the_past' });
+  await tx.stores.availability.put(availability);
+  await tellFriends(tx, availability.userId);
+  return availability;
+}
+
+export const setAvailability = (
   ctx: Context,
   userId: string,
   input: AvailabilityInput,
+): Promise<Availability> => write(ctx, { id: userId }, (tx) => store(tx, { userId, ...input }));
+
+/** One that has ended or was cleared does not come back by a change. */
+export function changeAvailability(
+  ctx: Context,
+  userId: string,
+  changes: AvailabilityChanges,
 ): Promise<Availability> {
-  if (!isCurrent(input, ctx.clock.now())) throw invalidInput({ to: 'in_the_past' });
-  const availability = { userId, ...input };
-  await write(ctx, { id: userId }, async (tx) => {
-    await tx.stores.availability.put(availability);
-    await tellFriends(tx, userId);
+  return write(ctx, { id: userId }, async (tx) => {
+    const [stored] = await tx.stores.availability.ofUsers([userId]);
+    if (!stored || !isCurrent(stored, tx.now)) throw new Refusal('conflict');
+    const changed = { ...stored, ...changes };
+    if (changed.to <= changed.from) throw invalidInput({ to: 'end_before_start' });
+    return store(tx, changed);
   });
-  return availability;
 }
 
 export async function clearAvailability(ctx: Context, userId: string): Promise<void> {
