@@ -68,7 +68,9 @@ export function openMemory(jobs: MemoryJobs): Storage {
     stores,
     transaction: (work) => db.transaction(() => work(stores)),
     jobs,
-    limiters: (_name, rate) => localLimiter(rate),
+    // It forgets by a timer, and Node's timers run for less than 25 days.
+    limiters: (_name, { points, seconds }) =>
+      localLimiter({ points, seconds: Math.min(seconds, 24 * 24 * 60 * 60) }),
     close: () => Promise.resolve(),
   };
 }

@@ -1,4 +1,6 @@
 import type {
+  CheckedCode,
+  CodeCheck,
   Credentials,
   LegalLinks,
   MailboxProof,
@@ -12,6 +14,9 @@ const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     sendSignInMail: build.mutation<void, MailRequest>({
       query: (body) => ({ url: '/auth/magic-link', method: 'POST', body }),
+    }),
+    checkCode: build.mutation<CheckedCode, CodeCheck>({
+      query: (body) => ({ url: '/auth/check-code', method: 'POST', body }),
     }),
     verify: build.mutation<NewSession, MailboxProof>({
       query: (body) => ({ url: '/auth/verify', method: 'POST', body }),
@@ -30,6 +35,7 @@ keepOffline(authApi.endpoints.legalLinks);
 
 export const {
   useSendSignInMailMutation,
+  useCheckCodeMutation,
   useVerifyMutation,
   useLogInMutation,
   useLegalLinksQuery,

@@ -11,14 +11,17 @@ export interface Progress {
   displayName: string;
   mailedAt: number | null;
   code: string;
-  /** The code was right, but the account is not as the form took it to be. */
-  surprise: 'account_exists' | 'no_account' | null;
+  /** Known once the code for a new password has been found right. */
+  hasAccount: boolean | null;
   errand: Errand;
+  /** The same until someone is signed in, so that the server knows a repeated proof as this one's. */
   clientId: string | null;
+  /** The same for good, so that a stranger's tries never count against a device that has signed in. */
+  deviceId: string | null;
   touchedAt: number;
 }
 
-export const UNMAILED = { mailedAt: null, code: '', surprise: null };
+export const UNMAILED = { mailedAt: null, code: '', hasAccount: null };
 
 const initialState: Progress = {
   ...UNMAILED,
@@ -27,8 +30,11 @@ const initialState: Progress = {
   displayName: '',
   errand: {},
   clientId: null,
+  deviceId: null,
   touchedAt: 0,
 };
+
+const afresh = ({ deviceId }: Progress): Progress => ({ ...initialState, deviceId });
 
 export const signInSlice = createSlice({
   name: 'signIn',
@@ -40,13 +46,11 @@ export const signInSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(signedIn, () => initialState)
-      .addCase(appStarted, (state, { payload: now }) => {
-        if (now - state.touchedAt > DAY) return initialState;
-        const hasLapsed = now - (state.mailedAt ?? now) > SIGN_IN_MINUTES * MINUTE;
-        return hasLapsed ? { ...state, ...UNMAILED } : state;
-      }),
+    builder.addCase(signedIn, afresh).addCase(appStarted, (state, { payload: now }) => {
+      if (now - state.touchedAt > DAY) return afresh(state);
+      const hasLapsed = now - (state.mailedAt ?? now) > SIGN_IN_MINUTES * MINUTE;
+      return hasLapsed ? { ...state, ...UNMAILED } : state;
+    }),
   selectors: { selectProgress: (state) => state },
 });
 
@@ -60,11 +64,14 @@ export function combineErrands(kept: Errand, given: Errand): Errand {
   return { ...(kept.inviteToken && kept), next: given.next === '/' ? undefined : given.next };
 }
 
-/** The same until someone is signed in, so that the server knows a repeated proof as this device's. */
-export const attemptId =
+export const attemptIds =
   () =>
-  (dispatch: Dispatch, getState: () => { signIn: Progress }): string => {
-    const clientId = getState().signIn.clientId ?? nanoid();
-    dispatch(progressed({ clientId }));
-    return clientId;
+  (
+    dispatch: Dispatch,
+    getState: () => { signIn: Progress },
+  ): { clientId: string; deviceId: string } => {
+    const { clientId, deviceId } = getState().signIn;
+    const ids = { clientId: clientId ?? nanoid(), deviceId: deviceId ?? nanoid() };
+    dispatch(progressed(ids));
+    return ids;
   };

@@ -1,3 +1,4 @@
+import { MINUTE } from '@debei/core/time';
 import { expect, test } from 'vitest';
 import { askForMail, signIn } from '../support/mailbox';
 import { describeApi } from '../support/use-server';
@@ -108,6 +109,25 @@ describeApi('passwords', (server) => {
     });
     await verify(second);
     await logIn(email, OLD);
+  });
+
+  test('checking a code tells whether there is an account, and spends only wrong tries', async () => {
+    const email = 'checking@example.org';
+    const check = (code, clientId?) =>
+      server.anonymous.post('/auth/check-code', { email, code, clientId });
+    const expectRefused = (code) =>
+      expect(check(code)).rejects.toMatchObject({ code: 'invalid_code' });
+    const { code } = await askForMail(server, email);
+    expect(await check(code)).toEqual({ hasAccount: false });
+    await verify({ email, code, password: OLD, account: 'new', clientId: 'phone' });
+    expect(await check(code, 'phone')).toEqual({ hasAccount: true });
+    await expectRefused(code);
+
+    const guessed = await askForMail(server, email);
+    for (const attempt of [...'12345', guessed.code]) await expectRefused(attempt);
+    const late = await askForMail(server, email);
+    server.clock.advance(15 * MINUTE);
+    await expectRefused(late.code);
   });
 
   test('a new password ends unused links and codes, and may be sent again after a lost reply', async () => {

@@ -1,21 +1,22 @@
 import { expect, test } from 'vitest';
-import { newestMail } from '../support/mailbox';
+import { newestMail, signIn } from '../support/mailbox';
 import { useServer } from '../support/use-server';
 
 const server = useServer();
 const PASSWORD = 'lyoner im ring';
 
 /** Gives `ok` or the refusal's code. The address only stands in the proxy's header. */
-const from = (ip: string, clientId?: string) => async (route: string, body: object) => {
-  const headers = { 'x-forwarded-for': ip };
-  const reply = await server.anonymous.request(
-    'POST',
-    `/auth/${route}`,
-    { clientId, ...body },
-    headers,
-  );
-  return reply.status < 400 ? 'ok' : reply.body.code;
-};
+const from =
+  (ip: string, clientId?: string, deviceId?: string) => async (route: string, body: object) => {
+    const headers = { 'x-forwarded-for': ip };
+    const reply = await server.anonymous.request(
+      'POST',
+      `/auth/${route}`,
+      { clientId, deviceId, ...body },
+      headers,
+    );
+    return reply.status < 400 ? 'ok' : reply.body.code;
+  };
 const times = (count: number, attempt: (index: number) => Promise<string>) =>
   Promise.all(Array.from({ length: count }, (_, index) => attempt(index)));
 const countOf = (outcomes: string[], wanted: string) =>
@@ -82,6 +83,35 @@ test("a stranger on the owner's network bars neither password nor code, and cann
   expect(await owner('verify', { email, code: newestMail(server, email).code })).toBe('ok');
   const renamed = await times(16, (index) => from('192.0.2.6', `new ${index}`)('password', wrong));
   expect(countOf(renamed, 'wrong_credentials')).toBe(14);
+});
+
+test("strangers who use up a network's tries bar no device that the owner has signed in on", async () => {
+  const email = 'regular@example.org';
+  const [right, wrong] = [
+    { email, password: PASSWORD },
+    { email, password: 'guess' },
+  ];
+  const atVenue = (device: string) => from('192.0.2.8', `client of ${device}`, device);
+  await signUp(from('192.0.2.9', 'at home', 'phone'), email, PASSWORD);
+  const guesses = await times(16, (index) => atVenue(`other ${index}`)('password', wrong));
+  expect(countOf(guesses, 'wrong_credentials')).toBe(14);
+  await times(10, (index) => atVenue(`other ${index}`)('magic-link', { email }));
+  expect(await atVenue('new')('password', right)).toBe('too_many_passwords');
+  expect(await atVenue('new')('magic-link', { email })).toBe('too_many_mails');
+
+  const phone = atVenue('phone');
+  expect(await phone('password', right)).toBe('ok');
+  expect(await signUp(phone, email)).toBe('ok');
+  expect(countOf(await times(12, () => phone('password', wrong)), 'wrong_credentials')).toBe(10);
+});
+
+test('guesses on their network keep no member from changing their password', async () => {
+  const email = 'member@example.org';
+  const member = await signIn(server, email, PASSWORD);
+  const guess = () => server.anonymous.post('/auth/password', { email, password: 'guess' });
+  expect(await times(11, () => guess().catch(({ code }) => code))).toContain('too_many_passwords');
+  const change = { currentPassword: PASSWORD, password: 'dibbelabbes 66' };
+  expect((await member.put('/me/password', change)).hasPassword).toBe(true);
 });
 
 test("170 people sign up on a venue's Wi-Fi", async () => {

@@ -9,12 +9,12 @@ import { SIGNED_OUT, visit } from './visibility/signed-out';
 /** These neither take nor give a member's event, other than the one that the caller creates. */
 const REVEALING_NOTHING = `
   OPTIONS *, GET /api/openapi.json, GET /api/health, GET /api/legal
-  POST /api/auth/magic-link, POST /api/auth/logout
+  POST /api/auth/magic-link, POST /api/auth/check-code, POST /api/auth/logout
   GET /api/me, PATCH /api/me, DELETE /api/me, PUT /api/me/password, PUT /api/me/push-token
   POST /api/activity/read, GET /api/me/reach, GET /api/me/push-key, PUT /api/me/push-subscription
   POST /api/me/calendar-feed, DELETE /api/me/calendar-feed
   PUT /api/me/avatar, DELETE /api/me/avatar, GET /api/avatars/:id, POST /api/pictures
-  GET /api/availability, PUT /api/availability, DELETE /api/availability
+  GET /api/availability, PUT /api/availability, PATCH /api/availability, DELETE /api/availability
   GET /api/friends, DELETE /api/friends/:id, GET /api/friends/code, GET /api/people/:username
   GET /api/friends/requests, POST /api/friends/requests, DELETE /api/friends/requests/:id
   POST /api/friends/requests/:id/accept, POST /api/friends/requests/:id/decline

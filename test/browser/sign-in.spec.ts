@@ -75,12 +75,13 @@ test('a password is chosen at sign-up, used after signing out, and reset', async
   await field(page, 'E-mail address').fill(email);
   await button(page, 'Sign in with password').click();
   await button(page, 'Create account').click();
-  await field(page, 'Password').fill(OLD);
-  await expectAccessible(page);
   await button(page, 'Send code').click();
   await field(page, 'Code from the e-mail').fill('0000-0000');
   await expect(shown(page, 'This code is wrong')).toBeVisible();
   await field(page, 'Code from the e-mail').fill(newestMail(server, email).code.toLowerCase());
+  await field(page, 'Password').fill(OLD);
+  await expectAccessible(page);
+  await button(page, 'Create account').click();
   await skipSetup(page);
 
   await tab(page, 'Profile').click();
@@ -100,10 +101,11 @@ test('a password is chosen at sign-up, used after signing out, and reset', async
   await button(laptop, 'Sign in with password').click();
   await button(laptop, 'Forgot your password?').click();
   await field(laptop, 'E-mail address').fill(email);
-  await field(laptop, 'New password').fill(NEW);
   await button(laptop, 'Send code').click();
   await field(laptop, 'Code from the e-mail').waitFor();
   await field(laptop, 'Code from the e-mail').fill(newestMail(server, email).code);
+  await field(laptop, 'New password').fill(NEW);
+  await button(laptop, 'Save and sign in').click();
   await expect(tab(laptop, 'Discover')).toBeVisible();
   await expect(button(page, 'Send sign-in link')).toBeVisible();
   await server.anonymous.post('/auth/password', { email, password: NEW });

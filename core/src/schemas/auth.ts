@@ -53,15 +53,23 @@ const attempt = errand.extend({
   displayName: names.shape.displayName.optional(),
   /** The same for a mail and its proof. Nobody else can then use up its tries. */
   clientId: clientId.optional(),
+  /** A device's lasting secret. Once it has signed in, its tries are counted apart from all others. */
+  deviceId: clientId.optional(),
 });
 
 export const mailRequest = attempt.extend({
   email,
   locale: z.enum(LOCALES).optional(),
-  /** For `password` the mail holds only the code, since a link could not carry the password. */
+  /** For `password` the mail holds only the code, since a link sets no password. */
   purpose: z.enum(['signIn', 'password']).optional(),
 });
 export type MailRequest = z.infer<typeof mailRequest>;
+
+export const codeCheck = attempt.pick({ clientId: true }).extend({ email, code });
+export type CodeCheck = z.infer<typeof codeCheck>;
+
+export const checkedCode = z.object({ hasAccount: z.boolean() });
+export type CheckedCode = z.infer<typeof checkedCode>;
 
 /** A link's `token` alone, or `email` and `code`, which may come with a new `password`. */
 export const mailboxProof = attempt

@@ -1,10 +1,8 @@
 import { bareCode, CODE_LENGTH, SIGN_IN_MINUTES } from '@debei/core/sign-in';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toasts';
@@ -13,33 +11,25 @@ import { fonts, type } from '@/theme/tokens';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
 import { useAskForCode } from './useAskForCode';
-import { useProgress } from './useProgress';
+import { setsPassword, useProgress } from './useProgress';
 import { useProof } from './useProof';
-import { useSignInForm } from './useSignInForm';
 
 const isWhole = (typed: string): boolean => bareCode(typed).length === CODE_LENGTH;
 
-/** `password` is the one chosen a step ago. A reload loses it, and it is asked for again. */
-export function CodeStep({ password: chosen }: { password: string }) {
+export function CodeStep() {
   const { t } = useTranslation();
   const [progress, advance] = useProgress();
-  const { form, email, code, surprise } = progress;
+  const { email, code } = progress;
   const [problem, setProblem] = useState<string>();
-  const [prove, isProving] = useProof(setProblem);
+  const { check, signIn, isBusy } = useProof(setProblem);
   const [askForCode, isSending] = useAskForCode();
-  const { control, handleSubmit } = useSignInForm(chosen);
-  const [resumesAtSurprise] = useState(surprise !== null);
-  const setsPassword = form !== 'welcome';
-  const goBack = (): void => advance(UNMAILED);
-
-  const proveWithPassword: typeof prove = (proof) =>
-    void handleSubmit(({ password }) => prove({ ...proof, password }))();
+  const isForPassword = setsPassword(progress);
 
   function submit(typed: string): void {
-    if (isProving) return;
+    if (isBusy) return;
     if (!isWhole(typed)) setProblem(t('auth.code.incomplete', { length: CODE_LENGTH }));
-    else if (!setsPassword) prove({ code: typed });
-    else proveWithPassword({ code: typed, account: form === 'signUp' ? 'new' : 'existing' });
+    else if (isForPassword) check(typed);
+    else signIn({ code: typed });
   }
 
   function change(typed: string): void {
@@ -55,46 +45,12 @@ export function CodeStep({ password: chosen }: { password: string }) {
       showToast({ message: t('auth.code.resent'), tone: 'positive' });
     });
 
-  const passwordField = setsPassword && !chosen && (
-    <FormTextField
-      control={control}
-      name="password"
-      label={t('auth.newPassword')}
-      hint={t('auth.code.passwordAgain')}
-      icon={Lock}
-      password
-      autoComplete="new-password"
-    />
-  );
-
-  if (surprise) {
-    const keepPassword = (): void => prove({ code });
-    const setPassword = (): void => proveWithPassword({ code });
-    const [main, other] =
-      surprise === 'account_exists' ? [keepPassword, setPassword] : [setPassword, goBack];
-    return (
-      <AuthFrame onBack={goBack}>
-        <AuthHeading title={t(`auth.${surprise}.title`)}>
-          {t(`auth.${surprise}.text`, { email })}
-        </AuthHeading>
-        {resumesAtSurprise && passwordField}
-        <Button label={t(`auth.${surprise}.main`)} busy={isProving} onPress={main} />
-        <Button
-          label={t(`auth.${surprise}.other`)}
-          variant="secondary"
-          disabled={isProving}
-          onPress={other}
-        />
-      </AuthFrame>
-    );
-  }
   return (
-    <AuthFrame onBack={goBack}>
+    <AuthFrame onBack={() => advance(UNMAILED)}>
       <AuthHeading title={t('auth.code.title')}>
-        {t(`auth.code.sent.${setsPassword ? 'password' : 'signIn'}`)}{' '}
+        {t(`auth.code.sent.${isForPassword ? 'password' : 'signIn'}`)}{' '}
         <Text variant="strong">{email}</Text>
       </AuthHeading>
-      {passwordField}
       <TextField
         label={t('auth.code.label')}
         hint={t('auth.code.hint', { minutes: SIGN_IN_MINUTES })}
@@ -110,7 +66,11 @@ export function CodeStep({ password: chosen }: { password: string }) {
         onSubmitEditing={() => submit(code)}
         inputStyle={styles.code}
       />
-      <Button label={t('auth.signIn')} busy={isProving} onPress={() => submit(code)} />
+      <Button
+        label={t(isForPassword ? 'auth.code.next' : 'auth.signIn')}
+        busy={isBusy}
+        onPress={() => submit(code)}
+      />
       <Button label={t('auth.code.resend')} variant="quiet" busy={isSending} onPress={resend} />
     </AuthFrame>
   );

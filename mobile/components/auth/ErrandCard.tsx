@@ -1,17 +1,21 @@
+import type { Errand } from '@debei/core/schemas/auth';
 import { skipToken } from '@reduxjs/toolkit/query';
-
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useTranslation } from 'react-i18next';
 import { isGone } from '@/api/errors';
 import { useGetEventQuery } from '@/api/events';
 import { useInvitePreviewQuery } from '@/api/invites';
 import { ErrandRow } from './ErrandRow';
-import { useProgress } from './useProgress';
+
+interface Props {
+  errand: Errand;
+  /** It came with a mail, and cannot be put aside. */
+  isMailed?: boolean;
+}
 
 /** The event that signing in will answer. */
-export function ErrandCard() {
+export function ErrandCard({ errand, isMailed }: Props) {
   const { t } = useTranslation();
-  const [{ errand }] = useProgress();
   const { inviteToken, eventId, occurrenceDate, answer } = errand;
   const invitation = useInvitePreviewQuery(inviteToken ?? skipToken);
   const event = useGetEventQuery(
@@ -25,7 +29,7 @@ export function ErrandCard() {
       icon={MailOpen}
       title={isGone(error) ? t('invite.link.gone') : (about?.title ?? t('auth.errand.unnamed'))}
       subtitle={answer && !isGone(error) ? t(`auth.errand.${isVote ? 'vote' : answer}`) : null}
-      putAsideLabel={t('auth.errand.putAside')}
+      putAsideLabel={isMailed ? undefined : t('auth.errand.putAside')}
       params={['invite', 'event', 'date', 'answer']}
     />
   );

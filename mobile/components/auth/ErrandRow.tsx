@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useProgress } from './useProgress';
 
 interface Props extends Pick<ComponentProps<typeof ListRow>, 'icon' | 'title' | 'subtitle'> {
-  putAsideLabel: string;
+  putAsideLabel?: string;
   /** The parameters that hold the errand in the address. */
   params: string[];
 }
@@ -26,13 +26,15 @@ export function ErrandRow({ putAsideLabel, params, ...row }: Props) {
       <ListRow
         {...row}
         trailing={
-          <IconButton
-            icon={X}
-            variant="plain"
-            color="softInk"
-            label={putAsideLabel}
-            onPress={putAside}
-          />
+          putAsideLabel !== undefined && (
+            <IconButton
+              icon={X}
+              variant="plain"
+              color="softInk"
+              label={putAsideLabel}
+              onPress={putAside}
+            />
+          )
         }
       />
     </RowGroup>

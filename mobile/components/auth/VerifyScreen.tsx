@@ -8,9 +8,10 @@ import { useOptionalMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { useAppDispatch } from '@/store/hooks';
 import { endSession, endSessionLater } from '@/store/leftSessions';
-import { attemptId, progressed, UNMAILED } from '@/store/signIn';
+import { attemptIds, progressed, UNMAILED } from '@/store/signIn';
 import { AuthFrame } from './AuthFrame';
 import { AuthHeading } from './AuthHeading';
+import { ErrandCard } from './ErrandCard';
 import { SignedInNotice } from './SignedInNotice';
 import { useProgress } from './useProgress';
 import { useStartSession } from './useStartSession';
@@ -35,7 +36,7 @@ export function VerifyScreen() {
   const state = isSpent ? 'spent' : 'ready';
 
   const signIn = (): void =>
-    void write(() => verify({ ...latest, token, clientId: dispatch(attemptId()) }), {
+    void write(() => verify({ ...latest, token, ...dispatch(attemptIds()) }), {
       async onSuccess(session) {
         // The earlier session would go on sending its pushes to this device.
         if (!(await dispatch(endSession()))) await dispatch(endSessionLater());
@@ -54,6 +55,7 @@ export function VerifyScreen() {
       <AuthHeading title={t(`auth.link.${state}.title`)}>
         {t(`auth.link.${state}.text`, { minutes: SIGN_IN_MINUTES })}
       </AuthHeading>
+      {!isSpent && errand.answer ? <ErrandCard errand={errand} isMailed /> : null}
       {me && <SignedInNotice />}
       {!isSpent && (
         <Button

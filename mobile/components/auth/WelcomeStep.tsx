@@ -45,7 +45,7 @@ export function WelcomeStep() {
           <Text variant="title" level={1}>
             {t(answered ? 'auth.errand.title' : 'company.team.link.who')}
           </Text>
-          {answered ? <ErrandCard /> : null}
+          {answered ? <ErrandCard errand={errand} /> : null}
           {groupToken ? <GroupErrandCard token={groupToken} /> : null}
         </>
       ) : (

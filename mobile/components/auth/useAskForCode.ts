@@ -1,6 +1,6 @@
 import { useAppDispatch } from '@/store/hooks';
-import { attemptId, type Progress } from '@/store/signIn';
-import { needsName, useProgress } from './useProgress';
+import { attemptIds, type Progress } from '@/store/signIn';
+import { needsName, setsPassword, useProgress } from './useProgress';
 import { useSendMail } from './useSendMail';
 
 type Ask = (who: Pick<Progress, 'email' | 'displayName'>, onSent?: () => void) => Promise<boolean>;
@@ -17,11 +17,11 @@ export function useAskForCode(): [ask: Ask, isSending: boolean] {
       ...progress.errand,
       email,
       displayName: displayName || undefined,
-      purpose: progress.form === 'welcome' ? undefined : ('password' as const),
-      clientId: dispatch(attemptId()),
+      purpose: setsPassword(progress) ? ('password' as const) : undefined,
+      ...dispatch(attemptIds()),
     };
     return sendMail(request, (isNew) => {
-      advance({ email, displayName, mailedAt: Date.now() });
+      advance({ email, displayName, mailedAt: Date.now(), hasAccount: null });
       if (isNew) onSent?.();
     });
   };

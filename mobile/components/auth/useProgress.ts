@@ -10,3 +10,6 @@ export function useProgress(): [Progress, (changes: Partial<Progress>) => void] 
 /** Whoever is on their way to a guest list or a group is asked their name along with the address. */
 export const needsName = ({ errand }: Pick<Progress, 'errand'>): boolean =>
   Boolean(errand.inviteToken ?? errand.eventId ?? groupTokenOf(errand));
+
+export const setsPassword = ({ form }: Pick<Progress, 'form'>): boolean =>
+  form === 'signUp' || form === 'reset';

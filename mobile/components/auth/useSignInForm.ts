@@ -7,13 +7,13 @@ import { needsName, useProgress } from './useProgress';
 export type SignInForm = UseFormReturn<SignInValues, unknown, SignInValues> & { asksName: boolean };
 
 /** The form of the current step. Name and address are kept as they are typed. */
-export function useSignInForm(password = ''): SignInForm {
+export function useSignInForm(): SignInForm {
   const [progress, advance] = useProgress();
-  const { form: step, email, displayName, mailedAt } = progress;
-  const asksName = step !== 'logIn' && !mailedAt && needsName(progress);
+  const { form: step, email, displayName } = progress;
+  const asksName = step !== 'logIn' && needsName(progress);
   const form = useForm({
-    resolver: resolverFor(({ accountForms }) => accountForms.signIn(step, asksName)),
-    defaultValues: { displayName, email, password },
+    resolver: resolverFor(({ accountForms }) => accountForms.signIn(asksName, step === 'logIn')),
+    defaultValues: { displayName, email, password: '' },
   });
 
   const { subscribe } = form;

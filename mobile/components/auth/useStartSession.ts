@@ -15,7 +15,7 @@ export function useStartSession(): (session: NewSession, errand: Errand) => void
     const event = invite ? eventPath(invite.eventId, occurrenceDate) : undefined;
     dispatch(signedIn({ token, user, destination: next ?? event }));
     // The toast's Undo would lie on Setup's button.
-    if (invite && user.setupDone) announceJoined(invite, { answer, occurrenceDate });
+    if (invite) announceJoined(invite, { answer, occurrenceDate }, user.setupDone);
     if (inviteGone) showToast({ message: t('errors.codes.link_gone') });
   };
 }

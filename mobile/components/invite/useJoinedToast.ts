@@ -6,12 +6,20 @@ import { showToast } from '@/components/ui/Toasts';
 import { useWrite } from '@/hooks/useWrite';
 
 /** Says which answer a link or a sign-in has given, and offers to take a first one back. */
-export function useJoinedToast(): (accepted: AcceptedInvite, errand: Errand) => void {
+export function useJoinedToast(): (
+  accepted: AcceptedInvite,
+  errand: Errand,
+  hasRoomForUndo?: boolean,
+) => void {
   const { t } = useTranslation();
   const write = useWrite();
   const [withdraw] = useWithdrawAnswerMutation();
 
-  return ({ eventId: id, changed, previousAnswer, waiting }, { answer, occurrenceDate }) => {
+  return (
+    { eventId: id, changed, previousAnswer, waiting },
+    { answer, occurrenceDate },
+    hasRoomForUndo = true,
+  ) => {
     if (!changed) return;
     const undo = (): void =>
       void write(() => withdraw({ id, occurrenceDate: occurrenceDate ?? undefined }), {
@@ -21,7 +29,8 @@ export function useJoinedToast(): (accepted: AcceptedInvite, errand: Errand) => 
     showToast({
       message: t(`invite.answered.${outcome}`),
       tone: outcome === 'going' ? 'positive' : 'neutral',
-      action: previousAnswer ? undefined : { label: t('common.undo'), onPress: undo },
+      action:
+        hasRoomForUndo && !previousAnswer ? { label: t('common.undo'), onPress: undo } : undefined,
     });
   };
 }

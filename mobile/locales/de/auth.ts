@@ -19,9 +19,9 @@ export const auth: typeof english = {
   },
   account_exists: {
     title: 'Du hast schon ein Konto',
-    text: '{{email}} ist schon bei Debei. Am Passwort haben wir nichts geändert.',
+    text: '{{email}} ist schon bei Debei. Melde dich gleich an, oder wähle vorher ein neues Passwort.',
     main: 'Einfach anmelden',
-    other: 'Mein Passwort ersetzen',
+    other: 'Neues Passwort wählen',
   },
   no_account: {
     title: 'Kein Konto zu dieser Adresse',
@@ -42,26 +42,40 @@ export const auth: typeof english = {
   logIn: {
     title: 'Willkommen zurück',
     text: 'Melde dich mit deiner E-Mail-Adresse und deinem Passwort an.',
+    barred: 'Es gab zu viele falsche Passwörter. Per E-Mail kannst du dich trotzdem anmelden.',
   },
   signUp: {
     title: 'Konto erstellen',
-    text: 'Wähle ein Passwort. Wir schicken dir einen Code, mit dem du deine Adresse bestätigst.',
+    text: 'Wir schicken dir einen Code, mit dem du deine Adresse bestätigst. Danach wählst du ein Passwort.',
   },
   reset: {
-    title: 'Neues Passwort',
-    text: 'Wähle ein neues und bestätige es mit dem Code, den wir dir schicken. Auf anderen Geräten wirst du abgemeldet.',
+    title: 'Passwort vergessen',
+    text: 'Wir schicken dir einen Code. Danach wählst du ein neues Passwort.',
+  },
+  choose: {
+    new: {
+      title: 'Wähle ein Passwort',
+      text: 'Deine Adresse ist bestätigt.',
+      main: 'Konto erstellen',
+    },
+    existing: {
+      title: 'Wähle ein neues Passwort',
+      text: 'Wenn du es speicherst, wirst du auf deinen anderen Geräten abgemeldet.',
+      main: 'Speichern und anmelden',
+    },
   },
   code: {
     title: 'Schau in dein Postfach',
     sent: {
       signIn: 'Tippe auf den Link oder gib den Code ein. Beides ging an',
-      password: 'Bestätige dein Passwort mit dem Code aus unserer E-Mail an',
+      password: 'Gib den Code aus unserer E-Mail ein. Sie ging an',
     },
     label: 'Code aus der E-Mail',
     hint: 'Er gilt {{minutes}} Minuten. Nichts angekommen? Schau im Spam-Ordner nach.',
     incomplete: 'Der Code hat {{length}} Buchstaben und Ziffern.',
     wrong: 'Der Code ist falsch oder gilt nicht mehr. Prüfe ihn oder fordere einen neuen an.',
-    passwordAgain: 'Bitte gib es noch einmal ein. Wir speichern es nicht auf diesem Gerät.',
+    lapsed: 'Dein Code gilt nicht mehr. Bitte fordere einen neuen an.',
+    next: 'Weiter',
     resend: 'Neue E-Mail senden',
     resent: 'Gesendet. Der vorige Code gilt auch weiter.',
   },

@@ -17,9 +17,9 @@ export const auth = {
   },
   account_exists: {
     title: 'You have an account already',
-    text: '{{email}} is on Debei. We haven’t changed its password.',
+    text: '{{email}} is on Debei. You can sign in right away, or choose a new password first.',
     main: 'Just sign in',
-    other: 'Replace my password',
+    other: 'Choose a new password',
   },
   no_account: {
     title: 'No account for this address',
@@ -40,26 +40,40 @@ export const auth = {
   logIn: {
     title: 'Welcome back',
     text: 'Sign in with your e-mail address and password.',
+    barred: 'Too many wrong passwords have been tried. You can still sign in by e-mail.',
   },
   signUp: {
     title: 'Create account',
-    text: 'Choose a password. We’ll send you a code to confirm your address.',
+    text: 'We’ll send you a code to confirm your address. Then you choose a password.',
   },
   reset: {
     title: 'Reset password',
-    text: 'Choose a new one and confirm it with the code we send you. This signs you out everywhere else.',
+    text: 'We’ll send you a code. Then you choose a new password.',
+  },
+  choose: {
+    new: {
+      title: 'Choose a password',
+      text: 'Your address is confirmed.',
+      main: 'Create account',
+    },
+    existing: {
+      title: 'Choose a new password',
+      text: 'Saving it signs you out on your other devices.',
+      main: 'Save and sign in',
+    },
   },
   code: {
     title: 'Check your inbox',
     sent: {
       signIn: 'Tap the link or enter the code that we’ve sent to',
-      password: 'To confirm your password, enter the code that we’ve sent to',
+      password: 'Enter the code that we’ve sent to',
     },
     label: 'Code from the e-mail',
     hint: 'It works for {{minutes}} minutes. No e-mail? Look in your spam folder.',
     incomplete: 'The code has {{length}} letters and digits.',
     wrong: 'This code is wrong or no longer valid. Check it, or send another.',
-    passwordAgain: 'Please enter it once more. We don’t keep it on this device.',
+    lapsed: 'Your code is no longer valid. Please get a new one.',
+    next: 'Next',
     resend: 'Send another e-mail',
     resent: 'Sent. The earlier code still works too.',
   },

@@ -26,6 +26,7 @@ export const SIGNED_OUT: Record<string, Rule> = {
   'GET /mail/:token/unsubscribe': always(404),
   'POST /mail/:token/unsubscribe': always(404),
   'POST /api/auth/magic-link': always(400),
+  'POST /api/auth/check-code': always(400),
   'POST /api/auth/verify': always(400),
   'POST /api/auth/password': always(400),
 

@@ -8,15 +8,15 @@ const en = {
   signIn: {
     subject: 'Sign in to Debei',
     heading: 'Good to see you',
-    intro: 'One tap and you’re in.',
+    intro: 'One tap and you’re signed in.',
     button: 'Sign in to Debei',
     orCode: 'Or enter this code where you asked for it:',
     validity: `The link and the code work once, for ${SIGN_IN_MINUTES} minutes. Don’t pass them on.`,
   },
   password: {
-    subject: 'Confirm your Debei password',
+    subject: 'Set your Debei password',
     heading: 'Nearly there',
-    intro: 'Enter this code in Debei to confirm your new password:',
+    intro: 'Enter this code in Debei to set your password:',
     validity: `The code works once, for ${SIGN_IN_MINUTES} minutes. Don’t pass it on.`,
   },
   footnote:
@@ -27,15 +27,15 @@ const de: typeof en = {
   signIn: {
     subject: 'Deine Anmeldung bei Debei',
     heading: 'Schön, dass du da bist',
-    intro: 'Einmal tippen, und du bist dabei.',
+    intro: 'Einmal tippen, und du bist angemeldet.',
     button: 'Bei Debei anmelden',
     orCode: 'Oder gib diesen Code dort ein, wo du ihn angefordert hast:',
     validity: `Link und Code gelten einmal und für ${SIGN_IN_MINUTES} Minuten. Gib sie nicht weiter.`,
   },
   password: {
-    subject: 'Bestätige dein Passwort für Debei',
+    subject: 'Leg dein Passwort für Debei fest',
     heading: 'Fast geschafft',
-    intro: 'Gib diesen Code in Debei ein, um dein neues Passwort zu bestätigen:',
+    intro: 'Gib diesen Code in Debei ein, um dein Passwort festzulegen:',
     validity: `Der Code gilt einmal und für ${SIGN_IN_MINUTES} Minuten. Gib ihn nicht weiter.`,
   },
   footnote:

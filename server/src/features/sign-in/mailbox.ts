@@ -2,7 +2,7 @@
 import { signInPath } from '@debei/core/links/addresses';
 import type { MailRequest } from '@debei/core/schemas/auth';
 import { CODE_LENGTH, SIGN_IN_MINUTES } from '@debei/core/sign-in';
-import { MINUTE, plus } from '@debei/core/time';
+import { MINUTE, plus, type Instant } from '@debei/core/time';
 import { customAlphabet } from 'nanoid';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../platform/context';
@@ -28,10 +28,11 @@ export type RequestKey = { id: string } | { tokenHash: string };
 export async function sendSignInMail(
   ctx: Context,
   { limits, caller }: Attempt,
-  { email, purpose, locale: asked, displayName, clientId: _, ...errand }: MailRequest,
+  { email, purpose, locale: asked, displayName, clientId: _, deviceId: __, ...errand }: MailRequest,
 ): Promise<void> {
   const { stores, settings, clock, mailer, log } = ctx;
-  await limits.mails.spend(email, caller);
+  const mails = await limits.mailsFor(email, caller);
+  await mails.spend(email, caller);
   const [id, token, code] = [randomUUID(), newToken(), newCode()];
   const locale = asked ?? (await stores.users.byEmail(email))?.locale ?? 'de';
   await write(ctx, null, (tx) =>
@@ -62,7 +63,7 @@ export async function sendSignInMail(
       // A mail server's refusal tends to quote the recipient.
       log.warn({ reason: String(error).replace(/\S+@\S+/g, '…') }, 'Could not send a sign-in mail');
       await write(ctx, null, (tx) => tx.stores.signInRequests.take({ id }));
-      await limits.mails.refund(email, caller);
+      await mails.refund(email, caller);
       throw new Refusal('mail_unavailable');
     }
     await limits.ownCodes.reset(email, caller);
@@ -78,7 +79,7 @@ export async function checkCode(
   { limits, caller }: Attempt,
   email: string,
   code: string,
-): Promise<RequestKey> {
+): Promise<SignInRequestRow> {
   const requests = await stores.signInRequests.of(email);
   const client = keysOf(email, caller).addressAndClient;
   const hasAsked = requests.some(({ askedBy }) => askedBy === client);
@@ -88,21 +89,21 @@ export async function checkCode(
   const proved = requests.find(({ id, codeHash }) => codeHash === hashCode(id, code));
   if (!proved) throw new Refusal('invalid_code');
   await tries.refund(email, caller);
-  return { id: proved.id };
+  return proved;
 }
 
-/**
- * In the write that acts on the proof, so that a fault there spends nothing. A spent request works
- * again only for the client that spent it, whose reply may have been lost.
- */
+/** A spent request works again only for the client that spent it, whose reply may have been lost. */
+export const isUsable = (request: SignInRequestRow, now: Instant, client: string | null): boolean =>
+  now < request.expiresAt && (!request.usedBy || request.usedBy === client);
+
+/** In the write that acts on the proof, so that a fault there spends nothing. */
 export async function spendRequest(
   { stores, now }: Write,
   key: RequestKey,
   client: string | null = null,
 ): Promise<SignInRequestRow> {
   const [request] = await stores.signInRequests.take(key);
-  if (!request || request.expiresAt <= now || (request.usedBy && request.usedBy !== client))
-    throw new Refusal('invalid_code');
+  if (!request || !isUsable(request, now, client)) throw new Refusal('invalid_code');
   return request;
 }
 

@@ -53,7 +53,7 @@ async function proveOwner(
   { email, passwordHash }: ActiveUser,
   { currentPassword, code }: PasswordChange,
 ): Promise<RequestKey | null> {
-  if (code) return checkCode(ctx, attempt, email, code);
+  if (code) return { id: (await checkCode(ctx, attempt, email, code)).id };
   if (!passwordHash) return null;
   if (!currentPassword) throw invalidInput({ currentPassword: 'required' });
   await checkPassword(ctx, attempt, email, currentPassword);
@@ -67,6 +67,8 @@ export async function changePassword(
   change: PasswordChange,
 ): Promise<User> {
   const user = await requireUser(ctx.stores, id);
+  // A session shows that the device is the owner's, however long ago it signed in.
+  await attempt.limits.trustDevice(user.email, attempt.caller);
   let mailed: RequestKey | null;
   try {
     mailed = await proveOwner(ctx, attempt, user, change);

@@ -1,4 +1,6 @@
 import {
+  checkedCode,
+  codeCheck,
   credentials,
   mailboxProof,
   mailRequest,
@@ -12,26 +14,42 @@ import type { Api } from '../../platform/http/api';
 import { networkOf } from '../../platform/http/network';
 import { endSessions } from '../accounts/sessions';
 import { write } from '../accounts/write';
-import { createSignInLimits, type Attempt } from './limits';
+import { createSignInLimits, type Attempt, type Caller } from './limits';
 import { sendSignInMail } from './mailbox';
 import { changePassword } from './passwords';
-import { signInByMail, signInByPassword } from './service';
+import { signInByMail, signInByPassword, tryCode } from './service';
 
 export function signInRoutes(api: Api, ctx: Context): void {
   const limits = createSignInLimits(ctx);
   const config = { access: 'anyone', metered: true } as const;
-  const attemptOf = ({ ip }: FastifyRequest, clientId?: string): Attempt => ({
+  const attemptOf = (
+    { ip }: FastifyRequest,
+    { clientId, deviceId }: Omit<Caller, 'network'>,
+  ): Attempt => ({
     limits,
-    caller: { network: networkOf(ip), clientId },
+    caller: { network: networkOf(ip), clientId, deviceId },
   });
 
   api.post(
     '/auth/magic-link',
     { config, schema: { summary: 'Mail a sign-in link and code', body: mailRequest } },
     async (request, reply) => {
-      await sendSignInMail(ctx, attemptOf(request, request.body.clientId), request.body);
+      await sendSignInMail(ctx, attemptOf(request, request.body), request.body);
       return reply.code(204).send();
     },
+  );
+
+  api.post(
+    '/auth/check-code',
+    {
+      config,
+      schema: {
+        summary: 'Check a mailed code without using it up, and learn whether there is an account',
+        body: codeCheck,
+        response: { 200: checkedCode },
+      },
+    },
+    (request) => tryCode(ctx, attemptOf(request, request.body), request.body),
   );
 
   api.post(
@@ -45,7 +63,7 @@ export function signInRoutes(api: Api, ctx: Context): void {
         response: { 200: newSession },
       },
     },
-    (request) => signInByMail(ctx, attemptOf(request, request.body.clientId), request.body),
+    (request) => signInByMail(ctx, attemptOf(request, request.body), request.body),
   );
 
   api.post(
@@ -58,7 +76,7 @@ export function signInRoutes(api: Api, ctx: Context): void {
         response: { 200: newSession },
       },
     },
-    (request) => signInByPassword(ctx, attemptOf(request, request.body.clientId), request.body),
+    (request) => signInByPassword(ctx, attemptOf(request, request.body), request.body),
   );
 
   api.post(
@@ -80,6 +98,12 @@ export function signInRoutes(api: Api, ctx: Context): void {
         response: { 200: user },
       },
     },
-    (request) => changePassword(ctx, attemptOf(request), request.viewer, request.body),
+    (request) =>
+      changePassword(
+        ctx,
+        attemptOf(request, { deviceId: request.viewer.sessionId }),
+        request.viewer,
+        request.body,
+      ),
   );
 }

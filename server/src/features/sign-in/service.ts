@@ -1,4 +1,10 @@
-import type { Credentials, MailboxProof, NewSession } from '@debei/core/schemas/auth';
+import type {
+  CheckedCode,
+  CodeCheck,
+  Credentials,
+  MailboxProof,
+  NewSession,
+} from '@debei/core/schemas/auth';
 import { usernameFrom } from '@debei/core/username';
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Context } from '../../platform/context';
@@ -12,7 +18,7 @@ import type { UserRow } from '../accounts/tables';
 import { write } from '../accounts/write';
 import { welcome } from './errand';
 import type { Attempt } from './limits';
-import { checkCode, spendRequest, type RequestKey } from './mailbox';
+import { checkCode, isUsable, spendRequest, type RequestKey } from './mailbox';
 import { checkPassword, hashPassword, storePassword } from './passwords';
 import type { SignInRequestRow } from './tables';
 
@@ -47,7 +53,23 @@ async function requestProvedBy(
     return { tokenHash: hashToken(token) };
   }
   if (!email || !code) throw invalidInput({ [email ? 'code' : 'email']: 'required' });
-  return checkCode(ctx, attempt, email, code);
+  return { id: (await checkCode(ctx, attempt, email, code)).id };
+}
+
+const spenderOf = ({ caller: { clientId } }: Attempt): string | null =>
+  clientId ? hashToken(clientId) : null;
+
+/** Leaves the code good, so that a password can be chosen once the mailbox is proved. */
+export async function tryCode(
+  ctx: Context,
+  attempt: Attempt,
+  { email, code }: CodeCheck,
+): Promise<CheckedCode> {
+  const request = await checkCode(ctx, attempt, email, code);
+  if (!isUsable(request, ctx.clock.now(), spenderOf(attempt))) throw new Refusal('invalid_code');
+  const known = await ctx.stores.users.byEmail(email);
+  if (known) refuseSuspended(ctx, known);
+  return { hasAccount: Boolean(known) };
 }
 
 /** Signs in, and on the first time up. With a password, it is also the way to reset that. */
@@ -58,7 +80,7 @@ export async function signInByMail(
 ): Promise<NewSession> {
   const key = await requestProvedBy(ctx, attempt, proof);
   const passwordHash = proof.password ? await hashPassword(proof.password) : null;
-  const usedBy = proof.clientId ? hashToken(proof.clientId) : null;
+  const usedBy = spenderOf(attempt);
 
   const { request, user, token } = await write(ctx, null, async (tx) => {
     const request = await spendRequest(tx, key, usedBy);
@@ -78,8 +100,9 @@ export async function signInByMail(
   });
 
   const { limits, caller } = attempt;
+  const mails = await limits.mailsFor(request.email, caller);
+  if (!request.usedBy) await mails.refund(request.email, caller);
   await limits.trust(request.email, caller);
-  if (!request.usedBy) await limits.mails.refund(request.email, caller);
   const hasOwnErrand = proof.inviteToken ?? proof.eventId ?? proof.next;
   return welcome(ctx, token, user, hasOwnErrand ? proof : request.errand);
 }
