@@ -200,6 +200,21 @@ test('a refusal stands beside its field, and Retry repeats the same event', asyn
   expect(first).toEqual(expect.any(String));
 });
 
+test('a save that outruns the suggested category is the same event after a restart', async () => {
+  const first = await open('/events/new', { [CREATE]: refusal('internal') });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Barbecue');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+  await pass(1000);
+  await pass(1000);
+  const [{ clientId, category }] = first.sent(CREATE);
+  expect(category).toBe('other');
+  screen.unmount();
+
+  const { sent } = await open('/events/new');
+  await press('Save');
+  expect(sent(CREATE)).toMatchObject([{ clientId, category: 'food' }]);
+});
+
 test('offline it cannot be saved, says why and keeps what was typed', async () => {
   const { services, server } = await open('/events/new');
   await type('Title', 'Pizza');
