@@ -52,6 +52,7 @@ test('a whole code signs in by itself, and a new member goes on to Setup', async
 
   await type('Code from the e-mail', 'k7qm-2xhd');
   expect(await screen.findByText('What’s your name?')).toBeOnTheScreen();
+  expect(screen.getByText('You’re going!')).toBeOnTheScreen();
   expect(await app.services.tokenStorage.load()).toBe('fresh');
 });
 

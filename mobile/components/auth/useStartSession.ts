@@ -14,8 +14,7 @@ export function useStartSession(): (session: NewSession, errand: Errand) => void
   return ({ token, user, invite, answer, inviteGone, next }, { occurrenceDate }) => {
     const event = invite ? eventPath(invite.eventId, occurrenceDate) : undefined;
     dispatch(signedIn({ token, user, destination: next ?? event }));
-    // The toast's Undo would lie on Setup's button.
-    if (invite) announceJoined(invite, { answer, occurrenceDate }, user.setupDone);
+    if (invite) announceJoined(invite, { answer, occurrenceDate }, !user.setupDone);
     if (inviteGone) showToast({ message: t('errors.codes.link_gone') });
   };
 }

@@ -9,7 +9,7 @@ import { useWrite } from '@/hooks/useWrite';
 export function useJoinedToast(): (
   accepted: AcceptedInvite,
   errand: Errand,
-  hasRoomForUndo?: boolean,
+  isInSetup?: boolean,
 ) => void {
   const { t } = useTranslation();
   const write = useWrite();
@@ -18,7 +18,7 @@ export function useJoinedToast(): (
   return (
     { eventId: id, changed, previousAnswer, waiting },
     { answer, occurrenceDate },
-    hasRoomForUndo = true,
+    isInSetup,
   ) => {
     if (!changed) return;
     const undo = (): void =>
@@ -29,8 +29,9 @@ export function useJoinedToast(): (
     showToast({
       message: t(`invite.answered.${outcome}`),
       tone: outcome === 'going' ? 'positive' : 'neutral',
-      action:
-        hasRoomForUndo && !previousAnswer ? { label: t('common.undo'), onPress: undo } : undefined,
+      // Setup's buttons are where a toast would lie, and Undo would take their taps.
+      atTop: isInSetup,
+      action: isInSetup || previousAnswer ? undefined : { label: t('common.undo'), onPress: undo },
     });
   };
 }

@@ -19,6 +19,7 @@ interface Notice {
   message: string;
   tone?: keyof typeof icons;
   action?: Action;
+  atTop?: boolean;
 }
 
 let showing: Notice | null = null;
@@ -28,7 +29,7 @@ function present(notice: Notice): void {
     type: 'notice',
     props: notice,
     // On Android the library leaves a toast behind the keyboard.
-    position: Keyboard.isVisible() ? 'top' : undefined,
+    position: notice.atTop || Keyboard.isVisible() ? 'top' : undefined,
     visibilityTime: notice.action || notice.tone === 'danger' ? ACTING_MS : READING_MS,
     // A button that is still bouncing into place gets missed.
     animationConfig: notice.action && { type: 'timing', duration: 0 },
