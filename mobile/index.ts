@@ -1,4 +1,2 @@
 import './locales/polyfills';
-import './services/pageGuard';
-import 'expo-router/entry';
-import './components/shell/firstScreen';
+import './components/shell/start';

@@ -1,1 +1,3 @@
-export { OfferScreen as default } from '@/components/imports/OfferScreen';
+import { curatorRoute } from '@/components/curator/curatorRoute';
+
+export default curatorRoute('OfferScreen');

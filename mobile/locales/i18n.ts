@@ -3,11 +3,12 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { bundledTexts } from './bundledTexts';
+import type { deskTexts } from './deskTexts';
 import type { en } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en & typeof deskTexts.en };
   }
 }
 
@@ -27,7 +28,8 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export const hasTexts = (locale: Locale): boolean => i18n.hasResourceBundle(locale, 'translation');
+export const hasTexts = (locale: Locale): boolean =>
+  i18n.getResource(locale, 'translation', 'common') !== undefined;
 
 export async function loadTexts(locale: Locale): Promise<void> {
   const texts = locale === 'de' ? (await import('./de')).de : (await import('./en')).en;

@@ -63,7 +63,7 @@ function undo({ at, onBack }: Hold): void {
   });
 }
 
-// Only a listener older than the router's can hide an event from it, so index.ts loads this first.
+// Only a listener older than the router's can hide an event from it, so this is loaded first.
 addEventListener('popstate', (event) => {
   countEntry({ hasTravelled: true });
   const hold = isLeaving ? undefined : holds.at(-1);

@@ -2,15 +2,13 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from './ThemeProvider';
 import { themes, type Theme } from './themes';
 
-/** Builds a style sheet once for each scheme, and returns the hook that picks the current one. */
+/** Gives the hook for a style sheet, which is built for each scheme when it is first shown. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(build(themes.light)),
-    dark: StyleSheet.create(build(themes.dark)),
-  };
+  const sheets: Partial<Record<Theme['scheme'], Styles>> = {};
   return function useStyles(): Styles {
-    return sheets[useTheme().scheme];
+    const { scheme } = useTheme();
+    return (sheets[scheme] ??= StyleSheet.create(build(themes[scheme])));
   };
 }

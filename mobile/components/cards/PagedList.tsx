@@ -13,6 +13,7 @@ import { ListCell } from './ListCell';
 
 const BRIDGE_MS = 600;
 const LONG_LIST = 100;
+const FIRST_PAINT_MS = 250;
 const DRAWN_AHEAD = 500;
 
 /** The result of an infinite query's hook. */
@@ -63,7 +64,6 @@ export function PagedList<Item extends { id: string }>({
   const wasAnswered = useDebounced(isAnswered, BRIDGE_MS);
   // Rows out of sight follow those in sight, whose first paint they would hold up.
   const [isDrawn, setDrawn] = useState(false);
-  const drawsAhead = useDebounced(isDrawn && isAnswered);
   const loadMore = (): void => void query.fetchNextPage();
 
   const more =
@@ -93,8 +93,8 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={hasNextPage ? <View style={styles.row}>{more}</View> : null}
       onEndReached={hasNextPage && !isFetching && !error ? loadMore : undefined}
       onEndReachedThreshold={1.5}
-      onLoad={() => setDrawn(true)}
-      drawDistance={drawsAhead ? DRAWN_AHEAD : 0}
+      onLoad={() => setTimeout(setDrawn, FIRST_PAINT_MS, true)}
+      drawDistance={isDrawn ? DRAWN_AHEAD : 0}
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}

@@ -1,10 +1,8 @@
 import { IMPORT_OUTCOMES } from '@debei/core/import-reasons';
 import type { ImportReport } from '@debei/core/schemas/imports';
-import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -13,14 +11,13 @@ import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme/tokens';
 import { ImportLineRow } from './ImportLineRow';
 import { OutcomeTile } from './OutcomeTile';
-import { useReasonText } from './useReasonText';
+import { Remarks } from './Remarks';
 
 const LINES_AT_A_TIME = 50;
 
 export function ImportReportView({ report: { counts, remarks, lines } }: { report: ImportReport }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const reasonText = useReasonText();
   const outcomes = IMPORT_OUTCOMES.filter((outcome) => counts[outcome] > 0);
   // Refused rows are the ones that need a curator, so they show first.
   const [{ outcome, limit }, setView] = useState({
@@ -43,9 +40,7 @@ export function ImportReportView({ report: { counts, remarks, lines } }: { repor
           />
         ))}
       </View>
-      {remarks.map((remark) => (
-        <Banner key={remark.code} icon={Info} message={reasonText(remark)} />
-      ))}
+      <Remarks remarks={remarks} />
       <SectionHeading title={t(`imports.outcomes.${outcome}`)} />
       <Text variant="small" color="softInk" style={styles.meaning}>
         {t(`imports.meanings.${outcome}`)}

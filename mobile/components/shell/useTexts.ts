@@ -6,10 +6,7 @@ import { deviceLanguage, hasTexts, i18n, loadTexts } from '@/locales/i18n';
 const RETRY_MS = 2000;
 
 // The likely language loads while the router starts. Should that fail, the hook asks again.
-if (!hasTexts(deviceLanguage()))
-  Promise.resolve(deviceLanguage())
-    .then(loadTexts)
-    .catch(() => undefined);
+if (!hasTexts(deviceLanguage())) loadTexts(deviceLanguage()).catch(() => undefined);
 
 /** Follows the chosen language, keeping the last until its texts are there. False before any are. */
 export function useTexts(): boolean {

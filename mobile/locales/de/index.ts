@@ -8,14 +8,12 @@ import { common } from './common';
 import { company } from './company';
 import { curator } from './curator';
 import { device } from './device';
-import { desk } from './desk';
 import { discover } from './discover';
 import { errors } from './errors';
 import { event } from './event';
 import { eventForm } from './eventForm';
 import { friends } from './friends';
 import { groups } from './groups';
-import { imports } from './imports';
 import { invite } from './invite';
 import { location } from './location';
 import { map } from './map';
@@ -44,14 +42,12 @@ export const de = {
   company,
   curator,
   device,
-  desk,
   discover,
   errors,
   event,
   eventForm,
   friends,
   groups,
-  imports,
   invite,
   location,
   map,

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useEditSourceMutation, useRemoveSourceMutation, useSourceQuery } from '@/api/sources';
 import { ColumnsRow } from '@/components/imports/ColumnsSheet';
 import { ImportLineRow } from '@/components/imports/ImportLineRow';
+import { Remarks } from '@/components/imports/Remarks';
 import { QueryState } from '@/components/shell/QueryState';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
@@ -62,6 +63,7 @@ function SourceDetails({ source }: { source: SourceDetail }) {
   return (
     <>
       <SourceTask source={source} isOpen />
+      <Remarks remarks={report?.remarks.filter(({ code }) => code === 'unclearTitles') ?? []} />
       <Card>
         <Fact icon={address ? Link : FileUp} text={address ?? t('sources.uploaded')} />
         <Fact
