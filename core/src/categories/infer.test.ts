@@ -29,6 +29,18 @@ test.each([
   ['other', { title: 'Kinderflohmarkt', venue: 'Sportplatz' }],
   ['other', { title: 'Einführung in die Steuererklärung' }],
   ['other', { title: 'Ida Quenzel' }],
+  ['other', { title: 'Ida Quenzel', venue: 'Ludwigskirche' }],
+  ['other', { title: 'Friedensgebet', venue: 'Ludwigskirche' }],
+  ['concert', { title: 'Ida Quenzel solo', venue: 'Ludwigskirche' }],
+  ['concert', { title: 'Ida & the Owls', venue: 'Stadthalle' }],
+  ['concert', { title: 'Low Tide', venue: 'Werft Music Club' }],
+  ['concert', { title: 'Blues – Club Werft', venue: 'Club Werft, Uferstraße 2' }],
+  ['concert', { title: 'Rudelsingen im Ring-Theater', venue: 'Ring-Theater' }],
+  ['theatre', { title: 'Der Besuch (Herbstfest)', venue: 'Theater am Ring' }],
+  ['other', { title: 'Gottesdienst mit Chor und Orchester' }],
+  ['concert', { title: 'Ein Abend mit Chor und Orchester' }],
+  ['culture', { title: 'Lesung beim Stadtfest' }],
+  ['games', { title: 'Spielen in der Stadtbibliothek' }],
   ['other', { title: 'Konzert oder Party' }],
 ])('%s: %j', (category, clues) => {
   expect(inferCategory(clues)).toBe(category);

@@ -23,10 +23,11 @@ export interface OtherEvents {
 }
 
 const POINTS = {
-  label: { sure: 12, likely: 6 },
-  title: { sure: 8, likely: 3 },
-  description: { sure: 3.5, likely: 1.5 },
+  label: { sure: 12, likely: 6, faint: 2 },
+  title: { sure: 8, likely: 3, faint: 1.4 },
+  description: { sure: 3.5, likely: 1.5, faint: 0.7 },
   venue: 4,
+  faintVenue: 1.4,
   toSettleDraw: 0.01,
   /** These two are shared out among the categories of the other events. */
   atVenue: 7,
@@ -39,7 +40,8 @@ const DESCRIPTION_START = 400;
 const plain = (text: string): string => fold(text).replace(/[^\p{L}\d]+/gu, ' ');
 
 /** Words with their stars in the same places share one branch, which keeps long lists quick. */
-function patternOf(list: string): RegExp {
+function patternOf(list?: string): RegExp {
+  if (!list) return /(?!)/g;
   const words = list.split(',').map((word) => word.trim());
   words.sort((a, b) => b.length - a.length);
   const branches = groupBy(words, (word) => {
@@ -57,12 +59,14 @@ function patternOf(list: string): RegExp {
 const MISLEADING = patternOf(FALSE_FRIENDS);
 const STREET_OR_TOWN = new RegExp(`\\b\\w*(?:${patternOf(ONLY_ADDRESS).source})`, 'g');
 const PATTERNS = CATEGORIES.map((category) => {
-  const { sure, likely, names, venues } = SIGNS[category];
+  const { sure, likely, names, faint, venues, faintVenues } = SIGNS[category];
   return {
     category,
     sure: patternOf(sure),
     likely: patternOf(names ? `${likely}, ${names}` : likely),
+    faint: patternOf(faint),
     venues: patternOf(venues),
+    faintVenues: patternOf(faintVenues),
   };
 });
 
@@ -76,15 +80,41 @@ function closeness(title: string, words: RegExp): number {
   return word ? [`${word} `, ` ${word} `].filter((part) => ` ${title} `.includes(part)).length : 0;
 }
 
-/** "Lesung im Theater" is a reading, with the theatre as its venue. */
-function titleAndVenue(clues: CategoryClues): { title: string; venue: string } {
+const isHouse = (text: string): boolean =>
+  PATTERNS.some(({ venues, faintVenues }) => text.match(venues) ?? text.match(faintVenues));
+const namesKind = (text: string): boolean =>
+  PATTERNS.some(({ sure }) => text.replace(MISLEADING, '').match(sure));
+
+/**
+ * "Lesung mit Chor im Stadt-Theater (Herbstfest)" is a reading. The house in a title goes to the
+ * venue, and the occasion and the extras go to the description.
+ */
+function sortClues(
+  clues: CategoryClues,
+): Record<'label' | 'title' | 'description' | 'venue', string> {
   let venue = clues.venue && !MEETING_POINT.test(clues.venue) ? plain(clues.venue) : '';
-  const title = plain(clues.title).replace(/ (?:im|in der) \S+/g, (house) => {
-    if (!PATTERNS.some(({ venues }) => house.match(venues))) return house;
-    venue += house;
-    return '';
-  });
-  return { title, venue: venue.replace(STREET_OR_TOWN, '') };
+  let description = (clues.description ?? '').slice(0, DESCRIPTION_START);
+  const setAside = (aside: string): string => {
+    description += aside;
+    return ' ';
+  };
+  const title = clues.title
+    .replace(/\([^()]*\)| beim \S+| im Rahmen .*/gi, setAside)
+    .replace(/ (?:im|in der) \S+/gi, (house) => {
+      if (!isHouse(plain(house))) return house;
+      venue += plain(house);
+      return '';
+    })
+    .replace(/ mit .*/i, (extras, start: number, whole: string) =>
+      namesKind(plain(whole.slice(0, start))) ? setAside(extras) : extras,
+    );
+  const ownName = plain(clues.venue?.split(/[,(]/)[0] ?? '').trim();
+  return {
+    label: plain(clues.label ?? ''),
+    title: ownName.includes(' ') ? plain(title).replace(` ${ownName}`, '') : plain(title),
+    description: plain(description),
+    venue: venue.replace(STREET_OR_TOWN, ''),
+  };
 }
 
 /**
@@ -97,20 +127,24 @@ const shareOf = (category: Category, counts: CategoryCounts = {}): number =>
 type Points = [Category, number][];
 
 function ownPoints(clues: CategoryClues): Points {
-  const { title, venue } = titleAndVenue(clues);
-  const told = { ...clues, title };
+  const told = sortClues(clues);
+  const { title, venue } = told;
   const texts = (['label', 'title', 'description'] as const).map((field) => ({
-    text: plain((told[field] ?? '').slice(0, DESCRIPTION_START)).replace(MISLEADING, ''),
+    text: told[field].replace(MISLEADING, ''),
     worth: POINTS[field],
   }));
   const usual = clues.venueType && USUAL_AT[clues.venueType];
   const isLineUp = LINE_UP.test(clues.title);
-  return PATTERNS.map(({ category, sure, likely, venues }) => {
+  return PATTERNS.map(({ category, sure, likely, faint, venues, faintVenues }) => {
     let points = usual === category || venue.match(venues) ? POINTS.venue : 0;
+    if (venue.match(faintVenues)) points += POINTS.faintVenue;
     points += POINTS.toSettleDraw * closeness(title, sure);
     if (isLineUp && category === 'concert') points += POINTS.title.likely;
     for (const { text, worth } of texts)
-      points += worth.sure * strength(text, sure) + worth.likely * strength(text, likely);
+      points +=
+        worth.sure * strength(text, sure) +
+        worth.likely * strength(text, likely) +
+        worth.faint * strength(text, faint);
     return [category, points];
   });
 }
