@@ -4,9 +4,11 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { shapeFinder } from '../../src/region/shape';
+import { findFarTowns } from './far-towns';
 import { findLandmarks } from './landmarks';
 import { findFarNames, findNeighbours } from './surroundings';
 import { findLocalities, type TownSpot } from './localities';
+import { findQuarters } from './quarters';
 import {
   installSources,
   readAreas,
@@ -42,7 +44,8 @@ function generate(folder: string): void {
   const { towns, districts } = readAreas(folder);
   const settlements = readSettlements(folder);
   const townAt = shapeFinder(towns);
-  const stops = readStops(folder).flatMap((stop): TownSpot[] => {
+  const allStops = readStops(folder);
+  const stops = allStops.flatMap((stop): TownSpot[] => {
     const town = townAt(stop);
     return town ? [{ ...stop, town: town.name }] : [];
   });
@@ -64,7 +67,7 @@ function generate(folder: string): void {
       const district = districts.find(({ key }) => town.key.startsWith(key))?.name;
       return { name: town.name, district, lat, lng, rank: index + 1 };
     });
-  const localities = findLocalities(stops).filter(
+  const localities = [...findLocalities(stops), ...findQuarters(stops)].filter(
     ({ name }) => !towns.some((town) => isNamed(town, name)),
   );
   const allPostcodes = readPostcodes(folder);
@@ -80,9 +83,11 @@ function generate(folder: string): void {
   const ownNames = [...towns, ...localities].flatMap(({ name }) => [name, plainName(name)]);
   const neighbours = findNeighbours(settlements, allPostcodes, ownNames);
   const knownNames = [...ownNames, ...neighbours.flatMap(({ names }) => names)];
+  const farTowns = findFarTowns(settlements, { all: allStops, ours: stops }, knownNames);
 
   write('neighbours.json', neighbours);
   write('far-names.json', findFarNames(settlements, allPostcodes, knownNames));
+  write('far-towns.json', farTowns.map(({ name, namesakes }) => [name, ...namesakes]).sort());
   write('landmarks.json', findLandmarks(localities, stops));
   write('towns.json', ranked.sort(byName));
   write('localities.json', localities.sort(byName));

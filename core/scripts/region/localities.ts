@@ -1,4 +1,4 @@
-import { haversineKm } from '../../src/distance';
+import { haversineKm, type Position } from '../../src/distance';
 import type { Spot } from './sources';
 
 export interface TownSpot extends Spot {
@@ -23,6 +23,11 @@ function median(values: number[]): number {
   return middle.reduce((sum, value) => sum + value) / middle.length;
 }
 
+export const middleOf = (stops: Spot[]): Position => ({
+  lat: median(stops.map(({ lat }) => lat)),
+  lng: median(stops.map(({ lng }) => lng)),
+});
+
 const localityIn = (stopName: string): string | undefined =>
   /^[^,]+ ((?:St\.)?\p{Lu}\p{Ll}[\p{L}-]*(?: \(Nahe\))?),/u.exec(stopName)?.[1];
 
@@ -44,8 +49,7 @@ export function findLocalities(stops: TownSpot[]): TownSpot[] {
     .map(({ name, town, members }) => ({
       name: name.replace('St.', 'St. '),
       town,
-      lat: median(members.map(({ lat }) => lat)),
-      lng: median(members.map(({ lng }) => lng)),
+      ...middleOf(members),
     }));
   const isSame = (a: Spot, b: Spot): boolean =>
     a.name === b.name && haversineKm(a, b) < SAME_LOCALITY_KM;

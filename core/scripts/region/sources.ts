@@ -102,7 +102,7 @@ export const readSettlements = (folder: string): Settlement[] =>
         13: key = '',
         14: inhabitants,
       }) => ({
-        name,
+        name: name === 'Munich' ? 'München' : name,
         country,
         department,
         key: country === 'DE' ? key : '',

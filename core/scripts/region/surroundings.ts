@@ -14,7 +14,6 @@ const EVERYDAY_WORDS = /^(Essen|Halle)\b/;
 
 /** Where Saarlanders use other names than the source. The first is the one shown. */
 const NAMES: Record<string, string[]> = {
-  Munich: ['München'],
   Luxembourg: ['Luxemburg', 'Luxembourg'],
   Sarreguemines: ['Sarreguemines', 'Saargemünd'],
   'Saint-Avold': ['Saint-Avold', 'St. Avold'],
@@ -87,7 +86,7 @@ export function findFarNames(
   const largestFirst = far.sort((a, b) => b.inhabitants - a.inhabitants);
   const cities = [...groupBy(largestFirst, ({ key }) => key).values()].flatMap(([city]) =>
     city?.key && city.inhabitants >= INHABITANTS.city && !EVERYDAY_WORDS.test(city.name)
-      ? (NAMES[city.name] ?? city.name.replace(/ (am|im|an) .*/, ''))
+      ? city.name.replace(/ (am|im|an) .*/, '')
       : [],
   );
   return distinct([...namesakes, ...cities])

@@ -47,6 +47,14 @@ describe('the town of an address', () => {
     ['Markt 1, 54662 Speicher', 'Speicher'],
     ['Café Luxemburg Saarlouis', 'Saarlouis'],
     ['Berlin, Saarbrücken', 'Saarbrücken'],
+    ['Oranienburg, Dudweiler', 'Saarbrücken'],
+    ['Celle Saarlouis', 'Saarlouis'],
+    ['Saarlouis, Celle', 'Saarlouis'],
+    ['Café Weimar, Friedrichsthal', 'Friedrichsthal'],
+    ['Oranienburger Straße 2, Friedrichsthal', 'Friedrichsthal'],
+    ['Schloss Dagstuhl, Hof', 'Wadern'],
+    ['Nauwieser Viertel', 'Saarbrücken'],
+    ['Kirche St. Johann Alsweiler', 'Marpingen'],
     ['Halle, Dudweiler Mitte', 'Saarbrücken'],
   ])('%j is in %s', (address, town) => {
     expect(locateAddress(address, [])).toMatchObject({ town, approximate: true });
@@ -75,6 +83,12 @@ describe('the town of an address', () => {
     'Heidelberg-Rohrbach',
     'Hotel Saarbrücken, Berlin',
     'Ludwigskirche, München',
+    'Friedrichsthal, Oranienburg',
+    'Dorfplatz 1, Oranienburg OT Friedrichsthal',
+    'Bürgerhaus Wehrheim-Friedrichsthal',
+    'Neunkirchen, Siegen',
+    'Dorfkirche Neuenkirchen',
+    'Hotel Merzig, Bad Oeynhausen, Deutschland',
     'Zoo',
     'Speicher',
   ])('%j is not guessed', (address) => {

@@ -1,36 +1,21 @@
 /** Which town an address means, and which part of it. Nothing rather than a guess. */
 import type { Position } from '../distance';
-import farNames from './data/far-names.json' with { type: 'json' };
 import landmarks from './data/landmarks.json' with { type: 'json' };
 import postcodeTowns from './data/postcodes.json' with { type: 'json' };
-import type { Centre, Mention, Reading } from './mentions';
+import { isElsewhere } from './elsewhere';
+import { NEEDS_TOWN, type Centre, type Mention, type Reading } from './mentions';
 import { NEIGHBOURS } from './neighbours';
-import { nameKey, townNamed, wordsOf } from './towns';
+import { nameKey, townNamed } from './towns';
 
 const TOWN_BY_POSTCODE = new Map(postcodeTowns.map(({ code, town }) => [code, town]));
 const LANDMARKS = landmarks.map((landmark) => ({
   ...landmark,
   key: ` ${nameKey(landmark.name)} `,
 }));
-const FAR_KEYS = farNames.map(nameKey);
-const FAR_CITIES = new Set(FAR_KEYS.filter((key) => !key.includes(' ')));
-const FAR_NAMESAKES = FAR_KEYS.filter((key) => key.includes(' ')).map((key) => ` ${key} `);
-/** "Forbach (Baden)" and "Sulzbach/Taunus" are not ours. */
-const FAR_REGIONS = wordsOf(`Baden Württemberg Württ Schwarzwald Murgtal Enzkreis Bayern Franken
-  Oberpfalz Hessen Taunus Odenwald Westerwald Siegerland NRW Sachsen Thüringen Donau Main Österreich`);
 
 /** Saarland's ranges, which also hold the codes of post boxes and large recipients. */
 const isRegional = (code: string): boolean =>
   (code >= '66001' && code <= '66459') || (code >= '66511' && code <= '66839');
-
-/** Localities that are everyday words, or better known elsewhere: they count only with their town. */
-const NEEDS_TOWN = new Set(
-  `Altstadt Bergen Borg Bosen Britten Eisen Elm Erbringen Felsberg Fitten Holz Hoof Ihn Kastel
-  Maybach Pachten Picard Saal Scheuern Sprengen St.Barbara St.Nikolaus Steinberg Wahlen Weiler
-  Weiten Büdingen Düren Fürth Schaffhausen`
-    .split(/\s+/)
-    .map(nameKey),
-);
 
 export const single = <T>(items: T[]): T | undefined => (items.length === 1 ? items[0] : undefined);
 
@@ -51,18 +36,6 @@ function neighbourWith(code: string, mentions: Mention[]): string | undefined {
   const last = mentions.at(-1)?.centres[0]?.town;
   const byCode = single(fitting.filter(({ postcodes }) => postcodes.includes(code)));
   return (single(named) ?? named.find(({ name }) => name === last) ?? byCode)?.name;
-}
-
-function isElsewhere({ words, phrases, mentions }: Reading): boolean {
-  const unlinked = words.replace(/ (?:im|in|am|an der|a d|a) /g, ' ');
-  return (
-    FAR_NAMESAKES.some((key) => words.includes(key)) ||
-    mentions.some(({ key }) =>
-      FAR_REGIONS.some((region) => unlinked.includes(` ${key} ${region} `)),
-    ) ||
-    (phrases.some((phrase) => FAR_CITIES.has(phrase)) &&
-      !mentions.some(({ kind, standsAlone }) => kind !== 'locality' && standsAlone))
-  );
 }
 
 function nameOfTown(reading: Reading): string | undefined {

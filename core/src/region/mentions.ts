@@ -34,6 +34,15 @@ const BEFORE_NAMESAKE = wordSet('am im zum zur der dem den alte alten bad');
 const AFTER_NAMESAKE = wordSet('Straße Weg Platz Allee Gasse Ring Ufer Pfad');
 const FILLERS = wordSet('in bei OT D DE Saar Saarland Deutschland Germany');
 
+/** Localities that are everyday words, or better known elsewhere: they count only with their town. */
+export const NEEDS_TOWN = new Set(
+  `Altstadt Bergen Borg Bosen Britten Eisen Elm Erbringen Felsberg Fitten Holz Hoof Ihn Kastel
+  Maybach Pachten Picard Saal Scheuern Sprengen St.Barbara St.Nikolaus Steinberg Wahlen Weiler
+  Weiten Büdingen Düren Fürth Schaffhausen Ballern Rech Scheiden Schüren St.Johann`
+    .split(/\s+/)
+    .map(nameKey),
+);
+
 /** Neighbours that only their postcode tells from an everyday word. */
 const NEEDS_POSTCODE = wordSet(
   'Bann Bissen Brücken Diesen Fell Föhren Igel Kenn Kirchberg Kordel Speicher Strassen',
@@ -85,7 +94,8 @@ export function readMentions(text: string): Reading {
     words: ` ${nameKey(text)} `,
   };
   for (const part of text.normalize('NFC').split(SEPARATOR)) {
-    const words = wordsOf(part);
+    // Folding reads "ue" as "ü", which would make Neuenkirchen our Neunkirchen.
+    const words = wordsOf(part.replace(/\bneu(?=en)/gi, '$& '));
     const names: KnownName[] = [];
     let phrase = '';
     let next = 0;

@@ -12,7 +12,12 @@ export interface FoundTown extends Town {
 const formsOf = (name: string): string[] => [nameKey(name), fold(name.replace('St.', 'Sankt'))];
 
 const PARTS = [...LOCALITIES, ...postcodes.map(({ code, town }) => ({ name: code, town }))].map(
-  ({ name, town }) => ({ name, town, key: nameKey(name) }),
+  ({ name, town }) => ({
+    name,
+    town,
+    key: nameKey(name),
+    withTown: ` ${nameKey(`${town} ${name} ${town}`)}`,
+  }),
 );
 
 /**
@@ -28,7 +33,7 @@ export function searchTowns(query: string): FoundTown[] {
     (a, b) => leads(b) - leads(a),
   );
   const parts = PARTS.filter(
-    ({ key }) => key.startsWith(typed) || ` ${typed} `.includes(` ${key} `),
+    ({ key, withTown }) => withTown.includes(` ${typed}`) || ` ${typed} `.includes(` ${key} `),
   );
   const others = TOWNS.filter((town) => !named.includes(town)).map((town) => ({
     ...town,

@@ -1,0 +1,55 @@
+/** Tells an address far away that holds one of our names. */
+import { groupBy } from '../collections';
+import farNames from './data/far-names.json' with { type: 'json' };
+import farTowns from './data/far-towns.json' with { type: 'json' };
+import type { Mention, Reading } from './mentions';
+import { nameKey, wordsOf } from './towns';
+
+const FAR_KEYS = farNames.map(nameKey);
+const FAR_CITIES = new Set(FAR_KEYS.filter((key) => !key.includes(' ')));
+const FAR_NAMESAKES = FAR_KEYS.filter((key) => key.includes(' ')).map((key) => ` ${key} `);
+/** Each with those of our names that a part of it has too. */
+const FAR_TOWNS = farTowns.map((names) => {
+  const [key = '', ...namesakes] = names.map(nameKey);
+  return { key, namesakes };
+});
+const FAR_TOWN_PHRASES = new Map(FAR_TOWNS.map(({ key }) => [key.replaceAll(' ', ''), key]));
+const FAR_TOWNS_WITH = groupBy(
+  FAR_TOWNS.flatMap(({ key, namesakes }) => namesakes.map((name) => ({ name, town: ` ${key} ` }))),
+  ({ name }) => name,
+);
+/** "Forbach (Baden)" and "Sulzbach/Taunus" are not ours. */
+const FAR_REGIONS = wordsOf(`Baden Württemberg Württ Schwarzwald Murgtal Enzkreis Bayern Franken
+  Oberpfalz Hessen Taunus Odenwald Westerwald Siegerland NRW Sachsen Thüringen Donau Main Österreich`);
+
+function hasFarName({ words, phrases, mentions }: Reading): boolean {
+  const unlinked = words.replace(/ (?:im|in|am|an der|a d|a) /g, ' ');
+  return (
+    FAR_NAMESAKES.some((key) => words.includes(key)) ||
+    mentions.some(({ key }) =>
+      FAR_REGIONS.some((region) => unlinked.includes(` ${key} ${region} `)),
+    ) ||
+    (phrases.some((phrase) => FAR_CITIES.has(phrase)) &&
+      !mentions.some(({ kind, standsAlone }) => kind !== 'locality' && standsAlone))
+  );
+}
+
+function isInFarTown({ words, phrases, mentions }: Reading): boolean {
+  // Oranienburg has a Friedrichsthal of its own.
+  const isTheirs = ({ key }: Mention): boolean =>
+    FAR_TOWNS_WITH.get(key)?.some(({ town }) => words.includes(town)) ?? false;
+  if (mentions.length > 0 && mentions.every(isTheirs)) return true;
+
+  // An address ends in its town: "Hotel Merzig, Celle" is far, and "Celle, Merzig" is a pub of ours.
+  const town = FAR_TOWN_PHRASES.get(phrases.at(-1) ?? '');
+  const at = (key: string): number => words.lastIndexOf(` ${key} `);
+  return (
+    town !== undefined &&
+    mentions.every(
+      ({ key, standsAlone }) => at(key) < at(town) && (!standsAlone || FAR_TOWNS_WITH.has(key)),
+    )
+  );
+}
+
+export const isElsewhere = (reading: Reading): boolean =>
+  hasFarName(reading) || isInFarTown(reading);
