@@ -30,3 +30,9 @@ test.each(features.map((_, index) => index))(
     expect(offenders).toEqual([]);
   },
 );
+
+test('no migration imports code or data that may change after it', async () => {
+  const folder = new URL('../../server/src/migrations/', import.meta.url);
+  for (const file of await readdir(folder))
+    expect(await readFile(new URL(file, folder), 'utf8'), file).not.toMatch(/from '(@|\.\.)/);
+});

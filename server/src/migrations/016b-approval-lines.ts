@@ -1,4 +1,7 @@
-import { APPROVAL_LINE } from '@debei/core/chat/approval-line';
+const APPROVAL_LINE = {
+  de: 'Dieses Event ist jetzt öffentlich. Wer neu dazukommt, liest ab hier mit.',
+  en: 'This event is now public. Newcomers read from here on.',
+};
 
 /** Fills the number that merging an event with its public copy left free between their chats. */
 export const approvalLines = /* sql */ `

@@ -1,7 +1,4 @@
-import { LOCALITIES } from '@debei/core/region/localities';
-import { TOWNS } from '@debei/core/region/towns';
-
-const centres = [...TOWNS, ...LOCALITIES].map(({ lat, lng }) => `(${lat}, ${lng})`).join(', ');
+import { centres } from './018-centres';
 
 /** What lies exactly on the centre of a town or locality was put there for want of coordinates. */
 export const discovery = /* sql */ `

@@ -21,7 +21,6 @@ import { calendarFeeds } from './017b-calendar-feeds';
 import { discovery } from './018-discovery';
 import { pictures } from './019-pictures';
 import { wayIn } from './020-way-in';
-
 import { sources } from './021-sources';
 
 /** Run in the order of their names. A released migration never changes: add another. */
