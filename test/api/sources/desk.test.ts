@@ -114,6 +114,27 @@ describeApi('the desk', (server) => {
       await bulk('delete', events);
     });
 
+    test.each([
+      ['a date of it', 'none', ['no', 'going', null]],
+      ['its double', 'weekly', ['no', 'going', 'going']],
+    ])(
+      'as a series, keeps an answer to %s beside one for another week',
+      async (_, recurrence, answers) => {
+        const events = await server.publicEvents([
+          { startAt: at('2027-06-04 20:00'), recurrence: 'weekly', recurrenceUntil: '2027-06-19' },
+          { startAt: at('2027-06-11 20:00'), recurrence },
+        ]);
+        const [kept, gone] = events.map(({ id }) => `/events/${id}`);
+        const mara = await server.member('Mara');
+        await mara.post(`${kept}/rsvp`, { answer: 'no', occurrenceDate: '2027-06-04' });
+        await mara.post(`${gone}/rsvp`, { answer: 'going' });
+        await bulk('merge', events);
+        const { occurrences } = await mara.get(kept);
+        await bulk('delete', events);
+        expect(occurrences.map(({ myAnswer }) => myAnswer)).toEqual(answers);
+      },
+    );
+
     test('is never two showings, or two towns’ markets', async () => {
       await from(
         'Bühne',

@@ -1,4 +1,5 @@
-import { groupBy } from '@debei/core/collections';
+import { rowsOn } from '@debei/core/answers';
+import { ensure, groupBy } from '@debei/core/collections';
 import { fallsOn, occurrencesIn, type Occurrence } from '@debei/core/recurrence';
 import { dayOf, daySpan, type Instant } from '@debei/core/time';
 import { Refusal } from '../../../platform/refusal';
@@ -49,23 +50,22 @@ async function moveListings({ stores }: Write, kept: EventRow, all: Absorbed[]):
   await stores.listings.put(listings.map((listing) => ({ ...listing, eventId: kept.id })));
 }
 
-/** Someone who answered several keeps what they said to the first. */
+/** Someone who answered several for the same date keeps what they said to the first. */
 function withCarriedAnswers(kept: EventRow, all: Absorbed[], answers: AnswerRow[]) {
   const answersTo = groupBy(answers, ({ eventId }) => eventId);
-  const haveAnswered = new Set(answersTo.get(kept.id)?.map(({ userId }) => userId));
+  const heldBy = groupBy(answersTo.get(kept.id) ?? [], ({ userId }) => userId);
+  const isNew = ({ userId, occurrenceDate: day }: AnswerRow): boolean =>
+    rowsOn(heldBy.get(userId) ?? [], day).size === 0;
   return all.map(({ gone, date }) => {
-    const isSettled = (userId: string): boolean =>
-      haveAnswered.has(userId) || haveAnswered.has(userId + (date?.occurrenceDate ?? ''));
     const carried = (answersTo.get(gone.id) ?? [])
-      .filter(
-        ({ userId, occurrenceDate: day }) => !isSettled(userId) && (!day || fallsOn(kept, day)),
-      )
+      .filter(({ occurrenceDate: day }) => !day || fallsOn(kept, day))
       .map((answer) => ({
         ...answer,
         eventId: kept.id,
         occurrenceDate: date?.occurrenceDate ?? answer.occurrenceDate,
-      }));
-    for (const { userId } of carried) haveAnswered.add(userId + (date?.occurrenceDate ?? ''));
+      }))
+      .filter(isNew);
+    for (const answer of carried) ensure(heldBy, answer.userId, () => []).push(answer);
     return { gone, carried };
   });
 }
