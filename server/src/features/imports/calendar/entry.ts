@@ -1,15 +1,6 @@
 /** One VEVENT, with its times still on the clock of its own zone. */
 import type { ImportReason } from '@debei/core/import-reasons';
-import {
-  DAY,
-  dayOf,
-  msOf,
-  plus,
-  SECOND,
-  toInstant,
-  type Instant,
-  type Timed,
-} from '@debei/core/time';
+import { DAY, msOf, plus, SECOND, toInstant, type Instant, type Timed } from '@debei/core/time';
 import ICAL from 'ical.js';
 import { admissionOf, readPrice } from '../admission';
 import { ImportRefusal, type EventDetails } from '../rows';
@@ -109,7 +100,7 @@ function timesOf({ wall, zone, isDate }: Stamp, { days, ms }: Length): Timed {
 function readDetails(
   own: ICAL.Component,
   row: number,
-  start: Stamp,
+  times: Timed,
   series?: ICAL.Component,
 ): EventDetails {
   const holderOf = (name: string): ICAL.Component =>
@@ -151,7 +142,7 @@ function readDetails(
   return withStatus(details, {
     phrases: [titleStatus, seriesStatus, text('status')],
     texts: [description],
-    day: dayOf(instantOf(start)),
+    times,
     isSeries: own.hasProperty('rrule') || own.hasProperty('rdate'),
   });
 }
@@ -200,8 +191,10 @@ export function readEntry(
     );
   }
 
+  const startAt = instantOf(start);
+  const endAt = plus(startAt, length.days * DAY + length.ms);
   return {
-    details: readDetails(event, row, start, series),
+    details: readDetails(event, row, { startAt, endAt }, series),
     isPrivate:
       isMarkedPrivate(textOf(event, 'summary')) ||
       statusNamed(textOf(event, 'class') || textOf(series ?? event, 'class')) === 'private',

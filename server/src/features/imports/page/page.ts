@@ -2,7 +2,6 @@
 import type { Admission } from '@debei/core/admission';
 import { ensure } from '@debei/core/collections';
 import type { ImportReason } from '@debei/core/import-reasons';
-import { dayOf } from '@debei/core/time';
 import type { Category } from '@debei/core/vocabulary';
 import { paced } from '../../../platform/paced';
 import { admissionOf, minutesBefore, readPrice } from '../admission';
@@ -135,7 +134,7 @@ function eventOf(graph: Graph, thing: Thing, row: number, { base, utcIsLocal }: 
   return withStatus(event, {
     phrases: [titleStatus, postponed],
     texts: [description],
-    day: dayOf(times.startAt),
+    times,
   });
 }
 

@@ -17,6 +17,8 @@ export interface Subject {
   day: Day;
   /** Its words are about all its dates, of which `day` is only the first. */
   isSeries?: boolean;
+  /** It lasts several days, as an exhibition does. */
+  isRun: boolean;
 }
 
 /** A line after a colon, or in lower case, goes on with the one before. So does an answer. */
@@ -58,7 +60,7 @@ function isWholeEvent([noun, kind = '']: RegExpExecArray, title: string): boolea
 }
 
 function meaningIn(sentence: string, isOpening: boolean, subject: Subject): Meaning | undefined {
-  const { title, day, isSeries } = subject;
+  const { title, day, isSeries, isRun } = subject;
   const text = sentence.replace(`${title} `, 'Veranstaltung ');
   const mark = ANY_MARK.exec(text);
   if (!mark || VERB_FIRST.test(text) || wordKey(sentence) === wordKey(title)) return undefined;
@@ -81,7 +83,10 @@ function meaningIn(sentence: string, isOpening: boolean, subject: Subject): Mean
   );
   const isOwn = isOpening || (noun ? isWholeEvent(noun, title) : !MAY_BE_A_VALUE.test(clause));
   if (meaning === 'stands' || meaning === 'soldOut') return isPlain && isOwn ? meaning : undefined;
-  if (isPlain && isOwn && !(isSeries && (isAboutDay !== undefined || !isOpening))) return meaning;
+  const mayMeanOneDate = isSeries
+    ? isAboutDay !== undefined || !isOpening
+    : isRun && isAboutDay && meaning === 'cancelled';
+  if (isPlain && isOwn && !mayMeanOneDate) return meaning;
   return noun || ALARMING.test(clause) ? 'unclear' : undefined;
 }
 

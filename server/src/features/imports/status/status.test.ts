@@ -154,3 +154,13 @@ test.each([
     await verdictOn(`BEGIN:VCALENDAR\nBEGIN:VEVENT\n${entry}\nEND:VEVENT\nEND:VCALENDAR`),
   ).toBe(verdict);
 });
+
+test.each([
+  ['30.1.27', 'Die Führung am 7.1. fällt aus.', 'on?'],
+  ['30.1.27', 'Die Veranstaltung fällt aus.', 'off'],
+  ['30.1.27', 'Die Veranstaltung wird auf den 3.5. verschoben.', 'off'],
+  ['8.1.27 3:00', 'Die Veranstaltung am 7.1. fällt aus.', 'off'],
+])('of an event that lasts until %s, “%s” means %s', async (end, text, verdict) => {
+  const file = `Titel;Beginn;Ende;Beschreibung\nLichtkunst;7.1.27 18:00;${end};${text}`;
+  expect(await verdictOn(file)).toBe(verdict);
+});

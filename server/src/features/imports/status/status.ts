@@ -1,4 +1,5 @@
 /** Weighs what a status cell, the title and the description say about one date. */
+import { DAY, dayOf, HOUR, msOf, type Timed } from '@debei/core/time';
 import { reason, type EventDetails } from '../rows';
 import { plainText } from '../values';
 import { statementsIn, type Subject } from './description';
@@ -12,7 +13,8 @@ import {
 } from './phrases';
 import { datedAsides, mayEndInStatus } from './title';
 
-interface Words extends Omit<Subject, 'title'> {
+interface Words extends Pick<Subject, 'isSeries'> {
+  times: Timed;
   /** Status cells, and what was split off the title. */
   phrases: string[];
   /** Descriptions and notes as the file has them, since the event keeps only their beginning. */
@@ -24,6 +26,7 @@ const REPLACEMENT_DATE = new RegExp(
   String.raw`(?:${REPLACEMENT.source})(?! für)\D{1,30}(\d\d?\..*)`,
   'i',
 );
+const LONGEST_DAY = DAY + HOUR;
 const BYGONE = /\b(wurde|musste)\b/i;
 const NEW_VENUE = /neuer? (?:\p{L}*ort|location|spielstätte)\b(?! und)/iu;
 
@@ -43,18 +46,19 @@ function describedIn(texts: string[], subject: Subject): Statement[] {
 
 export function withStatus<Details extends EventDetails>(
   details: Details,
-  { phrases, texts, ...date }: Words,
+  { phrases, texts, times: { startAt, endAt }, isSeries }: Words,
 ): Details {
   const { title, description } = details;
+  const isRun = msOf(endAt ?? startAt) - msOf(startAt) > LONGEST_DAY;
+  const subject = { title, day: dayOf(startAt), isSeries, isRun };
   const statements: Statement[] = phrases.filter(Boolean).map((phrase) => ({
     words: phrase.trim(),
-    meaning: meaningOf(phrase.slice(0, LONGEST_PHRASE), date.day),
+    meaning: meaningOf(phrase.slice(0, LONGEST_PHRASE), subject.day),
   }));
-  for (const aside of datedAsides(title))
-    statements.push(...statementsIn(aside, { title, ...date }));
+  for (const aside of datedAsides(title)) statements.push(...statementsIn(aside, subject));
   if (mayEndInStatus(title)) statements.push({ words: title, meaning: 'unclear' });
   if ([description ?? '', ...texts].some((text) => ANY_MARK.test(text)))
-    statements.push(...describedIn(texts, { title, ...date }).filter(({ meaning }) => meaning));
+    statements.push(...describedIn(texts, subject).filter(({ meaning }) => meaning));
   if (statements.length === 0) return details;
   if (NEW_VENUE.test(`${title} ${description}`))
     statements.push({ words: title, meaning: 'stands' });

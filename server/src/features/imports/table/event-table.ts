@@ -155,7 +155,7 @@ function eventsOf(cells: Row, readDates: () => Times[]): FileEvent[] {
         admission: admissionOf({ ...admission, doorsMinutes: minutesBefore(times.startAt, doors) }),
         seriesDate: null,
       },
-      { phrases, texts: all('description'), day: dayOf(times.startAt) },
+      { phrases, texts: all('description'), times },
     ),
   );
 }
