@@ -13,6 +13,7 @@ describeApi('open meetups', (server) => {
   const going = { answer: 'going' };
   const idsOf = (people) => people.map(({ id }) => id).sort();
   const said = async (reader, path) => textsOf((await reader.get(`${path}/messages`)).items);
+  const metBy = async (member) => idsOf((await member.get('/friends/met')).items);
   const isListed = async (reader, id, query = '') =>
     idsOf((await reader.get(`/events?limit=100${query}`)).items).includes(id);
 
@@ -161,6 +162,22 @@ describeApi('open meetups', (server) => {
     expect(await Promise.all(reasons)).toEqual(['Call 0681 456', 'Call 0681 456', null, null]);
   });
 
+  test('a guest who was removed after a date is offered to nobody, and reads no reason', async () => {
+    const { host, early, finn, lea, path } = await meetup({ recurrence: 'weekly' });
+    for (const guest of [finn, lea])
+      await guest.post(`${path}/rsvp`, { ...going, openToMeet: true });
+    server.clock.advance(5 * DAY);
+    await host.delete(`${path}/guests/${finn.id}`);
+    expect(await metBy(host)).toEqual(idsOf([early, lea]));
+    expect(await metBy(lea)).toEqual([]);
+
+    await host.post(`${path}/cancel`, { reason: 'Call 0681 456' });
+    expect(await finn.get(`${path}?occurrenceDate=2027-06-05`)).toMatchObject({
+      myAnswer: 'going',
+      cancelReason: null,
+    });
+  });
+
   test('an unnamed host who turns it into a poll can remind guests to vote', async () => {
     const { host, early, path } = await meetup();
     await early.delete(`${path}/rsvp`);
@@ -218,7 +235,6 @@ describeApi('open meetups', (server) => {
     const { host, early, finn, lea, path } = await meetup();
     for (const guest of [finn, lea])
       await guest.post(`${path}/rsvp`, { ...going, openToMeet: true });
-    const metBy = async (member) => idsOf((await member.get('/friends/met')).items);
     expect(await metBy(finn)).toEqual([]);
     server.clock.advance(5 * DAY);
     expect(await metBy(finn)).toEqual([lea.id]);

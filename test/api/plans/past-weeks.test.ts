@@ -141,6 +141,15 @@ describeApi('the weeks that are over', (server) => {
     expect(await seenBy(guests[1])).toMatchObject({ counts: { going: 2 }, myWaitingPlace: null });
   });
 
+  test('a single event that is over gives nobody the place of a guest who is removed', async () => {
+    const { host, guests, path, say, seenBy } = await planAmong(server, [...'AB'], { capacity: 2 });
+    for (const guest of guests) await say(guest, 'going');
+    playWeek(0);
+    await host.delete(`${path}/guests/${guests[0].id}`);
+    expect(await seenBy(guests[1])).toMatchObject({ counts: { going: 2 }, myWaitingPlace: 1 });
+    expect((await guests[0].get('/chats')).items).toEqual([]);
+  });
+
   const step = fc.record({
     guest: fc.nat(2),
     answer: fc.constantFrom('going', ...ANSWERS, null),

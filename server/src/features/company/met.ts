@@ -14,7 +14,7 @@ import { markStale } from '../../platform/write';
 import { isHiddenFrom } from '../accounts/hidden';
 import { presentPerson } from '../accounts/people';
 import { write } from '../accounts/write';
-import { findVisible } from '../events/access';
+import { findVisible, loadSights } from '../events/access';
 import type { DatedEvent } from '../events/cards';
 import type { AnswerRow, EventFacts } from '../events/tables';
 
@@ -94,22 +94,28 @@ export async function listMet(ctx: Context, viewer: Viewer): Promise<MetPerson[]
     ...passedOver.map(({ personId }) => personId),
   ]);
 
-  const metAt = new Map<string, EventFacts>();
-  for (const { event, occurrence } of dates)
-    for (const id of seenOn(
-      event,
-      answersTo.get(event.id) ?? [],
-      occurrence.occurrenceDate,
-      viewer.id,
-    ).sort())
-      if (!settled.has(id) && !metAt.has(id) && !isHiddenFrom(viewer, id)) metAt.set(id, event);
+  const strangers = dates.flatMap(({ event, occurrence }) =>
+    seenOn(event, answersTo.get(event.id) ?? [], occurrence.occurrenceDate, viewer.id)
+      .filter((id) => !settled.has(id) && !isHiddenFrom(viewer, id))
+      .sort()
+      .map((userId) => ({ eventId: event.id, eventTitle: event.title, userId })),
+  );
+  // A date that is over keeps the guests who were removed since.
+  const stillSees = await loadSights(
+    stores,
+    dates.map(({ event }) => event),
+    strangers,
+  );
+  const offered = [...groupBy(strangers.filter(stillSees), ({ userId }) => userId)].slice(
+    0,
+    MOST_OFFERED,
+  );
 
-  const offered = [...metAt].slice(0, MOST_OFFERED);
   const people = byId(await stores.users.people(offered.map(([id]) => id)));
-  return offered.flatMap(([id, event]) => {
+  return offered.flatMap(([id, [met]]) => {
     const person = people.get(id);
-    return person && !person.suspendedAt
-      ? { ...presentPerson(ctx, person), eventId: event.id, eventTitle: event.title }
+    return met && person && !person.suspendedAt
+      ? { ...presentPerson(ctx, person), eventId: met.eventId, eventTitle: met.eventTitle }
       : [];
   });
 }

@@ -34,7 +34,7 @@ const listedFor = (
 /** Tells for any of these people and events whether the one sees the other, after one query at most. */
 export async function loadSights(
   stores: Stores,
-  events: readonly EventRow[],
+  events: readonly EventFacts[],
   pairs: readonly Participant[],
 ): Promise<(pair: Participant) => boolean> {
   const eventWith = byId(events);

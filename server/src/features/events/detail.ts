@@ -120,6 +120,7 @@ export async function presentEvent(
   const viewed = eventOn({ event, occurrence });
 
   const card = presentCard(ctx, viewer, { event, occurrence }, turnoutOn(occurrence));
+  const isGuest = sight === 'full' && Boolean(card.myAnswer ?? inviter);
   // The reply's schema decides which of the event's columns are sent.
   return Object.assign(card, viewed, guests, {
     status,
@@ -135,9 +136,7 @@ export async function presentEvent(
     reviewReason: event.hostId === viewer.id ? event.reviewReason : null,
     // No curator has read it, so it is not for the public.
     cancelReason:
-      isMeetup(event) && event.hostId !== viewer.id && !card.myAnswer && !inviter
-        ? null
-        : event.cancelReason,
+      isMeetup(event) && event.hostId !== viewer.id && !isGuest ? null : event.cancelReason,
     groupId: group?.id ?? null,
     group,
     review: event.hostId === viewer.id || sight === 'review' ? event.review : null,

@@ -1,12 +1,6 @@
 /** An answer for all dates holds from when it is given: the weeks that are over stay as they were. */
 import { rowsOn } from '@debei/core/answers';
-import {
-  END_OF_TIME,
-  isComing,
-  occurrenceOn,
-  occurrencesIn,
-  START_OF_TIME,
-} from '@debei/core/recurrence';
+import { END_OF_TIME, occurrenceOn, occurrencesIn, START_OF_TIME } from '@debei/core/recurrence';
 import { addDays, dayOf, daySpan, effectiveEnd, type Day, type Instant } from '@debei/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { AnswerRow, EventRow } from '../tables';
@@ -48,9 +42,9 @@ const asItStood = (row: AnswerRow, occurrenceDate: Day): AnswerRow => ({
   inherited: true,
 });
 
-/** What remains of the answers of people who leave an event. */
-export function onlyPast(event: EventRow, answers: AnswerRow[], now: Instant): AnswerRow[] {
-  if (event.recurrence !== 'weekly') return isComing(event, now) ? [] : answers;
+/** What remains of the answers of people who leave a series. */
+export function pastWeeks(event: EventRow, answers: AnswerRow[], now: Instant): AnswerRow[] {
+  if (event.recurrence !== 'weekly') return [];
   return daysOver(event, now).flatMap((day) =>
     [...rowsOn(answers, day).values()].map((row) => asItStood(row, day)),
   );
