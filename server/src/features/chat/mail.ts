@@ -5,9 +5,9 @@ import { DAY, MINUTE, plus } from '@debei/core/time';
 import { chore } from '../accounts/write';
 import {
   eventWords,
-  gatherEventFacts,
+  gatherNoticeFacts,
   type AboutEvent,
-  type EventFacts,
+  type NoticeFacts,
 } from '../events/event-notice';
 import { noticeKind } from '../notices/notice';
 import { notify } from '../notices/notify';
@@ -52,14 +52,14 @@ export const chatMailJob = chore('chat-mails', 1, async (tx) => {
     );
 });
 
-export const unreadChatNotice = noticeKind<AboutEvent, EventFacts & { chat: Overview }>({
+export const unreadChatNotice = noticeKind<AboutEvent, NoticeFacts & { chat: Overview }>({
   switch: 'chat',
   icon: 'info',
   mail: 'always',
   push: false,
   listed: false,
   async gather(ctx, all) {
-    const find = await gatherEventFacts(ctx, all);
+    const find = await gatherNoticeFacts(ctx, all);
     // The chat list's own view, so that a mail quotes nothing that its reader could not read there.
     const rows = await ctx.stores.chatMembers.overviews(
       all.map(({ userId, notice: { eventId } }) => ({ eventId, userId })),

@@ -3,7 +3,7 @@ import { dayOf, effectiveEnd } from '@debei/core/time';
 import { dateWording } from '@debei/core/wording';
 import { noticeKind } from '../notices/notice';
 import { loadSights } from './access';
-import { spotWording, type AboutEvent, type EventFacts } from './event-notice';
+import { spotWording, type AboutEvent, type NoticeFacts } from './event-notice';
 import type { Slot } from './move-notice';
 import { TEXTS } from './notice-texts';
 import { NOWHERE } from './whereabouts';
@@ -20,8 +20,8 @@ export interface Cancellation extends AboutEvent, Partial<Slot> {
   hostId?: string | null;
 }
 
-type Facts = Pick<EventFacts, 'spotInWords'> &
-  Partial<Pick<EventFacts, 'event'>> & { isHostSuspended?: boolean };
+type Facts = Pick<NoticeFacts, 'spotInWords'> &
+  Partial<Pick<NoticeFacts, 'event'>> & { isHostSuspended?: boolean };
 
 /** A cancellation reaches everyone, whatever they have muted. */
 export const cancellationNotice = noticeKind<Cancellation, Facts>({

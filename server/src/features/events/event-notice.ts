@@ -27,7 +27,7 @@ import type { EventRow } from './tables';
 export type AboutEvent = Notice & { eventId: string };
 export type Spot = Pick<EventRow, 'placeId' | 'freeAddress' | 'town'>;
 
-export interface EventFacts {
+export interface NoticeFacts {
   event: EventRow;
   /** The notice's date, or null if that no longer takes place. If it names none, the next. */
   date: (Occurrence & { allDay: boolean }) | null;
@@ -40,7 +40,7 @@ export interface EventFacts {
 }
 
 export const spotWording =
-  ({ catalogue }: Context): EventFacts['spotInWords'] =>
+  ({ catalogue }: Context): NoticeFacts['spotInWords'] =>
   ({ placeId, freeAddress, town }) =>
     whereInWords({
       freeAddress,
@@ -53,7 +53,7 @@ export function factsAbout(
   ctx: Context,
   event: EventRow,
   { occurrenceDate: day }: Notice,
-): EventFacts {
+): NoticeFacts {
   const [now, spotInWords] = [ctx.clock.now(), spotWording(ctx)];
   const occurrence = day ? occurrenceOn(event, day, now) : defaultOccurrence(event, now);
   const date = occurrence && { allDay: event.allDay, ...occurrence };
@@ -68,7 +68,7 @@ export function factsAbout(
 }
 
 /** Nothing for a cancelled or deleted event, or for someone who no longer sees it. */
-export const gatherEventFacts: Gather<AboutEvent, EventFacts> = async (ctx, all) => {
+export const gatherNoticeFacts: Gather<AboutEvent, NoticeFacts> = async (ctx, all) => {
   const { stores } = ctx;
   const pairs = all.map(({ userId, notice: { eventId } }) => ({ eventId, userId }));
   const eventIds = distinct(pairs.map(({ eventId }) => eventId));
@@ -83,7 +83,7 @@ export const gatherEventFacts: Gather<AboutEvent, EventFacts> = async (ctx, all)
 
   const eventWith = byId(events);
   const answersOf = groupBy(answers, ({ eventId, userId }) => eventId + userId);
-  const shared = new Map<Notice, EventFacts>();
+  const shared = new Map<Notice, NoticeFacts>();
   return ({ notice, userId }) => {
     const event = eventWith.get(notice.eventId);
     if (event?.status !== 'active' || !isSeen({ eventId: event.id, userId })) return null;
@@ -97,7 +97,7 @@ export const gatherEventFacts: Gather<AboutEvent, EventFacts> = async (ctx, all)
 /** What a notice about an event says unless its kind knows better. */
 export function eventWords(
   { occurrenceDate: day }: Notice,
-  { event, date, where }: EventFacts,
+  { event, date, where }: NoticeFacts,
 ): Omit<Words, 'body'> {
   const isSeries = event.recurrence === 'weekly';
   // A poll's first day must not pass for the date.
@@ -113,7 +113,7 @@ interface EventKind<Told> extends NoticeRules {
   word(
     this: void,
     notice: Told,
-    facts: EventFacts & Reading,
+    facts: NoticeFacts & Reading,
   ): (Partial<Words> & Pick<Words, 'body'>) | null;
 }
 
@@ -122,9 +122,9 @@ export const eventNotice = <Told extends AboutEvent>({
   word,
   ...rules
 }: EventKind<Told>): NoticeKind =>
-  noticeKind<Told, EventFacts>({
+  noticeKind<Told, NoticeFacts>({
     ...rules,
-    gather: gatherEventFacts,
+    gather: gatherNoticeFacts,
     word(notice, facts) {
       const own = word(notice, facts);
       const { event, date, where, myAnswer, isWaiting, now } = facts;

@@ -3,7 +3,7 @@ import { isPoll } from '@debei/core/recurrence';
 import { dotted } from '@debei/core/text';
 import type { Day } from '@debei/core/time';
 import type { Answer } from '@debei/core/vocabulary';
-import { eventNotice, type EventFacts } from '../events/event-notice';
+import { eventNotice, type NoticeFacts } from '../events/event-notice';
 import { hidesHost } from '../events/host';
 import type { EventRow } from '../events/tables';
 import type { NoticeKind, Reading } from '../notices/notice';
@@ -46,7 +46,7 @@ const de: typeof en = {
 
 const TEXTS = { de, en };
 
-const withDate = (body: string, { date, where, dates }: EventFacts & Reading) =>
+const withDate = (body: string, { date, where, dates }: NoticeFacts & Reading) =>
   date && { body, detail: dotted(dates.when(date), where) };
 
 const hostName = ({ actor, locale }: Reading): string => actor?.displayName ?? TEXTS[locale].host;

@@ -5,9 +5,9 @@ import { forecastPosition } from '@debei/core/weather/coverage';
 import { wholeDegrees } from '@debei/core/weather/sky';
 import {
   eventWords,
-  gatherEventFacts,
+  gatherNoticeFacts,
   type AboutEvent,
-  type EventFacts,
+  type NoticeFacts,
 } from '../events/event-notice';
 import { noticeKind, type Notice } from '../notices/notice';
 import { forecastFor } from '../weather/forecast';
@@ -50,12 +50,12 @@ function forecastInWords(weather: EventWeather | undefined, locale: Locale): str
   return `${texts.forecast}: ${forecast}${credit ? ` (${credit.text})` : ''}`;
 }
 
-export const reminderNotice = noticeKind<AboutEvent, EventFacts & { weather?: EventWeather }>({
+export const reminderNotice = noticeKind<AboutEvent, NoticeFacts & { weather?: EventWeather }>({
   switch: 'reminders',
   icon: 'reminder',
   listed: false,
   async gather(ctx, all) {
-    const find = await gatherEventFacts(ctx, all);
+    const find = await gatherNoticeFacts(ctx, all);
     const withSnapshots = { ...ctx, snapshots: new Snapshots(ctx) };
     const forecasts = new Map<Notice, EventWeather>();
     for (const one of all) {
