@@ -34,7 +34,11 @@ function offerOf({ free, price, ticketLink, soldOut }: EventRow) {
   };
 }
 
-export function structuredData(publicUrl: string, date: DatedEvent<EventRow>, place?: Place): Markup {
+export function structuredData(
+  publicUrl: string,
+  date: DatedEvent<EventRow>,
+  place?: Place,
+): Markup {
   const event = eventOn(date);
   const { startAt, endAt } = date.occurrence;
   const isOn = statusOn(event, date.occurrence) === 'active';
