@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { serverOrigin } from '@/services/serverOrigin';
 import { button, press } from '../support/controls';
 import { EVENT_ID, aPerson, anEventDetail } from '../support/events';
@@ -39,6 +39,18 @@ test('shows what, when, where and who', async () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(button('Invite friends')).toBeOnTheScreen();
   expect(button(/^More tools/)).toBeNull();
+});
+
+test.each([true, false])('the collapsed bar keeps Edit for who may edit: %s', async (canEdit) => {
+  await show({ canEdit });
+  await fireEvent.scroll(screen.getByText('Saturday, 20:00 to 23:00'), {
+    nativeEvent: { contentOffset: { y: 400 } },
+  });
+  // The second is among the tools at the foot.
+  expect(screen.queryAllByRole('button', { name: 'Edit' })).toHaveLength(canEdit ? 2 : 0);
+  expect(screen.queryAllByRole('button', { name: 'Add to my calendar' })).toHaveLength(
+    canEdit ? 0 : 1,
+  );
 });
 
 test.each([

@@ -50,18 +50,18 @@ export function EventDetails({ event, askedDate, refreshControl }: Props) {
   const isOver = msOf(effectiveEnd(event.occurrence)) <= useNow();
   const { isWide } = useRoom();
 
-  // Once the title moves into the bar, it needs some of the buttons' room.
+  // Once the title moves into the bar, it leaves room for two buttons, or one on a narrow screen.
   const actions = (collapsed: boolean) => (
     <>
-      {event.canEdit && !collapsed && (
+      {(!collapsed || (isWide && !event.canEdit)) && (
+        <IconButton icon={CalendarPlus} label={t('event.addToCalendar')} onPress={addToCalendar} />
+      )}
+      {event.canEdit && (!collapsed || isWide) && (
         <IconButton
           icon={Pencil}
           label={t('common.edit')}
           onPress={() => router.push(`/events/${event.id}/edit`)}
         />
-      )}
-      {(isWide || !collapsed) && (
-        <IconButton icon={CalendarPlus} label={t('event.addToCalendar')} onPress={addToCalendar} />
       )}
       <IconButton icon={Share2} label={t('invite.share')} onPress={share} />
     </>
