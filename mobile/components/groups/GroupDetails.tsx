@@ -5,6 +5,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
@@ -130,11 +131,15 @@ export function GroupDetails({ group, isOwner }: Props) {
       {adding && <AddMembersSheet group={group} onClose={() => setAdding(false)} />}
       <PersonSheet person={person} onClose={closePerson}>
         {isOwner && person && person.id !== group.ownerId && (
-          <Button
-            variant="secondary"
-            label={t('groups.removeMember')}
-            onPress={() => void removeMember(person, closePerson)}
-          />
+          <RowGroup>
+            <ListRow
+              danger
+              icon={UserMinus}
+              title={t('groups.removeMember')}
+              chevron={false}
+              onPress={() => void removeMember(person, closePerson)}
+            />
+          </RowGroup>
         )}
       </PersonSheet>
     </>

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { space } from '@/theme/tokens';
+import { space, type } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -57,8 +57,12 @@ export function Field({
       )}
       {children}
       {note ? (
-        <View style={styles.line}>
-          {error ? <Icon icon={CircleAlert} size={16} color="danger" /> : null}
+        <View style={styles.note}>
+          {error ? (
+            <View style={styles.mark}>
+              <Icon icon={CircleAlert} size={16} color="danger" />
+            </View>
+          ) : null}
           <Text
             id={noteId}
             role={error ? 'alert' : undefined}
@@ -77,5 +81,7 @@ export function Field({
 const styles = StyleSheet.create({
   field: { gap: 6, paddingTop: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  note: { flexDirection: 'row', gap: 6 },
+  mark: { height: type.small.lineHeight, justifyContent: 'center' },
   fill: { flex: 1 },
 });

@@ -46,6 +46,7 @@ export const useFieldStyles = themedStyles(({ colors, radius, size, space, type 
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.danger },
   focusedInvalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
+  readOnly: { backgroundColor: 'transparent' },
   inner: {
     flex: 1,
     alignSelf: 'stretch',

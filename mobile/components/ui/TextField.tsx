@@ -49,7 +49,11 @@ export function TextField({
 
   return (
     <Field {...{ label, hideLabel, optional, hint, error, style, counter, noteId }}>
-      <FieldBox focused={focused} invalid={Boolean(error)}>
+      <FieldBox
+        focused={focused}
+        invalid={Boolean(error)}
+        style={input.readOnly && fieldStyles.readOnly}
+      >
         <View style={fieldStyles.inner}>
           {icon && <Icon icon={icon} color="softInk" />}
           <Input

@@ -101,7 +101,7 @@ export const event: typeof english = {
     recommended: 'Empfohlen',
     recommendedHint: 'Erscheint bei allen als Tipp',
     more: 'Weitere Aktionen',
-    moreHint: 'Links zurücksetzen oder absagen',
+    moreHint: 'Absagen oder Links zurücksetzen',
     planAgain: 'Noch mal planen',
     duplicate: 'Duplizieren',
     keep: 'Behalten',

@@ -232,7 +232,7 @@ export const imports: typeof english = {
     sameAs: 'Steht schon als „{{value}}“ im Katalog und bleibt ein Event.',
     maybeDouble: 'Vielleicht dasselbe wie „{{value}}“. Entscheide unter „Zu tun“.',
     inferred: 'Kategorie abgeleitet: {{value}}.',
-    inferredCount: 'Events mit abgeleiteter Kategorie: {{value}}.',
+    inferredCount: 'Events mit abgeleiteter Kategorie:\u00a0{{value}}',
     listedElsewhere: 'Eine andere Quelle führt es noch, deshalb bleibt es.',
     held: 'Bleibt sichtbar, bis die Redaktion entscheidet.',
     heldCount:
