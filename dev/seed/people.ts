@@ -9,7 +9,7 @@ export const PASSWORD = 'saarschleife';
 export const LOGINS = [
   { email: 'nele@example.org', about: 'a member with friends, groups, plans and chats' },
   { email: 'jonas@example.org', about: 'her friend, who hosts a weekly game' },
-  { email: 'finn@example.org', about: 'new in town, and knows nobody yet' },
+  { email: 'finn@example.org', about: 'new in town, with no friends here yet' },
   { email: 'carla@example.org', about: 'the curator' },
 ] as const;
 
@@ -45,6 +45,7 @@ export async function madeUpPeople(now: Instant) {
       samir: person('Samir', 'Saarlouis', { username: 'samir66' }),
       theo: person('Theo', 'Homburg'),
       finn: person('Finn', 'Merzig', { personalise: false }),
+      spammer: person('Gewinnspiel24', 'Saarbrücken'),
       carla: person('Carla', 'Saarbrücken', { role: 'curator' }),
     },
     crowd: CROWD.split(' ').map((name, index) =>

@@ -42,7 +42,7 @@ export async function seedPlans(
     startAt: atLocal(inDays(2), '19:00'),
     endAt: atLocal(inDays(2), '20:30'),
     recurrence: 'weekly',
-    placeId: places.find(({ type }) => type === 'sports_field')?.id,
+    placeId: places.find(({ name }) => name === 'Sportpark Saarwiesen')?.id,
     capacity: 4,
     maxCompanions: 1,
     confirmEachDate: true,

@@ -1,6 +1,7 @@
 import { sendMessage } from '@debei/server/features/chat/send';
 import { answerEvent } from '@debei/server/features/events/answers/service';
 import type { EventRow } from '@debei/server/features/events/tables';
+import { decideCase } from '@debei/server/features/moderation/cases';
 import { fileReport } from '@debei/server/features/moderation/report';
 import type { Actor, Context } from '@debei/server/platform/context';
 import { randomUUID } from 'node:crypto';
@@ -24,4 +25,13 @@ export async function seedReport(
     reason: 'spam',
     note: 'Das Gleiche steht auch in anderen Chats.',
   });
+}
+
+/** A made-up case that is closed, so that someone is among the suspended accounts. */
+export async function seedSuspension(
+  ctx: Context,
+  { member, reporter, curator }: Record<'member' | 'reporter' | 'curator', Actor>,
+): Promise<void> {
+  await fileReport(ctx, reporter, { target: { kind: 'person', id: member.id }, reason: 'spam' });
+  await decideCase(ctx, curator, member.id, { remove: false, suspend: true });
 }

@@ -12,7 +12,7 @@ import { seedPictures } from './pictures';
 import { madeUpPlaces } from './places';
 import { seedPlans } from './plans';
 import { madeUpEvents } from './public-events';
-import { seedReport } from './reports';
+import { seedReport, seedSuspension } from './reports';
 import { seedSocialLife } from './social-life';
 import { seedSources } from './sources';
 
@@ -59,4 +59,5 @@ export async function seedOnce(ctx: Context, inboxUrl = 'http://localhost:3001')
       category === 'concert' && startAt > now && status === 'active',
   );
   if (concert && crowd[0]) await seedReport(ctx, concert, { author: crowd[0], reporter: cast.lea });
+  await seedSuspension(ctx, { member: cast.spammer, reporter: cast.lea, curator: cast.carla });
 }

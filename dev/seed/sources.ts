@@ -27,7 +27,10 @@ export async function seedSources(ctx: Context, member: Actor, site: string): Pr
     row('Tag der offenen Tür', 12, '11:00', 'Bauhof'),
   ];
   await from('Stadtkalender Merzig', town, `${site}/moved-away.csv`);
-  await from('Musikverein Harmonie', [row('Die Saarschwalben und Gäste', 9, '19:00', 'Merzig')]);
+  await from('Musikverein Harmonie', [
+    row('Die Saarschwalben und Gäste', 9, '19:00', 'Merzig'),
+    row('VERLEGT: Platzkonzert', 16, '11:00', 'Merzig'),
+  ]);
 
   const readings = [
     'Krimi',
