@@ -149,7 +149,7 @@ export const IMPORT_REASONS = {
   sameAs: 'It is listed already as “{{value}}”, and stays one event.',
   maybeDouble: 'It may be the same as “{{value}}”. Decide on the desk.',
   unclear: '“{{value}}” leaves open whether it takes place. Ask the organiser.',
-  unclearTitles: 'Ask the organiser whether these take place: {{value}}',
+  unclearTitles: 'These may be cancelled or postponed, so ask the organiser: {{value}}',
   inferred: 'The category was inferred: {{value}}.',
   inferredCount: 'Events whose category was inferred: {{value}}.',
   listedElsewhere: 'Another source still lists it, so it stays.',

@@ -32,6 +32,7 @@ export function NewsAnswers({ eventId, occurrenceDate, title, question }: Props)
       <AnswerButtons
         label={t('calendar.invitations.answer', { title })}
         chosen={chosen}
+        isFull={question.isWaiting}
         onChoose={(answer) => void choose(answer)}
       />
       {chosen === 'going' && question.isWaiting && (

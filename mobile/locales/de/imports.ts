@@ -238,7 +238,7 @@ export const imports: typeof english = {
     heldCount:
       'Ungewöhnlich viele Events fehlen ({{value}}). Sie bleiben sichtbar, bis du unter „Zu tun“ entscheidest.',
     unclear: '„{{value}}“ lässt offen, ob der Termin stattfindet. Frag beim Veranstalter nach.',
-    unclearTitles: 'Frag beim Veranstalter nach, ob diese Termine stattfinden: {{value}}',
+    unclearTitles: 'Vielleicht abgesagt oder verlegt, frag beim Veranstalter nach: {{value}}',
     partlyRead: 'Ein Teil der Seite war nicht lesbar, deshalb wird nichts zurückgezogen.',
     ignoredColumns: 'Diese Spalten wurden nicht gelesen: {{value}}',
   },
