@@ -213,6 +213,37 @@ test('a save that outruns the suggested category is the same event after a resta
   const { sent } = await open('/events/new');
   await press('Save');
   expect(sent(CREATE)).toMatchObject([{ clientId, category: 'food' }]);
+  expect(sent(UPDATE)).toEqual([{ category: 'food' }]);
+});
+
+describe('after a lost reply and a restart', () => {
+  async function restarted() {
+    const first = await open('/events/new', { [CREATE]: refusal('internal') });
+    await type('Title', 'Barbecue');
+    await pass(1000);
+    await press('Save');
+    await pass(1000);
+    const [{ clientId }] = first.sent(CREATE);
+    screen.unmount();
+    return { clientId, sent: (await open('/events/new')).sent };
+  }
+
+  test('new words go on top of the event that may be saved', async () => {
+    const { clientId, sent } = await restarted();
+    await type('Title', 'Barbecue at mine');
+    await press('Save');
+    expect(sent(CREATE)).toMatchObject([{ clientId, title: 'Barbecue at mine' }]);
+    expect(sent(UPDATE)).toEqual([{ title: 'Barbecue at mine' }]);
+  });
+
+  test('starting over makes another event', async () => {
+    const { clientId, sent } = await restarted();
+    await press('Start over');
+    await type('Title', 'Cinema');
+    await press('Save');
+    expect(sent(CREATE)[0].clientId).not.toBe(clientId);
+    expect(sent(UPDATE)).toEqual([]);
+  });
 });
 
 test('offline it cannot be saved, says why and keeps what was typed', async () => {

@@ -9,26 +9,25 @@ import type { Draft, DraftForm } from './draft';
 
 const NEW = 'newEvent ';
 
+/** Saves whose replies may have been lost, so that the server may hold any of them. */
+interface Sent {
+  clientId: string;
+  inputs: Partial<Draft>[];
+}
+
 interface Kept {
   /** All of a new event, since its defaults depend on when the form opened. Of an edit, the changes. */
   input: Partial<Draft>;
-  /** Set if this was sent, and the server may have it. */
-  sentAs?: string;
+  sent?: Sent;
 }
 
 export interface KeptDraft {
   isRestored: boolean;
-  /** Call it for each sending. A draft that may be saved already makes no second event. */
-  clientId: () => string;
+  /** Notes that the form is being sent, and gives the sendings before this one. */
+  noteSending: () => Sent;
   forget: () => void;
   startOver: () => void;
 }
-
-/** The category does not count, since it follows the title by itself a moment later. */
-const sendingOf = (kept: Kept | undefined, draft: Draft): string | undefined =>
-  isEmpty(changedFields({ ...kept?.input, category: draft.category }, draft))
-    ? kept?.sentAs
-    : undefined;
 
 /** A form that starts blank takes up the newest unfinished plan, however that was begun. */
 function useDraftKey(eventId?: string): string {
@@ -48,25 +47,29 @@ function useDraftKey(eventId?: string): string {
 export function useKeptDraft(form: DraftForm, stored: Draft, eventId?: string): KeptDraft {
   const [kept, keep] = useKept<Kept>(useDraftKey(eventId));
   const [restored, setRestored] = useState(kept);
-  const sentAs = useRef<string>(undefined);
+  const sent = useRef(kept?.sent);
   const isOver = useRef(false);
+  // The form goes on changing its own objects, and the store freezes what it is given.
+  const inputWith = (changes: Partial<Draft>): Partial<Draft> =>
+    structuredClone(eventId ? changes : form.getValues());
 
   useChanges(form, stored, {
     restored: restored?.input,
     onInput(changes) {
-      // The form goes on changing its own objects, and the store freezes what it is given.
-      const input = changes && structuredClone(eventId ? changes : form.getValues());
+      const input = changes && inputWith(changes);
       if (!isOver.current && JSON.stringify(input) !== JSON.stringify(kept?.input))
-        keep(input && { input, sentAs: sendingOf(kept, form.getValues()) });
+        keep(input && { input, sent: eventId ? undefined : sent.current });
     },
   });
 
   return {
     isRestored: restored !== undefined,
-    clientId() {
-      sentAs.current ??= sendingOf(restored, form.getValues()) ?? nanoid();
-      if (!eventId) keep({ input: structuredClone(form.getValues()), sentAs: sentAs.current });
-      return sentAs.current;
+    noteSending() {
+      const earlier = sent.current ?? { clientId: nanoid(), inputs: [] };
+      const input = inputWith(changedFields(stored, form.getValues()));
+      sent.current = { ...earlier, inputs: [...earlier.inputs, input] };
+      if (!eventId) keep({ input, sent: sent.current });
+      return earlier;
     },
     forget() {
       isOver.current = true;
@@ -76,7 +79,7 @@ export function useKeptDraft(form: DraftForm, stored: Draft, eventId?: string): 
       form.reset(stored);
       keep(undefined);
       setRestored(undefined);
-      sentAs.current = undefined;
+      sent.current = undefined;
     },
   };
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { isTransient, type RequestError } from '@/api/errors';
 import { useCreateEventMutation, useUpdateEventMutation } from '@/api/events';
 import { showToast } from '@/components/ui/Toasts';
-import { changedFields } from '@/forms/changes';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useWrite } from '@/hooks/useWrite';
 import { changesSince, type Draft, type DraftForm, type EventInput } from './draft';
@@ -36,8 +35,6 @@ export function useSave({ form, initial, event, kept, onRefused }: Options): Sav
   const isBusy = isSending || savedId !== undefined;
   // State would come too late for a double tap, and for a Retry that outlives the form.
   const mayStart = useRef(false);
-  // The server may hold a save whose reply was lost, so later edits go on top of each.
-  const sent = useRef<Partial<Draft>[]>([]);
 
   useEffect(() => {
     mayStart.current = !isBusy;
@@ -46,13 +43,13 @@ export function useSave({ form, initial, event, kept, onRefused }: Options): Sav
 
   async function send(input: EventInput): Promise<string> {
     const draft = { ...form.getValues() };
-    const maybeStored = [...(event ? [{}] : []), ...sent.current].map((edits) => ({
+    const { clientId, inputs } = kept.noteSending();
+    // The server may hold a save whose reply was lost, so later edits go on top of each.
+    const maybeStored = [...(event ? [{}] : []), ...inputs].map((edits) => ({
       ...initial,
       ...edits,
     }));
     const changes = changesSince(maybeStored, draft, input);
-    sent.current.push(changedFields(initial, draft));
-    const clientId = kept.clientId();
     const { id } =
       event ?? (await create({ ...input, copyOf: draft.original?.id, clientId }).unwrap());
     if (Object.keys(changes).length > 0) await update({ id, ...changes }).unwrap();
