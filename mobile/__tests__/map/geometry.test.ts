@@ -1,5 +1,6 @@
+import { LOCALITIES } from '@debei/core/region/localities';
 import { isWithin } from '@debei/core/region/shape';
-import { TOWNS } from '@debei/core/region/towns';
+import { townNamed, TOWNS } from '@debei/core/region/towns';
 import fc from 'fast-check';
 import {
   boundsSeen,
@@ -99,4 +100,18 @@ test('a town under a marker is named below it', () => {
   const size = { width: 390, height: 600 };
   const [first] = placeNames({ camera: { ...saarbruecken, zoom: 9 }, size, taken: [saarbruecken] });
   expect(first).toMatchObject({ text: 'Saarbrücken', x: 195, y: 332 });
+});
+
+test.each([
+  ['Lebach', 8, { ...townNamed('Lebach'), label: 'Lebach' }],
+  [
+    'Dudweiler',
+    13,
+    { ...LOCALITIES.find(({ name }) => name === 'Dudweiler'), label: 'Saarbrücken' },
+  ],
+  ['Saarbrücken', 12, { lat: 49.234, lng: 6.999, label: 'Alte Feuerwache' }],
+])('a marker in %s has that caption at zoom %d', (text, zoom, pin) => {
+  const size = { width: 390, height: 600 };
+  const names = placeNames({ camera: { ...pin, zoom }, size, taken: [pin], pins: [pin] });
+  expect(names.find(({ x, y }) => x === 195 && y === 332)).toMatchObject({ text });
 });

@@ -36,6 +36,7 @@ export interface PinMapState {
 const AREA_ZOOM = 12;
 /** Keeps pins clear of the edges and the buttons. */
 const FIT_MARGIN = 72;
+const BUTTONS_HEIGHT = 56;
 
 /** How a map of pins behaves, whichever map draws it. */
 export function usePinMap(
@@ -46,16 +47,16 @@ export function usePinMap(
   const markersIn = useMemo(() => indexMarkers(pins), [pins]);
   const [opened, setOpened] = useState<{ marker: MapMarker; among: readonly Pin[] }>();
 
-  const uncovered = { width: size.width, height: Math.max(size.height - bottomInset, FIT_MARGIN) };
-  const show = (target: Camera): void => flyTo(shifted(target, { x: 0, y: bottomInset / 2 }));
+  // On a small phone a card leaves so little room that its middle lies under the buttons.
+  const topInset = bottomInset > 0 ? BUTTONS_HEIGHT : 0;
+  const height = Math.max(size.height - topInset - bottomInset, FIT_MARGIN);
+  const uncovered = { width: size.width, height };
+  const rise = (bottomInset - topInset) / 2;
+  const show = (target: Camera): void => flyTo(shifted(target, { x: 0, y: rise }));
   const amountOf = ({ count }: MapMarker): string => t(`map.${counts}`, { count });
 
   function bringIntoSight(wanted: readonly Pin[]): void {
-    const sight = boundsSeen(
-      shifted(camera, { x: 0, y: -bottomInset / 2 }),
-      uncovered,
-      -PIN_ROOM / 2,
-    );
+    const sight = boundsSeen(shifted(camera, { x: 0, y: -rise }), uncovered, -PIN_ROOM / 2);
     if (wanted.length === 0 || wanted.some((pin) => isWithin(pin, sight))) return;
     const fitting = cameraFitting(wanted, uncovered, FIT_MARGIN);
     show({ ...fitting, zoom: Math.min(fitting.zoom, camera.zoom) });

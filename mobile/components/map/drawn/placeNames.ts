@@ -52,13 +52,14 @@ const LOCALITY_NAMES = LOCALITIES.map(({ name, town, lat, lng }): Name => ({
   lng,
 }));
 
-const nameOfPin = ({ id, label, lat, lng }: Pin): Name => ({
-  key: `pin ${id}`,
-  text: shorten(label, 24),
-  kind: 'pin',
-  lat,
-  lng,
-});
+const isAt = (a: Position, b: Position): boolean => a.lat === b.lat && a.lng === b.lng;
+
+/** A pin that stands for a quarter comes with its town's name, as all the other quarters' do. */
+function nameOfPin(pin: Pin): Name {
+  const { id, label, lat, lng } = pin;
+  const locality = LOCALITIES.find((each) => each.town === label && isAt(each, pin));
+  return { key: `pin ${id}`, text: shorten(locality?.name ?? label, 24), kind: 'pin', lat, lng };
+}
 
 /** A generous estimate for 12 pt text, which cannot be measured before it is drawn. */
 const widthOf = (text: string): number =>
@@ -73,10 +74,13 @@ export function placeNames(scene: Scene): PlacedName[] {
   const { camera, size, taken, origin, pins = [], highlightedTown } = scene;
   const toView = viewOf(camera, size);
   const sight = boundsSeen(camera, size);
+  // Or a larger neighbour's name would become the caption of a town's own pin.
+  const leads = (town: Name): boolean =>
+    town.key === highlightedTown || pins.some((pin) => isAt(pin, town));
   const names = [
     ...(camera.zoom >= PIN_ZOOM ? pins.map(nameOfPin) : []),
-    ...TOWN_NAMES.filter(({ key }) => key === highlightedTown),
-    ...TOWN_NAMES.filter(({ key }) => key !== highlightedTown),
+    ...TOWN_NAMES.filter(leads),
+    ...TOWN_NAMES.filter((town) => !leads(town)),
     ...(camera.zoom >= LOCALITY_ZOOM ? LOCALITY_NAMES : []),
   ].filter((name) => isWithin(name, sight));
 
@@ -92,12 +96,17 @@ export function placeNames(scene: Scene): PlacedName[] {
   for (const name of names) {
     // A marker that stands on a name gets it as its caption. No other name strays from its place.
     const point = toView(toPlane(name));
-    const marker = markers.find(({ x, y }) => Math.hypot(x - point.x, y - point.y) < REACH);
+    const width = widthOf(name.text);
+    // Close up a town is wider than its name, which must not give way to a quarter's.
+    const isWide = name.kind === 'town' && camera.zoom >= LOCALITY_ZOOM && camera.zoom < PIN_ZOOM;
+    const across = isWide ? (width + MARKER.width) / 2 : REACH;
+    const marker = markers.find(
+      ({ x, y }) => Math.hypot((x - point.x) / across, (y - point.y) / REACH) < 1,
+    );
     if (marker && captioned.has(marker)) continue;
     if (marker) captioned.add(marker);
 
     const { x, y } = marker ?? point;
-    const width = widthOf(name.text);
     const inside = clamp(x, width / 2, size.width - width / 2);
     const spot = (marker ? CAPTION_SHIFTS : NUDGES)
       .map((shift) => ({ x: inside, y: y + shift, width, height: LINE_HEIGHT }))
