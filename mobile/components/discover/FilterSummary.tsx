@@ -11,11 +11,13 @@ import { useFilterWords } from './useFilterWords';
 /** Names every filter in force, since some of their chips are scrolled out of sight. */
 export function FilterSummary({ filtering }: { filtering: Filtering<Filters> }) {
   const { t } = useTranslation();
-  const words = useFilterWords(filtering.applied);
+  const { search, ...others } = useFilterWords(filtering.applied);
+  // A search alone stands in its field, with a button to clear it.
+  if (!Object.values(others).some(Boolean)) return null;
   return (
     <View style={styles.line}>
       <Text variant="small" color="softInk" style={styles.words}>
-        {dotted(...Object.values(words))}
+        {dotted(search, ...Object.values(others))}
       </Text>
       <Button label={t('common.reset')} variant="quiet" compact onPress={filtering.reset} />
     </View>

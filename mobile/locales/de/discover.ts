@@ -91,7 +91,7 @@ export const discover: typeof english = {
     interest: 'Passt zu deinen Interessen',
     interestHint: 'Du hast „{{category}}“ gewählt.',
     nearby: 'In deiner Nähe',
-    nearbyHint: '{{distance}} entfernt. Als nah gilt alles unter {{limit}}.',
+    nearbyHint: 'Es ist {{distance}} entfernt. Als nah gilt alles unter {{limit}}.',
     none: 'Mit diesen Einstellungen empfehlen wir es nicht mehr.',
     settings: 'Deine Empfehlungen',
     order:

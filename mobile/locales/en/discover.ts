@@ -86,7 +86,7 @@ export const discover = {
     interest: 'It matches your interests',
     interestHint: 'You chose “{{category}}”.',
     nearby: 'It’s nearby',
-    nearbyHint: '{{distance}} away. Anything under {{limit}} counts as near.',
+    nearbyHint: 'It’s {{distance}} away. Anything under {{limit}} counts as near.',
     none: 'With these settings it’s no longer recommended.',
     settings: 'Your recommendations',
     order:
