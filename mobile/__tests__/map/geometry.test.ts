@@ -115,3 +115,13 @@ test.each([
   const names = placeNames({ camera: { ...pin, zoom }, size, taken: [pin], pins: [pin] });
   expect(names.find(({ x, y }) => x === 195 && y === 332)).toMatchObject({ text });
 });
+
+test('close up, venues with an exact position are named', () => {
+  const exact = { id: '1', name: 'Werft', lat: 49.24, lng: 7.01, approximate: false };
+  const venues = [exact, { ...exact, id: '2', name: 'Kegelbahn', lat: 49.241, approximate: true }];
+  const namesAt = (zoom) =>
+    placeNames({ camera: { ...exact, zoom }, size: { width: 390, height: 600 }, taken: [], venues })
+      .filter(({ kind }) => kind === 'venue')
+      .map(({ text }) => text);
+  expect([namesAt(13), namesAt(16)]).toEqual([[], ['Werft']]);
+});

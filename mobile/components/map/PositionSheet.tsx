@@ -1,6 +1,7 @@
 import type { Position } from '@debei/core/distance';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlacePinsQuery } from '@/api/places';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +20,7 @@ interface Props {
 export function PositionSheet({ start, around = start, motif, onChoose, onClose }: Props) {
   const { t } = useTranslation();
   const [position, setPosition] = useState(start);
+  const venues = usePlacePinsQuery({}).data?.items;
   const label = t('curator.place.here');
   const pins = useMemo(
     () =>
@@ -46,7 +48,14 @@ export function PositionSheet({ start, around = start, motif, onChoose, onClose 
         />
       }
     >
-      <PinMap pins={pins} around={around} counts="places" selectedId={null} onTap={setPosition} />
+      <PinMap
+        pins={pins}
+        venues={venues}
+        around={around}
+        counts="places"
+        selectedId={null}
+        onTap={setPosition}
+      />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { Position } from '@debei/core/distance';
+import type { PlacePin } from '@debei/core/schemas/place';
 import type { ComponentType } from 'react';
 import type { Motif } from '@/theme/motifs';
 
@@ -25,6 +26,8 @@ export interface PinMapProps {
   origin?: Position | null;
   /** The map opens close up on this spot, instead of following the pins. */
   around?: Position | null;
+  /** Named close up on the drawn map, which has no streets to go by. */
+  venues?: readonly PlacePin[];
   /** The height that a preview card covers. */
   bottomInset?: number;
 }

@@ -80,6 +80,7 @@ export function DrawnPinMap(props: Sized<PinMapProps>) {
           camera={camera}
           size={size}
           taken={map.markers}
+          venues={props.venues}
           origin={origin}
           pins={map.markers.flatMap((marker) => onlyPin(marker) ?? [])}
         />

@@ -56,4 +56,7 @@ export function Land({ camera, size, highlightedTown }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ land: { position: 'absolute', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  // Or it would cover the map's focus ring.
+  land: { position: 'absolute', zIndex: -1, pointerEvents: 'none' },
+});

@@ -4,7 +4,8 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/theme/themedStyles';
 import { placeNames, type PlacedName, type Scene } from './placeNames';
 
-const WEIGHTS = { town: 'bold', pin: 'semibold', locality: 'regular' } as const;
+const WEIGHTS = { town: 'bold', pin: 'semibold', locality: 'regular', venue: 'regular' } as const;
+const COLORS = { town: 'ink', pin: 'ink', locality: 'softInk', venue: 'accent' } as const;
 
 const Name = memo(function Name({ text, kind }: Pick<PlacedName, 'text' | 'kind'>) {
   const styles = useStyles();
@@ -12,7 +13,7 @@ const Name = memo(function Name({ text, kind }: Pick<PlacedName, 'text' | 'kind'
     <Text
       variant="caption"
       weight={WEIGHTS[kind]}
-      color={kind === 'locality' ? 'softInk' : 'ink'}
+      color={COLORS[kind]}
       align="center"
       numberOfLines={1}
       allowFontScaling={false}

@@ -2,9 +2,10 @@ import type { Position } from '@debei/core/distance';
 import { LOCALITIES } from '@debei/core/region/localities';
 import { isWithin } from '@debei/core/region/shape';
 import { TOWNS } from '@debei/core/region/towns';
+import type { PlacePin } from '@debei/core/schemas/place';
 import { shorten } from '@debei/core/text';
 import { boundsSeen, clamp, toPlane, viewOf, type Camera, type Point } from '../camera';
-import type { Pin, Size } from '../types';
+import type { Pin, PinMapProps, Size } from '../types';
 
 /** A rectangle around its middle. */
 type Box = Point & Size;
@@ -12,11 +13,11 @@ type Box = Point & Size;
 interface Name extends Position {
   key: string;
   text: string;
-  kind: 'town' | 'locality' | 'pin';
+  kind: 'town' | 'locality' | 'pin' | 'venue';
 }
 export type PlacedName = Name & Box;
 
-export interface Scene {
+export interface Scene extends Pick<PinMapProps, 'venues'> {
   camera: Camera;
   size: Size;
   /** Where markers stand. */
@@ -30,6 +31,7 @@ export interface Scene {
 
 const LOCALITY_ZOOM = 11;
 const PIN_ZOOM = 12.5;
+const VENUE_ZOOM = 14;
 const MARKER = { width: 42, height: 42 };
 const ORIGIN = { width: 18, height: 18 };
 const LINE_HEIGHT = 16;
@@ -61,6 +63,9 @@ function nameOfPin(pin: Pin): Name {
   return { key: `pin ${id}`, text: shorten(locality?.name ?? label, 24), kind: 'pin', lat, lng };
 }
 
+const nameOfVenue = ({ id, name, lat, lng, approximate }: PlacePin): Name[] =>
+  approximate ? [] : [{ key: id, text: shorten(name, 24), kind: 'venue', lat, lng }];
+
 /** A generous estimate for 12 pt text, which cannot be measured before it is drawn. */
 const widthOf = (text: string): number =>
   4 + 6.6 * text.length + 3 * (text.match(/[A-ZÄÖÜmw]/g)?.length ?? 0);
@@ -71,7 +76,7 @@ const collide = (a: Box, b: Box, gap = 0): boolean =>
 
 /** Gives names a spot in order of importance, and leaves out those that find no free one. */
 export function placeNames(scene: Scene): PlacedName[] {
-  const { camera, size, taken, origin, pins = [], highlightedTown } = scene;
+  const { camera, size, taken, origin, pins = [], venues = [], highlightedTown } = scene;
   const toView = viewOf(camera, size);
   const sight = boundsSeen(camera, size);
   // Or a larger neighbour's name would become the caption of a town's own pin.
@@ -82,6 +87,7 @@ export function placeNames(scene: Scene): PlacedName[] {
     ...TOWN_NAMES.filter(leads),
     ...TOWN_NAMES.filter((town) => !leads(town)),
     ...(camera.zoom >= LOCALITY_ZOOM ? LOCALITY_NAMES : []),
+    ...(camera.zoom >= VENUE_ZOOM ? venues.flatMap(nameOfVenue) : []),
   ].filter((name) => isWithin(name, sight));
 
   const markers = taken.map((position) => ({ ...toView(toPlane(position)), ...MARKER }));
