@@ -7,7 +7,7 @@ body #drawn-page { position: static; font-synthesis: weight style }
 body #drawn-page main { height: auto; min-height: 100vh; max-width: 720px }
 #drawn-page nav { display: flex; align-items: center; justify-content: space-between; padding: 16px }
 #drawn-page article { padding: 8px 20px 48px; line-height: 24px }
-#drawn-page article h1 { font-size: min(28px, 7vw); hyphens: auto }
+#drawn-page article h1 { font-size: min(25px, 6.5vw); hyphens: auto }
 #drawn-page article > * + * { margin-top: 12px }
 #drawn-page article > * + :is(h1, h2) { margin-top: 28px }
 #drawn-page article :is(h3, h4, h5, h6) { font: 700 16px/24px var(--bold) }
