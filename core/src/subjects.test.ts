@@ -14,6 +14,7 @@ test.each([
   ['Fruehstueck bei Mara', 'food', 'coffee'],
   ['SV Tal – SV Hügel', 'sport', 'contest'],
   ['Stadtlauf', 'sport', 'running'],
+  ['Laufrunde am Staden', 'sport', 'running'],
   ['Konzert zu Mozarts Geburtstag', 'concert', null],
   ['Jazz im Biergarten', 'concert', null],
   ['Skaten am Schacht', 'other', null],

@@ -21,7 +21,7 @@ const SUBJECTS = [
   ['cycling', /fahrrad|\brad(tour|renn|eln|sport|treff)|bike|\bcycling|\bmtb\b/, ['sport']],
   ['swimming', /schwimm|(frei|hallen)bad|\bswim/, ['sport']],
   ['hiking', /wander(?!ausstell|pokal)|kletter|boulder|\bhik(e|ing)|climbing/, ['sport', 'culture']],
-  ['running', /(?<!\b(ab|auf|ver|vor|eis|schlittschuh))lauf(en)?\b|lauftreff|jogg|marathon|\brun(ning)?\b/, ['sport']],
+  ['running', /(?<!\b(ab|auf|ver|vor|eis|schlittschuh))lauf(en)?\b|lauf(treff|runde|gruppe|training)|jogg|marathon|\brun(ning)?\b/, ['sport']],
   ['yoga', /yoga|pilates|qi.?gong|meditation/, ['sport']],
   ['fitness', /fitness|workout|\bgym\b|gymnastik/, ['sport']],
   ['walk', /spazier|rundgang|stadtfuhrung|\bwalk\b/, ['culture', 'sport']],
