@@ -91,8 +91,6 @@ export const IMPORT_REASONS = {
   pageInstead: 'The address answered with a web page in place of the programme.',
   pdf: 'This is a PDF. Ask for the table behind it, or copy it into Excel or LibreOffice, then choose File, Save As, CSV.',
   notText: 'This is no table (.csv, .xlsx), calendar (.ics) or web page.',
-  encoding:
-    'The file is not in UTF-8, UTF-16 or Windows-1252, so its umlauts come out as in “{{value}}”. Save it as “CSV UTF-8” or .xlsx, not for Macintosh or MS-DOS.',
   whichSource:
     'The file shares events with the source “{{value}}”, but may be another programme. Name its source: that one if this is a newer version, else a new one.',
   calendarForPlaces:

@@ -160,8 +160,6 @@ export const imports: typeof english = {
       'Das ist ein Archiv oder eine Arbeitsmappe, aber keine .xlsx. Öffne die Tabelle in Excel oder LibreOffice, wähle Datei, Speichern unter, CSV oder .xlsx und importiere diese Datei. Eine ZIP-Datei musst du erst entpacken.',
     pdf: 'Das ist ein PDF. Frag nach der Tabelle dahinter oder kopiere sie in Excel oder LibreOffice und wähle Datei, Speichern unter, CSV.',
     notText: 'Das ist keine Tabelle (.csv, .xlsx), kein Kalender (.ics) und keine Webseite.',
-    encoding:
-      'Die Datei ist nicht in UTF-8, UTF-16 oder Windows-1252 gespeichert, Umlaute sehen deshalb aus wie in „{{value}}“. Speichere sie als „CSV UTF-8“ oder .xlsx, nicht für Macintosh oder MS-DOS.',
     whichSource:
       'Die Datei hat Termine mit der Quelle „{{value}}“ gemeinsam, kann aber ein anderes Programm sein. Gib die Quelle an: diese, wenn es eine neuere Fassung ist, sonst eine neue.',
     calendarForPlaces:

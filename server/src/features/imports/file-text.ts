@@ -1,6 +1,5 @@
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import { refuseGarbled } from './garbled';
 import { checkFileSize, ImportRefusal } from './rows';
 
 const SAMPLE_BYTES = 4096;
@@ -13,9 +12,7 @@ function decode(bytes: Buffer): string {
   const sample = bytes.subarray(bytes.toString('latin1').search(/[\x80-\xff]/));
   const { encoding } = chardet.detect(sample, { includeEncodings: ENCODINGS });
   if (!encoding) throw new ImportRefusal('notText');
-  const text = iconv.decode(bytes, encoding);
-  if (encoding === 'Windows-1252') refuseGarbled(text);
-  return text;
+  return iconv.decode(bytes, encoding);
 }
 
 /** Calendars fold their lines by bytes, some of them in the middle of a character. */
