@@ -1,5 +1,5 @@
 /** A browser's Back cannot be refused. So it is undone, and done again if its holder agrees. */
-import { countAsAdded, countAsFirst, countEntry, hasEntryBeneath, index } from './historyPlace.web';
+import { depth, lastWrittenUrl } from './historyPlace.web';
 import type { HoldBack } from './pageGuard';
 
 /** The router names its entries. A doormat is a copy beneath the first, for Back to land on. */
@@ -7,7 +7,7 @@ type Entry = { id?: string; isDoormat?: boolean } | null;
 
 interface Hold {
   onBack: Parameters<HoldBack>[0];
-  at: { id?: string; index: number; path: string };
+  at: { depth: number; path: string };
 }
 
 const entry = (): Entry => history.state as Entry;
@@ -16,29 +16,20 @@ let holds: Hold[] = [];
 let stepsBack = 0;
 let isLeaving = false;
 let shownPath = location.pathname;
-let shownUrl = location.href;
-
-function noteEntry(): void {
-  countEntry();
-  shownUrl = location.href;
-}
 
 /** The app changes its screen first, and the browser's history after that. */
 export function noteShownPath(path: string): void {
   shownPath = new URL(location.origin + path).pathname;
-  setTimeout(noteEntry);
 }
 
 /** Gives the current entry, with one beneath it that belongs to this page. */
 function standFirm(): Hold['at'] {
-  const here = entry();
-  noteEntry();
-  if (!hasEntryBeneath()) {
+  if (depth() === 0) {
+    const here = { id: entry()?.id };
     history.replaceState({ ...here, isDoormat: true }, '');
     history.pushState(here, '');
-    countAsAdded();
   }
-  return { id: here?.id, index: index(), path: location.pathname };
+  return { depth: depth(), path: location.pathname };
 }
 
 /** The router makes a new screen's entry just after that screen's effects. */
@@ -49,10 +40,10 @@ function settle(hold: Hold): void {
 }
 
 function undo({ at, onBack }: Hold): void {
-  if (entry()?.id !== at.id || entry()?.isDoormat) {
-    const towardsHold = index() > at.index ? -1 : 1;
-    stepsBack += towardsHold;
-    return history.go(towardsHold);
+  const distance = at.depth - depth();
+  if (distance !== 0) {
+    stepsBack += distance;
+    return history.go(distance);
   }
   const steps = stepsBack;
   stepsBack = 0;
@@ -65,7 +56,8 @@ function undo({ at, onBack }: Hold): void {
 
 // Only a listener older than the router's can hide an event from it, so this is loaded first.
 addEventListener('popstate', (event) => {
-  countEntry({ hasTravelled: true });
+  // A new fragment in the address is no journey.
+  if (entry() === null) return;
   const hold = isLeaving ? undefined : holds.at(-1);
   isLeaving = false;
   if (hold && hold.at.path !== shownPath) {
@@ -77,8 +69,7 @@ addEventListener('popstate', (event) => {
   } else if (entry()?.isDoormat) {
     event.stopImmediatePropagation();
     // Should there be no page before it, it takes the place of the entry that it copied.
-    history.replaceState({ id: entry()?.id }, '', shownUrl);
-    countAsFirst();
+    history.replaceState({ id: entry()?.id }, '', lastWrittenUrl());
     history.back();
   }
 });

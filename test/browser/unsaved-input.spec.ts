@@ -92,13 +92,11 @@ test('Back closes a sheet before it leaves a screen, and asks before it drops in
   await expect(page).toHaveURL('about:blank');
 });
 
-test('without the Navigation API too, Back and Forward close a sheet and keep the screen', async ({
+test('Back and Forward close a sheet and keep the screen, after a reload too', async ({
   server,
   open,
 }) => {
-  const page = await open('about:blank', { as: await server.member('Mara') });
-  await page.addInitScript('window.navigation = undefined');
-  await page.goto('/profile');
+  const page = await open('/profile', { as: await server.member('Mara') });
   async function expectClosedBy(move: () => Promise<unknown>) {
     await button(page, /Edit profile/).click();
     await expect(page.getByRole('dialog')).toBeVisible();
@@ -114,6 +112,7 @@ test('without the Navigation API too, Back and Forward close a sheet and keep th
   await expectClosedBy(() => page.goForward());
   await expectClosedBy(() => page.goBack());
   await page.reload();
+  await expectClosedBy(() => page.goForward());
   await expectClosedBy(() => page.goBack());
   await page.goBack();
   await expect(page).toHaveURL('about:blank');
