@@ -56,6 +56,16 @@ describe('the town of an address', () => {
     ['Nauwieser Viertel', 'Saarbrücken'],
     ['Kirche St. Johann Alsweiler', 'Marpingen'],
     ['Halle, Dudweiler Mitte', 'Saarbrücken'],
+    ['Sportplatz Merzig, Brühl', 'Merzig'],
+    ['Merziger Stadthalle', 'Merzig'],
+    ['Püttlinger Rathaus', 'Püttlingen'],
+    ['St. Wendeler Schlossplatz', 'St. Wendel'],
+    ['Sportheim Bliesmengen', 'Mandelbachtal'],
+    ['Bürgerhaus Theley, Landkreis St. Wendel', 'Tholey'],
+    ['Wadgassen (Kreis Saarlouis)', 'Wadgassen'],
+    ['Stadthalle IGB', 'St. Ingbert'],
+    ['Mainzer Str. 8, Sbr.', 'Saarbrücken'],
+    ['Sportplatz Theley (WND)', 'Tholey'],
   ])('%j is in %s', (address, town) => {
     expect(locateAddress(address, [])).toMatchObject({ town, approximate: true });
   });
@@ -89,6 +99,16 @@ describe('the town of an address', () => {
     'Neunkirchen, Siegen',
     'Dorfkirche Neuenkirchen',
     'Hotel Merzig, Bad Oeynhausen, Deutschland',
+    'Hotel Merzig, Brühl',
+    'Sportplatz Rohrbach, Brühl',
+    'Sportplatz Ensdorf, Amberg',
+    'Saarbrücker Hof',
+    'Bad Homburger Schloss',
+    'Dillinger Schloss, Donau',
+    'Ensdorfer Rathaus, Amberg',
+    'Landkreis Saarlouis',
+    'SB-Markt',
+    'Limbach (HOM)',
     'Zoo',
     'Speicher',
   ])('%j is not guessed', (address) => {

@@ -2,7 +2,7 @@
 import { groupBy } from '../collections';
 import farNames from './data/far-names.json' with { type: 'json' };
 import farTowns from './data/far-towns.json' with { type: 'json' };
-import type { Mention, Reading } from './mentions';
+import { FACILITY, type Mention, type Reading } from './mentions';
 import { nameKey, wordsOf } from './towns';
 
 const FAR_KEYS = farNames.map(nameKey);
@@ -22,10 +22,14 @@ const FAR_TOWNS_WITH = groupBy(
 const FAR_REGIONS = wordsOf(`Baden Württemberg Württ Schwarzwald Murgtal Enzkreis Bayern Franken
   Oberpfalz Hessen Taunus Odenwald Westerwald Siegerland NRW Sachsen Thüringen Donau Main Österreich`);
 
+/** Far towns whose names our villages give to a field or a lane. */
+const FIELD_NAMES = wordsOf('Brühl Bühl Weingarten');
+
 function hasFarName({ words, phrases, mentions }: Reading): boolean {
   const unlinked = words.replace(/ (?:im|in|am|an der|a d|a) /g, ' ');
   return (
     FAR_NAMESAKES.some((key) => words.includes(key)) ||
+    FAR_REGIONS.some((region) => phrases.at(-1) === region && words.endsWith(` ${region} `)) ||
     mentions.some(({ key }) =>
       FAR_REGIONS.some((region) => unlinked.includes(` ${key} ${region} `)),
     ) ||
@@ -42,12 +46,15 @@ function isInFarTown({ words, phrases, mentions }: Reading): boolean {
 
   // An address ends in its town: "Hotel Merzig, Celle" is far, and "Celle, Merzig" is a pub of ours.
   const town = FAR_TOWN_PHRASES.get(phrases.at(-1) ?? '');
+  if (!town) return false;
   const at = (key: string): number => words.lastIndexOf(` ${key} `);
-  return (
-    town !== undefined &&
-    mentions.every(
-      ({ key, standsAlone }) => at(key) < at(town) && (!standsAlone || FAR_TOWNS_WITH.has(key)),
-    )
+  const isOurs = ({ key, kind, standsAlone }: Mention): boolean =>
+    standsAlone ||
+    // "Sportplatz Merzig, Brühl"
+    (kind === 'town' && FIELD_NAMES.includes(town) && FACILITY.test(words.slice(0, at(key))));
+  return mentions.every(
+    (mention) =>
+      at(mention.key) < at(town) && (!isOurs(mention) || FAR_TOWNS_WITH.has(mention.key)),
   );
 }
 

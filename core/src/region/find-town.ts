@@ -13,6 +13,18 @@ const LANDMARKS = landmarks.map((landmark) => ({
   key: ` ${nameKey(landmark.name)} `,
 }));
 
+/** As on number plates. These stand for a district too, so any other name outweighs them. */
+const SHORT_FORMS = Object.entries({
+  sb: 'Saarbrücken',
+  sbr: 'Saarbrücken',
+  sls: 'Saarlouis',
+  nk: 'Neunkirchen',
+  hom: 'Homburg',
+  igb: 'St. Ingbert',
+  mzg: 'Merzig',
+  wnd: 'St. Wendel',
+});
+
 /** Saarland's ranges, which also hold the codes of post boxes and large recipients. */
 const isRegional = (code: string): boolean =>
   (code >= '66001' && code <= '66459') || (code >= '66511' && code <= '66839');
@@ -55,7 +67,9 @@ function nameOfTown(reading: Reading): string | undefined {
     if (town) return town;
   }
   const named = LANDMARKS.filter(({ key, needsTown }) => !needsTown && words.includes(key));
-  return sharedTown(named.map((centre) => ({ centres: [centre] })));
+  if (named.length > 0) return sharedTown(named.map((centre) => ({ centres: [centre] })));
+  if (mentions.length > 0) return undefined;
+  return SHORT_FORMS.find(([short]) => words.endsWith(` ${short} `))?.[1];
 }
 
 /** One of Saarland's, or a neighbour. */

@@ -32,6 +32,9 @@ const wordSet = (text: string): Set<string> => new Set(wordsOf(text));
 const BEFORE_NAMESAKE = wordSet('am im zum zur der dem den alte alten bad');
 /** Nor is "St.-Barbara-Straße" the village. */
 const AFTER_NAMESAKE = wordSet('Straße Weg Platz Allee Gasse Ring Ufer Pfad');
+/** What a town has of its own. A hotel, a pub or a street may be named after any town. */
+export const FACILITY =
+  /(?:halle|stadion|(?:sport|rasen|fest|markt|schloss)platz|(?:rat|burger)haus|(?:sport|club)heim|(?:frei|hallen)bad|stadtpark|(?:alt|innen)stadt|fussgangerzone|^schloss|^burg)$/;
 const FILLERS = wordSet('in bei OT D DE Saar Saarland Deutschland Germany');
 
 /** Localities that are everyday words, or better known elsewhere: they count only with their town. */
@@ -58,21 +61,31 @@ for (const town of TOWNS) {
   const centre = { town: town.name, lat: town.lat, lng: town.lng };
   for (const name of spellingsOf(town)) register(name, 'town', centre);
 }
+/** Ramstein-Miesenbach goes by "Ramstein". Short or French first parts can mean other things. */
+function registerFirstPart(name: string, kind: KnownName['kind'], centre: Centre): void {
+  const [firstPart] = /^\p{L}{8,}(?=-\p{Lu}\p{L}+$)/u.exec(name) ?? [];
+  if (firstPart && !NAMES.has(nameKey(firstPart))) register(firstPart, kind, centre);
+}
+for (const { name, ...centre } of LOCALITIES) registerFirstPart(name, 'locality', centre);
 for (const { name: town, names, postcodes, lat, lng } of NEIGHBOURS) {
   if (NEEDS_POSTCODE.has(nameKey(town))) continue;
-  // Ramstein-Miesenbach goes by "Ramstein". Short or French first parts can mean other things.
-  const [firstPart = ''] = /^\p{L}{8,}(?=-\p{Lu}\p{L}+$)/u.exec(town) ?? [];
   for (const name of names) register(name, 'neighbour', { town, lat, lng });
   const isGerman = postcodes[0]?.length === 5;
-  if (firstPart && isGerman && !NAMES.has(nameKey(firstPart)))
-    register(firstPart, 'neighbour', { town, lat, lng });
+  if (isGerman) registerFirstPart(town, 'neighbour', { town, lat, lng });
 }
 const LONGEST_NAME = Math.max(...[...NAMES.keys()].map((key) => key.split(' ').length));
+
+/** The town of "Merziger" or "Dillinger". */
+const townOfAdjective = (key: string): KnownName | undefined =>
+  ['', 'en']
+    .map((ending) => NAMES.get(key.replace(/er$/, ending)))
+    .find((name) => name?.kind === 'town');
 
 function nameAt(words: string[], start: number): { name: KnownName; end: number } | null {
   if (BEFORE_NAMESAKE.has(words[start - 1] ?? '')) return null;
   for (let end = Math.min(start + LONGEST_NAME, words.length); end > start; end--) {
-    const name = NAMES.get(words.slice(start, end).join(' '));
+    const key = words.slice(start, end).join(' ');
+    const name = NAMES.get(key) ?? (FACILITY.test(words[end] ?? '') && townOfAdjective(key));
     if (!name) continue;
     // In "Homburg Platz der Einheit" the street only begins after the town.
     const endsStreet =
@@ -85,6 +98,10 @@ function nameAt(words: string[], start: number): { name: KnownName; end: number 
 /** "Nähe" separates too, or "Neunkirchen Nähe Zoo" would be the village Neunkirchen (Nahe). */
 const SEPARATOR = /[,;|·\n]|\s[-–—]\s|\bn(?:ä|ae?)he\s(?=\D)/i;
 
+/** "Theley, Landkreis St. Wendel" is not in the town of St. Wendel. */
+const DISTRICT =
+  /(^|[\s,(/])(?:Landkreis|Kreis|Lk\.?|Regionalverband) (?:Merzig-Wadern|Neunkirchen|Saarlouis|S(?:ank)?t\.? ?Wendel|Saarbr(?:ü|ue?)cken)/gi;
+
 /** Picks the postcodes and the whole names of towns and localities out of free text. */
 export function readMentions(text: string): Reading {
   const reading: Reading = {
@@ -93,7 +110,7 @@ export function readMentions(text: string): Reading {
     phrases: [],
     words: ` ${nameKey(text)} `,
   };
-  for (const part of text.normalize('NFC').split(SEPARATOR)) {
+  for (const part of text.normalize('NFC').replace(DISTRICT, '$1').split(SEPARATOR)) {
     // Folding reads "ue" as "ü", which would make Neuenkirchen our Neunkirchen.
     const words = wordsOf(part.replace(/\bneu(?=en)/gi, '$& '));
     const names: KnownName[] = [];
