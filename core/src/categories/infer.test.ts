@@ -42,6 +42,19 @@ test.each([
   ['culture', { title: 'Lesung beim Stadtfest' }],
   ['games', { title: 'Spielen in der Stadtbibliothek' }],
   ['other', { title: 'Konzert oder Party' }],
+  ['other', { title: 'Konzert oder Party', venue: 'Stadthalle' }],
+  ['other', { title: 'Low Tide', venue: 'Hafen Bar' }],
+  ['other', { title: 'Ida Quenzel live' }],
+  ['concert', { title: 'Jazz im Museum' }],
+  ['concert', { title: 'Rock im Historischen Museum', venue: 'Historisches Museum' }],
+  ['theatre', { title: 'Puppentheater auf dem Weihnachtsmarkt' }],
+  ['culture', { title: 'Vortrag über Fußball' }],
+  ['culture', { title: 'Treffen im Kino' }],
+  ['sport', { title: 'Wanderung zum Weinfest' }],
+  ['culture', { title: 'Gassen-Tour', venue: 'Treffpunkt: Rathaus' }],
+  ['concert', { title: 'Ida Quenzel', venue: 'Theater am Ring', description: 'Klavierkonzert' }],
+  ['theatre', { title: 'Dieter Nuhr live', venue: 'Stadthalle' }],
+  ['festival', { title: 'Einladung zum Sommerfest' }],
 ])('%s: %j', (category, clues) => {
   expect(inferCategory(clues)).toBe(category);
 });
@@ -57,6 +70,7 @@ test('a venue’s and a source’s other events speak for one that says nothing'
   expect(last(at('Werft', 'Ida'), () => ['sport', 'sport', 'sport'])).toBe('sport');
   expect(last([...mixed, ...at('Stadthalle', 'Ida')])).toBe('other');
   expect(last(at('Werft', ...Array(20).fill('Kabarett'), 'Lesung', 'Ida'))).toBe('other');
+  expect(last(at('Scheune', ...concerts, 'Kabarett', 'Comedy', 'Oper', 'Ida'))).toBe('other');
   expect(last(at('Werft', ...concerts, 'Lesung'))).toBe('culture');
 });
 

@@ -2,7 +2,17 @@
 import { groupBy } from '../collections';
 import { fold } from '../text';
 import { CATEGORIES, type Category, type PlaceType } from '../vocabulary';
-import { FALSE_FRIENDS, LINE_UP, MEETING_POINT, ONLY_ADDRESS, SIGNS, USUAL_AT } from './words';
+import {
+  EXTRAS,
+  FALSE_FRIENDS,
+  LINE_UP,
+  MEETING_POINT,
+  OCCASION,
+  ONLY_ADDRESS,
+  SETTING,
+  SIGNS,
+  USUAL_AT,
+} from './words';
 
 export interface CategoryClues {
   title: string;
@@ -23,26 +33,31 @@ export interface OtherEvents {
 }
 
 const POINTS = {
-  label: { sure: 12, likely: 6, faint: 2 },
-  title: { sure: 8, likely: 3, faint: 1.4 },
-  description: { sure: 3.5, likely: 1.5, faint: 0.7 },
+  label: { sure: 18, likely: 8, faint: 2 },
+  title: { sure: 6, likely: 3, faint: 1.4 },
+  /** On top of the description's own points. */
+  subtitle: { sure: 3, likely: 0.5, faint: 0 },
+  description: { sure: 3, likely: 2, faint: 0.7 },
   venue: 4,
   faintVenue: 1.4,
-  toSettleDraw: 0.01,
+  closeness: 2,
   /** These two are shared out among the categories of the other events. */
   atVenue: 7,
   ofSource: 4,
 };
-const ENOUGH_POINTS = 2.25;
+/** A leader needs so many points, and so many times those of the next. */
+const CLEAR = { points: 2.25, lead: 1.2 };
 /** A description says at its start what the event is, and goes on to biographies and parking. */
 const DESCRIPTION_START = 400;
+/** Its first words are often a subtitle: "Komödie von Ida Quenzel". */
+const SUBTITLE_WORDS = 6;
 
 const plain = (text: string): string => fold(text).replace(/[^\p{L}\d]+/gu, ' ');
 
 /** Words with their stars in the same places share one branch, which keeps long lists quick. */
-function patternOf(list?: string): RegExp {
-  if (!list) return /(?!)/g;
-  const words = list.split(',').map((word) => word.trim());
+function patternOf(...lists: (string | undefined)[]): RegExp {
+  const words = lists.flatMap((list) => list?.split(',') ?? []).map((word) => word.trim());
+  if (words.length === 0) return /(?!)/g;
   words.sort((a, b) => b.length - a.length);
   const branches = groupBy(words, (word) => {
     const start = word.startsWith('*') ? '' : '\\b';
@@ -56,14 +71,15 @@ function patternOf(list?: string): RegExp {
   );
 }
 
+const LINK = /https?:\S+/g;
 const MISLEADING = patternOf(FALSE_FRIENDS);
 const STREET_OR_TOWN = new RegExp(`\\b\\w*(?:${patternOf(ONLY_ADDRESS).source})`, 'g');
 const PATTERNS = CATEGORIES.map((category) => {
-  const { sure, likely, names, faint, venues, faintVenues } = SIGNS[category];
+  const { sure, performers, likely, names, faint, venues, faintVenues } = SIGNS[category];
   return {
     category,
-    sure: patternOf(sure),
-    likely: patternOf(names ? `${likely}, ${names}` : likely),
+    sure: patternOf(sure, performers),
+    likely: patternOf(likely, names),
     faint: patternOf(faint),
     venues: patternOf(venues),
     faintVenues: patternOf(faintVenues),
@@ -82,36 +98,44 @@ function closeness(title: string, words: RegExp): number {
 
 const isHouse = (text: string): boolean =>
   PATTERNS.some(({ venues, faintVenues }) => text.match(venues) ?? text.match(faintVenues));
-const namesKind = (text: string): boolean =>
-  PATTERNS.some(({ sure }) => text.replace(MISLEADING, '').match(sure));
+const holds = (text: string, words: RegExp): boolean =>
+  plain(text).replace(MISLEADING, '').search(words) >= 0;
+const namesKind = (text: string): boolean => PATTERNS.some(({ sure }) => holds(text, sure));
+const hintsAtKind = (text: string): boolean =>
+  namesKind(text) ||
+  PATTERNS.some(({ category, likely }) => category !== 'other' && holds(text, likely));
 
 /**
- * "Lesung mit Chor im Stadt-Theater (Herbstfest)" is a reading. The house in a title goes to the
- * venue, and the occasion and the extras go to the description.
+ * "Lesung mit Chor im Stadt-Theater (Herbstfest)" is a reading. The occasion and the extras go to
+ * the description. A house in the title counts only where the words before it say nothing:
+ * "Nachts im Museum" is culture, and "Rock im Museum" is a guest there.
  */
 function sortClues(
   clues: CategoryClues,
-): Record<'label' | 'title' | 'description' | 'venue', string> {
+): Record<'label' | 'title' | 'subtitle' | 'description' | 'venue', string> {
   let venue = clues.venue && !MEETING_POINT.test(clues.venue) ? plain(clues.venue) : '';
-  let description = (clues.description ?? '').slice(0, DESCRIPTION_START);
+  let description = (clues.description ?? '').slice(0, DESCRIPTION_START).replace(LINK, '');
+  const subtitle = plain(description).trim().split(' ', SUBTITLE_WORDS).join(' ');
   const setAside = (aside: string): string => {
     description += aside;
     return ' ';
   };
   const title = clues.title
-    .replace(/\([^()]*\)| beim \S+| im Rahmen .*/gi, setAside)
-    .replace(/ (?:im|in der) \S+/gi, (house) => {
-      if (!isHouse(plain(house))) return house;
-      venue += plain(house);
+    .replace(OCCASION, setAside)
+    .replace(SETTING, (place, start: number, whole: string) => {
+      const isGuest = hintsAtKind(whole.slice(0, start));
+      if (!isHouse(plain(place))) return isGuest ? setAside(place) : place;
+      venue = isGuest ? '' : venue + plain(place);
       return '';
     })
-    .replace(/ mit .*/i, (extras, start: number, whole: string) =>
-      namesKind(plain(whole.slice(0, start))) ? setAside(extras) : extras,
+    .replace(EXTRAS, (extras, start: number, whole: string) =>
+      namesKind(whole.slice(0, start)) ? setAside(extras) : extras,
     );
   const ownName = plain(clues.venue?.split(/[,(]/)[0] ?? '').trim();
   return {
     label: plain(clues.label ?? ''),
     title: ownName.includes(' ') ? plain(title).replace(` ${ownName}`, '') : plain(title),
+    subtitle,
     description: plain(description),
     venue: venue.replace(STREET_OR_TOWN, ''),
   };
@@ -129,17 +153,19 @@ type Points = [Category, number][];
 function ownPoints(clues: CategoryClues): Points {
   const told = sortClues(clues);
   const { title, venue } = told;
-  const texts = (['label', 'title', 'description'] as const).map((field) => ({
+  const texts = (['label', 'title', 'subtitle', 'description'] as const).map((field) => ({
     text: told[field].replace(MISLEADING, ''),
     worth: POINTS[field],
   }));
   const usual = clues.venueType && USUAL_AT[clues.venueType];
   const isLineUp = LINE_UP.test(clues.title);
+  const isTour = MEETING_POINT.test(clues.venue ?? '');
   return PATTERNS.map(({ category, sure, likely, faint, venues, faintVenues }) => {
     let points = usual === category || venue.match(venues) ? POINTS.venue : 0;
     if (venue.match(faintVenues)) points += POINTS.faintVenue;
-    points += POINTS.toSettleDraw * closeness(title, sure);
+    points += POINTS.closeness * closeness(title, sure);
     if (isLineUp && category === 'concert') points += POINTS.title.likely;
+    if (isTour && category === 'culture') points += POINTS.title.likely;
     for (const { text, worth } of texts)
       points +=
         worth.sure * strength(text, sure) +
@@ -156,11 +182,15 @@ function leaderOf(own: Points, { atVenue, ofSource }: OtherEvents = {}): Categor
       category,
       points:
         points +
-        POINTS.atVenue * shareOf(category, atVenue) +
-        POINTS.ofSource * shareOf(category, ofSource),
+        // Not both: a house's own calendar would speak twice.
+        Math.max(
+          POINTS.atVenue * shareOf(category, atVenue),
+          POINTS.ofSource * shareOf(category, ofSource),
+        ),
     }))
     .sort((a, b) => b.points - a.points);
-  const isClear = first && first.points >= ENOUGH_POINTS && first.points !== second?.points;
+  const isClear =
+    first && first.points >= Math.max(CLEAR.points, CLEAR.lead * (second?.points ?? 0));
   return isClear ? first.category : undefined;
 }
 

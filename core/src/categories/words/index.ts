@@ -17,6 +17,8 @@ import { theatre } from './theatre';
 interface Signs {
   /** Say what the event is. */
   sure: string;
+  /** Those who tour under their bare name. They count as sure words. */
+  performers?: string;
   /** Mostly belong here, but give way to a sure word. */
   likely: string;
   /** Well-known works and their makers. They count as likely words. */
@@ -55,11 +57,17 @@ export const USUAL_AT: Partial<Record<PlaceType, Category>> = {
 export const LINE_UP =
   /\p{L} \+ \p{L}|& (?:the|die|his|her|friends)\b|\((?:at|au|be|ca|ch|de|dk|es|fi|fr|gb|ie|it|nl|no|se|uk|usa?)\)/iu;
 
+/** The parts of a title that tell when, where and with what, and not what the event is. */
+export const OCCASION = /\([^()]*\)| beim \S+| im Rahmen .*/gi;
+export const SETTING = / (?:im|in der|am|auf de[mr]|@) (?:\S+en )?\S+/gi;
+export const EXTRAS = / (?:mit|über|zu[mr]|danach|anschließend|inkl\.?) .*/i;
+
 /** Words that only end like a sign: an "Einführung" is no guided tour, a "Transport" no sport. */
 export const FALSE_FRIENDS = `Einführung, Durchführung, Entführung, Verführung, Vorführung, *transport,
   Manifest, Ablauf, Verlauf, Lebenslauf, Verband, Cooper, Developer, Aftershowparty, Afterparty,
   Schacht*, Bierbach, Bierfeld, Rockenhausen, Rockershausen, Live Stream, Unternehmensführung,
-  Umzug, Landkreis, After Show Party, Weihnachten, Roadshow`;
+  Umzug, Landkreis, After Show Party, Weihnachten, Roadshow, Zusatzshow, Passport,
+  Pop-up, es spielen, wir spielen, sie spielen`;
 
 /** Streets and towns say nothing of the house: "Theaterstraße 3, Neunkirchen". */
 export const ONLY_ADDRESS = `*straße, *str, *weg, *gasse, *allee, *kirchen, Theaterplatz, Opernplatz,
