@@ -44,7 +44,7 @@ test.each([
   ['other', { title: 'Konzert oder Party' }],
   ['other', { title: 'Konzert oder Party', venue: 'Stadthalle' }],
   ['other', { title: 'Low Tide', venue: 'Hafen Bar' }],
-  ['other', { title: 'Ida Quenzel live' }],
+  ['other', { title: 'Sven Quenzel live' }],
   ['concert', { title: 'Jazz im Museum' }],
   ['concert', { title: 'Rock im Historischen Museum', venue: 'Historisches Museum' }],
   ['theatre', { title: 'Puppentheater auf dem Weihnachtsmarkt' }],

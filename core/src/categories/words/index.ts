@@ -67,11 +67,11 @@ export const FALSE_FRIENDS = `Einführung, Durchführung, Entführung, Verführu
   Manifest, Ablauf, Verlauf, Lebenslauf, Verband, Cooper, Developer, Aftershowparty, Afterparty,
   Schacht*, Bierbach, Bierfeld, Rockenhausen, Rockershausen, Live Stream, Unternehmensführung,
   Umzug, Landkreis, After Show Party, Weihnachten, Roadshow, Zusatzshow, Passport,
-  Pop-up, es spielen, wir spielen, sie spielen`;
+  Pop-up, Sven, es spielen, wir spielen, sie spielen`;
 
 /** Streets and towns say nothing of the house: "Theaterstraße 3, Neunkirchen". */
 export const ONLY_ADDRESS = `*straße, *str, *weg, *gasse, *allee, *kirchen, Theaterplatz, Opernplatz,
   Museumsplatz, Schacht*, Rockenhausen, Rockershausen, an der Kirche`;
 
-/** A tour that meets at a church is no church concert. */
+/** What has a meeting point is likely a tour, and no church concert if it meets at a church. */
 export const MEETING_POINT = /^\s*(?:treffpunkt|start|meeting point):/i;
