@@ -4,16 +4,17 @@ import { compareText } from '@debei/core/discovery/listing';
 import { LIMITS } from '@debei/core/limits';
 import { hasPlace } from '@debei/core/seating';
 import { ANSWERS } from '@debei/core/vocabulary';
+import type { headcountStores } from '@debei/server/features/calendar/headcount-stores';
 import { newAnswerRow } from '@debei/server/features/events/answers/new-answer';
 import type { answerStores } from '@debei/server/features/events/answers/stores';
-import {
-  FRIENDS_SHOWN,
-  type AnsweredDate,
-  type Guest,
-  type GuestQuery,
-  type Turnout,
-  type turnoutStores,
-  type Voter,
+import { FRIENDS_SHOWN } from '@debei/server/features/events/answers/turnout-sql';
+import type {
+  AnsweredDate,
+  Guest,
+  GuestQuery,
+  Turnout,
+  turnoutStores,
+  Voter,
 } from '@debei/server/features/events/answers/turnout-stores';
 import { personIn } from './accounts';
 import { friendIdsIn } from './friends';
@@ -22,7 +23,9 @@ import type { MemoryDb } from './memory-db';
 
 export function memoryAnswerStores(
   db: MemoryDb,
-): ReturnType<typeof answerStores> & ReturnType<typeof turnoutStores> {
+): ReturnType<typeof answerStores> &
+  ReturnType<typeof turnoutStores> &
+  ReturnType<typeof headcountStores> {
   const answers = db
     .table('answers')
     .references('eventId', db.table('events'))
@@ -36,7 +39,7 @@ export function memoryAnswerStores(
       .sort((a, b) => Number(a.queued) - Number(b.queued))
       .map(({ userId }) => userId);
 
-  function turnoutOf(viewerId: string, date: AnsweredDate, shown = FRIENDS_SHOWN): Turnout {
+  function turnoutOf(viewerId: string, date: AnsweredDate): Turnout {
     const [rows, line] = [rowsFor(date), lineFor(date)];
     const byUser = given(date);
     const friendIds = friendIdsIn(db, viewerId)
@@ -45,16 +48,14 @@ export function memoryAnswerStores(
     return {
       ...countAnswers(byUser.values()),
       going: [...rows.values()].filter(hasPlace).reduce((sum, row) => sum + 1 + row.companions, 0),
-      waiting:
-        line.length > 0
-          ? { count: line.length, myPlace: line.indexOf(viewerId) + 1 || null }
-          : null,
+      waitingCount: line.length,
+      myWaitingPlace: line.indexOf(viewerId) + 1 || null,
       myAnswer: byUser.get(viewerId) ?? null,
       openToMeet: [...rows.values()].filter((row) => row.openToMeet).length,
       friendsGoingCount: friendIds.length,
       friendsGoing: distinct(friendIds.map((id) => personIn(db, id)))
         .filter(({ suspendedAt }) => !suspendedAt)
-        .slice(0, shown),
+        .slice(0, FRIENDS_SHOWN),
     };
   }
 
@@ -157,8 +158,20 @@ export function memoryAnswerStores(
         bySeries: answers.find({ userId: friendIdsIn(db, userId) }),
       }),
     },
+    headcounts: {
+      of: async (viewerId, dates, namesFriends) =>
+        dates.map((date, index) => {
+          const { going, myWaitingPlace, friendsGoingCount, friendsGoing } = turnoutOf(
+            viewerId,
+            date,
+          );
+          return namesFriends[index]
+            ? [going, myWaitingPlace, friendsGoingCount, friendsGoing?.[0]?.displayName ?? null]
+            : [going, myWaitingPlace, 0, null];
+        }),
+    },
     turnouts: {
-      of: async (viewerId, dates, shown) => dates.map((date) => turnoutOf(viewerId, date, shown)),
+      of: async (viewerId, dates) => dates.map((date) => turnoutOf(viewerId, date)),
       async withCompany(query, days) {
         const { viewerId: userId, eventId } = query;
         const [event] = db.table('events').find({ id: eventId });

@@ -36,10 +36,8 @@ async function entriesOf(ctx: Context, member: Actor, now: Instant): Promise<Cal
   await catalogue.refresh();
   const span = { from: plus(now, -LOOK_BACK), to: END_OF_TIME };
   const { publicIds, plans } = await stores.calendar.involvement(member.id, span);
-  const events = seenBy(member, [
-    ...plans,
-    ...(await stores.ties.withEvents(member.id, publicIds)),
-  ]);
+  const ids = [...publicIds, ...plans.map(({ id }) => id)];
+  const events = seenBy(member, await stores.ties.withEvents(member.id, ids));
   const answers = await stores.answers.ofEvents(
     events.map(({ id }) => id),
     [member.id],

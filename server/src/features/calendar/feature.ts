@@ -1,5 +1,9 @@
 import type { Feature } from '../../platform/feature';
+import { headcountStores } from './headcount-stores';
 import { calendarRoutes } from './routes';
 import { calendarStores } from './stores';
 
-export const calendarFeature: Feature = { stores: calendarStores, routes: calendarRoutes };
+export const calendarFeature: Feature = {
+  stores: (db) => ({ ...calendarStores(db), ...headcountStores(db) }),
+  routes: calendarRoutes,
+};

@@ -3,29 +3,32 @@ import { byId } from '@debei/core/collections';
 import { isPoll, statusOn } from '@debei/core/recurrence';
 import type { CalendarItem } from '@debei/core/schemas/calendar';
 import type { Context, Viewer } from '../../platform/context';
-import type { Turnout } from '../events/answers/turnout-stores';
-import { eventOn, withTurnouts } from '../events/cards';
-import type { EventFacts } from '../events/tables';
-import type { Involvement, Plan } from './stores';
+import { answeredDateOf, eventOn } from '../events/cards';
+import type { Headcount } from './headcount-stores';
+import type { CalendarFacts, Involvement } from './stores';
 
-const FRIENDS_NAMED = 1;
-
-type HostedEntry = Entry<EventFacts & Partial<Pick<Plan, 'hostName'>>>;
+type HostedEntry = Entry<CalendarFacts & { hostName?: string | null }>;
 
 /** `ownGroups` are the member's: no other group's name or colour is given away. */
-export function presentItems(
+export async function presentItems(
   ctx: Context,
   viewer: Viewer,
   entries: readonly HostedEntry[],
   ownGroups: Involvement['groups'] = [],
 ): Promise<CalendarItem[]> {
+  if (entries.length === 0) return [];
   const groups = byId(ownGroups);
+  const headcounts = await ctx.stores.headcounts.of(
+    viewer.id,
+    entries.map(answeredDateOf),
+    entries.map(({ event }) => event.visibility === 'public'),
+  );
 
-  function present(entry: HostedEntry, turnout: Turnout): CalendarItem {
+  return entries.map((entry, index) => {
     const { occurrence, source, myAnswer } = entry;
     const event = eventOn(entry);
     const group = groups.get(event.groupId ?? '');
-    const friend = event.visibility === 'public' && turnout.friendsGoing?.[0];
+    const [goingCount, myWaitingPlace, count, name] = headcounts[index] as Headcount;
     return {
       eventId: event.id,
       title: event.title,
@@ -40,7 +43,7 @@ export function presentItems(
       source,
       color: group?.color ?? null,
       myAnswer,
-      myWaitingPlace: turnout.waiting?.myPlace ?? null,
+      myWaitingPlace,
       capacity: event.capacity,
       tentative: isPoll(event),
       groupName: group?.name ?? null,
@@ -49,9 +52,8 @@ export function presentItems(
       venue: ctx.catalogue.places.get(event.placeId ?? '')?.name ?? event.freeAddress,
       lat: event.lat,
       lng: event.lng,
-      goingCount: turnout.going,
-      friendsGoing: friend ? { name: friend.displayName, count: turnout.friendsGoingCount } : null,
+      goingCount,
+      friendsGoing: name === null ? null : { name, count },
     };
-  }
-  return withTurnouts(ctx, viewer, entries, present, FRIENDS_NAMED);
+  });
 }

@@ -1,5 +1,6 @@
 import type { Answered } from '@debei/core/answers';
 import type { Instant, Span } from '@debei/core/time';
+import type { Ties } from '@debei/core/visibility';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { prepared } from '../../platform/db/prepared';
@@ -9,13 +10,22 @@ import { personJson } from '../accounts/stores';
 import type { PersonRow } from '../accounts/tables';
 import { eventFromJson } from '../events/from-json';
 import { mayLastUntil } from '../events/may-last';
-import type { GuestRow, Participant } from '../events/tables';
-import { tiesJson, type TiedEvent } from '../events/tie-stores';
+import type { EventFacts, GuestRow, Participant } from '../events/tables';
+import { tiesJson } from '../events/tie-stores';
 import { friendIdsOf } from '../friends/stores';
 import { ownerIsActive } from '../groups/stores';
 import type { GroupRow } from '../groups/tables';
 
-export type Plan = TiedEvent & { hostName: string | null };
+/** Of an event's columns, a calendar needs its dates, who sees it, and what a row shows. */
+const COLUMNS = [
+  ...(['startAt', 'endAt', 'recurrence', 'recurrenceUntil', 'skippedDates', 'ownDates'] as const),
+  ...(['dateOptions', 'cancelledAt', 'visibility', 'hostId', 'review', 'paused'] as const),
+  ...(['id', 'title', 'allDay', 'status', 'groupId', 'capacity', 'wasPublic'] as const),
+  ...(['placeId', 'freeAddress', 'lat', 'lng'] as const),
+];
+export type CalendarFacts = Pick<EventFacts, (typeof COLUMNS)[number]>;
+
+type Plan = CalendarFacts & { ties: Ties; hostName: string | null };
 
 /** The events that someone answered, is a guest of or hosts, and those open to them as a friend or in a group. */
 export interface Involvement {
@@ -54,7 +64,7 @@ const involvementOf = (userId: Operand, from: Operand, to: Operand) => sql<Invol
       from answers where "userId" = ${userId} and ("eventId" in (table near)) is true)
     select array(select id from found where "isForAll") as "publicIds",
       array(select plan from (
-        select events.*, ${tiesJson(userId)} as ties,
+        select ${sql.join(COLUMNS.map((column) => sql.id(column)))}, ${tiesJson(userId)} as ties,
           (select "displayName" from users where id = "hostId" and "deletionRequestedAt" is null) as "hostName"
         from events where id = any(array(select id from found where not "isForAll"))) plan) as plans,
       to_json(array(

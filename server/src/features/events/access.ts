@@ -14,7 +14,6 @@ import { isVisitor } from '../../platform/visitor';
 import type { Write } from '../../platform/write';
 import type { Catalogue } from './catalogue/catalogue';
 import type { EventFacts, EventRow, Participant } from './tables';
-import type { TiedEvent } from './tie-stores';
 
 const NO_TIES: Ties = { guest: null, friendOfHost: false, inGroup: false, blocked: false };
 
@@ -65,8 +64,10 @@ export async function whoSees(
   return pairs.filter(await loadSights(stores, [event], pairs)).map(({ userId }) => userId);
 }
 
-export const seenBy = <Event extends TiedEvent>({ id }: Actor, events: readonly Event[]): Event[] =>
-  events.filter((event) => sees(event, id, event.ties));
+export const seenBy = <Event extends Guarded & { ties: Ties }>(
+  { id }: Actor,
+  events: readonly Event[],
+): Event[] => events.filter((event) => sees(event, id, event.ties));
 
 /** Of the events with these ids, those that the actor sees. */
 export async function findVisible(

@@ -1,9 +1,9 @@
 import type { Counts } from '@debei/core/answers';
 import { distanceKm } from '@debei/core/distance';
-import { hasSeveralDates, isApart, type Occurrence } from '@debei/core/recurrence';
+import { hasSeveralDates, isApart, type Occurrence, type Schedule } from '@debei/core/recurrence';
 import type { EventCard } from '@debei/core/schemas/event';
 import { isMeetup } from '@debei/core/visibility';
-import type { Actor, Context, Viewer } from '../../platform/context';
+import type { Context, Viewer } from '../../platform/context';
 import { presentPerson } from '../accounts/people';
 import type { AnsweredDate, Turnout } from './answers/turnout-stores';
 import type { EventFacts } from './tables';
@@ -13,31 +13,18 @@ export interface DatedEvent<Event = EventFacts> {
   occurrence: Occurrence;
 }
 
-export const answeredDateOf = ({ event, occurrence }: DatedEvent): AnsweredDate => ({
+export const answeredDateOf = ({
+  event,
+  occurrence,
+}: DatedEvent<Schedule & { id: string }>): AnsweredDate => ({
   eventId: event.id,
   day: hasSeveralDates(event) ? occurrence.occurrenceDate : null,
 });
 
-/** Presents each date with who comes to it, after one query. */
-export async function withTurnouts<Dated extends DatedEvent, Item>(
-  { stores }: Context,
-  viewer: Actor,
-  dates: readonly Dated[],
-  present: (date: Dated, turnout: Turnout) => Item,
-  friendsShown?: number,
-): Promise<Item[]> {
-  if (dates.length === 0) return [];
-  const turnouts = await stores.turnouts.of(viewer.id, dates.map(answeredDateOf), friendsShown);
-  return dates.map((date, index) => present(date, turnouts[index] as Turnout));
-}
-
 export const countsOf = ({ going, maybe, no }: Turnout): Counts => ({ going, maybe, no });
 
 /** The event with what is that date's own. Most dates have nothing, and need no copy. */
-export const eventOn = <Event extends EventFacts>({
-  event,
-  occurrence,
-}: DatedEvent<Event>): Event =>
+export const eventOn = <Event extends Schedule>({ event, occurrence }: DatedEvent<Event>): Event =>
   isApart(occurrence)
     ? { ...event, ...occurrence, startAt: event.startAt, endAt: event.endAt }
     : event;
@@ -81,7 +68,7 @@ const cardOf = (
   counts: countsOf(turnout),
   myAnswer: turnout.myAnswer,
   capacity: event.capacity,
-  myWaitingPlace: turnout.waiting?.myPlace ?? null,
+  myWaitingPlace: turnout.myWaitingPlace,
   friendsGoing: turnout.friendsGoing?.map((friend) => presentPerson(ctx, friend)) ?? [],
   friendsGoingCount: turnout.friendsGoingCount,
   meetup: isMeetup(event),
@@ -89,9 +76,12 @@ const cardOf = (
 });
 
 /** Cards for events that the viewer is known to see. */
-export const presentCards = (
+export async function presentCards(
   ctx: Context,
   viewer: Viewer,
   dates: readonly DatedEvent[],
-): Promise<EventCard[]> =>
-  withTurnouts(ctx, viewer, dates, (date, turnout) => presentCard(ctx, viewer, date, turnout));
+): Promise<EventCard[]> {
+  if (dates.length === 0) return [];
+  const turnouts = await ctx.stores.turnouts.of(viewer.id, dates.map(answeredDateOf));
+  return dates.map((date, index) => presentCard(ctx, viewer, date, turnouts[index] as Turnout));
+}

@@ -92,8 +92,8 @@ const presentDate = (date: Occurrence, turnout: Turnout): EventDetail['occurrenc
   isApart: isApart(date),
   counts: countsOf(turnout),
   myAnswer: turnout.myAnswer,
-  waitingCount: turnout.waiting?.count ?? 0,
-  myWaitingPlace: turnout.waiting?.myPlace ?? null,
+  waitingCount: turnout.waitingCount,
+  myWaitingPlace: turnout.myWaitingPlace,
 });
 
 export async function presentEvent(
@@ -129,7 +129,7 @@ export async function presentEvent(
     hasEarlierDates: event.ownDates.some(({ startAt }) => startAt < event.startAt),
     usual: viewed === event ? null : event,
     voters: presentVoters(ctx, viewer, company, coming),
-    waitingCount: turnoutOn(occurrence).waiting?.count ?? 0,
+    waitingCount: turnoutOn(occurrence).waitingCount,
     nudgedAt: event.hostId === viewer.id ? event.nudgedAt : null,
     hostId: host && host.id,
     host: host && presentPerson(ctx, host),

@@ -19,7 +19,7 @@ export const tiesJson = (userId: Operand): RawBuilder<Ties> => sql`json_build_ob
     where "blockerId" = any(array[events."hostId", ${userId}]) and "blockedId" = any(array[events."hostId", ${userId}])))`;
 
 /** An event with one member's ties to it. */
-export type TiedEvent = EventRow & { ties: Ties };
+type TiedEvent = EventRow & { ties: Ties };
 
 const withEvents = forEachRequest<
   { viewer: string; ids: readonly string[] },

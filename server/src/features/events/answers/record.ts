@@ -91,12 +91,13 @@ const saysTheSame = (a: AnswerRow, b: AnswerRow): boolean => SAID.every((key) =>
 
 type GivenAnswer = AnswerInput & { byHost?: boolean };
 
+/** False if they had said the same already. */
 export async function recordAnswer(
   tx: Write,
   event: EventRow,
   userId: string,
   input: GivenAnswer,
-): Promise<void> {
+): Promise<boolean> {
   const { stores, now } = tx;
   const { answer, replaceDates, byHost = false } = input;
   const participant = { eventId: event.id, userId };
@@ -126,7 +127,7 @@ export async function recordAnswer(
     saysTheSame(earlier, row) &&
     without(before, userId, replaced).length === before.length
   )
-    return;
+    return false;
 
   if (needsSettling(event, named, now)) {
     const wanted = [...without(before, userId, [occurrenceDate, ...replaced]), row];
@@ -139,6 +140,7 @@ export async function recordAnswer(
   if (!before.some((each) => each.userId === userId && !each.inherited && isAttending(each.answer)))
     await welcome(tx, [row]);
   tellHost(tx, event);
+  return true;
 }
 
 export async function eraseAnswer(

@@ -6,15 +6,19 @@ import type { NamesShown } from '@debei/core/visibility';
 import type { Answer, Category } from '@debei/core/vocabulary';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database';
-import { eachOf, type Operand } from '../../../platform/db/sql';
 import { forEachRequest } from '../../../platform/db/together';
 import { personJson } from '../../accounts/stores';
 import type { PersonRow } from '../../accounts/tables';
-import { friendIdsOf } from '../../friends/stores';
 import { ownerIsActive } from '../../groups/stores';
 import type { GroupRow } from '../../groups/tables';
-
-export const FRIENDS_SHOWN = 3;
+import {
+  answersFor,
+  firstFriends,
+  FRIENDS_SHOWN,
+  turnoutsOf,
+  viewerId,
+  withFriends,
+} from './turnout-sql';
 
 export interface AnsweredDate {
   eventId: string;
@@ -25,8 +29,8 @@ export interface AnsweredDate {
 /** One date, as one member sees it. */
 export interface Turnout extends Counts {
   myAnswer: Answer | null;
-  /** Null where nobody waits for a place. */
-  waiting: { count: number; myPlace: number | null } | null;
+  waitingCount: number;
+  myWaitingPlace: number | null;
   openToMeet: number;
   friendsGoingCount: number;
   /** The first few whose accounts are active, if there are any. */
@@ -67,82 +71,47 @@ export interface Company {
   group: Pick<GroupRow, 'id' | 'name' | 'color'> | null;
 }
 
-const viewerId = sql`request."viewerId"`;
-
-/** Each person's answer for one date, as core's `answersOn` gives it. */
-const answersFor = (eventId: Operand, day: Operand<Day | null>, more = sql``) => sql`(
-  select "userId", answer, companions, queued, "openToMeet" ${more}
-  from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day}
-  union all
-  select "userId", answer, companions, queued, "openToMeet" ${more}
-  from answers where "eventId" = ${eventId} and "occurrenceDate" is null
-    and (${day}::date is null or ("firstDate" > ${day}) is not true and "userId" not in
-      (select "userId" from answers where "eventId" = ${eventId} and "occurrenceDate" = ${day})))`;
-
-/** The ids of those who wait for a place, in their order. */
-const lineOf = (given: Operand) =>
-  sql`array(select "userId" from ${given} given where queued is not null order by queued)`;
-
-const withFriends = sql`with friend as materialized (${friendIdsOf(viewerId)})`;
-
-const turnoutsOf = (
-  eventIds: Operand<readonly string[]>,
-  days: Operand<readonly (Day | null)[]>,
-  { namesFriends = sql`true`, friendsShown = sql`${sql.lit(FRIENDS_SHOWN)}` } = {},
-) => sql<Turnout>`
-  select going, maybe, no, "openToMeet", "myAnswer", coalesce(cardinality(friends), 0) as "friendsGoingCount",
-    case when turns is not null then json_build_object('count', cardinality(turns),
-      'myPlace', (select nullif(count(*), 0) from unnest(turns) turn where turn <= "myTurn")) end as waiting,
-    case when friends is not null then (
-      select json_agg(person) from (
-        select person.* from (select unnest(friends) order by 1) sorted (shown), lateral (
-          select id, username, "displayName", "avatarId" from users
-          where id = shown and "deletionRequestedAt" is null and "suspendedAt" is null offset 0) person
-        limit ${friendsShown}) person
-    ) end as "friendsGoing"
-  from rows from (${eachOf(eventIds)}, ${eachOf(days, 'date')}) with ordinality wanted (id, day, position),
-  lateral (
-    select coalesce(sum(1 + companions) filter (where answer = 'going' and queued is null), 0) as going,
-      array_agg(queued) filter (where queued is not null) as turns,
-      min(queued) filter (where queued is not null and "userId" = ${viewerId}) as "myTurn",
-      count(*) filter (where answer = 'maybe') as maybe,
-      count(*) filter (where answer = 'no') as no,
-      count(*) filter (where "openToMeet") as "openToMeet",
-      min(answer) filter (where "userId" = ${viewerId}) as "myAnswer",
-      array_agg("userId") filter (where ${namesFriends} and answer = 'going' and queued is null and "userId" in (table friend)) as friends
-    from ${answersFor(sql`wanted.id`, sql`wanted.day`)} given
-  ) counted
-  order by position`;
-
-/** A page has up to hundreds, and without their names they are read in half the time. */
+/** Without their names, a page's are written and read in half the time. */
 type BareTurnout = [
   going: number,
   maybe: number,
   no: number,
   openToMeet: number,
   myAnswer: Turnout['myAnswer'],
-  waiting: Turnout['waiting'],
+  waitingCount: number,
+  myWaitingPlace: number | null,
   friendsGoingCount: number,
   friendsGoing: Turnout['friendsGoing'],
 ];
 
-function named(bare: BareTurnout): Turnout {
-  const [going, maybe, no, openToMeet, myAnswer, waiting, friendsGoingCount, friendsGoing] = bare;
-  return { going, maybe, no, openToMeet, myAnswer, waiting, friendsGoingCount, friendsGoing };
-}
+const bareTurnouts = (...dates: Parameters<typeof turnoutsOf>) => sql`array(
+  select json_build_array(going, maybe, no, "openToMeet", "myAnswer", "waitingCount", "myWaitingPlace", "friendsGoingCount",
+    case when friends is not null then (select json_agg(person) from ${firstFriends(FRIENDS_SHOWN)}) end)
+  from ${turnoutsOf(...dates)})`;
 
-const turnouts = forEachRequest<
-  { viewerId: string; ids: string[]; days: Days; friendsShown: number },
-  { page: BareTurnout[] }
->(
-  sql`"viewerId" uuid, ids uuid[], days date[], "friendsShown" int`,
-  sql`${withFriends}
-    select array(
-      select json_build_array(going, maybe, no, "openToMeet", "myAnswer", waiting, "friendsGoingCount", "friendsGoing")
-      from (${turnoutsOf(sql`request.ids`, sql`request.days`, { friendsShown: sql`"friendsShown"` })}) turnout) as page`,
-);
+const named = (bare: BareTurnout): Turnout => ({
+  going: bare[0],
+  maybe: bare[1],
+  no: bare[2],
+  openToMeet: bare[3],
+  myAnswer: bare[4],
+  waitingCount: bare[5],
+  myWaitingPlace: bare[6],
+  friendsGoingCount: bare[7],
+  friendsGoing: bare[8],
+});
 
 type Days = readonly (Day | null)[];
+
+const turnouts = forEachRequest<
+  { viewerId: string; ids: string[]; days: Days },
+  { page: BareTurnout[] }
+>(
+  sql`"viewerId" uuid, ids uuid[], days date[]`,
+  sql`${withFriends} select ${bareTurnouts(sql`request.ids`, sql`request.days`)} as page`,
+);
+
+type BareCompany = Omit<Company, 'turnouts'> & { counted: BareTurnout[]; countedDays?: Days };
 type CompanyRequest = GuestQuery & { days: Days };
 
 const companyRequest = sql`
@@ -156,7 +125,8 @@ const guests = sql<Guest>`
   with given as ${answersFor(eventId, day, sql`, "byHost"`)}
   select id, username, "displayName", "avatarId", answer, companions, "byHost",
     case when "openToMeet" then interests end as interests,
-    case when queued is not null then array_position(${lineOf(sql`given`)}, id) end as "waitingPlace"
+    case when queued is not null then array_position(
+      array(select "userId" from given where queued is not null order by queued), id) end as "waitingPlace"
   from (
     select *, case when answer is null then 3 when "userId" = ${viewerId} then 0
       when "userId" in (table friend) then 1 else 2 end as distance,
@@ -198,17 +168,17 @@ const people = sql`
         where groups.id = events."groupId" and "userId" = ${viewerId} and ${ownerIsActive}) as group
     from events where id = ${eventId}`;
 
-const companyOfSingle = forEachRequest<CompanyRequest, Company | null>(
+const companyOfSingle = forEachRequest<CompanyRequest, BareCompany | null>(
   companyRequest,
   sql`${withFriends}
-    select array(select turnout from (${turnoutsOf(sql`array[${eventId}]`, sql`request.days`)}) turnout) as turnouts,
+    select ${bareTurnouts(sql`array[${eventId}]`, sql`request.days`)} as counted,
       ${people}`,
 );
 
 const onceForEachDay = sql`(select array_fill(${eventId}, array[cardinality(days)]) from answered)`;
 
 /** Dates that nobody answered singly have one turnout, counted once under null. Only the first date names friends. */
-const companyOfDates = forEachRequest<CompanyRequest, (Company & { countedDays: Days }) | null>(
+const companyOfDates = forEachRequest<CompanyRequest, BareCompany | null>(
   companyRequest,
   sql`
       ${withFriends}, answered as materialized (
@@ -220,7 +190,7 @@ const companyOfDates = forEachRequest<CompanyRequest, (Company & { countedDays: 
           from unnest(request.days) with ordinality wanted (day, position)
           group by 1 order by min(position)) as days)
       select (table answered) as "countedDays",
-        array(select turnout from (${turnoutsOf(onceForEachDay, sql`(table answered)`, { namesFriends: sql`position = 1` })}) turnout) as turnouts,
+        ${bareTurnouts(onceForEachDay, sql`(table answered)`, sql`position = 1`)} as counted,
         case when "dateOptions" <> '[]' then array(select voter from (${voters}) voter) end as voters,
         ${people}`,
 );
@@ -228,25 +198,21 @@ const companyOfDates = forEachRequest<CompanyRequest, (Company & { countedDays: 
 export const turnoutStores = (db: Db) => ({
   turnouts: {
     /** In the order of the dates. */
-    async of(
-      userId: string,
-      dates: readonly AnsweredDate[],
-      friendsShown = FRIENDS_SHOWN,
-    ): Promise<Turnout[]> {
+    async of(userId: string, dates: readonly AnsweredDate[]): Promise<Turnout[]> {
       const ids = dates.map((date) => date.eventId);
       const days = dates.map((date) => date.day);
-      return (await turnouts(db, { viewerId: userId, ids, days, friendsShown })).page.map(named);
+      return (await turnouts(db, { viewerId: userId, ids, days })).page.map(named);
     },
     /** With a turnout for each of `days`. Nothing if the event is gone. */
     async withCompany(query: GuestQuery, days: Days): Promise<Company | null> {
-      if (!query.day) return companyOfSingle(db, { ...query, days });
-      const company = await companyOfDates(db, { ...query, days });
+      const company = await (query.day ? companyOfDates : companyOfSingle)(db, { ...query, days });
       if (!company) return null;
-      const { turnouts: counted, countedDays } = company;
-      company.turnouts = days.map(
-        (each) => counted[countedDays.indexOf(countedDays.includes(each) ? each : null)] as Turnout,
-      );
-      return company;
+      const { counted, countedDays = days } = company;
+      const turnoutOn = (each: Day | null): Turnout =>
+        named(
+          counted[countedDays.indexOf(countedDays.includes(each) ? each : null)] as BareTurnout,
+        );
+      return Object.assign(company, { turnouts: days.map(turnoutOn) });
     },
   },
 });
