@@ -1,3 +1,3 @@
-import { curatorRoute } from '@/components/curator/curatorRoute';
+import { lazyScreen } from '@/components/curator/lazyScreen';
 
-export default curatorRoute('SuspendedScreen');
+export default lazyScreen('SuspendedScreen');

@@ -16,8 +16,8 @@ const whileLoading = (
   </Screen>
 );
 
-export const curatorRoute = (name: keyof Screens): ComponentType =>
-  function CuratorRoute() {
+export const lazyScreen = (name: keyof Screens): ComponentType =>
+  function LazyScreen() {
     return (
       <ScriptGate load={loadScreens} whileLoading={whileLoading}>
         {(screens) => createElement(screens[name])}
