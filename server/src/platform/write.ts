@@ -1,4 +1,4 @@
-import { ensure } from '@debei/core/collections';
+import { ensure, groupBy } from '@debei/core/collections';
 import type { Stale } from '@debei/core/live';
 import { msOf, type Instant } from '@debei/core/time';
 import type { Context, Stores } from './context';
@@ -25,8 +25,6 @@ export interface Write {
   raise<Facts>(hook: Hook<Facts>, facts: NoInfer<Facts>): Promise<void>;
   /** Tells sockets after the commit. Only for what may be lost, since apps catch up. */
   signal(send: Signal): void;
-  /** What `markStale` has noted, by member. */
-  stale: Map<string, Stale[]>;
 }
 
 /** The admin command has no sockets. */
@@ -58,7 +56,6 @@ export async function runWrite<Result>(
             if (reaction.hook === hook) await reaction.run(tx, facts);
       },
       signal: (send) => void signals.push(send),
-      stale: new Map(),
     };
     const result = await work(tx);
     for (const [save, items] of collected) await save(tx, items as never[]);
@@ -76,9 +73,17 @@ export async function runWrite<Result>(
   return result;
 }
 
+/** Reads the marks only after the commit, since other savers add to them. */
+const signalStale: Saver<{ userId: string; stale: Stale[] }> = async (tx, marks) =>
+  tx.signal((live) => {
+    const marksOf = groupBy(marks, ({ userId }) => userId);
+    return live.markStale(
+      [...marksOf.keys()],
+      (id) => marksOf.get(id)?.flatMap(({ stale }) => stale) ?? [],
+    );
+  });
+
 /** Has these members' apps fetch something again. All of a write's calls share one query. */
 export function markStale(tx: Write, userIds: readonly string[], ...stale: Stale[]): void {
-  if (tx.stale.size === 0 && userIds.length > 0)
-    tx.signal((live) => live.markStale([...tx.stale.keys()], (id) => tx.stale.get(id) ?? []));
-  for (const userId of userIds) ensure(tx.stale, userId, () => []).push(...stale);
+  for (const userId of userIds) tx.collect(signalStale, { userId, stale });
 }
