@@ -8,12 +8,20 @@ export function memorySignInStores(
   const sessions = db.table('sessions');
   const requests = db.table('signInRequests').references('sessionId', sessions);
   const deleted = db.table('deletedSessions');
+  const callers = db.table('knownCallers').references('userId', db.table('users'));
   return {
     signInRequests: {
       add: async (row) => requests.insert([row]),
       of: async (email) => requests.find({ email }),
       take: async (key) => requests.remove(key),
       removeExpired: async (now) => void requests.remove(({ expiresAt }) => expiresAt <= now),
+    },
+    knownCallers: {
+      put: async (rows) => callers.put(rows, 'hash'),
+      among: async (hash, now) => callers.find({ hash }).filter(({ expiresAt }) => expiresAt > now),
+      removeOf: async (userId, keptSessionId) =>
+        void callers.remove((row) => row.userId === userId && row.sessionId !== keptSessionId),
+      removeExpired: async (now) => void callers.remove(({ expiresAt }) => expiresAt <= now),
     },
     deletedSessions: {
       addAllOf: async (userId, deletedAt) =>

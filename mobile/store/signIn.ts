@@ -10,6 +10,8 @@ export interface Progress {
   email: string;
   displayName: string;
   mailedAt: number | null;
+  /** The last request sent nothing, so an earlier mail has to do. */
+  hadTooManyMails: boolean;
   code: string;
   /** Known once the code for a new password has been found right. */
   hasAccount: boolean | null;
@@ -21,7 +23,7 @@ export interface Progress {
   touchedAt: number;
 }
 
-export const UNMAILED = { mailedAt: null, code: '', hasAccount: null };
+export const UNMAILED = { mailedAt: null, hadTooManyMails: false, code: '', hasAccount: null };
 
 const initialState: Progress = {
   ...UNMAILED,

@@ -1,6 +1,7 @@
-import { DAY } from '@debei/core/time';
+import { DAY, plus } from '@debei/core/time';
 import { features } from '@debei/server/features';
 import { purgeDeletedAccounts } from '@debei/server/features/privacy/purge';
+import { forgetOldCallers } from '@debei/server/features/sign-in/callers';
 import { forgetExpiredRequests } from '@debei/server/features/sign-in/mailbox';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -137,6 +138,26 @@ test("the download holds all of a member's data, and no secret or other people's
   for (const secret of ['argon2', 'Hash', 'phone-of', member.token, friend.email, stranger.email]) {
     expect(JSON.stringify(data)).not.toContain(secret);
   }
+});
+
+test('known devices and networks are in the download, and go when they expire or the account does', async () => {
+  const email = 'traveller@example.org';
+  const member = await signIn(server, email, PASSWORD);
+  await server.anonymous.post('/auth/password', { email, password: PASSWORD, deviceId: 'phone' });
+  const signedInAt = server.clock.now();
+  const device = { kind: 'device', signedInAt, expiresAt: plus(signedInAt, 180 * DAY) };
+  const network = { kind: 'network', signedInAt, expiresAt: plus(signedInAt, 21 * DAY) };
+  const known = async () => new Set((await member.get('/me/export')).knownDevicesAndNetworks);
+  expect(await known()).toEqual(new Set([device, network]));
+
+  server.clock.set(network.expiresAt);
+  await forgetOldCallers.run(server.ctx, null);
+  expect(await known()).toEqual(new Set([device]));
+
+  const [{ hash }] = await server.stores.users.rowsIn('knownCallers', 'userId', member.user.id);
+  expect(await tablesHolding(hash)).toEqual(['knownCallers']);
+  await member.delete('/me');
+  expect(await tablesHolding(hash)).toEqual([]);
 });
 
 test('after the purge no table knows the member, and their new account is untouched', async () => {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createClient } from '../support/client';
 import { newestMail, signIn } from '../support/mailbox';
 import { useServer } from '../support/use-server';
 
@@ -104,6 +105,52 @@ test("strangers who use up a network's tries bar no device that the owner has si
   expect(await signUp(phone, email)).toBe('ok');
   expect(countOf(await times(12, () => phone('password', wrong)), 'wrong_credentials')).toBe(10);
 });
+
+test.each([undefined, 'password'])(
+  "a stranger who uses up passwords, codes and mails (purpose: %s) leaves a new device the latest mail's link",
+  async (purpose) => {
+    const email = `besieged.${purpose}@example.org`;
+    const atVenue = (client: unknown) => from('192.0.2.10', `client ${client}`, `device ${client}`);
+    await signUp(from('192.0.2.11'), email, PASSWORD);
+    await times(14, (index) => atVenue(index)('password', { email, password: 'guess' }));
+    for (let index = 0; index < 10; index++) await atVenue(index)('magic-link', { email, purpose });
+    await times(50, (index) => atVenue(10 + index)('verify', { email, code: '0' }));
+
+    const owner = atVenue('new phone');
+    const { code, token } = newestMail(server, email);
+    expect(await owner('password', { email, password: PASSWORD })).toBe('too_many_passwords');
+    expect(await owner('magic-link', { email })).toBe('too_many_mails');
+    expect(await owner('verify', { email, code })).toBe('invalid_code');
+    expect(await owner('verify', { token })).toBe('ok');
+  },
+);
+
+test.each(['reset', 'change'])(
+  'after a password %s only the device that made it is known, and ended mails bar no new one',
+  async (way) => {
+    const email = `${way}@example.org`;
+    const on = (device: string) => from('192.0.2.12', `client of ${device}`, device);
+    const useUpMails = (round: string) =>
+      times(10, (index) => on(`${round} ${index}`)('magic-link', { email }));
+    await signUp(on('stolen'), email, PASSWORD);
+    const { token } = await server.anonymous.post('/auth/password', {
+      email,
+      password: PASSWORD,
+      deviceId: 'phone',
+    });
+    await useUpMails('before');
+
+    const password = 'dibbelabbes 66';
+    const change = { currentPassword: PASSWORD, password };
+    const headers = { 'x-forwarded-for': '192.0.2.12' };
+    if (way === 'reset') await signUp(on('phone'), email, password);
+    else await createClient(server.url, token).request('PUT', '/me/password', change, headers);
+
+    expect(countOf(await useUpMails('after'), 'ok')).toBe(10);
+    expect(await on('stolen')('magic-link', { email })).toBe('too_many_mails');
+    expect(await on('phone')('magic-link', { email })).toBe('ok');
+  },
+);
 
 test('guesses on their network keep no member from changing their password', async () => {
   const email = 'member@example.org';

@@ -157,11 +157,12 @@ test('a mail that cannot be sent is said so in the chosen language, and the addr
   expect(screen.getByLabelText('E-Mail-Adresse')).toHaveDisplayValue('mara@example.org');
 });
 
-test('after five mails the newest code can still be entered', async () => {
+test('after too many mails the screen points to the latest link, and still takes a code', async () => {
   await visit('/sign-in', { 'POST /auth/magic-link': refusal('too_many_mails') });
   await type('E-mail address', 'mara@example.org');
   await press('Send sign-in link');
   expect(await screen.findByText(/already sent several e-mails/)).toBeOnTheScreen();
+  expect(screen.getByText(/Tap the link in our latest e-mail/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Code from the e-mail')).toBeOnTheScreen();
 });
 

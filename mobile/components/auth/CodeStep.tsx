@@ -24,6 +24,7 @@ export function CodeStep() {
   const { check, signIn, isBusy } = useProof(setProblem);
   const [askForCode, isSending] = useAskForCode();
   const isForPassword = setsPassword(progress);
+  const purpose = isForPassword ? 'password' : 'signIn';
 
   function submit(typed: string): void {
     if (isBusy) return;
@@ -48,7 +49,7 @@ export function CodeStep() {
   return (
     <AuthFrame onBack={() => advance(UNMAILED)}>
       <AuthHeading title={t('auth.code.title')}>
-        {t(`auth.code.sent.${isForPassword ? 'password' : 'signIn'}`)}{' '}
+        {t(`auth.code.sent.${progress.hadTooManyMails ? 'earlier' : purpose}`)}{' '}
         <Text variant="strong">{email}</Text>
       </AuthHeading>
       <TextField

@@ -20,9 +20,10 @@ export function useAskForCode(): [ask: Ask, isSending: boolean] {
       purpose: setsPassword(progress) ? ('password' as const) : undefined,
       ...dispatch(attemptIds()),
     };
-    return sendMail(request, (isNew) => {
-      advance({ email, displayName, mailedAt: Date.now(), hasAccount: null });
-      if (isNew) onSent?.();
+    return sendMail(request, (hitch) => {
+      const hadTooManyMails = hitch === 'too_many_mails';
+      advance({ email, displayName, mailedAt: Date.now(), hadTooManyMails, hasAccount: null });
+      if (!hitch) onSent?.();
     });
   };
   return [ask, isSending];

@@ -5,7 +5,7 @@ import { useWrite } from '@/hooks/useWrite';
 
 type SendMail = (
   request: Omit<MailRequest, 'locale'>,
-  onMailed: (isNew: boolean) => void,
+  onMailed: (hitch?: 'too_many_mails' | 'mail_delayed') => void,
 ) => Promise<boolean>;
 
 /** Calls `onMailed` when there is a code to enter, which is also so for a late mail, or when there were too many. */
@@ -15,9 +15,9 @@ export function useSendMail(): [send: SendMail, isSending: boolean] {
   const write = useWrite();
   const send: SendMail = (request, onMailed) =>
     write(() => sendMail({ ...request, locale }), {
-      onSuccess: () => onMailed(true),
+      onSuccess: () => onMailed(),
       onError({ code }) {
-        if (code === 'too_many_mails' || code === 'mail_delayed') onMailed(false);
+        if (code === 'too_many_mails' || code === 'mail_delayed') onMailed(code);
       },
     });
   return [send, isLoading];

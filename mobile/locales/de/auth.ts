@@ -69,6 +69,8 @@ export const auth: typeof english = {
     sent: {
       signIn: 'Tippe auf den Link oder gib den Code ein. Beides ging an',
       password: 'Gib den Code aus unserer E-Mail ein. Sie ging an',
+      earlier:
+        'Tippe auf den Link in unserer neuesten E-Mail. Er gilt auch, wenn der Code abgelehnt wird. Sie ging an',
     },
     label: 'Code aus der E-Mail',
     hint: 'Er gilt {{minutes}} Minuten. Nichts angekommen? Schau im Spam-Ordner nach.',

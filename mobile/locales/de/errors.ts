@@ -44,11 +44,11 @@ export const errors: typeof english = {
     image_too_large:
       'Ein Bild darf bis zu 10 MB und 50 Megapixel haben, als progressives JPEG, Interlaced-PNG oder WebP bis zu 13.',
     file_too_large: 'Ein Import darf bis zu 10 MB und 20.000 Events haben.',
-    too_many_mails:
-      'Wir haben schon mehrere E-Mails an diese Adresse geschickt. Der Code aus jeder davon gilt.',
+    too_many_mails: 'Wir haben schon mehrere E-Mails an diese Adresse geschickt. Nimm die neueste.',
     too_many_passwords:
       'Zu viele falsche Passwörter. Warte 15 Minuten oder melde dich per E-Mail an.',
-    too_many_sign_ins: 'Zu viele Anmeldungen aus diesem Netz. Versuch es in 15 Minuten wieder.',
+    too_many_sign_ins:
+      'Zu viele Anmeldungen aus diesem Netz. Wechsle in ein anderes, etwa mobile Daten, oder warte 15 Minuten.',
     too_many_messages: 'Zu viele Nachrichten auf einmal. Warte ein paar Sekunden.',
     too_many_writes: 'Zu viele Änderungen auf einmal. Warte eine Minute.',
     too_many_previews: 'Zu viele Vorhersagen auf einmal. Warte eine Minute.',

@@ -67,6 +67,8 @@ export const auth = {
     sent: {
       signIn: 'Tap the link or enter the code that we’ve sent to',
       password: 'Enter the code that we’ve sent to',
+      earlier:
+        'Tap the link in our latest e-mail. It works even if the code is refused. We sent it to',
     },
     label: 'Code from the e-mail',
     hint: 'It works for {{minutes}} minutes. No e-mail? Look in your spam folder.',

@@ -44,10 +44,10 @@ export const errors = {
     image_too_large:
       'A picture can have up to 10 MB and 50 megapixels, or 13 as a progressive JPEG, interlaced PNG or WebP.',
     file_too_large: 'An import can have up to 10 MB and 20,000 events.',
-    too_many_mails:
-      'We’ve already sent several e-mails to this address. The code in any of them works.',
+    too_many_mails: 'We’ve already sent several e-mails to this address. Use the latest one.',
     too_many_passwords: 'Too many wrong passwords. Wait 15 minutes, or sign in by e-mail.',
-    too_many_sign_ins: 'Too many sign-ins from this network. Try again in 15 minutes.',
+    too_many_sign_ins:
+      'Too many sign-ins from this network. Switch to another, such as mobile data, or wait 15 minutes.',
     too_many_messages: 'Too many messages at once. Wait a few seconds.',
     too_many_writes: 'Too many changes at once. Wait a minute.',
     too_many_previews: 'Too many forecasts at once. Wait a minute.',

@@ -22,6 +22,7 @@ import { discovery } from './018-discovery';
 import { pictures } from './019-pictures';
 import { wayIn } from './020-way-in';
 import { sources } from './021-sources';
+import { knownCallers } from './022-known-callers';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -49,4 +50,5 @@ export const migrations: Record<string, string> = {
   '019-pictures': pictures,
   '020-way-in': wayIn,
   '021-sources': sources,
+  '022-known-callers': knownCallers,
 };

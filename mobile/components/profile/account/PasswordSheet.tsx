@@ -55,10 +55,10 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
     )();
 
   const mailCode = (): void =>
-    void sendMail({ email, purpose: 'password' }, (isNew) => {
+    void sendMail({ email, purpose: 'password' }, (hitch) => {
       resetField('proof');
       setProofKind('code');
-      if (byCode && isNew) showToast({ message: t('auth.code.resent'), tone: 'positive' });
+      if (byCode && !hitch) showToast({ message: t('auth.code.resent'), tone: 'positive' });
     });
 
   return (

@@ -3,11 +3,10 @@
  * own allowance and not the owner's. What succeeds costs nothing, so a full venue gets in.
  */
 import type { ErrorCode } from '@debei/core/errors';
-import { DAY, SECOND } from '@debei/core/time';
 import type { Parts } from '../../platform/context';
-import { spend, type Rate } from '../../platform/rate-limit';
+import { spend } from '../../platform/rate-limit';
 import { Refusal } from '../../platform/refusal';
-import { hashToken } from '../../platform/tokens';
+import { keysOf, type Caller, type Standing } from './callers';
 
 const SECONDS = 15 * 60;
 
@@ -23,24 +22,6 @@ const POINTS = {
   // Whoever once knew the password may have named any number of devices.
   ownDevicePasswords: { addressAndDevice: 10, address: 30 },
 } satisfies Record<string, Partial<Record<Scope, number>>>;
-/** How long each counts as the owner's after a sign-in from it. */
-const FAMILIAR_NETWORK: Rate = { points: 1, seconds: (21 * DAY) / SECOND };
-const OWN_DEVICE: Rate = { points: 1, seconds: (180 * DAY) / SECOND };
-
-export interface Caller {
-  network: string;
-  clientId?: string;
-  deviceId?: string;
-}
-
-/** Hashed, so that nobody's address is stored. */
-export const keysOf = (email: string, { network, clientId, deviceId }: Caller) => ({
-  address: hashToken(email),
-  network: hashToken(network),
-  addressAndNetwork: hashToken(`${email} ${network}`),
-  addressAndClient: hashToken(clientId ? `${email} client ${clientId}` : `${email} ${network}`),
-  addressAndDevice: hashToken(`${email} device ${deviceId}`),
-});
 type Scope = keyof ReturnType<typeof keysOf>;
 
 export function createSignInLimits({ limiters }: Pick<Parts, 'limiters'>) {
@@ -76,41 +57,27 @@ export function createSignInLimits({ limiters }: Pick<Parts, 'limiters'>) {
     };
   }
 
-  const networks = limiters('familiar-networks', FAMILIAR_NETWORK);
-  const devices = limiters('own-devices', OWN_DEVICE);
-  const isOwnDevice = async (email: string, caller: Caller): Promise<boolean> =>
-    Boolean(caller.deviceId && (await devices.get(keysOf(email, caller).addressAndDevice)));
-  async function trustDevice(email: string, caller: Caller): Promise<void> {
-    if (caller.deviceId)
-      await devices.set(keysOf(email, caller).addressAndDevice, 0, OWN_DEVICE.seconds);
-  }
-
   const mails = allowance('mails', 'too_many_mails');
   const ownDeviceMails = allowance('ownDeviceMails', 'too_many_mails');
   const passwords = allowance('passwords', 'too_many_passwords');
   const familiarPasswords = allowance('familiarPasswords', 'too_many_passwords');
   const ownDevicePasswords = allowance('ownDevicePasswords', 'too_many_passwords');
   return {
-    mailsFor: async (email: string, caller: Caller) =>
-      (await isOwnDevice(email, caller)) ? ownDeviceMails : mails,
+    mailsFor: (standing: Standing) => (standing === 'device' ? ownDeviceMails : mails),
     ownCodes: allowance('ownCodes', 'invalid_code'),
     othersCodes: allowance('othersCodes', 'invalid_code'),
     /** Guesses from elsewhere cannot bar a device or a network that the owner has signed in from. */
-    async passwordsFor(email: string, caller: Caller) {
-      if (await isOwnDevice(email, caller)) return ownDevicePasswords;
-      const isFamiliar = await networks.get(keysOf(email, caller).addressAndNetwork);
-      return isFamiliar ? familiarPasswords : passwords;
-    },
-    trustDevice,
+    passwordsFor: (standing: Standing) =>
+      ({ device: ownDevicePasswords, network: familiarPasswords, stranger: passwords })[standing],
     /** For whoever has just proved that the address is theirs. */
-    async trust(email: string, caller: Caller): Promise<void> {
+    async resetPasswords(email: string, caller: Caller): Promise<void> {
       await Promise.all([
-        trustDevice(email, caller),
-        networks.set(keysOf(email, caller).addressAndNetwork, 0, FAMILIAR_NETWORK.seconds),
         familiarPasswords.reset(email, caller),
         ownDevicePasswords.reset(email, caller),
       ]);
     },
+    /** A new password ends all mails, so they must not stand in the way of the next. */
+    resetMails: (email: string, caller: Caller) => mails.reset(email, caller),
   };
 }
 

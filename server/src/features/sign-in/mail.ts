@@ -17,6 +17,8 @@ const en = {
     subject: 'Set your Debei password',
     heading: 'Nearly there',
     intro: 'Enter this code in Debei to set your password:',
+    orLink:
+      'Code not accepted? This link signs you in without a password, and creates an account if you have none.',
     validity: `The code works once, for ${SIGN_IN_MINUTES} minutes. Don’t pass it on.`,
   },
   footnote:
@@ -36,6 +38,8 @@ const de: typeof en = {
     subject: 'Leg dein Passwort für Debei fest',
     heading: 'Fast geschafft',
     intro: 'Gib diesen Code in Debei ein, um dein Passwort festzulegen:',
+    orLink:
+      'Der Code wird nicht angenommen? Dieser Link meldet dich ohne Passwort an und legt ein Konto an, falls du keins hast.',
     validity: `Der Code gilt einmal und für ${SIGN_IN_MINUTES} Minuten. Gib ihn nicht weiter.`,
   },
   footnote:
@@ -47,12 +51,18 @@ interface Details extends Pick<MailRequest, 'purpose'> {
   locale: Locale;
   url: string;
   code: string;
+  isOneOfMany: boolean;
 }
 
-export function signInMail({ to, locale, purpose, url, code }: Details): Mail {
+export function signInMail({ to, locale, purpose, url, code, isOneOfMany }: Details): Mail {
   const { signIn, password, footnote } = { de, en }[locale];
-  const { subject, heading, intro, validity } = purpose === 'password' ? password : signIn;
-  const link = purpose === 'password' ? [] : [{ button: signIn.button, url }, signIn.orCode];
-  const blocks = [intro, ...link, { code: `${code.slice(0, 4)}-${code.slice(4)}` }, validity];
+  const { subject, heading } = purpose === 'password' ? password : signIn;
+  const link = { button: signIn.button, url };
+  const shownCode = { code: `${code.slice(0, 4)}-${code.slice(4)}` };
+  const afterCode = isOneOfMany ? [password.orLink, link, signIn.validity] : [password.validity];
+  const blocks =
+    purpose === 'password'
+      ? [password.intro, shownCode, ...afterCode]
+      : [signIn.intro, link, signIn.orCode, shownCode, signIn.validity];
   return { ...composeMail({ to, locale, subject, heading, blocks, footnote }), urgent: true };
 }

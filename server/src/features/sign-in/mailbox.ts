@@ -11,12 +11,18 @@ import { hashToken, newToken } from '../../platform/tokens';
 import { within } from '../../platform/within';
 import type { Write } from '../../platform/write';
 import { chore, write } from '../accounts/write';
-import { keysOf, type Attempt } from './limits';
+import { keysOf, knownAs } from './callers';
+import type { Attempt } from './limits';
 import { signInMail } from './mail';
 import type { SignInRequestRow } from './tables';
 
 /** Well before the app gives up on its request. */
 const MAIL_PATIENCE_MS = 8000;
+/**
+ * From so many open mails on, one for a password has the link too. It is below every limit on mails,
+ * so a stranger who uses up mails and codes has sent the owner a way in that no limit bars.
+ */
+const MANY_MAILS = 3;
 
 // Without the look-alikes 0, O, 1, I and L.
 const newCode = customAlphabet('23456789ABCDEFGHJKMNPQRSTUVWXYZ', CODE_LENGTH);
@@ -31,7 +37,7 @@ export async function sendSignInMail(
   { email, purpose, locale: asked, displayName, clientId: _, deviceId: __, ...errand }: MailRequest,
 ): Promise<void> {
   const { stores, settings, clock, mailer, log } = ctx;
-  const mails = await limits.mailsFor(email, caller);
+  const mails = limits.mailsFor(await knownAs(stores, email, caller, clock.now()));
   await mails.spend(email, caller);
   const [id, token, code] = [randomUUID(), newToken(), newCode()];
   const locale = asked ?? (await stores.users.byEmail(email))?.locale ?? 'de';
@@ -55,10 +61,13 @@ export async function sendSignInMail(
   const link = new URL(signInPath(errand), settings.PUBLIC_URL);
   link.pathname = '/verify';
   link.searchParams.set('token', token);
+  const isOneOfMany = (await stores.signInRequests.of(email)).length >= MANY_MAILS;
 
   async function send(): Promise<true> {
     try {
-      await mailer.send(signInMail({ to: email, locale, purpose, url: link.href, code }));
+      await mailer.send(
+        signInMail({ to: email, locale, purpose, url: link.href, code, isOneOfMany }),
+      );
     } catch (error) {
       // A mail server's refusal tends to quote the recipient.
       log.warn({ reason: String(error).replace(/\S+@\S+/g, '…') }, 'Could not send a sign-in mail');

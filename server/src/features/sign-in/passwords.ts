@@ -8,6 +8,7 @@ import { presentUser, requireUser } from '../accounts/profile';
 import { signOutEverywhere } from '../accounts/sessions';
 import type { UserRow } from '../accounts/tables';
 import { write, type ActiveUser } from '../accounts/write';
+import { knownAs, rememberCaller } from './callers';
 import type { Attempt } from './limits';
 import { checkCode, spendRequest, type RequestKey } from './mailbox';
 
@@ -16,12 +17,12 @@ export const hashPassword = (password: string): Promise<string> => hash(password
 
 /** An address with no account or no password gets the same answer after the same work. */
 export async function checkPassword(
-  { stores }: Context,
+  { stores, clock }: Context,
   { limits, caller }: Attempt,
   email: string,
   password: string,
 ): Promise<UserRow> {
-  const guesses = await limits.passwordsFor(email, caller);
+  const guesses = limits.passwordsFor(await knownAs(stores, email, caller, clock.now()));
   // Counted first, or many guesses at once would all slip under the limit.
   await guesses.spend(email, caller);
   const user = await stores.users.byEmail(email);
@@ -33,7 +34,10 @@ export async function checkPassword(
   return user;
 }
 
-/** For a locked account. Its other sessions and its unused links end with the old password. */
+/**
+ * For a locked account. Its other sessions and its unused links end with the old password. Its other
+ * devices become strangers, or whoever knew that password could use up the owner's tries.
+ */
 export async function storePassword(
   tx: Write,
   { id, email }: ActiveUser,
@@ -42,6 +46,7 @@ export async function storePassword(
 ): Promise<void> {
   await tx.stores.users.update(id, { passwordHash });
   await tx.stores.signInRequests.take({ email });
+  await tx.stores.knownCallers.removeOf(id, keptSessionId);
   await signOutEverywhere(tx, id, keptSessionId);
   markStale(tx, [id], { topic: 'me' });
 }
@@ -67,8 +72,6 @@ export async function changePassword(
   change: PasswordChange,
 ): Promise<User> {
   const user = await requireUser(ctx.stores, id);
-  // A session shows that the device is the owner's, however long ago it signed in.
-  await attempt.limits.trustDevice(user.email, attempt.caller);
   let mailed: RequestKey | null;
   try {
     mailed = await proveOwner(ctx, attempt, user, change);
@@ -84,7 +87,9 @@ export async function changePassword(
     if (mailed) await spendRequest(tx, mailed);
     if (current.passwordHash !== user.passwordHash) throw new Refusal('conflict');
     await storePassword(tx, current, passwordHash, sessionId);
+    await rememberCaller(tx, { id, sessionId }, user.email, attempt.caller);
   });
-  await attempt.limits.trust(user.email, attempt.caller);
+  await attempt.limits.resetPasswords(user.email, attempt.caller);
+  await attempt.limits.resetMails(user.email, attempt.caller);
   return presentUser(ctx, { ...user, passwordHash });
 }

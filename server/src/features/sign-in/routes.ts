@@ -14,7 +14,8 @@ import type { Api } from '../../platform/http/api';
 import { networkOf } from '../../platform/http/network';
 import { endSessions } from '../accounts/sessions';
 import { write } from '../accounts/write';
-import { createSignInLimits, type Attempt, type Caller } from './limits';
+import type { Caller } from './callers';
+import { createSignInLimits, type Attempt } from './limits';
 import { sendSignInMail } from './mailbox';
 import { changePassword } from './passwords';
 import { signInByMail, signInByPassword, tryCode } from './service';
@@ -24,10 +25,11 @@ export function signInRoutes(api: Api, ctx: Context): void {
   const config = { access: 'anyone', metered: true } as const;
   const attemptOf = (
     { ip }: FastifyRequest,
-    { clientId, deviceId }: Omit<Caller, 'network'>,
+    { clientId, deviceId }: Pick<Caller, 'clientId' | 'deviceId'>,
+    sessionId?: string,
   ): Attempt => ({
     limits,
-    caller: { network: networkOf(ip), clientId, deviceId },
+    caller: { network: networkOf(ip), clientId, deviceId, sessionId },
   });
 
   api.post(
@@ -101,7 +103,7 @@ export function signInRoutes(api: Api, ctx: Context): void {
     (request) =>
       changePassword(
         ctx,
-        attemptOf(request, { deviceId: request.viewer.sessionId }),
+        attemptOf(request, {}, request.viewer.sessionId),
         request.viewer,
         request.body,
       ),

@@ -16,6 +16,7 @@ import { endSessions, startSession } from '../accounts/sessions';
 import { refuseSuspended } from '../accounts/suspension';
 import type { UserRow } from '../accounts/tables';
 import { write } from '../accounts/write';
+import { knownAs, rememberCaller } from './callers';
 import { welcome } from './errand';
 import type { Attempt } from './limits';
 import { checkCode, isUsable, spendRequest, type RequestKey } from './mailbox';
@@ -81,9 +82,12 @@ export async function signInByMail(
   const key = await requestProvedBy(ctx, attempt, proof);
   const passwordHash = proof.password ? await hashPassword(proof.password) : null;
   const usedBy = spenderOf(attempt);
+  const { limits, caller } = attempt;
 
-  const { request, user, token } = await write(ctx, null, async (tx) => {
+  const { request, user, token, mails } = await write(ctx, null, async (tx) => {
     const request = await spendRequest(tx, key, usedBy);
+    // Before this sign-in makes the device known.
+    const mails = limits.mailsFor(await knownAs(tx.stores, request.email, caller, tx.now));
     const known = await lockAccount(tx, request.email);
     if (known) refuseSuspended(ctx, known);
     if (request.sessionId) await endSessions(tx, [request.sessionId]);
@@ -96,13 +100,18 @@ export async function signInByMail(
     const sessionId = randomUUID();
     const token = await startSession(tx, user.id, sessionId);
     if (usedBy) await tx.stores.signInRequests.add({ ...request, usedBy, sessionId });
-    return { request, user: { ...user, passwordHash: passwordHash ?? user.passwordHash }, token };
+    await rememberCaller(tx, { id: user.id, sessionId }, request.email, caller);
+    return {
+      request,
+      user: { ...user, passwordHash: passwordHash ?? user.passwordHash },
+      token,
+      mails,
+    };
   });
 
-  const { limits, caller } = attempt;
-  const mails = await limits.mailsFor(request.email, caller);
   if (!request.usedBy) await mails.refund(request.email, caller);
-  await limits.trust(request.email, caller);
+  if (passwordHash) await limits.resetMails(request.email, caller);
+  await limits.resetPasswords(request.email, caller);
   const hasOwnErrand = proof.inviteToken ?? proof.eventId ?? proof.next;
   return welcome(ctx, token, user, hasOwnErrand ? proof : request.errand);
 }
@@ -118,8 +127,10 @@ export async function signInByPassword(
     const [current] = await tx.stores.users.lock([user.id]);
     if (current?.passwordHash !== user.passwordHash) throw new Refusal('wrong_credentials');
     refuseSuspended(ctx, current);
-    return startSession(tx, user.id);
+    const sessionId = randomUUID();
+    await rememberCaller(tx, { id: user.id, sessionId }, email, attempt.caller);
+    return startSession(tx, user.id, sessionId);
   });
-  await attempt.limits.trust(email, attempt.caller);
+  await attempt.limits.resetPasswords(email, attempt.caller);
   return welcome(ctx, token, user, errand);
 }

@@ -1,7 +1,7 @@
 import type { Instant } from '@debei/core/time';
 import type { Db } from '../../platform/db/database';
-import { insertRows } from '../../platform/db/sql';
-import type { SignInRequestRow } from './tables';
+import { anyOf, insertRows, putRows } from '../../platform/db/sql';
+import type { KnownCallerRow, SignInRequestRow } from './tables';
 
 export const signInStores = (db: Db) => ({
   signInRequests: {
@@ -20,6 +20,25 @@ export const signInStores = (db: Db) => ({
         .execute(),
     async removeExpired(now: Instant): Promise<void> {
       await db.deleteFrom('signInRequests').where('expiresAt', '<=', now).execute();
+    },
+  },
+
+  knownCallers: {
+    put: (callers: readonly KnownCallerRow[]): Promise<void> =>
+      putRows(db, 'knownCallers', ['hash'], callers),
+    among: (hashes: readonly string[], now: Instant): Promise<KnownCallerRow[]> =>
+      db
+        .selectFrom('knownCallers')
+        .selectAll()
+        .where('hash', '=', anyOf(hashes))
+        .where('expiresAt', '>', now)
+        .execute(),
+    async removeOf(userId: string, keptSessionId?: string): Promise<void> {
+      const all = db.deleteFrom('knownCallers').where('userId', '=', userId);
+      await (keptSessionId ? all.where('sessionId', '<>', keptSessionId) : all).execute();
+    },
+    async removeExpired(now: Instant): Promise<void> {
+      await db.deleteFrom('knownCallers').where('expiresAt', '<=', now).execute();
     },
   },
 });

@@ -19,8 +19,21 @@ export interface SignInRequestRow {
   expiresAt: Instant;
 }
 
+/** A device or network that a member has signed in from. It has limits of its own, and gives no access. */
+export interface KnownCallerRow {
+  /** Of the member's address together with the device's id or the network. */
+  hash: string;
+  kind: 'device' | 'network';
+  userId: string;
+  /** Of its latest sign-in. That session may have ended. */
+  sessionId: string;
+  signedInAt: Instant;
+  expiresAt: Instant;
+}
+
 declare module '../../platform/db/database' {
   interface Database {
     signInRequests: SignInRequestRow;
+    knownCallers: KnownCallerRow;
   }
 }
