@@ -147,10 +147,6 @@ export function memoryAnswerStores(
         void answers.remove({ ...participant, occurrenceDate }),
       removeAll: async (people) =>
         people.forEach(({ eventId, userId }) => answers.remove({ eventId, userId })),
-      async replace(eventId, rows) {
-        answers.remove({ eventId });
-        answers.insert(rows);
-      },
       ofEvents: async (eventId, userId) => answers.find({ eventId, userId }),
       openToMeet: async () => answers.find(),
       ofFriends: async (userId) => ({

@@ -1,6 +1,7 @@
 import type { Storage, Stores } from '@debei/server/platform/context';
 import { localLimiter } from '@debei/server/platform/rate-limit';
 import { memoryAccountStores } from './accounts';
+import { memoryAnswerChangeStores } from './answer-changes';
 import { memoryAnswerStores } from './answers';
 import { memoryAvailabilityStores } from './availability';
 import { memoryCalendarStores } from './calendar';
@@ -37,6 +38,7 @@ export function openMemory(jobs: MemoryJobs): Storage {
   const stores: Stores = {
     ...memoryAccountStores(db),
     ...memoryAnswerStores(db),
+    ...memoryAnswerChangeStores(db),
     ...memoryAvailabilityStores(db),
     ...memoryCalendarStores(db),
     ...memoryCalendarFeedStores(db),

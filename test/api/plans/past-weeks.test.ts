@@ -34,6 +34,24 @@ describeApi('the weeks that are over', (server) => {
     expect((await joiner.get('/chats')).items).toEqual([]);
   });
 
+  test('tell who has replied, and who must hear that the series is called off', async () => {
+    const plan = await planAmong(server, [...'AB'], {
+      recurrence: 'weekly',
+      visibility: 'friends',
+    });
+    const { host, path, say, newsOf } = plan;
+    const [picky, silent] = plan.guests;
+    const uninvited = await server.member();
+    await server.befriend(host, uninvited);
+    for (const person of [picky, uninvited]) await say(person, 'going', week(0));
+    playWeek(1);
+    await host.patch(path, { startAt: at(`${week(2)} 20:00`) });
+    const news = () => Promise.all([picky, silent, uninvited].map(newsOf));
+    expect(await news()).toEqual([[], ['moved'], []]);
+    await host.post(`${path}/cancel`);
+    expect((await news()).map((kinds) => kinds.includes('cancelled'))).toEqual([true, true, true]);
+  });
+
   /** Two weeks are over. A came to both, and B waited for a place on the first and said maybe to the second. */
   async function afterTwoWeeks(fields = {}) {
     const plan = await planAmong(server, [...'AB'], {

@@ -1,7 +1,9 @@
-import { MINUTE } from '@debei/core/time';
+import { addDays, MINUTE } from '@debei/core/time';
 import { createCoalescer } from '@debei/server/platform/sockets/coalesce';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { at } from '../../support/clock';
+import { planAmong } from '../../support/plans';
 import { useServer } from '../../support/use-server';
 import { circleOf, NOTIFYING, QUIET } from './actions';
 
@@ -40,6 +42,52 @@ test("a page's counts and friends come from one query beside the session's", asy
   const member = await server.member();
   await server.publicEvents([{}, { recurrence: 'weekly' }]);
   expect(await queriesOf(() => member.get('/events'))).toBe(2);
+});
+
+test('edits read as many answers of an old series as of a young one, and keep them all', async () => {
+  async function answersRead(weeks: number) {
+    const {
+      id: eventId,
+      path,
+      host,
+      guests,
+    } = await planAmong(server, [...'AB'], { recurrence: 'weekly' });
+    const days = Array.from({ length: weeks }, (_, week) => addDays('2027-05-25', -7 * week));
+    const [event] = await server.stores.events.byIds([eventId]);
+    await server.stores.events.replace([{ ...event, startAt: at(`${days.at(-1)} 19:00`) }]);
+    await server.stores.answers.put(
+      [...days, '2027-06-08'].flatMap((occurrenceDate) =>
+        guests.map(({ id: userId }) => ({
+          eventId,
+          userId,
+          occurrenceDate,
+          answer: 'going',
+          updatedAt: event.createdAt,
+        })),
+      ),
+    );
+
+    await server.runJobs();
+    const addRow = vi.spyOn(pg.Result.prototype, 'addRow');
+    onTestFinished(() => addRow.mockRestore());
+    for (const edit of [
+      { title: 'Futsal' },
+      { startAt: at('2027-06-02 20:00') },
+      { capacity: 9 },
+      { confirmEachDate: true },
+    ])
+      await host.patch(path, edit);
+    await server.runJobs();
+    await host.post(`${path}/cancel`);
+    const rows = addRow.mock.calls.flat();
+    addRow.mockRestore();
+
+    expect(await server.stores.answers.ofEvents([eventId], [guests[0].id])).toHaveLength(weeks + 1);
+    return rows.filter((row) => 'inherited' in row).length;
+  }
+  const ofYoung = await answersRead(2);
+  expect(ofYoung).toBeGreaterThan(0);
+  expect(await answersRead(150)).toBe(ofYoung);
 });
 
 test('deleting a busy account sends a friend a handful of signals', async () => {

@@ -1,11 +1,13 @@
 /** The one way to change stored events, for hosts, curators, imports and account deletion. */
 import { distinct, groupBy } from '@debei/core/collections';
-import { fallsOn, isComing } from '@debei/core/recurrence';
+import { fallsOn } from '@debei/core/recurrence';
 import { weekdayShift } from '@debei/core/series';
-import type { Instant } from '@debei/core/time';
+import type { Day, Instant } from '@debei/core/time';
 import type { Write } from '../../platform/write';
 import { announceChanges } from './announce';
 import { carryOver } from './answers/carry';
+import type { Reach } from './answers/change-stores';
+import { reachOf, resumes } from './answers/reach';
 import { keepAsGuests } from './keep-guests';
 import { audienceOf, markEventsStale, tellAudience } from './live-updates';
 import { dropFromHiddenEvents } from './lost-sight';
@@ -17,12 +19,18 @@ export interface EventChange {
   after: EventRow;
   /** By how many days a series' dates moved, where that does not follow from its new start. */
   shift?: number;
+  /** The old and new names of dates whose answers the caller moves itself. */
+  renamedDays?: Day[];
 }
 
-export interface SavedChange extends Required<EventChange> {
+export interface SavedChange extends EventChange {
+  shift: number;
   /** As they were before the change: those who lost their date must hear of it too. */
   answers: AnswerRow[];
 }
+
+/** Its `answers` are only those in reach. */
+export type ReachingChange = SavedChange & { reach: Reach };
 
 /** Whether some who answered may no longer see the event, or be asked about its dates, unless they are guests. */
 const narrowsCircle = ({ before, after }: EventChange): boolean =>
@@ -47,8 +55,7 @@ const settled = (event: EventRow, now: Instant): EventRow => ({
 /** An event that is over keeps people who no longer see it. A new date must not count them. */
 async function dropFormerGuests(tx: Write, changes: readonly SavedChange[]): Promise<void> {
   const resumed = changes.filter(
-    ({ before, after }) =>
-      after.hostId && !after.paused && !isComing(before, tx.now) && isComing(after, tx.now),
+    (change) => change.after.hostId && !change.after.paused && resumes(change, tx.now),
   );
   if (resumed.length === 0) return;
   await dropFromHiddenEvents(
@@ -62,7 +69,7 @@ async function dropFormerGuests(tx: Write, changes: readonly SavedChange[]): Pro
 export async function saveChanges(
   tx: Write,
   wanted: readonly EventChange[],
-): Promise<SavedChange[]> {
+): Promise<ReachingChange[]> {
   if (wanted.length === 0) return [];
   const { stores, now } = tx;
   const changes = wanted.map((change) => ({
@@ -90,13 +97,15 @@ export async function saveChanges(
   await stores.events.replace(events);
   markEventsStale(tx, events);
 
+  const reaching = changes.map((change) => ({ ...change, reach: reachOf(change, now) }));
   const answersTo = groupBy(
-    await stores.answers.ofEvents(events.map(({ id }) => id)),
+    await stores.answersInReach.read(reaching.map(({ reach }) => reach)),
     ({ eventId }) => eventId,
   );
-  const saved = changes.map(({ before, after, shift }: EventChange) => ({
+  const saved = reaching.map(({ before, after, shift, reach }) => ({
     before,
     after,
+    reach,
     shift: shift ?? (before.recurrence === 'weekly' ? weekdayShift(before, after.startAt, now) : 0),
     answers: answersTo.get(after.id) ?? [],
   }));

@@ -74,22 +74,25 @@ export const gatherNoticeFacts: Gather<AboutEvent, NoticeFacts> = async (ctx, al
   const eventIds = distinct(pairs.map(({ eventId }) => eventId));
   const events = await stores.events.byIds(eventIds);
   const isSeen = await loadSights(stores, events, pairs);
-  const answers = await stores.answers.ofEvents(
-    eventIds,
-    distinct(pairs.map(({ userId }) => userId)),
-  );
   // Requests keep the catalogue current, but this process may have had none since the change.
   await ctx.catalogue.refresh();
 
   const eventWith = byId(events);
-  const answersOf = groupBy(answers, ({ eventId, userId }) => eventId + userId);
-  const shared = new Map<Notice, NoticeFacts>();
-  return ({ notice, userId }) => {
+  const factsOf = new Map<Notice, NoticeFacts>();
+  for (const { notice } of all) {
     const event = eventWith.get(notice.eventId);
-    if (event?.status !== 'active' || !isSeen({ eventId: event.id, userId })) return null;
-    const facts = ensure(shared, notice, () => factsAbout(ctx, event, notice));
-    const day = notice.occurrenceDate ?? facts.date?.occurrenceDate ?? '';
-    const mine = rowsOn(answersOf.get(event.id + userId) ?? [], day).get(userId);
+    if (event?.status === 'active') ensure(factsOf, notice, () => factsAbout(ctx, event, notice));
+  }
+  const dayIn = (notice: Notice) =>
+    notice.occurrenceDate ?? factsOf.get(notice)?.date?.occurrenceDate ?? null;
+  const answers = await stores.respondents.answersOn(
+    all.map(({ userId, notice }) => ({ eventId: notice.eventId, userId, day: dayIn(notice) })),
+  );
+  const answersOf = groupBy(answers, ({ eventId, userId }) => eventId + userId);
+  return ({ notice, userId }) => {
+    const facts = factsOf.get(notice);
+    if (!facts || !isSeen({ eventId: notice.eventId, userId })) return null;
+    const mine = rowsOn(answersOf.get(notice.eventId + userId) ?? [], dayIn(notice)).get(userId);
     return { ...facts, myAnswer: mine?.answer ?? null, isWaiting: Boolean(mine?.queued) };
   };
 };

@@ -1,5 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { personalRows } from '../accounts/personal-rows';
+import { answerChangeStores } from './answers/change-stores';
 import { latestAnswerStores } from './answers/latest-stores';
 import { answerRoutes } from './answers/routes';
 import { answerStores } from './answers/stores';
@@ -25,6 +26,7 @@ export const eventsFeature: Feature = {
     ...pictureStores(db),
     ...guestStores(db),
     ...answerStores(db),
+    ...answerChangeStores(db),
     ...latestAnswerStores(db),
     ...turnoutStores(db),
     ...catalogueStores(db),

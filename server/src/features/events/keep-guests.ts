@@ -1,7 +1,7 @@
 import { byId } from '@debei/core/collections';
 import type { Instant } from '@debei/core/time';
 import type { Write } from '../../platform/write';
-import { eachOnce, sees } from './access';
+import { sees } from './access';
 import type { EventRow, GuestRow, Participant } from './tables';
 
 export const joinedGuest = ({ eventId, userId }: Participant, now: Instant): GuestRow => ({
@@ -23,8 +23,7 @@ export async function keepAsGuests(
 ): Promise<void> {
   if (events.length === 0) return;
   const eventWith = byId(events);
-  const answers = await stores.answers.ofEvents([...eventWith.keys()]);
-  const pairs = await stores.ties.of(eachOnce(answers.filter(({ inherited }) => !inherited)));
+  const pairs = await stores.ties.of(await stores.respondents.of([...eventWith.keys()]));
   const uninvited = pairs.filter(({ eventId, userId, ties }) => {
     const event = eventWith.get(eventId);
     return event && !ties.guest && userId !== event.hostId && sees(event, userId, ties);

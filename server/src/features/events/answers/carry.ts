@@ -7,7 +7,7 @@ import { dayAfterChange } from '@debei/core/series';
 import type { Instant } from '@debei/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { Write } from '../../../platform/write';
-import type { SavedChange } from '../changes';
+import type { ReachingChange, SavedChange } from '../changes';
 import type { AnswerRow, EventRow } from '../tables';
 import { keepingPast } from './history';
 import { answerKey, hasPlaces, seatAnswers, tellMovedUp } from './places';
@@ -81,17 +81,17 @@ async function carryInvitations({ stores }: Write, changes: readonly SavedChange
   );
 }
 
-export async function carryOver(tx: Write, changes: readonly SavedChange[]): Promise<void> {
+export async function carryOver(tx: Write, changes: readonly ReachingChange[]): Promise<void> {
   const revised = changes.flatMap((change) => {
     if (change.answers.length === 0) return [];
     const seating = carried(change, tx.now);
     tellMovedUp(tx, change.after, seating.movedUp);
     const rows = withPast(change, seating.rows, tx.now);
-    return isDeepStrictEqual(rows, change.answers) ? [] : { id: change.after.id, rows };
+    return isDeepStrictEqual(rows, change.answers) ? [] : { reach: change.reach, rows };
   });
   if (revised.length > 0)
-    await tx.stores.answers.replace(
-      revised.map(({ id }) => id),
+    await tx.stores.answersInReach.replace(
+      revised.map(({ reach }) => reach),
       revised.flatMap(({ rows }) => rows),
     );
   await carryInvitations(tx, changes);

@@ -102,11 +102,6 @@ export const answerStores = (db: Db) => ({
       await sql`delete from answers where ("eventId", "userId") in
         (select * from ${participantsIn(JSON.stringify(participants))})`.execute(db);
     },
-    /** Replaces all answers to these events. */
-    async replace(eventIds: readonly string[], answers: readonly AnswerRow[]): Promise<void> {
-      await db.deleteFrom('answers').where('eventId', '=', anyOf(eventIds)).execute();
-      await insertRows(db, 'answers', answers);
-    },
     /** Everyone's, or only these people's. */
     ofEvents(eventIds: readonly string[], userIds?: readonly string[]): Promise<AnswerRow[]> {
       if (userIds) return ofPeople(db, eventIds, userIds);

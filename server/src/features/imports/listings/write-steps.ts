@@ -1,5 +1,5 @@
 /** Saves what was planned, a batch at a time. */
-import { byId, groupBy } from '@debei/core/collections';
+import { byId, distinct, groupBy } from '@debei/core/collections';
 import type { ImportField } from '@debei/core/import-reasons';
 import { whereaboutsOf } from '@debei/core/whereabouts';
 import { randomUUID } from 'node:crypto';
@@ -93,9 +93,9 @@ async function change(
     tx,
     batch.flatMap(({ eventId, step }) => {
       const before = locked.get(eventId);
-      return before
-        ? { before, after: mergeEvent(before, step.listing?.values, step, tx.now).values }
-        : [];
+      if (!before) return [];
+      const after = mergeEvent(before, step.listing?.values, step, tx.now).values;
+      return { before, after, renamedDays: distinct([...(step.renamed ?? [])].flat()) };
     }),
   );
 
@@ -121,8 +121,8 @@ async function change(
     ({ after, answers }) => after.recurrence === 'weekly' && answers.length > 0,
   );
   if (series.length > 0)
-    await tx.stores.answers.replace(
-      series.map(({ after }) => after.id),
+    await tx.stores.answersInReach.replace(
+      series.map(({ reach }) => reach),
       series.flatMap(({ answers, renamed }) =>
         answers.flatMap((answer) => {
           const day = renamed.get(answer.occurrenceDate ?? '');
