@@ -1,4 +1,5 @@
 import { groupBy } from '@debei/core/collections';
+import { alphabetically } from '@debei/core/name-order';
 import type { Instant } from '@debei/core/time';
 import type { deskStores } from '@debei/server/features/imports/desk/stores';
 import type { listingStores } from '@debei/server/features/imports/listings/stores';
@@ -28,6 +29,11 @@ export function memorySourceStores(db: MemoryDb): SourceStores {
   return {
     sources: {
       all: async () => sources.find(),
+      byName: async ({ offset, limit }) =>
+        sources
+          .find()
+          .sort((a, b) => alphabetically(a.name, b.name))
+          .slice(offset, offset + limit),
       find: async (id) => sources.find({ id })[0],
       put: async (source) =>
         void (sources.insertUnique(source, ['id']) || sources.update({ id: source.id }, source)),
@@ -39,10 +45,10 @@ export function memorySourceStores(db: MemoryDb): SourceStores {
           .slice(0, limit);
         return sources.update({ id: due.map(({ id }) => id) }, { dueAt });
       },
-      counts: async (now) =>
+      counts: async (ids, now) =>
         [
           ...groupBy(
-            coming(now, { state: ['listed', 'held', 'kept'] }),
+            coming(now, { sourceId: ids, state: ['listed', 'held', 'kept'] }),
             ({ sourceId }) => sourceId,
           ),
         ].map(([id, own]) => ({
@@ -141,7 +147,13 @@ export function memorySourceStores(db: MemoryDb): SourceStores {
     },
     offers: {
       add: async (offer) => void offers.insertUnique(offer, ['id']),
-      find: async (key) => offers.find(key),
+      find: async (id) => offers.find({ id })[0],
+      list: async (key, order, { offset, limit }) =>
+        (order === 'asc' ? offers.find(key) : offers.find(key).reverse()).slice(
+          offset,
+          offset + limit,
+        ),
+      count: async (key) => offers.find(key).length,
       fileOf: async (id) => offers.find({ id })[0]?.file ?? null,
       decide: async (id, verdict) =>
         offers.update({ id, state: 'pending' }, { ...verdict, file: null })[0],

@@ -5,7 +5,7 @@ import type { Day } from '@debei/core/time';
 import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
 import { api, turnoutTags } from './base';
 import { measurePage } from './distances';
-import { byCursor, pageRequest, type Cursor } from './paging';
+import { byCursor, fetchAllPages, pageRequest, type Cursor } from './paging';
 
 const calendarApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -19,7 +19,10 @@ const calendarApi = api.injectEndpoints({
       providesTags: ['Calendar', 'EventList'],
     }),
     openInvitations: build.query<Page<OpenInvitation>, void>({
-      query: () => ({ url: '/calendar/invitations' }),
+      async queryFn(_args, _context, _options, send) {
+        const reply = await fetchAllPages<OpenInvitation>('/calendar/invitations', send);
+        return reply.error ? reply : { data: { items: reply.data, nextCursor: null } };
+      },
       providesTags: (list) => ['Calendar', ...turnoutTags(list?.items)],
       // Mostly it only feeds the tab's badge.
       extraOptions: { quiet: true },

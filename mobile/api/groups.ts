@@ -11,7 +11,7 @@ import { keepOffline } from '@/store/offlineCache';
 import { api, type Tag, turnoutTags } from './base';
 import { measureCards } from './distances';
 import { SEEN_THROUGH_TIES } from './friends';
-import { allPages, bareItems } from './paging';
+import { allPages, fetchAllPages } from './paging';
 
 const GROUPS: Tag[] = ['Groups', ...SEEN_THROUGH_TIES];
 
@@ -22,13 +22,12 @@ const queries = api.injectEndpoints({
       providesTags: ['Groups'],
     }),
     groupPlans: build.query<EventCard[], string>({
-      query: (id) => `/groups/${id}/events`,
-      transformResponse: bareItems<EventCard>,
+      queryFn: (id, _context, _options, send) =>
+        fetchAllPages<EventCard>(`/groups/${id}/events`, send),
       providesTags: (plans) => ['EventList', ...turnoutTags(plans)],
     }),
     groupInvitations: build.query<GroupPreview[], void>({
-      query: () => '/groups/invitations',
-      transformResponse: bareItems<GroupPreview>,
+      queryFn: allPages<GroupPreview>('/groups/invitations'),
       providesTags: ['Groups'],
       extraOptions: { quiet: true },
     }),

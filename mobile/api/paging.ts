@@ -8,7 +8,7 @@ export type Cursor = string | null;
 /** The `infiniteQueryOptions` of a list that the server pages with `nextCursor`. */
 export const byCursor = {
   initialPageParam: null as Cursor,
-  getNextPageParam: ({ nextCursor }: Page<unknown>): Cursor => nextCursor,
+  getNextPageParam: ({ nextCursor }: { nextCursor: Cursor }): Cursor => nextCursor,
 };
 
 export const pageRequest = (url: string, cursor: Cursor, params?: object): FetchArgs => ({
@@ -35,23 +35,23 @@ export const itemsOf = <Item>(pages: readonly Page<Item>[] | undefined): Item[] 
 
 type Fetched<Data> = { data: Data; error?: undefined } | { data?: undefined; error: RequestError };
 
+type Send = (request: FetchArgs) => Fetched<unknown> | PromiseLike<Fetched<unknown>>;
+
+export async function fetchAllPages<Item>(url: string, send: Send): Promise<Fetched<Item[]>> {
+  const items: Item[] = [];
+  let cursor: Cursor = null;
+  do {
+    const reply: Fetched<unknown> = await send(cursor ? pageRequest(url, cursor) : { url });
+    if (reply.error) return reply;
+    const page = reply.data as Page<Item>;
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return { data: items };
+}
+
 /** The `queryFn` of a list that the app needs whole, and that seldom has a second page. */
 export const allPages =
   <Item>(url: string) =>
-  async (
-    _args: void,
-    _context: unknown,
-    _options: unknown,
-    send: (request: FetchArgs) => Fetched<unknown> | PromiseLike<Fetched<unknown>>,
-  ): Promise<Fetched<Item[]>> => {
-    const items: Item[] = [];
-    let cursor: Cursor = null;
-    do {
-      const reply: Fetched<unknown> = await send(cursor ? pageRequest(url, cursor) : { url });
-      if (reply.error) return reply;
-      const page = reply.data as Page<Item>;
-      items.push(...page.items);
-      cursor = page.nextCursor;
-    } while (cursor);
-    return { data: items };
-  };
+  (_args: void, _context: unknown, _options: unknown, send: Send): Promise<Fetched<Item[]>> =>
+    fetchAllPages(url, send);

@@ -5,7 +5,6 @@ import type {
   DeskTasks,
   VenueLink,
 } from '@debei/core/schemas/desk';
-import type { Page } from '@debei/core/schemas/fields';
 import type {
   NewOffer,
   ProgrammeOffer,
@@ -16,7 +15,7 @@ import type {
 } from '@debei/core/schemas/sources';
 import { api, type Tag } from './base';
 import { SLOW_TIMEOUT_MS } from './imports';
-import { bareItems } from './paging';
+import { allPages, byCursor, pageRequest, type Cursor } from './paging';
 
 /** Any of these writes may change public events. */
 const WITH_EVENTS: Tag[] = ['Curation', 'Event', 'EventList', 'Place', 'Calendar'];
@@ -24,8 +23,7 @@ const WITH_EVENTS: Tag[] = ['Curation', 'Event', 'EventList', 'Place', 'Calendar
 const sourcesApi = api.injectEndpoints({
   endpoints: (build) => ({
     sources: build.query<Source[], void>({
-      query: () => '/sources',
-      transformResponse: (page: Page<Source>) => bareItems(page),
+      queryFn: allPages<Source>('/sources'),
       providesTags: ['Curation'],
     }),
     source: build.query<SourceDetail, string>({
@@ -59,8 +57,9 @@ const sourcesApi = api.injectEndpoints({
       invalidatesTags: WITH_EVENTS,
     }),
 
-    deskTasks: build.query<DeskTasks, void>({
-      query: () => '/curation/tasks',
+    deskTasks: build.infiniteQuery<DeskTasks, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam }) => pageRequest('/curation/tasks', pageParam),
       providesTags: ['Curation'],
     }),
     changeEvents: build.mutation<BulkResult, BulkAction>({
@@ -89,8 +88,7 @@ const sourcesApi = api.injectEndpoints({
     }),
 
     myOffers: build.query<ProgrammeOffer[], void>({
-      query: () => '/me/programme-offers',
-      transformResponse: (page: Page<ProgrammeOffer>) => bareItems(page),
+      queryFn: allPages<ProgrammeOffer>('/me/programme-offers'),
       providesTags: ['Curation'],
     }),
     offerProgramme: build.mutation<ProgrammeOffer, NewOffer & { file?: ArrayBuffer }>({
@@ -120,7 +118,7 @@ export const {
   useRefreshSourceMutation,
   useDecideSourceMutation,
   useRemoveSourceMutation,
-  useDeskTasksQuery,
+  useDeskTasksInfiniteQuery,
   useChangeEventsMutation,
   useDismissDoubleMutation,
   usePartListingMutation,

@@ -41,6 +41,8 @@ export const deskTasks = z.object({
   venues: z.array(z.object({ name: z.string(), town: z.string().nullable(), eventCount: z.int() })),
   /** Set while the catalogue has no events. */
   firstSteps: z.object({ placeCount: z.int() }).optional(),
+  /** Set while any of the lists has more. */
+  nextCursor: z.string().nullable(),
 });
 export type DeskTasks = z.infer<typeof deskTasks>;
 

@@ -94,3 +94,39 @@ it('keeps a report that could not be sent', async () => {
   });
   expect(screen.getByDisplayValue(' He waits outside ')).toBeOnTheScreen();
 });
+
+describe('an offer on a later page of the tasks', () => {
+  const names = ['Chor', 'Kino', 'Theater'];
+  const routes = {
+    'GET /curation/waiting': { offers: 3 },
+    'GET /sources': page([]),
+    'GET /curation/tasks': ({ query }) => {
+      const index = Number(query.cursor ?? 0);
+      const name = names[index];
+      const offer = {
+        id: name,
+        name,
+        contact: 'Mara',
+        address: `https://example.org/${name}`,
+        createdAt: '2027-06-01T10:00:00.000Z',
+      };
+      const nextCursor = names[index + 1] ? String(index + 1) : null;
+      return { sources: [], conflicts: [], doubles: [], venues: [], offers: [offer], nextCursor };
+    },
+  };
+
+  it('comes with "Show more"', async () => {
+    await renderApp('/curator', { user, routes });
+    for (const name of names.slice(1)) {
+      await press('Show more');
+      expect(await screen.findByText(new RegExp(`example.org/${name}`))).toBeOnTheScreen();
+    }
+    expect(screen.getByText(/example.org\/Chor/)).toBeOnTheScreen();
+    expect(screen.queryByText('Show more')).toBeNull();
+  });
+
+  it('fills the import form after a reload', async () => {
+    await renderApp('/curator/import?offer=Theater', { user, routes });
+    expect(await screen.findByDisplayValue('https://example.org/Theater')).toBeOnTheScreen();
+  });
+});

@@ -8,8 +8,9 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDeskTasksQuery } from '@/api/sources';
+import { useDeskTasksInfiniteQuery } from '@/api/sources';
 import { QueryState } from '@/components/shell/QueryState';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -43,19 +44,19 @@ const QUEUES = [
   },
 ] as const;
 
-function OpenTasks({ sources, offers, conflicts, doubles, venues, firstSteps }: Tasks) {
+function OpenTasks({ pages }: { pages: Tasks[] }) {
   const { t } = useTranslation();
+  const firstSteps = pages[0]?.firstSteps;
   const [waiting, isWide] = [useWaiting(), useWideDesk()];
   const queues = QUEUES.filter(({ name }) => waiting[name] > 0).map(({ name, ...row }) => (
     <ListRow key={name} {...row} title={t(`desk.queues.${name}`, { count: waiting[name] })} />
   ));
-  const decisions = [
+  const decisions = pages.flatMap(({ conflicts, doubles, sources, offers }) => [
     ...conflicts.map((conflict) => <ConflictTask key={conflict.id} {...conflict} />),
     ...doubles.map((double) => <DoubleTask key={double.id} {...double} />),
     ...sources.map((source) => <SourceTask key={source.id} source={source} />),
-
     ...offers.map((offer) => <OfferTask key={offer.id} {...offer} />),
-  ];
+  ]);
 
   return (
     <>
@@ -86,14 +87,15 @@ function OpenTasks({ sources, offers, conflicts, doubles, venues, firstSteps }: 
           <CardGrid>{decisions}</CardGrid>
         </>
       )}
-      <UnknownVenues venues={venues} />
+      <UnknownVenues venues={pages.flatMap(({ venues }) => venues)} />
       {firstSteps && <FirstSteps {...firstSteps} />}
     </>
   );
 }
 
 export function DeskTasks() {
-  const query = useDeskTasksQuery(undefined, {
+  const { t } = useTranslation();
+  const query = useDeskTasksInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
     pollingInterval: useIsFocused() ? MINUTE : 0,
     skipPollingIfUnfocused: true,
@@ -101,8 +103,16 @@ export function DeskTasks() {
   return (
     <ScrollView contentContainerStyle={styles.content} refreshControl={usePullToRefresh(query)}>
       <QueryState query={query} skeleton={<SkeletonRows />}>
-        {(tasks) => <OpenTasks {...tasks} />}
+        {({ pages }) => <OpenTasks pages={pages} />}
       </QueryState>
+      {query.hasNextPage && (
+        <Button
+          label={t('imports.showMore')}
+          variant="quiet"
+          busy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
     </ScrollView>
   );
 }

@@ -1,6 +1,5 @@
 import { LIMITS } from '@debei/core/limits';
-import { alphabetically } from '@debei/core/name-order';
-import { idParams as params } from '@debei/core/schemas/fields';
+import { idParams as params, offsetQuery } from '@debei/core/schemas/fields';
 import {
   importRun,
   importSources,
@@ -10,6 +9,7 @@ import {
 } from '@debei/core/schemas/imports';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
+import { readPage } from './paging';
 import { confirmRun, getRun, rereadRun, startFetchedRun, startRun } from './runs';
 import { fileIn, withFileBodies } from './uploads';
 
@@ -48,11 +48,18 @@ export async function importRoutes(api: Api, ctx: Context): Promise<void> {
 
   api.get(
     '/imports/sources',
-    { config, schema: { summary: 'The names of all sources', response: { 200: importSources } } },
-    async () => ({
-      items: (await ctx.stores.sources.all()).map(({ name }) => name).sort(alphabetically),
-      nextCursor: null,
-    }),
+    {
+      config,
+      schema: {
+        summary: 'The names of the sources',
+        querystring: offsetQuery,
+        response: { 200: importSources },
+      },
+    },
+    async ({ query }) => {
+      const page = await readPage(query, LIMITS.page, ctx.stores.sources.byName);
+      return { ...page, items: page.items.map(({ name }) => name) };
+    },
   );
 
   api.get(

@@ -50,7 +50,7 @@ export async function startFetchedRun(
   viewer: Viewer,
   given: NewFetchedImport,
 ): Promise<ImportRun> {
-  const [offer] = given.offerId ? await ctx.stores.offers.find({ id: given.offerId }) : [];
+  const offer = given.offerId ? await ctx.stores.offers.find(given.offerId) : undefined;
   if (given.offerId && offer?.state !== 'pending')
     throw new Refusal(offer ? 'already_decided' : 'not_found');
   const address = given.address ?? offer?.address ?? undefined;

@@ -5,7 +5,7 @@ import {
   deskTasks,
   venueLink,
 } from '@debei/core/schemas/desk';
-import { idParams as params } from '@debei/core/schemas/fields';
+import { idParams as params, offsetQuery } from '@debei/core/schemas/fields';
 import type { Context } from '../../../platform/context';
 import type { Api } from '../../../platform/http/api';
 import { write } from '../../accounts/write';
@@ -21,11 +21,12 @@ export function deskRoutes(api: Api, ctx: Context): void {
     {
       config,
       schema: {
-        summary: 'What the sources leave for a curator to decide',
+        summary: 'What the sources leave for a curator to decide, 20 of each kind a page',
+        querystring: offsetQuery,
         response: { 200: deskTasks },
       },
     },
-    () => listTasks(ctx),
+    ({ query }) => listTasks(ctx, query),
   );
 
   api.post(

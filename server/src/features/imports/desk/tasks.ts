@@ -2,13 +2,16 @@
 import { byId, groupBy } from '@debei/core/collections';
 import { defaultOccurrence } from '@debei/core/recurrence';
 import type { DeskTasks, EventVersion } from '@debei/core/schemas/desk';
+import type { OffsetQuery } from '@debei/core/schemas/fields';
 import { whereInWords } from '@debei/core/where';
 import type { Context } from '../../../platform/context';
+import { slicePage } from '../../../platform/http/paging';
 import type { EventRow } from '../../events/tables';
 import type { EventValues } from '../listings/event-values';
 import { takeOffered } from '../listings/merge-event';
 import { hasChanges } from '../merge';
-import { listSources } from '../sources/service';
+import { readPage } from '../paging';
+import { sourcesInNeed } from '../sources/service';
 import type { ListingRow } from '../tables';
 
 const SHOWN = 20;
@@ -31,31 +34,43 @@ async function openConflicts({
 }
 
 async function gather(ctx: Context) {
-  const [sources, offers, conflicts, doubles] = await Promise.all([
-    listSources(ctx),
-    ctx.stores.offers.find({ state: 'pending' }),
+  const [sources, conflicts, doubles] = await Promise.all([
+    sourcesInNeed(ctx),
     openConflicts(ctx),
     ctx.stores.doubles.open(ctx.clock.now()),
   ]);
-  return { sources: sources.filter(({ need }) => need), offers, conflicts, doubles };
+  return { sources, conflicts, doubles };
 }
 
 export async function countTasks(
   ctx: Context,
 ): Promise<Record<'sources' | 'offers' | 'conflicts' | 'doubles', number>> {
-  const { sources, offers, conflicts, doubles } = await gather(ctx);
+  const { sources, conflicts, doubles } = await gather(ctx);
   return {
     sources: sources.length,
-    offers: offers.length,
+    offers: await ctx.stores.offers.count({ state: 'pending' }),
     conflicts: conflicts.length,
     doubles: doubles.length,
   };
 }
 
-export async function listTasks(ctx: Context): Promise<DeskTasks> {
+export async function listTasks(ctx: Context, query: OffsetQuery): Promise<DeskTasks> {
   const { stores, catalogue, clock } = ctx;
-  const [all, venues] = await Promise.all([gather(ctx), stores.venueNames.unknown(clock.now())]);
-  const [conflicts, doubles] = [all.conflicts.slice(0, SHOWN), all.doubles.slice(0, SHOWN)];
+  const [all, unknown, offers] = await Promise.all([
+    gather(ctx),
+    stores.venueNames.unknown(clock.now()),
+    readPage(query, SHOWN, (window) => stores.offers.list({ state: 'pending' }, 'asc', window)),
+  ]);
+  // A bare town is no venue.
+  const venues = unknown.filter(({ name, town }) => name.replace(/^\d{5} /, '') !== town);
+  const pages = {
+    offers,
+    sources: slicePage(all.sources, query, SHOWN),
+    conflicts: slicePage(all.conflicts, query, SHOWN),
+    doubles: slicePage(all.doubles, query, SHOWN),
+    venues: slicePage(venues, query, SHOWN),
+  };
+  const [conflicts, doubles] = [pages.conflicts.items, pages.doubles.items];
   const doubleIds = doubles.flatMap(({ eventId, otherId }) => [eventId, otherId]);
   const events = byId(await stores.events.byIds(doubleIds));
   const named = await stores.listings.ofEvents([
@@ -75,10 +90,11 @@ export async function listTasks(ctx: Context): Promise<DeskTasks> {
   }
 
   return {
-    ...all,
+    nextCursor: Object.values(pages).find(({ nextCursor }) => nextCursor)?.nextCursor ?? null,
+    sources: pages.sources.items,
+    offers: offers.items,
     firstSteps: catalogue.events.size === 0 ? { placeCount: catalogue.places.size } : undefined,
-    // A bare town is no venue.
-    venues: venues.filter(({ name, town }) => name.replace(/^\d{5} /, '') !== town).slice(0, SHOWN),
+    venues: pages.venues.items,
     conflicts: conflicts.map(({ listing: { id, values, conflicts: fields }, event }) => ({
       id,
       eventId: event.id,

@@ -1,9 +1,10 @@
 import { LIMITS } from '@debei/core/limits';
 import { offerRefusal } from '@debei/core/schemas/desk';
-import { idParams as params, pageOf } from '@debei/core/schemas/fields';
+import { idParams as params, offsetQuery, pageOf } from '@debei/core/schemas/fields';
 import { newFileOffer, newOffer, programmeOffer } from '@debei/core/schemas/sources';
 import type { Context } from '../../../platform/context';
 import type { Api } from '../../../platform/http/api';
+import { readPage } from '../paging';
 import { fileIn, withFileBodies } from '../uploads';
 import { declineOffer, offerProgramme } from './service';
 
@@ -14,14 +15,15 @@ export async function offerRoutes(api: Api, ctx: Context): Promise<void> {
     '/me/programme-offers',
     {
       schema: {
-        summary: 'The programmes that you offered, and where each stands',
+        summary: 'The programmes that you offered, newest first, and where each stands',
+        querystring: offsetQuery,
         response: { 200: pageOf(programmeOffer) },
       },
     },
-    async ({ viewer }) => ({
-      items: (await ctx.stores.offers.find({ userId: viewer.id })).reverse(),
-      nextCursor: null,
-    }),
+    ({ viewer, query }) =>
+      readPage(query, LIMITS.page, (window) =>
+        ctx.stores.offers.list({ userId: viewer.id }, 'desc', window),
+      ),
   );
 
   api.post(

@@ -19,10 +19,11 @@ export const offerProgramme = (
   write(ctx, member, async ({ stores, now }) => {
     if (file?.length === 0) throw new ImportRefusal('emptyFile');
     const id = idFor('offer', member.id, clientId);
-    const own = await stores.offers.find({ userId: member.id });
-    const earlier = own.find((each) => each.id === id);
+    const earlier = await stores.offers.find(id);
     if (earlier) return earlier;
-    if (own.filter(({ state }) => state === 'pending').length >= LIMITS.waitingOffers)
+    if (
+      (await stores.offers.count({ userId: member.id, state: 'pending' })) >= LIMITS.waitingOffers
+    )
       throw new Refusal('too_many_offers');
     const offer = {
       id,
@@ -61,7 +62,7 @@ export const declineOffer = (
   reason?: string | null,
 ): Promise<void> =>
   write(ctx, curator, async (tx) => {
-    const [offer] = await tx.stores.offers.find({ id });
+    const offer = await tx.stores.offers.find(id);
     if (!offer) throw new Refusal('not_found');
     if (offer.state === 'accepted') throw new Refusal('already_decided');
     await decideOffer(tx, id, 'declined', reason);

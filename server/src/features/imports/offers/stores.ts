@@ -1,7 +1,9 @@
 import type { Db } from '../../../platform/db/database';
+import type { Window } from '../paging';
 import type { OfferRow } from '../tables';
 
 type Offer = Omit<OfferRow, 'file'>;
+type Key = Partial<Pick<Offer, 'userId' | 'state'>>;
 
 const COLUMNS = [
   'id',
@@ -24,14 +26,27 @@ export const offerStores = (db: Db) => ({
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     },
-    /** The oldest first. */
-    find: (key: Partial<Pick<Offer, 'id' | 'userId' | 'state'>>): Promise<Offer[]> =>
+    find: (id: string): Promise<Offer | undefined> =>
+      db.selectFrom('programmeOffers').select(COLUMNS).where('id', '=', id).executeTakeFirst(),
+    /** By when they were made. */
+    list: (key: Key, order: 'asc' | 'desc', { offset, limit }: Window): Promise<Offer[]> =>
       db
         .selectFrom('programmeOffers')
         .select(COLUMNS)
         .where((eb) => eb.and(key))
-        .orderBy('createdAt')
+        .orderBy('createdAt', order)
+        .orderBy('id')
+        .offset(offset)
+        .limit(limit)
         .execute(),
+    async count(key: Key): Promise<number> {
+      const { count } = await db
+        .selectFrom('programmeOffers')
+        .select((eb) => eb.fn.countAll<number>().as('count'))
+        .where((eb) => eb.and(key))
+        .executeTakeFirstOrThrow();
+      return count;
+    },
     fileOf: async (id: string): Promise<Buffer | null> =>
       (
         await db

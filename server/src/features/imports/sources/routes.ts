@@ -1,4 +1,4 @@
-import { idParams as params, pageOf } from '@debei/core/schemas/fields';
+import { idParams as params, offsetQuery, pageOf } from '@debei/core/schemas/fields';
 import { source, sourceChanges, sourceDecision, sourceDetail } from '@debei/core/schemas/sources';
 import type { Context } from '../../../platform/context';
 import type { Api } from '../../../platform/http/api';
@@ -17,8 +17,15 @@ const response = { 200: sourceDetail };
 export function sourceRoutes(api: Api, ctx: Context): void {
   api.get(
     '/sources',
-    { config, schema: { summary: 'All sources, by name', response: { 200: pageOf(source) } } },
-    async () => ({ items: await listSources(ctx), nextCursor: null }),
+    {
+      config,
+      schema: {
+        summary: 'The sources, by name',
+        querystring: offsetQuery,
+        response: { 200: pageOf(source) },
+      },
+    },
+    ({ query }) => listSources(ctx, query),
   );
 
   api.get(

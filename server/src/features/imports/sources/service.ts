@@ -1,6 +1,8 @@
 /** What curators do with sources. */
 import { byId } from '@debei/core/collections';
+import { LIMITS } from '@debei/core/limits';
 import { alphabetically } from '@debei/core/name-order';
+import type { OffsetQuery, Page } from '@debei/core/schemas/fields';
 import type {
   Source,
   SourceChanges,
@@ -14,6 +16,7 @@ import type { Write } from '../../../platform/write';
 import { write } from '../../accounts/write';
 import { lineOf } from '../listings/plan-events';
 import { withdrawEvents } from '../listings/withdraw';
+import { readPage } from '../paging';
 import { batchesOf } from '../plan';
 import type { SourceRow } from '../tables';
 import { sourceNamed } from './find';
@@ -41,17 +44,23 @@ async function present(
   rows: SourceRow[],
 ): Promise<(Source & SourceRow)[]> {
   const now = clock.now();
-  const counts = byId(await stores.sources.counts(now));
+  const ids = rows.map(({ id }) => id);
+  const counts = byId(await stores.sources.counts(ids, now));
   return rows.map((row) => {
     const source = { ...row, eventCount: 0, heldCount: 0, ...counts.get(row.id) };
     return { ...source, need: needOf(source, now), refusedCount: row.report?.counts.refused ?? 0 };
   });
 }
 
-export const listSources = async (ctx: Context): Promise<Source[]> =>
-  (await present(ctx, await ctx.stores.sources.all())).sort((a, b) =>
-    alphabetically(a.name, b.name),
-  );
+export async function listSources(ctx: Context, query: OffsetQuery): Promise<Page<Source>> {
+  const page = await readPage(query, LIMITS.page, ctx.stores.sources.byName);
+  return { ...page, items: await present(ctx, page.items) };
+}
+
+export const sourcesInNeed = async (ctx: Context): Promise<Source[]> =>
+  (await present(ctx, await ctx.stores.sources.all()))
+    .filter(({ need }) => need)
+    .sort((a, b) => alphabetically(a.name, b.name));
 
 async function requireSource(stores: Stores, id: string): Promise<SourceRow> {
   const source = await stores.sources.find(id);

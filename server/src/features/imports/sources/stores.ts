@@ -1,8 +1,9 @@
 import type { Instant } from '@debei/core/time';
 import { sql } from 'kysely';
 import type { Database, Db } from '../../../platform/db/database';
-import { putRows } from '../../../platform/db/sql';
+import { anyOf, putRows } from '../../../platform/db/sql';
 import { comingListings } from '../listings/stores';
+import type { Window } from '../paging';
 import type { SourceRow } from '../tables';
 
 type Rules = Omit<Database['openRules'], 'sourceId'>;
@@ -10,6 +11,15 @@ type Rules = Omit<Database['openRules'], 'sourceId'>;
 export const sourceStores = (db: Db) => ({
   sources: {
     all: (): Promise<SourceRow[]> => db.selectFrom('sources').selectAll().execute(),
+    byName: ({ offset, limit }: Window): Promise<SourceRow[]> =>
+      db
+        .selectFrom('sources')
+        .selectAll()
+        // Not every database has a German collation.
+        .orderBy(sql`lower(translate(name, 'ÄÖÜäöüß', 'AOUaous')), id`)
+        .offset(offset)
+        .limit(limit)
+        .execute(),
     find: (id: string): Promise<SourceRow | undefined> =>
       db.selectFrom('sources').selectAll().where('id', '=', id).executeTakeFirst(),
     put: (source: SourceRow): Promise<void> => putRows(db, 'sources', ['id'], [source]),
@@ -30,14 +40,18 @@ export const sourceStores = (db: Db) => ({
       return rows;
     },
 
-    /** Of each source that has any: its coming events, and how many of those wait to be withdrawn. */
-    counts: (now: Instant): Promise<{ id: string; eventCount: number; heldCount: number }[]> =>
+    /** Of each of these that has any: its coming events, and how many of those wait to be withdrawn. */
+    counts: (
+      ids: readonly string[],
+      now: Instant,
+    ): Promise<{ id: string; eventCount: number; heldCount: number }[]> =>
       comingListings(db, now)
         .select([
           'sourceId as id',
           sql<number>`count(*)::int`.as('eventCount'),
           sql<number>`(count(*) filter (where state = 'held'))::int`.as('heldCount'),
         ])
+        .where('sourceId', '=', anyOf(ids))
         .where('state', '<>', 'withdrawn')
         .groupBy('sourceId')
         .execute(),
