@@ -1,3 +1,4 @@
+import { DAY, plus } from '@debei/core/time';
 import { expect, test } from 'vitest';
 import { at } from '../support/clock';
 import { describeApi } from '../support/use-server';
@@ -35,6 +36,21 @@ describeApi('open invitations', (server) => {
     expect(await open()).toMatchObject([{ title: 'Wedding' }]);
     await mara.put(`/blocks/${lea.id}`);
     expect(await open()).toEqual([]);
+  });
+
+  test('they come 100 a page', async () => {
+    const { mara, lea } = await friends();
+    const createdAt = server.clock.now();
+    const starts = Array.from({ length: 101 }, (_, index) => plus(createdAt, (index + 1) * DAY));
+    const events = await server.publicEvents(starts.toReversed().map((startAt) => ({ startAt })));
+    const guest = { userId: mara.id, inviterId: lea.id, status: 'invited', occurrenceDate: null };
+    await server.stores.guests.add(events.map(({ id }) => ({ ...guest, eventId: id, createdAt })));
+    const first = await mara.get('/calendar/invitations');
+    expect(first.items.map(({ startAt }) => startAt)).toEqual(starts.slice(0, 100));
+    expect(await mara.get(`/calendar/invitations?cursor=${first.nextCursor}`)).toMatchObject({
+      items: [{ startAt: starts[100] }],
+      nextCursor: null,
+    });
   });
 
   test('a series asks at its next date, until any of its dates is answered', async () => {

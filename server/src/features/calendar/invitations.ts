@@ -1,10 +1,13 @@
 import { answersOn } from '@debei/core/answers';
 import { byId, groupBy } from '@debei/core/collections';
 import { compareText } from '@debei/core/discovery/listing';
+import { LIMITS } from '@debei/core/limits';
 import { nextOccurrence, occurrenceOn, type Occurrence } from '@debei/core/recurrence';
 import type { OpenInvitation } from '@debei/core/schemas/calendar';
+import type { OffsetQuery, Page } from '@debei/core/schemas/fields';
 import { effectiveEnd, type Instant } from '@debei/core/time';
 import type { Context, Viewer } from '../../platform/context';
+import { slicePage } from '../../platform/http/paging';
 import { isShownTo } from '../accounts/hidden';
 import { presentPerson } from '../accounts/people';
 import { findVisible } from '../events/access';
@@ -27,13 +30,17 @@ function awaitedDate(
 }
 
 /** The soonest first. */
-export async function listOpenInvitations(ctx: Context, viewer: Viewer): Promise<OpenInvitation[]> {
+export async function listOpenInvitations(
+  ctx: Context,
+  viewer: Viewer,
+  query: OffsetQuery,
+): Promise<Page<OpenInvitation>> {
   const { stores } = ctx;
   const now = ctx.clock.now();
   const guests = (await stores.calendar.invitations(viewer.id, now)).filter(
     ({ inviter }) => !inviter || isShownTo(viewer, inviter),
   );
-  if (guests.length === 0) return [];
+  if (guests.length === 0) return { items: [], nextCursor: null };
 
   const visible = await findVisible(
     ctx,
@@ -52,14 +59,19 @@ export async function listOpenInvitations(ctx: Context, viewer: Viewer): Promise
     const occurrence = event && awaitedDate(event, guest, answers.get(event.id) ?? [], now);
     if (event && occurrence) open.set(event.id, { event, occurrence, guest });
   }
-  return (await presentCards(ctx, viewer, [...open.values()]))
-    .map((card) => {
-      const guest = open.get(card.id)?.guest;
-      return Object.assign(card, {
-        invitedBy: guest?.inviter ? presentPerson(ctx, guest.inviter) : null,
-        optionCount: open.get(card.id)?.event.dateOptions.length ?? 0,
-        invitedDate: guest?.occurrenceDate ?? null,
-      });
-    })
-    .sort((a, b) => compareText(a.startAt, b.startAt) || compareText(a.id, b.id));
+  const dates = [...open.values()].sort(
+    (a, b) =>
+      compareText(a.occurrence.startAt, b.occurrence.startAt) ||
+      compareText(a.event.id, b.event.id),
+  );
+  const page = slicePage(dates, query, LIMITS.page);
+  const items = (await presentCards(ctx, viewer, page.items)).map((card) => {
+    const guest = open.get(card.id)?.guest;
+    return Object.assign(card, {
+      invitedBy: guest?.inviter ? presentPerson(ctx, guest.inviter) : null,
+      optionCount: open.get(card.id)?.event.dateOptions.length ?? 0,
+      invitedDate: guest?.occurrenceDate ?? null,
+    });
+  });
+  return { ...page, items };
 }

@@ -1,4 +1,3 @@
-import { LIMITS } from '@debei/core/limits';
 import {
   calendar,
   calendarItem,
@@ -9,7 +8,6 @@ import {
 import { offsetQuery, pageOf, pageQuery } from '@debei/core/schemas/fields';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
-import { slicePage } from '../../platform/http/paging';
 import { listOpenInvitations } from './invitations';
 import { getCalendar, listPublicDay } from './service';
 
@@ -48,7 +46,6 @@ export function calendarRoutes(api: Api, ctx: Context): void {
         response: { 200: pageOf(openInvitation) },
       },
     },
-    async ({ viewer, query }) =>
-      slicePage(await listOpenInvitations(ctx, viewer), query, LIMITS.page),
+    ({ viewer, query }) => listOpenInvitations(ctx, viewer, query),
   );
 }
