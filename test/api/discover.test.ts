@@ -1,3 +1,4 @@
+import { locateAddress } from '@debei/core/region/address';
 import { DAY, plus, weekendSpan } from '@debei/core/time';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { at, START } from '../support/clock';
@@ -154,6 +155,16 @@ describeApi('Discover', (server) => {
     ]);
     expect((await mara.get('/events/pins?category=games')).items).toMatchObject([{ count: 1 }]);
     expect(await titles(`pin=${items[0].id}&category=games,sport`)).toEqual(['Quiz']);
+  });
+
+  test('names an approximate pin after its quarter, or else its town', async () => {
+    await server.publicEvents(
+      ['Dudweiler', 'Bürgerhaus, Saarbrücken-Dudweiler', 'Saarbrücken', 'Zelt, Saarbrücken'].map(
+        (freeAddress) => ({ freeAddress, ...locateAddress(freeAddress, []) }),
+      ),
+    );
+    const { items } = await mara.get('/events/pins');
+    expect(items.map(({ label }) => label).sort()).toEqual(['Dudweiler', 'Saarbrücken']);
   });
 
   test('finds the first date on which a friend is going', async () => {

@@ -1,5 +1,7 @@
 import { nearest, soonest } from '@debei/core/discovery/orders';
 import { gatherByPosition } from '@debei/core/discovery/totals';
+import { positionOf } from '@debei/core/distance';
+import { localityCentredAt } from '@debei/core/region/position';
 import type {
   EventFilters,
   EventPage,
@@ -35,9 +37,12 @@ export async function listPins(
 ): Promise<EventPins> {
   const filter = await readFilter(ctx, viewer, query);
   const { programme, places } = ctx.catalogue;
-  // Events with only a town's position share it, whatever their venues.
-  const venueOf = ({ placeId, approximate, town, freeAddress }: EventFacts): string | null =>
-    approximate ? town : (places.get(placeId ?? '')?.name ?? freeAddress ?? town);
+  // Events with only a town's or a locality's position share it, whatever their venues.
+  const venueOf = (event: EventFacts): string | null => {
+    const centre = event.approximate && positionOf(event);
+    if (centre) return localityCentredAt(centre) ?? event.town;
+    return places.get(event.placeId ?? '')?.name ?? event.freeAddress ?? event.town;
+  };
   const items: EventPin[] = [];
   let unplaced = 0;
   for (const { count, soonest } of gatherByPosition(programme, filter, ctx.clock.now())) {
