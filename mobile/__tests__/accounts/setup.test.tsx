@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SetupScreen } from '@/components/setup/SetupScreen';
-import { selectUser } from '@/store/session';
+import { destinationSet, selectUser } from '@/store/session';
 import { press, type } from '../support/controls';
 import { renderScreen } from '../support/renderScreen';
 import { refusal } from '../support/server';
@@ -22,6 +22,18 @@ test('skipping every step asks for nothing and saves nothing else', async () => 
   expect(bodiesOf(app, 'PATCH /me')).toEqual([{ setupDone: true }]);
   expect(app.services.location.request).not.toHaveBeenCalled();
   expect(app.services.notifications.request).not.toHaveBeenCalled();
+});
+
+test('someone who came by a group’s link reads that they are in, and can go straight there', async () => {
+  const { store } = start({
+    routes: { 'GET /groups': { items: [{ id: 'team', name: 'Hallenkicker' }], nextCursor: null } },
+  });
+  act(() => void store.dispatch(destinationSet('/groups/team')));
+  expect(await screen.findByText('You’ve joined “Hallenkicker”.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Straight to the group' })).toBeOnTheScreen();
+
+  act(() => void store.dispatch(destinationSet('/groups/of-strangers')));
+  expect(screen.queryByText(/joined/)).toBeNull();
 });
 
 test('personalisation that was switched off again stays off through further choices', async () => {

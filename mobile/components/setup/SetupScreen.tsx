@@ -1,3 +1,4 @@
+import { useGetGroupsQuery } from '@/api/groups';
 import { useUpdateMeMutation } from '@/api/me';
 import { useKept } from '@/hooks/useKept';
 import { useWrite } from '@/hooks/useWrite';
@@ -12,6 +13,9 @@ const STEPS = [NameStep, InterestsStep, LocationStep, NotificationsStep];
 export function SetupScreen() {
   const [number = 1, setNumber] = useKept<number>('setup.step');
   const destination = useAppSelector(({ session }) => session.destination);
+  const { data: groups } = useGetGroupsQuery(undefined, {
+    skip: !destination?.startsWith('/groups/'),
+  });
   const [updateMe, { isLoading }] = useUpdateMeMutation();
   const write = useWrite();
   const finish = (): void => void write(() => updateMe({ setupDone: true }));
@@ -27,6 +31,7 @@ export function SetupScreen() {
       onBack={number > 1 ? () => setNumber(number - 1) : undefined}
       onShortcut={destination && !isLast ? finish : undefined}
       isGuest={/^\/events\/(?!new)/.test(destination ?? '')}
+      joinedGroup={groups?.find(({ id }) => destination === `/groups/${id}`)?.name}
     />
   );
 }

@@ -2,6 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
 import { Button, type Action } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
@@ -23,6 +24,8 @@ export interface StepProps {
   onShortcut?: () => void;
   /** That is to an event. */
   isGuest: boolean;
+  /** Or to the group of this name, which signing in has joined. */
+  joinedGroup?: string;
 }
 
 interface Props {
@@ -39,7 +42,7 @@ interface Props {
 export function StepFrame({ step, title, text, draft, main, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { number, total, finishing, onNext, onBack, onShortcut } = step;
+  const { number, total, finishing, onNext, onBack, onShortcut, isGuest, joinedGroup } = step;
   const saveAnd = (goOn: () => void) => () => (draft ? draft.save(goOn) : goOn());
   useHardwareBack(onBack);
 
@@ -82,7 +85,7 @@ export function StepFrame({ step, title, text, draft, main, children }: Props) {
       />
       {onShortcut && (
         <Button
-          label={t(step.isGuest ? 'setup.toEvent' : 'setup.later')}
+          label={t(isGuest ? 'setup.toEvent' : joinedGroup ? 'setup.toGroup' : 'setup.later')}
           onPress={saveAnd(onShortcut)}
           variant="secondary"
           disabled={finishing}
@@ -93,6 +96,9 @@ export function StepFrame({ step, title, text, draft, main, children }: Props) {
 
   return (
     <Screen header={header} footer={footer}>
+      {joinedGroup && number === 1 ? (
+        <Banner tone="positive" message={t('setup.joined', { name: joinedGroup })} />
+      ) : null}
       <View style={styles.words}>
         <Text variant="title" level={1}>
           {title}

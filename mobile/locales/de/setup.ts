@@ -4,6 +4,8 @@ export const setup: typeof english = {
   progress: 'Schritt {{number}} von {{total}}',
   later: 'Den Rest später',
   toEvent: 'Direkt zum Event',
+  toGroup: 'Direkt zur Gruppe',
+  joined: 'Du bist jetzt in der Gruppe „{{name}}“.',
   finish: 'Los geht’s',
   name: {
     title: 'Wie heißt du?',

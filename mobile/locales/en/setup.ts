@@ -2,6 +2,8 @@ export const setup = {
   progress: 'Step {{number}} of {{total}}',
   later: 'Do the rest later',
   toEvent: 'Straight to the event',
+  toGroup: 'Straight to the group',
+  joined: 'You’ve joined “{{name}}”.',
   finish: 'Let’s go',
   name: {
     title: 'What’s your name?',
