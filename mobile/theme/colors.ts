@@ -40,7 +40,7 @@ const dark: Colors = {
   ground: '#1C1C1C',
   surface: '#2C2C2C',
   sunken: '#131313',
-  line: '#3D3A36',
+  line: '#4F4B45',
   skeleton: '#4D4943',
   ink: '#F7F0E2',
   softInk: '#BFB4A5',

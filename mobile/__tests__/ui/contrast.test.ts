@@ -45,6 +45,10 @@ describe.each(Object.values(themes))('the $scheme scheme', ({ colors, groupColor
     expect(pairsBelow(4.5, [colors.onArtwork], groups)).toEqual([]);
   });
 
+  test('a button’s outline shows on a card', () => {
+    expect(pairsBelow(1.4, [colors.line], [surface])).toEqual([]);
+  });
+
   test('calendar colours and the icons of pins stand out', () => {
     const pins = Object.values(categoryMotifs).map(({ gradient }) => gradient[0]);
     expect(pairsBelow(3, [colors.grey, ...groups.map(groupColor)], [ground, surface])).toEqual([]);

@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir, readFile } from 'node:fs/promises';
+import { join, sep } from 'node:path';
 import { CommandError } from '../command';
 import { Refusal } from '../refusal';
 import { sendRefusal } from './errors';
@@ -12,6 +12,8 @@ export interface WebApp {
   page(): Promise<string>;
   /** Answers every address that no route of the server takes. */
   serve(app: FastifyInstance): Promise<void>;
+  /** The addresses of its fonts. A file's name starts with its family. */
+  fonts?: string[];
   /** What its scripts need beyond the content security policy. */
   scriptSources?: string[];
   /** Where else it is served, and calls the API from. */
@@ -29,8 +31,12 @@ export async function exportedWebApp(root: string): Promise<WebApp> {
   const html = await readFile(join(root, 'index.html'), 'utf8').catch(() => {
     throw new CommandError('The browser app is not built. Run "npm run build" first.');
   });
+  const files = await readdir(root, { recursive: true });
   return {
     page: async () => html,
+    fonts: files
+      .filter((file) => file.endsWith('.ttf'))
+      .map((file) => `/${file.replaceAll(sep, '/')}`),
     async serve(app) {
       await app.register(fastifyStatic, {
         root,

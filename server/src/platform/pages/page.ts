@@ -4,12 +4,13 @@ import type { Locale } from '@debei/core/vocabulary';
 import type { FastifyRequest } from 'fastify';
 import type { Parts } from '../context';
 import { html, Markup } from './html';
-import { PAGE_STYLE } from './style';
+import { fontFace, PAGE_STYLE } from './style';
 
 export interface Visit {
   locale: Locale;
   publicUrl: string;
   now: Instant;
+  fonts: string[];
 }
 
 /** As in the app, German if that comes first. Messengers and crawlers often ask for no language. */
@@ -17,12 +18,13 @@ const localeOf = (acceptLanguage = ''): Locale =>
   /^\s*(de\b|\*|$)/i.test(acceptLanguage) ? 'de' : 'en';
 
 export const visitOf = (
-  { settings, clock }: Pick<Parts, 'settings' | 'clock'>,
+  { settings, clock, webApp }: Pick<Parts, 'settings' | 'clock' | 'webApp'>,
   { headers }: FastifyRequest,
 ): Visit => ({
   locale: localeOf(headers['accept-language']),
   publicUrl: settings.PUBLIC_URL,
   now: clock.now(),
+  fonts: webApp.fonts ?? [],
 });
 
 export interface PageContent {
@@ -38,15 +40,16 @@ const EMPTY_PAGE = `<!doctype html><html><head><meta charset="utf-8">
 <meta name="color-scheme" content="light dark"><title></title></head><body></body></html>`;
 
 /** Given the app's own page, it lies over that, and the app removes it once its screen is ready. */
-export function drawPage({ locale }: Visit, content: PageContent, appPage = EMPTY_PAGE): string {
+export function drawPage({ locale, fonts }: Visit, content: PageContent, appPage?: string): string {
   const indexing = content.canonicalUrl
     ? html`<link rel="canonical" href="${content.canonicalUrl}" />`
     : html`<meta name="robots" content="noindex" />`;
-  const style = new Markup(`<style>${PAGE_STYLE}</style>`);
+  const faces = appPage ? '' : fonts.map(fontFace).join('');
+  const style = new Markup(`<style>${faces}${PAGE_STYLE}</style>`);
   const head = html`<title>${content.title} · Debei</title>${indexing}${content.head}${style}`;
   const body = html`<div id="drawn-page"><main>${content.body}</main></div>`;
   // Replacements are functions, or a "$&" in someone's title would be expanded.
-  return appPage
+  return (appPage ?? EMPTY_PAGE)
     .replace(/<html[^>]*>/, () => `<html lang="${locale}">`)
     .replace(/<body[^>]*>/, (tag) => tag + body.text)
     .replace(/<title>.*?<\/title>/s, () => head.text);

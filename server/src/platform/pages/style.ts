@@ -1,4 +1,10 @@
-/** The app's look. It names the app's fonts, which apply once the app has them. */
+import { basename } from 'node:path';
+
+/** For a page that stands alone. Under the others the app loads its fonts itself. */
+export const fontFace = (address: string): string =>
+  `@font-face { font-family: ${basename(address).split('.')[0]}; src: url("${address}"); font-display: swap }`;
+
+/** The app's look. */
 export const PAGE_STYLE = `
 #drawn-page {
   --sunken: #EBE2D1; --ground: #F7F0E2; --surface: #FFFFFF; --line: #E0D7C7; --ink: #311C0C;
@@ -11,7 +17,7 @@ export const PAGE_STYLE = `
 }
 @media (prefers-color-scheme: dark) {
   #drawn-page {
-    --sunken: #131313; --ground: #1C1C1C; --surface: #2C2C2C; --line: #3D3A36; --ink: #F7F0E2;
+    --sunken: #131313; --ground: #1C1C1C; --surface: #2C2C2C; --line: #4F4B45; --ink: #F7F0E2;
     --soft-ink: #BFB4A5; --accent: #FF8C42; --accent-tint: #43301F; --on-accent: #1C1C1C;
   }
 }
