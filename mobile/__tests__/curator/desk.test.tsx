@@ -1,5 +1,7 @@
+import { DAY, plus, toInstant } from '@debei/core/time';
 import { fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { ConflictTask } from '@/components/curator/tasks/ComparingTasks';
 import { ReportAction } from '@/components/safety/ReportAction';
 import { press } from '../support/controls';
 import { anEventDetail } from '../support/events';
@@ -15,6 +17,15 @@ it('refuses a member without asking the server', async () => {
   const { server } = await renderApp('/curator');
   expect(await screen.findByText('For curators only')).toBeOnTheScreen();
   expect(server.requestsTo('GET /curation/events')).toEqual([]);
+});
+
+it('gives both sides of a conflict their date, however near it is', () => {
+  const [listed, offered] = [1, 9].map((days) => ({
+    sources: [],
+    startAt: plus(toInstant(Date.now()), days * DAY),
+  }));
+  renderScreen(<ConflictTask listed={listed} offered={offered} />, { user });
+  expect(screen.getAllByText(/day, \d+ [A-Z]/)).toHaveLength(2);
 });
 
 it('lights the star at once, and puts it out if saving fails', async () => {

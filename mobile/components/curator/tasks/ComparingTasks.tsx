@@ -1,5 +1,6 @@
 import type { DeskTasks, EventVersion } from '@debei/core/schemas/desk';
 import { dotted } from '@debei/core/text';
+import { dateWording } from '@debei/core/wording';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Split from 'lucide-react-native/icons/split';
@@ -27,7 +28,9 @@ interface VersionProps {
 
 function Version({ version, origin, eventId, showTitle }: VersionProps) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { locale, today } = useFormat();
+  // "Monday" is hard to compare with "Tuesday, 8 June".
+  const dates = dateWording(locale, today, { namesNearDays: false });
   const styles = useStyles();
   const words = (
     <>
@@ -37,7 +40,7 @@ function Version({ version, origin, eventId, showTitle }: VersionProps) {
       {showTitle && <Text variant="label">{version.title}</Text>}
       <Text variant="small">
         {dotted(
-          format.timeRange(version),
+          dates.timeRange(version),
           version.recurrence === 'weekly' && t('invite.link.weekly'),
           version.where,
         )}

@@ -84,7 +84,7 @@ function OpenTasks({ pages }: { pages: Tasks[] }) {
       {decisions.length > 0 && (
         <>
           <SectionHeading title={t('desk.decisions')} />
-          <CardGrid>{decisions}</CardGrid>
+          <CardGrid even>{decisions}</CardGrid>
         </>
       )}
       <UnknownVenues venues={pages.flatMap(({ venues }) => venues)} />

@@ -54,7 +54,7 @@ export function TaskCard({ icon, tone = 'accent', kicker, title, children, actio
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingBottom: space.md },
+  card: { width: '100%', paddingBottom: space.md },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginTop: 'auto' },
