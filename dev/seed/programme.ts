@@ -33,7 +33,7 @@ export const PROGRAMME: Record<Category, Strand> = {
   },
   festival: {
     venues: ['other'],
-    starts: ['12:00', '15:00', '17:00'],
+    starts: ['16:00', '17:00', '18:00'],
     hours: 7,
     organiser: 'Festkomitee Saarbogen',
     titles: {

@@ -39,7 +39,7 @@ export const company: typeof en = {
   },
   review: {
     named: 'Wird mit Namen gezeigt',
-    unnamed: 'Für Fremde ohne Namen',
+    unnamed: 'Bleibt für Fremde anonym',
     edited: 'Nach der Freigabe geändert',
     why: 'Warum nicht?',
     whyHint: 'Das Mitglied liest das, kann das Event ändern und neu anfragen.',

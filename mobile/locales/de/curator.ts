@@ -76,7 +76,7 @@ export const curator: typeof english = {
     from: 'Von {{name}}',
     weeklyUntil: 'Wöchentlich bis {{date}}',
     nowhere: 'Kein Ort angegeben',
-    hint: 'Alle sehen dann diese Angaben und können zusagen. Die Namen der Gäste und der bisherige Chat bleiben privat.',
+    hint: 'Alle sehen dann das Event und können zusagen. Die Namen der Gäste und der bisherige Chat bleiben privat.',
     approve: 'Freigeben',
     decline: 'Ablehnen',
     approved: 'Das Event ist jetzt öffentlich.',

@@ -65,7 +65,7 @@ export const event: typeof english = {
     people_other: '{{number}} Personen',
     namesOfFriends:
       'Bei öffentlichen Events siehst du die Namen deiner Freunde. Wer Leute kennenlernen möchte, sieht auch die anderen, die das möchten.',
-    namesOfDeclines: 'Wer abgesagt hat, sieht nur, wer das Event plant.',
+    namesOfDeclines: 'Absagen sieht nur, wer das Event plant.',
     empty: 'Noch keine Antworten',
     emptyText: 'Wer antwortet, erscheint hier.',
     remove: {
@@ -88,7 +88,7 @@ export const event: typeof english = {
     title: 'Wo',
     about: 'ca.\u00A0{{distance}}',
     away: '{{distance}} entfernt',
-    approximate: 'Die Position ist ungefähr: irgendwo in {{town}}.',
+    approximate: 'Ungefähre Lage: irgendwo in {{town}}.',
     map: 'Karte: {{action}}',
     open: 'Ort ansehen',
     openInMaps: 'Route',

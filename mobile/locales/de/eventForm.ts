@@ -63,7 +63,7 @@ export const eventForm: typeof english = {
       text: 'Deine Freunde und die Mitglieder der Gruppe sehen es im Kalender und können zusagen.',
     },
     'public-request': {
-      name: 'Öffentlich anfragen',
+      name: 'Öffentlich, nach Prüfung',
       short: 'Öffentlich, sobald die Redaktion zustimmt',
       text: 'Deine Freunde sehen es sofort, alle anderen, sobald die Redaktion zustimmt. Dann können Fremde zusagen, lesen aber den bisherigen Chat nicht.',
     },

@@ -34,7 +34,7 @@ export const plans: typeof english = {
     count_one: '1 Platz',
     count_other: '{{count}} Plätze',
     capacity: 'Anzahl der Plätze',
-    capacityHint: 'Deiner zählt mit. Wer später zusagt, wartet und rückt von selbst nach.',
+    capacityHint: 'Du zählst mit. Ist es voll, gibt es eine Warteliste.',
     taken: '{{taken}} von {{capacity}}',
     takenLabel: 'Belegte Plätze',
     free_one: '1 Platz frei',
@@ -60,7 +60,7 @@ export const plans: typeof english = {
   },
   confirm: {
     label: 'Jede Woche neu zusagen',
-    hint: 'Eine Zusage gilt für einen Termin. Drei Tage vorher fragen wir alle ohne Antwort.',
+    hint: 'Eine Zusage gilt für einen Termin. Drei Tage vorher fragen wir alle, die noch nicht geantwortet haben.',
   },
   silent: {
     count_one: '1 ohne Antwort',

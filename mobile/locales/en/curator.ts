@@ -74,7 +74,7 @@ export const curator = {
     from: 'From {{name}}',
     weeklyUntil: 'Weekly until {{date}}',
     nowhere: 'No place given',
-    hint: 'Everyone will see all of this and can join. The guests’ names and the chat so far stay private.',
+    hint: 'Everyone will see the event and can join. The guests’ names and the chat so far stay private.',
     approve: 'Approve',
     decline: 'Decline',
     approved: 'The event is public now.',
