@@ -196,7 +196,13 @@ test('a long list loads in order as one tabs through it, mounts few rows and kee
 test('the first screen’s scripts stay within their budget', async ({ server, open }) => {
   await aWeekInSaarland(server);
   const page = await open('about:blank', { as: await server.member() });
+  const asked = [];
+  page.on('request', (request) => asked.push(request.resourceType()));
   const { gzip } = await weighScripts(page, '/', eventRows(page));
+  // The page's three scripts and the texts are all under way before any data is.
+  expect(asked.slice(0, asked.indexOf('fetch')).filter((type) => type === 'script')).toHaveLength(
+    4,
+  );
   expect(gzip).toBeGreaterThan(0);
   expect(gzip).toBeLessThan(SCRIPT_BUDGET_KB);
 });

@@ -2,6 +2,8 @@
 
 // Not from the script's top level: a stack trace through it has Chromium parse the whole script again.
 queueMicrotask(() => {
+  // It installs the loader that `import()` needs.
+  require('expo');
   // These two send for their files, which then arrive while the rest runs.
   require('./useTexts');
   require('@/theme/fonts');
