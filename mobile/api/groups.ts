@@ -1,6 +1,6 @@
-import type { EventCard } from '@debei/core/schemas/event';
 import type {
   Group,
+  GroupPlan,
   GroupLook,
   NewGroup,
   GroupPreview,
@@ -21,9 +21,9 @@ const queries = api.injectEndpoints({
       queryFn: allPages<Group>('/groups'),
       providesTags: ['Groups'],
     }),
-    groupPlans: build.query<EventCard[], string>({
+    groupPlans: build.query<GroupPlan[], string>({
       queryFn: (id, _context, _options, send) =>
-        fetchAllPages<EventCard>(`/groups/${id}/events`, send),
+        fetchAllPages<GroupPlan>(`/groups/${id}/events`, send),
       providesTags: (plans) => ['EventList', ...turnoutTags(plans)],
     }),
     groupInvitations: build.query<GroupPreview[], void>({

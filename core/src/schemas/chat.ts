@@ -61,6 +61,8 @@ export const chatSummary = eventCard
   .extend({
     eventId: id,
     channelId: id,
+    /** Its day is still open, so `startAt` is only one of those on offer. */
+    isPoll: z.boolean(),
     access: z.enum(CHAT_ACCESS),
     /** Whether it is among their chats, and its messages reach them. */
     joined: z.boolean(),

@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits';
 import { GROUP_COLORS } from '../vocabulary';
+import { eventCard } from './event';
 import { clientId, id, requiredLine } from './fields';
 import { inviteToken } from './invite';
 import { person } from './user';
@@ -48,3 +49,7 @@ export const groupPreview = group
   .pick({ id: true, name: true, color: true })
   .extend({ ownerFirstName: z.string(), memberCount: z.int() });
 export type GroupPreview = z.infer<typeof groupPreview>;
+
+/** A poll's date is only the next of the days on offer. */
+export const groupPlan = eventCard.extend({ isPoll: z.boolean() });
+export type GroupPlan = z.infer<typeof groupPlan>;

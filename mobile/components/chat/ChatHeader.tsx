@@ -34,7 +34,9 @@ function EventLink({ chat }: Props) {
   const openEvent = useOpenEvent(chat.eventId);
   const count = 'goingCount' in chat ? chat.goingCount : 0;
   const going = count > 0 && t('chat.going', { number: format.number(count) });
-  const facts = chat.status === 'cancelled' ? [t('chat.cancelled')] : [format.when(chat), going];
+  const facts = chat.isPoll
+    ? t('plans.poll.options', { count: 1 })
+    : dotted(format.when(chat), going);
   return (
     <Touchable accessibilityHint={t('chat.viewEvent')} onPress={openEvent} style={styles.event}>
       {width >= WIDTH_FOR_PICTURE && (
@@ -45,7 +47,7 @@ function EventLink({ chat }: Props) {
           {chat.title}
         </Text>
         <Text variant="small" color="softInk" numberOfLines={1}>
-          {dotted(...facts)}
+          {chat.status === 'cancelled' ? t('chat.cancelled') : facts}
         </Text>
       </View>
     </Touchable>

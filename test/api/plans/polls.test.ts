@@ -1,4 +1,5 @@
 import { MINUTE } from '@debei/core/time';
+import { GROUP_COLORS } from '@debei/core/vocabulary';
 import { expect, test } from 'vitest';
 import { at } from '../../support/clock';
 import { planAmong } from '../../support/plans';
@@ -43,6 +44,21 @@ describeApi('polls', (server) => {
     expect([(await seenBy(a)).myAnswer, (await seenBy(b)).myAnswer]).toEqual(['going', null]);
     for (const guest of [a, b, c]) expect(await newsOf(guest)).toEqual(['datePicked']);
     expect(await invitation()).toMatchObject({ canVote: false, question: { myAnswer: null } });
+  });
+
+  test('its chat and its group’s list know that the day is open, until one is picked', async () => {
+    const host = await server.member('Nele');
+    const group = await host.post('/groups', { name: 'Flat', color: GROUP_COLORS.blue });
+    const { id } = await host.post('/events', { ...poll, category: 'food', groupId: group.id });
+    const marks = () =>
+      Promise.all(
+        ['/chats', `/groups/${group.id}/events`].map(
+          async (path) => (await host.get(path)).items[0].isPoll,
+        ),
+      );
+    expect(await marks()).toEqual([true, true]);
+    await host.post(`/events/${id}/pick-date`, { occurrenceDate: SAT });
+    expect(await marks()).toEqual([false, false]);
   });
 
   test('until then its days are tentative, nothing reminds, and its link outlives the first day', async () => {

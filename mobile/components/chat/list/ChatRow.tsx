@@ -55,6 +55,7 @@ export function ChatRow({ chat, unsent }: Props) {
   const format = useFormat();
   const { eventId, lastMessage, unread } = chat;
   const isCancelled = chat.status === 'cancelled';
+  const when = chat.isPoll ? t('plans.poll.options', { count: 1 }) : format.when(chat);
   return (
     <Card
       compact
@@ -75,7 +76,7 @@ export function ChatRow({ chat, unsent }: Props) {
           )}
         </View>
         <Text variant="label" color={isCancelled ? 'danger' : 'accent'} numberOfLines={1}>
-          {isCancelled ? t('chat.cancelled') : format.when(chat)}
+          {isCancelled ? t('chat.cancelled') : when}
         </Text>
         <View style={styles.line}>
           {unsent && (

@@ -1,6 +1,6 @@
 /** Chats as one member sees them: what they may do, what is unread and what was said last. */
 import { compareText } from '@debei/core/discovery/listing';
-import { defaultOccurrence, END_OF_TIME, isComing } from '@debei/core/recurrence';
+import { defaultOccurrence, END_OF_TIME, isComing, isPoll } from '@debei/core/recurrence';
 import type { ChatDetail, ChatSummary } from '@debei/core/schemas/chat';
 import { instant, type Page, type PageQuery } from '@debei/core/schemas/fields';
 import { toInstant, type Instant } from '@debei/core/time';
@@ -29,6 +29,7 @@ function presentChat(ctx: Context, chat: Overview, userId: string, now: Instant)
     startAt: defaultOccurrence(chat, now).startAt,
     allDay,
     status,
+    isPoll: isPoll(chat),
     access: accessTo(chat, userId),
     joined,
     muted,

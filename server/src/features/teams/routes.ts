@@ -1,6 +1,5 @@
-import { eventCard } from '@debei/core/schemas/event';
 import { idParams as params, offsetQuery, pageOf } from '@debei/core/schemas/fields';
-import { group, groupFromGuests } from '@debei/core/schemas/group';
+import { group, groupFromGuests, groupPlan } from '@debei/core/schemas/group';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { listGroupPlans, makeGroupOfGuests } from './service';
@@ -13,7 +12,7 @@ export function teamRoutes(api: Api, ctx: Context): void {
         summary: "Those of a group's coming plans that you see, soonest first",
         params,
         querystring: offsetQuery,
-        response: { 200: pageOf(eventCard) },
+        response: { 200: pageOf(groupPlan) },
       },
     },
     ({ viewer, params: { id }, query }) => listGroupPlans(ctx, viewer, id, query),

@@ -2,10 +2,9 @@ import { isAttending } from '@debei/core/answers';
 import { distinct } from '@debei/core/collections';
 import { compareText } from '@debei/core/discovery/listing';
 import { LIMITS } from '@debei/core/limits';
-import { isComing, nextOccurrence } from '@debei/core/recurrence';
-import type { EventCard } from '@debei/core/schemas/event';
+import { isComing, isPoll, nextOccurrence } from '@debei/core/recurrence';
 import type { OffsetQuery, Page } from '@debei/core/schemas/fields';
-import type { Group, GroupFromGuests } from '@debei/core/schemas/group';
+import type { Group, GroupFromGuests, GroupPlan } from '@debei/core/schemas/group';
 import type { Actor, Context, Viewer } from '../../platform/context';
 import { slicePage } from '../../platform/http/paging';
 import { Refusal } from '../../platform/refusal';
@@ -27,7 +26,7 @@ export async function listGroupPlans(
   viewer: Viewer,
   groupId: string,
   query: OffsetQuery,
-): Promise<Page<EventCard>> {
+): Promise<Page<GroupPlan>> {
   const { stores } = ctx;
   const now = ctx.clock.now();
   if (!(await stores.groups.ofMember(viewer.id)).some(({ id }) => id === groupId))
@@ -47,7 +46,13 @@ export async function listGroupPlans(
     .sort((a, b) =>
       compareText(a.occurrence.startAt + a.event.id, b.occurrence.startAt + b.event.id),
     );
-  return presentPage(ctx, viewer, slicePage(dates, query, LIMITS.page));
+  const { items, nextCursor } = await presentPage(
+    ctx,
+    viewer,
+    slicePage(dates, query, LIMITS.page),
+  );
+  const pollIds = new Set(plans.filter(isPoll).map(({ id }) => id));
+  return { items: items.map((card) => ({ ...card, isPoll: pollIds.has(card.id) })), nextCursor };
 }
 
 /** Of those wanted, the event's guests whom its host can reach. */
