@@ -1,18 +1,20 @@
 import type { Page } from '@debei/core/schemas/fields';
 import type { NewsItem, NewsMark, Reach, UnseenNews } from '@debei/core/schemas/news';
+import type { Locale } from '@debei/core/vocabulary';
 import { keepOffline, keepPagesOffline } from '@/store/offlineCache';
 import { api } from './base';
 import { byCursor, pageRequest, type Cursor } from './paging';
 
 const newsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    news: build.infiniteQuery<Page<NewsItem>, void, Cursor>({
+    news: build.infiniteQuery<Page<NewsItem>, Locale, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ pageParam }) => pageRequest('/activity', pageParam, { limit: 30 }),
+      query: ({ pageParam, queryArg: locale }) =>
+        pageRequest('/activity', pageParam, { limit: 30, locale }),
       providesTags: ['News'],
     }),
-    unseenNews: build.query<UnseenNews, void>({
-      query: () => '/activity/unseen',
+    unseenNews: build.query<UnseenNews, Locale>({
+      query: (locale) => ({ url: '/activity/unseen', params: { locale } }),
       providesTags: ['News'],
       // It only feeds badges and marks.
       extraOptions: { quiet: true },

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { PUSH_PLATFORMS } from '../push';
+import { LOCALES } from '../vocabulary';
 import { answer } from './event';
 import { day, id, instant, optionalText, pageQuery } from './fields';
 import { person } from './user';
@@ -51,7 +52,14 @@ export const newsItem = z.object({
 });
 export type NewsItem = z.infer<typeof newsItem>;
 
-export const newsQuery = pageQuery.extend({ cursor: z.coerce.number().pipe(seq).optional() });
+/** A member's devices may differ in language. Unset, the account's counts. */
+export const newsLanguage = z.object({ locale: z.enum(LOCALES).optional() });
+export type NewsLanguage = z.infer<typeof newsLanguage>;
+
+export const newsQuery = pageQuery.extend({
+  ...newsLanguage.shape,
+  cursor: z.coerce.number().pipe(seq).optional(),
+});
 export type NewsQuery = z.infer<typeof newsQuery>;
 
 export const unseenNews = z.object({

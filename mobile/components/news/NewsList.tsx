@@ -5,12 +5,13 @@ import { useNewsInfiniteQuery } from '@/api/news';
 import { itemsOf } from '@/api/paging';
 import { PagedList } from '@/components/cards/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useLanguage } from '@/hooks/useLanguage';
 import { NewsRow } from './NewsRow';
 import { useReadOnSight } from './useReadOnSight';
 
 export function NewsList() {
   const { t } = useTranslation();
-  const query = useNewsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+  const query = useNewsInfiniteQuery(useLanguage(), { refetchOnMountOrArgChange: true });
   const items = itemsOf(query.data?.pages);
   const newIds = new Set(useReadOnSight(items.filter(({ read }) => !read)).map(({ id }) => id));
   return (

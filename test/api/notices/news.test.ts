@@ -25,6 +25,8 @@ describeApi('news', (server) => {
         { label: 'Ort', from: 'Merzig', to: 'Homburg' },
       ],
     });
+    for (const list of ['/activity', '/activity/unseen'])
+      expect((await jonas.get(`${list}?locale=en`)).items[0].body).toBe('New time and place');
     await expect.poll(() => socket.heard('stale')).toContainEqual({ topic: 'news' });
     socket.close();
   });

@@ -1,5 +1,12 @@
 import { pageOf } from '@debei/core/schemas/fields';
-import { newsItem, newsMark, newsQuery, reach, unseenNews } from '@debei/core/schemas/news';
+import {
+  newsItem,
+  newsLanguage,
+  newsMark,
+  newsQuery,
+  reach,
+  unseenNews,
+} from '@debei/core/schemas/news';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { getUnseen, listNews, markNewsRead } from './news';
@@ -22,10 +29,11 @@ export function newsRoutes(api: Api, ctx: Context): void {
     {
       schema: {
         summary: 'Your unread news, and the changes to events that you have not opened since',
+        querystring: newsLanguage,
         response: { 200: unseenNews },
       },
     },
-    ({ viewer }) => getUnseen(ctx, viewer),
+    ({ viewer, query }) => getUnseen(ctx, viewer, query),
   );
 
   api.get(

@@ -1,6 +1,12 @@
 /** A member's list of notices. */
 import type { Page } from '@debei/core/schemas/fields';
-import type { NewsItem, NewsMark, NewsQuery, UnseenNews } from '@debei/core/schemas/news';
+import type {
+  NewsItem,
+  NewsLanguage,
+  NewsMark,
+  NewsQuery,
+  UnseenNews,
+} from '@debei/core/schemas/news';
 import { DAY, plus } from '@debei/core/time';
 import type { Actor, Context } from '../../platform/context';
 import { markStale } from '../../platform/write';
@@ -40,18 +46,22 @@ const presentItem = (
 export async function listNews(
   ctx: Context,
   { id }: Actor,
-  { cursor = Number.MAX_SAFE_INTEGER, limit }: NewsQuery,
+  { cursor = Number.MAX_SAFE_INTEGER, limit, locale }: NewsQuery,
 ): Promise<Page<NewsItem>> {
   const rows = await ctx.stores.news.before(id, cursor, limit + 1);
   const last = rows.splice(limit).length > 0 && rows.at(-1);
   return {
-    items: (await wordAll(ctx, rows, 'list')).map((item) => presentItem(ctx, item)),
+    items: (await wordAll(ctx, rows, 'list', locale)).map((item) => presentItem(ctx, item)),
     nextCursor: last ? String(last.seq) : null,
   };
 }
 
-export async function getUnseen(ctx: Context, { id }: Actor): Promise<UnseenNews> {
-  const all = await wordAll(ctx, await ctx.stores.news.unseen(id, MOST_UNSEEN), 'list');
+export async function getUnseen(
+  ctx: Context,
+  { id }: Actor,
+  { locale }: NewsLanguage,
+): Promise<UnseenNews> {
+  const all = await wordAll(ctx, await ctx.stores.news.unseen(id, MOST_UNSEEN), 'list', locale);
   return {
     items: all.map((item) => ({ ...presentItem(ctx, item), marksEvent: item.marksEvent })),
     unread: all.filter(({ read }) => !read).length,

@@ -1,5 +1,6 @@
 import { byId, distinct, groupBy } from '@debei/core/collections';
 import { dayOf } from '@debei/core/time';
+import type { Locale } from '@debei/core/vocabulary';
 import { dateWording } from '@debei/core/wording';
 import type { Context } from '../../platform/context';
 import type { PersonRow } from '../accounts/tables';
@@ -20,6 +21,7 @@ export async function wordAll<Item extends Addressed>(
   ctx: Context,
   items: readonly Item[],
   medium: Medium,
+  askedLocale?: Locale,
 ): Promise<Worded<Item>[]> {
   if (items.length === 0) return [];
   const { stores } = ctx;
@@ -39,7 +41,8 @@ export async function wordAll<Item extends Addressed>(
     const { notice, userId } = item;
     const [recipient, facts] = [recipients.get(userId), factsOf.get(item)];
     if (!recipient || !facts) return [];
-    const { locale, blockedIds } = recipient;
+    const { blockedIds } = recipient;
+    const locale = askedLocale ?? recipient.locale;
     const actor = actors.get(notice.actorId ?? '') ?? null;
     if (notice.actorId && (!actor || actor.suspendedAt || blockedIds.includes(actor.id))) return [];
     const kind = kindOf(ctx, notice);
