@@ -20,11 +20,14 @@ import { NothingFound } from '../NothingFound';
 import { NEED_LOOKS } from '../tasks/SourceTask';
 import { useWideDesk } from '../useWideDesk';
 
-function SourceRow({ id, name, address, need, eventCount, refusedCount }: Source) {
+function SourceRow({ id, name, address, need, eventCount, heldCount, refusedCount }: Source) {
   const { t } = useTranslation();
   const look = need
     ? NEED_LOOKS[need]
     : ({ icon: address ? Rss : FileUp, tone: 'positive' } as const);
+  const state = need
+    ? t(`sources.need.${need}`)
+    : t(address ? 'sources.hourly' : 'sources.uploaded');
   return (
     <RowGroup style={styles.card}>
       <ListRow
@@ -32,7 +35,7 @@ function SourceRow({ id, name, address, need, eventCount, refusedCount }: Source
         title={name}
         subtitle={dotted(
           t('sources.events', { count: eventCount }),
-          need ? t(`sources.need.${need}`) : t(address ? 'sources.hourly' : 'sources.uploaded'),
+          need === 'held' ? t('sources.missing', { count: heldCount }) : state,
           refusedCount > 0 && t('sources.refused', { count: refusedCount }),
         )}
         onPress={() => router.push(`/curator/source?id=${id}`)}
