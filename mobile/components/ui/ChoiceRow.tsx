@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
 import { Tick } from './Tick';
 import { Touchable } from './Touchable';
@@ -7,6 +8,7 @@ interface Props extends RowContentProps {
   onPress: () => void;
   /** A check box rather than a radio button. */
   multiple?: boolean;
+  /** Greys only the tick, since the words must stay readable. */
   disabled?: boolean;
 }
 
@@ -17,10 +19,12 @@ export function ChoiceRow({ selected, onPress, multiple, disabled, ...content }:
       selected={selected}
       disabled={disabled}
       onPress={onPress}
-      style={rowStyles.row}
+      style={[rowStyles.row, styles.undimmed]}
     >
       <RowContent {...content} />
-      <Tick square={multiple} selected={selected} />
+      <Tick square={multiple} selected={selected} disabled={disabled} />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ undimmed: { opacity: 1 } });

@@ -3,11 +3,23 @@ import { View } from 'react-native';
 import { themedStyles } from '@/theme/themedStyles';
 import { Icon } from './Icon';
 
+interface Props {
+  selected: boolean;
+  square?: boolean;
+  disabled?: boolean;
+}
+
 /** The mark of a radio button or, `square`, of a check box. */
-export function Tick({ selected, square }: { selected: boolean; square?: boolean }) {
+export function Tick({ selected, square, disabled }: Props) {
   const styles = useStyles();
   return (
-    <View style={[styles.mark, square && styles.square, selected && styles.selected]}>
+    <View
+      style={[
+        styles.mark,
+        square && styles.square,
+        selected && (disabled ? styles.fixed : styles.selected),
+      ]}
+    >
       {selected && <Icon icon={Check} size={15} strokeWidth={3} color="onAccent" />}
     </View>
   );
@@ -25,4 +37,5 @@ const useStyles = themedStyles(({ colors, radius }) => ({
   },
   square: { borderRadius: 8 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  fixed: { backgroundColor: colors.grey },
 }));
