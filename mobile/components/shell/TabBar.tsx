@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOptionalMe } from '@/hooks/useMe';
+import { useRoom } from '@/hooks/useRoom';
 import { themedStyles } from '@/theme/themedStyles';
 import { TIGHT_FONT_SCALE } from '@/theme/tokens';
 import { isCatalogue } from './access';
@@ -18,6 +19,7 @@ import { TABS } from './tabs';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isWide } = useRoom();
   const me = useOptionalMe();
   const invitations = useOpenInvitationsQuery(undefined, { skip: !me }).currentData;
   const counts: Partial<Record<string, number>> = {
@@ -48,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-label={count ? t('common.withNew', { label: t(label), number: count }) : t(label)}
             aria-selected={selected}
             onPress={() => open(route, path)}
-            style={styles.tab}
+            style={[styles.tab, !isWide && styles.fitted]}
           >
             <Icon icon={icon} size={24} color={color} strokeWidth={selected ? 2.4 : 1.8} />
             <Text
@@ -72,10 +74,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = themedStyles(({ colors, space }) => ({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: space.xs,
     backgroundColor: colors.surface,
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.md, paddingBottom: space.sm },
+  // Even shares would leave the longest label no room.
+  fitted: { flexBasis: 'auto' },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
   badge: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
 }));
