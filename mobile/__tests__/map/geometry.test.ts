@@ -6,7 +6,9 @@ import {
   boundsSeen,
   cameraOverAll,
   MAX_ZOOM,
+  overviewAbove,
   overviewOf,
+  PIN_ROOM,
   shifted,
   toPlane,
   viewOf,
@@ -54,6 +56,13 @@ test('a map opens on all of a few pins, and closer on most of many with the memb
     expect(seenAtFirst(few)).toEqual(few);
     expect(seenAtFirst(TOWNS, town)).toContain(town);
   }
+});
+
+test('a note at the foot covers no pin of the overview', () => {
+  const size = { width: 320, height: 400 };
+  const toView = viewOf(overviewAbove(90, TOWNS, size), size);
+  const lowest = Math.max(...TOWNS.map((town) => toView(toPlane(town)).y));
+  expect(Math.round(lowest) + PIN_ROOM).toBeLessThanOrEqual(400 - 90);
 });
 
 test('zooming keeps the ground under the finger', () => {

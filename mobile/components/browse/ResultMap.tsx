@@ -27,6 +27,7 @@ export function ResultMap<Item>({ query, counts, toPin, renderPreview, empty, no
   const { origin } = useOrigin();
   const [selectedId, setSelectedId] = useState<string>();
   const [cardHeight, setCardHeight] = useState(0);
+  const [noteHeight, setNoteHeight] = useState(0);
   const items = query.data?.items;
   const pins = useMemo(() => items?.map(toPin) ?? [], [items, toPin]);
   const selected = pins.find(({ id }) => id === selectedId);
@@ -51,11 +52,15 @@ export function ResultMap<Item>({ query, counts, toPin, renderPreview, empty, no
         selectedId={selected?.id ?? null}
         onSelect={(pin) => setSelectedId(pin?.id)}
         bottomInset={card ? cardHeight : 0}
+        noteHeight={notes ? noteHeight : 0}
       />
       {card && (
         <View
           aria-live="polite"
-          onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent: { layout } }) => {
+            setCardHeight(layout.height);
+            if (!selected) setNoteHeight(layout.height);
+          }}
           style={styles.card}
         >
           {card}

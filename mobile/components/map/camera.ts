@@ -123,6 +123,16 @@ export function overviewOf(
   return cameraOverAll(corners, size);
 }
 
+/** The overview within what a note at the foot leaves of the view. */
+export function overviewAbove(
+  noteHeight: number,
+  ...[pins, { width, height }, origin]: Parameters<typeof overviewOf>
+): Camera {
+  const covered = Math.min(noteHeight, height / 2);
+  const overview = overviewOf(pins, { width, height: height - covered }, origin);
+  return shifted(overview, { x: 0, y: covered / 2 });
+}
+
 /** Alike to the eye: a platform's map never comes to rest exactly where it was sent. */
 export const isSameView = (a: Camera, b: Camera): boolean =>
   Math.abs(a.zoom - b.zoom) < 0.1 && isWithin(a, boundsSeen(b, { width: 16, height: 16 }));

@@ -30,6 +30,8 @@ export interface PinMapProps {
   venues?: readonly PlacePin[];
   /** The height that a preview card covers. */
   bottomInset?: number;
+  /** The height that a note covers while no pin is selected. The overview keeps clear of it. */
+  noteHeight?: number;
 }
 
 export interface MiniMapProps {

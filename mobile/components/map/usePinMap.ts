@@ -7,7 +7,7 @@ import {
   cameraFitting,
   clamp,
   isSameView,
-  overviewOf,
+  overviewAbove,
   PIN_ROOM,
   shifted,
   type Camera,
@@ -40,7 +40,17 @@ const BUTTONS_HEIGHT = 56;
 
 /** How a map of pins behaves, whichever map draws it. */
 export function usePinMap(
-  { pins, counts, selectedId, onSelect, origin, around, bottomInset = 0, size }: Sized<PinMapProps>,
+  {
+    pins,
+    counts,
+    selectedId,
+    onSelect,
+    origin,
+    around,
+    bottomInset = 0,
+    noteHeight = 0,
+    size,
+  }: Sized<PinMapProps>,
   { camera, flyTo, margin }: View,
 ): PinMapState {
   const { t } = useTranslation();
@@ -67,11 +77,11 @@ export function usePinMap(
   const followPins = useEffectEvent(() => {
     if (pins.length === 0 || around) return;
     const isUntouched = isSameView(camera, overview.current);
-    overview.current = overviewOf(pins, size, origin);
+    overview.current = overviewAbove(noteHeight, pins, size, origin);
     if (!isUntouched) bringIntoSight(pins);
     else if (!isSameView(camera, overview.current)) flyTo(overview.current);
   });
-  useEffect(() => followPins(), [pins]);
+  useEffect(() => followPins(), [pins, noteHeight]);
 
   const followSelection = useEffectEvent(() =>
     bringIntoSight(pins.filter(({ id }) => id === selectedId)),
