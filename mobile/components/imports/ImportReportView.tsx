@@ -29,6 +29,7 @@ export function ImportReportView({ report: { counts, remarks, lines } }: { repor
 
   return (
     <>
+      <Remarks remarks={remarks} />
       <View role="radiogroup" aria-label={t('imports.rowsByOutcome')} style={styles.tiles}>
         {outcomes.map((each) => (
           <OutcomeTile
@@ -40,7 +41,6 @@ export function ImportReportView({ report: { counts, remarks, lines } }: { repor
           />
         ))}
       </View>
-      <Remarks remarks={remarks} />
       <SectionHeading title={t(`imports.outcomes.${outcome}`)} />
       <Text variant="small" color="softInk" style={styles.meaning}>
         {t(`imports.meanings.${outcome}`)}
