@@ -2,8 +2,9 @@ import type { NewsItem } from '@debei/core/schemas/news';
 import type { Answer } from '@debei/core/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnswerEventMutation } from '@/api/events';
+import { useAnswerEventMutation, useGetEventQuery } from '@/api/events';
 import { AnswerButtons } from '@/components/event/AnswerButtons';
+import { mustWait } from '@/components/plans/standing';
 import { Text } from '@/components/ui/Text';
 import { useWrite } from '@/hooks/useWrite';
 
@@ -19,6 +20,12 @@ export function NewsAnswers({ eventId, occurrenceDate, title, question }: Props)
   // A tap shows at once, until the server words the question anew.
   const [tap, setTap] = useState<{ answer: Answer; on: Props['question'] } | null>(null);
   const chosen = tap?.on === question ? tap.answer : question.myAnswer;
+  const isGoing = question.myAnswer === 'going';
+  // A notice knows whether a yes waits, but only the event knows whether it would.
+  const { currentData: event } = useGetEventQuery(
+    { id: eventId, occurrenceDate: occurrenceDate ?? undefined },
+    { skip: isGoing },
+  );
 
   async function choose(answer: Answer): Promise<void> {
     if (answer === chosen) return;
@@ -32,7 +39,7 @@ export function NewsAnswers({ eventId, occurrenceDate, title, question }: Props)
       <AnswerButtons
         label={t('calendar.invitations.answer', { title })}
         chosen={chosen}
-        isFull={question.isWaiting}
+        isFull={isGoing ? question.isWaiting : event && mustWait(event)}
         onChoose={(answer) => void choose(answer)}
       />
       {chosen === 'going' && question.isWaiting && (
