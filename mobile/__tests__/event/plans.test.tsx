@@ -10,10 +10,11 @@ const RSVP = 'POST /events/:id/rsvp';
 beforeEach(() => jest.setSystemTime(new Date('2027-06-01T10:00:00Z')));
 
 async function show(event, routes) {
-  await renderApp(`/events/${EVENT_ID}`, {
+  const app = await renderApp(`/events/${EVENT_ID}`, {
     routes: { [`GET /events/${EVENT_ID}`]: anEventDetail(event), ...routes },
   });
   await pass(100);
+  return app;
 }
 
 test('a yes to a full date shows as waiting at once, never as going', async () => {
@@ -33,17 +34,62 @@ test('a yes to a full date shows as waiting at once, never as going', async () =
   await pass(100);
 });
 
-test('a vote that fails is taken back', async () => {
-  const days = ['2027-06-05', '2027-06-06'];
-  await show(
-    {
-      days,
-      recurrence: 'none',
-      visibility: 'private',
-      dateOptions: days.map((day) => `${day}T18:00:00.000Z`),
+test('News offers the waiting list for a full date', async () => {
+  const invitation = {
+    id: 'invitation',
+    seq: 1,
+    eventId: EVENT_ID,
+    createdAt: '2027-06-01T09:00:00.000Z',
+    read: true,
+    title: 'Jazz night',
+    changes: [],
+    question: { myAnswer: null, isWaiting: false },
+  };
+  await renderApp('/chats?tab=news', {
+    routes: {
+      'GET /activity': { items: [invitation], nextCursor: null },
+      [`GET /events/${EVENT_ID}`]: anEventDetail({
+        capacity: 2,
+        counts: { going: 2, maybe: 0, no: 0 },
+      }),
     },
-    { [RSVP]: refusal('internal'), 'GET /calendar': { items: [] } },
-  );
+  });
+  expect(await screen.findByText('Waitlist')).toBeOnTheScreen();
+  expect(button('Going')).toBeNull();
+});
+
+const days = ['2027-06-05', '2027-06-06'];
+const poll = {
+  days,
+  recurrence: 'none',
+  visibility: 'private',
+  dateOptions: days.map((day) => `${day}T18:00:00.000Z`),
+};
+
+test('a poll is shared without a date', async () => {
+  const url = 'https://example.org/i/token';
+  const { services } = await show(poll, {
+    'POST /events/:id/invite-link': { url },
+    'GET /calendar': { items: [] },
+  });
+  await press('Share link');
+  await pass(100);
+  expect(services.sharing.shareLink).toHaveBeenCalledWith({
+    url,
+    message: 'Jazz night · Which days work for you?',
+  });
+});
+
+test.each([{ occurrences: [] }, { status: 'cancelled' }])(
+  'a poll that has ended shows no date: %j',
+  async (ended) => {
+    await show({ ...poll, ...ended });
+    expect(screen.getByText('No date was picked')).toBeOnTheScreen();
+  },
+);
+
+test('a vote that fails is taken back', async () => {
+  await show(poll, { [RSVP]: refusal('internal'), 'GET /calendar': { items: [] } });
   const yes = () =>
     within(screen.getByLabelText('Your answer for Sunday, 6 June')).getByLabelText('Going');
   fireEvent.press(yes());

@@ -1,8 +1,8 @@
+import { isPoll } from '@debei/core/recurrence';
 import type { EventDetail } from '@debei/core/schemas/event';
 import { dotted } from '@debei/core/text';
 import { dayOf } from '@debei/core/time';
 import type { ReactNode } from 'react';
-import { isVoting } from '@/components/plans/standing';
 import { QueryState } from '@/components/shell/QueryState';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Screen } from '@/components/ui/Screen';
@@ -29,10 +29,7 @@ export function EventSubscreen({ id, date, title, children }: Props) {
     <BackHeader title={title} fallback={`/events/${id}`}>
       {event && (
         <Text variant="small" color="softInk" numberOfLines={1}>
-          {dotted(
-            !isVoting(event) && format.shortDate(dayOf(event.occurrence.startAt)),
-            event.title,
-          )}
+          {dotted(!isPoll(event) && format.shortDate(dayOf(event.occurrence.startAt)), event.title)}
         </Text>
       )}
     </BackHeader>

@@ -27,6 +27,7 @@ export function TitleCard({ event }: { event: EventDetail }) {
   const now = toInstant(useNow());
   const { category, visibility, occurrence } = event;
   const isCancelled = event.status === 'cancelled';
+  const daysLeft = isCancelled ? 0 : event.occurrences.length;
 
   return (
     <Card>
@@ -59,7 +60,7 @@ export function TitleCard({ event }: { event: EventDetail }) {
         {event.title}
       </Text>
       <WhenAndWhere
-        optionCount={event.dateOptions.length && event.occurrences.length}
+        optionCount={event.dateOptions.length > 0 ? daysLeft : undefined}
         when={{ ...occurrence, allDay: event.allDay }}
         where={dotted(whereInWords(event), distance)}
       />

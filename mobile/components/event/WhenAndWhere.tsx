@@ -11,24 +11,22 @@ import { space } from '@/theme/tokens';
 interface Props {
   when: Timed & { allDay: boolean };
   where: string | null;
-  /** The days that a poll offers, in place of `when`. */
+  /** For a poll: the days that it still offers, in place of `when`. */
   optionCount?: number;
 }
 
 export function WhenAndWhere({ when, where, optionCount }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isPoll = optionCount !== undefined;
+  const choice = optionCount
+    ? t('plans.poll.options', { count: optionCount })
+    : t('plans.poll.lapsed');
   return (
     <View style={styles.row}>
-      {optionCount ? (
-        <IconTile icon={Vote} size={52} />
-      ) : (
-        <DateBadge day={dayOf(when.startAt)} solid />
-      )}
+      {isPoll ? <IconTile icon={Vote} size={52} /> : <DateBadge day={dayOf(when.startAt)} solid />}
       <View style={styles.words}>
-        <Text variant="strong">
-          {optionCount ? t('plans.poll.options', { count: optionCount }) : format.timeRange(when)}
-        </Text>
+        <Text variant="strong">{isPoll ? choice : format.timeRange(when)}</Text>
         {where ? (
           <Text variant="small" color="softInk">
             {where}

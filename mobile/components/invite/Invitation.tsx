@@ -90,7 +90,7 @@ export function Invitation({ token, preview, onJoin, isJoining }: Props) {
         <WhenAndWhere
           when={preview}
           where={whereInWords(preview)}
-          optionCount={preview.dateOptions.length}
+          optionCount={preview.dateOptions.length || undefined}
         />
       </Card>
       <GlanceCard glance={preview} />

@@ -1,4 +1,5 @@
 import { eventPath } from '@debei/core/links/addresses';
+import { isPoll } from '@debei/core/recurrence';
 import type { EventDetail } from '@debei/core/schemas/event';
 import type { InviteLink } from '@debei/core/schemas/invite';
 import { dateWording } from '@debei/core/wording';
@@ -31,7 +32,9 @@ export function useShareLink(
     // An invitation opens at a series' next date, and the message may be read on another day.
     const next = (!plain && event.occurrences[0]) || event.occurrence;
     const when = dateWording(locale).when({ ...next, allDay: event.allDay });
-    const message = t('invite.message', { title: event.title, when });
+    const message = isPoll(event)
+      ? t('invite.pollMessage', { title: event.title })
+      : t('invite.message', { title: event.title, when });
     try {
       if ((await sharing.shareLink({ url, message })) === 'copied')
         showToast({ message: t('invite.copied'), tone: 'positive' });

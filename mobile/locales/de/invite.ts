@@ -15,6 +15,7 @@ export const invite: typeof english = {
   copy: 'Link kopieren',
   copied: 'Link kopiert',
   message: '{{title}} · {{when}}. Bist du dabei?',
+  pollMessage: '{{title}} · Wann kannst du?',
   prompt: {
     title: 'Jetzt fehlen nur noch Leute',
     text: 'Wer den Link hat, kann zusagen, auch ohne App.',

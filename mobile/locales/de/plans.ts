@@ -2,6 +2,7 @@ import type { plans as english } from '../en/plans';
 
 export const plans: typeof english = {
   poll: {
+    lapsed: 'Kein Termin festgelegt',
     options_one: 'Termin noch offen',
     options_other: '{{count}} Tage zur Wahl',
     title: 'Wann kannst du?',

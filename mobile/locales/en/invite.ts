@@ -14,6 +14,7 @@ export const invite = {
   copy: 'Copy link',
   copied: 'Link copied',
   message: '{{title}} · {{when}}. Are you in?',
+  pollMessage: '{{title}} · Which days work for you?',
   prompt: {
     title: 'Now get people on board',
     text: 'Anyone with the link can join, even without the app.',

@@ -1,5 +1,6 @@
 export const plans = {
   poll: {
+    lapsed: 'No date was picked',
     options_one: 'Date still open',
     options_other: '{{count}} days to choose from',
     title: 'Which days work?',
