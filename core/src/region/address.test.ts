@@ -66,6 +66,13 @@ describe('the town of an address', () => {
     ['Stadthalle IGB', 'St. Ingbert'],
     ['Mainzer Str. 8, Sbr.', 'Saarbrücken'],
     ['Sportplatz Theley (WND)', 'Tholey'],
+    ['Neunkirchen (Kreis St. Wendel)', 'Nohfelden'],
+    ['Neunkirchen (WND)', 'Nohfelden'],
+    ['Lebacher Sportheim Theley', 'Tholey'],
+    ['Homburger Clubheim in Kirkel', 'Kirkel'],
+    ['Saarbrücker Halle Trier', 'Trier'],
+    ['Merziger Clubheim am Bostalsee', 'Nohfelden'],
+    ['Merziger Straße 4, Dillingen', 'Dillingen/Saar'],
   ])('%j is in %s', (address, town) => {
     expect(locateAddress(address, [])).toMatchObject({ town, approximate: true });
   });
@@ -108,6 +115,14 @@ describe('the town of an address', () => {
     'Ensdorfer Rathaus, Amberg',
     'Landkreis Saarlouis',
     'SB-Markt',
+    'Homburger Hof, Berlin',
+    'Homburger Stadion Frankfurt',
+    'Sulzbacher Bürgerhaus (Taunus)',
+    'Sulzbacher Festhalle an der Murr',
+    'Dillinger Schloss an der Donau',
+    'Weserstraße 58, Berlin-NK',
+    'Celle, Edeka SB',
+    'Khao Hom',
     'Limbach (HOM)',
     'Zoo',
     'Speicher',

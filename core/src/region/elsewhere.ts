@@ -20,7 +20,7 @@ const FAR_TOWNS_WITH = groupBy(
 );
 /** "Forbach (Baden)" and "Sulzbach/Taunus" are not ours. */
 const FAR_REGIONS = wordsOf(`Baden Württemberg Württ Schwarzwald Murgtal Enzkreis Bayern Franken
-  Oberpfalz Hessen Taunus Odenwald Westerwald Siegerland NRW Sachsen Thüringen Donau Main Österreich`);
+  Oberpfalz Hessen Taunus Odenwald Westerwald Siegerland NRW Sachsen Thüringen Donau Main Murr Österreich`);
 
 /** Far towns whose names our villages give to a field or a lane. */
 const FIELD_NAMES = wordsOf('Brühl Bühl Weingarten');
@@ -60,3 +60,14 @@ function isInFarTown({ words, phrases, mentions }: Reading): boolean {
 
 export const isElsewhere = (reading: Reading): boolean =>
   hasFarName(reading) || isInFarTown(reading);
+
+/** Anywhere in the text. That is too little against one of our names, and enough against a mere hint. */
+export const namesFarPlace = ({ words }: Reading): boolean =>
+  words
+    .split(' ')
+    .some(
+      (word) =>
+        FAR_CITIES.has(word) ||
+        FAR_REGIONS.includes(word) ||
+        (FAR_TOWN_PHRASES.has(word) && !FIELD_NAMES.includes(word) && !FACILITY.test(word)),
+    );

@@ -2,7 +2,7 @@
 import type { Position } from '../distance';
 import landmarks from './data/landmarks.json' with { type: 'json' };
 import postcodeTowns from './data/postcodes.json' with { type: 'json' };
-import { isElsewhere } from './elsewhere';
+import { isElsewhere, namesFarPlace } from './elsewhere';
 import { NEEDS_TOWN, type Centre, type Mention, type Reading } from './mentions';
 import { NEIGHBOURS } from './neighbours';
 import { nameKey, townNamed } from './towns';
@@ -14,16 +14,16 @@ const LANDMARKS = landmarks.map((landmark) => ({
 }));
 
 /** As on number plates. These stand for a district too, so any other name outweighs them. */
-const SHORT_FORMS = Object.entries({
-  sb: 'Saarbrücken',
-  sbr: 'Saarbrücken',
-  sls: 'Saarlouis',
-  nk: 'Neunkirchen',
-  hom: 'Homburg',
-  igb: 'St. Ingbert',
-  mzg: 'Merzig',
-  wnd: 'St. Wendel',
-});
+const SHORT_FORMS = new Map([
+  ['SB', 'Saarbrücken'],
+  ['Sbr', 'Saarbrücken'],
+  ['SLS', 'Saarlouis'],
+  ['NK', 'Neunkirchen'],
+  ['HOM', 'Homburg'],
+  ['IGB', 'St. Ingbert'],
+  ['MZG', 'Merzig'],
+  ['WND', 'St. Wendel'],
+]);
 
 /** Saarland's ranges, which also hold the codes of post boxes and large recipients. */
 const isRegional = (code: string): boolean =>
@@ -60,7 +60,8 @@ function nameOfTown(reading: Reading): string | undefined {
 
   // "Sparkasse Saarbrücken, Völklingen" is in Völklingen: a name on its own outweighs the others.
   const telling = mentions.filter(({ key }) => !NEEDS_TOWN.has(key));
-  for (const group of [telling.filter(({ standsAlone }) => standsAlone), telling]) {
+  const names = telling.filter(({ isAdjective }) => !isAdjective);
+  for (const group of [names.filter(({ standsAlone }) => standsAlone), names]) {
     const ofKind = (wanted: Mention['kind']): Mention[] =>
       group.filter(({ kind }) => kind === wanted);
     const town = sharedTown(ofKind('town')) ?? sharedTown(ofKind('neighbour')) ?? sharedTown(group);
@@ -68,8 +69,8 @@ function nameOfTown(reading: Reading): string | undefined {
   }
   const named = LANDMARKS.filter(({ key, needsTown }) => !needsTown && words.includes(key));
   if (named.length > 0) return sharedTown(named.map((centre) => ({ centres: [centre] })));
-  if (mentions.length > 0) return undefined;
-  return SHORT_FORMS.find(([short]) => words.endsWith(` ${short} `))?.[1];
+  if (namesFarPlace(reading)) return undefined;
+  return mentions.length > 0 ? sharedTown(telling) : SHORT_FORMS.get(reading.lastWord);
 }
 
 /** One of Saarland's, or a neighbour. */

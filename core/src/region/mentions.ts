@@ -12,6 +12,8 @@ interface KnownName {
   kind: 'town' | 'locality' | 'neighbour';
   /** More than one where towns share a locality's name. */
   centres: Centre[];
+  /** Read from "Merziger Stadthalle". A club's or a family's house may have such a name anywhere. */
+  isAdjective?: true;
 }
 export interface Mention extends KnownName {
   /** Nothing but names and a postcode stands between the same commas. */
@@ -24,6 +26,8 @@ export interface Reading {
   phrases: string[];
   /** The whole text, with a space before and after each word. */
   words: string;
+  /** As it was written. */
+  lastWord: string;
 }
 
 const wordSet = (text: string): Set<string> => new Set(wordsOf(text));
@@ -76,10 +80,12 @@ for (const { name: town, names, postcodes, lat, lng } of NEIGHBOURS) {
 const LONGEST_NAME = Math.max(...[...NAMES.keys()].map((key) => key.split(' ').length));
 
 /** The town of "Merziger" or "Dillinger". */
-const townOfAdjective = (key: string): KnownName | undefined =>
-  ['', 'en']
+function townOfAdjective(key: string): KnownName | undefined {
+  const town = ['', 'en']
     .map((ending) => NAMES.get(key.replace(/er$/, ending)))
     .find((name) => name?.kind === 'town');
+  return town && { ...town, isAdjective: true };
+}
 
 function nameAt(words: string[], start: number): { name: KnownName; end: number } | null {
   if (BEFORE_NAMESAKE.has(words[start - 1] ?? '')) return null;
@@ -102,6 +108,10 @@ const SEPARATOR = /[,;|·\n]|\s[-–—]\s|\bn(?:ä|ae?)he\s(?=\D)/i;
 const DISTRICT =
   /(^|[\s,(/])(?:Landkreis|Kreis|Lk\.?|Regionalverband) (?:Merzig-Wadern|Neunkirchen|Saarlouis|S(?:ank)?t\.? ?Wendel|Saarbr(?:ü|ue?)cken)/gi;
 
+/** That district's Neunkirchen is the village on the Nahe. */
+const ON_THE_NAHE =
+  /(?<=Neunkirchen)(?=\W{1,3}(?:(?:Landkreis|Kreis|Lk\.?) S(?:ank)?t\.? ?Wendel|WND\b))/i;
+
 /** Picks the postcodes and the whole names of towns and localities out of free text. */
 export function readMentions(text: string): Reading {
   const reading: Reading = {
@@ -109,8 +119,10 @@ export function readMentions(text: string): Reading {
     mentions: [],
     phrases: [],
     words: ` ${nameKey(text)} `,
+    lastWord: text.match(/[\p{L}\d]+/gu)?.at(-1) ?? '',
   };
-  for (const part of text.normalize('NFC').replace(DISTRICT, '$1').split(SEPARATOR)) {
+  const local = text.normalize('NFC').replace(ON_THE_NAHE, '/Nahe,').replace(DISTRICT, '$1');
+  for (const part of local.split(SEPARATOR)) {
     // Folding reads "ue" as "ü", which would make Neuenkirchen our Neunkirchen.
     const words = wordsOf(part.replace(/\bneu(?=en)/gi, '$& '));
     const names: KnownName[] = [];
