@@ -9,7 +9,7 @@ import {
 } from '@debei/core/schemas/imports';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
-import { readPage } from './paging';
+import { readPage } from '../../platform/http/paging';
 import { confirmRun, getRun, rereadRun, startFetchedRun, startRun } from './runs';
 import { fileIn, withFileBodies } from './uploads';
 

@@ -13,15 +13,31 @@ export function refusingBadCursor<Result>(makePage: () => Result): Result {
   }
 }
 
+const pageFrom = <Item>(rest: readonly Item[], cursor: number, size: number): Page<Item> => ({
+  items: rest.slice(0, size),
+  nextCursor: rest.length > size ? String(cursor + size) : null,
+});
+
 /** One page of a list that nearly always fits on the first. */
 export const slicePage = <Item>(
   items: readonly Item[],
   { cursor }: OffsetQuery,
   size: number = LIMITS.peoplePage,
-): Page<Item> => ({
-  items: items.slice(cursor, cursor + size),
-  nextCursor: items.length > cursor + size ? String(cursor + size) : null,
-});
+): Page<Item> => pageFrom(items.slice(cursor), cursor, size);
+
+export interface Window {
+  offset: number;
+  limit: number;
+}
+
+/** Reads one row more than the page holds, which tells whether another page follows. */
+export async function readPage<Item>(
+  { cursor }: OffsetQuery,
+  size: number,
+  read: (window: Window) => Promise<Item[]>,
+): Promise<Page<Item>> {
+  return pageFrom(await read({ offset: cursor, limit: size + 1 }), cursor, size);
+}
 
 const ORDER = 'rank';
 

@@ -5,12 +5,11 @@ import type { DeskTasks, EventVersion } from '@debei/core/schemas/desk';
 import type { OffsetQuery } from '@debei/core/schemas/fields';
 import { whereInWords } from '@debei/core/where';
 import type { Context } from '../../../platform/context';
-import { slicePage } from '../../../platform/http/paging';
+import { readPage, slicePage } from '../../../platform/http/paging';
 import type { EventRow } from '../../events/tables';
 import type { EventValues } from '../listings/event-values';
 import { takeOffered } from '../listings/merge-event';
 import { hasChanges } from '../merge';
-import { readPage } from '../paging';
 import { sourcesInNeed } from '../sources/service';
 import type { ListingRow } from '../tables';
 

@@ -4,7 +4,7 @@ import { idParams as params, offsetQuery, pageOf } from '@debei/core/schemas/fie
 import { newFileOffer, newOffer, programmeOffer } from '@debei/core/schemas/sources';
 import type { Context } from '../../../platform/context';
 import type { Api } from '../../../platform/http/api';
-import { readPage } from '../paging';
+import { readPage } from '../../../platform/http/paging';
 import { fileIn, withFileBodies } from '../uploads';
 import { declineOffer, offerProgramme } from './service';
 

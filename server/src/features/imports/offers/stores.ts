@@ -1,5 +1,5 @@
 import type { Db } from '../../../platform/db/database';
-import type { Window } from '../paging';
+import type { Window } from '../../../platform/http/paging';
 import type { OfferRow } from '../tables';
 
 type Offer = Omit<OfferRow, 'file'>;

@@ -11,12 +11,12 @@ import type {
 } from '@debei/core/schemas/sources';
 import { DAY, plus, type Instant } from '@debei/core/time';
 import type { Actor, Context, Stores } from '../../../platform/context';
+import { readPage } from '../../../platform/http/paging';
 import { invalidInput, Refusal } from '../../../platform/refusal';
 import type { Write } from '../../../platform/write';
 import { write } from '../../accounts/write';
 import { lineOf } from '../listings/plan-events';
 import { withdrawEvents } from '../listings/withdraw';
-import { readPage } from '../paging';
 import { batchesOf } from '../plan';
 import type { SourceRow } from '../tables';
 import { sourceNamed } from './find';

@@ -2,8 +2,8 @@ import type { Instant } from '@debei/core/time';
 import { sql } from 'kysely';
 import type { Database, Db } from '../../../platform/db/database';
 import { anyOf, putRows } from '../../../platform/db/sql';
+import type { Window } from '../../../platform/http/paging';
 import { comingListings } from '../listings/stores';
-import type { Window } from '../paging';
 import type { SourceRow } from '../tables';
 
 type Rules = Omit<Database['openRules'], 'sourceId'>;
