@@ -24,6 +24,18 @@ describeApi('passwords', (server) => {
     );
   });
 
+  test('the third mail for a password has a link too, which signs up without one and spends the code', async () => {
+    const email = 'third@example.org';
+    const ask = () => askForMail(server, email, { purpose: 'password' });
+    expect([(await ask()).link, (await ask()).link]).toEqual([undefined, undefined]);
+    const { token, code } = await ask();
+    const lost = await verify({ token, clientId: 'phone' });
+    expect(lost.user.hasPassword).toBe(false);
+    expect((await verify({ token, clientId: 'phone' })).user).toEqual(lost.user);
+    for (const proof of [{ token }, { email, code, password: OLD }])
+      await expect(verify(proof)).rejects.toMatchObject({ code: 'invalid_code' });
+  });
+
   test('a link sets no password, and a refused password spends nothing', async () => {
     const email = 'careful@example.org';
     const { token, code } = await askForMail(server, email);

@@ -19,7 +19,7 @@ import type { SignInRequestRow } from './tables';
 /** Well before the app gives up on its request. */
 const MAIL_PATIENCE_MS = 8000;
 /**
- * From so many open mails on, one for a password has the link too. It is below every limit on mails,
+ * From so many recent mails on, one for a password has the link too. It is below every limit on mails,
  * so a stranger who uses up mails and codes has sent the owner a way in that no limit bars.
  */
 const MANY_MAILS = 3;
