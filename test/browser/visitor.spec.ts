@@ -73,6 +73,11 @@ test("a public event's address reads without scripts, and answers nothing", asyn
     await expect(page).toHaveURL(path);
     await expect.poll(async () => (await jonas.get(path)).myAnswer).toBe('maybe');
   }
+
+  // A page with no app beneath it fetches the app's fonts itself.
+  const font = plain.waitForResponse(/Figtree_400Regular/);
+  await plain.goto('/legal/terms');
+  expect((await font).status()).toBe(200);
 });
 
 test('a plan begun as a visitor opens in the browser that the mail leads to', async ({
