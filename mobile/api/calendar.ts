@@ -34,11 +34,8 @@ keepOffline(calendarApi.endpoints.calendar);
 keepPagesOffline(calendarApi.endpoints.publicDay);
 keepOffline(calendarApi.endpoints.openInvitations, { measure: measurePage });
 
-export const {
-  useCalendarQuery,
-  usePublicDayInfiniteQuery,
-  useOpenInvitationsQuery,
-  usePrefetch: useCalendarPrefetch,
-} = calendarApi;
+export const { useCalendarQuery, usePublicDayInfiniteQuery, useOpenInvitationsQuery } = calendarApi;
+
+export const useCalendarSubscription = calendarApi.endpoints.calendar.useQuerySubscription;
 
 export const fetchCalendar = calendarApi.endpoints.calendar.initiate;

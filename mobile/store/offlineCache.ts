@@ -153,9 +153,11 @@ export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, ge
     }
   }
 
-  function keepChanges(before: State['api']['queries']): void {
-    const state = getState();
-    if (state.api.queries === before || !state.session.token) return;
+  let seen: State['api']['queries'] = {};
+  function keepChanges(): void {
+    const [state, before] = [getState(), seen];
+    seen = state.api.queries;
+    if (seen === before || !state.session.token) return;
     for (const [key, entry] of Object.entries(state.api.queries)) {
       const old = before[key];
       if (entry === old || !entry?.endpointName || entry.data === undefined) continue;
@@ -179,10 +181,11 @@ export const offlineCacheMiddleware: Middleware<object, State> = ({ dispatch, ge
   }
 
   return (next) => (action) => {
+    // A reply that no screen shows, and that was invalidated on its way, is removed as it arrives.
+    keepChanges();
     if (isQueryStart(action)) restore(action.meta.arg);
-    const before = getState().api.queries;
     const result = next(action);
-    keepChanges(before);
+    keepChanges();
     if (positionChanged.match(action)) measureAgain();
     return result;
   };

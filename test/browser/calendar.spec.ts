@@ -182,9 +182,8 @@ test('the month folds and turns by drag, keeps Saarland’s days in New York, an
   await mara.post('/events', { title: 'Hike', startAt: at('2027-07-17 10:00') });
   await server.publicEvent({ startAt: at('2027-07-17 20:00') });
   const page = await open('/calendar', { as: mara });
-  await page.waitForFunction(() =>
-    Object.values(localStorage).some((kept) => kept.includes('Hike')),
-  );
+  // July's grid.
+  await page.waitForFunction(() => /from\W+2027-06-28/.test(localStorage['debei.offlineCache']));
   await expect(dayButton(page, '12 June')).toBeHidden();
 
   await drag(dayButton(page, '4 June'), 0, 160);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { api } from '@/api/base';
+import { api, FETCH_ANEW } from '@/api/base';
 import { Screen } from '@/components/ui/Screen';
 import { CACHE_LIMITS, CACHE_VERSION } from '@/store/offlineCache';
 import { renderScreen } from '../support/renderScreen';
@@ -62,6 +62,16 @@ test('an opened event is there offline even after it was invalidated; an unopene
   await screen.findByText(/Picnic/i);
   act(() => router.push('/events/2'));
   await screen.findByText('No connection');
+});
+
+test('what is fetched ahead is kept even if something changes while it is on its way', async () => {
+  const { store } = renderScreen(<></>, { routes });
+  act(() => {
+    void store.dispatch(miniApi.endpoints.plan.initiate(1, FETCH_ANEW));
+    store.dispatch(api.util.invalidateTags(['Event']));
+  });
+  await pass(10);
+  expect(JSON.stringify(store.getState().offlineCache)).toContain('Picnic');
 });
 
 test('an event that is no longer visible leaves the screen and the cache', async () => {

@@ -2,8 +2,8 @@ import { adjacentMonth, agendas, gridOf } from '@debei/core/calendar/days';
 import type { CalendarItem } from '@debei/core/schemas/calendar';
 import { distinct } from '@debei/core/collections';
 import { mondayOf, type Day } from '@debei/core/time';
-import { useEffect, useMemo } from 'react';
-import { useCalendarPrefetch, useCalendarQuery } from '@/api/calendar';
+import { useMemo } from 'react';
+import { useCalendarQuery, useCalendarSubscription } from '@/api/calendar';
 import { selectSources } from '@/store/calendarSources';
 import { useAppSelector } from '@/store/hooks';
 
@@ -24,13 +24,8 @@ export function useMonth(day: Day) {
   // `data` stays the month before until a request succeeds, even if this one is kept on the device.
   const data = query.currentData ?? query.data;
 
-  // Fetched ahead, so that the coming weeks open at once, and offline too. A change drops it with
-  // this month, so it is fetched again with it.
-  const prefetch = useCalendarPrefetch('calendar');
-  const nextMonth = query.isSuccess ? adjacentMonth(day, 1) : null;
-  useEffect(() => {
-    if (nextMonth) prefetch(gridOf(nextMonth));
-  }, [nextMonth, prefetch, query.fulfilledTimeStamp]);
+  // Fetched ahead, so that the coming weeks open at once, and offline too.
+  useCalendarSubscription(gridOf(adjacentMonth(day, 1)), { skip: !query.currentData });
 
   const days = useMemo(() => {
     const contents = new Map<Day, DayContent>();
