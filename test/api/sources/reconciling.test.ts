@@ -245,13 +245,14 @@ describe('a table', () => {
     expect([report.source, nonZero(report)]).toEqual(['Programm', { updated: 1, unchanged: 1 }]);
   });
 
-  const films = (month) =>
-    [12, 13, 14, 15, 16].map((day) => `Film ${day};${day}.${month}.27;20:00;Wadern`);
+  // Of no category, or they would lend theirs to the misspelt title.
+  const meetings = (month) =>
+    [12, 13, 14, 15, 16].map((day) => `Termin ${day};${day}.${month}.27;20:00;Wadern`);
   const movedReading = reading.replace('18', '19');
 
   test.each([
-    ['gains', [], films(8), { created: 5 }],
-    ['loses', films(8), [], {}],
+    ['gains', [], meetings(8), { created: 5 }],
+    ['loses', meetings(8), [], {}],
   ])('under a new file name still does if it %s whole months', async (_, before, after, counts) => {
     await importFile(server, table(jazz, reading, ...before), { fileName: 'Programm.csv' });
     const report = await importFile(server, table(jazz, movedReading, ...after), {
@@ -265,7 +266,7 @@ describe('a table', () => {
 
   test('under a new file name that may as well be a wider programme needs its source named', async () => {
     await run(table(jazz, reading));
-    const grown = table(jazz, movedReading, ...films(6));
+    const grown = table(jazz, movedReading, ...meetings(6));
     await expect(importFile(server, grown, { fileName: 'Neu.csv' })).rejects.toMatchObject({
       reason: { code: 'whichSource', value: source },
     });
