@@ -139,3 +139,25 @@ test('however a calendar was edited, its listing is that of its last version, an
     { numRuns: 70 },
   );
 });
+
+test('a new weekday that is over this week takes answers and invitations on, and leaves none in the past', async () => {
+  const [mara, jonas] = [await server.member(), await server.member()];
+  await server.befriend(mara, jonas);
+  await clearSources(server);
+  const plan = { isListed: true, hour: 18, town: 'Wadern', rule: 'WEEKLY', added: [], changed: [] };
+  const importFrom = (first) =>
+    importFile(server, fileOf([{ ...plan, first, excluded: [2, 4] }, {}]), { source });
+  await importFrom(16);
+  const [{ id }] = await listed();
+  const occurrenceDate = '2027-06-17';
+  await mara.post(`/events/${id}/rsvp`, { answer: 'going', occurrenceDate });
+  await mara.post(`/events/${id}/guests`, { inviteeIds: [jonas.id], occurrenceDate });
+  server.clock.advance(16 * DAY);
+  const notices = server.watchNotices();
+  await importFrom(20);
+
+  const nextMonday = [{ occurrenceDate: '2027-06-21' }];
+  expect(await server.stores.answers.ofEvents([id])).toMatchObject(nextMonday);
+  expect(await server.stores.guests.ofEvents([id])).toMatchObject(nextMonday);
+  expect(notices().flatMap(({ userIds }) => userIds)).toEqual([mara.id, jonas.id]);
+});

@@ -19,8 +19,8 @@ export interface EventChange {
   after: EventRow;
   /** By how many days a series' dates moved, where that does not follow from its new start. */
   shift?: number;
-  /** The old and new names of dates whose answers the caller moves itself. */
-  renamedDays?: Day[];
+  /** The new names of an imported series' dates. Null drops a date's answers; the rest stay as they are. */
+  renamed?: ReadonlyMap<Day, Day | null>;
 }
 
 export interface SavedChange extends EventChange {
@@ -102,9 +102,10 @@ export async function saveChanges(
     await stores.answersInReach.read(reaching.map(({ reach }) => reach)),
     ({ eventId }) => eventId,
   );
-  const saved = reaching.map(({ before, after, shift, reach }) => ({
+  const saved = reaching.map(({ before, after, renamed, shift, reach }) => ({
     before,
     after,
+    renamed,
     reach,
     shift: shift ?? (before.recurrence === 'weekly' ? weekdayShift(before, after.startAt, now) : 0),
     answers: answersTo.get(after.id) ?? [],

@@ -9,9 +9,10 @@ import {
   nextOccurrence,
   type Occurrence,
 } from '@debei/core/recurrence';
-import { dayAfterChange, isSameTime } from '@debei/core/series';
+import { isSameTime } from '@debei/core/series';
 import { dayOf, type Day, type Instant } from '@debei/core/time';
 import { isSamePlace } from '@debei/core/whereabouts';
+import { newNameOf } from './answers/carry';
 import type { Cancellation } from './cancellation-notice';
 import type { SavedChange } from './changes';
 import type { AboutEvent } from './event-notice';
@@ -42,15 +43,12 @@ const everyone = ({ answers, guests }: Change, from: Day = ''): string[] =>
   );
 
 /** Those going or maybe, and guests who have yet to answer. A new day may suit those who said no. */
-export function concernedOn(
-  { after, answers, guests, before, shift }: Change,
-  day: Day,
-  isNewDay = false,
-): string[] {
+export function concernedOn(change: Change, day: Day, isNewDay = false): string[] {
+  const { after, answers, guests } = change;
   const given = answersOn(answers, day);
   // Whoever picks single dates of a series has replied, unless each date is asked about.
   const replied = after.confirmEachDate ? given : new Set(answers.map(({ userId }) => userId));
-  const days = [day, dayAfterChange(before, after, shift, day) ?? day];
+  const days = [day, newNameOf(change, day)];
   return [
     ...[...given].filter(([, answer]) => isNewDay || isAttending(answer)).map(([userId]) => userId),
     ...guests
@@ -127,9 +125,9 @@ function pollDays(change: Change, lost: readonly Day[], now: Instant): Told[] {
 }
 
 function seriesDays(change: Change, lost: readonly Day[], now: Instant): Told[] {
-  const { before, after, shift } = change;
+  const { before, after } = change;
   const eventId = after.id;
-  const renamed = (day: Day): Day => dayAfterChange(before, after, shift, day) ?? day;
+  const renamed = (day: Day): Day => newNameOf(change, day);
   const perDate =
     (kind: 'skipped' | 'restored') =>
     (day: Day): Told => ({

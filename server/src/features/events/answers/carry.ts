@@ -4,7 +4,7 @@ import { groupBy } from '@debei/core/collections';
 import { hasSeveralDates, isPoll, nextOccurrence } from '@debei/core/recurrence';
 import type { Seating } from '@debei/core/seating';
 import { dayAfterChange } from '@debei/core/series';
-import type { Instant } from '@debei/core/time';
+import type { Day, Instant } from '@debei/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { Write } from '../../../platform/write';
 import type { ReachingChange, SavedChange } from '../changes';
@@ -55,26 +55,40 @@ function withPast(
   return rows.concat(past.filter((row) => !taken.has(answerKey(row))));
 }
 
+function answersAfter(tx: Write, change: SavedChange): AnswerRow[] {
+  const { after, answers, renamed } = change;
+  if (renamed && after.recurrence === 'weekly')
+    return answers.flatMap((row) => {
+      const day = renamed.get(row.occurrenceDate ?? '');
+      return day === null ? [] : { ...row, occurrenceDate: day ?? row.occurrenceDate };
+    });
+  const seating = carried(change, tx.now);
+  tellMovedUp(tx, after, seating.movedUp);
+  return withPast(change, seating.rows, tx.now);
+}
+
+/** A date that is gone keeps its name. */
+export const newNameOf = ({ before, after, shift, renamed }: SavedChange, day: Day): Day =>
+  renamed?.get(day) ?? dayAfterChange(before, after, shift, day) ?? day;
+
 /** An invitation to one date follows that date. */
 async function carryInvitations({ stores }: Write, changes: readonly SavedChange[]): Promise<void> {
-  const renamed = changes.filter(
-    ({ before, after, shift }) =>
-      hasSeveralDates(before) && (shift !== 0 || !hasSeveralDates(after)),
+  const moved = changes.filter(
+    ({ before, after, shift, renamed }) =>
+      hasSeveralDates(before) && (shift !== 0 || renamed?.size || !hasSeveralDates(after)),
   );
-  if (renamed.length === 0) return;
+  if (moved.length === 0) return;
   const guestsOf = groupBy(
-    await stores.guests.ofEvents(renamed.map(({ after }) => after.id)),
+    await stores.guests.ofEvents(moved.map(({ after }) => after.id)),
     ({ eventId }) => eventId,
   );
   await stores.guests.put(
-    renamed.flatMap(({ before, after, shift }) =>
-      (guestsOf.get(after.id) ?? []).flatMap(({ occurrenceDate: day, ...guest }) => {
+    moved.flatMap((change) =>
+      (guestsOf.get(change.after.id) ?? []).flatMap(({ occurrenceDate: day, ...guest }) => {
         if (!day) return [];
         return {
           ...guest,
-          occurrenceDate: hasSeveralDates(after)
-            ? (dayAfterChange(before, after, shift, day) ?? day)
-            : null,
+          occurrenceDate: hasSeveralDates(change.after) ? newNameOf(change, day) : null,
         };
       }),
     ),
@@ -84,9 +98,7 @@ async function carryInvitations({ stores }: Write, changes: readonly SavedChange
 export async function carryOver(tx: Write, changes: readonly ReachingChange[]): Promise<void> {
   const revised = changes.flatMap((change) => {
     if (change.answers.length === 0) return [];
-    const seating = carried(change, tx.now);
-    tellMovedUp(tx, change.after, seating.movedUp);
-    const rows = withPast(change, seating.rows, tx.now);
+    const rows = answersAfter(tx, change);
     return isDeepStrictEqual(rows, change.answers) ? [] : { reach: change.reach, rows };
   });
   if (revised.length > 0)

@@ -1,4 +1,5 @@
 /** A change to a series leaves the answers for its past weeks unread. */
+import { distinct } from '@debei/core/collections';
 import { fallsOn, isComing, START_OF_TIME } from '@debei/core/recurrence';
 import { eachOwnDate } from '@debei/core/series';
 import { addDays, dayOf, type Day, type Instant } from '@debei/core/time';
@@ -18,9 +19,10 @@ function keepsDatesBefore({ before, after }: EventChange, from: Day): boolean {
 }
 
 export function reachOf(change: EventChange, now: Instant): Reach {
-  const { before, after, renamedDays = [] } = change;
+  const { before, after, renamed = [] } = change;
   const whole = { eventId: after.id, from: FIRST_DAY, concernsAll: true };
   if (!isBegunSeries(before, now) || after.recurrence !== 'weekly') return whole;
+  const renamedDays = distinct([...renamed].flat());
   const from = [firstOpenDay(before, now), firstOpenDay(after, now), ...renamedDays].reduce(
     (a, b) => (a < b ? a : b),
   );

@@ -12,8 +12,6 @@ import { concernedOn, whoHears, type Change, type Told } from '../../events/who-
 import type { DatesChanged } from '../notices';
 import { dateIn } from './dates';
 
-type Imported = SavedChange & { renamed: ReadonlyMap<Day, Day | null> };
-
 interface DateNews {
   /** The date's name before the change, which is the one in `answers`. */
   day: Day;
@@ -21,10 +19,10 @@ interface DateNews {
   startAt: Instant;
 }
 
-function newsOf({ before, after, renamed }: Imported, now: Instant): DateNews[] {
+function newsOf({ before, after, renamed }: SavedChange, now: Instant): DateNews[] {
   return comingOccurrences({ ...before, skippedDates: [] }, now).flatMap(
     ({ occurrenceDate: day }): DateNews | [] => {
-      const name = renamed.has(day) ? renamed.get(day) : day;
+      const name = renamed?.has(day) ? renamed.get(day) : day;
       const [was, is] = [dateIn(before, day), name ? dateIn(after, name) : null];
       if (!is?.isOn) return was?.isOn ? { day, what: 'off', startAt: was.startAt } : [];
       if (!was?.isOn) return { day, what: 'back', startAt: is.startAt };
@@ -36,8 +34,8 @@ function newsOf({ before, after, renamed }: Imported, now: Instant): DateNews[] 
 }
 
 /** One date, or all dates alike: what a host can do in one step, and the usual notices say. */
-function isPlain({ before, after, renamed, shift }: Imported, news: DateNews[]): boolean {
-  if ([...renamed].some(([day, name]) => name !== addDays(day, shift))) return false;
+function isPlain({ before, after, renamed, shift }: SavedChange, news: DateNews[]): boolean {
+  if ([...(renamed ?? [])].some(([day, name]) => name !== addDays(day, shift))) return false;
   const hasNewPattern = !isSameTime(before, after) || !isSamePlace(before, after);
   return hasNewPattern ? news.every(({ what }) => what === 'moved') : news.length <= 1;
 }
@@ -54,7 +52,7 @@ function noticeOf(eventId: string, news: readonly DateNews[]): DatesChanged {
   };
 }
 
-function whoHearsOfImport(change: Imported & Change, now: Instant): Told<AboutEvent>[] {
+function whoHearsOfImport(change: Change, now: Instant): Told<AboutEvent>[] {
   const { before, after } = change;
   if (
     [before, after].some(({ recurrence, status }) => recurrence === 'none' || status !== 'active')
@@ -81,5 +79,5 @@ function whoHearsOfImport(change: Imported & Change, now: Instant): Told<AboutEv
   ];
 }
 
-export const announceImported = (tx: Write, changes: Imported[]): Promise<void> =>
+export const announceImported = (tx: Write, changes: SavedChange[]): Promise<void> =>
   announceChanges(tx, changes, whoHearsOfImport);

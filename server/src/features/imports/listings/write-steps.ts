@@ -1,5 +1,5 @@
 /** Saves what was planned, a batch at a time. */
-import { byId, distinct, groupBy } from '@debei/core/collections';
+import { byId, groupBy } from '@debei/core/collections';
 import type { ImportField } from '@debei/core/import-reasons';
 import { whereaboutsOf } from '@debei/core/whereabouts';
 import { randomUUID } from 'node:crypto';
@@ -95,16 +95,12 @@ async function change(
       const before = locked.get(eventId);
       if (!before) return [];
       const after = mergeEvent(before, step.listing?.values, step, tx.now).values;
-      return { before, after, renamedDays: distinct([...(step.renamed ?? [])].flat()) };
+      return { before, after, renamed: step.renamed ?? new Map() };
     }),
   );
 
   const told = saved.map((each) => {
-    const {
-      listing,
-      row,
-      renamed = new Map<string, string | null>(),
-    } = stepOf.get(each.after.id) as Step;
+    const { listing, row } = stepOf.get(each.after.id) as Step;
     const skippedDates = [
       ...each.before.skippedDates,
       ...(gone.get(each.after.id) ?? []).map(({ day }) => day),
@@ -113,23 +109,9 @@ async function change(
     const staysPut = !listing || (row?.location && row.location === listing.location);
     return {
       ...each,
-      renamed,
       before: { ...each.before, skippedDates, ...(staysPut && whereaboutsOf(each.after)) },
     };
   });
-  const series = told.filter(
-    ({ after, answers }) => after.recurrence === 'weekly' && answers.length > 0,
-  );
-  if (series.length > 0)
-    await tx.stores.answersInReach.replace(
-      series.map(({ reach }) => reach),
-      series.flatMap(({ answers, renamed }) =>
-        answers.flatMap((answer) => {
-          const day = renamed.get(answer.occurrenceDate ?? '');
-          return day === null ? [] : { ...answer, occurrenceDate: day ?? answer.occurrenceDate };
-        }),
-      ),
-    );
   await announceImported(tx, told);
 }
 
