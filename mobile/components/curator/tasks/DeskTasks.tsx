@@ -6,6 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Shapes from 'lucide-react-native/icons/shapes';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDeskTasksInfiniteQuery } from '@/api/sources';
@@ -44,9 +45,19 @@ const QUEUES = [
   },
 ] as const;
 
-function OpenTasks({ pages }: { pages: Tasks[] }) {
+/** All kinds are cut at the same length, so only the longest can go on. */
+function longestIn(page?: Tasks): { decisions: number; venues: number } {
+  const kinds = page ? [page.conflicts, page.doubles, page.sources, page.offers] : [];
+  return {
+    decisions: Math.max(0, ...kinds.map(({ length }) => length)),
+    venues: page?.venues.length ?? 0,
+  };
+}
+
+function OpenTasks({ pages, more }: { pages: Tasks[]; more: ReactNode }) {
   const { t } = useTranslation();
   const firstSteps = pages[0]?.firstSteps;
+  const longest = longestIn(pages.at(-1));
   const [waiting, isWide] = [useWaiting(), useWideDesk()];
   const queues = QUEUES.filter(({ name }) => waiting[name] > 0).map(({ name, ...row }) => (
     <ListRow key={name} {...row} title={t(`desk.queues.${name}`, { count: waiting[name] })} />
@@ -87,7 +98,9 @@ function OpenTasks({ pages }: { pages: Tasks[] }) {
           <CardGrid even>{decisions}</CardGrid>
         </>
       )}
+      {longest.decisions >= longest.venues && more}
       <UnknownVenues venues={pages.flatMap(({ venues }) => venues)} />
+      {longest.venues >= longest.decisions && more}
       {firstSteps && <FirstSteps {...firstSteps} />}
     </>
   );
@@ -100,19 +113,19 @@ export function DeskTasks() {
     pollingInterval: useIsFocused() ? MINUTE : 0,
     skipPollingIfUnfocused: true,
   });
+  const more = query.hasNextPage && (
+    <Button
+      label={t('imports.showMore')}
+      variant="quiet"
+      busy={query.isFetchingNextPage}
+      onPress={() => void query.fetchNextPage()}
+    />
+  );
   return (
     <ScrollView contentContainerStyle={styles.content} refreshControl={usePullToRefresh(query)}>
       <QueryState query={query} skeleton={<SkeletonRows />}>
-        {({ pages }) => <OpenTasks pages={pages} />}
+        {({ pages }) => <OpenTasks pages={pages} more={more} />}
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          label={t('imports.showMore')}
-          variant="quiet"
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
     </ScrollView>
   );
 }
