@@ -106,6 +106,10 @@ export function Scanner() {
 
 const useStyles = themedStyles(({ colors, radius }) => ({
   picture: {
+    // Any larger, and a laptop's window ends above the words beneath it.
+    maxWidth: 400,
+    width: '100%',
+    alignSelf: 'center',
     aspectRatio: 1,
     overflow: 'hidden',
     borderRadius: radius.card,

@@ -47,7 +47,7 @@ export const friends: typeof english = {
     tab: 'Scannen',
     open: 'Code scannen',
     hint: 'Richte die Kamera auf den Code.',
-    askTitle: 'Scanne den Code von Freunden',
+    askTitle: 'Freundescode scannen',
     askText: 'Debei liest mit der Kamera nur den Code. Kein Bild wird gespeichert.',
     refusedTitle: 'Kein Zugriff auf die Kamera',
     refusedText: 'Erlaube die Kamera in den Einstellungen oder gib den Benutzernamen ein.',
@@ -57,7 +57,7 @@ export const friends: typeof english = {
     brokenText: 'Vielleicht gibt es keine, oder eine andere App nutzt sie gerade.',
     byUsername: 'Benutzernamen eingeben',
     foreignTitle: 'Das ist kein Freundescode von Debei',
-    foreignText: 'Den eigenen Code findet man oben unter „Freunde“.',
+    foreignText: 'Bitte dein Gegenüber, unter „Freunde“ auf den QR-Code zu tippen.',
   },
   person: {
     add: 'Als Freund hinzufügen',
