@@ -162,7 +162,7 @@ test('after too many mails the screen points to the latest link, and still takes
   await type('E-mail address', 'mara@example.org');
   await press('Send sign-in link');
   expect(await screen.findByText(/already sent several e-mails/)).toBeOnTheScreen();
-  expect(screen.getByText(/Tap the link in our latest e-mail/)).toBeOnTheScreen();
+  expect(screen.getByText(/tap the link in our latest e-mail/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Code from the e-mail')).toBeOnTheScreen();
 });
 

@@ -22,13 +22,16 @@ export function ErrandCard({ errand, isMailed }: Props) {
     eventId ? { id: eventId, occurrenceDate: occurrenceDate ?? undefined } : skipToken,
   );
   const { currentData: about, error } = inviteToken ? invitation : event;
-  const isVote = answer === 'going' && Boolean(about?.dateOptions.length);
+  const isFull = about?.capacity && about.counts.going >= about.capacity;
+  const yes = about?.dateOptions.length ? 'vote' : isFull ? 'wait' : 'going';
 
   return (
     <ErrandRow
       icon={MailOpen}
       title={isGone(error) ? t('invite.link.gone') : (about?.title ?? t('auth.errand.unnamed'))}
-      subtitle={answer && !isGone(error) ? t(`auth.errand.${isVote ? 'vote' : answer}`) : null}
+      subtitle={
+        answer && !isGone(error) ? t(`auth.errand.${answer === 'going' ? yes : answer}`) : null
+      }
       putAsideLabel={isMailed ? undefined : t('auth.errand.putAside')}
       params={['invite', 'event', 'date', 'answer']}
     />

@@ -33,7 +33,7 @@ export function VerifyScreen() {
   const [verify, { error, isLoading, isSuccess, originalArgs }] = useVerifyMutation();
   // On a phone, the next link can arrive while this screen is still open.
   const isSpent = !token || (error?.code === 'invalid_code' && originalArgs?.token === token);
-  const state = isSpent ? 'spent' : 'ready';
+  const state = isSpent ? 'spent' : me ? 'signedIn' : 'ready';
 
   const signIn = (): void =>
     void write(() => verify({ ...latest, token, ...dispatch(attemptIds()) }), {

@@ -12,6 +12,7 @@ export const auth: typeof english = {
     title: 'Wer antwortet?',
     unnamed: 'Dein Event',
     going: 'Du sagst zu',
+    wait: 'Du kommst auf die Warteliste',
     maybe: 'Du kommst vielleicht',
     no: 'Du kannst nicht',
     vote: 'Gleich stimmst du über den Tag ab',
@@ -69,8 +70,7 @@ export const auth: typeof english = {
     sent: {
       signIn: 'Tippe auf den Link oder gib den Code ein. Beides ging an',
       password: 'Gib den Code aus unserer E-Mail ein. Sie ging an',
-      earlier:
-        'Tippe auf den Link in unserer neuesten E-Mail. Er gilt auch, wenn der Code abgelehnt wird. Sie ging an',
+      earlier: 'Falls der Code nicht klappt, tippe auf den Link in unserer neuesten E-Mail an',
     },
     label: 'Code aus der E-Mail',
     hint: 'Er gilt {{minutes}} Minuten. Nichts angekommen? Schau im Spam-Ordner nach.',
@@ -85,6 +85,10 @@ export const auth: typeof english = {
     ready: {
       title: 'Fast geschafft',
       text: 'Noch einmal tippen, und du bist auf diesem Gerät angemeldet.',
+    },
+    signedIn: {
+      title: 'Diesen Link nutzen?',
+      text: 'Der Link meldet dich mit der Adresse an, an die er ging.',
     },
     spent: {
       title: 'Dieser Link gilt nicht mehr',

@@ -10,6 +10,7 @@ export const auth = {
     title: 'Who’s answering?',
     unnamed: 'Your event',
     going: 'You’re saying yes',
+    wait: 'You’re joining the waiting list',
     maybe: 'You’re saying maybe',
     no: 'You can’t come',
     vote: 'You’ll vote on a day next',
@@ -67,8 +68,7 @@ export const auth = {
     sent: {
       signIn: 'Tap the link or enter the code that we’ve sent to',
       password: 'Enter the code that we’ve sent to',
-      earlier:
-        'Tap the link in our latest e-mail. It works even if the code is refused. We sent it to',
+      earlier: 'If the code doesn’t work, tap the link in our latest e-mail to',
     },
     label: 'Code from the e-mail',
     hint: 'It works for {{minutes}} minutes. No e-mail? Look in your spam folder.',
@@ -83,6 +83,10 @@ export const auth = {
     ready: {
       title: 'Nearly there',
       text: 'One more tap signs you in on this device.',
+    },
+    signedIn: {
+      title: 'Use this link?',
+      text: 'The link signs you in with the address that it was sent to.',
     },
     spent: {
       title: 'This link no longer works',
