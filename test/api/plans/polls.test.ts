@@ -1,5 +1,7 @@
 import { MINUTE } from '@debei/core/time';
 import { GROUP_COLORS } from '@debei/core/vocabulary';
+import { accountSuspended } from '@debei/server/features/accounts/hooks';
+import { write } from '@debei/server/features/accounts/write';
 import { expect, test } from 'vitest';
 import { at } from '../../support/clock';
 import { planAmong } from '../../support/plans';
@@ -59,6 +61,24 @@ describeApi('polls', (server) => {
     expect(await marks()).toEqual([true, true]);
     await host.post(`/events/${id}/pick-date`, { occurrenceDate: SAT });
     expect(await marks()).toEqual([false, false]);
+  });
+
+  test.each(['cancelled', 'paused'])('one that is %s names no day as its date', async (kind) => {
+    const {
+      host,
+      guests: [a],
+      path,
+      say,
+      newsOf,
+    } = await planAmong(server, ['A'], poll);
+    await say(a, 'going', SAT);
+    if (kind === 'cancelled') await host.post(`${path}/cancel`);
+    else await write(server.ctx, null, (tx) => tx.raise(accountSuspended, { userId: host.id }));
+    expect(await newsOf(a)).toEqual([kind]);
+    const [{ body }] = (await a.get('/activity')).items;
+    const { text } = server.mailer.to(a.email).at(-1);
+    expect(text).toContain(body);
+    expect(text).not.toMatch(/Jun/);
   });
 
   test('until then its days are tentative, nothing reminds, and its link outlives the first day', async () => {

@@ -15,6 +15,8 @@ export interface Cancellation extends AboutEvent, Partial<Slot> {
   startAt: Slot['startAt'];
   allDay: boolean;
   series: boolean;
+  /** No day had been picked. */
+  poll?: boolean;
   reason?: string | null;
   /** Whose words these are. */
   hostId?: string | null;
@@ -54,14 +56,17 @@ export const cancellationNotice = noticeKind<Cancellation, Facts>({
     const texts = TEXTS[locale];
     const { longDate, timeRange } = dateWording(locale);
     const title = texts.cancelled(notice.title);
+    const link = event
+      ? { path: `/events/${event.id}` }
+      : { path: '/calendar', button: texts.viewCalendar };
+    const words = { title, subject: title, quote: reason, ...link };
+    if (notice.poll) return { ...words, body: texts.cancelledPoll };
     return {
-      title,
-      subject: title,
+      ...words,
       body: series
         ? texts.cancelledSeries(longDate(dayOf(startAt)))
         : texts.cancelledDate(timeRange({ startAt, allDay })),
       lead: series ? texts.allDatesOff : texts.thisDateOff,
-      quote: reason,
       happening: {
         startAt,
         endAt,
@@ -70,9 +75,6 @@ export const cancellationNotice = noticeKind<Cancellation, Facts>({
         isOff: true,
       },
       expiresAt: series ? undefined : effectiveEnd({ startAt, endAt }),
-      ...(event
-        ? { path: `/events/${event.id}` }
-        : { path: '/calendar', button: texts.viewCalendar }),
     };
   },
 });

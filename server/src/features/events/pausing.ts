@@ -1,7 +1,7 @@
 /** While a host is suspended, nobody sees their events. */
 import { isAttending } from '@debei/core/answers';
 import { distinct, groupBy } from '@debei/core/collections';
-import { nextOccurrence } from '@debei/core/recurrence';
+import { isPoll, nextOccurrence } from '@debei/core/recurrence';
 import { markStale, type Write } from '../../platform/write';
 import { accountSuspended, suspensionLifted } from '../accounts/hooks';
 import { notify } from '../notices/notify';
@@ -24,7 +24,8 @@ async function tellGuests(tx: Write, events: readonly EventRow[], paused: boolea
           userId !== event.hostId && isAttending(answer) && (!day || day >= next.occurrenceDate),
       )
       .map(({ userId }) => userId);
-    if (paused) notify<Paused>(tx, guestIds, { kind: 'paused', startAt: next.startAt });
+    const startAt = isPoll(event) ? undefined : next.startAt;
+    if (paused) notify<Paused>(tx, guestIds, { kind: 'paused', startAt });
     else notify(tx, guestIds, { kind: 'resumed', eventId: event.id });
   }
 }

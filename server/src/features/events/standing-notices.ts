@@ -9,6 +9,8 @@ const en = {
   paused: 'One of your plans is paused',
   pausedOn: (when: string) =>
     `The event planned for ${when} is not available for now. You will hear if it comes back.`,
+  pausedPoll:
+    'An event that you voted on is not available for now. You will hear if it comes back.',
   resumed: 'This event is no longer paused.',
 };
 
@@ -18,6 +20,8 @@ const de: typeof en = {
   paused: 'Einer deiner Pläne pausiert',
   pausedOn: (when) =>
     `Das Event am ${when} ist vorerst nicht verfügbar. Du erfährst es, wenn es zurückkommt.`,
+  pausedPoll:
+    'Ein Event, für das du abgestimmt hast, ist vorerst nicht verfügbar. Du erfährst es, wenn es zurückkommt.',
   resumed: 'Dieses Event pausiert nicht mehr.',
 };
 
@@ -25,8 +29,8 @@ const TEXTS = { de, en };
 
 export type Declined = AboutEvent & { reason: string | null };
 
-/** It names no event, whose words are the suspended host's. */
-export type Paused = Notice & { startAt: Instant };
+/** It names no event, whose words are the suspended host's. A poll has no date either. */
+export type Paused = Notice & { startAt?: Instant };
 
 export const STANDING_NOTICES = {
   approved: eventNotice({
@@ -45,11 +49,13 @@ export const STANDING_NOTICES = {
     switch: 'changes',
     icon: 'info',
     mail: 'always',
-    word: (date, { locale, dates }) => ({
+    word: ({ startAt }, { locale, dates }) => ({
       title: TEXTS[locale].paused,
-      body: TEXTS[locale].pausedOn(dates.longDate(dayOf(date.startAt))),
+      body: startAt
+        ? TEXTS[locale].pausedOn(dates.longDate(dayOf(startAt)))
+        : TEXTS[locale].pausedPoll,
       path: '/calendar',
-      expiresAt: date.startAt,
+      expiresAt: startAt,
     }),
   }),
   resumed: eventNotice({
