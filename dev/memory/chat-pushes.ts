@@ -10,6 +10,7 @@ export function memoryChatPushStores(db: MemoryDb): ReturnType<typeof chatPushSt
   return {
     pushWindows: {
       async lock(eventId) {
+        if (db.table('events').find({ id: eventId }).length === 0) return undefined;
         marks.insertUnique({ eventId, seenSeq: 0 }, ['eventId']);
         return marks.find({ eventId })[0]?.seenSeq ?? 0;
       },

@@ -1,4 +1,5 @@
 import { GROUP_COLORS } from '@debei/core/vocabulary';
+import { write } from '@debei/server/features/accounts/write';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import type { Member } from '../../support/arrange';
@@ -102,4 +103,19 @@ describeApi('a repeated clientId', (server) => {
     expect(made[1].id).toBe(made[0].id);
     expect(made[2].id).not.toBe(made[0].id);
   });
+});
+
+test('a chat’s pushes hold its event first, as a deletion does, so the two cannot deadlock', async () => {
+  const host = await server.member();
+  const { id } = await host.post('/events', { title: 'Party', startAt });
+  const pushing = (meanwhile?: () => unknown) =>
+    write(server.ctx, null, ({ stores }) => stores.pushWindows.lock(id).finally(meanwhile));
+  await pushing();
+  await pushing(() =>
+    expect(
+      server.database.query('select from events where id = $1 for update nowait', [id]),
+    ).rejects.toThrow('could not obtain lock'),
+  );
+  await host.delete(`/events/${id}`);
+  expect(await pushing()).toBeUndefined();
 });

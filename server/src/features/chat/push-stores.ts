@@ -30,18 +30,18 @@ const listeners = prepared(
     where events.id = ${eventId} and notifications @> '{"chat": true, "push": true}'`,
 );
 
+// The event is held first, as by its deletion, or the two could deadlock.
+const lockMark = prepared(
+  (eventId: string) => sql<{ seenSeq: number }>`
+    insert into "pushMarks" ("eventId", "seenSeq") select id, 0 from events where id = ${eventId} for key share
+    on conflict ("eventId") do update set "seenSeq" = "pushMarks"."seenSeq" returning "seenSeq"`,
+);
+
 export const chatPushStores = (db: Db) => ({
   pushWindows: {
-    /** Processes take turns at a chat's pushes. Gives the number up to which those are settled. */
-    async lock(eventId: string): Promise<number> {
-      const { seenSeq } = await db
-        .insertInto('pushMarks')
-        .values({ eventId, seenSeq: 0 })
-        .onConflict((conflict) => conflict.column('eventId').doUpdateSet({ eventId }))
-        .returning('seenSeq')
-        .executeTakeFirstOrThrow();
-      return seenSeq;
-    },
+    /** Processes take turns at a chat's pushes. Gives the number up to which those are settled, unless the event is gone. */
+    lock: async (eventId: string): Promise<number | undefined> =>
+      (await lockMark(db, eventId))[0]?.seenSeq,
     async markSeen(eventId: string, seenSeq: number): Promise<void> {
       await db.updateTable('pushMarks').set({ seenSeq }).where('eventId', '=', eventId).execute();
     },

@@ -24,6 +24,7 @@ async function takeTurns(tx: Write, event: EventRow) {
   const { stores, now } = tx;
   const eventId = event.id;
   const seenSeq = await stores.pushWindows.lock(eventId);
+  if (seenSeq === undefined) return null;
   // In this order, so that no message is judged by the access that someone had before it came.
   const lastSeq = (await stores.chats.ofEvent(eventId))?.lastSeq ?? 0;
   const listeners = await stores.pushWindows.listeners(eventId, now);
@@ -57,7 +58,9 @@ export const chatPushJob: Job<{ eventId: string }> = {
   async run(ctx, { eventId }) {
     const [event] = await ctx.stores.events.byIds([eventId]);
     if (!event) return;
-    const { due, lastSeq, window } = await write(ctx, null, (tx) => takeTurns(tx, event));
+    const turns = await write(ctx, null, (tx) => takeTurns(tx, event));
+    if (!turns) return;
+    const { due, lastSeq, window } = turns;
     const wasTaken = new Map<string, boolean>();
     await serveAll(ctx.log, due, async ({ recipient: { id }, push }) =>
       wasTaken.set(id, await ctx.push.send(id, push)),
@@ -67,8 +70,10 @@ export const chatPushJob: Job<{ eventId: string }> = {
 
     await write(ctx, null, async (tx) => {
       const { pushWindows, chatAlerts } = tx.stores;
+      const seenSeq = await pushWindows.lock(eventId);
+      if (seenSeq === undefined) return;
       // A run for later messages has passed these people over, since theirs were held.
-      const heldAfter = (await pushWindows.lock(eventId)) > lastSeq ? lastSeq : null;
+      const heldAfter = seenSeq > lastSeq ? lastSeq : null;
       await pushWindows.put(settled.map((userId) => ({ ...window, eventId, userId, heldAfter })));
       await chatAlerts.notePushed(
         eventId,
