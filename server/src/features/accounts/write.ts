@@ -1,5 +1,6 @@
 /** The one way to change anything. */
 import { distinct } from '@debei/core/collections';
+import { inLine } from '../../platform/db/in-line';
 import type { Job } from '../../platform/jobs/jobs';
 import { Refusal } from '../../platform/refusal';
 import { runWrite, type Write, type WriteContext } from '../../platform/write';
@@ -9,6 +10,8 @@ import type { UserRow } from './tables';
 export interface Writer {
   id: string;
   with?: readonly string[];
+  /** The id of an event or chat at which a crowd may write at once. They wait in line. */
+  at?: string;
 }
 
 export type ActiveUser = UserRow & { email: string };
@@ -41,10 +44,12 @@ export function write<Result>(
   work: (tx: Write, user: ActiveUser) => Promise<Result>,
 ): Promise<Result> {
   if (!writer) return runWrite(ctx, null, work as (tx: Write) => Promise<Result>);
-  return runWrite(ctx, writer.id, async (tx) => {
-    const users = await tx.stores.users.lock(distinct([writer.id, ...(writer.with ?? [])]));
-    return work(tx, requireActive(users.find(({ id }) => id === writer.id)));
-  });
+  const run = (): Promise<Result> =>
+    runWrite(ctx, writer.id, async (tx) => {
+      const users = await tx.stores.users.lock(distinct([writer.id, ...(writer.with ?? [])]));
+      return work(tx, requireActive(users.find(({ id }) => id === writer.id)));
+    });
+  return writer.at ? inLine(writer.at, run) : run();
 }
 
 /** A job that runs by itself, and is one write. */

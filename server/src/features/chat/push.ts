@@ -1,6 +1,7 @@
 /** Applies the 30-second rule to a chat. Its state is in the database, shared by all processes. */
 import { takesPart } from '@debei/core/chat/access';
 import { nextStep, windowFrom } from '@debei/core/chat/push-window';
+import { inLine } from '../../platform/db/in-line';
 import type { Job } from '../../platform/jobs/jobs';
 import type { Write } from '../../platform/write';
 import { write } from '../accounts/write';
@@ -58,7 +59,9 @@ export const chatPushJob: Job<{ eventId: string }> = {
   async run(ctx, { eventId }) {
     const [event] = await ctx.stores.events.byIds([eventId]);
     if (!event) return;
-    const turns = await write(ctx, null, (tx) => takeTurns(tx, event));
+    const turns = await inLine(`chat-push:${eventId}`, () =>
+      write(ctx, null, (tx) => takeTurns(tx, event)),
+    );
     if (!turns) return;
     const { due, lastSeq, window } = turns;
     const wasTaken = new Map<string, boolean>();

@@ -23,7 +23,7 @@ export const sendMessage = (
   { channelId, clientId, text }: NewMessage,
   onSaved?: (message: Saved) => void,
 ): Promise<Saved> =>
-  write(ctx, actor, async (tx, author) => {
+  write(ctx, { id: actor.id, at: channelId }, async (tx, author) => {
     const { stores, now } = tx;
     const [event] = await stores.events.lockByChannel(channelId);
     if (!event) throw new Refusal('not_found');

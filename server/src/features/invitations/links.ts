@@ -69,7 +69,7 @@ export async function acceptLink(
   wish: LinkAnswer = {},
 ): Promise<AcceptedInvite> {
   const { eventId, inviterId } = await findLink(ctx.stores, token);
-  return write(ctx, { id: userId, with: [inviterId] }, async (tx) => {
+  return write(ctx, { id: userId, with: [inviterId], at: eventId }, async (tx) => {
     const { stores, now } = tx;
     await stores.events.lock([eventId]);
     const event = await followLink(stores, token, now);

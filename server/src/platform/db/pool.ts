@@ -8,17 +8,20 @@ types.setTypeParser(TIMESTAMPTZ, toInstant);
 types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 
+/** How long a request waits for a connection, and then for each reply. */
+export const PATIENCE_MS = 5 * SECOND;
+
 export function createPool(connectionString: string, options: pg.PoolConfig, log: Log): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
     types,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
-    connectionTimeoutMillis: 5 * SECOND,
+    connectionTimeoutMillis: PATIENCE_MS,
     // A new connection has to plan the prepared statements again.
     idleTimeoutMillis: 5 * MINUTE,
     // A database that went silent must not hold a request for ever.
-    query_timeout: 5 * SECOND,
+    query_timeout: PATIENCE_MS,
     ...options,
   });
   // Without these two handlers a dropped connection ends the process.

@@ -13,7 +13,7 @@ export const answerEvent = (
   id: string,
   input: AnswerInput,
 ): Promise<EventRow> =>
-  write(ctx, actor, async (tx) => {
+  write(ctx, { id: actor.id, at: id }, async (tx) => {
     const event = stillOn(await lockEvent(tx, actor, id));
     if (await recordAnswer(tx, event, actor.id, input)) markAnswersStale(tx, event, actor.id);
     return event;
@@ -25,7 +25,7 @@ export const withdrawAnswer = (
   id: string,
   day?: Day,
 ): Promise<EventRow> =>
-  write(ctx, actor, async (tx) => {
+  write(ctx, { id: actor.id, at: id }, async (tx) => {
     const event = stillOn(await lockEvent(tx, actor, id));
     await eraseAnswer(tx, event, actor.id, day);
     markAnswersStale(tx, event, actor.id);
