@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CATEGORIES } from '../vocabulary';
-import { inferCategories, inferCategory } from './infer';
+import { inferCategory, judgeAmong, weigh } from './infer';
 
 test.each([
   ['concert', { title: 'ORGELKONZERTE IM ADVENT' }],
@@ -58,6 +58,11 @@ test.each([
 ])('%s: %j', (category, clues) => {
   expect(inferCategory(clues)).toBe(category);
 });
+
+function inferCategories(events, listedAt?) {
+  const all = events.map(weigh);
+  return all.map(judgeAmong(all, listedAt));
+}
 
 test('a venue’s and a source’s other events speak for one that says nothing', () => {
   const at = (venue, ...titles) => titles.map((title) => ({ title, venue }));

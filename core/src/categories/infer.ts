@@ -204,32 +204,41 @@ function countCategories(categories: Iterable<Category | undefined>): CategoryCo
   return counts;
 }
 
+type Listed = CategoryClues & { category?: Category | null };
+
+/** What an event says of itself. */
+export interface Weighed<Event> {
+  event: Event;
+  venue: string;
+  points: Points;
+  alone: Category | undefined;
+}
+
+export function weigh<Event extends Listed>(event: Event): Weighed<Event> {
+  const points = event.category ? [] : ownPoints(event);
+  const venue = plain(event.venue ?? '').trim();
+  return { event, venue, points, alone: event.category ?? leaderOf(points) };
+}
+
 /**
- * The categories of all of one source's events, in their order. One that is given stays. Those
+ * Gives the category of each among `all` of one source's events. One that is given stays. Those
  * that are given or plain to see speak for the others, at the same venue and in the whole source.
  * `listedAt` gives the categories of the catalogue's events at an event's venue.
  */
-export function inferCategories<Event extends CategoryClues & { category?: Category | null }>(
-  events: readonly Event[],
+export function judgeAmong<Event extends Listed>(
+  all: readonly Weighed<Event>[],
   listedAt: (event: Event) => readonly Category[] = () => [],
-): Category[] {
-  const read = events.map((event) => {
-    const points = event.category ? [] : ownPoints(event);
-    const venue = plain(event.venue ?? '').trim();
-    return { event, venue, points, alone: event.category ?? leaderOf(points) };
-  });
+): (one: Weighed<Event>) => Category {
   // Twenty showings of one play are one voice.
-  const voices = (all: typeof read): (Category | undefined)[] => [
-    ...new Map(all.map(({ event, alone }) => [event.title, alone])).values(),
+  const voices = (some: typeof all): (Category | undefined)[] => [
+    ...new Map(some.map(({ event, alone }) => [event.title, alone])).values(),
   ];
-  const ofSource = countCategories(voices(read));
+  const ofSource = countCategories(voices(all));
   const atVenues = new Map<string, CategoryCounts>();
-  for (const [venue, here] of groupBy(read, (each) => each.venue)) {
+  for (const [venue, here] of groupBy(all, (each) => each.venue)) {
     if (venue && here[0])
       atVenues.set(venue, countCategories([...voices(here), ...listedAt(here[0].event)]));
   }
-  return read.map(
-    ({ event, venue, points }) =>
-      event.category ?? leaderOf(points, { atVenue: atVenues.get(venue), ofSource }) ?? 'other',
-  );
+  return ({ event, venue, points }) =>
+    event.category ?? leaderOf(points, { atVenue: atVenues.get(venue), ofSource }) ?? 'other';
 }

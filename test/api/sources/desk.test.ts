@@ -232,6 +232,12 @@ describeApi('the desk', (server) => {
     expect(await listed()).toMatchObject([{ category: 'concert', categoryInferred: false }]);
   });
 
+  test('all of a long file speaks for an event that says nothing', async () => {
+    const concerts = Array.from({ length: 250 }, (_, n) => `Chorkonzert ${n};11.6.27;20:00;Merzig`);
+    await from('Stadt', ...concerts, 'Ida;12.6.27;20:00;Merzig');
+    expect(await listed('q=Ida')).toMatchObject([{ category: 'concert' }]);
+  });
+
   test('a bulk action changes the chosen public events, and none of a member', async () => {
     await from('Stadt', 'Basar;11.6.27;10:00;Merzig', 'Tanz;12.6.27;20:00;Merzig');
     await from('Verein', 'Lesung;13.6.27;19:00;Merzig');
