@@ -43,10 +43,12 @@ export function buildServer(parts: Parts): {
   const base = { ...parts, features, catalogue, live: createLive(io, parts) };
   const ctx: Context = Object.assign(base, { snapshots: new Snapshots(base) });
 
-  const authenticate: Authenticate = async (token) => {
-    const { viewer, catalogueVersion } = await findSession(ctx.stores, token).catch(
-      (error: unknown) => explainRefusal(ctx.stores, token, error),
+  const sessionOf = (token: string): ReturnType<typeof findSession> =>
+    findSession(ctx.stores, token).catch((error: unknown) =>
+      explainRefusal(ctx.stores, token, error),
     );
+  const authenticate: Authenticate = async (token) => {
+    const { viewer, catalogueVersion } = await sessionOf(token);
     await catalogue.catchUpTo(catalogueVersion);
     return viewer;
   };
@@ -54,7 +56,8 @@ export function buildServer(parts: Parts): {
   const visitors = admitVisitors(() => catalogue.refresh());
 
   relay?.attach(io);
-  acceptConnections(io, ctx, authenticate);
+  // Chats go on while the catalogue takes in a large import, so a handler that reads it refreshes it.
+  acceptConnections(io, ctx, async (token) => (await sessionOf(token)).viewer);
   const presence = keepPresence(io, parts);
 
   app.setErrorHandler((error, { method, routeOptions }, reply) =>

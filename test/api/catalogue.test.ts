@@ -2,6 +2,7 @@
 import { addDays, DAY, HOUR } from '@debei/core/time';
 import { publicDays } from '@debei/server/features/events/catalogue/public-days';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { chatAmong, say } from '../support/chat';
 import { at, START } from '../support/clock';
 import { startServer } from '../support/test-server';
 import { describeApi, useServer } from '../support/use-server';
@@ -37,6 +38,34 @@ describe('a second process', () => {
     await first.publicEvents(Array(3000).fill({ title: 'Imported', lat: 49.3, lng: 7 }));
     const replies = await Promise.all([1, 2, 3].map(() => mara.get('/events/pins?q=imported')));
     expect(replies.map(({ items }) => items[0].count)).toEqual([3000, 3000, 3000]);
+  });
+
+  test('carries messages while it is still reading a change', async () => {
+    const chat = await chatAmong(second, mara, []);
+    let finish;
+    const finished = new Promise((resolve) => (finish = resolve));
+    const { catalogue } = second.ctx.stores;
+    const { since } = catalogue;
+    vi.spyOn(catalogue, 'since').mockImplementation((from) => finished.then(() => since(from)));
+    await first.publicEvent({ title: 'Slow waltz' });
+
+    const listed = mara.get('/events?q=waltz');
+    expect(await say(mara, chat, 'Hello')).toHaveLength(1);
+    finish();
+    expect((await listed).items).toHaveLength(1);
+  });
+
+  test('lets nobody watch an event that has just become private', async () => {
+    const event = await first.publicEvent();
+    const socket = await mara.connect();
+    const watch = () => socket.emitWithAck('watch', { eventId: event.id });
+    await mara.get(`/events/${event.id}`);
+    expect(await watch()).toEqual({ ok: true });
+    await first.stores.events.replace([
+      { ...event, visibility: 'friends', hostId: (await first.member()).id },
+    ]);
+    expect(await watch()).toEqual({ ok: false, code: 'not_found' });
+    socket.close();
   });
 
   const titles = async (q) => (await mara.get(`/events?q=${q}`)).items.map(({ title }) => title);

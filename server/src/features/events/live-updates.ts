@@ -70,6 +70,7 @@ export function acceptWatchers(ctx: Context, connection: Connection): void {
     schema: watchRequest,
     async handle(viewer, { eventId }) {
       if (room) await connection.socket.leave(room);
+      if (eventId) await ctx.catalogue.refresh();
       room = eventId && watchersOf((await openEvent(ctx, viewer, eventId)).event.id);
       if (room) await connection.socket.join(room);
     },
