@@ -10,7 +10,7 @@ import type { UserRow } from './tables';
 export interface Writer {
   id: string;
   with?: readonly string[];
-  /** The id of an event or chat at which a crowd may write at once. They wait in line. */
+  /** The id of an event, chat or group at which a crowd may write at once. They wait in line. */
   at?: string;
 }
 

@@ -77,7 +77,7 @@ export async function previewGroupLink({ stores }: Context, token: string): Prom
 
 export async function joinByLink(ctx: Context, userId: string, token: string): Promise<Group> {
   const { id } = await previewGroupLink(ctx, token);
-  await write(ctx, { id: userId }, async (tx) => {
+  await write(ctx, { id: userId, at: id }, async (tx) => {
     const [roster] = await lockRosters(tx.stores, [id]);
     if (!(await tx.stores.groupLinks.find({ token }))) throw new Refusal('not_found');
     await tx.stores.groupInvitations.take(userId, [id]);

@@ -18,7 +18,7 @@ async function answerFor(
 ): Promise<AcceptedInvite | null> {
   if (inviteToken) return acceptLink(ctx, user.id, inviteToken, { answer });
   if (!eventId || !answer) return null;
-  return write(ctx, user, async (tx) => {
+  return write(ctx, { id: user.id, at: eventId }, async (tx) => {
     const event = stillOn(await lockEvent(tx, user, eventId));
     return answerOnArrival(tx, event, user.id, { answer, occurrenceDate });
   });
